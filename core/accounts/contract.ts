@@ -1,0 +1,36 @@
+// The account calls. Forms and the server check input with the same schemas.
+import * as z from "zod";
+import { subscription } from "../plans/plan";
+import { failsAs } from "../records/problem";
+
+export const RESEND_WAIT_SECONDS = 30;
+
+export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const newPassword = z.string().min(8).max(256);
+export const givenPassword = z
+  .string()
+  .max(256)
+  .refine((text) => text !== "", failsAs("required"));
+const code = z
+  .string()
+  .transform((text) => text.replace(/\s/g, ""))
+  .refine((text) => /^\d{6}$/.test(text), failsAs("bad_code"));
+
+export const signUpRequest = z.object({ email, password: newPassword });
+export const signInRequest = z.object({ email, password: givenPassword });
+export const verifyRequest = z.object({ code });
+export const forgotRequest = z.object({ email });
+export const resetRequest = z.object({ email, code, password: newPassword });
+export type Credentials = z.output<typeof signInRequest>;
+export type ResetRequest = z.output<typeof resetRequest>;
+
+export const tokenReply = z.object({ token: z.string() });
+export const account = z.object({
+  id: z.string(),
+  email: z.string(),
+  emailVerified: z.boolean(),
+  subscription,
+});
+export type Account = z.infer<typeof account>;
+
+export const errorReply = z.object({ code: z.string(), message: z.string() });

@@ -1,0 +1,70 @@
+import { expect, test } from "vitest";
+import { addEntry } from "../logbook/entryChanges";
+import { newestValuation, valuationsOf } from "../logbook/timeline";
+import { findProblem } from "../records/kind";
+import { assetOps, Desk, usd } from "../testing/builders";
+import { assetKind } from "./asset";
+import { editAsset } from "./assetChanges";
+import { looksMistyped } from "./vin";
+
+function deskWith(fields, more?) {
+  const desk = new Desk();
+  desk.do(() => assetOps(fields, more));
+  return desk;
+}
+
+test("a type and a name are enough, and identifiers are kept as typed", () => {
+  const typed = { model: "T", year: 1886, vin: "875001", titleNo: "00481920" };
+  expect(
+    findProblem(assetKind, { type: "car", name: "Tin Lizzie", ...typed }, true, "2027-01-06"),
+  ).toBeNull();
+  expect(deskWith(typed).file.asset).toMatchObject({ ...typed, condition: 3 });
+});
+
+test.each([
+  [{ name: undefined }, { field: "name", code: "invalid" }],
+  [{ name: " " }, { field: "name", code: "required" }],
+  [{ name: "x".repeat(81) }, { field: "name", code: "too_long", limit: 80 }],
+  [{ year: 1849 }, { field: "year", code: "too_small", limit: 1850 }],
+  [{ year: 2029 }, { field: "year", code: "too_large", limit: 2028 }],
+  [{ condition: 6 }, { field: "condition", code: "invalid" }],
+  [{ insuranceExpiry: "2027-02-30" }, { field: "insuranceExpiry", code: "bad_date" }],
+  [{ premium: usd(-1) }, { field: "premium", code: "negative" }],
+  [{ constructor: 1 }, { field: "constructor", code: "unknown_field" }],
+])("%j names its field and cause", (fields, problem) => {
+  expect(findProblem(assetKind, { type: "car", name: "Roadster", ...fields }, true, "2027-01-06")).toEqual(
+    problem,
+  );
+});
+
+test("only a 17-character VIN with a wrong check digit looks odd", () => {
+  expect(["1M8GDM9AXKP042788", "1M8GDM9A1KP042788", "7R02C154321"].map(looksMistyped)).toEqual([
+    false,
+    true,
+    false,
+  ]);
+});
+
+test("a new date adds a valuation, the same date corrects it, and the newest by date counts", () => {
+  const desk = deskWith({}, { valuation: { amount: usd(60_000), date: "2024-06-01" } });
+  desk.do((context) => editAsset(context, desk.file, {}, { amount: usd(61_000), date: "2024-06-01" }));
+  desk.do((context) => editAsset(context, desk.file, {}, { amount: usd(78_500), date: "2026-09-12" }));
+  desk.do((context) =>
+    addEntry(context, desk.file.asset.id, { type: "valuation", amount: usd(9000), date: "1998" }),
+  );
+  expect(valuationsOf(desk.file.entries).map(({ amount }) => amount)).toEqual([
+    usd(9000),
+    usd(61_000),
+    usd(78_500),
+  ]);
+  expect(newestValuation(desk.file.entries).date).toBe("2026-09-12");
+});
+
+test("a form sends only what was edited, and a new condition keeps the old one", () => {
+  const desk = deskWith({ make: "Ford" });
+  const ops = desk.do((context) => editAsset(context, desk.file, { make: "Ford", model: "", condition: 2 }));
+  expect(ops.map(({ fields }) => fields)).toEqual([
+    { condition: 2 },
+    { type: "condition", date: "2027-01-06", condition: 2, conditionBefore: 3 },
+  ]);
+});

@@ -1,0 +1,54 @@
+// Adding and editing an asset, with the logbook entries and activities that follow from it.
+import type { LooseDay } from "../dates/day";
+import { entryKind } from "../logbook/entry";
+import { addEntry } from "../logbook/entryChanges";
+import { newestValuation } from "../logbook/timeline";
+import { seedActivities } from "../maintenance/activityChanges";
+import type { Template } from "../maintenance/ownLists";
+import type { Money } from "../money/money";
+import type { NewFieldsOf } from "../records/kind";
+import { create, edit, inAsset, type Op, type RuleContext } from "../records/ops";
+import { assetKind, type AssetFields } from "./asset";
+import type { AssetFile } from "./assetFile";
+import { factKind, type FactFields } from "./fact";
+
+export interface Valuation {
+  amount: Money;
+  date: LooseDay | null;
+}
+
+export interface NewAsset {
+  fields: NewFieldsOf<typeof assetKind>;
+  valuation?: Valuation | null;
+  facts?: FactFields[];
+}
+
+export function addAsset(context: RuleContext, id: string, given: NewAsset, templates: Template[]): Op[] {
+  const { fields, valuation, facts = [] } = given;
+  return [
+    create(assetKind, id, inAsset(id), fields),
+    ...seedActivities(context, id, templates),
+    ...facts.map((fact, sortOrder) => create(factKind, context.newId(), inAsset(id), { ...fact, sortOrder })),
+    ...(valuation ? [addEntry(context, id, { type: "valuation", ...valuation })] : []),
+  ];
+}
+
+/** A new condition and a newly dated valuation go into the logbook, so that the earlier ones are kept. */
+export function editAsset(
+  context: RuleContext,
+  file: AssetFile,
+  patch: Partial<AssetFields>,
+  valuation?: Valuation | null,
+): Op[] {
+  const { asset } = file;
+  const ops = edit(assetKind, asset, patch);
+  if (patch.condition && patch.condition !== asset.condition) {
+    const conditions = { condition: patch.condition, conditionBefore: asset.condition };
+    ops.push(addEntry(context, asset.id, { type: "condition", date: context.today, ...conditions }));
+  }
+  if (!valuation) return ops;
+  const newest = newestValuation(file.entries);
+  return newest?.date === valuation.date
+    ? [...ops, ...edit(entryKind, newest, valuation)]
+    : [...ops, addEntry(context, asset.id, { type: "valuation", ...valuation })];
+}

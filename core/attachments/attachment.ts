@@ -1,0 +1,49 @@
+// A photo or a PDF. The record syncs like any other; its bytes follow once the record is accepted.
+import * as z from "zod";
+import { line, orNull, recordId } from "../records/fields";
+import { defineKind, type FieldsOf, type Item } from "../records/kind";
+
+export const FILE_BYTES_LIMIT = 25 * 1024 * 1024;
+export const PHOTO_EDGE = 2048;
+export const PHOTO_QUALITY = 0.8;
+export const THUMBNAIL_EDGE = 400;
+export const ALBUM_LIMIT = 500;
+
+export const PHOTO_CATEGORIES = ["before", "after", "final", "reference"] as const;
+export type PhotoCategory = (typeof PHOTO_CATEGORIES)[number];
+
+export const attachmentKind = defineKind({
+  name: "attachment",
+  parents: ["asset", "project"],
+  contributor: "own",
+  references: { holderId: ["entry", "invoice"] },
+  heldBy: "holderId",
+  serverFields: ["storageKey"],
+  quota: ({ fields, assetId, projectId }) =>
+    fields.place === "album" ? `album:${projectId ?? assetId}` : null,
+  shape: {
+    place: z.enum(["album", "title", "registration", "policy", "entry", "invoice"]),
+    holderId: orNull(recordId),
+    mediaType: z.enum(["image/jpeg", "application/pdf"]),
+    name: line,
+    category: z.enum(PHOTO_CATEGORIES).default("final"),
+    caption: z.string().max(2000).default(""),
+    width: orNull(z.int().min(1)),
+    height: orNull(z.int().min(1)),
+    /** The camera's local time, as YYYY-MM-DDTHH:mm:ss. */
+    takenAt: orNull(z.iso.datetime({ local: true })),
+    authorId: recordId,
+    storageKey: orNull(z.string()),
+  },
+});
+export type Attachment = Item<typeof attachmentKind>;
+export type AttachmentFields = FieldsOf<typeof attachmentKind>;
+
+export const isPhoto = (attachment: Pick<AttachmentFields, "mediaType">): boolean =>
+  attachment.mediaType === "image/jpeg";
+
+/** The size that fits within `edge`, never larger than the original. */
+export function sizeWithin(edge: number, width: number, height: number): { width: number; height: number } {
+  const scale = Math.min(1, edge / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}

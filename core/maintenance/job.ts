@@ -1,0 +1,119 @@
+// A job is an activity or an expiry with its dates worked out. Nothing here is stored, so phones cannot disagree.
+import type { Asset, MeterUnit } from "../assets/asset";
+import type { AssetFile } from "../assets/assetFile";
+import { addDays, earlierOf, laterOf, type Day } from "../dates/day";
+import { RENEWALS, type Entry, type Renewal } from "../logbook/entry";
+import { readingsOf, type Reading } from "../logbook/timeline";
+import { compareText } from "../text/fold";
+import type { Activity, SetDue } from "./activity";
+import { doneOn, dueDateOf } from "./dueDate";
+import { meterDueOf } from "./meter";
+import type { Schedule } from "./schedule";
+
+export interface Job {
+  id: string;
+  assetId: string;
+  /** Empty for a renewal, which the app names. */
+  title: string;
+  renewal?: Renewal;
+  schedule?: Schedule;
+  critical: boolean;
+  due: Day;
+  /** The first day on which it counts as due, and as overdue, by date or by meter. */
+  remindFrom: Day;
+  overdueFrom: Day;
+  lastDone?: Day;
+  /** Why the date is not simply the schedule's. */
+  dateReason?: SetDue["reason"];
+  /** `isCalling` once the reading is in the last tenth of the interval, or past it. */
+  meter?: { from: number; dueAt: number; unit: MeterUnit; isCalling: boolean };
+  pausedUntil?: Day;
+  closed?: true;
+}
+
+export const STATUSES = ["overdue", "due", "upcoming"] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const statusOf = (job: Pick<Job, "remindFrom" | "overdueFrom">, today: Day): Status =>
+  today >= job.overdueFrom ? "overdue" : today >= job.remindFrom ? "due" : "upcoming";
+
+export const isPaused = (job: Job, today: Day): boolean => !!job.pausedUntil && today < job.pausedUntil;
+export const isLaidUp = ({ laidUpUntil }: Pick<Asset, "laidUpUntil">, today: Day): boolean =>
+  !!laidUpUntil && today < laidUpUntil;
+
+export const completionsOf = (job: Pick<Job, "id" | "renewal">, entries: Entry[]): Entry[] =>
+  entries.filter((entry) => (job.renewal ? entry.renewal === job.renewal : entry.activityId === job.id));
+
+export function activityJob(
+  asset: Asset,
+  activity: Activity,
+  completions: Entry[],
+  readings: Reading[],
+): Job {
+  const { due, isSet, closed } = dueDateOf(activity, completions);
+  const last = completions.at(-1);
+  const job: Job = {
+    id: activity.id,
+    assetId: asset.id,
+    title: activity.title,
+    schedule: activity.schedule,
+    critical: activity.critical,
+    due,
+    remindFrom: addDays(due, -activity.notifyDaysBefore),
+    overdueFrom: addDays(due, 1),
+    lastDone: last && doneOn(last),
+    dateReason: isSet ? activity.setDue.reason : undefined,
+    closed: closed || undefined,
+  };
+
+  const meter = asset.meterUnit && meterDueOf(activity, isSet, last, readings);
+  if (asset.meterUnit && meter) {
+    job.meter = { from: meter.from, dueAt: meter.dueAt, unit: asset.meterUnit, isCalling: !!meter.nearedOn };
+    job.remindFrom = earlierOf(job.remindFrom, meter.nearedOn ?? job.remindFrom);
+    job.overdueFrom = earlierOf(job.overdueFrom, meter.passedOn ?? job.overdueFrom);
+  }
+  const until = activity.pausesInLayUp && asset.laidUpUntil;
+  if (!until) return job;
+  return {
+    ...job,
+    pausedUntil: until,
+    due: laterOf(job.due, until),
+    remindFrom: laterOf(job.remindFrom, until),
+    overdueFrom: laterOf(job.overdueFrom, addDays(until, 1)),
+  };
+}
+
+/** The asset's expiry field is the one source of the date; the job exists while the field is set. */
+export function renewalJob(asset: Asset, renewal: Renewal): Job | null {
+  const due = asset[`${renewal}Expiry`];
+  if (!due) return null;
+  return {
+    id: `${asset.id}:${renewal}`,
+    assetId: asset.id,
+    title: "",
+    renewal,
+    critical: true,
+    due,
+    remindFrom: addDays(due, -asset[`${renewal}Lead`]),
+    overdueFrom: addDays(due, 1),
+    closed: asset[`${renewal}NotRenewed`] === due || undefined,
+  };
+}
+
+/** Soonest first. */
+export function jobsOf({ asset, activities, entries }: AssetFile): Job[] {
+  const readings = readingsOf(entries);
+  return [
+    ...activities.map((activity) => activityJob(asset, activity, completionsOf(activity, entries), readings)),
+    ...RENEWALS.flatMap((renewal) => renewalJob(asset, renewal) ?? []),
+  ].sort(
+    (a, b) =>
+      compareText(a.overdueFrom, b.overdueFrom) ||
+      Number(b.critical) - Number(a.critical) ||
+      compareText(a.title, b.title),
+  );
+}
+
+/** The jobs that can fall due. An archived asset has none. */
+export const openJobsOf = (file: AssetFile): Job[] =>
+  file.asset.archived ? [] : jobsOf(file).filter((job) => !job.closed);

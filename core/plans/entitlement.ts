@@ -1,0 +1,40 @@
+// What a purchase entitles its account to at a given moment.
+import * as z from "zod";
+import {
+  ASSET_LIMITS,
+  FREE_SUBSCRIPTION,
+  paidPlan,
+  period,
+  type PaidPlan,
+  type Period,
+  type Subscription,
+} from "./plan";
+
+const DAY_MS = 86_400_000;
+export const TRIAL_MS = 14 * DAY_MS;
+
+/** What a phone hands the server as proof of a purchase. */
+export const receipt = z.discriminatedUnion("store", [
+  z.object({ store: z.literal("simulated"), plan: paidPlan, period, expired: z.boolean() }),
+]);
+export type Receipt = z.infer<typeof receipt>;
+
+export interface Entitlement {
+  plan: PaidPlan;
+  period: Period;
+  state: "active" | "grace" | "expired";
+  renewsAt: number | null;
+  /** Set once for an account, and kept through every change of plan. */
+  trialEndsAt: number | null;
+}
+
+export function subscriptionAt(held: Entitlement | null, now: number): Omit<Subscription, "simulated"> {
+  if (!held) return FREE_SUBSCRIPTION;
+  const { plan, period, state, renewsAt, trialEndsAt } = held;
+  if (state === "expired") return { ...FREE_SUBSCRIPTION, status: "expired", trialEndsAt };
+  const status = state === "active" && trialDaysLeft(trialEndsAt, now) > 0 ? "trial" : state;
+  return { plan, period, status, trialEndsAt, renewsAt, assetLimit: ASSET_LIMITS[plan] };
+}
+
+export const trialDaysLeft = (trialEndsAt: number | null, now: number): number =>
+  Math.max(0, Math.ceil(((trialEndsAt ?? 0) - now) / DAY_MS));

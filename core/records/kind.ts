@@ -1,0 +1,72 @@
+// A kind of record: its schema, and the few facts that let sync treat every kind alike.
+import type * as z from "zod";
+import type { Day } from "../dates/day";
+import { problemOf, type FieldProblem } from "./problem";
+import type { FieldValues, StoredRecord } from "./record";
+
+type Shape = Record<string, z.ZodType>;
+
+interface KindRules {
+  name: string;
+  /** What may hold it. */
+  parents: ("account" | "asset" | "project")[];
+  /** What a project's contributor may do. "own" is any change to what they wrote themselves. */
+  contributor?: "read" | "write" | "own";
+  /** Texts whose losing version is kept when two phones edit them. */
+  longTexts?: string[];
+  /** Fields that name another record, with the kinds that it may be. */
+  references?: Record<string, string[]>;
+  /** References that may lead to another asset or project. */
+  farReferences?: string[];
+  /** The reference whose deletion deletes this record too. */
+  heldBy?: string;
+  /** Fields that only the server writes. */
+  serverFields?: string[];
+  /** Only the server writes these records. */
+  serverOnly?: boolean;
+  /** The allowance that a record counts against, if any. */
+  quota?: (record: StoredRecord) => string | null;
+  /** Rules that depend on the date. */
+  check?: (fields: FieldValues, today: Day) => FieldProblem | null;
+}
+
+export interface Kind<S extends Shape = Shape> extends KindRules {
+  shape: S;
+  defaults: FieldValues;
+}
+
+export type FieldsOf<K extends Kind> = z.output<z.ZodObject<K["shape"]>>;
+export type NewFieldsOf<K extends Kind> = z.input<z.ZodObject<K["shape"]>>;
+/** A record's fields with their defaults filled in, for reading. */
+export type Item<K extends Kind> = FieldsOf<K> & { id: string; record: StoredRecord };
+
+export function defineKind<S extends Shape>(rules: KindRules & { shape: S }): Kind<S> {
+  const defaulted = Object.entries(rules.shape).filter(([, schema]) => schema.def.type === "default");
+  return {
+    ...rules,
+    defaults: Object.fromEntries(defaulted.map(([name, schema]) => [name, schema.parse(undefined)])),
+  };
+}
+
+export const itemOf = <K extends Kind>(kind: K, record: StoredRecord): Item<K> =>
+  ({ ...kind.defaults, ...record.fields, id: record.id, record }) as Item<K>;
+
+export const itemsOf = <K extends Kind>(kind: K, records: StoredRecord[]): Item<K>[] =>
+  records.filter((record) => record.kind === kind.name).map((record) => itemOf(kind, record));
+
+export function findProblem(
+  kind: Kind,
+  fields: FieldValues,
+  isNew: boolean,
+  today: Day,
+): FieldProblem | null {
+  for (const [field, value] of Object.entries(fields)) {
+    const schema = Object.hasOwn(kind.shape, field) ? kind.shape[field] : undefined;
+    if (!schema) return { field, code: "unknown_field" };
+    const issue = schema.safeParse(value).error?.issues[0];
+    if (issue) return { field, ...problemOf(issue) };
+  }
+  const missing =
+    isNew && Object.keys(kind.shape).find((field) => !(field in fields || field in kind.defaults));
+  return missing ? { field: missing, code: "required" } : (kind.check?.(fields, today) ?? null);
+}

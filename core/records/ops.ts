@@ -1,0 +1,77 @@
+// The three things that can happen to a record. Rules return lists of these, and each list is one change.
+import * as z from "zod";
+import type { Day } from "../dates/day";
+import { stamp } from "../sync/stamp";
+import type { FieldsOf, Item, Kind, NewFieldsOf } from "./kind";
+import { address, addressOf, fieldValues, stampOf, type Address, type FieldValues } from "./record";
+
+export const op = z.discriminatedUnion("op", [
+  address.extend({
+    op: z.literal("create"),
+    fields: fieldValues,
+    /** Given only when a phone offers an existing record to a restored server. */
+    created: stamp.optional(),
+    stamps: z.record(z.string(), stamp).optional(),
+  }),
+  address.extend({
+    op: z.literal("edit"),
+    fields: fieldValues,
+    /** For each long text, the stamp of the version that the editor started from. */
+    bases: z.record(z.string(), z.string().max(40)).optional(),
+  }),
+  address.extend({ op: z.literal("delete") }),
+]);
+export type Op = z.infer<typeof op>;
+
+/** What rules need from the outside world. */
+export interface RuleContext {
+  today: Day;
+  userId: string;
+  newId: () => string;
+}
+
+export type Home = Pick<Address, "assetId" | "projectId">;
+export const IN_ACCOUNT: Home = { assetId: null, projectId: null };
+export const inAsset = (assetId: string): Home => ({ assetId, projectId: null });
+
+export const isSameValue = (a: unknown, b: unknown): boolean => {
+  if (typeof a !== "object" || typeof b !== "object" || !a || !b) return a === b;
+  const keys = new Set([...Object.keys(a), ...Object.keys(b)]);
+  return [...keys].every((key) => isSameValue((a as FieldValues)[key], (b as FieldValues)[key]));
+};
+
+export function create<K extends Kind>(kind: K, id: string, home: Home, fields: NewFieldsOf<K>): Op {
+  const given = Object.entries(fields).filter(
+    ([name, value]) => value !== undefined && (value || value !== kind.defaults[name]),
+  );
+  const { assetId, projectId } = home;
+  return { op: "create", id, kind: kind.name, assetId, projectId, fields: Object.fromEntries(given) };
+}
+
+/** Holds only what differs from `item`, which is the record as the user saw it. Empty if nothing does. */
+export function edit<K extends Kind>(kind: K, item: Item<K>, patch: Partial<FieldsOf<K>>): Op[] {
+  const changed = Object.entries(patch).filter(
+    ([name, value]) => value !== undefined && !isSameValue(value, (item as FieldValues)[name]),
+  );
+  if (!changed.length) return [];
+  const texts = changed.map(([name]) => name).filter((name) => kind.longTexts?.includes(name));
+  const bases = Object.fromEntries(texts.map((name) => [name, stampOf(item.record, name)]));
+  return [
+    {
+      op: "edit",
+      ...addressOf(item.record),
+      fields: Object.fromEntries(changed),
+      ...(texts.length && { bases }),
+    },
+  ];
+}
+
+export const remove = (target: Address): Op => ({ op: "delete", ...addressOf(target) });
+
+/** Takes back a change that created records and edited `before`. */
+export const undoOf = (ops: Op[], before: FieldValues): Op[] =>
+  ops.map((op) =>
+    op.op === "edit"
+      ? { ...op, fields: Object.fromEntries(Object.keys(op.fields).map((field) => [field, before[field]])) }
+      : remove(op),
+  );

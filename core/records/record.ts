@@ -1,0 +1,43 @@
+// A record as it is stored and synced. Fields and kinds that this version does not know pass through intact.
+import * as z from "zod";
+import { stamp, type Stamp } from "../sync/stamp";
+
+const id = z.string().regex(/^[\w:-]{1,64}$/);
+
+/** Where a record lives. None of this ever changes. An asset and a project each name themselves. */
+export const address = z.object({
+  id,
+  kind: z.string().regex(/^\w{1,32}$/),
+  assetId: id.nullable(),
+  projectId: id.nullable(),
+});
+export type Address = z.infer<typeof address>;
+
+export const fieldValues = z.record(z.string(), z.unknown());
+export type FieldValues = z.infer<typeof fieldValues>;
+
+export const storedRecord = address.extend({
+  fields: fieldValues,
+  created: stamp,
+  /** Only the fields edited since creation. */
+  stamps: z.record(z.string(), stamp),
+  deleted: z.literal(true).optional(),
+});
+export type StoredRecord = z.infer<typeof storedRecord>;
+
+export const addressOf = ({ id, kind, assetId, projectId }: Address): Address => ({
+  id,
+  kind,
+  assetId,
+  projectId,
+});
+
+/** The empty stamp, older than all others, stands for a field that was never written. */
+export const stampOf = (record: StoredRecord, field: string): Stamp =>
+  record.stamps[field] ?? (field in record.fields ? record.created : "");
+
+/** The id of the project or asset that holds a record, or null if the account holds it. */
+export function parentIdOf({ id, assetId, projectId }: Address): string | null {
+  if (projectId && projectId !== id) return projectId;
+  return assetId !== id ? assetId : null;
+}

@@ -1,0 +1,100 @@
+// Decides one change without touching a database: the records that it writes, or why it is refused.
+import { dayFromNumber } from "../dates/day";
+import { findProblem, type Kind } from "../records/kind";
+import { kindNamed } from "../records/kinds";
+import { create, isSameValue, type Op } from "../records/ops";
+import { addressOf, parentIdOf, type StoredRecord } from "../records/record";
+import { canRead, canReferTo, canWrite, isWellPlaced, referencesIn, type Writer } from "./access";
+import type { Change, Refusal } from "./contract";
+import { lostTextKind, textsLostTo } from "./lostText";
+import { applyOp, newestStampIn } from "./merge";
+import { deviceOf, nextStamp, timeOf, type Stamp } from "./stamp";
+
+export interface Court {
+  writer: Writer;
+  now: number;
+  newId: () => string;
+  /** The owner's record with this id, or "foreign" if another account has the id. */
+  find: (id: string) => StoredRecord | "foreign" | undefined;
+}
+export type Verdict = { refusal: Refusal } | { writes: Map<string, StoredRecord> };
+
+export function judgeChange(change: Change, court: Court): Verdict {
+  const writes = new Map<string, StoredRecord>();
+  const view: Court = { ...court, find: (id) => writes.get(id) ?? court.find(id) };
+
+  for (const op of change.ops) {
+    const existing = view.find(op.id);
+    if (existing === "foreign" || (existing && !canRead(court.writer, existing))) {
+      return { refusal: { code: "not_found" } };
+    }
+    const refusal = refusalOf(op, existing, view);
+    if (refusal) return { refusal };
+
+    const stamp = clamp(change.stamp, existing, court.now);
+    for (const lost of existing ? textsLostTo(existing, op, stamp) : []) {
+      const fields = { ...lost, recordId: op.id, authorId: court.writer.userId };
+      const kept = applyOp(undefined, create(lostTextKind, court.newId(), op, fields), stamp);
+      if (kept) writes.set(kept.id, kept);
+    }
+    const merged = applyOp(existing, withClampedStamps(op, court.now), stamp);
+    if (merged && !isSameValue(merged, existing)) writes.set(op.id, merged);
+  }
+  return { writes };
+}
+
+function refusalOf(op: Op, existing: StoredRecord | undefined, court: Court): Refusal | null {
+  const kind = kindNamed(op.kind);
+  if (!kind) return { code: "invalid", problem: { field: "kind", code: "invalid" } };
+  const hasMoved = existing && !isSameValue(addressOf(existing), addressOf(op));
+  if (hasMoved || !isWellPlaced(court.writer, kind, op) || !canWrite(court.writer, kind, op, existing)) {
+    return { code: "forbidden" };
+  }
+  if (op.op === "delete") return null;
+  if (existing?.deleted) return op.op === "edit" ? { code: "deleted" } : null;
+  if (!existing && op.op === "edit") return { code: "not_found" };
+
+  // It is already tomorrow in some of the world.
+  const today = dayFromNumber(Math.floor(court.now / 86_400_000) + 1);
+  const problem = findProblem(kind, op.fields, !existing, today);
+  return problem
+    ? { code: "invalid", problem }
+    : (parentRefusal(op, court) ?? referenceRefusal(kind, op, court));
+}
+
+function parentRefusal(op: Op, court: Court): Refusal | null {
+  const parentId = parentIdOf(op);
+  if (!parentId) return null;
+  const parent = court.find(parentId);
+  if (!parent || parent === "foreign" || parent.assetId !== op.assetId) return { code: "not_found" };
+  if (parentId === op.projectId && parent.projectId !== parentId) return { code: "not_found" };
+  return parent.deleted ? { code: "deleted" } : null;
+}
+
+function referenceRefusal(kind: Kind, op: Op & { op: "create" | "edit" }, court: Court): Refusal | null {
+  for (const [field, id] of referencesIn(kind, op.fields)) {
+    const target = court.find(id);
+    if (!target || target === "foreign" || !canReferTo(court.writer, kind, field, op, target)) {
+      return { code: "not_found" };
+    }
+    if (target.deleted && field === kind.heldBy) return { code: "deleted" };
+  }
+  return null;
+}
+
+/** A stamp from the future would win for ever, so it counts as written now. */
+const clamp = (stamp: Stamp, existing: StoredRecord | undefined, now: number): Stamp =>
+  timeOf(stamp) > now ? nextStamp(existing ? newestStampIn(existing) : "", now, deviceOf(stamp)) : stamp;
+
+function withClampedStamps(op: Op, now: number): Op {
+  if (op.op !== "create" || !(op.created || op.stamps)) return op;
+  const stamps = Object.entries(op.stamps ?? {}).map(([field, stamp]) => [
+    field,
+    clamp(stamp, undefined, now),
+  ]);
+  return {
+    ...op,
+    created: op.created && clamp(op.created, undefined, now),
+    stamps: Object.fromEntries(stamps),
+  };
+}

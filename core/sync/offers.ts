@@ -1,0 +1,43 @@
+// After a server is restored from a backup, a phone offers it every record again, with the old stamps.
+import type { Kind } from "../records/kind";
+import { kindNamed, KINDS } from "../records/kinds";
+import { remove, type Op } from "../records/ops";
+import { addressOf, type StoredRecord } from "../records/record";
+
+const rankOf = (kindName: string): number => KINDS.findIndex(({ name }) => name === kindName);
+
+function offerOf(record: StoredRecord, takes: (field: string) => boolean): Op & { op: "create" } {
+  const only = <T>(values: Record<string, T>): Record<string, T> =>
+    Object.fromEntries(Object.entries(values).filter(([field]) => takes(field)));
+  return {
+    op: "create",
+    ...addressOf(record),
+    created: record.created,
+    fields: only(record.fields),
+    stamps: only(record.stamps),
+  };
+}
+
+const pointsAhead = (kind: Kind, field: string): boolean =>
+  !!kind.references?.[field]?.some((target) => rankOf(target) > rankOf(kind.name));
+
+/** Each op is sent as a change of its own, so that one refusal costs nothing else. */
+export function offersOf(records: StoredRecord[]): Op[] {
+  const offered = records.flatMap((record) => {
+    const kind = kindNamed(record.kind);
+    // Deletions and archived assets go first, to free the room that newer assets need.
+    const rank = record.deleted ? -1 : rankOf(record.kind) + (kind?.quota?.(record) ? 0.5 : 0);
+    return kind && !kind.serverOnly ? [{ record, kind, rank }] : [];
+  });
+  offered.sort((a, b) => a.rank - b.rank);
+  return [
+    ...offered.map(({ record, kind }) =>
+      record.deleted
+        ? remove(record)
+        : offerOf(record, (field) => !kind.serverFields?.includes(field) && !pointsAhead(kind, field)),
+    ),
+    ...offered
+      .map(({ record, kind }) => offerOf(record, (field) => pointsAhead(kind, field)))
+      .filter(({ fields }) => Object.keys(fields).length),
+  ];
+}

@@ -1,0 +1,11 @@
+const NAME_LIMIT = 60;
+
+/** A user's words as a file name that every system accepts, and that cannot leave its folder. */
+export function fileNameFrom(words: string, fallback: string): string {
+  const cleaned = [...words.replace(/[\p{Cc}\p{Cf}\p{Cs}<>:"/\\|?*#%]+/gu, " ").replace(/\s+/g, " ")].slice(
+    0,
+    NAME_LIMIT,
+  );
+  const name = cleaned.join("").replace(/^[\s.]+|[\s.]+$/g, "");
+  return /^(con|prn|aux|nul|com\d|lpt\d)?$/i.test(name) ? fallback : name;
+}

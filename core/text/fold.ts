@@ -1,0 +1,14 @@
+// Text reduced to its letters and digits, so that "Citroën DS 21" meets "citroen ds21".
+const UNDECOMPOSED: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ı: "i" };
+
+export const fold = (text: string): string =>
+  text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]+/gu, "")
+    .replace(/[ßæœøłđı]/g, (letter) => UNDECOMPOSED[letter] ?? letter);
+
+export const foldedWords = (text: string): string[] => text.split(/\s+/).map(fold).filter(Boolean);
+
+/** Orders by code unit, which is right for days, stamps and folded text, and faster than a collator. */
+export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
