@@ -1,0 +1,73 @@
+import {
+  account,
+  forgotRequest,
+  RESEND_WAIT_SECONDS,
+  resetRequest,
+  signInRequest,
+  signUpRequest,
+  tokenReply,
+  verifyRequest,
+} from "@restoration/core/accounts/contract";
+import type { FastifyRequest } from "fastify";
+import type { Api } from "../http/api";
+import { ApiError } from "../http/errors";
+import { countTry } from "../http/throttle";
+import { subscriptionOf } from "../plans/subscriptions";
+import type { Services } from "../services";
+import { CODE_LIFE_MS, redeemCode, sendCode } from "./codes";
+import { endSession, signedIn, startSession } from "./sessions";
+import { checkPassword, createUser, finishReset, markVerified, startReset } from "./users";
+
+export function addAccountRoutes(api: Api, services: Services): void {
+  const withSession = { onRequest: signedIn(services) };
+  const open = {
+    onRequest: async (request: FastifyRequest): Promise<void> => {
+      if (!services.settings.local) await countTry(services, "accountCallsFromAddress", request.ip);
+    },
+  };
+  const response = { 200: tokenReply };
+
+  api.post("/auth/sign-up", { ...open, schema: { body: signUpRequest, response } }, async ({ body }) => {
+    const user = await createUser(services, body);
+    await sendCode(services, user, "verify");
+    return startSession(services, user.id);
+  });
+
+  api.post("/auth/sign-in", { ...open, schema: { body: signInRequest, response } }, async ({ body, ip }) => {
+    const user = await checkPassword(services, body, ip);
+    if (!user.verified) await sendCode(services, user, "verify", CODE_LIFE_MS);
+    return startSession(services, user.id);
+  });
+
+  api.post("/auth/verify", { ...withSession, schema: { body: verifyRequest } }, async ({ user, body }) => {
+    if (!user.verified) await redeemCode(services, user.id, "verify", body.code);
+    await markVerified(services, user);
+    return {};
+  });
+
+  api.post("/auth/resend", withSession, async ({ user }) => {
+    if (user.verified || (await sendCode(services, user, "verify"))) return {};
+    throw new ApiError(429, "resend_too_soon", `Wait ${RESEND_WAIT_SECONDS} seconds between codes.`);
+  });
+
+  api.post("/auth/forgot", { ...open, schema: { body: forgotRequest } }, async ({ body }) => {
+    await startReset(services, body.email);
+    return {};
+  });
+
+  api.post("/auth/reset", { ...open, schema: { body: resetRequest, response } }, async ({ body }) =>
+    startSession(services, (await finishReset(services, body)).id),
+  );
+
+  api.post("/auth/sign-out", withSession, async (request) => {
+    await endSession(services, request);
+    return {};
+  });
+
+  api.get("/me", { ...withSession, schema: { response: { 200: account } } }, async ({ user }) => ({
+    id: user.id,
+    email: user.email,
+    emailVerified: !!user.verified,
+    subscription: await subscriptionOf(services, user.id),
+  }));
+}

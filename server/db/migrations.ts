@@ -1,0 +1,46 @@
+// Numbered migrations. A released one is never edited: a change to the tables is a new entry.
+import { sql, type Migration } from "kysely";
+
+const OWNED_BY_USER = "text not null references users (id) on delete cascade";
+
+const STATEMENTS: Record<string, string[]> = {
+  "001": [
+    `create table meta (key text primary key, value text not null)`,
+    `create table users (
+      id text primary key, email text not null unique, password_hash text not null,
+      verified integer not null, counter bigint not null, created_at bigint not null)`,
+    `create table sessions (token_hash text primary key, user_id ${OWNED_BY_USER}, created_at bigint not null)`,
+    `create index sessions_by_user on sessions (user_id)`,
+    `create table codes (
+      user_id ${OWNED_BY_USER}, purpose text not null, code_hash text not null,
+      sent_at bigint not null, tries integer not null, primary key (user_id, purpose))`,
+    `create table throttles (key text primary key, tries integer not null, resets_at bigint not null)`,
+    `create index throttles_by_reset on throttles (resets_at)`,
+    `create table subscriptions (
+      user_id ${OWNED_BY_USER} primary key, store text not null, purchase_id text not null,
+      plan text not null, period text not null, state text not null,
+      renews_at bigint, trial_ends_at bigint, checked_at bigint not null, unique (store, purchase_id))`,
+    `create table records (
+      id text primary key, kind text not null, owner_id ${OWNED_BY_USER},
+      asset_id text, project_id text, holder_id text, quota text,
+      seq bigint not null, deleted integer not null, body text not null)`,
+    `create unique index records_by_owner on records (owner_id, seq)`,
+    `create index records_by_asset on records (asset_id)`,
+    `create index records_by_project on records (project_id, seq) where project_id is not null`,
+    `create index records_by_holder on records (holder_id) where holder_id is not null`,
+    `create index records_by_quota on records (owner_id, quota) where quota is not null`,
+    `create table outcomes (
+      user_id ${OWNED_BY_USER}, change_id text not null, refusal text, primary key (user_id, change_id))`,
+  ],
+};
+
+export const MIGRATIONS: Record<string, Migration> = Object.fromEntries(
+  Object.entries(STATEMENTS).map(([name, statements]): [string, Migration] => [
+    name,
+    {
+      up: async (db) => {
+        for (const statement of statements) await sql.raw(statement).execute(db);
+      },
+    },
+  ]),
+);

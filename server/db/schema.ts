@@ -1,0 +1,55 @@
+// The tables. Times are milliseconds and flags are 0 or 1, so that SQLite and PostgreSQL run the same queries.
+import type { Entitlement } from "@restoration/core/plans/entitlement";
+import type { Kysely } from "kysely";
+
+export interface UserRow {
+  id: string;
+  email: string;
+  password_hash: string;
+  verified: number;
+  /** The last number given to any of this owner's records. Writers lock this row. */
+  counter: number;
+  created_at: number;
+}
+
+export interface RecordRow {
+  id: string;
+  kind: string;
+  owner_id: string;
+  asset_id: string | null;
+  project_id: string | null;
+  /** The record whose deletion deletes this one, besides its asset and project. */
+  holder_id: string | null;
+  /** The allowance that it counts against. */
+  quota: string | null;
+  seq: number;
+  deleted: number;
+  /** The record as JSON, exactly as phones receive it. */
+  body: string;
+}
+
+export interface SubscriptionRow {
+  user_id: string;
+  store: string;
+  purchase_id: string;
+  plan: Entitlement["plan"];
+  period: Entitlement["period"];
+  state: Entitlement["state"];
+  renews_at: number | null;
+  trial_ends_at: number | null;
+  checked_at: number;
+}
+
+export interface Tables {
+  meta: { key: string; value: string };
+  users: UserRow;
+  sessions: { token_hash: string; user_id: string; created_at: number };
+  codes: { user_id: string; purpose: "verify" | "reset"; code_hash: string; sent_at: number; tries: number };
+  throttles: { key: string; tries: number; resets_at: number };
+  subscriptions: SubscriptionRow;
+  records: RecordRow;
+  /** What became of each change, so that a resend has no second effect. */
+  outcomes: { user_id: string; change_id: string; refusal: string | null };
+}
+
+export type Database = Kysely<Tables>;

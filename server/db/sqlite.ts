@@ -1,0 +1,49 @@
+// The embedded database, set up so that an acknowledged write survives a power cut.
+import Sqlite from "better-sqlite3";
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+} from "kysely";
+import { mkdirSync } from "node:fs";
+import path from "node:path";
+
+export const databaseFileOf = (dataDir: string): string => path.join(dataDir, "tracker.sqlite");
+
+class ImmediateDriver extends SqliteDriver {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database });
+  }
+
+  /** Taking the write lock at once makes a second writer wait instead of fail. */
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+
+  /** SQLite has already rolled back after a full disk, and a second try would hide that error. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function sqliteDialect(dataDir: string): Dialect {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new Sqlite(databaseFileOf(dataDir), { timeout: 10_000 });
+  database.pragma("journal_mode = WAL");
+  database.pragma("synchronous = FULL");
+  database.pragma("foreign_keys = ON");
+  database.pragma("secure_delete = ON");
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new ImmediateDriver(database),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+}

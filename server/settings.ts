@@ -1,0 +1,43 @@
+// The server's settings, read from the environment and checked before anything starts.
+import path from "node:path";
+import * as z from "zod";
+
+const urlWith = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be a URL such as ${example}` });
+
+const environment = z.object({
+  PORT: z.coerce.number({ error: "must be a port number" }).int().min(0).max(65_535).default(8080),
+  HOST: z.string().default("127.0.0.1"),
+  DATA_DIR: z
+    .string()
+    .default("data")
+    .transform((folder) => path.resolve(folder)),
+  DATABASE_URL: urlWith(/^postgres(ql)?$/, "postgres://user:password@host/database").optional(),
+  SMTP_URL: urlWith(/^smtps?$/, "smtps://user:password@mail.example.com").optional(),
+  MAIL_FROM: z.string().includes("@", { error: "must be an e-mail address" }).optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(",").map((address) => address.trim()))
+    .pipe(
+      z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must list IP addresses or CIDR ranges")),
+    )
+    .optional(),
+});
+
+export type Settings = z.output<typeof environment> & {
+  /** Local mode prints mail in the terminal and takes simulated purchases. */
+  local: boolean;
+};
+
+/** A fault that the operator can mend, shown without a stack trace. */
+export class OperatorError extends Error {}
+
+export function readSettings(env: NodeJS.ProcessEnv, local: boolean): Settings {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ""));
+  const { data, error } = environment.safeParse(given);
+  if (error)
+    throw new OperatorError(
+      error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join("\n"),
+    );
+  return { ...data, local };
+}

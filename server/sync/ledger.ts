@@ -1,0 +1,176 @@
+// One owner's records, locked for the length of a transaction. Every write to a record goes through here.
+import { attachmentKind } from "@restoration/core/attachments/attachment";
+import { kindNamed } from "@restoration/core/records/kinds";
+import type { FieldValues, StoredRecord } from "@restoration/core/records/record";
+import { applyOp, newestStampIn, tombstoneOf } from "@restoration/core/sync/merge";
+import { nextStamp, type Stamp } from "@restoration/core/sync/stamp";
+import { signedOut } from "../accounts/sessions";
+import { chunksOf } from "../db/chunks";
+import type { Database, RecordRow } from "../db/schema";
+import type { Services } from "../services";
+
+export const recordOf = ({ body }: Pick<RecordRow, "body">): StoredRecord => JSON.parse(body) as StoredRecord;
+
+export const quotaOf = (record: StoredRecord | "foreign" | undefined): string | null =>
+  (record && record !== "foreign" && !record.deleted && kindNamed(record.kind)?.quota?.(record)) || null;
+
+function holderOf({ kind, fields }: StoredRecord): string | null {
+  const holder = fields[kindNamed(kind)?.heldBy ?? ""];
+  return typeof holder === "string" ? holder : null;
+}
+
+export class Ledger {
+  private readonly known = new Map<string, StoredRecord | "foreign" | undefined>();
+  private readonly unsaved = new Map<string, StoredRecord>();
+  private readonly counts = new Map<string, number>();
+  private readonly deletedFiles: string[] = [];
+
+  private constructor(
+    readonly trx: Database,
+    readonly ownerId: string,
+    private counter: number,
+    private readonly now: () => number,
+  ) {}
+
+  /** The lock orders an owner's writes, so a pull never skips one and a limit cannot be raced. */
+  static async use<T>(services: Services, ownerId: string, work: (ledger: Ledger) => Promise<T>): Promise<T> {
+    const { result, deletedFiles } = await services.db.transaction().execute(async (trx) => {
+      const owner = await trx
+        .updateTable("users")
+        .set((row) => ({ counter: row.ref("counter") }))
+        .where("id", "=", ownerId)
+        .returning("counter")
+        .executeTakeFirst();
+      if (!owner) throw signedOut();
+      const ledger = new Ledger(trx, ownerId, owner.counter, services.now);
+      const result = await work(ledger);
+      await ledger.save();
+      return { result, deletedFiles: ledger.deletedFiles };
+    });
+    await Promise.all(deletedFiles.map((key) => services.files.remove(ownerId, key)));
+    return result;
+  }
+
+  async load(ids: string[]): Promise<void> {
+    for (const chunk of chunksOf([...new Set(ids)].filter((id) => !this.known.has(id)))) {
+      for (const id of chunk) this.known.set(id, undefined);
+      const rows = await this.trx
+        .selectFrom("records")
+        .select(["id", "owner_id", "body"])
+        .where("id", "in", chunk)
+        .execute();
+      for (const row of rows)
+        this.known.set(row.id, row.owner_id === this.ownerId ? recordOf(row) : "foreign");
+    }
+  }
+
+  readonly find = (id: string): StoredRecord | "foreign" | undefined => this.known.get(id);
+
+  /** The owner's record with this id, which must have been loaded. */
+  own(id: string): StoredRecord | undefined {
+    const record = this.known.get(id);
+    return record === "foreign" ? undefined : record;
+  }
+
+  async count(quota: string): Promise<number> {
+    const known = this.counts.get(quota);
+    if (known !== undefined) return known;
+    await this.save();
+    const { total } = await this.trx
+      .selectFrom("records")
+      .select((query) => query.fn.countAll<number>().as("total"))
+      .where("owner_id", "=", this.ownerId)
+      .where("quota", "=", quota)
+      .executeTakeFirstOrThrow();
+    this.counts.set(quota, total);
+    return total;
+  }
+
+  /** Writes records; a tombstone also deletes all that its record held. */
+  async write(records: StoredRecord[]): Promise<void> {
+    for (const record of records) {
+      this.recount(quotaOf(this.known.get(record.id)), -1);
+      this.recount(quotaOf(record), 1);
+      this.known.set(record.id, record);
+      this.unsaved.set(record.id, record);
+      if (record.deleted && record.kind === attachmentKind.name) this.deletedFiles.push(record.id);
+    }
+    for (const chunk of chunksOf(records.filter((record) => record.deleted))) await this.deleteHeldBy(chunk);
+  }
+
+  /** A stamp for the server's own write, later than all that `record` has. */
+  stampAfter(record?: StoredRecord): Stamp {
+    return nextStamp(record ? newestStampIn(record) : "", this.now(), "server");
+  }
+
+  async edit(record: StoredRecord, fields: FieldValues): Promise<StoredRecord> {
+    const edited = applyOp(record, { ...record, op: "edit", fields }, this.stampAfter(record)) ?? record;
+    this.known.set(record.id, record);
+    await this.write([edited]);
+    return edited;
+  }
+
+  private recount(quota: string | null, by: number): void {
+    const count = quota ? this.counts.get(quota) : undefined;
+    if (quota && count !== undefined) this.counts.set(quota, count + by);
+  }
+
+  private async deleteHeldBy(tombstones: StoredRecord[]): Promise<void> {
+    await this.save();
+    const ids = tombstones.map(({ id }) => id);
+    const rows = await this.trx
+      .selectFrom("records")
+      .select(["owner_id", "body"])
+      .where((row) =>
+        row.or([row("asset_id", "in", ids), row("project_id", "in", ids), row("holder_id", "in", ids)]),
+      )
+      .where("deleted", "=", 0)
+      .execute();
+    const held = rows.filter((row) => row.owner_id === this.ownerId).map(recordOf);
+    for (const record of held) this.known.set(record.id, record);
+    await this.write(held.map((record) => tombstoneOf(record, this.stampAfter())));
+  }
+
+  private async save(): Promise<void> {
+    if (!this.unsaved.size) return;
+    const rows = [...this.unsaved.values()].map((record): RecordRow => ({
+      id: record.id,
+      kind: record.kind,
+      owner_id: this.ownerId,
+      asset_id: record.assetId,
+      project_id: record.projectId,
+      holder_id: holderOf(record),
+      quota: quotaOf(record),
+      seq: ++this.counter,
+      deleted: record.deleted ? 1 : 0,
+      body: JSON.stringify(record),
+    }));
+    this.unsaved.clear();
+    for (const chunk of chunksOf(rows)) {
+      const { numInsertedOrUpdatedRows } = await this.trx
+        .insertInto("records")
+        .values(chunk)
+        .onConflict((conflict) =>
+          conflict
+            .column("id")
+            .doUpdateSet(({ ref }) => ({
+              holder_id: ref("excluded.holder_id"),
+              quota: ref("excluded.quota"),
+              seq: ref("excluded.seq"),
+              deleted: ref("excluded.deleted"),
+              body: ref("excluded.body"),
+            }))
+            .where("records.owner_id", "=", this.ownerId),
+        )
+        .executeTakeFirstOrThrow();
+      // The retry will find the id taken, and refuse that one change.
+      if (Number(numInsertedOrUpdatedRows) !== chunk.length)
+        throw new Error("Another account took a record's id.");
+    }
+    await this.trx
+      .updateTable("users")
+      .set({ counter: this.counter })
+      .where("id", "=", this.ownerId)
+      .execute();
+  }
+}

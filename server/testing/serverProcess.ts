@@ -1,0 +1,49 @@
+// The built server in a process of its own, as users run it.
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+export const CLI = path.resolve("dist/cli.mjs");
+export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), "tracker-"));
+
+export async function startServerProcess(env = {}, args = ["serve", "--local"]) {
+  const dataDir = env.DATA_DIR ?? scratchFolder();
+  const child = spawn(process.execPath, [CLI, ...args], {
+    env: { PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...env },
+  });
+  const exited = once(child, "exit");
+  let output = "";
+  const url = await new Promise<string>((resolve, reject) => {
+    const listen = (chunk) => {
+      output += chunk;
+      const ready = /Ready at (\S+)/.exec(output);
+      if (ready) resolve(ready[1]);
+    };
+    child.stdout.on("data", listen);
+    child.stderr.on("data", listen);
+    exited.then(() => reject(new Error(output)));
+  });
+  const mailsTo = (email) => output.split("\nMail to ").filter((mail) => mail.startsWith(`${email}:`));
+
+  return {
+    url,
+    dataDir,
+    pid: child.pid,
+    output: () => output,
+    mailsTo,
+    /** The code in the newest mail, once more than `seen` have been printed. */
+    async codeFor(email, seen = 0) {
+      for (let waits = 0; waits < 500 && mailsTo(email).length <= seen; waits++)
+        await new Promise((next) => setTimeout(next, 20));
+      return /Your code is (\d{6})/.exec(mailsTo(email).at(-1))[1];
+    },
+    async stop(signal = "SIGTERM") {
+      child.kill(signal);
+      const [code] = await exited;
+      if (!env.DATA_DIR) rmSync(dataDir, { recursive: true, force: true });
+      return code;
+    },
+  };
+}
