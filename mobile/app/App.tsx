@@ -1,0 +1,64 @@
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { useColorScheme, View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ThemeProvider } from "styled-components/native";
+import { ICON_FONTS } from "../components/Icon";
+import { KeyboardProvider } from "../components/keyboard";
+import { PromptHost } from "../components/PromptHost";
+import { Page } from "../components/Screen";
+import { ToastHost } from "../components/ToastHost";
+import { COLUMN_WIDTH, PALETTES } from "../constants/theme";
+import { useSession } from "../data/session";
+import { usePrompts } from "../hooks/prompts";
+import { useSplashUntil } from "../services/splash";
+import { CrashBoundary } from "../views/trouble/CrashBoundary";
+import { UnopenedView } from "../views/trouble/UnopenedView";
+import { SignedInNavigator } from "./SignedInNavigator";
+import { WelcomeNavigator } from "./WelcomeNavigator";
+
+const FONTS = { Inter_500Medium, Inter_700Bold, ...ICON_FONTS };
+
+function SessionScreens(): ReactElement | null {
+  const session = useSession();
+  switch (session.phase) {
+    case "starting":
+      return null;
+    case "signedOut":
+    case "unverified":
+      return <WelcomeNavigator key={session.phase} session={session} />;
+    case "unopened":
+      return <UnopenedView error={session.error} />;
+    case "ready":
+      return <SignedInNavigator key={session.user.id} workspace={session.workspace} />;
+  }
+}
+
+export function App(): ReactElement {
+  const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
+  const [hasFonts, fontError] = useFonts(FONTS);
+  const hasSession = useSession(({ phase }) => phase !== "starting");
+  const isShown = useSplashUntil((hasFonts || !!fontError) && hasSession);
+  const hasPrompt = usePrompts(({ prompt }) => !!prompt);
+  return (
+    <ThemeProvider theme={palette}>
+      <StatusBar style="auto" />
+      <Page>
+        <SafeAreaProvider
+          style={{ width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center", overflow: "hidden" }}
+        >
+          <KeyboardProvider>
+            <View style={{ flex: 1 }} aria-hidden={hasPrompt} {...{ inert: hasPrompt }}>
+              <CrashBoundary>{isShown && <SessionScreens />}</CrashBoundary>
+            </View>
+            <ToastHost />
+            <PromptHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </Page>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,74 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useEffect, useState, type ReactElement } from "react";
+import type { Routes } from "../constants/routes";
+import type { Workspace } from "../data/workspace";
+import { queryClientFor } from "../hooks/useRecords";
+import { WorkspaceContext } from "../hooks/useWorkspace";
+import { AssetTabs } from "./AssetTabs";
+import { HomeTabs } from "./HomeTabs";
+import { later, loadLaterScreens, route, type Route } from "./laterScreens";
+import { DOCUMENT_TITLE, LINKING } from "./linking";
+import { CARD, SHEET, useNavigationTheme } from "./navigationLook";
+
+type Screens = Partial<Record<keyof Routes, Route>>;
+
+const CARDS: Screens = {
+  Home: HomeTabs,
+  Asset: route(AssetTabs),
+  AssetNew: route(later("AssetNewView")),
+  AssetEdit: route(later("AssetEditView")),
+  Logbook: route(later("LogbookView")),
+  Paper: route(later("PaperView")),
+  Dossier: route(later("DossierView")),
+  InsuranceSchedule: route(later("InsuranceScheduleView")),
+  Job: route(later("JobView")),
+  FirstDates: route(later("FirstDatesView")),
+  Plan: route(later("PlanView")),
+  NotSaved: route(later("NotSavedView")),
+  Reminders: route(later("RemindersView")),
+  StandardLists: route(later("StandardListsView")),
+};
+
+const SHEETS: Screens = {
+  FactEdit: route(later("FactEditView")),
+  EntryEdit: route(later("EntryEditView")),
+  ActivityEdit: route(later("ActivityEditView")),
+  Postpone: route(later("PostponeView")),
+  Renew: route(later("RenewView")),
+  ExpiryEdit: route(later("ExpiryEditView")),
+  LayUp: route(later("LayUpView")),
+  Meter: route(later("MeterView")),
+  TemplateEdit: route(later("TemplateEditView")),
+};
+
+// Long enough for the collection to be drawn first.
+const LOAD_DELAY_MS = 150;
+const Stack = createStackNavigator<Routes>();
+
+const screensOf = (screens: Screens): ReactElement[] =>
+  Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name as keyof Routes} component={component} />
+  ));
+
+export function SignedInNavigator({ workspace }: { workspace: Workspace }): ReactElement {
+  const [queryClient] = useState(() => queryClientFor(workspace.store));
+  const theme = useNavigationTheme();
+  useEffect(() => {
+    const timer = setTimeout(loadLaterScreens, LOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <WorkspaceContext value={workspace}>
+      <QueryClientProvider client={queryClient}>
+        <NavigationContainer theme={theme} linking={LINKING} documentTitle={DOCUMENT_TITLE}>
+          <Stack.Navigator screenOptions={CARD}>
+            {screensOf(CARDS)}
+            <Stack.Group screenOptions={SHEET}>{screensOf(SHEETS)}</Stack.Group>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </QueryClientProvider>
+    </WorkspaceContext>
+  );
+}

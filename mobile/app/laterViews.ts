@@ -1,0 +1,28 @@
+export { ForgotPasswordView } from "../views/welcome/ForgotPasswordView";
+export { SignInView, SignUpView } from "../views/welcome/CredentialsView";
+export { VerifyView } from "../views/welcome/VerifyView";
+
+export { AssetEditView, AssetNewView } from "../views/asset/AssetEditView";
+export { FactEditView } from "../views/asset/FactEditView";
+export { InfoView } from "../views/asset/InfoView";
+export { EntryEditView } from "../views/logbook/EntryEditView";
+export { LogbookView } from "../views/logbook/LogbookView";
+export { PaperView } from "../views/papers/PaperView";
+export { DossierView } from "../views/documents/DossierView";
+export { InsuranceScheduleView } from "../views/documents/InsuranceScheduleView";
+
+export { ActivityEditView } from "../views/maintenance/ActivityEditView";
+export { DueView } from "../views/due/DueView";
+export { ExpiryEditView, RenewView } from "../views/maintenance/RenewalViews";
+export { FirstDatesView } from "../views/maintenance/FirstDatesView";
+export { JobView } from "../views/maintenance/JobView";
+export { LayUpView } from "../views/maintenance/LayUpView";
+export { MaintenanceView } from "../views/maintenance/MaintenanceView";
+export { MeterView } from "../views/maintenance/MeterView";
+export { PostponeView } from "../views/maintenance/PostponeView";
+
+export { NotSavedView } from "../views/settings/NotSavedView";
+export { PlanView } from "../views/plan/PlanView";
+export { RemindersView } from "../views/settings/RemindersView";
+export { SettingsView } from "../views/settings/SettingsView";
+export { StandardListsView, TemplateEditView } from "../views/settings/StandardListViews";

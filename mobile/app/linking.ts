@@ -1,0 +1,42 @@
+// The address of each screen, so that in a browser Back and Reload work.
+import type { LinkingOptions } from "@react-navigation/native";
+import type { Routes } from "../constants/routes";
+
+export const DOCUMENT_TITLE = { formatter: (): string => "Restoration Tracker" };
+
+const ASSET_TABS = {
+  path: "asset/:assetId",
+  screens: { Info: "info", Photos: "photos", Maintenance: "maintenance", AssetProjects: "projects" },
+};
+
+export const LINKING: LinkingOptions<Routes> = {
+  prefixes: ["restorationtracker://"],
+  config: {
+    initialRouteName: "Home",
+    screens: {
+      Home: { screens: { Collection: "", Due: "due", Projects: "projects", Settings: "settings" } },
+      AssetNew: "new-asset",
+      Asset: ASSET_TABS,
+      AssetEdit: "asset/:assetId/edit",
+      FactEdit: "asset/:assetId/fact",
+      Logbook: "asset/:assetId/logbook",
+      EntryEdit: "asset/:assetId/entry",
+      Paper: "paper/:paperId",
+      Dossier: "asset/:assetId/dossier",
+      InsuranceSchedule: "insurance-schedule",
+      Job: "asset/:assetId/job/:jobId",
+      ActivityEdit: "asset/:assetId/activity",
+      Postpone: "asset/:assetId/postpone/:activityId",
+      Renew: "asset/:assetId/renew/:renewal",
+      ExpiryEdit: "asset/:assetId/expiry/:renewal",
+      LayUp: "asset/:assetId/lay-up",
+      Meter: "asset/:assetId/meter",
+      FirstDates: "asset/:assetId/first-dates",
+      Plan: "plan",
+      NotSaved: "not-saved",
+      Reminders: "reminders",
+      StandardLists: "standard-lists",
+      TemplateEdit: "standard-lists/:type",
+    },
+  },
+};

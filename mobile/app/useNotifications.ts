@@ -1,0 +1,42 @@
+// Asks for permission once there is something to remind of, and answers taps on notifications.
+import { useNavigation } from "@react-navigation/native";
+import { openJobsOf } from "@restoration/core/maintenance/job";
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { readAssetFile } from "../data/queries/assets";
+import { attempt } from "../hooks/prompts";
+import { useMarkDone } from "../hooks/useMarkDone";
+import { useWorkspace } from "../hooks/useWorkspace";
+import { deviceStorage } from "../services/deviceStorage";
+import type { NoticeResponse } from "../services/reminders/reminderScheduler";
+
+const ASKED_KEY = "askedToNotify";
+
+export function useNotifications(): void {
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const markDone = useMarkDone();
+
+  const shouldAsk = useStore(
+    workspace.reminderStatus,
+    (status) => !!status?.hasJobs && status.permission === "undetermined",
+  );
+  useEffect(() => {
+    if (!shouldAsk || deviceStorage.get(ASKED_KEY)) return;
+    deviceStorage.set(ASKED_KEY, true);
+    void attempt(() => workspace.askToNotify());
+  }, [shouldAsk, workspace]);
+
+  useEffect(() => {
+    const respond = async ({ job, action }: NoticeResponse): Promise<void> => {
+      if (!job) return navigation.navigate("Home", { screen: "Due" }, { pop: true });
+      navigation.navigate("Job", { assetId: job.assetId, jobId: job.id });
+      if (action !== "markDone") return;
+      const file = await workspace.store.use((sql) => readAssetFile(sql, job.assetId));
+      // If its date has moved since the notification was planned, the job has been dealt with already.
+      const current = file && openJobsOf(file).find(({ id, due }) => id === job.id && due === job.due);
+      if (current) await markDone([current]);
+    };
+    return workspace.options.scheduler.onResponse((response) => void attempt(() => respond(response)));
+  }, [markDone, navigation, workspace]);
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import styled from "styled-components/native";
+import type { IconName } from "../constants/icons";
+import { RADIUS, SPACE, type Colour } from "../constants/theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+export const CHIP_TONES = {
+  overdue: { fill: "danger", text: "dangerText", icon: "alert-circle" },
+  due: { fill: "due", text: "dueText", icon: "time" },
+  upcoming: { fill: "idle", text: "text", icon: "calendar" },
+  paused: { fill: "button", text: "text", icon: "snow" },
+  good: { fill: "confirm", text: "text", icon: undefined },
+  active: { fill: "active", text: "text", icon: undefined },
+  plain: { fill: "idle", text: "text", icon: undefined },
+} as const satisfies Record<string, { fill: Colour; text: Colour; icon?: IconName }>;
+
+const Body = styled.View<{ $fill: Colour }>`
+  flex-direction: row;
+  align-items: center;
+  flex-shrink: 1;
+  gap: ${SPACE.tiny}px;
+  padding: ${SPACE.tiny}px ${SPACE.medium}px;
+  border-radius: ${RADIUS.chip}px;
+  background-color: ${({ theme, $fill }) => theme[$fill]};
+`;
+
+interface Props {
+  label: string;
+  /** Follows the label, and is never cut short. */
+  suffix?: string;
+  tone?: keyof typeof CHIP_TONES;
+}
+
+export function Chip({ label, suffix, tone = "plain" }: Props): ReactElement {
+  const { fill, text, icon } = CHIP_TONES[tone];
+  return (
+    <Body $fill={fill}>
+      {icon && <Icon name={icon} size={13} colour={text} />}
+      <Text variant="small" colour={text} numberOfLines={suffix ? 1 : undefined} style={{ flexShrink: 1 }}>
+        {label}
+      </Text>
+      {!!suffix && <Text variant="small" colour={text} style={{ flexShrink: 0 }}>{`· ${suffix}`}</Text>}
+    </Body>
+  );
+}

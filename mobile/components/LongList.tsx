@@ -1,0 +1,30 @@
+// A list that draws only what is in view, and syncs when pulled.
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { SPACE } from "../constants/theme";
+import { useWorkspace } from "../hooks/useWorkspace";
+
+const PADDING = { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.tiny, paddingBottom: SPACE.huge * 2 };
+const STAYS_AT_TOP = { disabled: true };
+
+export function LongList<T>(props: FlashListProps<T>): ReactElement {
+  const workspace = useWorkspace();
+  const [isRefreshing, setRefreshing] = useState(false);
+  const refresh = async (): Promise<void> => {
+    setRefreshing(true);
+    await workspace.sync.run();
+    setRefreshing(false);
+  };
+  return (
+    <FlashList
+      contentContainerStyle={PADDING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={STAYS_AT_TOP}
+      onEndReachedThreshold={2}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      {...props}
+    />
+  );
+}

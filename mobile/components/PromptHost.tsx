@@ -1,0 +1,68 @@
+// Shows the current menu or question over the whole app.
+import { t } from "@lingui/core/macro";
+import { useEffect, type ReactElement } from "react";
+import { BackHandler, Keyboard, Platform } from "react-native";
+import { SPACE } from "../constants/theme";
+import { usePrompts, type Action } from "../hooks/prompts";
+import { Column } from "./Box";
+import { Button } from "./Button";
+import { Rows } from "./Card";
+import { ListRow } from "./ListRow";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+
+function cancel(): true {
+  usePrompts.getState().prompt?.onCancel?.();
+  usePrompts.setState({ prompt: null });
+  return true;
+}
+
+function choose({ onPress }: Action): unknown {
+  usePrompts.setState({ prompt: null });
+  return onPress();
+}
+
+export function PromptHost(): ReactElement | null {
+  const prompt = usePrompts((state) => state.prompt);
+  useEffect(() => {
+    if (!prompt || Platform.OS === "web") return;
+    Keyboard.dismiss();
+    const listener = BackHandler.addEventListener("hardwareBackPress", cancel);
+    return () => listener.remove();
+  }, [prompt]);
+  if (!prompt) return null;
+
+  const { title, message, actions, cancelLabel = t`Cancel`, onCancel } = prompt;
+  return (
+    <Sheet key={title} title={title} onClose={cancel}>
+      {!!message && <Text style={{ paddingHorizontal: SPACE.tiny }}>{message}</Text>}
+      {onCancel ? (
+        <Column gap="small">
+          {actions.map((action) => (
+            <Button
+              key={action.label}
+              label={action.label}
+              tone={action.tone}
+              isTall
+              onPress={() => choose(action)}
+            />
+          ))}
+          <Button label={cancelLabel} tone="quiet" onPress={cancel} />
+        </Column>
+      ) : (
+        <Rows>
+          {actions.map((action) => (
+            <ListRow
+              key={action.label}
+              label={action.label}
+              icon={action.icon}
+              colour={action.tone === "danger" ? "dangerText" : undefined}
+              mark={null}
+              onPress={() => choose(action)}
+            />
+          ))}
+        </Rows>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+// One quiet line, shown only when some work is not on the server.
+import { plural, t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { SPACE } from "../constants/theme";
+import { waitingIn } from "../data/store/outbox";
+import { useNotSavedCount } from "../hooks/useNotSaved";
+import { useWorkspace } from "../hooks/useWorkspace";
+import { ApiFailure } from "../services/api/client";
+import { useIsOnline } from "../services/network";
+import { failureWords } from "../utils/failureWords";
+import { dotted } from "../utils/format";
+import { ListRow } from "./ListRow";
+import { Text } from "./Text";
+
+export function SyncLine(): ReactElement | null {
+  const navigation = useNavigation();
+  const { store, syncStatus, cabinet } = useWorkspace();
+  const isOnline = useIsOnline();
+  const failure = useStore(syncStatus, (status) => status.failure);
+  const isStalled = !isOnline || !!failure;
+  const changes = useStore(store.state, ({ outbox }) => (isStalled ? waitingIn(outbox).length : 0));
+  const waiting =
+    changes + useStore(cabinet.uploads, (uploads) => (isStalled && !changes ? uploads.length : 0));
+  const notSaved = useNotSavedCount();
+
+  if (notSaved) {
+    const label = plural(notSaved, { one: "# change was not saved", other: "# changes were not saved" });
+    return (
+      <ListRow
+        label={label}
+        icon="alert-circle"
+        colour="dangerText"
+        onPress={() => navigation.navigate("NotSaved")}
+      />
+    );
+  }
+  if (!isStalled) return null;
+  const isUnreachable = failure instanceof ApiFailure && failure.code === "unreachable";
+  const cause = !isOnline
+    ? t`Offline`
+    : isUnreachable
+      ? t`The server cannot be reached`
+      : failureWords(failure);
+  return (
+    <Text variant="small" align="center" role="status" style={{ padding: SPACE.small }}>
+      {dotted(
+        cause,
+        waiting && plural(waiting, { one: "# change waiting to sync", other: "# changes waiting to sync" }),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,2 @@
+// A browser has its own pinch to zoom.
+export { Fragment as Zoomable } from "react";

@@ -1,0 +1,60 @@
+// Fields that are chosen, not typed.
+import { t } from "@lingui/core/macro";
+import { CURRENCIES } from "@restoration/core/money/currencies";
+import type { ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { Column, Row } from "../Box";
+import { CheckRow } from "../CheckRow";
+import { Pills, type Choice } from "../Pills";
+import { Select } from "../Select";
+import { Field, type FieldProps } from "./Field";
+import { DecimalField, type TextFieldProps } from "./TextField";
+
+type Props<T> = FieldProps & { choices: Choice<T>[]; onChoose?: (value: T) => void };
+
+function choiceField(Control: typeof Select) {
+  return function ChoiceField<T>({ name, choices, onChoose, ...words }: Props<T>): ReactElement {
+    const { field, fieldState } = useController({ name });
+    const choose = (value: T): void => {
+      field.onChange(value);
+      onChoose?.(value);
+    };
+    return (
+      <Field {...words} error={fieldState.error}>
+        <Control
+          label={words.label}
+          choices={choices}
+          value={field.value}
+          onChange={choose}
+          isInvalid={fieldState.invalid}
+        />
+      </Field>
+    );
+  };
+}
+
+export const SelectField = choiceField(Select);
+export const PillField = choiceField(Pills);
+
+export function CheckField({ name, label, hint }: FieldProps): ReactElement {
+  const { field } = useController({ name });
+  return <CheckRow label={label} detail={hint} isChecked={!!field.value} onChange={field.onChange} />;
+}
+
+export const CURRENCY_CHOICES: Choice<string>[] = CURRENCIES.map((code) => ({ value: code, label: code }));
+
+/** An amount, with its currency in the form's field `currencyName`. */
+export function MoneyField({
+  currencyName,
+  currencyLabel = t`Currency`,
+  ...amount
+}: TextFieldProps & { currencyName: string; currencyLabel?: string }): ReactElement {
+  return (
+    <Row align="flex-start">
+      <DecimalField fills {...amount} />
+      <Column style={{ width: 124 }}>
+        <SelectField name={currencyName} label={currencyLabel} choices={CURRENCY_CHOICES} />
+      </Column>
+    </Row>
+  );
+}

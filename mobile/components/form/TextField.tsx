@@ -1,0 +1,65 @@
+import { useContext, type ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { useMaskedInputProps, type Mask } from "react-native-mask-input";
+import { Input, type InputProps } from "../Input";
+import { Field, type FieldProps } from "./Field";
+import { SubmitContext } from "./SubmitContext";
+
+export interface TextFieldProps extends FieldProps, Omit<InputProps, "ref"> {
+  mask?: Mask;
+  /** The keyboard's return key submits the form. */
+  submits?: boolean;
+}
+
+export function TextField({
+  name,
+  label,
+  hint,
+  fills,
+  mask,
+  submits,
+  onChangeText,
+  ...input
+}: TextFieldProps): ReactElement {
+  const { field, fieldState } = useController({ name });
+  const submit = useContext(SubmitContext);
+  const masked = useMaskedInputProps({
+    mask,
+    value: field.value,
+    onChangeText: (text) => {
+      field.onChange(text);
+      onChangeText?.(text);
+    },
+  });
+  return (
+    <Field label={label} hint={hint} fills={fills} error={fieldState.error}>
+      <Input
+        ref={field.ref}
+        aria-label={label}
+        isInvalid={fieldState.invalid}
+        value={masked.value}
+        onChangeText={masked.onChangeText}
+        onBlur={field.onBlur}
+        onSubmitEditing={submits ? submit : undefined}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+/** For numbers and codes, which the keyboard must not "correct". */
+export const IDENTIFIER: Partial<TextFieldProps> = {
+  autoCapitalize: "characters",
+  autoCorrect: false,
+  autoComplete: "off",
+};
+
+// Signs and grouping marks are let in, so that a mistake gets a message and is not silently changed.
+const decimalMask = (text = ""): RegExp[] => Array<RegExp>(text.length).fill(/[\d.,'’\s−-]/);
+
+export const DecimalField = (props: TextFieldProps): ReactElement => (
+  <TextField inputMode="decimal" mask={decimalMask} {...props} />
+);
+export const WholeNumberField = (props: TextFieldProps): ReactElement => (
+  <TextField inputMode="numeric" {...props} />
+);

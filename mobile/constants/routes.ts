@@ -1,0 +1,50 @@
+// Every screen and what it is opened with. Parameters are text, because in a browser they are its address.
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { AssetType } from "@restoration/core/assets/asset";
+import type { EntryType, Renewal } from "@restoration/core/logbook/entry";
+
+type OfAsset<More = unknown> = { assetId: string } & More;
+
+export type HomeTabs = Record<"Collection" | "Due" | "Projects" | "Settings", undefined>;
+export type AssetTabs = Record<"Info" | "Photos" | "Maintenance" | "AssetProjects", undefined>;
+
+export type Routes = {
+  SignUp: undefined;
+  SignIn: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  Verify: undefined;
+
+  Home: NavigatorScreenParams<HomeTabs> | undefined;
+  Asset: OfAsset<{ screen?: keyof AssetTabs }>;
+  AssetNew: undefined;
+  AssetEdit: OfAsset;
+  FactEdit: OfAsset<{ factId?: string }>;
+  Logbook: OfAsset<{ filter?: string }>;
+  EntryEdit: OfAsset<{ entryId?: string; type?: EntryType; activityId?: string }>;
+  Paper: { paperId: string };
+  Dossier: OfAsset;
+  InsuranceSchedule: undefined;
+
+  Job: OfAsset<{ jobId: string }>;
+  ActivityEdit: OfAsset<{ activityId?: string }>;
+  Postpone: OfAsset<{ activityId: string }>;
+  Renew: OfAsset<{ renewal: Renewal }>;
+  ExpiryEdit: OfAsset<{ renewal: Renewal }>;
+  LayUp: OfAsset;
+  Meter: OfAsset;
+  FirstDates: OfAsset;
+
+  Plan: undefined;
+  NotSaved: undefined;
+  Reminders: undefined;
+  StandardLists: { type?: AssetType } | undefined;
+  TemplateEdit: { type: AssetType; template?: string };
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- this is how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

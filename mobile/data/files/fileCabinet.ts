@@ -1,0 +1,115 @@
+// The bytes behind attachment records: adding them, fetching them, and clearing away what nothing needs.
+import { attachmentKind, type Attachment } from "@restoration/core/attachments/attachment";
+import { itemsOf } from "@restoration/core/records/kind";
+import type { Op } from "@restoration/core/records/ops";
+import type { StoredRecord } from "@restoration/core/records/record";
+import { createStore } from "zustand/vanilla";
+import { ApiFailure, type Api } from "../../services/api/client";
+import type { FileSize, LocalFiles } from "../../services/files/localFiles";
+import { withChanges } from "../store/changes";
+import type { RecordStore } from "../store/recordStore";
+import { deleteRows, selectJson } from "../store/sql";
+import type { FileRef } from "../store/summaries";
+import { queueUpload, readUploads, type Upload } from "./uploads";
+
+export interface NewFile {
+  id: string;
+  bytes: Uint8Array;
+  thumbnail?: Uint8Array;
+}
+
+export class FileCabinet {
+  /** The files whose bytes only this phone has. */
+  readonly uploads = createStore<Upload[]>(() => []);
+  private readonly arriving = new Set<string>();
+  private readonly fetching = new Map<string, Promise<void>>();
+  private readonly kept = new Set<string>();
+
+  constructor(
+    private readonly store: RecordStore,
+    private readonly api: Pick<Api, "download">,
+    readonly files: LocalFiles,
+  ) {}
+
+  readonly refreshUploads = async (): Promise<void> =>
+    this.uploads.setState(await this.store.use(readUploads), true);
+
+  /** The bytes are stored first, so that no record is ever without them. `ops` creates their records. */
+  async add(added: NewFile[], ops: Op[]): Promise<void> {
+    try {
+      for (const { id, bytes, thumbnail } of added) {
+        this.arriving.add(id);
+        await this.files.write(id, "full", bytes);
+        if (thumbnail) await this.files.write(id, "thumbnail", thumbnail);
+      }
+      await this.store.transact(async (state, sql) => {
+        for (const { id } of added) await queueUpload(sql, id);
+        return { outbox: withChanges(this.store, state, [ops]) };
+      });
+    } finally {
+      for (const { id } of added) this.arriving.delete(id);
+    }
+    if (added.length) await this.refreshUploads();
+  }
+
+  async retryUpload(id: string): Promise<void> {
+    await this.store.use((sql) => queueUpload(sql, id));
+    await this.refreshUploads();
+  }
+
+  /** Downloads the file unless the phone has it. */
+  fetch({ id, storageKey }: FileRef, size: FileSize): Promise<void> {
+    const key = id + size;
+    const download = async (): Promise<void> => {
+      if (await this.files.has(id, size)) return;
+      if (!storageKey) throw new ApiFailure("not_uploaded", 404);
+      await this.files.write(id, size, await this.api.download(storageKey, size));
+    };
+    const underWay = this.fetching.get(key) ?? download().finally(() => this.fetching.delete(key));
+    this.fetching.set(key, underWay);
+    return underWay;
+  }
+
+  async read(file: FileRef, size: FileSize): Promise<Uint8Array> {
+    await this.fetch(file, size);
+    return this.files.read(file.id, size);
+  }
+
+  /** Papers and covers must open in a barn, so they are fetched ahead. Albums are fetched as they are viewed. */
+  async keepOffline(): Promise<void> {
+    const covers = await this.store.use((sql) =>
+      selectJson<FileRef>(sql, "select body -> 'cover' as json from cards where json is not null"),
+    );
+    const papers = (await this.attachments()).filter(({ place }) => place !== "album");
+    const photos = papers.filter(({ mediaType }) => mediaType === "image/jpeg");
+    for (const [size, wanted] of [
+      ["thumbnail", [...covers, ...photos]],
+      ["full", [...papers, ...covers]],
+    ] as const) {
+      for (const file of wanted.filter(({ id, storageKey }) => storageKey && !this.kept.has(id + size))) {
+        await this.fetch(file, size).catch((error: unknown) => {
+          if (!(error instanceof ApiFailure) || error.isPassing) throw error;
+        });
+        this.kept.add(file.id + size);
+      }
+    }
+  }
+
+  /** Bytes that belong to a refused change are unsent work, and stay. */
+  async sweep(): Promise<void> {
+    const held = (await this.files.listIds()).filter((id) => !this.arriving.has(id));
+    if (!held.length) return;
+    const needed = new Set((await this.attachments()).map(({ id }) => id));
+    for (const { change } of this.store.state.getState().outbox)
+      for (const { id } of change.ops) needed.add(id);
+    const stale = held.filter((id) => !needed.has(id));
+    await this.store.use((sql) => deleteRows(sql, "uploads", "id", stale));
+    for (const id of stale) await this.files.remove(id);
+    await this.refreshUploads();
+  }
+
+  private async attachments(): Promise<Attachment[]> {
+    const query = "select shown as json from records where kind = 'attachment' and live";
+    return itemsOf(attachmentKind, await this.store.use((sql) => selectJson<StoredRecord>(sql, query)));
+  }
+}

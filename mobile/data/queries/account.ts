@@ -1,0 +1,25 @@
+// The few records that belong to the account as a whole.
+import { preferencesKind, type Preferences } from "@restoration/core/accounts/preferences";
+import { listItemKind, type ListItem } from "@restoration/core/maintenance/ownLists";
+import { itemsOf } from "@restoration/core/records/kind";
+import type { StoredRecord } from "@restoration/core/records/record";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import { selectJson } from "../store/sql";
+
+export interface AccountRecords {
+  preferences: Preferences;
+  listItems: ListItem[];
+}
+
+export const accountRecordsOf = (records: StoredRecord[]): AccountRecords => ({
+  preferences: itemsOf(preferencesKind, records)[0] ?? (preferencesKind.defaults as Preferences),
+  listItems: itemsOf(listItemKind, records),
+});
+
+export const readAccountRecords = async (sql: SqlDriver): Promise<AccountRecords> =>
+  accountRecordsOf(
+    await selectJson(
+      sql,
+      "select shown as json from records where project_id is null and asset_id is null and live",
+    ),
+  );

@@ -1,0 +1,43 @@
+// Whole assets, read from their records.
+import { assetKind, type Asset } from "@restoration/core/assets/asset";
+import { assetFileOf, type AssetFile } from "@restoration/core/assets/assetFile";
+import { itemsOf } from "@restoration/core/records/kind";
+import type { StoredRecord } from "@restoration/core/records/record";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import { selectJson } from "../store/sql";
+
+export const readAssetFile = async (sql: SqlDriver, assetId: string): Promise<AssetFile | null> =>
+  assetFileOf(
+    await selectJson(
+      sql,
+      "select shown as json from records where project_id is null and asset_id = ? and live",
+      [assetId],
+    ),
+  );
+
+/** Every asset, archived ones too, by name. */
+export const readAssets = async (sql: SqlDriver): Promise<Asset[]> =>
+  itemsOf(
+    assetKind,
+    await selectJson<StoredRecord>(
+      sql,
+      "select shown as json from cards join records using (id) order by sort_name",
+    ),
+  );
+
+export const readInsurers = (sql: SqlDriver): Promise<string[]> =>
+  selectJson(
+    sql,
+    `select distinct shown -> '$.fields.insurer' as json from cards join records using (id) where json != '""' order by json`,
+  );
+
+/** The active assets by name, each with only its valuations and its attachments. */
+export async function readValuedAssets(sql: SqlDriver): Promise<AssetFile[]> {
+  const groups = await selectJson<StoredRecord[]>(
+    sql,
+    `select (select '[' || group_concat(shown) || ']' from records where project_id is null and asset_id = cards.id and live
+               and (kind in ('asset', 'attachment') or (kind = 'entry' and shown ->> '$.fields.type' = 'valuation'))) as json
+     from cards where archived = 0 order by sort_name`,
+  );
+  return groups.flatMap((records) => assetFileOf(records) ?? []);
+}

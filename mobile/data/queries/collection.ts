@@ -1,0 +1,112 @@
+// The Collection screen's list and totals.
+import type { AssetType } from "@restoration/core/assets/asset";
+import type { Day } from "@restoration/core/dates/day";
+import type { Job } from "@restoration/core/maintenance/job";
+import { totalsByCurrency, type Money } from "@restoration/core/money/money";
+import { foldedWords } from "@restoration/core/text/fold";
+import type { SqlDriver, SqlValue } from "../../services/database/sqlDriver";
+import { selectJson } from "../store/sql";
+import type { AssetCard } from "../store/summaries";
+
+const ORDERS = {
+  name: "sort_name",
+  nextDue: "next_due nulls last, sort_name",
+  year: "year nulls last, sort_name",
+  // Amounts in different currencies cannot be compared, so each currency is kept together.
+  value: "currency is not :currency, currency nulls last, value desc, sort_name",
+};
+export type CollectionSort = keyof typeof ORDERS;
+export const COLLECTION_SORTS = Object.keys(ORDERS) as CollectionSort[];
+
+export interface CollectionFilter {
+  search: string;
+  show: AssetType | "all" | "archived";
+  sort: CollectionSort;
+  /** Sorts first among values. */
+  currency: string;
+}
+
+export interface CollectionRow {
+  card: AssetCard;
+  /** Its most urgent job. */
+  next: Job | null;
+}
+
+export function readCollection(
+  sql: SqlDriver,
+  filter: CollectionFilter,
+  today: Day,
+  limit: number,
+): Promise<CollectionRow[]> {
+  const { show, sort, currency } = filter;
+  const words = foldedWords(filter.search);
+  // A search looks in the archive too: whoever types a chassis number wants it found.
+  const conditions = [
+    show === "archived" ? "archived = 1" : words.length ? "1" : "archived = 0",
+    "?3 in ('all', 'archived', type)",
+    words.length
+      ? `id in (select asset_id from search where not exists (select 1 from json_each(?4) where not instr(words, value)))`
+      : "?4 is not null",
+  ];
+  const params: SqlValue[] = [
+    today,
+    limit,
+    show,
+    JSON.stringify(words),
+    ...(sort === "value" ? [currency] : []),
+  ];
+  return selectJson(
+    sql,
+    `select '{"card":' || body || ',"next":' || coalesce((
+       select body from jobs where asset_id = page.id
+       order by overdue_from > ?1, remind_from > ?1, overdue_from, critical desc limit 1), 'null') || '}' as json
+     from (select id, body from cards where ${conditions.join(" and ")}
+           order by archived, ${ORDERS[sort].replace(":currency", "?5")} limit ?2) as page`,
+    params,
+  );
+}
+
+export interface Shelf {
+  show: CollectionFilter["show"];
+  count: number;
+  totals: Money[];
+}
+
+/** How many assets there are, and what they are worth: in all, of each type, and in the archive. */
+export async function readShelves(sql: SqlDriver): Promise<Shelf[]> {
+  const rows = await sql.all<{
+    archived: number;
+    type: AssetType;
+    currency: string | null;
+    count: number;
+    hundredths: number;
+  }>(
+    "select archived, type, currency, count(*) as count, total(value) as hundredths from cards group by 1, 2, 3",
+    [],
+  );
+  const shelf = (show: Shelf["show"], held: typeof rows): Shelf => ({
+    show,
+    count: held.reduce((sum, { count }) => sum + count, 0),
+    totals: totalsByCurrency(
+      held.flatMap(({ currency, hundredths }) => (currency ? [{ currency, hundredths }] : [])),
+    ),
+  });
+  const active = rows.filter(({ archived }) => !archived);
+  return [
+    shelf("all", active),
+    ...[...new Set(active.map(({ type }) => type))].map((type) =>
+      shelf(
+        type,
+        active.filter((row) => row.type === type),
+      ),
+    ),
+    shelf(
+      "archived",
+      rows.filter(({ archived }) => archived),
+    ),
+  ];
+}
+
+/** The assets that count against the plan. */
+export const readActiveCount = async (sql: SqlDriver): Promise<number> =>
+  (await readShelves(sql))[0]?.count ?? 0;

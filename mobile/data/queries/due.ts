@@ -1,0 +1,64 @@
+// Every asset's open jobs.
+import type { AssetType } from "@restoration/core/assets/asset";
+import type { Day } from "@restoration/core/dates/day";
+import type { Job } from "@restoration/core/maintenance/job";
+import type { Remindable } from "@restoration/core/reminders/plan";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import { LIST, selectJson } from "../store/sql";
+
+export type DueJob = Job & { assetName: string; assetType: AssetType };
+
+const withAssets = (jobs: string): string =>
+  `select json_set(job.body, '$.assetName', cards.body ->> 'name', '$.assetType', cards.type) as json
+   from (${jobs}) as job cross join cards on cards.id = job.asset_id`;
+
+// `statusOf`, as conditions that the index can answer.
+const BY_URGENCY = [
+  "overdue_from <= ?1",
+  "overdue_from > ?1 and remind_from <= ?1",
+  "overdue_from > ?1 and remind_from > ?1",
+];
+
+/** Overdue jobs, then due ones, then the rest by date. */
+export async function readDueJobs(
+  sql: SqlDriver,
+  today: Day,
+  criticalOnly: boolean,
+  limit: number,
+): Promise<DueJob[]> {
+  let jobs: DueJob[] = [];
+  for (const condition of BY_URGENCY) {
+    if (jobs.length >= limit) break;
+    const page = `select asset_id, body from jobs where ${condition} and critical >= ?2 order by overdue_from, critical desc limit ?3`;
+    jobs = jobs.concat(
+      await selectJson<DueJob>(sql, withAssets(page), [today, Number(criticalOnly), limit - jobs.length]),
+    );
+  }
+  return jobs;
+}
+
+export async function readDueCount(sql: SqlDriver, today: Day): Promise<number> {
+  const [row] = await sql.all<{ count: number }>(
+    "select count(*) as count from jobs where remind_from <= ?",
+    [today],
+  );
+  return row?.count ?? 0;
+}
+
+export async function readRemindables(sql: SqlDriver): Promise<Remindable[]> {
+  const query =
+    "select json_array(id, critical, remind_from, overdue_from) as json from jobs order by overdue_from";
+  const rows = await selectJson<[string, number, Day, Day]>(sql, query);
+  return rows.map(([id, critical, remindFrom, overdueFrom]) => ({
+    id,
+    critical: !!critical,
+    remindFrom,
+    overdueFrom,
+  }));
+}
+
+export async function readDueJobsById(sql: SqlDriver, ids: string[]): Promise<Map<string, DueJob>> {
+  const chosen = `select asset_id, body from jobs where rowid in (select rowid from jobs where id in ${LIST})`;
+  const jobs = await selectJson<DueJob>(sql, withAssets(chosen), [JSON.stringify(ids)]);
+  return new Map(jobs.map((job) => [job.id, job]));
+}

@@ -1,0 +1,129 @@
+// Who is signed in, and their open workspace.
+import type { Account, Credentials, ResetRequest } from "@restoration/core/accounts/contract";
+import { randomUUID } from "expo-crypto";
+import { create } from "zustand";
+import { SERVER_URL } from "../services/api/address";
+import { createApi } from "../services/api/client";
+import { reportError, tagReports } from "../services/crashReports";
+import { deleteUserDatabase, openUserDatabase } from "../services/database/expoDriver";
+import { deviceStorage } from "../services/deviceStorage";
+import { openUserFiles } from "../services/files/userFiles";
+import { useIsOnline } from "../services/network";
+import { deviceScheduler } from "../services/reminders/deviceScheduler";
+import { readToken, writeToken } from "../services/tokenVault";
+import { conditionLabel, typeLabel } from "../utils/assetWords";
+import { wordNotice } from "../utils/noticeWords";
+import { RecordStore } from "./store/recordStore";
+import { storeSubscription } from "./sync/replies";
+import { Workspace } from "./workspace";
+
+type User = Pick<Account, "id" | "email" | "emailVerified">;
+
+export type Session =
+  | { phase: "starting" }
+  | { phase: "signedOut"; /** Whose session the server ended. */ endedFor?: string }
+  | { phase: "unverified"; user: User }
+  | { phase: "unopened"; user: User; error: unknown }
+  | { phase: "ready"; user: User; workspace: Workspace };
+
+export const useSession = create<Session>(() => ({ phase: "starting" }));
+const setSession = (session: Session): void => useSession.setState(session, true);
+
+// A screen may draw once more while the user is being signed out.
+const NOBODY: User = { id: "", email: "", emailVerified: false };
+export const useUser = (): User => useSession((session) => ("user" in session ? session.user : NOBODY));
+
+const USER_KEY = "user";
+let token: string | null = null;
+
+export const api = createApi({
+  baseUrl: SERVER_URL,
+  token: () => token,
+  // Records, unsent work and reminders all stay, for when this user signs in again.
+  onSignedOut: () => void leave({ isEnded: true }).catch(reportError),
+});
+
+async function enter(user: User, subscription?: Account["subscription"]): Promise<void> {
+  if (!user.emailVerified) return setSession({ phase: "unverified", user });
+  tagReports(user.id);
+  try {
+    const store = await RecordStore.open({
+      sql: await openUserDatabase(user.id),
+      userId: user.id,
+      now: () => Date.now(),
+      newId: randomUUID,
+      labelsOf: (asset) => [typeLabel(asset.type), conditionLabel(asset.condition)],
+    });
+    if (subscription) await storeSubscription(store, subscription);
+    const workspace = new Workspace({
+      store,
+      api,
+      wordNotice,
+      files: openUserFiles(user.id),
+      scheduler: deviceScheduler,
+      isOnline: useIsOnline.getState,
+      onError: reportError,
+    });
+    workspace.start();
+    setSession({ phase: "ready", user, workspace });
+  } catch (error) {
+    setSession({ phase: "unopened", user, error });
+  }
+}
+
+async function leave({ isEnded }: { isEnded: boolean }): Promise<void> {
+  const session = useSession.getState();
+  token = null;
+  deviceStorage.set(USER_KEY, undefined);
+  tagReports(null);
+  if ("user" in session)
+    setSession({ phase: "signedOut", endedFor: isEnded ? session.user.email : undefined });
+  await writeToken(null);
+  if (session.phase === "ready") await session.workspace.close();
+}
+
+export async function resumeSession(): Promise<void> {
+  const user = deviceStorage.get<User>(USER_KEY);
+  // The keychain outlives a reinstall, so a token without its user is cleared.
+  if (!user) await writeToken(null);
+  token = await readToken();
+  await (user && token ? enter(user) : setSession({ phase: "signedOut" }));
+}
+
+/** Nothing is remembered as signed in until the server has said who this is. */
+async function adopt(reply: { token: string | null }): Promise<void> {
+  token = reply.token;
+  const { subscription, ...user } = await api.me();
+  await writeToken(token);
+  deviceStorage.set(USER_KEY, user);
+  deviceStorage.set("hasSignedIn", true);
+  await enter(user, subscription);
+}
+
+export const hasSignedInBefore = (): boolean => !!deviceStorage.get("hasSignedIn");
+export const signUp = async (credentials: Credentials): Promise<void> => adopt(await api.signUp(credentials));
+export const signIn = async (credentials: Credentials): Promise<void> => adopt(await api.signIn(credentials));
+export const resetPassword = async (request: ResetRequest): Promise<void> => adopt(await api.reset(request));
+
+export async function verifyEmail(code: string): Promise<void> {
+  await api.verify(code);
+  await adopt({ token });
+}
+
+/** Leaves nothing of the user on this phone. */
+export async function clearPhone(): Promise<void> {
+  const session = useSession.getState();
+  await leave({ isEnded: false });
+  if (session.phase !== "ready") return;
+  const { id } = session.user;
+  for (const notice of await deviceScheduler.pending()) await deviceScheduler.cancel(notice.id);
+  deviceStorage.removeAll(id);
+  await session.workspace.cabinet.files.removeAll();
+  await deleteUserDatabase(id);
+}
+
+export async function signOut(): Promise<void> {
+  // Signing out must work with no signal too; the token is forgotten either way.
+  await api.signOut().catch(() => undefined);
+  await clearPhone();
+}

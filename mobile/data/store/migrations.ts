@@ -1,0 +1,40 @@
+// Numbered migrations of the phone's database. A released one is never edited: a change is a new entry.
+import type { SqlDriver } from "../../services/database/sqlDriver";
+
+const MIGRATIONS = [
+  `create table meta (key text primary key, value text not null);
+   create table records (
+     id text primary key, kind text not null, scope text not null, asset_id text, project_id text,
+     live integer not null, confirmed text, edited text,
+     shown text generated always as (coalesce(edited, confirmed)));
+   create index records_by_home on records (project_id, asset_id);
+   create table outbox (position integer primary key, item text not null);
+   create table uploads (id text primary key, attempts integer not null, retry_at integer not null, fault text);
+
+   create table cards (
+     id text primary key, archived integer not null, type text not null, sort_name text not null,
+     year integer, next_due text, value integer, currency text, body text not null);
+   create index cards_by_name on cards (archived, sort_name);
+   create index cards_by_type on cards (archived, type, currency, value);
+   create table search (asset_id text primary key, words text not null);
+   create table jobs (
+     id text not null, asset_id text not null, critical integer not null,
+     remind_from text not null, overdue_from text not null, body text not null);
+   create index jobs_by_asset on jobs (asset_id);
+   create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id);
+   create table project_cards (id text primary key, asset_id text not null, scope text not null, body text not null);
+   create index attachments on records (live) where kind = 'attachment';
+   create index lost_texts on records (live) where kind = 'lostText';`,
+];
+
+/** The database was written by a later version of the app. */
+export class NewerDatabaseError extends Error {}
+
+export async function migrate(sql: SqlDriver): Promise<void> {
+  const [row] = await sql.all<{ user_version: number }>("pragma user_version", []);
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
+  for (const [index, statements] of MIGRATIONS.entries()) {
+    if (index >= version) await sql.exec(`begin; ${statements} pragma user_version = ${index + 1}; commit`);
+  }
+}

@@ -1,0 +1,145 @@
+// The phone's records and outbox. Every write is one transaction, and they run one at a time.
+import { FREE_SUBSCRIPTION, type Subscription } from "@restoration/core/plans/plan";
+import type { Stamp } from "@restoration/core/sync/stamp";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import { readAccountRecords, type AccountRecords } from "../queries/account";
+import { migrate } from "./migrations";
+import type { OutboxItem } from "./outbox";
+import { rewriteRows, type Changed, type Touch } from "./rows";
+import { deleteRows, readMeta, replaceRows, selectJson, writeMeta } from "./sql";
+import type { LabelsOf } from "./summaries";
+
+/** What the phone knows of the server. */
+export interface SyncMemory {
+  device: string;
+  epoch: string | null;
+  cursors: Record<string, number>;
+  /** The server's clock less this phone's. */
+  clockOffset: number;
+  newestSeen: Stamp;
+  subscription: Subscription;
+  /** A pull has once run to its end. */
+  isFilled: boolean;
+}
+
+export interface StoreState {
+  outbox: OutboxItem[];
+  memory: SyncMemory;
+  account: AccountRecords;
+}
+
+/** What a transaction leaves behind. Records that the outbox gains or loses are worked out afresh by themselves. */
+export interface Outcome extends Partial<StoreState> {
+  touches?: Touch[];
+}
+
+export interface StoreOptions {
+  sql: SqlDriver;
+  userId: string;
+  now: () => number;
+  newId: () => string;
+  labelsOf: LabelsOf;
+}
+
+const touchesOf = ({ change, scope }: OutboxItem): Touch[] =>
+  change.ops.map((address) => ({ address, scope }));
+
+export class RecordStore {
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<(changed: Changed) => void>();
+
+  private constructor(
+    readonly options: StoreOptions,
+    readonly state: StoreApi<StoreState>,
+  ) {}
+
+  static async open(options: StoreOptions): Promise<RecordStore> {
+    const { sql, newId } = options;
+    await migrate(sql);
+    const outbox = await selectJson<OutboxItem>(sql, "select item as json from outbox order by position");
+    let memory = await readMeta<SyncMemory>(sql, "sync");
+    if (!memory) {
+      const device = newId().slice(0, 8);
+      memory = {
+        device,
+        epoch: null,
+        cursors: {},
+        clockOffset: 0,
+        newestSeen: "",
+        subscription: FREE_SUBSCRIPTION,
+        isFilled: false,
+      };
+      await writeMeta(sql, "sync", memory);
+    }
+    const state: StoreState = { outbox, memory, account: await readAccountRecords(sql) };
+    return new RecordStore(
+      options,
+      createStore(() => state),
+    );
+  }
+
+  /** Waits its turn, so that it never sees half of a write. */
+  use<T>(work: (sql: SqlDriver) => Promise<T>): Promise<T> {
+    const result = this.queue.then(() => work(this.options.sql));
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  transact(decide: (state: StoreState, sql: SqlDriver) => Outcome | Promise<Outcome>): Promise<void> {
+    return this.use(async (sql) => {
+      const before = this.state.getState();
+      await sql.exec("begin");
+      let after: StoreState;
+      let changed: Changed | null;
+      try {
+        const { touches = [], ...next } = await decide(before, sql);
+        after = { ...before, ...next };
+        changed = await this.save(sql, before, after, touches);
+        if (changed?.hasAccountRecords) after.account = await readAccountRecords(sql);
+        await sql.exec("commit");
+      } catch (error) {
+        // After some failures, such as a full disk, SQLite has rolled back already.
+        await sql.exec("rollback").catch(() => undefined);
+        throw error;
+      }
+      this.state.setState(after);
+      if (changed) for (const listener of this.listeners) listener(changed);
+    });
+  }
+
+  onChange(listener: (changed: Changed) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    this.listeners.clear();
+    return this.use((sql) => sql.close());
+  }
+
+  private async save(
+    sql: SqlDriver,
+    before: StoreState,
+    after: StoreState,
+    touches: Touch[],
+  ): Promise<Changed | null> {
+    const [had, has] = [new Set(before.outbox), new Set(after.outbox)];
+    const left = before.outbox.filter((item) => !has.has(item));
+    const joined = after.outbox.filter((item) => !had.has(item));
+    await deleteRows(
+      sql,
+      "outbox",
+      "position",
+      left.map(({ position }) => position),
+    );
+    await replaceRows(
+      sql,
+      "outbox",
+      joined.map((item) => ({ position: item.position, item: JSON.stringify(item) })),
+    );
+    if (after.memory !== before.memory) await writeMeta(sql, "sync", after.memory);
+    const all = [...left, ...joined].flatMap(touchesOf).concat(touches);
+    return all.length ? rewriteRows(sql, all, after.outbox, this.options.labelsOf) : null;
+  }
+}

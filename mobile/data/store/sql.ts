@@ -1,0 +1,43 @@
+// Helpers that move many rows in one statement, because each statement is a round trip to another thread.
+import type { SqlDriver, SqlValue } from "../../services/database/sqlDriver";
+
+/** A list parameter: `id in ${LIST}` with `JSON.stringify(ids)`. */
+export const LIST = "(select value from json_each(?))";
+
+export async function replaceRows(
+  sql: SqlDriver,
+  table: string,
+  rows: Record<string, SqlValue>[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  const values = columns.map((_, index) => `value ->> ${index}`);
+  await sql.run(
+    `insert or replace into ${table} (${columns.join()}) select ${values.join()} from json_each(?)`,
+    [JSON.stringify(rows.map(Object.values))],
+  );
+}
+
+export async function deleteRows(
+  sql: SqlDriver,
+  table: string,
+  column: string,
+  keys: SqlValue[],
+): Promise<void> {
+  if (keys.length) await sql.run(`delete from ${table} where ${column} in ${LIST}`, [JSON.stringify(keys)]);
+}
+
+/** Runs a query with one column of JSON, named `json`, and parses all of its rows at once. */
+export async function selectJson<T>(sql: SqlDriver, query: string, params: SqlValue[] = []): Promise<T[]> {
+  const [row] = await sql.all<{ rows: string | null }>(
+    `select group_concat(json) as rows from (${query})`,
+    params,
+  );
+  return JSON.parse(`[${row?.rows ?? ""}]`) as T[];
+}
+
+export const readMeta = async <T>(sql: SqlDriver, key: string): Promise<T | undefined> =>
+  (await selectJson<T>(sql, "select value as json from meta where key = ?", [key]))[0];
+
+export const writeMeta = (sql: SqlDriver, key: string, value: unknown): Promise<void> =>
+  sql.run("insert or replace into meta values (?, ?)", [key, JSON.stringify(value)]);

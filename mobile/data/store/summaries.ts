@@ -1,0 +1,102 @@
+// What lists read: a card, the open jobs and the search words of each asset, rebuilt whenever it changes.
+import type { Asset, AssetFields } from "@restoration/core/assets/asset";
+import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
+import { searchTextOf } from "@restoration/core/assets/searchText";
+import { newestValuation } from "@restoration/core/logbook/timeline";
+import { openJobsOf } from "@restoration/core/maintenance/job";
+import type { Money } from "@restoration/core/money/money";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import { deleteRows, replaceRows } from "./sql";
+
+export interface FileRef {
+  id: string;
+  storageKey: string | null;
+}
+
+export interface AssetCard extends Pick<
+  AssetFields,
+  "name" | "type" | "year" | "make" | "model" | "condition" | "archived" | "laidUpUntil"
+> {
+  id: string;
+  cover?: FileRef;
+  value?: Money;
+}
+
+/** The words that the app shows for an asset's type and condition, so that search finds them too. */
+export type LabelsOf = (asset: Asset) => string[];
+
+function cardOf(file: AssetFile): AssetCard {
+  const { id, name, type, year, make, model, condition, archived, laidUpUntil } = file.asset;
+  const photo = coverOf(file);
+  const cover = photo && { id: photo.id, storageKey: photo.storageKey };
+  return {
+    id,
+    name,
+    type,
+    year,
+    make,
+    model,
+    condition,
+    archived,
+    laidUpUntil,
+    cover,
+    value: newestValuation(file.entries)?.amount,
+  };
+}
+
+/** Sorts without regard to case or accents, and puts "Tractor 9" before "Tractor 10". */
+const sortNameOf = (name: string): string =>
+  name
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .replace(/\d+/g, (digits) => digits.padStart(8, "0"));
+
+/** `files` maps each changed asset to its file, or to null if it is gone. */
+export async function writeSummaries(
+  sql: SqlDriver,
+  files: Map<string, AssetFile | null>,
+  labelsOf: LabelsOf,
+): Promise<void> {
+  const gone = [...files].filter(([, file]) => !file).map(([id]) => id);
+  const live = [...files.values()].flatMap((file) =>
+    file ? [{ file, card: cardOf(file), jobs: openJobsOf(file) }] : [],
+  );
+  await deleteRows(sql, "cards", "id", gone);
+  await deleteRows(sql, "search", "asset_id", gone);
+  await deleteRows(sql, "jobs", "asset_id", [...files.keys()]);
+  await replaceRows(
+    sql,
+    "cards",
+    live.map(({ card, jobs }) => ({
+      id: card.id,
+      archived: Number(card.archived),
+      type: card.type,
+      sort_name: sortNameOf(card.name),
+      year: card.year,
+      next_due: jobs[0]?.overdueFrom ?? null,
+      value: card.value?.hundredths ?? null,
+      currency: card.value?.currency ?? null,
+      body: JSON.stringify(card),
+    })),
+  );
+  await replaceRows(
+    sql,
+    "search",
+    live.map(({ file }) => ({ asset_id: file.asset.id, words: searchTextOf(file, labelsOf(file.asset)) })),
+  );
+  await replaceRows(
+    sql,
+    "jobs",
+    live
+      .flatMap(({ jobs }) => jobs)
+      .map((job) => ({
+        id: job.id,
+        asset_id: job.assetId,
+        critical: Number(job.critical),
+        remind_from: job.remindFrom,
+        overdue_from: job.overdueFrom,
+        body: JSON.stringify(job),
+      })),
+  );
+}

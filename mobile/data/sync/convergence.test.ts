@@ -1,0 +1,133 @@
+// Three phones do random things to one account, over a network that loses requests and replies.
+import { assetKind } from "@restoration/core/assets/asset";
+import { addEntry } from "@restoration/core/logbook/entryChanges";
+import { markDone } from "@restoration/core/maintenance/activityChanges";
+import { jobsOf } from "@restoration/core/maintenance/job";
+import { edit, remove } from "@restoration/core/records/ops";
+import { timeOf } from "@restoration/core/sync/stamp";
+import { assetOps, listFor, randomFrom } from "@restoration/core/testing/builders";
+import { expect, test } from "vitest";
+import { Client } from "../../../server/testing/client";
+import { useTestServer } from "../../../server/testing/testServer";
+import { ApiFailure } from "../../services/api/client";
+import { Phone } from "../../testing/phone";
+import { discardRefused, retryRefused } from "../store/changes";
+import { refusedGroups } from "../store/outbox";
+
+const server = useTestServer();
+const HOUR = 3_600_000;
+
+/** Keeps its own account of what the server accepted, from the wire alone. */
+class Witness {
+  readonly accepted = new Map();
+  readonly seen = { lostReplies: 0, refusals: 0, clamped: 0 };
+
+  wire(phone, fault?) {
+    const { api } = phone;
+    const faulty = (name) => async (request) => {
+      if (fault === `${name} request`) throw new ApiFailure("unreachable", 0);
+      const reply = await api[name](request);
+      if (name === "push") this.note(request, reply);
+      if (fault !== `${name} reply`) return reply;
+      this.seen.lostReplies++;
+      throw new ApiFailure("unreachable", 0);
+    };
+    return { push: faulty("push"), pull: faulty("pull") };
+  }
+
+  private note({ changes }, { outcomes, now }) {
+    for (const [index, change] of changes.entries()) {
+      if (outcomes[index].refusal) this.seen.refusals++;
+      else if (!this.accepted.has(change.id)) {
+        const isClamped = timeOf(change.stamp) > now;
+        this.seen.clamped += Number(isClamped);
+        this.accepted.set(change.id, { ...change, time: isClamped ? now : timeOf(change.stamp), isClamped });
+      }
+    }
+  }
+
+  /** What must exist: each created record that was not deleted, with the newest accepted value of each field. */
+  expected() {
+    const changes = [...this.accepted.values()];
+    changes.sort((a, b) => a.time - b.time || (a.isClamped || b.isClamped ? 0 : a.stamp < b.stamp ? -1 : 1));
+    const ops = changes.flatMap((change) => change.ops);
+    const gone = new Set(ops.filter(({ op }) => op === "delete").map(({ id }) => id));
+    const records = {};
+    for (const { id, assetId, projectId, fields } of ops) {
+      if (![id, assetId, projectId].some((each) => gone.has(each)))
+        records[id] = { ...records[id], ...fields };
+    }
+    return records;
+  }
+}
+
+function actionsOf(phone, random, witness, step) {
+  const onAsset = (rule) => async () => {
+    const asset = random.pick(await phone.shown("asset"));
+    const file = asset && (await phone.file(asset.id));
+    if (file) await phone.do((context) => rule(file, context));
+  };
+  const editAsset = (patch) => onAsset(({ asset }) => edit(assetKind, asset, patch));
+  const sync = (fault?) => () =>
+    phone.sync(witness.wire(phone, fault)).catch((error) => expect(error.code).toBe("unreachable"));
+  return [
+    [3, () => phone.do(() => assetOps({ name: `asset ${step}` }, { templates: listFor("other") }))],
+    [6, editAsset({ [random.pick(["make", "model"])]: `edit ${step}` })],
+    [4, editAsset({ history: `words ${step}` })],
+    [2, editAsset({ archived: random.chance(0.5) })],
+    [3, onAsset((file, context) => markDone(context, random.pick(jobsOf(file))))],
+    [2, onAsset((file, context) => addEntry(context, file.asset.id, { type: "note", note: `note ${step}` }))],
+    [2, onAsset(({ entries }) => entries.slice(-1).map(({ record }) => remove(record)))],
+    [1, onAsset(({ asset }) => remove(asset.record))],
+    [6, sync()],
+    [4, sync(random.pick(["push request", "push reply", "push reply", "pull reply"]))],
+    [2, () => phone.restart()],
+    [1, () => retryRefused(phone.store, () => true)],
+    [1, () => discardRefused(phone.store, random.pick(refusedGroups(phone.outbox))?.[0].group ?? -1)],
+    [1, () => setSkew(phone, random.pick([-3, 0, 3]))],
+  ].flatMap(([weight, action]) => Array(weight).fill(action));
+}
+
+// Half a step off, so that no stamp ever ties with the server's clock.
+const setSkew = (phone, hours) => (phone.now = () => server.now() + hours * HOUR - 500);
+
+test.each([1938, 1946, 1952, 1967, 1972, 2027])(
+  "three phones converge, and no accepted edit is lost or applied twice (seed %i)",
+  async (seed) => {
+    const random = randomFrom(seed);
+    let time = Date.now();
+    server.services.now = () => time;
+    const client = await Client.verified(server, "rat");
+    const phones = await Promise.all([0, 1, 2].map(() => Phone.of(client)));
+    phones.forEach((phone, index) => setSkew(phone, [0, 5, -5][index]));
+    const witness = new Witness();
+
+    for (let step = 0; step < 250; step++) {
+      time += 7001;
+      await random.pick(actionsOf(random.pick(phones), random, witness, step))();
+    }
+    for (const phone of [...phones, ...phones]) {
+      time += 7001;
+      await phone.sync(witness.wire(phone));
+    }
+
+    const onServer = (await client.pullAll())
+      .filter(({ deleted }) => !deleted)
+      .sort((a, b) => (a.id < b.id ? -1 : 1));
+    const summariesOf = ({ sql }) =>
+      sql.all("select body from cards union all select body from jobs order by 1", []);
+    for (const phone of phones) {
+      expect(phone.outbox.filter(({ refusal }) => !refusal)).toEqual([]);
+      expect(await phone.shown()).toEqual(onServer);
+      expect(await summariesOf(phone)).toEqual(await summariesOf(phones[0]));
+    }
+    const written = onServer.filter(({ kind }) => kind !== "lostText");
+    expect(Object.fromEntries(written.map(({ id, fields }) => [id, fields]))).toEqual(witness.expected());
+    const lostWords = onServer.filter(({ kind }) => kind === "lostText").map(({ fields }) => fields.text);
+    expect(new Set(lostWords).size).toBe(lostWords.length);
+    expect(
+      onServer.filter(({ kind, fields }) => kind === "asset" && !fields.archived).length,
+    ).toBeLessThanOrEqual(2);
+    for (const count of Object.values(witness.seen)) expect(count).toBeGreaterThan(0);
+  },
+);

@@ -1,0 +1,119 @@
+// All that one signed-in user has on this phone, and the background work that keeps it current.
+import { createStore } from "zustand/vanilla";
+import { ApiFailure, type Api } from "../services/api/client";
+import type { LocalFiles } from "../services/files/localFiles";
+import type { ReminderScheduler } from "../services/reminders/reminderScheduler";
+import { FileCabinet } from "./files/fileCabinet";
+import { sendUploads } from "./files/uploads";
+import { reconcileReminders, type ReminderStatus, type WordNotice } from "./reminders/reconcile";
+import { backoffAfter, Repeater } from "./repeater";
+import { waitingIn } from "./store/outbox";
+import type { RecordStore } from "./store/recordStore";
+import { syncRecords } from "./sync/syncRecords";
+
+export interface WorkspaceOptions {
+  store: RecordStore;
+  api: Api;
+  files: LocalFiles;
+  scheduler: ReminderScheduler;
+  wordNotice: WordNotice;
+  isOnline: () => boolean;
+  onError: (error: unknown) => void;
+}
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** Why the last sync failed, if it did. */
+  failure: unknown;
+}
+
+// Long enough for the screen to show an edit before any further work starts.
+const SYNC_DELAY_MS = 250;
+const PLAN_DELAY_MS = 400;
+
+export class Workspace {
+  readonly store: RecordStore;
+  readonly cabinet: FileCabinet;
+  readonly syncStatus = createStore<SyncStatus>(() => ({ isSyncing: false, failure: null }));
+  readonly reminderStatus = createStore<ReminderStatus | null>(() => null);
+  readonly sync: Repeater;
+  readonly transfers: Repeater;
+  readonly reminders: Repeater;
+  private failures = 0;
+  private mayHaveStaleFiles = true;
+
+  constructor(readonly options: WorkspaceOptions) {
+    const { store, api, files, onError } = options;
+    this.store = store;
+    this.cabinet = new FileCabinet(store, api, files);
+    this.sync = new Repeater(() => this.syncOnce(), onError);
+    this.transfers = new Repeater(() => this.transferFiles(), onError);
+    this.reminders = new Repeater(() => this.planReminders(), onError);
+  }
+
+  start(): void {
+    this.store.onChange(({ hasDeletions }) => {
+      this.mayHaveStaleFiles ||= hasDeletions;
+      this.reminders.runIn(PLAN_DELAY_MS);
+      if (waitingIn(this.store.state.getState().outbox).length) this.sync.runIn(SYNC_DELAY_MS);
+    });
+    this.cabinet.refreshUploads().catch(this.options.onError);
+    this.sync.runIn(this.store.state.getState().memory.isFilled ? SYNC_DELAY_MS : 0);
+    this.reminders.runIn(PLAN_DELAY_MS);
+  }
+
+  /** Reminders come first as well as last, so that a slow network never holds them up. */
+  async refresh(): Promise<void> {
+    await Promise.all([this.reminders.run(), this.sync.run()]);
+    await this.reminders.run();
+  }
+
+  async askToNotify(): Promise<void> {
+    await this.options.scheduler.requestPermission();
+    await this.reminders.run();
+  }
+
+  /** A request that is still under way is not waited for; its reply finds the database closed. */
+  async close(): Promise<void> {
+    void this.sync.stop();
+    void this.transfers.stop();
+    await this.reminders.stop();
+    await this.store.close();
+  }
+
+  private async syncOnce(): Promise<number | void> {
+    if (!this.options.isOnline()) return;
+    this.syncStatus.setState({ isSyncing: true });
+    try {
+      await syncRecords(this.store, this.options.api);
+      this.failures = 0;
+      this.syncStatus.setState({ isSyncing: false, failure: null });
+      void this.transfers.run();
+    } catch (failure) {
+      this.syncStatus.setState({ isSyncing: false, failure });
+      return backoffAfter(++this.failures);
+    }
+  }
+
+  private async transferFiles(): Promise<number | void> {
+    const { cabinet } = this;
+    const waiting = cabinet.uploads.getState().length;
+    const wait = await sendUploads({ ...this.options, onProgress: cabinet.refreshUploads });
+    // The server has given those records their storage keys.
+    if (cabinet.uploads.getState().length < waiting) this.sync.runIn(0);
+    if (this.mayHaveStaleFiles) {
+      this.mayHaveStaleFiles = false;
+      await cabinet.sweep();
+    }
+    await cabinet.keepOffline().catch((error: unknown) => {
+      // What is still missing is fetched after the next sync.
+      if (!(error instanceof ApiFailure)) throw error;
+    });
+    return wait;
+  }
+
+  private async planReminders(): Promise<void> {
+    const { scheduler, wordNotice } = this.options;
+    this.reminderStatus.setState(await reconcileReminders(this.store, scheduler, wordNotice), true);
+  }
+}

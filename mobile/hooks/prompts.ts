@@ -1,0 +1,66 @@
+// Toasts, menus and questions, which any code can raise. The hosts in components/ show them.
+import { t } from "@lingui/core/macro";
+import { create } from "zustand";
+import type { IconName } from "../constants/icons";
+import { failureWords } from "../utils/failureWords";
+
+export interface Action {
+  label: string;
+  icon?: IconName;
+  tone?: "default" | "confirm" | "danger";
+  onPress: () => unknown;
+}
+
+export interface Toast {
+  message: string;
+  actions?: Action[];
+  isFailure?: boolean;
+}
+
+export interface Prompt {
+  title: string;
+  message?: string;
+  actions: Action[];
+  cancelLabel?: string;
+  onCancel?: () => void;
+}
+
+export const usePrompts = create<{ toast: Toast | null; prompt: Prompt | null }>(() => ({
+  toast: null,
+  prompt: null,
+}));
+
+export const showToast = (message: string, actions?: Action[]): void =>
+  usePrompts.setState({ toast: { message, actions } });
+
+export const showFailure = (error: unknown): void =>
+  usePrompts.setState({ toast: { message: failureWords(error), isFailure: true } });
+
+export const showMenu = (
+  title: string,
+  actions: (Action | false | null | undefined)[],
+  message?: string,
+): void => usePrompts.setState({ prompt: { title, message, actions: actions.filter((action) => !!action) } });
+
+/** Resolves to whether the user took the action. */
+export function ask(
+  question: Omit<Prompt, "actions" | "onCancel"> & { action: string; tone?: Action["tone"] },
+): Promise<boolean> {
+  const { action, tone = "danger", ...rest } = question;
+  return new Promise((answer) => {
+    const actions = [{ label: action, tone, onPress: () => answer(true) }];
+    usePrompts.setState({ prompt: { ...rest, actions, onCancel: () => answer(false) } });
+  });
+}
+
+export const askToDelete = (title: string, message = t`This cannot be undone.`): Promise<boolean> =>
+  ask({ title, message, action: t`Delete` });
+
+/** Runs what a tap asked for, and shows its failure. */
+export async function attempt(action: () => unknown): Promise<void> {
+  try {
+    await action();
+  } catch (error) {
+    showFailure(error);
+  }
+}

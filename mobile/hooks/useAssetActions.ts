@@ -1,0 +1,57 @@
+// Archiving, restoring and deleting an asset, from its card or its Info.
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import { assetKind } from "@restoration/core/assets/asset";
+import { hasRoom } from "@restoration/core/plans/plan";
+import { edit, inAsset, remove } from "@restoration/core/records/ops";
+import { useMemo } from "react";
+import { readAssetFile } from "../data/queries/assets";
+import { readActiveCount } from "../data/queries/collection";
+import { commit } from "../data/store/changes";
+import { ask, askToDelete, showToast } from "./prompts";
+import { useWorkspace } from "./useWorkspace";
+
+type Named = { id: string; name: string };
+
+export interface AssetActions {
+  /** Opens the form, or the Plan screen at the limit. */
+  add(): Promise<void>;
+  archive(asset: Named): Promise<void>;
+  unarchive(asset: Named): Promise<void>;
+  /** Answers whether it was deleted. */
+  delete(asset: Named): Promise<boolean>;
+}
+
+export function useAssetActions(): AssetActions {
+  const { store } = useWorkspace();
+  const navigation = useNavigation();
+  return useMemo(() => {
+    const isRoom = async (): Promise<boolean> =>
+      hasRoom(store.state.getState().memory.subscription.assetLimit, await store.use(readActiveCount));
+    const setArchived = async (id: string, archived: boolean): Promise<void> => {
+      const file = await store.use((sql) => readAssetFile(sql, id));
+      if (file) await commit(store, [edit(assetKind, file.asset, { archived })]);
+    };
+    return {
+      add: async () => navigation.navigate((await isRoom()) ? "AssetNew" : "Plan"),
+      archive: async ({ id, name }) => {
+        const message = t`Its record is kept, and it frees a place in your plan. All its reminders stop, renewals too.`;
+        if (await ask({ title: t`Archive ${name}?`, message, action: t`Archive`, tone: "default" }))
+          await setArchived(id, true);
+      },
+      unarchive: async ({ id }) => {
+        if (await isRoom()) return setArchived(id, false);
+        showToast(t`Your plan has no room for another asset.`);
+        navigation.navigate("Plan");
+      },
+      delete: async ({ id, name }) => {
+        const isSure = await askToDelete(
+          t`Delete ${name}?`,
+          t`Its logbook, papers and reminders go with it. This cannot be undone.`,
+        );
+        if (isSure) await commit(store, [[remove({ id, kind: assetKind.name, ...inAsset(id) })]]);
+        return isSure;
+      },
+    };
+  }, [navigation, store]);
+}

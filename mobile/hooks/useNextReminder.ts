@@ -1,0 +1,25 @@
+import { t } from "@lingui/core/macro";
+import type { Job } from "@restoration/core/maintenance/job";
+import { EMPTY_MEMORY, nextReminders } from "@restoration/core/reminders/plan";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { formatNearDay } from "../utils/format";
+import { useAccountRecords } from "./useAccountRecords";
+import { useToday } from "./useToday";
+import { useWorkspace } from "./useWorkspace";
+
+/** Says when a job will next remind. */
+export function useNextReminder(): (job: Job) => string {
+  const memory = useStore(useWorkspace().reminderStatus, (status) => status?.memory ?? EMPTY_MEMORY);
+  const { reminderHour } = useAccountRecords().preferences;
+  const today = useToday();
+  return useMemo(() => {
+    const nextOf = nextReminders(memory, reminderHour, Date.now());
+    return (job) => {
+      if (job.closed) return "";
+      const day = nextOf(job);
+      const date = day && formatNearDay(day, today);
+      return date ? t`Reminds ${date}` : t`Reminder sent`;
+    };
+  }, [memory, reminderHour, today]);
+}

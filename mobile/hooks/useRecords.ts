@@ -1,0 +1,47 @@
+// Reads over the phone's database, kept current as records change.
+import { useIsFocused } from "@react-navigation/native";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { keepPreviousData, QueryClient, useQuery } from "@tanstack/react-query";
+import { readAssetFile } from "../data/queries/assets";
+import type { RecordStore } from "../data/store/recordStore";
+import type { SqlDriver } from "../services/database/sqlDriver";
+import { useWorkspace } from "./useWorkspace";
+
+export function queryClientFor(store: RecordStore): QueryClient {
+  const client = new QueryClient({
+    // Local reads must not pause when the phone is offline.
+    defaultOptions: { queries: { networkMode: "always", staleTime: Infinity, retry: false, gcTime: 60_000 } },
+  });
+  store.onChange(({ assets }) => {
+    // A write has already worked out the files that it changed, so their screens need no second read.
+    for (const [id, file] of assets)
+      if (client.getQueryData(["asset", id]) !== undefined) client.setQueryData(["asset", id], file);
+    // Cancelled first, because a first read that is under way would otherwise be kept as current.
+    void client.cancelQueries({ queryKey: ["list"] });
+    void client.invalidateQueries({ queryKey: ["list"] });
+  });
+  return client;
+}
+
+/** Undefined until first read. A screen that is out of sight is read again only when it comes back. */
+export function useRead<T>(key: unknown[], read: (sql: SqlDriver) => Promise<T>): T | undefined {
+  const { store } = useWorkspace();
+  return useQuery<unknown>({
+    queryKey: ["list", ...key],
+    queryFn: () => store.use(read),
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+    throwOnError: true,
+  }).data as T | undefined;
+}
+
+/** Null once the asset is gone. */
+export function useAssetFile(assetId: string): AssetFile | null | undefined {
+  const { store } = useWorkspace();
+  return useQuery({
+    queryKey: ["asset", assetId],
+    queryFn: () => store.use((sql) => readAssetFile(sql, assetId)),
+    subscribed: useIsFocused(),
+    throwOnError: true,
+  }).data;
+}

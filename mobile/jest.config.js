@@ -1,0 +1,14 @@
+// Screens and the phone's own services, under each platform's preset. The data layer's tests run in Vitest.
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/data/"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/testing/phoneModules.ts"],
+  resolver: "react-native-worklets/jest/resolver",
+  moduleNameMapper: { "^axios$": require.resolve("axios").replace(/node([\\/])axios/, "browser$1axios") },
+  transformIgnorePatterns: [
+    "/node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@formatjs))",
+  ],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };

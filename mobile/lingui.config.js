@@ -1,0 +1,14 @@
+module.exports = {
+  sourceLocale: "en",
+  locales: ["en", "pseudo"],
+  pseudoLocale: "pseudo",
+  fallbackLocales: { default: "en" },
+  catalogs: [
+    {
+      path: "<rootDir>/locales/{locale}",
+      include: ["app", "components", "data", "hooks", "services", "utils", "views"].map(
+        (folder) => `<rootDir>/${folder}`,
+      ),
+    },
+  ],
+};

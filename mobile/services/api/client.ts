@@ -1,0 +1,92 @@
+// The server's API. A failure is always an ApiFailure.
+import type { Account, Credentials, ResetRequest } from "@restoration/core/accounts/contract";
+import type { Receipt } from "@restoration/core/plans/entitlement";
+import type { Subscription } from "@restoration/core/plans/plan";
+import type { PullReply, PullRequest, PushReply, PushRequest } from "@restoration/core/sync/contract";
+import axios, { type AxiosError, type AxiosRequestConfig } from "axios";
+import type { FileSize, UploadPart } from "../files/localFiles";
+
+export class ApiFailure extends Error {
+  constructor(
+    /** The server's code, or "unreachable". */
+    readonly code: string,
+    /** Zero when no answer came. */
+    readonly status: number,
+    message = code,
+  ) {
+    super(message);
+  }
+
+  /** Trying again later may work. */
+  get isPassing(): boolean {
+    return this.status === 0 || this.status === 408 || this.status === 429 || this.status >= 500;
+  }
+}
+
+export interface ApiOptions {
+  baseUrl: string;
+  token: () => string | null;
+  onSignedOut: () => void;
+}
+
+const TIMEOUT_MS = 30_000;
+const TRANSFER_TIMEOUT_MS = 300_000;
+
+export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
+  const http = axios.create({ baseURL: `${baseUrl}/api`, timeout: TIMEOUT_MS });
+
+  async function call<Reply>(config: AxiosRequestConfig, retries = 0): Promise<Reply> {
+    const sentWith = token();
+    const headers = { ...config.headers, ...(sentWith && { Authorization: `Bearer ${sentWith}` }) };
+    try {
+      const { data } = await http.request<Reply>({ ...config, headers });
+      // A hotel's or marina's Wi-Fi answers any request with its own page.
+      if (typeof data === "string") throw new Error("The reply is not the server's.");
+      return data;
+    } catch (error) {
+      const { response } = error as AxiosError<{ code?: string; message?: string } | null>;
+      const failure = new ApiFailure(
+        response?.data?.code ?? "unreachable",
+        response?.status ?? 0,
+        response?.data?.message,
+      );
+      if (failure.status === 401 && failure.code !== "wrong_password" && sentWith === token()) onSignedOut();
+      if (failure.isPassing && retries > 0) return call(config, retries - 1);
+      throw failure;
+    }
+  }
+  const post = <Reply = unknown>(url: string, data: unknown = {}): Promise<Reply> =>
+    call({ method: "post", url, data });
+
+  return {
+    signUp: (credentials: Credentials) => post<{ token: string }>("/auth/sign-up", credentials),
+    signIn: (credentials: Credentials) => post<{ token: string }>("/auth/sign-in", credentials),
+    verify: (code: string) => post("/auth/verify", { code }),
+    resend: () => post("/auth/resend"),
+    forgot: (email: string) => post("/auth/forgot", { email }),
+    reset: (request: ResetRequest) => post<{ token: string }>("/auth/reset", request),
+    signOut: () => call({ method: "post", url: "/auth/sign-out", data: {}, timeout: 3000 }),
+    me: () => call<Account>({ url: "/me" }, 1),
+    push: (request: PushRequest) => post<PushReply>("/sync/push", request),
+    pull: (request: PullRequest) => post<PullReply>("/sync/pull", request),
+    recordPurchase: (receipt: Receipt) => post<Subscription>("/subscription", receipt),
+    upload: (id: string, part: UploadPart) => {
+      const data = new FormData();
+      data.append("file", part as Blob);
+      const headers = { "Content-Type": "multipart/form-data" };
+      return call<{ storageKey: string }>({
+        method: "post",
+        url: `/files/${id}`,
+        data,
+        headers,
+        timeout: TRANSFER_TIMEOUT_MS,
+      });
+    },
+    download: async (storageKey: string, size: FileSize) => {
+      const config = { url: `/files/${storageKey}`, params: { size }, timeout: TRANSFER_TIMEOUT_MS };
+      return new Uint8Array(await call<ArrayBuffer>({ ...config, responseType: "arraybuffer" }));
+    },
+  };
+}
+
+export type Api = ReturnType<typeof createApi>;

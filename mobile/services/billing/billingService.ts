@@ -1,0 +1,24 @@
+// How plans are bought. The server, not the phone, decides what a receipt is worth.
+import type { Receipt } from "@restoration/core/plans/entitlement";
+import type { PaidPlan, Period, Subscription } from "@restoration/core/plans/plan";
+
+export interface PlanOffer {
+  plan: PaidPlan;
+  period: Period;
+  /** As the store writes it. Null when nothing is charged. */
+  price: string | null;
+}
+
+export type PurchaseOutcome = "purchased" | "cancelled" | "failed" | "pending";
+
+/** Hands a receipt to the server. A purchase counts only once this has succeeded. */
+export type RecordReceipt = (receipt: Receipt) => Promise<Subscription>;
+
+export interface BillingService {
+  listPlans(): Promise<PlanOffer[]>;
+  purchase(plan: PaidPlan, period: Period): Promise<PurchaseOutcome>;
+  /** Answers whether there was a purchase to restore. */
+  restore(): Promise<boolean>;
+  currentEntitlement(): Promise<Receipt | null>;
+  openManage(): Promise<void>;
+}

@@ -1,0 +1,20 @@
+import { DatabaseInUseError } from "./sqlDriver";
+
+// The browser's file system has no shared memory for WAL; holding the lock spares a check on every read.
+export const PRAGMAS = "pragma locking_mode = exclusive; pragma journal_mode = truncate";
+
+// Long enough for the page that a reload replaces to let go.
+const WAIT_MS = 1500;
+let claim: Promise<void> | undefined;
+
+/** Only one tab can have the database's files open, so the first holds a lock for as long as it lives. */
+export function claimDatabase(): Promise<void> {
+  claim ??= new Promise<void>((claimed, refuse) => {
+    const holdForever = (): Promise<never> => new Promise(() => claimed());
+    navigator.locks.request("records", { signal: AbortSignal.timeout(WAIT_MS) }, holdForever).catch(() => {
+      claim = undefined;
+      refuse(new DatabaseInUseError());
+    });
+  });
+  return claim;
+}

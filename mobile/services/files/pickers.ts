@@ -1,0 +1,86 @@
+// Gets photos and PDFs from the user, ready to store.
+import { FILE_BYTES_LIMIT, type AttachmentFields } from "@restoration/core/attachments/attachment";
+import { faultOf, isPdf, type FileFault } from "@restoration/core/attachments/fileCheck";
+import { LINE_LIMIT } from "@restoration/core/records/fields";
+import { getDocumentAsync } from "expo-document-picker";
+import * as ImagePicker from "expo-image-picker";
+import { readUri } from "./readUri";
+import { shrinkPhoto } from "./shrinkPhoto";
+
+export type Source = "camera" | "library" | "files";
+
+export type PickedFile = Pick<AttachmentFields, "mediaType" | "name"> &
+  Partial<Pick<AttachmentFields, "width" | "height" | "takenAt">> & {
+    bytes: Uint8Array;
+    thumbnail?: Uint8Array;
+  };
+
+export class FileFaultError extends Error {
+  constructor(readonly code: FileFault) {
+    super(code);
+  }
+}
+
+interface Chosen {
+  uri: string;
+  name?: string | null;
+  size?: number;
+  exifTime?: unknown;
+}
+
+async function choose(source: Source, most: number): Promise<Chosen[] | "denied"> {
+  if (source === "files") {
+    return (await getDocumentAsync({ type: ["application/pdf", "image/*"], base64: false })).assets ?? [];
+  }
+  // The system's own photo picker needs no permission; the camera does.
+  if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return "denied";
+  const launch = source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  try {
+    const { assets } = await launch({
+      mediaTypes: "images",
+      exif: true,
+      allowsMultipleSelection: most > 1,
+      selectionLimit: most,
+    });
+    return (assets ?? []).map(({ uri, fileName, fileSize, exif }) => ({
+      uri,
+      name: fileName,
+      size: fileSize,
+      exifTime: exif?.DateTimeOriginal,
+    }));
+  } catch (error) {
+    if (/permission/i.test(String((error as { code?: string }).code))) return "denied";
+    throw new FileFaultError("unsupported_file");
+  }
+}
+
+function takenAtOf(exifTime: unknown): string | null {
+  const [, year, month, day, time] =
+    /^([12]\d{3}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(String(exifTime)) ?? [];
+  const local = `${year}-${month}-${day}T${time}`;
+  return Number.isNaN(Date.parse(local)) ? null : local;
+}
+
+async function prepare({ uri, name: given, size = 0, exifTime }: Chosen): Promise<PickedFile> {
+  if (size > FILE_BYTES_LIMIT) throw new FileFaultError("file_too_large");
+  const bytes = await readUri(uri);
+  const fault = faultOf(bytes);
+  if (fault) throw new FileFaultError(fault);
+  const name = (given ?? "").slice(0, LINE_LIMIT);
+  if (isPdf(bytes)) return { mediaType: "application/pdf", name, bytes };
+  const photo = await shrinkPhoto(uri).catch(() => Promise.reject(new FileFaultError("unsupported_file")));
+  return { mediaType: "image/jpeg", name, takenAt: takenAtOf(exifTime), ...photo };
+}
+
+/** One bad file does not stop the others; its fault is thrown once they are in. */
+export async function pickFiles(
+  source: Source,
+  most: number,
+  take: (file: PickedFile) => unknown,
+): Promise<"denied" | void> {
+  const chosen = await choose(source, most);
+  if (chosen === "denied") return chosen;
+  let fault: unknown;
+  for (const file of chosen) await prepare(file).then(take, (error: unknown) => (fault = error));
+  if (fault) throw fault;
+}

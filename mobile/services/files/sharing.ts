@@ -1,0 +1,52 @@
+// Hands files to other apps.
+import { Directory, File, Paths } from "expo-file-system";
+import { startActivityAsync } from "expo-intent-launcher";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+import type { FileSink } from "./fileSink";
+
+const GRANT_READ_PERMISSION = 1;
+const PAGE_MARGIN = 45;
+
+/** Only the latest shared file is kept, since it may hold the whole collection. */
+function outgoing(name: string): File {
+  const folder = new Directory(Paths.cache, "outgoing");
+  if (folder.exists) folder.delete();
+  folder.create();
+  return new File(folder, name);
+}
+
+/** Writes a file piece by piece, then offers it in the share sheet. */
+export async function startSharedFile(name: string, mimeType: string): Promise<FileSink> {
+  const file = outgoing(name);
+  file.create();
+  const handle = file.open();
+  return {
+    write: async (bytes) => handle.writeBytes(bytes),
+    finish: async () => {
+      handle.close();
+      await shareAsync(file.uri, { mimeType });
+    },
+  };
+}
+
+/** Android shows a PDF in its viewer. On iOS the share sheet is the way to one. */
+export async function openPdf(name: string, bytes: Uint8Array): Promise<void> {
+  const file = outgoing(name);
+  file.write(bytes);
+  const share = (): Promise<void> =>
+    shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+  if (Platform.OS !== "android") return share();
+  const view = { data: file.contentUri, type: "application/pdf", flags: GRANT_READ_PERMISSION };
+  await startActivityAsync("android.intent.action.VIEW", view).catch(share);
+}
+
+export async function shareAsPdf(name: string, html: string): Promise<void> {
+  // iOS takes its margins from here, and Android from the page's style.
+  const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
+  const printed = new File((await printToFileAsync({ html, margins })).uri);
+  const file = outgoing(name);
+  await printed.move(file);
+  await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+}

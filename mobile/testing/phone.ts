@@ -1,0 +1,73 @@
+// The app's real data layer on real SQLite, without its screens or timers.
+import { newId } from "@restoration/core/testing/builders";
+import { FileCabinet } from "../data/files/fileCabinet";
+import { readAssetFile } from "../data/queries/assets";
+import { commit, ruleContextOf } from "../data/store/changes";
+import { RecordStore } from "../data/store/recordStore";
+import { selectJson } from "../data/store/sql";
+import { syncRecords } from "../data/sync/syncRecords";
+import { createApi } from "../services/api/client";
+import { memoryFiles } from "./memoryFiles";
+import { nodeSqlite } from "./nodeSqlite";
+
+export class Phone {
+  store;
+  cabinet;
+  readonly files = memoryFiles();
+  now = () => Date.now();
+
+  constructor(
+    readonly client,
+    readonly sql = nodeSqlite(),
+  ) {}
+
+  static async of(client = { id: newId() }, sql?) {
+    const phone = new Phone(client, sql);
+    await phone.restart();
+    return phone;
+  }
+
+  get api() {
+    return createApi({
+      baseUrl: this.client.server?.url,
+      token: () => this.client.token,
+      onSignedOut: () => undefined,
+    });
+  }
+
+  /** Forgets all that is not in the database. */
+  async restart() {
+    this.store = await RecordStore.open({
+      sql: this.sql,
+      userId: this.client.id,
+      now: () => this.now(),
+      newId,
+      labelsOf: () => [],
+    });
+    this.cabinet = new FileCabinet(this.store, this.api, this.files);
+  }
+
+  async do(rule) {
+    const ops = [rule(ruleContextOf(this.store))].flat();
+    await commit(this.store, [ops]);
+    return ops;
+  }
+
+  sync(api = this.api) {
+    return syncRecords(this.store, api);
+  }
+
+  file(assetId) {
+    return this.store.use((sql) => readAssetFile(sql, assetId));
+  }
+
+  /** Every live record, as the screens would see it. */
+  async shown(kind?) {
+    const records = await selectJson(this.sql, "select shown as json from records where live order by id");
+    return records.filter((record) => !kind || record.kind === kind);
+  }
+
+  get outbox() {
+    return this.store.state.getState().outbox;
+  }
+}

@@ -1,0 +1,87 @@
+// Words for asset types and conditions.
+import { t } from "@lingui/core/macro";
+import {
+  ASSET_TYPES,
+  CONDITIONS,
+  type AssetType,
+  type Condition,
+  type MeterUnit,
+} from "@restoration/core/assets/asset";
+import { COUNTS_MILES } from "./locale";
+
+export const typeLabel = (type: AssetType): string =>
+  ({
+    car: t`Car`,
+    boat: t`Boat`,
+    motorcycle: t`Motorcycle`,
+    airplane: t`Airplane`,
+    tractor: t`Tractor`,
+    bicycle: t`Bicycle`,
+    other: t`Other`,
+  })[type];
+
+export const typePluralLabel = (type: AssetType): string =>
+  ({
+    car: t`Cars`,
+    boat: t`Boats`,
+    motorcycle: t`Motorcycles`,
+    airplane: t`Airplanes`,
+    tractor: t`Tractors`,
+    bicycle: t`Bicycles`,
+    other: t`Other assets`,
+  })[type];
+
+export const conditionLabel = (condition: Condition): string =>
+  ({ 1: t`1 Concours`, 2: t`2 Excellent`, 3: t`3 Good`, 4: t`4 Fair`, 5: t`5 Project` })[condition];
+
+export const typeChoices = (): { value: AssetType; label: string }[] =>
+  ASSET_TYPES.map((value) => ({ value, label: typeLabel(value) }));
+
+export const conditionChoices = (): { value: Condition; label: string }[] =>
+  CONDITIONS.map((value) => ({ value, label: conditionLabel(value) }));
+
+/** What this type's owners call the serial, the registration and the title. */
+export function identityHints(type: AssetType | ""): {
+  vin?: string;
+  registrationNo?: string;
+  titleNo?: string;
+} {
+  switch (type) {
+    case "car":
+      return { vin: t`Chassis number`, registrationNo: t`Number plate` };
+    case "boat":
+      return { vin: t`Hull number`, registrationNo: t`Bow or sail number`, titleNo: t`Official number` };
+    case "motorcycle":
+      return { vin: t`Frame number`, registrationNo: t`Number plate` };
+    case "airplane":
+      return { vin: t`Airframe serial number`, registrationNo: t`Tail number` };
+    case "tractor":
+      return { vin: t`Serial plate number` };
+    case "bicycle":
+      return { vin: t`Frame number` };
+    default:
+      return {};
+  }
+}
+
+export function suggestedFacts(type: AssetType): string[] {
+  const engine = t`Engine number`;
+  const paint = t`Paint code`;
+  const builder = t`Builder`;
+  const particular: Record<AssetType, string[]> = {
+    car: [engine, paint, t`Gearbox number`, t`Body number`, t`Trim code`],
+    boat: [builder, engine, t`Designer`, t`Length`, t`Planking`],
+    motorcycle: [engine, paint, t`Gearbox number`],
+    airplane: [engine, t`Propeller`, t`Covering`, t`Airworthiness certificate`],
+    tractor: [engine, paint, t`Casting date`, t`Implements`],
+    bicycle: [builder, paint, t`Frame size`, t`Tubing`],
+    other: [builder, t`Materials`],
+  };
+  return [...particular[type], t`Stored at`];
+}
+
+export const meterUnitLabel = (unit: MeterUnit): string =>
+  ({ mi: t`Miles`, km: t`Kilometres`, h: t`Hours` })[unit];
+
+export const usualMeterUnit = (type: AssetType): MeterUnit =>
+  ["boat", "airplane", "tractor"].includes(type) ? "h" : COUNTS_MILES ? "mi" : "km";

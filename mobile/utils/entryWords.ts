@@ -1,0 +1,61 @@
+// How a logbook entry reads, on screen and in documents.
+import { t } from "@lingui/core/macro";
+import type { MeterUnit } from "@restoration/core/assets/asset";
+import type { EntryFields, EntryType, HistoryEvent } from "@restoration/core/logbook/entry";
+import { conditionLabel } from "./assetWords";
+import { dotted, formatDay, formatMeter, formatMoney } from "./format";
+
+export const entryTypeLabel = (type: EntryType): string =>
+  ({
+    service: t`Service`,
+    renewal: t`Renewal`,
+    reading: t`Meter reading`,
+    valuation: t`Valuation`,
+    condition: t`Condition`,
+    award: t`Award`,
+    history: t`History`,
+    note: t`Note`,
+  })[type];
+
+export const eventLabel = (event: HistoryEvent): string =>
+  ({ built: t`Built`, bought: t`Bought`, sold: t`Sold`, restored: t`Restored`, other: t`Other event` })[
+    event
+  ];
+
+export interface EntryWords {
+  headline: string;
+  details: string;
+}
+
+export function entryWords(entry: EntryFields, unit: MeterUnit | null): EntryWords {
+  const { type, title, by, event, condition, conditionBefore } = entry;
+  const amount = entry.amount && formatMoney(entry.amount);
+  const meter = entry.meter === null ? null : formatMeter(entry.meter, unit);
+  switch (type) {
+    case "service":
+      return { headline: title || t`Service`, details: dotted(meter, amount, by) };
+    case "renewal": {
+      const until = formatDay(entry.renewedUntil);
+      const headline = entry.renewal === "insurance" ? t`Insurance renewed` : t`Registration renewed`;
+      return { headline, details: dotted(t`until ${until}`, amount) };
+    }
+    case "reading":
+      return { headline: t`Meter at ${meter ?? ""}`, details: "" };
+    case "valuation":
+      return { headline: amount ? t`Valued at ${amount}` : t`Valuation`, details: by };
+    case "condition": {
+      const now = condition ? conditionLabel(condition) : "";
+      const before = conditionBefore && conditionLabel(conditionBefore);
+      return { headline: t`Condition ${now}`, details: before ? t`was ${before}` : "" };
+    }
+    case "award":
+      return { headline: entry.result || title, details: dotted(entry.result && title, entry.awardClass) };
+    case "history":
+      return {
+        headline: dotted(event && event !== "other" && eventLabel(event), title) || t`History`,
+        details: dotted(amount),
+      };
+    case "note":
+      return { headline: title, details: "" };
+  }
+}

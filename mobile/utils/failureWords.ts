@@ -1,0 +1,47 @@
+// What to tell the user when something they asked for has failed.
+import { t } from "@lingui/core/macro";
+import type { FieldProblem } from "@restoration/core/records/problem";
+import { fieldLabel } from "./fieldWords";
+import { problemWords } from "./problemWords";
+
+export const fieldProblemWords = (problem: FieldProblem): string =>
+  `${fieldLabel(problem.field)}: ${problemWords(problem)}`;
+
+/** For the codes of the server and of the phone's own services. */
+export function codeWords(code: string): string | undefined {
+  const words: Record<string, string> = {
+    unreachable: t`The server cannot be reached. Check your connection and try again.`,
+    wrong_password: t`The e-mail or the password is not right.`,
+    email_taken: t`There is already an account with this e-mail. Sign in instead.`,
+    wrong_code: t`That code is not right.`,
+    code_expired: t`That code has expired. Ask for a new one.`,
+    resend_too_soon: t`Wait 30 seconds between codes.`,
+    too_many_tries: t`Too many tries. Wait a while and try again.`,
+    signed_out: t`Sign in again.`,
+    mail_unavailable: t`The server cannot send mail just now. Try again shortly.`,
+    disk_full: t`The server's disk is full. Your work is safe on this phone.`,
+    database_unavailable: t`The server cannot reach its database. Your work is safe on this phone.`,
+    server_error: t`Something went wrong on the server. Try again shortly.`,
+    simulated_purchase: t`This server takes no simulated purchases.`,
+    file_too_large: t`That file is larger than 25 MB.`,
+    too_many_pixels: t`That photo has more than 50 million pixels.`,
+    unsupported_file: t`That file is not a photo or a PDF, whatever its name says.`,
+    damaged_file: t`That file is damaged or was cut short.`,
+    not_uploaded: t`This file has not been uploaded yet from the phone that added it.`,
+  };
+  return words[code];
+}
+
+export function failureWords(error: unknown): string {
+  const { code, problem, message } = (error ?? {}) as {
+    code?: string;
+    problem?: FieldProblem;
+    message?: string;
+  };
+  if (problem) return fieldProblemWords(problem);
+  const cause = message ?? String(error);
+  return (
+    codeWords(code ?? "") ??
+    t`That did not work, and nothing was changed. The phone's storage may be full. (${cause})`
+  );
+}

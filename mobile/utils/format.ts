@@ -1,0 +1,64 @@
+// Dates, money and numbers for reading.
+import { t } from "@lingui/core/macro";
+import type { MeterUnit } from "@restoration/core/assets/asset";
+import { firstDayOf, yearOf, type Day, type LooseDay } from "@restoration/core/dates/day";
+import { finestPartOf } from "@restoration/core/dates/typedDay";
+import type { Money } from "@restoration/core/money/money";
+import { LOCALE } from "./locale";
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, unknown>();
+function formatter<T>(key: string, make: () => T): T {
+  if (!formatters.has(key)) formatters.set(key, make());
+  return formatters.get(key) as T;
+}
+
+const DATE_STYLES = {
+  year: { year: "numeric" },
+  month: { year: "numeric", month: "long" },
+  day: { year: "numeric", month: "short", day: "numeric" },
+  near: { month: "short", day: "numeric" },
+  hour: { hour: "numeric", minute: "2-digit" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const formatUtc = (style: keyof typeof DATE_STYLES, instant: number): string =>
+  formatter(style, () => new Intl.DateTimeFormat(LOCALE, { ...DATE_STYLES[style], timeZone: "UTC" })).format(
+    instant,
+  );
+
+export const formatDay = (day: LooseDay | null): string =>
+  day ? formatUtc(finestPartOf(day), Date.parse(firstDayOf(day))) : t`Undated`;
+
+export const formatMonthDay = (monthDay: string): string => formatUtc("near", Date.parse(`2000-${monthDay}`));
+
+/** Leaves out the year when it is this one. */
+export const formatNearDay = (day: Day, today: Day): string =>
+  yearOf(day) === yearOf(today) ? formatMonthDay(day.slice(5)) : formatDay(day);
+
+export const formatHour = (hour: number): string => formatUtc("hour", hour * 3_600_000);
+
+export const formatNumber = (value: number): string =>
+  formatter("number", () => new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 2 })).format(value);
+
+export function formatMoney({ hundredths, currency }: Money): string {
+  const digits = hundredths % 100 ? 2 : 0;
+  const options = {
+    style: "currency",
+    currency,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  } as const;
+  return formatter(currency + digits, () => new Intl.NumberFormat(LOCALE, options))
+    .format(hundredths / 100)
+    .replace("-", "−");
+}
+
+export const formatTotals = (totals: Money[]): string => totals.map(formatMoney).join(" + ");
+
+export function formatMeter(value: number, unit: MeterUnit | null): string {
+  const reading = formatNumber(value);
+  return unit ? { mi: t`${reading} mi`, km: t`${reading} km`, h: t`${reading} h` }[unit] : reading;
+}
+
+export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(" · ");

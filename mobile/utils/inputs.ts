@@ -1,0 +1,83 @@
+// Schemas that turn typed text into values. Forms pipe them into the record schemas of core.
+import { finestPartOf, parseTypedDay, toTypedDay } from "@restoration/core/dates/typedDay";
+import type { LooseDay } from "@restoration/core/dates/day";
+import { parseHundredths, toTypedHundredths } from "@restoration/core/money/hundredths";
+import { hundredths, type Money } from "@restoration/core/money/money";
+import type { Problem } from "@restoration/core/records/problem";
+import * as z from "zod";
+import { DAY_LAYOUT, DECIMAL_MARK } from "./locale";
+
+type Input<T> = z.ZodType<T, string>;
+type Reading<T> = { value: T } | Problem;
+
+/** Empty text is null. */
+function typed<T>(read: (text: string) => Reading<T>): Input<T | null> {
+  return z.string().transform((text, context) => {
+    const reading = text.trim() ? read(text.trim()) : { value: null };
+    if ("value" in reading) return reading.value;
+    context.issues.push({ code: "custom", params: reading, input: text });
+    return z.NEVER;
+  });
+}
+
+function readHundredths(text: string): Reading<number> {
+  const parsed = parseHundredths(text, DECIMAL_MARK);
+  return "problem" in parsed ? { code: parsed.problem } : { value: parsed.hundredths };
+}
+
+/** Adds a rule that a given value must keep. */
+export const keeping = <T>(
+  input: Input<T>,
+  rule: (value: NonNullable<T>) => Problem | false | null,
+): Input<T> =>
+  input.check(({ value, issues }) => {
+    const problem = value !== null && value !== undefined && rule(value);
+    if (problem) issues.push({ code: "custom", params: problem, input: value });
+  });
+
+export const required = <T>(input: Input<T | null>): Input<T> =>
+  input.transform((value, context) => {
+    if (value !== null) return value;
+    context.issues.push({ code: "custom", params: { code: "required" }, input: value });
+    return z.NEVER;
+  });
+
+export const textInput = (rule: z.ZodType<string, string | undefined>): Input<string> =>
+  z
+    .string()
+    .trim()
+    .pipe(rule as Input<string>);
+
+export const choiceInput = <T extends string>(choices: readonly T[]): Input<T> =>
+  required(typed((text) => ({ value: choices.find((choice) => choice === text) ?? null })));
+
+export const looseDayInput = typed<LooseDay>((text) => {
+  const value = parseTypedDay(text, DAY_LAYOUT.order);
+  return value ? { value } : { code: "bad_date" };
+});
+
+export const dayInput = keeping(looseDayInput, (day) => finestPartOf(day) !== "day" && { code: "bad_date" });
+
+export const notAfter = (input: Input<LooseDay | null>, today: LooseDay): Input<LooseDay | null> =>
+  keeping(input, (day) => day > today && { code: "future_date" });
+
+export const laterThan = (earlier: LooseDay): Input<LooseDay> =>
+  required(keeping(dayInput, (day) => day <= earlier && { code: "past_date" }));
+
+export const amountInput: Input<number | null> = typed(readHundredths).pipe(hundredths.nullable());
+
+export const numberInput = (rule: z.ZodType<number, number>): Input<number | null> =>
+  typed(readHundredths)
+    .transform((value) => (value === null ? null : value / 100))
+    .pipe(rule.nullable());
+
+export const moneyOf = (hundredths: number | null, currency: string): Money | null =>
+  hundredths === null ? null : { hundredths, currency };
+
+export const dayText = (day: LooseDay | null | undefined): string => (day ? toTypedDay(day, DAY_LAYOUT) : "");
+
+export const amountText = (hundredths: number | null | undefined): string =>
+  hundredths === null || hundredths === undefined ? "" : toTypedHundredths(hundredths, DECIMAL_MARK);
+
+export const numberText = (value: number | null | undefined): string =>
+  amountText(typeof value === "number" ? Math.round(value * 100) : null);

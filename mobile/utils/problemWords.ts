@@ -1,0 +1,40 @@
+// Why a value was not accepted. Each follows a field's name: "Year: must be at least 1850".
+import { t } from "@lingui/core/macro";
+import type { Problem } from "@restoration/core/records/problem";
+
+export function problemWords({ code, limit = 0 }: Problem): string {
+  switch (code) {
+    case "required":
+      return t`is required`;
+    case "too_long":
+      return t`must be at most ${limit} characters`;
+    case "too_short":
+      return t`must be at least ${limit} characters`;
+    case "too_small":
+      return t`must be at least ${limit}`;
+    case "too_large":
+      return limit < 1e9 ? t`must be at most ${limit}` : t`is too large`;
+    case "negative":
+      return t`must not be negative`;
+    case "not_a_number":
+      return t`is not a number`;
+    case "not_whole":
+      return t`must be a whole number`;
+    case "too_many_decimals":
+      return t`must have at most 2 decimals`;
+    case "bad_date":
+      return t`is not a real date`;
+    case "future_date":
+      return t`must not be in the future`;
+    case "past_date":
+      return t`must be later`;
+    case "bad_email":
+      return t`is not an e-mail address`;
+    case "bad_code":
+      return t`must be 6 digits`;
+    case "unknown_field":
+      return t`is not known to the server, which needs an update`;
+    case "invalid":
+      return t`is not one of the allowed values`;
+  }
+}

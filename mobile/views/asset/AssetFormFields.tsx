@@ -1,0 +1,96 @@
+import { t } from "@lingui/core/macro";
+import type { AssetType } from "@restoration/core/assets/asset";
+import { looksMistyped } from "@restoration/core/assets/vin";
+import type { ReactElement, ReactNode } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
+import { Column, Row } from "../../components/Box";
+import { Section } from "../../components/Card";
+import { MoneyField, PillField, SelectField } from "../../components/form/ChoiceFields";
+import { DateField } from "../../components/form/DateField";
+import { Suggestions } from "../../components/form/Suggestions";
+import { IDENTIFIER, TextField, WholeNumberField } from "../../components/form/TextField";
+import { readInsurers } from "../../data/queries/assets";
+import { useRead } from "../../hooks/useRecords";
+import { useToday } from "../../hooks/useToday";
+import { conditionChoices, identityHints, typeChoices } from "../../utils/assetWords";
+import { fieldLabels } from "../../utils/fieldWords";
+import { dayText } from "../../utils/inputs";
+import type { AssetFormText } from "./assetForm";
+
+const named = (name: keyof ReturnType<typeof fieldLabels>): { name: string; label: string } => ({
+  name,
+  label: fieldLabels()[name],
+});
+
+const Part = ({ title, children }: { title: string; children: ReactNode }): ReactElement => (
+  <Section title={title}>
+    <Column gap="gutter">{children}</Column>
+  </Section>
+);
+
+function VinField({ hint }: { hint?: string }): ReactElement {
+  const isOdd = looksMistyped(useWatch({ name: "vin" }));
+  return (
+    <TextField
+      {...named("vin")}
+      {...IDENTIFIER}
+      hint={isOdd ? t`The check digit does not match. Worth a second look; it is saved as typed.` : hint}
+    />
+  );
+}
+
+export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): ReactElement {
+  const { setValue, getFieldState } = useFormContext<AssetFormText>();
+  const today = useToday();
+  const hints = identityHints(useWatch({ name: "type" }) as AssetType | "");
+  const insurers = useRead(["insurers"], readInsurers) ?? [];
+  // A new figure is a new valuation, unless the owner gives it a date of their own.
+  const dateNewValuation = (): void => {
+    if (hasValuation && !getFieldState("valuationDate").isTouched) setValue("valuationDate", dayText(today));
+  };
+  return (
+    <>
+      <Part title={t`Identity`}>
+        <SelectField {...named("type")} choices={typeChoices()} />
+        <TextField {...named("name")} autoCapitalize="words" submits />
+        <Row align="flex-start">
+          <TextField {...named("make")} fills autoCapitalize="words" autoCorrect={false} />
+          <TextField {...named("model")} fills autoCapitalize="words" autoCorrect={false} />
+        </Row>
+        <WholeNumberField {...named("year")} />
+        <VinField hint={hints.vin} />
+      </Part>
+      <Part title={t`Condition and value`}>
+        <PillField {...named("condition")} choices={conditionChoices()} />
+        <MoneyField
+          {...named("valuation")}
+          currencyName="currency"
+          onChangeText={dateNewValuation}
+          hint={hasValuation ? t`Earlier ones stay in the logbook, where they can be deleted.` : undefined}
+        />
+        <DateField {...named("valuationDate")} />
+      </Part>
+      <Part title={t`Title and registration`}>
+        <TextField {...named("titleNo")} {...IDENTIFIER} hint={hints.titleNo} />
+        <TextField {...named("registrationNo")} {...IDENTIFIER} hint={hints.registrationNo} />
+        <DateField {...named("registrationExpiry")} />
+      </Part>
+      <Part title={t`Insurance`}>
+        <Column>
+          <TextField {...named("insurer")} autoCapitalize="words" />
+          <Suggestions name="insurer" options={insurers} />
+        </Column>
+        <TextField {...named("policyNo")} {...IDENTIFIER} />
+        <DateField {...named("insuranceExpiry")} />
+        <MoneyField {...named("agreedValue")} currencyName="agreedCurrency" currencyLabel={t`Agreed in`} />
+        <MoneyField {...named("premium")} currencyName="premiumCurrency" currencyLabel={t`Paid in`} />
+        <TextField {...named("insurerContact")} hint={t`An agent, a phone number or an e-mail`} />
+      </Part>
+      <Part title={t`Provenance`}>
+        <TextField {...named("history")} multiline />
+        <TextField {...named("awards")} multiline />
+        <TextField {...named("archiveNotes")} multiline />
+      </Part>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { t } from "@lingui/core/macro";
+import { assetKind } from "@restoration/core/assets/asset";
+import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
+import { edit, inAsset } from "@restoration/core/records/ops";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { TypeIcon } from "../../components/Icon";
+import { Photo, Tile } from "../../components/Photo";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { UploadBadge } from "../../components/UploadBadge";
+import { RADIUS, SPACE } from "../../constants/theme";
+import { useAttach } from "../../hooks/useAttach";
+
+export function Cover({ file }: { file: AssetFile }): ReactElement {
+  const attach = useAttach();
+  const { asset } = file;
+  const cover = coverOf(file);
+  const label = cover ? t`Change cover photo` : t`Add a cover photo`;
+  const choose = (): void =>
+    attach(label, {
+      home: inAsset(asset.id),
+      fields: { place: "album" },
+      alongWith: (coverPhotoId) => edit(assetKind, asset, { coverPhotoId }),
+    });
+  return (
+    <View>
+      <Touchable aria-label={label} onPress={choose}>
+        <Tile
+          style={{
+            borderRadius: RADIUS.card,
+            gap: SPACE.small,
+            ...(cover ? { aspectRatio: 3 / 2 } : { minHeight: 140 }),
+          }}
+        >
+          <TypeIcon name={asset.type} size={56} />
+          {cover ? <Photo file={cover} size="full" /> : <Text variant="meta">{label}</Text>}
+        </Tile>
+      </Touchable>
+      <View style={{ position: "absolute", left: SPACE.medium, bottom: SPACE.medium }}>
+        {cover && <UploadBadge id={cover.id} />}
+      </View>
+    </View>
+  );
+}

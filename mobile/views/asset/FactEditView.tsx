@@ -1,0 +1,49 @@
+import { t } from "@lingui/core/macro";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { factKind } from "@restoration/core/assets/fact";
+import { create, edit, inAsset, remove } from "@restoration/core/records/ops";
+import type { ReactElement } from "react";
+import * as z from "zod";
+import { Column } from "../../components/Box";
+import { DeleteButton } from "../../components/form/DeleteButton";
+import { FormSheet } from "../../components/form/Form";
+import { Suggestions } from "../../components/form/Suggestions";
+import { TextField } from "../../components/form/TextField";
+import { withAssetFile } from "../../components/withAssetFile";
+import { useDraft } from "../../hooks/useDraft";
+import { useChange } from "../../hooks/useWorkspace";
+import { suggestedFacts } from "../../utils/assetWords";
+import { textInput } from "../../utils/inputs";
+
+const schema = z.object({ label: textInput(factKind.shape.label), value: textInput(factKind.shape.value) });
+
+function FactEdit({ file: { asset, facts }, factId }: { file: AssetFile; factId?: string }): ReactElement {
+  const change = useChange();
+  const fact = facts.find(({ id }) => id === factId);
+  const sortOrder = (facts.at(-1)?.sortOrder ?? 0) + 1;
+  return (
+    <FormSheet
+      title={fact ? t`Edit fact` : t`Add a fact`}
+      draft={useDraft(schema, { label: fact?.label ?? "", value: fact?.value ?? "" })}
+      onSave={(fields) =>
+        change(({ newId }) =>
+          fact
+            ? edit(factKind, fact, fields)
+            : [create(factKind, newId(), inAsset(asset.id), { ...fields, sortOrder })],
+        )
+      }
+    >
+      <Column>
+        <TextField name="label" label={t`Label`} />
+        <Suggestions
+          name="label"
+          options={suggestedFacts(asset.type).filter((label) => !facts.some((held) => held.label === label))}
+        />
+      </Column>
+      <TextField name="value" label={t`Value`} autoCorrect={false} submits />
+      {fact && <DeleteButton question={t`Delete this fact?`} rule={() => [remove(fact.record)]} />}
+    </FormSheet>
+  );
+}
+
+export const FactEditView = withAssetFile(FactEdit, { frozen: true });

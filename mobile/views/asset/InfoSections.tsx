@@ -1,0 +1,212 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import { assetKind } from "@restoration/core/assets/asset";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { EntryType } from "@restoration/core/logbook/entry";
+import { currentReading, newestValuation } from "@restoration/core/logbook/timeline";
+import { edit, inAsset } from "@restoration/core/records/ops";
+import type { ReactElement } from "react";
+import { Banner } from "../../components/Banner";
+import { Rows, Section } from "../../components/Card";
+import { EditInPlace } from "../../components/EditInPlace";
+import { ListRow } from "../../components/ListRow";
+import { Text } from "../../components/Text";
+import { ENTRY_ICONS } from "../../constants/icons";
+import { showMenu } from "../../hooks/prompts";
+import { useAttach } from "../../hooks/useAttach";
+import { useChange } from "../../hooks/useWorkspace";
+import { identityHints } from "../../utils/assetWords";
+import { entryWords } from "../../utils/entryWords";
+import { fieldLabels } from "../../utils/fieldWords";
+import { dotted, formatDay, formatMeter, formatMoney } from "../../utils/format";
+import { textInput } from "../../utils/inputs";
+import { PaperRow } from "../papers/PaperRow";
+import { copy, CopyRow, ExpiryRow, InviteRow } from "./InfoRows";
+
+interface Props {
+  file: AssetFile;
+}
+
+export function IdentitySection({ file: { asset, facts, entries } }: Props): ReactElement {
+  const navigation = useNavigation();
+  const assetId = asset.id;
+  const reading = currentReading(entries);
+  return (
+    <Section title={t`Identity`}>
+      <Rows>
+        {!!asset.vin && (
+          <CopyRow label={fieldLabels().vin} detail={identityHints(asset.type).vin} value={asset.vin} />
+        )}
+        {reading !== null && (
+          <ListRow
+            label={t`Meter`}
+            colour="meta"
+            value={formatMeter(reading, asset.meterUnit)}
+            onPress={() => navigation.navigate("Meter", { assetId })}
+          />
+        )}
+        {facts.map(({ id, label, value }) => (
+          <ListRow
+            key={id}
+            label={label}
+            value={value}
+            colour="meta"
+            mark="ellipsis-horizontal"
+            onPress={() =>
+              showMenu(label, [
+                { label: t`Copy`, icon: "copy", onPress: () => copy(label, value) },
+                {
+                  label: t`Edit`,
+                  icon: "pencil",
+                  onPress: () => navigation.navigate("FactEdit", { assetId, factId: id }),
+                },
+              ])
+            }
+          />
+        ))}
+        <InviteRow label={t`Add a fact`} onPress={() => navigation.navigate("FactEdit", { assetId })} />
+      </Rows>
+    </Section>
+  );
+}
+
+export function TitleSection({ file: { asset, attachments } }: Props): ReactElement {
+  const navigation = useNavigation();
+  const attach = useAttach();
+  const [labels, hints, home] = [fieldLabels(), identityHints(asset.type), inAsset(asset.id)];
+  const isEmpty = !asset.titleNo && !asset.registrationNo && !asset.registrationExpiry;
+  const choosePaper = (): void =>
+    showMenu(t`Which paper?`, [
+      {
+        label: t`Title`,
+        icon: "ribbon",
+        onPress: () => attach(t`Attach the title`, { home, fields: { place: "title" } }),
+      },
+      {
+        label: t`Registration`,
+        icon: "card",
+        onPress: () => attach(t`Attach the registration`, { home, fields: { place: "registration" } }),
+      },
+    ]);
+  return (
+    <Section title={t`Title and registration`}>
+      <Rows>
+        {isEmpty && (
+          <InviteRow
+            label={t`Add numbers and expiry`}
+            onPress={() => navigation.navigate("AssetEdit", { assetId: asset.id })}
+          />
+        )}
+        {!!asset.titleNo && <CopyRow label={labels.titleNo} detail={hints.titleNo} value={asset.titleNo} />}
+        {!!asset.registrationNo && (
+          <CopyRow label={t`Registration`} detail={hints.registrationNo} value={asset.registrationNo} />
+        )}
+        {!!asset.registrationExpiry && <ExpiryRow asset={asset} renewal="registration" />}
+        {attachments
+          .filter(({ place }) => place === "title" || place === "registration")
+          .map((paper) => (
+            <PaperRow key={paper.id} paper={paper} />
+          ))}
+        <InviteRow label={t`Attach a paper`} onPress={choosePaper} />
+      </Rows>
+    </Section>
+  );
+}
+
+export function InsuranceSection({ file: { asset, attachments, entries } }: Props): ReactElement {
+  const navigation = useNavigation();
+  const attach = useAttach();
+  const labels = fieldLabels();
+  const { insurer, policyNo, insuranceExpiry, agreedValue, premium, insurerContact } = asset;
+  const value = newestValuation(entries)?.amount;
+  const isUnderinsured =
+    value && value.currency === agreedValue?.currency && value.hundredths > agreedValue.hundredths;
+  const gap =
+    isUnderinsured && formatMoney({ ...value, hundredths: value.hundredths - agreedValue.hundredths });
+  return (
+    <Section title={t`Insurance`}>
+      <Rows>
+        {!insurer && !policyNo && !insuranceExpiry && (
+          <InviteRow
+            label={t`Add insurer and expiry`}
+            onPress={() => navigation.navigate("AssetEdit", { assetId: asset.id })}
+          />
+        )}
+        {!!insurer && <ListRow label={labels.insurer} colour="meta" value={insurer} />}
+        {!!policyNo && <CopyRow label={labels.policyNo} value={policyNo} />}
+        {!!insuranceExpiry && <ExpiryRow asset={asset} renewal="insurance" />}
+        {agreedValue && <ListRow label={labels.agreedValue} colour="meta" value={formatMoney(agreedValue)} />}
+        {premium && <ListRow label={labels.premium} colour="meta" value={formatMoney(premium)} />}
+        {!!insurerContact && <CopyRow label={t`Contact`} value={insurerContact} />}
+        {attachments
+          .filter(({ place }) => place === "policy")
+          .map((paper) => (
+            <PaperRow key={paper.id} paper={paper} />
+          ))}
+        <InviteRow
+          label={t`Attach the policy`}
+          onPress={() =>
+            attach(t`Attach the policy`, { home: inAsset(asset.id), fields: { place: "policy" } })
+          }
+        />
+      </Rows>
+      {!!gap && (
+        <Banner
+          tone="warning"
+          icon="warning"
+          message={t`The valuation is ${gap} above the agreed value. Ask your insurer to review the cover.`}
+        />
+      )}
+    </Section>
+  );
+}
+
+const MOST_ENTRIES = 8;
+
+/** One of the long texts, above the logbook entries on the same subject. */
+export function StorySection(
+  props: Props & { field: "history" | "awards" | "archiveNotes"; invitation: string; entryType?: EntryType },
+): ReactElement {
+  const { file, field, invitation, entryType } = props;
+  const { asset } = file;
+  const navigation = useNavigation();
+  const change = useChange();
+  const label = fieldLabels()[field];
+  const entries = file.entries.filter(({ type }) => type === entryType);
+  const count = entries.length;
+  return (
+    <Section title={label}>
+      <Rows>
+        <EditInPlace
+          label={label}
+          text={asset[field]}
+          multiline
+          schema={textInput(assetKind.shape[field])}
+          onSave={(text) => change(() => edit(assetKind, asset, { [field]: text }))}
+        >
+          <Text colour={asset[field] ? "text" : "link"}>{asset[field] || invitation}</Text>
+        </EditInPlace>
+        {entries.slice(-MOST_ENTRIES).map((entry) => {
+          const { headline, details } = entryWords(entry, asset.meterUnit);
+          const open = (): void => navigation.navigate("EntryEdit", { assetId: asset.id, entryId: entry.id });
+          return (
+            <ListRow
+              key={entry.id}
+              icon={ENTRY_ICONS[entry.type]}
+              label={headline}
+              detail={dotted(formatDay(entry.date), details)}
+              onPress={open}
+            />
+          );
+        })}
+        {count > MOST_ENTRIES && (
+          <ListRow
+            label={t`All ${count} in the logbook`}
+            colour="link"
+            onPress={() => navigation.navigate("Logbook", { assetId: asset.id, filter: field })}
+          />
+        )}
+      </Rows>
+    </Section>
+  );
+}

@@ -1,0 +1,113 @@
+// An asset's record, read like a catalogue entry.
+import { plural, t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import { describeAsset } from "@restoration/core/assets/asset";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
+import { isLaidUp } from "@restoration/core/maintenance/job";
+import type { ReactElement } from "react";
+import { Column, Row } from "../../components/Box";
+import { Button } from "../../components/Button";
+import { Rows } from "../../components/Card";
+import { Chip } from "../../components/Chip";
+import { ListRow } from "../../components/ListRow";
+import { Body, Screen } from "../../components/Screen";
+import { SyncLine } from "../../components/SyncLine";
+import { Text } from "../../components/Text";
+import { withAssetFile } from "../../components/withAssetFile";
+import { useAssetActions } from "../../hooks/useAssetActions";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useToday } from "../../hooks/useToday";
+import { conditionLabel, typeLabel } from "../../utils/assetWords";
+import { dotted, formatTotals } from "../../utils/format";
+import { ArchivedBanner } from "./ArchivedBanner";
+import { Cover } from "./Cover";
+import { IdentitySection, InsuranceSection, StorySection, TitleSection } from "./InfoSections";
+import { ValueCard } from "./ValueCard";
+
+function Info({ file }: { file: AssetFile }): ReactElement {
+  const { asset, entries } = file;
+  const assetId = asset.id;
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const actions = useAssetActions();
+  const today = useToday();
+  const upkeep = formatTotals(upkeepCost(entries));
+  const logged = plural(timelineOf(entries).length, {
+    0: "Service, value, awards and history",
+    one: "# entry",
+    other: "# entries",
+  });
+  return (
+    <Screen
+      title={asset.name}
+      right={<Button label={t`Edit`} onPress={() => navigation.navigate("AssetEdit", { assetId })} />}
+    >
+      <Body>
+        {asset.archived && <ArchivedBanner asset={asset} />}
+        <Cover file={file} />
+        <Column gap="small">
+          <Text variant="heading">
+            {asset.make || asset.model ? describeAsset(asset) : dotted(asset.name, asset.year)}
+          </Text>
+          <Row gap="small" wraps>
+            <Chip label={conditionLabel(asset.condition)} tone="active" />
+            <Chip label={typeLabel(asset.type)} />
+            {isLaidUp(asset, today) && <Chip label={t`Laid up`} tone="paused" />}
+          </Row>
+        </Column>
+        <ValueCard file={file} />
+        <Rows>
+          <ListRow
+            label={t`Logbook`}
+            icon="book"
+            detail={dotted(logged, upkeep && t`upkeep ${upkeep}`)}
+            onPress={() => navigation.navigate("Logbook", { assetId })}
+          />
+          <ListRow
+            label={t`Dossier`}
+            icon="share-outline"
+            detail={t`A PDF for a buyer, a judge or an insurer`}
+            onPress={() => navigation.navigate("Dossier", { assetId })}
+          />
+        </Rows>
+        <IdentitySection file={file} />
+        <TitleSection file={file} />
+        <InsuranceSection file={file} />
+        <StorySection file={file} field="history" entryType="history" invitation={t`Tell its story`} />
+        <StorySection
+          file={file}
+          field="awards"
+          entryType="award"
+          invitation={t`Note its awards and certificates`}
+        />
+        <StorySection
+          file={file}
+          field="archiveNotes"
+          invitation={t`Note where its documents and spares are kept`}
+        />
+        <Rows>
+          {!asset.archived && (
+            <ListRow
+              label={t`Archive`}
+              icon="archive"
+              detail={t`Keeps the record and stops its reminders`}
+              mark={null}
+              onPress={() => actions.archive(asset)}
+            />
+          )}
+          <ListRow
+            label={t`Delete`}
+            icon="trash"
+            colour="dangerText"
+            mark={null}
+            onPress={async () => (await actions.delete(asset)) && goBack()}
+          />
+        </Rows>
+      </Body>
+      <SyncLine />
+    </Screen>
+  );
+}
+
+export const InfoView = withAssetFile(Info);

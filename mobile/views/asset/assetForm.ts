@@ -1,0 +1,119 @@
+// The asset form's text, and how it becomes a record.
+import {
+  ASSET_TYPES,
+  assetKind,
+  condition,
+  yearProblem,
+  type AssetFields,
+} from "@restoration/core/assets/asset";
+import type { Valuation } from "@restoration/core/assets/assetChanges";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { Day } from "@restoration/core/dates/day";
+import { newestValuation } from "@restoration/core/logbook/timeline";
+import { failsAs } from "@restoration/core/records/problem";
+import * as z from "zod";
+import {
+  amountInput,
+  amountText,
+  choiceInput,
+  dayInput,
+  dayText,
+  keeping,
+  looseDayInput,
+  moneyOf,
+  notAfter,
+  numberInput,
+  numberText,
+  textInput,
+} from "../../utils/inputs";
+
+const { shape } = assetKind;
+const TEXTS = [
+  "name",
+  "make",
+  "model",
+  "vin",
+  "titleNo",
+  "registrationNo",
+  "insurer",
+  "policyNo",
+  "insurerContact",
+  "history",
+  "awards",
+  "archiveNotes",
+] as const;
+
+const forEachText = <T>(value: (name: (typeof TEXTS)[number]) => T) =>
+  Object.fromEntries(TEXTS.map((name) => [name, value(name)])) as Record<(typeof TEXTS)[number], T>;
+
+export function assetFormSchema(today: Day, file?: AssetFile) {
+  const held = file && newestValuation(file.entries);
+  return z
+    .object({
+      ...forEachText((name) => textInput(shape[name])),
+      type: choiceInput(ASSET_TYPES),
+      year: keeping(numberInput(shape.year.unwrap().unwrap()), (year) => yearProblem(year, today)),
+      condition,
+      valuation: amountInput,
+      currency: z.string(),
+      valuationDate: held?.date && held.date > today ? looseDayInput : notAfter(looseDayInput, today),
+      registrationExpiry: dayInput,
+      insuranceExpiry: dayInput,
+      agreedValue: amountInput,
+      agreedCurrency: z.string(),
+      premium: amountInput,
+      premiumCurrency: z.string(),
+    })
+    .refine(({ valuation, valuationDate }) => valuation !== null || !(held || valuationDate), {
+      ...failsAs("required"),
+      path: ["valuation"],
+    })
+    .transform(
+      ({
+        valuation,
+        currency,
+        valuationDate,
+        agreedCurrency,
+        premiumCurrency,
+        ...typed
+      }): AssetFormValues => {
+        const amount = moneyOf(valuation, currency);
+        const staysUndated = held?.date === null && held.amount.hundredths === valuation;
+        return {
+          fields: {
+            ...typed,
+            agreedValue: moneyOf(typed.agreedValue, agreedCurrency),
+            premium: moneyOf(typed.premium, premiumCurrency),
+          },
+          valuation: amount && { amount, date: valuationDate ?? (staysUndated ? null : today) },
+        };
+      },
+    );
+}
+
+export interface AssetFormValues {
+  fields: Partial<AssetFields> & Pick<AssetFields, "type" | "name">;
+  valuation: Valuation | null;
+}
+export type AssetFormText = z.input<ReturnType<typeof assetFormSchema>>;
+
+export function assetFormText(defaultCurrency: string, file?: AssetFile): AssetFormText {
+  const asset = file?.asset;
+  const valuation = file && newestValuation(file.entries);
+  const currency = valuation?.amount.currency ?? defaultCurrency;
+  return {
+    ...forEachText((name) => asset?.[name] ?? ""),
+    type: asset?.type ?? "",
+    year: numberText(asset?.year),
+    condition: asset?.condition ?? shape.condition.parse(undefined),
+    valuation: amountText(valuation?.amount.hundredths),
+    currency,
+    valuationDate: dayText(valuation?.date),
+    registrationExpiry: dayText(asset?.registrationExpiry),
+    insuranceExpiry: dayText(asset?.insuranceExpiry),
+    agreedValue: amountText(asset?.agreedValue?.hundredths),
+    agreedCurrency: asset?.agreedValue?.currency ?? currency,
+    premium: amountText(asset?.premium?.hundredths),
+    premiumCurrency: asset?.premium?.currency ?? currency,
+  };
+}

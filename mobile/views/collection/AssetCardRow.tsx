@@ -1,0 +1,91 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import { describeAsset } from "@restoration/core/assets/asset";
+import type { Day } from "@restoration/core/dates/day";
+import { isLaidUp, statusOf } from "@restoration/core/maintenance/job";
+import { memo, type ReactElement } from "react";
+import styled from "styled-components/native";
+import { Column, Row } from "../../components/Box";
+import { Chip } from "../../components/Chip";
+import { CoverTile } from "../../components/Photo";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { RADIUS, SPACE } from "../../constants/theme";
+import type { CollectionRow } from "../../data/queries/collection";
+import { showMenu } from "../../hooks/prompts";
+import { useAssetActions } from "../../hooks/useAssetActions";
+import { conditionLabel, typeLabel } from "../../utils/assetWords";
+import { dotted, formatMoney } from "../../utils/format";
+import { jobTitle, urgencyWords } from "../../utils/jobWords";
+
+const COVER = { width: 84, height: 84 };
+
+const Face = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${SPACE.medium}px;
+  margin-bottom: ${SPACE.medium}px;
+  padding: ${SPACE.gutter}px;
+  border-radius: ${RADIUS.card}px;
+  background-color: ${({ theme }) => theme.card};
+`;
+
+function NextReminder({ card, next, today }: CollectionRow & { today: Day }): ReactElement {
+  if (card.archived) return <Chip label={t`Archived`} />;
+  if (!next) return <Chip label={t`No reminders`} />;
+  const status = statusOf(next, today);
+  const isResting = status === "upcoming" && isLaidUp(card, today);
+  return (
+    <Chip
+      tone={isResting ? "paused" : status}
+      label={dotted(isResting && t`Laid up`, jobTitle(next))}
+      suffix={urgencyWords(next, today)}
+    />
+  );
+}
+
+export const AssetCardRow = memo(function AssetCardRow(props: {
+  row: CollectionRow;
+  today: Day;
+  showsValue: boolean;
+}): ReactElement {
+  const { card } = props.row;
+  const navigation = useNavigation();
+  const actions = useAssetActions();
+  const assetId = card.id;
+  const menu = (): void =>
+    showMenu(card.name, [
+      {
+        label: t`Maintenance`,
+        icon: "build",
+        onPress: () => navigation.navigate("Asset", { assetId, screen: "Maintenance" }),
+      },
+      { label: t`Logbook`, icon: "book", onPress: () => navigation.navigate("Logbook", { assetId }) },
+      { label: t`Edit`, icon: "pencil", onPress: () => navigation.navigate("AssetEdit", { assetId }) },
+      card.archived
+        ? { label: t`Un-archive`, icon: "archive", onPress: () => actions.unarchive(card) }
+        : { label: t`Archive`, icon: "archive", onPress: () => actions.archive(card) },
+      { label: t`Delete`, icon: "trash", tone: "danger", onPress: () => actions.delete(card) },
+    ]);
+  return (
+    <Face onPress={() => navigation.navigate("Asset", { assetId })} onHold={menu}>
+      <Column fills gap="hair">
+        <Text variant="strong" numberOfLines={1}>
+          {card.name}
+        </Text>
+        <Text variant="meta" numberOfLines={2}>
+          {dotted(
+            props.showsValue && card.value && formatMoney(card.value),
+            describeAsset({ ...card, model: "" }),
+            typeLabel(card.type),
+            conditionLabel(card.condition),
+          )}
+        </Text>
+        <Row style={{ marginTop: SPACE.tiny }}>
+          <NextReminder {...props.row} today={props.today} />
+        </Row>
+      </Column>
+      <CoverTile type={card.type} cover={card.cover} style={COVER} />
+    </Face>
+  );
+});

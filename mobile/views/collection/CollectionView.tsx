@@ -1,0 +1,159 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
+import { useTheme } from "styled-components/native";
+import { useStore } from "zustand";
+import { Column, Row } from "../../components/Box";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { LongList } from "../../components/LongList";
+import { Pills } from "../../components/Pills";
+import { Screen } from "../../components/Screen";
+import { SearchBox } from "../../components/SearchBox";
+import { SyncLine } from "../../components/SyncLine";
+import { Text } from "../../components/Text";
+import { SPACE } from "../../constants/theme";
+import {
+  COLLECTION_SORTS,
+  readCollection,
+  readShelves,
+  type CollectionSort,
+  type Shelf,
+} from "../../data/queries/collection";
+import { showMenu } from "../../hooks/prompts";
+import { useDefaultCurrency } from "../../hooks/useAccountRecords";
+import { useAssetActions } from "../../hooks/useAssetActions";
+import { usePaging } from "../../hooks/usePaging";
+import { useRead } from "../../hooks/useRecords";
+import { useRemembered } from "../../hooks/useRemembered";
+import { useToday } from "../../hooks/useToday";
+import { useSubscription, useWorkspace } from "../../hooks/useWorkspace";
+import { useIsOnline } from "../../services/network";
+import { typePluralLabel } from "../../utils/assetWords";
+import { formatTotals } from "../../utils/format";
+import { usageWords } from "../../utils/planWords";
+import { AssetCardRow } from "./AssetCardRow";
+
+const sortLabel = (sort: CollectionSort): string =>
+  ({ name: t`Name`, nextDue: t`Next due`, year: t`Year`, value: t`Value` })[sort];
+const shelfLabel = (show: Shelf["show"]): string =>
+  show === "all" ? t`All` : show === "archived" ? t`Archived` : typePluralLabel(show);
+
+function NoAssets(): ReactElement {
+  const { store, syncStatus } = useWorkspace();
+  const { add } = useAssetActions();
+  const { accent } = useTheme();
+  const isFilled = useStore(store.state, ({ memory }) => memory.isFilled);
+  const isStuck = useStore(syncStatus, ({ failure }) => !!failure);
+  // A new phone must not call a collection empty before it has asked the server.
+  if (useIsOnline() && !isFilled && !isStuck) {
+    return (
+      <EmptyState message={t`Fetching your collection…`}>
+        <ActivityIndicator color={accent} aria-hidden />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      message={t`Add a car, a boat or anything else that you look after, and its reminders come with it.`}
+    >
+      <Button label={t`Add your first asset`} icon="add" onPress={add} />
+    </EmptyState>
+  );
+}
+
+export function CollectionView(): ReactElement {
+  const navigation = useNavigation();
+  const { add } = useAssetActions();
+  const today = useToday();
+  const currency = useDefaultCurrency();
+  const { assetLimit } = useSubscription();
+  const [search, setSearch] = useState("");
+  const [chosen, setChosen] = useState<Shelf["show"]>("all");
+  const [sort, setSort] = useRemembered<CollectionSort>("collectionSort", "name");
+
+  const shelves = useRead(["shelves"], readShelves);
+  const stocked = shelves?.filter(({ show, count }) => count || show === "all") ?? [];
+  const shelf = stocked.find(({ show }) => show === chosen) ?? stocked[0];
+  const filter = { search, sort, currency, show: shelf?.show ?? "all" };
+  const { limit, readMore } = usePaging(JSON.stringify(filter));
+  const rows = useRead(["collection", filter, today, limit], (sql) =>
+    readCollection(sql, filter, today, limit),
+  );
+
+  const total = shelf?.totals.length && !search ? formatTotals(shelf.totals) : null;
+  const chooseSort = (): void =>
+    showMenu(
+      t`Sort by`,
+      COLLECTION_SORTS.map((by) => ({
+        label: sortLabel(by),
+        icon: by === sort ? "radio-button-on" : "radio-button-off",
+        onPress: () => setSort(by),
+      })),
+    );
+  const sortName = sortLabel(sort);
+
+  return (
+    <Screen
+      title={t`Collection`}
+      left={<Text variant="meta">{shelves ? usageWords(stocked[0]?.count ?? 0, assetLimit) : ""}</Text>}
+      right={<Button label={t`Add`} icon="add" onPress={add} />}
+    >
+      {!shelves || !rows ? (
+        <Column fills />
+      ) : stocked.length === 1 ? (
+        <NoAssets />
+      ) : (
+        <>
+          <Column style={{ padding: SPACE.gutter, paddingBottom: 0 }}>
+            <SearchBox placeholder={t`Search name, VIN, notes…`} value={search} onChange={setSearch} />
+          </Column>
+          <Pills
+            scrolls
+            label={t`Show`}
+            choices={stocked.map(({ show }) => ({ value: show, label: shelfLabel(show) }))}
+            value={filter.show}
+            onChange={setChosen}
+          />
+          <LongList
+            data={rows}
+            keyExtractor={({ card }) => card.id}
+            renderItem={({ item }) => <AssetCardRow row={item} today={today} showsValue={sort === "value"} />}
+            onEndReached={() => readMore(rows.length)}
+            ListHeaderComponent={
+              <Row style={{ marginTop: -SPACE.medium, paddingLeft: SPACE.tiny }}>
+                <Text variant="meta" fills>
+                  {total && t`Total value ${total}`}
+                </Text>
+                <Button
+                  label={sortName}
+                  aria-label={t`Sort by ${sortName}`}
+                  icon="swap-vertical"
+                  tone="link"
+                  onPress={chooseSort}
+                />
+              </Row>
+            }
+            ListEmptyComponent={
+              <EmptyState
+                message={search ? t`Nothing matches “${search}”.` : t`All your assets are archived.`}
+              />
+            }
+            ListFooterComponent={
+              rows.length && !search && filter.show === "all" ? (
+                <Button
+                  label={t`Insurance schedule`}
+                  icon="shield-checkmark"
+                  tone="link"
+                  onPress={() => navigation.navigate("InsuranceSchedule")}
+                />
+              ) : null
+            }
+          />
+        </>
+      )}
+      <SyncLine />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { t } from "@lingui/core/macro";
+import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
+import { useState, type ReactElement } from "react";
+import { Pill, PillRow } from "../../components/Pills";
+import { withAssetFile } from "../../components/withAssetFile";
+import { SPACE } from "../../constants/theme";
+import { useToday } from "../../hooks/useToday";
+import { DocumentScreen, useEmbeddedCovers } from "./DocumentScreen";
+import { DEFAULT_SECTIONS, dossierHtml, sectionLabels, type DossierSections } from "./dossier";
+
+function Dossier({ file }: { file: AssetFile }): ReactElement {
+  const today = useToday();
+  // Not remembered: what was shown to the insurer must not go to the next buyer by habit.
+  const [sections, setSections] = useState(DEFAULT_SECTIONS);
+  const { id, name } = file.asset;
+  const cover = coverOf(file);
+  const covers = useEmbeddedCovers(cover ? [[id, cover]] : [], "full");
+  return (
+    <DocumentScreen
+      title={t`Dossier`}
+      fileName={t`${name} dossier`}
+      html={covers && dossierHtml(file, sections, today, covers.get(id))}
+      lacksPhotos={!!cover && covers?.size === 0}
+    >
+      <PillRow
+        role="group"
+        aria-label={t`Sections`}
+        style={{ paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.tiny }}
+      >
+        {Object.entries(sectionLabels()).map(([key, label]) => {
+          const isOn = sections[key as keyof DossierSections];
+          return (
+            <Pill
+              key={key}
+              label={label}
+              icon={isOn ? "checkmark" : undefined}
+              role="checkbox"
+              aria-checked={isOn}
+              isActive={isOn}
+              onPress={() => setSections({ ...sections, [key]: !isOn })}
+            />
+          );
+        })}
+      </PillRow>
+    </DocumentScreen>
+  );
+}
+
+export const DossierView = withAssetFile(Dossier);

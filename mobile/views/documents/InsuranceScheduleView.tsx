@@ -1,0 +1,33 @@
+import { t } from "@lingui/core/macro";
+import { coverOf } from "@restoration/core/assets/assetFile";
+import { useMemo, type ReactElement } from "react";
+import { readValuedAssets } from "../../data/queries/assets";
+import { useUser } from "../../data/session";
+import type { FileRef } from "../../data/store/summaries";
+import { useRead } from "../../hooks/useRecords";
+import { useToday } from "../../hooks/useToday";
+import { DocumentScreen, useEmbeddedCovers } from "./DocumentScreen";
+import { insuranceScheduleHtml } from "./insuranceSchedule";
+
+export function InsuranceScheduleView(): ReactElement {
+  const today = useToday();
+  const { email } = useUser();
+  const files = useRead(["valuedAssets"], readValuedAssets);
+  const covers = files?.flatMap((file): [string, FileRef][] => {
+    const cover = coverOf(file);
+    return cover ? [[file.asset.id, cover]] : [];
+  });
+  const photos = useEmbeddedCovers(covers, "thumbnail");
+  const html = useMemo(
+    () => files && photos && insuranceScheduleHtml(files, photos, email, today),
+    [files, photos, email, today],
+  );
+  return (
+    <DocumentScreen
+      title={t`Insurance schedule`}
+      fileName={t`Insurance schedule ${today}`}
+      html={html}
+      lacksPhotos={!!photos && photos.size < (covers?.length ?? 0)}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+// An asset's provenance file, to hand to a buyer. What is switched off is never written into it.
+import { t } from "@lingui/core/macro";
+import { describeAsset } from "@restoration/core/assets/asset";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { Day } from "@restoration/core/dates/day";
+import type { EntryType } from "@restoration/core/logbook/entry";
+import { currentReading, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
+import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
+import { entryWords } from "../../utils/entryWords";
+import { fieldLabels } from "../../utils/fieldWords";
+import { formatDay, formatMeter, formatMoney, formatTotals } from "../../utils/format";
+import { markup, type Html } from "./html";
+import { factTable, pageOf, section } from "./page";
+
+/** What a stranger should not see is off until the owner switches it on. */
+export const DEFAULT_SECTIONS = {
+  cover: true,
+  identity: true,
+  // They can say where it is stored, or what it cost.
+  facts: false,
+  history: true,
+  awards: true,
+  service: true,
+  prices: false,
+  policy: false,
+  titleNo: false,
+  archiveNotes: false,
+};
+export type DossierSections = typeof DEFAULT_SECTIONS;
+
+export const sectionLabels = (): Record<keyof DossierSections, string> => ({
+  cover: t`Cover photo`,
+  identity: t`Identity`,
+  facts: t`Your own facts`,
+  history: t`History`,
+  awards: t`Awards`,
+  service: t`Service record`,
+  prices: t`Prices and valuations`,
+  policy: t`Policy`,
+  titleNo: t`Title number`,
+  archiveNotes: t`Archive notes`,
+});
+
+const paragraph = (text: string): Html | false => !!text && markup`<p>${text}</p>`;
+
+export function dossierHtml(file: AssetFile, on: DossierSections, today: Day, coverUri?: string): string {
+  const { asset, facts, entries } = file;
+  const labels = fieldLabels();
+  const hints = identityHints(asset.type);
+  const reading = currentReading(entries);
+  const timeline = timelineOf(entries);
+
+  const entryTable = (type: EntryType): Html | false => {
+    const rows = timeline
+      .filter((entry) => entry.type === type)
+      .map((entry) => {
+        const { headline, details } = entryWords(
+          on.prices ? entry : { ...entry, amount: null },
+          asset.meterUnit,
+        );
+        return markup`<tr><th class="date">${formatDay(entry.date)}</th><td><b>${headline}</b>${details && markup`<br>${details}`}${entry.note && markup`<div class="quiet">${entry.note}</div>`}</td></tr>`;
+      });
+    return rows.length > 0 && markup`<table>${rows}</table>`;
+  };
+
+  const identity = factTable([
+    [labels.type, typeLabel(asset.type)],
+    [labels.make, asset.make],
+    [labels.model, asset.model],
+    [labels.year, asset.year],
+    [hints.vin ?? labels.vin, asset.vin],
+    [labels.registrationNo, asset.registrationNo],
+    [labels.registrationExpiry, asset.registrationExpiry && formatDay(asset.registrationExpiry)],
+    [labels.condition, conditionLabel(asset.condition)],
+    [labels.meter, reading !== null && formatMeter(reading, asset.meterUnit)],
+  ]);
+  const policy = factTable([
+    [labels.insurer, asset.insurer],
+    [labels.policyNo, asset.policyNo],
+    [labels.insuranceExpiry, asset.insuranceExpiry && formatDay(asset.insuranceExpiry)],
+    [labels.agreedValue, on.prices && asset.agreedValue && formatMoney(asset.agreedValue)],
+    [labels.premium, on.prices && asset.premium && formatMoney(asset.premium)],
+    [labels.insurerContact, asset.insurerContact],
+  ]);
+  const upkeep = on.prices && formatTotals(upkeepCost(entries.filter(({ type }) => type === "service")));
+
+  return pageOf(
+    asset.name,
+    today,
+    markup`<p class="kicker">${t`Dossier`}</p><h1>${asset.name}</h1><p class="lead">${describeAsset(asset)}</p>${[
+      on.cover && !!coverUri && markup`<img class="cover" alt="" src="${coverUri}">`,
+      section(
+        t`Identity`,
+        on.identity && identity,
+        on.titleNo && factTable([[labels.titleNo, asset.titleNo]]),
+        on.facts && factTable(facts.map(({ label, value }) => [label, value])),
+      ),
+      on.history && section(labels.history, paragraph(asset.history), entryTable("history")),
+      on.awards && section(labels.awards, paragraph(asset.awards), entryTable("award")),
+      on.service &&
+        section(t`Service record`, entryTable("service"), paragraph(upkeep ? t`In all: ${upkeep}` : "")),
+      on.prices && section(t`Valuations`, entryTable("valuation")),
+      on.policy && section(t`Insurance`, policy),
+      on.archiveNotes && section(labels.archiveNotes, paragraph(asset.archiveNotes)),
+    ]}`,
+  );
+}

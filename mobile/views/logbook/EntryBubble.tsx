@@ -1,0 +1,32 @@
+import { plural } from "@lingui/core/macro";
+import type { MeterUnit } from "@restoration/core/assets/asset";
+import type { ShownEntry } from "@restoration/core/logbook/timeline";
+import type { ReactElement } from "react";
+import { Bubble } from "../../components/Bubble";
+import { Text } from "../../components/Text";
+import { ENTRY_ICONS } from "../../constants/icons";
+import { entryWords } from "../../utils/entryWords";
+import { dotted, formatDay } from "../../utils/format";
+
+interface Props {
+  entry: ShownEntry;
+  unit: MeterUnit | null;
+  papers: number;
+  onPress: () => void;
+}
+
+export function EntryBubble({ entry, unit, papers, onPress }: Props): ReactElement {
+  const { headline, details } = entryWords(entry, unit);
+  const attached = papers > 0 && plural(papers, { one: "# paper", other: "# papers" });
+  return (
+    <Bubble
+      icon={ENTRY_ICONS[entry.type]}
+      caption={dotted(attached, formatDay(entry.date))}
+      onPress={onPress}
+    >
+      {!!headline && <Text variant="strong">{headline}</Text>}
+      {!!details && <Text>{details}</Text>}
+      {!!entry.note && <Text>{entry.note}</Text>}
+    </Bubble>
+  );
+}

@@ -1,0 +1,77 @@
+// The fields that each type of entry has, between its date and its note.
+import { t } from "@lingui/core/macro";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { HISTORY_EVENTS, type EntryType } from "@restoration/core/logbook/entry";
+import type { ReactElement } from "react";
+import { MoneyField, PillField } from "../../components/form/ChoiceFields";
+import { LooseDateField } from "../../components/form/DateField";
+import { TextField } from "../../components/form/TextField";
+import { eventLabel } from "../../utils/entryWords";
+import { MeterFields } from "../maintenance/MeterFields";
+
+const Amount = ({ label }: { label: string }): ReactElement => (
+  <MoneyField name="amount" label={label} currencyName="currency" />
+);
+
+export function EntryFormFields({ type, file }: { type: EntryType; file: AssetFile }): ReactElement {
+  const date = <LooseDateField name="date" label={t`Date`} />;
+  switch (type) {
+    case "service":
+      return (
+        <>
+          <TextField name="title" label={t`Work done`} />
+          {date}
+          <Amount label={t`Cost`} />
+          <TextField name="by" label={t`Done by`} autoCapitalize="words" />
+          <MeterFields file={file} />
+        </>
+      );
+    case "valuation":
+      return (
+        <>
+          <Amount label={t`Amount`} />
+          {date}
+          <TextField name="by" label={t`Source`} hint={t`An appraiser, an auction result or a price guide`} />
+        </>
+      );
+    case "award":
+      return (
+        <>
+          <TextField name="title" label={t`Event`} autoCapitalize="words" />
+          <TextField name="awardClass" label={t`Class`} />
+          <TextField name="result" label={t`Result or score`} />
+          {date}
+        </>
+      );
+    case "history":
+      return (
+        <>
+          <PillField
+            name="event"
+            label={t`What happened`}
+            choices={HISTORY_EVENTS.map((value) => ({ value, label: eventLabel(value) }))}
+          />
+          <TextField name="title" label={t`Who or where`} />
+          {date}
+          <Amount label={t`Price`} />
+        </>
+      );
+    case "renewal":
+      return (
+        <>
+          {date}
+          <Amount label={t`Cost`} />
+        </>
+      );
+    case "reading":
+      return (
+        <>
+          <MeterFields file={file} />
+          {date}
+        </>
+      );
+    case "condition":
+    case "note":
+      return date;
+  }
+}

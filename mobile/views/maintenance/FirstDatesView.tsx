@@ -1,0 +1,91 @@
+// One quick pass that turns a new asset's estimated dates into honest ones.
+import { t } from "@lingui/core/macro";
+import { assetKind } from "@restoration/core/assets/asset";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { Day } from "@restoration/core/dates/day";
+import { markDone, moveDue } from "@restoration/core/maintenance/activityChanges";
+import { jobsOf, type Job } from "@restoration/core/maintenance/job";
+import { edit, remove, type Op, type RuleContext } from "@restoration/core/records/ops";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import * as z from "zod";
+import { Card } from "../../components/Card";
+import { PillField } from "../../components/form/ChoiceFields";
+import { LooseDateField } from "../../components/form/DateField";
+import { FormScreen } from "../../components/form/Form";
+import { Text } from "../../components/Text";
+import { withAssetFile } from "../../components/withAssetFile";
+import { useDraft } from "../../hooks/useDraft";
+import { useToday } from "../../hooks/useToday";
+import { useChange } from "../../hooks/useWorkspace";
+import { looseDayInput, notAfter, required } from "../../utils/inputs";
+
+const schemaOn = (today: Day) =>
+  z.object({
+    answers: z.array(
+      z.discriminatedUnion("answer", [
+        z.object({ answer: z.literal("date"), date: required(notAfter(looseDayInput, today)) }),
+        z.object({ answer: z.enum(["unsure", "today", "due", "drop"]), date: z.string() }),
+      ]),
+    ),
+  });
+type Answer = z.output<ReturnType<typeof schemaOn>>["answers"][number];
+
+function opsFor(context: RuleContext, file: AssetFile, job: Job, { answer, date }: Answer): Op[] {
+  const activity = file.activities.find(({ id }) => id === job.id);
+  if (!activity) return [];
+  switch (answer) {
+    case "unsure":
+      return [];
+    case "today":
+      return [markDone(context, job)];
+    case "date":
+      return [markDone(context, job, { date })];
+    case "due":
+      return moveDue(context, file, activity, context.today, "chosen");
+    case "drop":
+      return [remove(activity.record)];
+  }
+}
+
+function Question({ job, name }: { job: Job; name: string }): ReactElement {
+  const choices = [
+    { value: "unsure", label: t`Not sure` },
+    { value: "today", label: t`Today` },
+    { value: "date", label: t`On a date` },
+    { value: "due", label: t`It is due now` },
+    { value: "drop", label: t`Does not apply` },
+  ];
+  return (
+    <Card pad="gutter" gap="small" role="group" aria-label={job.title}>
+      <PillField name={`${name}.answer`} label={job.title} isHeading choices={choices} />
+      {useWatch({ name: `${name}.answer` }) === "date" && (
+        <LooseDateField name={`${name}.date`} label={t`Last done`} />
+      )}
+    </Card>
+  );
+}
+
+function FirstDates({ file }: { file: AssetFile }): ReactElement {
+  const change = useChange();
+  const jobs = jobsOf(file).filter(({ dateReason }) => dateReason === "estimated");
+  const draft = useDraft(schemaOn(useToday()), {
+    answers: jobs.map(() => ({ answer: "unsure" as const, date: "" })),
+  });
+  const save = ({ answers }: { answers: Answer[] }): Promise<void> =>
+    change((context) => [
+      ...edit(assetKind, file.asset, { firstDatesAsked: true }),
+      ...jobs.flatMap((job, index) => (answers[index] ? opsFor(context, file, job, answers[index]) : [])),
+    ]);
+  return (
+    <FormScreen title={t`Last done`} draft={draft} onSave={save}>
+      <Text variant="heading">{t`When was this last done?`}</Text>
+      <Text variant="meta">{t`Answer the ones you know. The rest keep their estimate.`}</Text>
+      {jobs.map((job, index) => (
+        <Question key={job.id} job={job} name={`answers.${index}`} />
+      ))}
+    </FormScreen>
+  );
+}
+
+export const FirstDatesView = withAssetFile(FirstDates, { frozen: true });

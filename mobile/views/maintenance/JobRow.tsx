@@ -1,0 +1,107 @@
+// One job in a list, with its one-tap button.
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import type { Day } from "@restoration/core/dates/day";
+import { statusOf, type Job } from "@restoration/core/maintenance/job";
+import { isSameValue } from "@restoration/core/records/ops";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import { Row } from "../../components/Box";
+import { Button } from "../../components/Button";
+import { Tick } from "../../components/CheckRow";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { SPACE, TAP_SIZE } from "../../constants/theme";
+import { useMarkDone } from "../../hooks/useMarkDone";
+import { dueWords, jobTitle } from "../../utils/jobWords";
+import { useJobMenu } from "./useJobActions";
+
+export const STATUS_COLOURS = { overdue: "dangerText", due: "dueText", upcoming: "meta" } as const;
+
+interface Props {
+  job: Job;
+  today: Day;
+  /** The line under the title. */
+  detail: string;
+  reminder?: string;
+  /** An archived asset's jobs are only listed. */
+  isDormant?: boolean;
+  /** Given while several jobs are being chosen. */
+  isSelected?: boolean;
+  onSelect?: (job: Job) => void;
+}
+
+function JobLines({ job, today, detail, reminder, isDormant }: Props): ReactElement {
+  return (
+    <>
+      <Row gap="tiny">
+        <Text variant="strong" style={{ flexShrink: 1 }}>
+          {jobTitle(job)}
+        </Text>
+        {job.critical && (
+          <View role="img" aria-label={t`Critical`}>
+            <Icon name="flag" size={12} colour="dueText" />
+          </View>
+        )}
+      </Row>
+      {!!detail && <Text variant="meta">{detail}</Text>}
+      {!isDormant && (
+        <Text variant="meta" colour={job.closed ? "meta" : STATUS_COLOURS[statusOf(job, today)]}>
+          {dueWords(job, today)}
+        </Text>
+      )}
+      {!!reminder && <Text variant="small">{reminder}</Text>}
+    </>
+  );
+}
+
+export const JobRow = memo(function JobRow(props: Props): ReactElement {
+  const { job, isDormant, isSelected = false, onSelect } = props;
+  const navigation = useNavigation();
+  const markDone = useMarkDone();
+  const showJobMenu = useJobMenu();
+  const lines = { flex: 1, minHeight: TAP_SIZE, justifyContent: "center" } as const;
+  if (onSelect) {
+    // A renewal needs its new date, so it cannot be one of a batch.
+    return (
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        disabled={!!job.renewal}
+        onPress={() => onSelect(job)}
+      >
+        <Row pad="gutter">
+          <View style={lines}>
+            <JobLines {...props} />
+          </View>
+          <Tick isChecked={isSelected} />
+        </Row>
+      </Touchable>
+    );
+  }
+  return (
+    <Row
+      role="group"
+      aria-label={jobTitle(job)}
+      style={{ paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.medium }}
+    >
+      <Touchable
+        style={lines}
+        onPress={() => navigation.navigate("Job", { assetId: job.assetId, jobId: job.id })}
+        onHold={() => showJobMenu(job)}
+      >
+        <JobLines {...props} />
+      </Touchable>
+      {!job.closed && !isDormant && (
+        <Button
+          label={job.renewal ? t`Renewed` : t`Mark done`}
+          tone="confirm"
+          style={{ maxWidth: "45%" }}
+          onPress={() => markDone([job])}
+        />
+      )}
+    </Row>
+  );
+  // Jobs are worked out afresh after every write, but few of them change.
+}, isSameValue);

@@ -1,0 +1,59 @@
+import { t } from "@lingui/core/macro";
+import { assetKind } from "@restoration/core/assets/asset";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { addMonths, type Day } from "@restoration/core/dates/day";
+import { isLaidUp } from "@restoration/core/maintenance/job";
+import { edit } from "@restoration/core/records/ops";
+import type { ReactElement } from "react";
+import * as z from "zod";
+import { Button } from "../../components/Button";
+import { DateField } from "../../components/form/DateField";
+import { FormSheet } from "../../components/form/Form";
+import { QuickDates } from "../../components/form/QuickDates";
+import { Text } from "../../components/Text";
+import { withAssetFile } from "../../components/withAssetFile";
+import { useDraft } from "../../hooks/useDraft";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useToday } from "../../hooks/useToday";
+import { useChange } from "../../hooks/useWorkspace";
+import { dayText, laterThan } from "../../utils/inputs";
+
+function LayUp({ file: { asset, activities } }: { file: AssetFile }): ReactElement {
+  const change = useChange();
+  const goBack = useGoBack();
+  const today = useToday();
+  const isResting = isLaidUp(asset, today);
+  const layUpUntil = (laidUpUntil: Day): Promise<void> =>
+    change(() => edit(assetKind, asset, { laidUpUntil }));
+  const paused = activities
+    .filter(({ pausesInLayUp }) => pausesInLayUp)
+    .map(({ title }) => title)
+    .join(", ");
+  const choices = [
+    { label: t`3 months`, value: addMonths(today, 3) },
+    { label: t`6 months`, value: addMonths(today, 6) },
+    { label: t`A year`, value: addMonths(today, 12) },
+  ];
+  return (
+    <FormSheet
+      title={t`Lay up`}
+      draft={useDraft(z.object({ until: laterThan(today) }), {
+        until: dayText(isResting ? asset.laidUpUntil : null),
+      })}
+      onSave={({ until }) => layUpUntil(until)}
+    >
+      <Text variant="meta">
+        {paused
+          ? t`Paused until that day, when they come due: ${paused}. Renewals, inspections and storage jobs go on.`
+          : t`None of its activities pauses in a lay-up. You can set that when you edit one.`}
+      </Text>
+      <QuickDates name="until" label={t`Lay up for`} choices={choices} />
+      <DateField name="until" label={t`Laid up until`} submits />
+      {isResting && (
+        <Button label={t`End the lay-up today`} icon="sunny" onPress={() => layUpUntil(today).then(goBack)} />
+      )}
+    </FormSheet>
+  );
+}
+
+export const LayUpView = withAssetFile(LayUp, { frozen: true });

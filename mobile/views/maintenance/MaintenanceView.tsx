@@ -1,0 +1,133 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import { assetKind } from "@restoration/core/assets/asset";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { currentReading } from "@restoration/core/logbook/timeline";
+import { isLaidUp, jobsOf, statusOf, STATUSES, type Job } from "@restoration/core/maintenance/job";
+import { edit } from "@restoration/core/records/ops";
+import { useMemo, type ReactElement } from "react";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { Rows, Section } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
+import { Pill, PillRow } from "../../components/Pills";
+import { Body, Screen } from "../../components/Screen";
+import { SyncLine } from "../../components/SyncLine";
+import { withAssetFile } from "../../components/withAssetFile";
+import { useNextReminder } from "../../hooks/useNextReminder";
+import { useToday } from "../../hooks/useToday";
+import { useChange } from "../../hooks/useWorkspace";
+import { formatMeter, formatNearDay } from "../../utils/format";
+import { routineWords, statusLabel } from "../../utils/jobWords";
+import { ArchivedBanner } from "../asset/ArchivedBanner";
+import { JobRow } from "./JobRow";
+import { PermissionBanner } from "./PermissionBanner";
+
+function Shortcuts({ file: { asset, entries } }: { file: AssetFile }): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const assetId = asset.id;
+  const reading = currentReading(entries);
+  const until = asset.laidUpUntil && isLaidUp(asset, today) && formatNearDay(asset.laidUpUntil, today);
+  return (
+    <PillRow style={{ marginVertical: -7 }}>
+      <Pill label={t`Logbook`} onPress={() => navigation.navigate("Logbook", { assetId })} />
+      <Pill
+        label={t`Log work`}
+        onPress={() => navigation.navigate("EntryEdit", { assetId, type: "service" })}
+      />
+      <Pill
+        label={reading === null ? t`Meter` : formatMeter(reading, asset.meterUnit)}
+        onPress={() => navigation.navigate("Meter", { assetId })}
+      />
+      <Pill
+        label={until ? t`Laid up until ${until}` : t`Lay up`}
+        isActive={!!until}
+        onPress={() => navigation.navigate("LayUp", { assetId })}
+      />
+    </PillRow>
+  );
+}
+
+function Maintenance({ file }: { file: AssetFile }): ReactElement {
+  const { asset } = file;
+  const assetId = asset.id;
+  const navigation = useNavigation();
+  const change = useChange();
+  const today = useToday();
+  const reminderOf = useNextReminder();
+  const jobs = useMemo(() => jobsOf(file), [file]);
+  const open = jobs.filter(({ closed }) => !closed);
+  const groups: [string, Job[]][] = asset.archived
+    ? [[t`Activities`, jobs]]
+    : [
+        ...STATUSES.map((status): [string, Job[]] => [
+          statusLabel(status),
+          open.filter((job) => statusOf(job, today) === status),
+        ]),
+        [t`Closed`, jobs.filter(({ closed }) => closed)],
+      ];
+  const detailOf = (job: Job): string =>
+    job.renewal
+      ? job.renewal === "insurance"
+        ? asset.insurer
+        : asset.registrationNo
+      : routineWords(job, today);
+  const asksFirstDates =
+    !asset.firstDatesAsked && !asset.archived && jobs.some(({ dateReason }) => dateReason === "estimated");
+
+  return (
+    <Screen
+      title={asset.name}
+      right={
+        <Button label={t`Add`} icon="add" onPress={() => navigation.navigate("ActivityEdit", { assetId })} />
+      }
+    >
+      <Body>
+        <Shortcuts file={file} />
+        {asset.archived ? <ArchivedBanner asset={asset} /> : open.length > 0 && <PermissionBanner />}
+        {asksFirstDates && (
+          <Banner
+            icon="help-circle"
+            message={t`These dates are estimates, counted from the day you added it.`}
+          >
+            <Button
+              label={t`Not now`}
+              tone="link"
+              onPress={() => change(() => edit(assetKind, asset, { firstDatesAsked: true }))}
+            />
+            <Button
+              label={t`When was this last done?`}
+              tone="link"
+              onPress={() => navigation.navigate("FirstDates", { assetId })}
+            />
+          </Banner>
+        )}
+        {!jobs.length && (
+          <EmptyState message={t`Nothing is scheduled. Add an activity to be reminded of it.`} />
+        )}
+        {groups
+          .filter(([, held]) => held.length)
+          .map(([title, held]) => (
+            <Section key={title} title={title}>
+              <Rows>
+                {held.map((job) => (
+                  <JobRow
+                    key={job.id}
+                    job={job}
+                    today={today}
+                    detail={detailOf(job)}
+                    reminder={asset.archived ? "" : reminderOf(job)}
+                    isDormant={asset.archived}
+                  />
+                ))}
+              </Rows>
+            </Section>
+          ))}
+      </Body>
+      <SyncLine />
+    </Screen>
+  );
+}
+
+export const MaintenanceView = withAssetFile(Maintenance);

@@ -1,0 +1,125 @@
+// Renewing an expiry, and correcting one.
+import { t } from "@lingui/core/macro";
+import { assetKind } from "@restoration/core/assets/asset";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { Renewal } from "@restoration/core/logbook/entry";
+import { onSamePolicy, proposedExpiry, renew } from "@restoration/core/maintenance/renewals";
+import { leadDays } from "@restoration/core/records/fields";
+import { edit, undoOf } from "@restoration/core/records/ops";
+import { useState, type ReactElement } from "react";
+import * as z from "zod";
+import { Rows, Section } from "../../components/Card";
+import { CheckRow } from "../../components/CheckRow";
+import { MoneyField } from "../../components/form/ChoiceFields";
+import { DateField } from "../../components/form/DateField";
+import { FormSheet } from "../../components/form/Form";
+import { WholeNumberField } from "../../components/form/TextField";
+import { withAssetFile } from "../../components/withAssetFile";
+import { readAssets } from "../../data/queries/assets";
+import { ruleContextOf } from "../../data/store/changes";
+import { showToast } from "../../hooks/prompts";
+import { useDefaultCurrency } from "../../hooks/useAccountRecords";
+import { useDraft } from "../../hooks/useDraft";
+import { useRead } from "../../hooks/useRecords";
+import { useToday } from "../../hooks/useToday";
+import { useChange, useWorkspace } from "../../hooks/useWorkspace";
+import { fieldLabels } from "../../utils/fieldWords";
+import { formatDay } from "../../utils/format";
+import {
+  amountInput,
+  dayInput,
+  dayText,
+  laterThan,
+  moneyOf,
+  numberInput,
+  numberText,
+  required,
+} from "../../utils/inputs";
+import { renewalTitle } from "../../utils/jobWords";
+
+interface Props {
+  file: AssetFile;
+  renewal: Renewal;
+}
+
+function Renew({ file: { asset }, renewal }: Props): ReactElement {
+  const { store } = useWorkspace();
+  const change = useChange();
+  const today = useToday();
+  const defaultCurrency = useDefaultCurrency();
+  const expiry = asset[`${renewal}Expiry`] ?? today;
+  const collection = useRead(["assets"], readAssets) ?? [];
+  const others = renewal === "insurance" ? onSamePolicy(asset, collection) : [];
+  // Those that expire on the same day are surely renewed with it; any other is the owner's to say.
+  const [choices, setChoices] = useState<Record<string, boolean>>({});
+  const isChosen = ({ id, insuranceExpiry }: typeof asset): boolean =>
+    choices[id] ?? insuranceExpiry === expiry;
+
+  const schema = z.object({ until: laterThan(expiry), cost: amountInput, currency: z.string() });
+  const draft = useDraft(schema, {
+    until: dayText(proposedExpiry(expiry)),
+    cost: "",
+    currency: asset.premium?.currency ?? defaultCurrency,
+  });
+  const save = async ({ until, cost, currency }: z.output<typeof schema>): Promise<void> => {
+    const renewed = [asset, ...others.filter(isChosen)].map((each) => ({
+      each,
+      ops: renew(ruleContextOf(store), each, renewal, until, each === asset ? moneyOf(cost, currency) : null),
+    }));
+    await change(() => renewed.map(({ ops }) => ops));
+    const date = formatDay(until);
+    const undo = (): Promise<void> => change(() => renewed.map(({ each, ops }) => undoOf(ops, each)));
+    showToast(t`Renewed until ${date}`, [{ label: t`Undo`, onPress: undo }]);
+  };
+
+  const { policyNo } = asset;
+  return (
+    <FormSheet title={renewalTitle(renewal)} draft={draft} onSave={save}>
+      <DateField name="until" label={t`New expiry`} />
+      <MoneyField name="cost" label={t`Cost`} currencyName="currency" />
+      {others.length > 0 && (
+        <Section title={t`Also on policy ${policyNo}`}>
+          <Rows>
+            {others.map((other) => {
+              const date = formatDay(other.insuranceExpiry);
+              return (
+                <CheckRow
+                  key={other.id}
+                  label={other.name}
+                  detail={other.insuranceExpiry ? t`Expires ${date}` : t`No expiry yet`}
+                  isChecked={isChosen(other)}
+                  onChange={(isChecked) => setChoices({ ...choices, [other.id]: isChecked })}
+                />
+              );
+            })}
+          </Rows>
+        </Section>
+      )}
+    </FormSheet>
+  );
+}
+
+const expirySchema = z.object({ expiry: required(dayInput), lead: required(numberInput(leadDays)) });
+
+function ExpiryEdit({ file: { asset }, renewal }: Props): ReactElement {
+  const change = useChange();
+  const [expiryField, leadField] = [`${renewal}Expiry`, `${renewal}Lead`] as const;
+  return (
+    <FormSheet
+      title={renewalTitle(renewal)}
+      draft={useDraft(expirySchema, {
+        expiry: dayText(asset[expiryField]),
+        lead: numberText(asset[leadField]),
+      })}
+      onSave={({ expiry, lead }) =>
+        change(() => edit(assetKind, asset, { [expiryField]: expiry, [leadField]: lead }))
+      }
+    >
+      <DateField name="expiry" label={fieldLabels()[expiryField]} />
+      <WholeNumberField name="lead" label={t`Days of notice`} hint={t`0 to 60`} />
+    </FormSheet>
+  );
+}
+
+export const RenewView = withAssetFile(Renew, { frozen: true });
+export const ExpiryEditView = withAssetFile(ExpiryEdit, { frozen: true });

@@ -1,0 +1,81 @@
+// The simple form is a title, an interval and a date. All else is folded away.
+import { t } from "@lingui/core/macro";
+import type { MeterUnit } from "@restoration/core/assets/asset";
+import type { ReactElement, ReactNode } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { Row } from "../../components/Box";
+import { Rows } from "../../components/Card";
+import { Fold } from "../../components/Fold";
+import { CheckField, PillField } from "../../components/form/ChoiceFields";
+import { DateField } from "../../components/form/DateField";
+import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
+import { meterUnitLabel } from "../../utils/assetWords";
+import type { RoutineText } from "./routineForm";
+
+interface Props {
+  isTemplate: boolean;
+  meterUnit: MeterUnit | null;
+  /** The user has changed the interval or its kind. */
+  onReschedule?: () => void;
+  preview?: ReactNode;
+}
+
+export function RoutineFields({ isTemplate, meterUnit, onReschedule, preview }: Props): ReactElement {
+  const kind = useWatch<RoutineText, "kind">({ name: "kind" });
+  const { errors } = useFormState<RoutineText>();
+  const kinds = [
+    { value: "days", label: t`Days` },
+    { value: "months", label: t`Months` },
+    { value: "monthEnd", label: t`Months, to the month's end` },
+    { value: "yearly", label: t`Same date each year` },
+    ...(isTemplate ? [] : [{ value: "once", label: t`One-off` }]),
+  ];
+  const unit = meterUnit && meterUnitLabel(meterUnit);
+  return (
+    <>
+      <TextField name="title" label={t`Title`} />
+      <Row align="flex-start">
+        {kind !== "yearly" && kind !== "once" && (
+          <WholeNumberField
+            name="every"
+            label={kind === "days" ? t`Interval in days` : t`Interval in months`}
+            hint={isTemplate ? undefined : t`Empty for a one-off`}
+            onChangeText={onReschedule}
+            fills
+          />
+        )}
+        {(!isTemplate || kind === "yearly") && <DateField name="due" label={t`Due date`} fills />}
+      </Row>
+      {preview}
+      <Fold label={t`More options`} mustShow={!!(errors.meter ?? errors.notifyDaysBefore)}>
+        <PillField name="kind" label={t`Repeats by`} choices={kinds} onChoose={onReschedule} />
+        <DecimalField
+          name="meter"
+          label={t`Meter interval`}
+          hint={
+            unit
+              ? t`${unit}, or the date: whichever comes first`
+              : t`Counts once the asset has a meter reading`
+          }
+        />
+        <WholeNumberField
+          name="notifyDaysBefore"
+          label={t`Days of notice`}
+          hint={t`0 to 60. Empty suits it to the interval.`}
+        />
+        <Rows>
+          <CheckField
+            name="critical"
+            label={t`Critical`}
+            hint={t`Also reminds on the day, then weekly until it is done`}
+          />
+          <CheckField
+            name="pausesInLayUp"
+            label={t`Pauses in a lay-up`}
+            hint={t`For start-ups, rides and flights`}
+          />
+        </Rows>
+      </Fold>
+    </>
+  );
+}

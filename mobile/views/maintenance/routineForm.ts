@@ -1,0 +1,86 @@
+// The text of an activity's form, shared with the standard lists, and how it becomes a routine.
+import { routineShape, type Routine } from "@restoration/core/maintenance/activity";
+import {
+  defaultLead,
+  everyDays,
+  everyMonths,
+  meterInterval,
+  type Schedule,
+} from "@restoration/core/maintenance/schedule";
+import type { Day } from "@restoration/core/dates/day";
+import * as z from "zod";
+import { dayInput, dayText, numberInput, numberText, required, textInput } from "../../utils/inputs";
+
+export interface RoutineText {
+  title: string;
+  kind: Schedule["kind"];
+  every: string;
+  due: string;
+  meter: string;
+  critical: boolean;
+  notifyDaysBefore: string;
+  pausesInLayUp: boolean;
+}
+
+export type RoutineValues = { routine: Omit<Routine, "standardKey">; due: Day | null };
+
+const unused = z.string().transform(() => null);
+
+/** An interval that is left empty makes a one-off, as the simple form promises. */
+function scheduleOf(
+  kind: Schedule["kind"],
+  every: number | null,
+  due: Day | null,
+  meter: number | null,
+): Schedule {
+  const byMeter = meter === null ? {} : { meter };
+  if (kind === "yearly" && due) return { kind, on: due.slice(5), ...byMeter };
+  return kind === "once" || kind === "yearly" || every === null
+    ? { kind: "once", ...byMeter }
+    : { kind, every, ...byMeter };
+}
+
+/** A standard list's activity always repeats, and has a date only if it is yearly. */
+export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues, RoutineText> {
+  const withKind = <Kind extends Schedule["kind"]>(kind: Kind, every: z.ZodType<number | null, string>) =>
+    z.object({
+      title: textInput(routineShape.title),
+      kind: z.literal(kind),
+      every,
+      due: isTemplate && kind !== "yearly" ? unused : required(dayInput),
+      meter: numberInput(meterInterval),
+      critical: z.boolean(),
+      notifyDaysBefore: numberInput(routineShape.notifyDaysBefore),
+      pausesInLayUp: z.boolean(),
+    });
+  const interval = (rule: typeof everyDays) => (isTemplate ? required(numberInput(rule)) : numberInput(rule));
+  return z
+    .discriminatedUnion("kind", [
+      withKind("days", interval(everyDays)),
+      withKind("months", interval(everyMonths)),
+      withKind("monthEnd", interval(everyMonths)),
+      withKind("yearly", unused),
+      withKind("once", unused),
+    ])
+    .transform(({ kind, every, due, meter, notifyDaysBefore, ...rest }): RoutineValues => {
+      const schedule = scheduleOf(kind, every, due, meter);
+      return {
+        routine: { ...rest, schedule, notifyDaysBefore: notifyDaysBefore ?? defaultLead(schedule) },
+        due,
+      };
+    });
+}
+
+export function routineText(routine?: Routine, due?: Day | null): RoutineText {
+  const schedule = routine?.schedule;
+  return {
+    title: routine?.title ?? "",
+    kind: schedule?.kind ?? "days",
+    every: numberText(schedule && "every" in schedule ? schedule.every : null),
+    due: dayText(due),
+    meter: numberText(schedule?.meter),
+    critical: routine?.critical ?? false,
+    notifyDaysBefore: numberText(routine?.notifyDaysBefore),
+    pausesInLayUp: routine?.pausesInLayUp ?? false,
+  };
+}

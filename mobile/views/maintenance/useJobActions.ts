@@ -1,0 +1,124 @@
+// All that can be done to a job besides marking it done, for its own screen and for its hold menu.
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { Activity } from "@restoration/core/maintenance/activity";
+import { dueAfterSkip, moveDue, skipOnce } from "@restoration/core/maintenance/activityChanges";
+import type { Job } from "@restoration/core/maintenance/job";
+import { isSameRoutine, saveToList } from "@restoration/core/maintenance/ownLists";
+import { setNotRenewing } from "@restoration/core/maintenance/renewals";
+import { remove, undoOf } from "@restoration/core/records/ops";
+import { readAssetFile } from "../../data/queries/assets";
+import { ruleContextOf } from "../../data/store/changes";
+import { askToDelete, showMenu, showToast, type Action } from "../../hooks/prompts";
+import { standardListOf } from "../../hooks/useAccountRecords";
+import { useToday } from "../../hooks/useToday";
+import { useChange, useWorkspace } from "../../hooks/useWorkspace";
+import { typePluralLabel } from "../../utils/assetWords";
+import { formatNearDay } from "../../utils/format";
+import { jobTitle } from "../../utils/jobWords";
+
+export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => void) => Action[] {
+  const navigation = useNavigation();
+  const { store } = useWorkspace();
+  const change = useChange();
+
+  const skip = async (file: AssetFile, activity: Activity, job: Job, date: string): Promise<void> => {
+    const ops = skipOnce(ruleContextOf(store), file, activity, job);
+    await change(() => ops);
+    showToast(t`Skipped. Next on ${date}`, [
+      { label: t`Undo`, onPress: () => change(() => undoOf(ops, activity)) },
+    ]);
+  };
+
+  const addToList = async ({ asset }: AssetFile, activity: Activity): Promise<void> => {
+    const list = standardListOf(asset.type, store.state.getState().account.listItems);
+    await change((context) =>
+      saveToList(
+        context,
+        asset.type,
+        activity,
+        list.find((template) => isSameRoutine(template, activity)),
+      ),
+    );
+    showToast(t`Saved to your list. New assets of this type will have it.`);
+  };
+
+  return (file, job, onDeleted) => {
+    const { assetId, renewal, title, closed } = job;
+    if (renewal) {
+      return [
+        {
+          label: t`Edit`,
+          icon: "pencil",
+          onPress: () => navigation.navigate("ExpiryEdit", { assetId, renewal }),
+        },
+        {
+          label: closed ? t`Remind me after all` : t`Not renewing`,
+          icon: closed ? "notifications" : "notifications-off",
+          onPress: () => change(() => setNotRenewing(file.asset, renewal, !closed)),
+        },
+      ];
+    }
+    const activity = file.activities.find(({ id }) => id === job.id);
+    if (!activity) return [];
+    const activityId = activity.id;
+    const today = useToday.getState();
+    const afterSkip = dueAfterSkip(job, today);
+    const types = typePluralLabel(file.asset.type).toLocaleLowerCase();
+    const setDate = (date: string) => () =>
+      change((context) => moveDue(context, file, activity, date, "chosen"));
+    const deleteIt = async (): Promise<void> => {
+      if (!(await askToDelete(t`Delete “${title}”?`, t`Its past entries stay in the logbook.`))) return;
+      onDeleted?.();
+      await change(() => [remove(activity.record)]);
+    };
+    const actions: (Action | false | null)[] = [
+      !closed && {
+        label: t`Done earlier, or with details`,
+        icon: "create",
+        onPress: () => navigation.navigate("EntryEdit", { assetId, activityId }),
+      },
+      job.dateReason === "estimated" && {
+        label: t`Confirm this date`,
+        icon: "checkmark",
+        onPress: setDate(job.due),
+      },
+      closed
+        ? { label: t`Reopen`, icon: "refresh", onPress: setDate(today) }
+        : {
+            label: t`Postpone`,
+            icon: "time",
+            onPress: () => navigation.navigate("Postpone", { assetId, activityId }),
+          },
+      afterSkip
+        ? {
+            label: t`Skip this time`,
+            icon: "play-skip-forward",
+            onPress: () => skip(file, activity, job, formatNearDay(afterSkip, today)),
+          }
+        : null,
+      {
+        label: t`Edit`,
+        icon: "pencil",
+        onPress: () => navigation.navigate("ActivityEdit", { assetId, activityId }),
+      },
+      !!afterSkip && {
+        label: t`Add to my list for ${types}`,
+        icon: "list",
+        onPress: () => addToList(file, activity),
+      },
+      { label: t`Delete`, icon: "trash", tone: "danger", onPress: deleteIt },
+    ];
+    return actions.filter((action) => !!action);
+  };
+}
+
+export function useJobMenu(): (job: Job) => Promise<void> {
+  const { store } = useWorkspace();
+  const actionsOf = useJobActions();
+  return async (job) => {
+    const file = await store.use((sql) => readAssetFile(sql, job.assetId));
+    if (file) showMenu(jobTitle(job), actionsOf(file, job));
+  };
+}

@@ -1,0 +1,29 @@
+// A photographed paper, full screen.
+import { t } from "@lingui/core/macro";
+import { attachmentKind } from "@restoration/core/attachments/attachment";
+import { itemsOf } from "@restoration/core/records/kind";
+import type { ReactElement } from "react";
+import { IconButton } from "../../components/Button";
+import { FullPhoto } from "../../components/FullPhoto";
+import { Screen } from "../../components/Screen";
+import { Gone } from "../../components/withAssetFile";
+import { readRecords } from "../../data/queries/lostTexts";
+import { useRead } from "../../hooks/useRecords";
+import { placeLabel } from "./paperWords";
+import { usePaperActions } from "./usePaperActions";
+
+export function PaperView({ paperId }: { paperId: string }): ReactElement | null {
+  const actions = usePaperActions();
+  const found = useRead(["paper", paperId], (sql) => readRecords(sql, [paperId]));
+  if (!found) return null;
+  const [paper] = itemsOf(attachmentKind, found);
+  if (!paper) return <Gone />;
+  return (
+    <Screen
+      title={placeLabel(paper)}
+      right={<IconButton label={t`Share`} icon="share-outline" onPress={() => actions.share(paper)} />}
+    >
+      <FullPhoto file={paper} label={paper.name || placeLabel(paper)} />
+    </Screen>
+  );
+}

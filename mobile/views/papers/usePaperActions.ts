@@ -1,0 +1,35 @@
+import { t } from "@lingui/core/macro";
+import type { Attachment } from "@restoration/core/attachments/attachment";
+import { remove } from "@restoration/core/records/ops";
+import { askToDelete } from "../../hooks/prompts";
+import { useChange, useWorkspace } from "../../hooks/useWorkspace";
+import { openPdf, startSharedFile } from "../../services/files/sharing";
+import { outgoingNameOf } from "./paperWords";
+
+export interface PaperActions {
+  openPdf(paper: Attachment): Promise<void>;
+  share(paper: Attachment): Promise<void>;
+  /** Answers whether it was deleted. */
+  delete(paper: Attachment): Promise<boolean>;
+}
+
+export function usePaperActions(): PaperActions {
+  const { cabinet } = useWorkspace();
+  const change = useChange();
+  return {
+    openPdf: async (paper) => openPdf(outgoingNameOf(paper), await cabinet.read(paper, "full")),
+    share: async (paper) => {
+      const bytes = await cabinet.read(paper, "full");
+      const sink = await startSharedFile(outgoingNameOf(paper), paper.mediaType);
+      await sink.write(bytes);
+      await sink.finish();
+    },
+    delete: async (paper) => {
+      const isSure = await askToDelete(
+        paper.place === "album" ? t`Delete this photo?` : t`Delete this paper?`,
+      );
+      if (isSure) await change(() => [remove(paper.record)]);
+      return isSure;
+    },
+  };
+}

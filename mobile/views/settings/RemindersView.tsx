@@ -1,0 +1,66 @@
+// Proof that reminders will arrive: the permission, what is scheduled, how far it reaches, and a test.
+import { t } from "@lingui/core/macro";
+import { localDay } from "@restoration/core/dates/day";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+import { useStore } from "zustand";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { Rows, Section } from "../../components/Card";
+import { ListRow } from "../../components/ListRow";
+import { Body, Screen } from "../../components/Screen";
+import { showToast } from "../../hooks/prompts";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { dotted, formatDay, formatHour } from "../../utils/format";
+import { PermissionBanner } from "../maintenance/PermissionBanner";
+
+const TEST_DELAY_MS = 5000;
+const MOST_LISTED = 10;
+
+export function RemindersView(): ReactElement {
+  const workspace = useWorkspace();
+  const { permission, notices = [], coveredUntil } = useStore(workspace.reminderStatus) ?? {};
+  const isAllowed = permission === "granted";
+  const sendTest = async (): Promise<void> => {
+    await workspace.options.scheduler.schedule("test", Date.now() + TEST_DELAY_MS, t`Test reminder`, {
+      body: t`Reminders reach this phone.`,
+      job: null,
+    });
+    showToast(t`It will arrive in 5 seconds.`);
+  };
+  return (
+    <Screen title={t`Reminders`}>
+      <Body>
+        <PermissionBanner />
+        {Platform.OS === "web" && (
+          <Banner
+            message={t`A browser notifies only while this page is open. The phone app does so when it is closed too.`}
+          />
+        )}
+        <Rows>
+          <ListRow label={t`Notifications`} value={isAllowed ? t`Allowed` : t`Off`} />
+          {isAllowed && (
+            <ListRow
+              label={t`Covered until`}
+              detail={coveredUntil ? t`Opening the app extends this` : undefined}
+              value={coveredUntil ? formatDay(coveredUntil) : t`All are scheduled`}
+            />
+          )}
+        </Rows>
+        <Button label={t`Send a test`} icon="notifications" disabled={!isAllowed} onPress={sendTest} />
+        <Section title={isAllowed ? t`Next notifications` : t`What you would be told`}>
+          <Rows>
+            {!notices.length && <ListRow label={t`Nothing is scheduled.`} colour="meta" />}
+            {notices.slice(0, MOST_LISTED).map(({ id, fireAt, title, body }) => (
+              <ListRow
+                key={id}
+                label={dotted(formatDay(localDay(fireAt)), formatHour(new Date(fireAt).getHours()))}
+                detail={`${title}\n${body}`}
+              />
+            ))}
+          </Rows>
+        </Section>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+// The frame of the peach screens: progress, a heading, a few fields and one button.
+import { t } from "@lingui/core/macro";
+import type { ReactElement, ReactNode } from "react";
+import type { FieldValues, Path } from "react-hook-form";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Column, Row } from "../../components/Box";
+import { Fields, useSubmission, type FormProps } from "../../components/form/Form";
+import { TextField } from "../../components/form/TextField";
+import { TypeIcon } from "../../components/Icon";
+import { FieldScroll } from "../../components/keyboard";
+import { ProgressBar } from "../../components/ProgressBar";
+import { Page } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { SPACE } from "../../constants/theme";
+import { ApiFailure } from "../../services/api/client";
+import { failureWords } from "../../utils/failureWords";
+
+const SIGNS = ["car", "boat", "motorcycle", "airplane", "tractor", "bicycle"] as const;
+
+/** The field that each of the server's refusals belongs beside. */
+const FIELD_AT_FAULT: Record<string, string> = {
+  wrong_password: "password",
+  email_taken: "email",
+  wrong_code: "code",
+  code_expired: "code",
+};
+
+interface Props<Typed extends FieldValues, Checked> extends Omit<FormProps<Typed, Checked>, "onSave"> {
+  intro: string;
+  progress: number;
+  onSubmit: (values: Checked) => Promise<unknown>;
+  links: ReactNode;
+}
+
+export function WelcomeForm<Typed extends FieldValues, Checked>(props: Props<Typed, Checked>): ReactElement {
+  const { title, intro, progress, draft, onSubmit, links } = props;
+  const insets = useSafeAreaInsets();
+  const onSave = async (values: Checked): Promise<() => void> => {
+    await onSubmit(values).catch((error: unknown) => {
+      const field = error instanceof ApiFailure && FIELD_AT_FAULT[error.code];
+      if (!field) throw error;
+      draft.setError(field as Path<Typed>, { type: "server", message: failureWords(error) });
+    });
+    // The session decides which screen comes next.
+    return () => undefined;
+  };
+  const { submit, controls } = useSubmission({ ...props, onSave });
+  return (
+    <Page style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <FieldScroll contentContainerStyle={{ padding: SPACE.wide, gap: SPACE.large }}>
+        <ProgressBar label={t`Progress`} share={progress} />
+        <Row style={{ justifyContent: "space-between", paddingVertical: SPACE.large }}>
+          {SIGNS.map((type) => (
+            <TypeIcon key={type} name={type} size={26} />
+          ))}
+        </Row>
+        <Column gap="small">
+          <Text variant="display" role="heading" aria-level={1}>
+            {title}
+          </Text>
+          <Text>{intro}</Text>
+        </Column>
+        <Fields {...props} submit={submit} />
+        {controls}
+        <Column>{links}</Column>
+      </FieldScroll>
+    </Page>
+  );
+}
+
+export const EmailField = (): ReactElement => (
+  <TextField
+    name="email"
+    label={t`E-mail`}
+    inputMode="email"
+    autoComplete="email"
+    autoCapitalize="none"
+    autoCorrect={false}
+  />
+);
+
+export const CodeField = ({ submits }: { submits?: boolean }): ReactElement => (
+  <TextField
+    name="code"
+    label={t`Verification code`}
+    inputMode="numeric"
+    autoComplete="one-time-code"
+    submits={submits}
+  />
+);
+
+export const PasswordField = ({ label, isNew }: { label: string; isNew: boolean }): ReactElement => (
+  <TextField
+    name="password"
+    label={label}
+    hint={isNew ? t`At least 8 characters` : undefined}
+    secureTextEntry
+    autoCapitalize="none"
+    autoComplete={isNew ? "new-password" : "current-password"}
+    submits
+  />
+);
