@@ -1,0 +1,58 @@
+import js from "@eslint/js";
+import reactHooks from "eslint-plugin-react-hooks";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**", "bench/**"];
+
+// Imports run one way: a layer may import only those after it, and constants, utils and locales.
+const LAYERS = ["app", "views", "components", "hooks", "data", "services", "utils", "constants"];
+const forbid = (files, regex, message) => ({
+  files,
+  ignores: TESTS,
+  rules: { "no-restricted-imports": ["error", { patterns: [{ regex, message }] }] },
+});
+
+export default typescript.config(
+  {
+    ignores: [
+      "dist",
+      "**/dist",
+      ".cache",
+      "data",
+      "test-results",
+      "mobile/{android,ios,.expo}",
+      "mobile/locales/*.js",
+    ],
+  },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    rules: {
+      eqeqeq: "error",
+      "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.ttf$"] }],
+    },
+  },
+  { files: ["**/*.{js,mjs}"], languageOptions: { globals: globals.node } },
+  { files: ["mobile/**/*.js", ...TESTS], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  {
+    files: ["mobile/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    plugins: { "react-hooks": reactHooks },
+    rules: reactHooks.configs.recommended.rules,
+  },
+  forbid(
+    ["core/**"],
+    "^(node:|react|expo|@lingui)|/(mobile|server)/",
+    "Core does no I/O and knows neither the app nor the server.",
+  ),
+  forbid(["server/**"], "/mobile/", "The server shares code with the app only through core."),
+  LAYERS.slice(1).map((layer, index) =>
+    forbid(
+      [`mobile/${layer}/**`],
+      `^(\\.\\./)+(${LAYERS.slice(0, index + 1).join("|")}|server)/`,
+      `Imports run one way: ${LAYERS.join(" > ")}.`,
+    ),
+  ),
+);

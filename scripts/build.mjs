@@ -1,0 +1,3 @@
+import { setUp } from "./lib/setUp.mjs";
+
+await setUp();
