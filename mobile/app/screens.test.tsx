@@ -20,7 +20,10 @@ jest.mock("expo-font", () => ({ useFonts: () => [true], isLoaded: () => true }))
 
 const PATIENTLY = { timeout: 30_000 };
 const sees = (text) => screen.findAllByText(text, {}, PATIENTLY);
-const tap = async (text) => fireEvent.press((await sees(text)).at(-1));
+async function tap(text) {
+  const target = (await sees(text)).at(-1);
+  await act(async () => void fireEvent.press(target));
+}
 
 async function withBoat() {
   const phone = await Phone.of();

@@ -101,6 +101,9 @@ test.each([1938, 1946, 1952, 1967, 1972, 2027])(
     const phones = await Promise.all([0, 1, 2].map(() => Phone.of(client)));
     phones.forEach((phone, index) => setSkew(phone, [0, 5, -5][index]));
     const witness = new Witness();
+    // One more than the plan allows, and one of them from the future, so that every run meets both.
+    for (const phone of phones) await phone.do(() => assetOps({}, { templates: listFor("other") }));
+    await phones[1].sync(witness.wire(phones[1]));
 
     for (let step = 0; step < 250; step++) {
       time += 7001;
