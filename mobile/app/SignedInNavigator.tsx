@@ -1,9 +1,10 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { Routes } from "../constants/routes";
 import type { Workspace } from "../data/workspace";
+import { usePrompts } from "../hooks/prompts";
 import { queryClientFor } from "../hooks/useRecords";
 import { WorkspaceContext } from "../hooks/useWorkspace";
 import { AssetTabs } from "./AssetTabs";
@@ -55,6 +56,13 @@ const screensOf = (screens: Screens): ReactElement[] =>
 export function SignedInNavigator({ workspace }: { workspace: Workspace }): ReactElement {
   const [queryClient] = useState(() => queryClientFor(workspace.store));
   const theme = useNavigationTheme();
+  const depth = useRef(Infinity);
+  // An Undo belongs to the screen that offered it, and must not cover the controls of one opened over it.
+  const clearWay = (state?: { index: number }): void => {
+    const { toast } = usePrompts.getState();
+    if (toast?.actions && (state?.index ?? 0) > depth.current) usePrompts.setState({ toast: null });
+    depth.current = state?.index ?? 0;
+  };
   useEffect(() => {
     const timer = setTimeout(loadLaterScreens, LOAD_DELAY_MS);
     return () => clearTimeout(timer);
@@ -62,7 +70,12 @@ export function SignedInNavigator({ workspace }: { workspace: Workspace }): Reac
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queryClient}>
-        <NavigationContainer theme={theme} linking={LINKING} documentTitle={DOCUMENT_TITLE}>
+        <NavigationContainer
+          theme={theme}
+          linking={LINKING}
+          documentTitle={DOCUMENT_TITLE}
+          onStateChange={clearWay}
+        >
           <Stack.Navigator screenOptions={CARD}>
             {screensOf(CARDS)}
             <Stack.Group screenOptions={SHEET}>{screensOf(SHEETS)}</Stack.Group>

@@ -47,7 +47,11 @@ export function ListRow({
         {!!detail && <Text variant="small">{detail}</Text>}
       </Column>
       {!!value && (
-        <Text colour={colour === "meta" ? "text" : "meta"} align="right" style={{ flexShrink: 1 }}>
+        <Text
+          colour={colour === "meta" ? "text" : "meta"}
+          align="right"
+          style={{ flexGrow: 1, flexShrink: 1 }}
+        >
           {value}
         </Text>
       )}

@@ -8,12 +8,13 @@ export async function replaceRows(
   sql: SqlDriver,
   table: string,
   rows: Record<string, SqlValue>[],
+  { keepsExisting = false } = {},
 ): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
   const values = columns.map((_, index) => `value ->> ${index}`);
   await sql.run(
-    `insert or replace into ${table} (${columns.join()}) select ${values.join()} from json_each(?)`,
+    `insert or ${keepsExisting ? "ignore" : "replace"} into ${table} (${columns.join()}) select ${values.join()} from json_each(?)`,
     [JSON.stringify(rows.map(Object.values))],
   );
 }

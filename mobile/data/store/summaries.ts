@@ -6,7 +6,7 @@ import { newestValuation } from "@restoration/core/logbook/timeline";
 import { openJobsOf } from "@restoration/core/maintenance/job";
 import type { Money } from "@restoration/core/money/money";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { deleteRows, replaceRows } from "./sql";
+import { deleteRows, LIST, replaceRows } from "./sql";
 
 export interface FileRef {
   id: string;
@@ -64,7 +64,22 @@ export async function writeSummaries(
   );
   await deleteRows(sql, "cards", "id", gone);
   await deleteRows(sql, "search", "asset_id", gone);
-  await deleteRows(sql, "jobs", "asset_id", [...files.keys()]);
+  const jobRows = live
+    .flatMap(({ jobs }) => jobs)
+    .map((job) => ({
+      id: job.id,
+      asset_id: job.assetId,
+      critical: Number(job.critical),
+      remind_from: job.remindFrom,
+      overdue_from: job.overdueFrom,
+      body: JSON.stringify(job),
+    }));
+  // Jobs lie all over the index of dates, so rewriting those that have not changed would cost a page each.
+  await sql.run(`delete from jobs where asset_id in ${LIST} and body not in ${LIST}`, [
+    JSON.stringify([...files.keys()]),
+    JSON.stringify(jobRows.map(({ body }) => body)),
+  ]);
+  await replaceRows(sql, "jobs", jobRows, { keepsExisting: true });
   await replaceRows(
     sql,
     "cards",
@@ -84,19 +99,5 @@ export async function writeSummaries(
     sql,
     "search",
     live.map(({ file }) => ({ asset_id: file.asset.id, words: searchTextOf(file, labelsOf(file.asset)) })),
-  );
-  await replaceRows(
-    sql,
-    "jobs",
-    live
-      .flatMap(({ jobs }) => jobs)
-      .map((job) => ({
-        id: job.id,
-        asset_id: job.assetId,
-        critical: Number(job.critical),
-        remind_from: job.remindFrom,
-        overdue_from: job.overdueFrom,
-        body: JSON.stringify(job),
-      })),
   );
 }
