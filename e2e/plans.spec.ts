@@ -7,6 +7,7 @@ test("acceptance 2: on the free plan with 1 asset, Add opens the Plan screen sho
   server,
 }) => {
   await app.signIn(await Client.verified(server));
+  await expect(app.button("Add your first asset")).toBeVisible();
   await app.addAsset("Car", { Name: "Roadster" });
   await app.tap("Back");
   await app.tap("Add");
@@ -26,7 +27,7 @@ test("acceptance 2: on the free plan with 1 asset, Add opens the Plan screen sho
   await app.tap("Manage subscription");
   await app.tap("Purchases succeed");
   await app.tap("Choose Enthusiast: Rat");
-  await app.sees("1 of 2", /1[45] days of trial left|Monthly/);
+  await app.sees("1 of 2", "14 days of trial left");
 });
 
 test("acceptance 12: when Professional with 6 assets expires, all 6 stay editable and Add is blocked", async ({

@@ -102,6 +102,8 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
     "citroen ds21": "Göttin",
     "4468": "Göttin",
     ac144: "Göttin",
+    "$64,000": "Miss Adeline",
+    "2029-06": "Cub",
     spheres: "Göttin",
     prewar: "Miss Adeline",
     chriscraft: "Miss Adeline",

@@ -39,7 +39,6 @@ module.exports = {
     ],
     "expo-background-task",
     "expo-font",
-    "expo-iap",
     "expo-localization",
     "expo-sqlite",
   ],

@@ -1,7 +1,6 @@
 module.exports = {
   sourceLocale: "en",
-  locales: ["en", "pseudo"],
-  pseudoLocale: "pseudo",
+  locales: ["en"],
   fallbackLocales: { default: "en" },
   catalogs: [
     {

@@ -17,6 +17,12 @@ export function searchTextOf({ asset, facts, entries, attachments }: AssetFile, 
       insurerContact,
     ],
     ...[asset.history, asset.awards, asset.archiveNotes],
+    ...[asset.registrationExpiry, asset.insuranceExpiry, ...entries.map(({ date }) => date)].map(
+      (day) => day ?? "",
+    ),
+    ...[asset.agreedValue, asset.premium, ...entries.map(({ amount }) => amount)].map((amount) =>
+      amount ? (amount.hundredths / 100).toFixed(2) : "",
+    ),
     ...facts.flatMap((fact) => [fact.label, fact.value]),
     ...entries.flatMap((entry) => [entry.title, entry.note, entry.by, entry.awardClass, entry.result]),
     ...attachments.flatMap((attachment) => [attachment.name, attachment.caption]),

@@ -37,4 +37,4 @@ export function subscriptionAt(held: Entitlement | null, now: number): Omit<Subs
 }
 
 export const trialDaysLeft = (trialEndsAt: number | null, now: number): number =>
-  Math.max(0, Math.ceil(((trialEndsAt ?? 0) - now) / DAY_MS));
+  Math.max(0, Math.ceil(Math.min(TRIAL_MS, (trialEndsAt ?? 0) - now) / DAY_MS));

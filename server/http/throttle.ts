@@ -12,7 +12,6 @@ const LIMITS = {
   passwordForAccount: { tries: 100, window: HOUR },
   codesForAccount: { tries: 12, window: 24 * HOUR },
   accountCallsFromAddress: { tries: 120, window: HOUR },
-  invitationsFromAccount: { tries: 50, window: 24 * HOUR },
 };
 type Limit = keyof typeof LIMITS;
 

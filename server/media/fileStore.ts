@@ -25,8 +25,4 @@ export class FileStore {
     for (const size of ["full", "thumbnail"] as const)
       await rm(this.pathOf(ownerId, key, size), { force: true });
   }
-
-  removeOwner(ownerId: string): Promise<void> {
-    return rm(path.join(this.root, ownerId), { recursive: true, force: true });
-  }
 }

@@ -22,7 +22,6 @@ const MIGRATIONS = [
      remind_from text not null, overdue_from text not null, body text not null);
    create unique index jobs_by_asset on jobs (asset_id, id);
    create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id);
-   create table project_cards (id text primary key, asset_id text not null, scope text not null, body text not null);
    create index attachments on records (live) where kind = 'attachment';
    create index lost_texts on records (live) where kind = 'lostText';`,
 ];

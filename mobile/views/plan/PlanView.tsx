@@ -16,7 +16,7 @@ import { Text } from "../../components/Text";
 import { readActiveCount } from "../../data/queries/collection";
 import { showToast } from "../../hooks/prompts";
 import { useRead } from "../../hooks/useRecords";
-import { useSubscription } from "../../hooks/useWorkspace";
+import { useSubscription, useWorkspace } from "../../hooks/useWorkspace";
 import type { BillingService, PlanOffer, PurchaseOutcome } from "../../services/billing/billingService";
 import { dotted, formatDay } from "../../utils/format";
 import { allowanceWords, planName, usageWords } from "../../utils/planWords";
@@ -30,8 +30,8 @@ const outcomeWords = (outcome: PurchaseOutcome): string =>
     pending: t`The purchase is waiting for approval. Your plan changes once it is paid.`,
   })[outcome];
 
-function statusWords({ status, period, trialEndsAt, renewsAt }: Subscription): string {
-  const daysLeft = trialDaysLeft(trialEndsAt, Date.now());
+function statusWords({ status, period, trialEndsAt, renewsAt }: Subscription, now: number): string {
+  const daysLeft = trialDaysLeft(trialEndsAt, now);
   const date = renewsAt && formatDay(localDay(renewsAt));
   if (status === "expired") return t`Your subscription has expired.`;
   if (status === "grace") return t`A payment has failed. Your plan stays while the store tries again.`;
@@ -99,6 +99,8 @@ function Offers({
 
 export function PlanView(): ReactElement {
   const subscription = useSubscription();
+  // The server holds the trial, so its clock counts the days.
+  const serverNow = Date.now() + useWorkspace().store.state.getState().memory.clockOffset;
   const billing = useBilling();
   const count = useRead(["activeCount"], readActiveCount);
   return (
@@ -109,7 +111,7 @@ export function PlanView(): ReactElement {
             <Text variant="heading">{planName(subscription.plan)}</Text>
             {count !== undefined && <Chip label={usageWords(count, subscription.assetLimit)} tone="active" />}
           </Row>
-          <Text variant="meta">{statusWords(subscription)}</Text>
+          <Text variant="meta">{statusWords(subscription, serverNow)}</Text>
         </Card>
         {!hasRoom(subscription.assetLimit, count ?? 0) && (
           <Banner

@@ -1,0 +1,60 @@
+import { assetKind } from "@restoration/core/assets/asset";
+import { attachmentKind } from "@restoration/core/attachments/attachment";
+import { create, edit, inAsset, remove } from "@restoration/core/records/ops";
+import { assetOps, listFor, newId } from "@restoration/core/testing/builders";
+import { cpSync, rmSync } from "node:fs";
+import { expect, test } from "vitest";
+import { Client } from "../../../server/testing/client";
+import { PDF } from "../../../server/testing/sampleFiles";
+import { scratchFolder } from "../../../server/testing/serverProcess";
+import { startTestServer } from "../../../server/testing/testServer";
+import { Phone } from "../../testing/phone";
+import { sendUploads } from "../files/uploads";
+
+const serve = (DATA_DIR) => startTestServer({ env: { DATA_DIR, DATABASE_URL: "" } });
+
+async function syncAll(phone) {
+  await phone.sync();
+  await sendUploads({ ...phone, api: phone.api, isOnline: () => true, onProgress: async () => undefined });
+  await phone.sync();
+}
+
+test("a server put back to an older copy regains later edits, deletions and files from a phone", async () => {
+  const [live, copy] = [scratchFolder(), scratchFolder()];
+  const client = await Client.verified(await serve(live));
+  const phone = await Phone.of(client);
+  const [sold] = await phone.do(() => assetOps({ name: "Sold" }, { templates: listFor("other") }));
+  await phone.sync();
+  cpSync(live, copy, { recursive: true });
+
+  await phone.do(() => remove(sold));
+  const [{ id }] = await phone.do(() => assetOps({ name: "Bought" }, { templates: listFor("boat") }));
+  const paper = create(attachmentKind, newId(), inAsset(id), {
+    place: "title",
+    mediaType: "application/pdf",
+    authorId: client.id,
+  });
+  const { asset } = await phone.file(id);
+  await phone.cabinet.add(
+    [{ id: paper.id, bytes: PDF }],
+    [paper, ...edit(assetKind, asset, { coverPhotoId: paper.id })],
+  );
+  await syncAll(phone);
+  await phone.do(() => edit(assetKind, asset, { make: "Not yet sent" }));
+
+  await client.server.stop();
+  const unmarked = await serve(copy);
+  await unmarked.services.db.deleteFrom("meta").execute();
+  await unmarked.stop();
+  client.server = await serve(copy);
+  await syncAll(phone);
+
+  expect(phone.outbox).toEqual([]);
+  expect((await client.live("asset")).map(({ fields }) => fields)).toEqual([
+    { type: "car", name: "Bought", make: "Not yet sent", coverPhotoId: paper.id },
+  ]);
+  expect([(await client.live("activity")).length, (await phone.shown("activity")).length]).toEqual([11, 11]);
+  expect(Buffer.from(await (await client.request(`/files/${paper.id}`)).arrayBuffer())).toEqual(PDF);
+  await client.server.stop();
+  for (const folder of [live, copy]) rmSync(folder, { recursive: true });
+});
