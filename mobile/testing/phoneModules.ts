@@ -20,3 +20,4 @@ jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-US", currencyCode: "USD", regionCode: "US" }],
 }));
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+jest.mock("expo-intent-launcher", () => ({}));
