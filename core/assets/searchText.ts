@@ -1,4 +1,5 @@
 // All the words of an asset's file, folded for search.
+import { toTypedHundredths } from "../money/hundredths";
 import { fold } from "../text/fold";
 import type { AssetFile } from "./assetFile";
 
@@ -21,7 +22,7 @@ export function searchTextOf({ asset, facts, entries, attachments }: AssetFile, 
       (day) => day ?? "",
     ),
     ...[asset.agreedValue, asset.premium, ...entries.map(({ amount }) => amount)].map((amount) =>
-      amount ? (amount.hundredths / 100).toFixed(2) : "",
+      amount ? toTypedHundredths(amount.hundredths, ".") : "",
     ),
     ...facts.flatMap((fact) => [fact.label, fact.value]),
     ...entries.flatMap((entry) => [entry.title, entry.note, entry.by, entry.awardClass, entry.result]),
