@@ -32,5 +32,3 @@ export const account = z.object({
   subscription,
 });
 export type Account = z.infer<typeof account>;
-
-export const errorReply = z.object({ code: z.string(), message: z.string() });

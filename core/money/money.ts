@@ -1,13 +1,10 @@
 // Money is whole hundredths with a currency. Currencies are never added together.
 import * as z from "zod";
-import { CURRENCIES } from "./currencies";
 
 export const hundredths = z.int().min(0).max(1e14);
 export const currency = z.string().regex(/^[A-Z]{3}$/);
 export const money = z.strictObject({ hundredths, currency });
 export type Money = z.infer<typeof money>;
-
-export const isKnownCurrency = (code: string): boolean => CURRENCIES.includes(code);
 
 export function totalsByCurrency(amounts: Money[]): Money[] {
   const totals = new Map<string, number>();

@@ -10,16 +10,10 @@ import { codeWords } from "../utils/failureWords";
 import { Chip } from "./Chip";
 import { Touchable } from "./Touchable";
 
-export function UploadBadge({
-  id,
-  saysUploaded,
-}: {
-  id: string;
-  saysUploaded?: boolean;
-}): ReactElement | null {
+export function UploadBadge({ id }: { id: string }): ReactElement | null {
   const { cabinet, transfers } = useWorkspace();
   const upload = useStore(cabinet.uploads, (uploads) => uploads.find((waiting) => waiting.id === id));
-  if (!upload) return saysUploaded ? <Chip label={t`Uploaded`} tone="good" /> : null;
+  if (!upload) return null;
   if (!hasFailed(upload)) return <Chip label={t`Pending`} tone="due" />;
   const retry = async (): Promise<void> => {
     const cause = codeWords(upload.fault ?? "") ?? "";

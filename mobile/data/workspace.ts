@@ -22,7 +22,6 @@ export interface WorkspaceOptions {
 }
 
 export interface SyncStatus {
-  isSyncing: boolean;
   /** Why the last sync failed, if it did. */
   failure: unknown;
 }
@@ -34,7 +33,7 @@ const PLAN_DELAY_MS = 400;
 export class Workspace {
   readonly store: RecordStore;
   readonly cabinet: FileCabinet;
-  readonly syncStatus = createStore<SyncStatus>(() => ({ isSyncing: false, failure: null }));
+  readonly syncStatus = createStore<SyncStatus>(() => ({ failure: null }));
   readonly reminderStatus = createStore<ReminderStatus | null>(() => null);
   readonly sync: Repeater;
   readonly transfers: Repeater;
@@ -83,14 +82,13 @@ export class Workspace {
 
   private async syncOnce(): Promise<number | void> {
     if (!this.options.isOnline()) return;
-    this.syncStatus.setState({ isSyncing: true });
     try {
       await syncRecords(this.store, this.options.api);
       this.failures = 0;
-      this.syncStatus.setState({ isSyncing: false, failure: null });
+      this.syncStatus.setState({ failure: null });
       void this.transfers.run();
     } catch (failure) {
-      this.syncStatus.setState({ isSyncing: false, failure });
+      this.syncStatus.setState({ failure });
       return backoffAfter(++this.failures);
     }
   }

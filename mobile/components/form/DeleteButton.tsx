@@ -12,11 +12,9 @@ interface Props {
   question: string;
   consequence?: string;
   rule: (context: RuleContext) => Op[];
-  /** Where to go afterwards, if not back. */
-  onDeleted?: () => void;
 }
 
-export function DeleteButton({ question, consequence, rule, onDeleted }: Props): ReactElement {
+export function DeleteButton({ question, consequence, rule }: Props): ReactElement {
   const { reset } = useFormContext();
   const change = useChange();
   const goBack = useGoBack();
@@ -25,7 +23,7 @@ export function DeleteButton({ question, consequence, rule, onDeleted }: Props):
     // Nothing typed is worth a second question now.
     reset();
     await change(rule);
-    (onDeleted ?? goBack)();
+    goBack();
   };
   return <Button label={t`Delete`} icon="trash" tone="danger" onPress={deleteIt} />;
 }

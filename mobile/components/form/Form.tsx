@@ -21,7 +21,6 @@ export interface FormProps<Typed extends FieldValues, Checked> {
   /** The form holds something unsaved besides its fields, such as a photo. */
   hasMoreToLose?: boolean;
   saveLabel?: string;
-  saveTone?: "confirm" | "danger";
   children: ReactNode;
 }
 
@@ -35,7 +34,7 @@ export interface Submission {
 export function useSubmission<Typed extends FieldValues, Checked>(
   props: FormProps<Typed, Checked>,
 ): Submission {
-  const { draft, onSave, saveLabel = t`Save`, saveTone = "confirm" } = props;
+  const { draft, onSave, saveLabel = t`Save` } = props;
   const goBack = useGoBack();
   const { isDirty, isSubmitting, isSubmitted, errors } = useFormState({ control: draft.control });
   const [failure, setFailure] = useState<string | null>(null);
@@ -60,7 +59,7 @@ export function useSubmission<Typed extends FieldValues, Checked>(
     controls: (
       <>
         {message && <Banner tone="danger" icon="alert-circle" message={message} />}
-        <Button label={saveLabel} tone={saveTone} isTall isBusy={isSubmitting} onPress={submit} />
+        <Button label={saveLabel} tone="confirm" isTall isBusy={isSubmitting} onPress={submit} />
       </>
     ),
   };
