@@ -14,6 +14,8 @@ interface KindRules {
   contributor?: "read" | "write" | "own";
   /** Texts whose losing version is kept when two phones edit them. */
   longTexts?: string[];
+  /** Fields that hold hundredths of the project's currency. */
+  amounts?: string[];
   /** Fields that name another record, with the kinds that it may be. */
   references?: Record<string, string[]>;
   /** References that may lead to another asset or project. */

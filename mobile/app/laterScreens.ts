@@ -1,20 +1,23 @@
 // Every screen but the first is loaded after the first paint. All are loaded then, so going offline breaks nothing.
 import { createElement, type ComponentProps, type ComponentType, type ReactElement } from "react";
 import { create } from "zustand";
+import { loadSheetTools } from "../data/sheets/loadSheetTools";
 import { reportError } from "../services/crashReports";
 import type * as Views from "./laterViews";
 
 const RETRY_MS = 2000;
+const TOOLS_DELAY_MS = 1000;
 const useLaterViews = create<{ views?: typeof Views }>(() => ({}));
 
 export function loadLaterScreens(): void {
-  import("./laterViews").then(
-    (views) => useLaterViews.setState({ views }),
-    (error: unknown) => {
+  import("./laterViews")
+    .then((views) => useLaterViews.setState({ views }))
+    .then(() => new Promise((rested) => setTimeout(rested, TOOLS_DELAY_MS)))
+    .then(loadSheetTools)
+    .catch((error: unknown) => {
       reportError(error);
       setTimeout(loadLaterScreens, RETRY_MS);
-    },
-  );
+    });
 }
 
 /** The view with this name, which draws nothing until it has loaded. */

@@ -11,6 +11,10 @@ export { PaperView } from "../views/papers/PaperView";
 export { DossierView } from "../views/documents/DossierView";
 export { InsuranceScheduleView } from "../views/documents/InsuranceScheduleView";
 
+export { ExportView } from "../views/sheets/ExportView";
+export { ImportAssetsView } from "../views/sheets/ImportAssetsView";
+export { ImportHistoryView } from "../views/sheets/ImportHistoryView";
+
 export { ActivityEditView } from "../views/maintenance/ActivityEditView";
 export { DueView } from "../views/due/DueView";
 export { ExpiryEditView, RenewView } from "../views/maintenance/RenewalViews";

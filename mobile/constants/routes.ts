@@ -24,6 +24,9 @@ export type Routes = {
   Paper: { paperId: string };
   Dossier: OfAsset;
   InsuranceSchedule: undefined;
+  ImportAssets: undefined;
+  ImportHistory: OfAsset;
+  Export: undefined;
 
   Job: OfAsset<{ jobId: string }>;
   ActivityEdit: OfAsset<{ activityId?: string }>;

@@ -1,4 +1,5 @@
 // All that one signed-in user has on this phone, and the background work that keeps it current.
+import type { Op } from "@restoration/core/records/ops";
 import { createStore } from "zustand/vanilla";
 import { ApiFailure, type Api } from "../services/api/client";
 import type { LocalFiles } from "../services/files/localFiles";
@@ -7,6 +8,7 @@ import { FileCabinet } from "./files/fileCabinet";
 import { sendUploads } from "./files/uploads";
 import { reconcileReminders, type ReminderStatus, type WordNotice } from "./reminders/reconcile";
 import { backoffAfter, Repeater } from "./repeater";
+import { commit } from "./store/changes";
 import { waitingIn } from "./store/outbox";
 import type { RecordStore } from "./store/recordStore";
 import { syncRecords } from "./sync/syncRecords";
@@ -29,6 +31,8 @@ export interface SyncStatus {
 // Long enough for the screen to show an edit before any further work starts.
 const SYNC_DELAY_MS = 250;
 const PLAN_DELAY_MS = 400;
+const LEAST_BATCH = 100;
+const MOST_BATCHES = 20;
 
 export class Workspace {
   readonly store: RecordStore;
@@ -40,6 +44,7 @@ export class Workspace {
   readonly reminders: Repeater;
   private failures = 0;
   private mayHaveStaleFiles = true;
+  private isBusy = false;
 
   constructor(readonly options: WorkspaceOptions) {
     const { store, api, files, onError } = options;
@@ -53,18 +58,35 @@ export class Workspace {
   start(): void {
     this.store.onChange(({ hasDeletions }) => {
       this.mayHaveStaleFiles ||= hasDeletions;
-      this.reminders.runIn(PLAN_DELAY_MS);
-      if (waitingIn(this.store.state.getState().outbox).length) this.sync.runIn(SYNC_DELAY_MS);
+      if (!this.isBusy) this.followUp();
     });
     this.cabinet.refreshUploads().catch(this.options.onError);
     this.sync.runIn(this.store.state.getState().memory.isFilled ? SYNC_DELAY_MS : 0);
     this.reminders.runIn(PLAN_DELAY_MS);
   }
 
-  /** Reminders come first as well as last, so that a slow network never holds them up. */
+  /** Reminders come first, so that a slow network never holds them up, and again if the sync changed anything. */
   async refresh(): Promise<void> {
+    let hasChanged = false;
+    const stop = this.store.onChange(() => (hasChanged = true));
     await Promise.all([this.reminders.run(), this.sync.run()]);
-    await this.reminders.run();
+    stop();
+    if (hasChanged) await this.reminders.run();
+  }
+
+  /** Stores many changes a few at a time, so that progress can be drawn. Syncing and planning wait for the end. */
+  async commitMany(changes: Op[][], onProgress: (share: number) => void): Promise<void> {
+    const size = Math.max(LEAST_BATCH, Math.ceil(changes.length / MOST_BATCHES));
+    this.isBusy = true;
+    try {
+      for (let done = 0; done < changes.length; done += size) {
+        onProgress(done / changes.length);
+        await commit(this.store, changes.slice(done, done + size));
+      }
+    } finally {
+      this.isBusy = false;
+      this.followUp();
+    }
   }
 
   async askToNotify(): Promise<void> {
@@ -78,6 +100,11 @@ export class Workspace {
     void this.transfers.stop();
     await this.reminders.stop();
     await this.store.close();
+  }
+
+  private followUp(): void {
+    this.reminders.runIn(PLAN_DELAY_MS);
+    if (waitingIn(this.store.state.getState().outbox).length) this.sync.runIn(SYNC_DELAY_MS);
   }
 
   private async syncOnce(): Promise<number | void> {

@@ -1,7 +1,9 @@
 // The app's real data layer on real SQLite, without its screens or timers.
 import { newId } from "@restoration/core/testing/builders";
+import { unzipSync } from "fflate";
 import { FileCabinet } from "../data/files/fileCabinet";
 import { readAssetFile } from "../data/queries/assets";
+import { exportEverything } from "../data/sheets/exportEverything";
 import { commit, ruleContextOf } from "../data/store/changes";
 import { RecordStore } from "../data/store/recordStore";
 import { selectJson } from "../data/store/sql";
@@ -70,4 +72,16 @@ export class Phone {
   get outbox() {
     return this.store.state.getState().outbox;
   }
+}
+
+/** The phone's export, unpacked. */
+export async function exportOf({ store, cabinet }) {
+  await store.transact(({ memory }) => ({ memory: { ...memory, isFilled: true } }));
+  const chunks = [];
+  const open = async () => ({
+    write: async (bytes) => void chunks.push(bytes),
+    finish: async () => undefined,
+  });
+  const missing = await exportEverything({ store, cabinet, open, onProgress: () => undefined });
+  return { missing, zip: unzipSync(Buffer.concat(chunks)) };
 }

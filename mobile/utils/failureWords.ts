@@ -27,6 +27,11 @@ export function codeWords(code: string): string | undefined {
     too_many_pixels: t`That photo has more than 50 million pixels.`,
     unsupported_file: t`That file is not a photo or a PDF, whatever its name says.`,
     damaged_file: t`That file is damaged or was cut short.`,
+    sheet_too_large: t`That file is larger than 10 MB. Split it, and import each part.`,
+    too_many_rows: t`That sheet has more than 20,000 rows. Split it, and import each part.`,
+    not_a_sheet: t`That file is not CSV, TSV or xlsx. Save it as one of those.`,
+    no_rows: t`That file has no rows below a header.`,
+    not_filled: t`This phone has not fetched all your records yet. Connect, and try again.`,
     not_uploaded: t`This file has not been uploaded yet from the phone that added it.`,
   };
   return words[code];

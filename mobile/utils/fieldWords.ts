@@ -25,6 +25,7 @@ export const fieldLabels = () => ({
   awards: t`Awards and accreditation`,
   archiveNotes: t`Archive notes`,
   archived: t`Archived`,
+  asset: t`Asset`,
   title: t`Title`,
   date: t`Date`,
   note: t`Note`,

@@ -20,5 +20,6 @@ const CAUSES: Record<Problem["code"], string> = {
   invalid: "is missing or is not one of the allowed values",
 };
 
-export const problemText = ({ field, code, limit }: FieldProblem): string =>
-  `${field} ${CAUSES[code].replace("#", String(limit))}.`;
+export const causeText = ({ code, limit }: Problem): string => CAUSES[code].replace("#", String(limit));
+
+export const problemText = (problem: FieldProblem): string => `${problem.field} ${causeText(problem)}.`;

@@ -1,13 +1,17 @@
 // One owner's records, locked for the length of a transaction. Every write to a record goes through here.
 import { attachmentKind } from "@restoration/core/attachments/attachment";
+import { chunksOf } from "@restoration/core/records/chunks";
 import { kindNamed } from "@restoration/core/records/kinds";
 import type { FieldValues, StoredRecord } from "@restoration/core/records/record";
 import { applyOp, newestStampIn, tombstoneOf } from "@restoration/core/sync/merge";
 import { nextStamp, type Stamp } from "@restoration/core/sync/stamp";
 import { signedOut } from "../accounts/sessions";
-import { chunksOf } from "../db/chunks";
+
 import type { Database, RecordRow } from "../db/schema";
 import type { Services } from "../services";
+
+// Few enough that no statement has more parameters than a database allows.
+const ROWS_PER_STATEMENT = 500;
 
 export const recordOf = ({ body }: Pick<RecordRow, "body">): StoredRecord => JSON.parse(body) as StoredRecord;
 
@@ -52,7 +56,10 @@ export class Ledger {
   }
 
   async load(ids: string[]): Promise<void> {
-    for (const chunk of chunksOf([...new Set(ids)].filter((id) => !this.known.has(id)))) {
+    for (const chunk of chunksOf(
+      [...new Set(ids)].filter((id) => !this.known.has(id)),
+      ROWS_PER_STATEMENT,
+    )) {
       for (const id of chunk) this.known.set(id, undefined);
       const rows = await this.trx
         .selectFrom("records")
@@ -95,7 +102,11 @@ export class Ledger {
       this.unsaved.set(record.id, record);
       if (record.deleted && record.kind === attachmentKind.name) this.deletedFiles.push(record.id);
     }
-    for (const chunk of chunksOf(records.filter((record) => record.deleted))) await this.deleteHeldBy(chunk);
+    for (const chunk of chunksOf(
+      records.filter((record) => record.deleted),
+      ROWS_PER_STATEMENT,
+    ))
+      await this.deleteHeldBy(chunk);
   }
 
   /** A stamp for the server's own write, later than all that `record` has. */
@@ -146,7 +157,7 @@ export class Ledger {
       body: JSON.stringify(record),
     }));
     this.unsaved.clear();
-    for (const chunk of chunksOf(rows)) {
+    for (const chunk of chunksOf(rows, ROWS_PER_STATEMENT)) {
       const { numInsertedOrUpdatedRows } = await this.trx
         .insertInto("records")
         .values(chunk)

@@ -58,12 +58,11 @@ export class FileCabinet {
   }
 
   /** Downloads the file unless the phone has it. */
-  fetch({ id, storageKey }: FileRef, size: FileSize): Promise<void> {
-    const key = id + size;
+  fetch(file: FileRef, size: FileSize): Promise<void> {
+    const key = file.id + size;
     const download = async (): Promise<void> => {
-      if (await this.files.has(id, size)) return;
-      if (!storageKey) throw new ApiFailure("not_uploaded", 404);
-      await this.files.write(id, size, await this.api.download(storageKey, size));
+      if (!(await this.files.has(file.id, size)))
+        await this.files.write(file.id, size, await this.download(file, size));
     };
     const underWay = this.fetching.get(key) ?? download().finally(() => this.fetching.delete(key));
     this.fetching.set(key, underWay);
@@ -73,6 +72,13 @@ export class FileCabinet {
   async read(file: FileRef, size: FileSize): Promise<Uint8Array> {
     await this.fetch(file, size);
     return this.files.read(file.id, size);
+  }
+
+  /** Reads a whole file without keeping a copy, so that an export does not fill the phone twice. */
+  async borrow(file: FileRef): Promise<Uint8Array> {
+    return (await this.files.has(file.id, "full"))
+      ? this.files.read(file.id, "full")
+      : this.download(file, "full");
   }
 
   /** Papers and covers must open in a barn, so they are fetched ahead. Albums are fetched as they are viewed. */
@@ -106,6 +112,11 @@ export class FileCabinet {
     await this.store.use((sql) => deleteRows(sql, "uploads", "id", stale));
     for (const id of stale) await this.files.remove(id);
     await this.refreshUploads();
+  }
+
+  private async download({ storageKey }: FileRef, size: FileSize): Promise<Uint8Array> {
+    if (!storageKey) throw new ApiFailure("not_uploaded", 404);
+    return this.api.download(storageKey, size);
   }
 
   private async attachments(): Promise<Attachment[]> {

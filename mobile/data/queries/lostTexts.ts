@@ -2,10 +2,8 @@ import { itemsOf } from "@restoration/core/records/kind";
 import type { StoredRecord } from "@restoration/core/records/record";
 import { lostTextKind, type LostText } from "@restoration/core/sync/lostText";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { LIST, selectJson } from "../store/sql";
-
-export const readRecords = (sql: SqlDriver, ids: string[]): Promise<StoredRecord[]> =>
-  selectJson(sql, `select shown as json from records where live and id in ${LIST}`, [JSON.stringify(ids)]);
+import { selectJson } from "../store/sql";
+import { readRecords } from "./records";
 
 /** The user's words that lost to another phone's, each with the record that they were meant for. */
 export async function readLostTexts(

@@ -1,4 +1,5 @@
 // The changes that the server has not accepted: those waiting to go, and those that it refused.
+import { groupBy } from "@restoration/core/records/groupBy";
 import { idsNamedBy } from "@restoration/core/sync/access";
 import { CHANGES_PER_PUSH, type Change, type PushReply, type Refusal } from "@restoration/core/sync/contract";
 
@@ -33,11 +34,8 @@ export function nextBatch(outbox: OutboxItem[], most = CHANGES_PER_PUSH): Outbox
 
 /** Each refused change, followed by the later ones that depend on it. */
 export function refusedGroups(outbox: OutboxItem[]): OutboxItem[][] {
-  const groups = new Map<number, OutboxItem[]>();
-  for (const item of outbox) {
-    if (item.group !== undefined && !groups.get(item.group)?.push(item)) groups.set(item.group, [item]);
-  }
-  return [...groups.values()];
+  const parked = outbox.filter(({ group }) => group !== undefined);
+  return [...groupBy(parked, ({ group }) => group).values()];
 }
 
 /** The outbox after a push: accepted changes leave, and refused ones are parked with all that builds on them. */

@@ -1,10 +1,10 @@
 // Hands files to other apps.
+import type { ByteSink } from "@restoration/core/exporting/zipWriter";
 import { Directory, File, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import type { FileSink } from "./fileSink";
 
 const GRANT_READ_PERMISSION = 1;
 const PAGE_MARGIN = 45;
@@ -18,7 +18,7 @@ function outgoing(name: string): File {
 }
 
 /** Writes a file piece by piece, then offers it in the share sheet. */
-export async function startSharedFile(name: string, mimeType: string): Promise<FileSink> {
+export async function startSharedFile(name: string, mimeType: string): Promise<ByteSink> {
   const file = outgoing(name);
   file.create();
   const handle = file.open();

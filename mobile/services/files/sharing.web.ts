@@ -1,5 +1,5 @@
 // A browser downloads what a phone would share, and prints what it would turn into a PDF.
-import type { FileSink } from "./fileSink";
+import type { ByteSink } from "@restoration/core/exporting/zipWriter";
 
 const KEEP_ADDRESS_MS = 60_000;
 
@@ -9,7 +9,7 @@ function download(name: string, blob: Blob): void {
   setTimeout(() => URL.revokeObjectURL(href), KEEP_ADDRESS_MS);
 }
 
-export async function startSharedFile(name: string, type: string): Promise<FileSink> {
+export async function startSharedFile(name: string, type: string): Promise<ByteSink> {
   // The browser keeps blobs outside the page's memory, and on disk when they are large.
   const parts: Blob[] = [];
   return {

@@ -41,6 +41,7 @@ const shelfLabel = (show: Shelf["show"]): string =>
   show === "all" ? t`All` : show === "archived" ? t`Archived` : typePluralLabel(show);
 
 function NoAssets(): ReactElement {
+  const navigation = useNavigation();
   const { store, syncStatus } = useWorkspace();
   const { add } = useAssetActions();
   const { accent } = useTheme();
@@ -59,6 +60,11 @@ function NoAssets(): ReactElement {
       message={t`Add a car, a boat or anything else that you look after, and its reminders come with it.`}
     >
       <Button label={t`Add your first asset`} icon="add" onPress={add} />
+      <Button
+        label={t`Import a spreadsheet`}
+        tone="link"
+        onPress={() => navigation.navigate("ImportAssets")}
+      />
     </EmptyState>
   );
 }

@@ -1,12 +1,12 @@
 // Every asset's jobs, by urgency.
 import { plural, t } from "@lingui/core/macro";
-import type { Job } from "@restoration/core/maintenance/job";
+import type { Day } from "@restoration/core/dates/day";
+import { statusOf, type Job } from "@restoration/core/maintenance/job";
+import { groupBy } from "@restoration/core/records/groupBy";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
-import { SectionTitle } from "../../components/Card";
-import { CardSlice } from "../../components/CardSlice";
 import { EmptyState } from "../../components/EmptyState";
-import { LongList } from "../../components/LongList";
+import { GroupedList } from "../../components/GroupedList";
 import { Pills } from "../../components/Pills";
 import { Footer, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
@@ -15,9 +15,15 @@ import { useMarkDone } from "../../hooks/useMarkDone";
 import { usePaging } from "../../hooks/usePaging";
 import { useRead } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
+import { formatDay } from "../../utils/format";
+import { statusLabel } from "../../utils/jobWords";
 import { JobRow } from "../maintenance/JobRow";
 import { PermissionBanner } from "../maintenance/PermissionBanner";
-import { dueRowsOf } from "./dueRows";
+
+function headingOf(job: Job, today: Day): string {
+  const status = statusOf(job, today);
+  return status === "upcoming" ? formatDay(job.due.slice(0, 7)) : statusLabel(status);
+}
 
 export function DueView(): ReactElement {
   const today = useToday();
@@ -28,7 +34,11 @@ export function DueView(): ReactElement {
   const jobs = useRead(["due", today, criticalOnly, limit], (sql) =>
     readDueJobs(sql, today, criticalOnly, limit),
   );
-  const rows = useMemo(() => dueRowsOf(jobs ?? [], today), [jobs, today]);
+  const groups = useMemo(
+    () =>
+      [...groupBy(jobs ?? [], (job) => headingOf(job, today))].map(([title, items]) => ({ title, items })),
+    [jobs, today],
+  );
 
   const toggle = useCallback(
     (job: Job) =>
@@ -62,11 +72,9 @@ export function DueView(): ReactElement {
       }
     >
       <Pills scrolls label={t`Show`} choices={filters} value={criticalOnly} onChange={setCriticalOnly} />
-      <LongList
-        data={rows}
+      <GroupedList
+        groups={groups}
         extraData={selected}
-        keyExtractor={(row) => ("job" in row ? row.job.id : row.heading)}
-        getItemType={(row) => ("job" in row ? "job" : "heading")}
         onEndReached={() => readMore(jobs?.length ?? 0)}
         ListHeaderComponent={jobs?.length ? <PermissionBanner /> : null}
         ListEmptyComponent={
@@ -80,21 +88,15 @@ export function DueView(): ReactElement {
             />
           )
         }
-        renderItem={({ item }) =>
-          "job" in item ? (
-            <CardSlice {...item}>
-              <JobRow
-                job={item.job}
-                today={today}
-                detail={item.job.assetName}
-                isSelected={selected?.some(({ id }) => id === item.job.id)}
-                onSelect={selected ? toggle : undefined}
-              />
-            </CardSlice>
-          ) : (
-            <SectionTitle>{item.heading}</SectionTitle>
-          )
-        }
+        renderRow={(job) => (
+          <JobRow
+            job={job}
+            today={today}
+            detail={job.assetName}
+            isSelected={selected?.some(({ id }) => id === job.id)}
+            onSelect={selected ? toggle : undefined}
+          />
+        )}
       />
       {selected && (
         <Footer>

@@ -50,14 +50,18 @@ function Logbook({ file, filter: opened = "all" }: { file: AssetFile; filter?: s
     { value: "notes", label: t`Notes` },
   ];
   const chooseEntry = (): void =>
-    showMenu(
-      t`Add to the logbook`,
-      ADDABLE.map((type) => ({
+    showMenu(t`Add to the logbook`, [
+      ...ADDABLE.map((type) => ({
         label: entryTypeLabel(type),
         icon: ENTRY_ICONS[type],
         onPress: () => navigation.navigate("EntryEdit", { assetId, type }),
       })),
-    );
+      {
+        label: t`Import service history`,
+        icon: "download",
+        onPress: () => navigation.navigate("ImportHistory", { assetId }),
+      },
+    ]);
   const addNote = async (note: string): Promise<void> => {
     await change((context) => [addEntry(context, assetId, { type: "note", date: context.today, note })]);
     if (filter !== "notes") setFilter("all");

@@ -7,7 +7,7 @@ import { IconButton } from "../../components/Button";
 import { FullPhoto } from "../../components/FullPhoto";
 import { Screen } from "../../components/Screen";
 import { Gone } from "../../components/withAssetFile";
-import { readRecords } from "../../data/queries/lostTexts";
+import { readRecords } from "../../data/queries/records";
 import { useRead } from "../../hooks/useRecords";
 import { placeLabel } from "./paperWords";
 import { usePaperActions } from "./usePaperActions";

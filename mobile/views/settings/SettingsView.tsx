@@ -96,6 +96,18 @@ export function SettingsView(): ReactElement {
               onPress={() => navigation.navigate("InsuranceSchedule")}
             />
             <ListRow
+              label={t`Import assets`}
+              icon="download"
+              detail={t`From CSV, TSV or xlsx`}
+              onPress={() => navigation.navigate("ImportAssets")}
+            />
+            <ListRow
+              label={t`Export everything`}
+              icon="share"
+              detail={t`Records, photos and papers in one zip`}
+              onPress={() => navigation.navigate("Export")}
+            />
+            <ListRow
               label={t`Not saved`}
               icon="cloud-offline"
               value={notSaved ? String(notSaved) : t`None`}

@@ -1,0 +1,126 @@
+// What an export holds: a CSV and a JSON file for each kind of record, and a readable path for each photo and paper.
+import Papa from "papaparse";
+import { assetFileOf } from "../assets/assetFile";
+import { attachmentKind, isPhoto, type Attachment } from "../attachments/attachment";
+import { newestValuation } from "../logbook/timeline";
+import { money } from "../money/money";
+import { groupBy } from "../records/groupBy";
+import { itemsOf } from "../records/kind";
+import { kindNamed, KINDS } from "../records/kinds";
+import { withoutOrphans } from "../records/orphans";
+import type { FieldValues, StoredRecord } from "../records/record";
+import { fileNameFrom, uniqueNames } from "../text/fileName";
+import { compareText } from "../text/fold";
+import { STARTS_LIKE_FORMULA } from "../text/formula";
+
+export interface ExportPlan {
+  /** Each is written only when its turn comes. */
+  tables: { path: string; text: () => string }[];
+  files: { path: string; attachment: Attachment }[];
+}
+
+const BYTE_ORDER_MARK = "\ufeff";
+
+const decimal = (hundredths: number): string => (hundredths / 100).toFixed(2);
+
+/** One cell for each field, and two for money. */
+function cellsOf(row: FieldValues, amounts: readonly string[]): FieldValues {
+  return Object.fromEntries(
+    Object.entries(row).flatMap(([field, value]): [string, unknown][] => {
+      if (typeof value === "number" && amounts.includes(field)) return [[field, decimal(value)]];
+      if (typeof value !== "object" || !value) return [[field, value]];
+      const amount = money.safeParse(value).data;
+      if (!amount) return [[field, JSON.stringify(value)]];
+      return [
+        [field, decimal(amount.hundredths)],
+        [`${field}Currency`, amount.currency],
+      ];
+    }),
+  );
+}
+
+function csvOf(kind: string, rows: FieldValues[]): string {
+  const { shape = {}, amounts = [] } = kindNamed(kind) ?? {};
+  const cells = rows.map((row) => cellsOf(row, amounts));
+  const found = new Set([...cells.flatMap(Object.keys), ...Object.keys(shape)]);
+  const columns = [...new Set([...found].flatMap((column) => [column, `${column}Currency`]))].filter(
+    (column) => found.has(column),
+  );
+  const table = [
+    columns.map((column) => column.split("\0")[0]),
+    ...cells.map((row) => columns.map((column) => row[column])),
+  ];
+  return BYTE_ORDER_MARK + Papa.unparse(table, { escapeFormulae: STARTS_LIKE_FORMULA });
+}
+
+/** An asset's row also shows its value and its facts, so that the one file can be imported again. */
+function assetSummary(records: StoredRecord[]): FieldValues {
+  const { entries = [], facts = [] } = assetFileOf(records) ?? {};
+  const valuation = newestValuation(entries);
+  // Two facts may share a label, so each column's key has a count that its header leaves out.
+  const columns = [...groupBy(facts, ({ label }) => label)].flatMap(([label, same]) =>
+    same.map(({ value }, index) => [`fact: ${label}\0${index}`, value]),
+  );
+  return {
+    valuation: valuation?.amount ?? null,
+    valuationDate: valuation?.date ?? null,
+    ...Object.fromEntries(columns),
+  };
+}
+
+export function planExport(live: StoredRecord[]): ExportPlan {
+  const records = withoutOrphans(live).sort((a, b) => compareText(a.created, b.created));
+  const byKind = groupBy(records, ({ kind }) => kind);
+  const byAsset = groupBy(records, ({ assetId, projectId }) => (projectId ? null : assetId));
+  const names = new Map<string | null, string>();
+  const folders = new Map<string | null, string>();
+  for (const kind of ["asset", "project"]) {
+    const [nameOf, folderOf] = [uniqueNames(), uniqueNames()];
+    for (const { id, assetId, fields } of byKind.get(kind) ?? []) {
+      names.set(id, nameOf(String(fields.name)));
+      folders.set(
+        id,
+        folderOf(`${folders.get(assetId) ?? "files"}/${fileNameFrom(String(fields.name), kind)}`),
+      );
+    }
+  }
+
+  const pathOf = uniqueNames();
+  const files = itemsOf(attachmentKind, records).map((attachment) => {
+    const { record, place, category, caption, name } = attachment;
+    const words = fileNameFrom(
+      `${place === "album" ? category : place} ${caption || name.replace(/\.\w{2,4}$/, "")}`,
+      place,
+    );
+    const path = pathOf(`${folders.get(record.projectId ?? record.assetId)}/${words}`);
+    return { attachment, path: path + (isPhoto(attachment) ? ".jpg" : ".pdf") };
+  });
+  const paths = new Map(files.map(({ attachment, path }) => [attachment.id, path]));
+
+  const rowOf = ({ id, kind, assetId, projectId, fields }: StoredRecord): FieldValues => ({
+    recordId: id,
+    ...(assetId && assetId !== id && { asset: names.get(assetId) }),
+    ...(projectId && projectId !== id && { project: names.get(projectId) }),
+    ...Object.fromEntries(Object.keys(kindNamed(kind)?.shape ?? {}).map((field) => [field, null])),
+    ...kindNamed(kind)?.defaults,
+    ...fields,
+    ...(kind === "asset" && assetSummary(byAsset.get(id) ?? [])),
+    ...(paths.has(id) && { file: paths.get(id) }),
+  });
+  const jsonOf = ({ id, kind, assetId, projectId, fields }: StoredRecord): FieldValues => ({
+    ...{ id, assetId, projectId },
+    ...kindNamed(kind)?.defaults,
+    ...fields,
+    file: paths.get(id),
+  });
+
+  // A kind from a later version of the app is exported too.
+  const tables = [...new Set([...KINDS.map(({ name }) => name), ...byKind.keys()])].flatMap((kind) => {
+    const held = byKind.get(kind) ?? [];
+    return [
+      { path: `csv/${kind}.csv`, text: () => csvOf(kind, held.map(rowOf)) },
+      { path: `json/${kind}.json`, text: () => JSON.stringify(held.map(jsonOf), null, 1) },
+    ];
+  });
+  return { tables, files };
+}

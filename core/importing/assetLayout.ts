@@ -1,0 +1,113 @@
+// The columns of a sheet of assets, as people and other apps name them.
+import type { AssetType, Condition } from "../assets/asset";
+import { defineLayout, type SheetField } from "./layout";
+
+const TYPE_WORDS: Record<AssetType, string> = {
+  car: "auto, automobile, classic car, truck, pickup, van, suv, sedan, saloon, coupe, convertible, roadster, pkw, voiture",
+  boat: "wooden boat, yacht, sailboat, motorboat, runabout, launch, dinghy, canoe, vessel, boot, bateau",
+  motorcycle: "motorbike, moto, scooter, moped, motorrad",
+  airplane: "aeroplane, aircraft, plane, biplane, glider, flugzeug, avion",
+  tractor: "farm tractor, traktor, tracteur",
+  bicycle: "handmade bicycle, pushbike, tandem, fahrrad, velo",
+  other: "misc, miscellaneous",
+};
+
+const CONDITION_NAMES: Record<Condition, string> = {
+  1: "concours",
+  2: "excellent",
+  3: "good",
+  4: "fair",
+  5: "project",
+};
+
+export const CONDITION_WORDS = Object.fromEntries(
+  Object.entries(CONDITION_NAMES).map(([number, name]) => [
+    number,
+    `${name}, ${number} ${name}, ${name} ${number}, condition ${number}, no ${number}`,
+  ]),
+);
+
+const internal = (reads: SheetField["reads"]): SheetField => ({ reads, isInternal: true });
+
+export const ASSET_LAYOUT = defineLayout(
+  {
+    name: {
+      reads: "text",
+      names: "asset name, vehicle name, nickname, asset, vehicle, item, car, boat name, nom",
+    },
+    type: {
+      reads: "word",
+      names: "asset type, vehicle type, kind, category, art",
+      words: TYPE_WORDS,
+      isAsked: true,
+    },
+    year: {
+      reads: "whole",
+      names: "model year, year built, year of manufacture, built, yr, baujahr, jahr, annee",
+    },
+    make: { reads: "text", names: "manufacturer, marque, brand, maker, marke, hersteller, marca" },
+    model: { reads: "text", names: "model name, model number, model no, modell, modele, modelo" },
+    vin: {
+      reads: "text",
+      names: `vin or serial, vin serial, vin number, vin no, chassis number, chassis no, chassis, serial number, serial no,
+        serial, hull number, hull no, hull id, hin, frame number, frame no, fahrgestellnummer`,
+    },
+    condition: {
+      reads: "word",
+      names: "condition grade, cond, zustand, etat",
+      words: CONDITION_WORDS,
+      isAsked: true,
+    },
+    valuation: {
+      reads: "amount",
+      names:
+        "current value, value, market value, estimated value, est value, appraised value, worth, wert, valeur",
+    },
+    currency: { reads: "currency", names: "ccy, wahrung, devise" },
+    valuationDate: { reads: "pastDay", names: "value date, date valued, valued on, appraisal date" },
+    titleNo: { reads: "text", names: "title number, title" },
+    registrationNo: {
+      reads: "text",
+      names: `registration number, registration, reg number, reg no, reg, license plate, licence plate, number plate,
+        plate number, plate, lic, tag, rego, tail number, kennzeichen, immatriculation`,
+    },
+    registrationExpiry: {
+      reads: "day",
+      names: `registration expires, registration expiration, registration expiry date, registration expiration date,
+        registration due, registration renewal, registration exp, reg expiry, reg expires, reg expiration, reg exp,
+        reg due, plate expiry, tags expire`,
+    },
+    insurer: {
+      reads: "text",
+      names: "insurance company, insurance provider, insured with, insurance, versicherung",
+    },
+    policyNo: {
+      reads: "text",
+      names:
+        "policy number, insurance policy number, insurance policy, policy, insurance number, insurance no",
+    },
+    insuranceExpiry: {
+      reads: "day",
+      names: `insurance expires, insurance expiration, insurance expiry date, insurance expiration date, insurance due,
+        insurance renewal, insurance exp, ins expiry, ins expires, ins exp, insured until, insured to, policy expiry,
+        policy expires, policy expiration, policy renewal`,
+    },
+    agreedValue: { reads: "amount", names: "insured value, sum insured" },
+    premium: { reads: "amount", names: "insurance premium, annual premium" },
+    insurerContact: { reads: "text", names: "insurance contact, insurance agent, broker" },
+    history: { reads: "text", names: "provenance, story, description, geschichte" },
+    awards: { reads: "text", names: "awards and accreditation, accreditation, trophies" },
+    archiveNotes: { reads: "text", names: "notes, note, comments, remarks, notizen" },
+    archived: { reads: "flag" },
+    valuationCurrency: internal("currency"),
+    agreedValueCurrency: internal("currency"),
+    premiumCurrency: internal("currency"),
+    registrationLead: internal("whole"),
+    insuranceLead: internal("whole"),
+    registrationNotRenewed: internal("day"),
+    insuranceNotRenewed: internal("day"),
+    laidUpUntil: internal("day"),
+    meterUnit: internal("text"),
+  },
+  "recordId, coverPhotoId, firstDatesAsked, HB import ref, import ref",
+);

@@ -1,0 +1,158 @@
+// What a sheet of service history would add to one asset's logbook. Nothing is written here.
+import { assetKind, METER_UNITS, type MeterUnit } from "../assets/asset";
+import type { AssetFile } from "../assets/assetFile";
+import { entryKind, type EntryFields, type NewEntry } from "../logbook/entry";
+import { addEntry } from "../logbook/entryChanges";
+import { chunksOf } from "../records/chunks";
+import { LINE_LIMIT } from "../records/fields";
+import { groupBy } from "../records/groupBy";
+import { findProblem } from "../records/kind";
+import { edit, type Op, type RuleContext } from "../records/ops";
+import { fold } from "../text/fold";
+import { CONDITION_WORDS } from "./assetLayout";
+import { unitIn } from "./cellReader";
+import { defineLayout, qualifierOf } from "./layout";
+import { problemAt, readRows, type Reader, type ReadRow, type RowProblem } from "./readRows";
+
+export const HISTORY_LAYOUT = defineLayout(
+  {
+    date: {
+      reads: "pastDay",
+      names: "service date, date of service, date done, done on, completed, when, datum",
+    },
+    title: {
+      reads: "text",
+      names:
+        "work done, description, work, service, services, job, task, repair, item, summary, what, arbeit",
+    },
+    amount: { reads: "amount", names: "total cost, cost, total, price, paid, kosten, betrag" },
+    currency: { reads: "currency", names: "amount currency, ccy" },
+    meter: {
+      reads: "meter",
+      names: `meter reading, odometer reading, odometer, odo, mileage, miles, kilometres, kilometers, km, engine hours,
+        hobbs, tach, kilometerstand`,
+    },
+    by: {
+      reads: "text",
+      names: "done by, performed by, garage, shop, workshop, mechanic, vendor, service center",
+    },
+    note: { reads: "text", names: "notes, comments, remarks, details, notizen" },
+    asset: { reads: "text", names: "vehicle, vehicle name, asset name, car" },
+    type: { reads: "text", isInternal: true },
+    renewal: { reads: "text", isInternal: true },
+    renewedUntil: { reads: "day", isInternal: true },
+    awardClass: { reads: "text", isInternal: true },
+    result: { reads: "text", isInternal: true },
+    event: { reads: "text", isInternal: true },
+    condition: { reads: "word", words: CONDITION_WORDS, isInternal: true },
+    conditionBefore: { reads: "word", words: CONDITION_WORDS, isInternal: true },
+  },
+  "recordId, activityId",
+);
+
+const ENTRIES_PER_CHANGE = 50;
+
+interface EntryRow {
+  line: number;
+  fields: NewEntry;
+}
+
+export interface HistoryImport {
+  entries: EntryRow[];
+  /** How many rows the logbook has already. */
+  held: number;
+  meterUnit: MeterUnit | null;
+  problems: RowProblem[];
+}
+
+const identityOf = ({ type, date, title, amount, meter }: Partial<EntryFields>): string =>
+  JSON.stringify([type, date ?? null, title ?? "", amount?.hundredths, meter ?? null]);
+
+/** A sheet may hold several assets' rows. The user says whose are wanted. */
+function rowsOfAsset(reader: Reader, name: string): Reader {
+  const { table, targets, questions } = reader;
+  const column = targets.indexOf("asset");
+  const byAsset = groupBy(table.rows, ({ cells }) => String(cells[column] ?? ""));
+  const options = [...byAsset.keys()].filter(Boolean);
+  if (options.length < 2) return reader;
+  const assumed =
+    options.find((option) => option === name) ?? options.find((option) => fold(option) === fold(name));
+  const chosen = questions.ask({ id: "asset", kind: "asset", example: "", options, assumed }, 0);
+  const rows = table.rows.filter(({ cells }) => [chosen, ""].includes(String(cells[column] ?? "")));
+  return { ...reader, table: { ...table, rows } };
+}
+
+function fieldsOf({ values, extras }: ReadRow): NewEntry {
+  const { asset, currency, type, title = "", note, ...fields } = values as Record<string, string | undefined>;
+  // Another app's "Type" column says what work it was, where ours says what kind of entry.
+  const ownType = entryKind.shape.type.safeParse(type?.toLowerCase()).data;
+  const work = ownType ? title : title || (type ?? "");
+  const isLong = work.length > LINE_LIMIT;
+  const lines = [
+    isLong && work,
+    note,
+    !ownType && title && type,
+    ...extras.map(({ label, value }) => `${label}: ${value}`),
+  ];
+  for (const field of ["condition", "conditionBefore"])
+    if (fields[field]) Object.assign(fields, { [field]: Number(fields[field]) });
+  return {
+    ...fields,
+    type: ownType ?? "service",
+    title: isLong ? `${work.slice(0, LINE_LIMIT - 1)}…` : work,
+    note: lines.filter(Boolean).join("\n"),
+  };
+}
+
+export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: MeterUnit): HistoryImport {
+  const reader = rowsOfAsset(whole, file.asset.name);
+  const { table, targets, questions, today } = reader;
+  const { rows, problems } = readRows(reader);
+  const waiting = new Set(questions.all.flatMap(({ kind, lines }) => (kind === "dateOrder" ? lines : [])));
+  const logged = groupBy(file.entries, identityOf);
+  const activityIds = new Map(file.activities.map(({ title, id }) => [fold(title), id]));
+  const meterColumn = targets.indexOf("meter");
+  const meterHeader = table.headers[meterColumn] ?? "";
+  const result: HistoryImport = { entries: [], held: 0, meterUnit: file.asset.meterUnit, problems };
+
+  const unitProblem = ({ row }: ReadRow): RowProblem | null => {
+    const unit = unitIn(String(row.cells[meterColumn])) ?? unitIn(qualifierOf(meterHeader) || meterHeader);
+    const question = {
+      id: "meterUnit",
+      kind: "meterUnit",
+      example: "",
+      options: [...METER_UNITS],
+      assumed: usualUnit,
+    };
+    result.meterUnit ??= (unit ?? questions.ask(question, row.line)) as MeterUnit;
+    if (!unit || unit === result.meterUnit) return null;
+    return { ...problemAt(reader, row, "meter", { code: "invalid" }), code: "other_unit" };
+  };
+
+  for (const read of rows) {
+    const { row } = read;
+    const fields = fieldsOf(read);
+    const needsDate = !fields.date && fields.type !== "valuation" && !waiting.has(row.line);
+    const problem =
+      findProblem(entryKind, fields, true, today) ??
+      (needsDate ? ({ field: "date", code: "required" } as const) : null) ??
+      (fields.date && fields.date > today ? ({ field: "date", code: "future_date" } as const) : null);
+    const fault = problem
+      ? problemAt(reader, row, problem.field, problem)
+      : fields.meter !== undefined && unitProblem(read);
+    // Work that has a job's own title counts as that job, so that its due date follows.
+    const activityId =
+      fields.type === "service" && fields.title ? activityIds.get(fold(fields.title)) : undefined;
+    if (fault) problems.push(fault);
+    else if (logged.get(identityOf(fields))?.pop()) result.held++;
+    else result.entries.push({ line: row.line, fields: { ...fields, activityId } });
+  }
+  problems.sort((a, b) => a.line - b.line);
+  return result;
+}
+
+/** Each change is small enough for one request, even when every note is as long as a note may be. */
+export function historyChanges(context: RuleContext, { asset }: AssetFile, read: HistoryImport): Op[][] {
+  const entries = read.entries.map(({ fields }) => addEntry(context, asset.id, fields));
+  return chunksOf([...edit(assetKind, asset, { meterUnit: read.meterUnit }), ...entries], ENTRIES_PER_CHANGE);
+}

@@ -1,0 +1,228 @@
+import iconv from "iconv-lite";
+import { describe, expect, test } from "vitest";
+import writeXlsxFile from "write-excel-file/node";
+import { markDone } from "../maintenance/activityChanges";
+import { assetOps, Desk, listFor } from "../testing/builders";
+import { previewAssets, previewHistory } from "../testing/sheets";
+import { alreadyHeld, splitAtLimit } from "./assetImport";
+import { historyChanges } from "./historyImport";
+import { DROP } from "./layout";
+
+const first = async (text, answers?) => (await previewAssets(text, answers)).assets[0];
+const asked = async (text) => (await previewAssets(text)).questions.map(({ id }) => id);
+
+describe("a sheet of assets", () => {
+  const ROWS = [
+    ["Name", "Type", "Year", "Make", "Title number", "Condition", "Value", "Insurance expiry", "History"],
+    ["Déesse", "Car", "1962", "Citroën", "000417", "2", "€31250.50", "2027-10-23", "Two owners; one, a vet"],
+    ["Möwe", "boat", "1951", "Rambeck", "", "Fair", "€9000", "2027-02-03", ""],
+  ];
+  const joined = (mark, rows = ROWS) =>
+    rows.map((row) => row.map((cell) => (cell.includes(mark) ? `"${cell}"` : cell)).join(mark)).join("\r\n");
+  const clean = joined(",");
+
+  test("puts every cell in its field", async () => {
+    expect(await previewAssets(clean)).toMatchObject({
+      questions: [],
+      problems: [],
+      assets: [
+        {
+          line: 2,
+          fields: {
+            name: "Déesse",
+            type: "car",
+            year: 1962,
+            make: "Citroën",
+            titleNo: "000417",
+            condition: 2,
+          },
+          valuation: { amount: { hundredths: 3125050, currency: "EUR" }, date: null },
+        },
+        { fields: { type: "boat", condition: 4, insuranceExpiry: "2027-02-03" } },
+      ],
+    });
+  });
+
+  test.each([
+    ["semicolons", joined(";")],
+    ["tabs, in UTF-16", iconv.encode(joined("\t"), "utf16")],
+    ["Windows-1252", iconv.encode(joined(";"), "win1252")],
+    ["a byte order mark and old line ends", `\ufeff${clean.replaceAll("\r\n", "\r")}`],
+    [
+      "a title and empty rows",
+      `sep=;\nMy things, 2027\n;;\n${joined(";").replace("\r\nM", "\n\n;;;\nM")}\n\n`,
+    ],
+    ["headers in capitals", clean.replace(/^.*/, (header) => header.toUpperCase().replaceAll(",", " , "))],
+    ["decimal commas", joined(";").replace("€31250.50", "31.250,50 €").replace("€9000", "9.000 EUR")],
+    ["the currency in the header", clean.replace("Value", "Value (EUR)").replaceAll("€", "")],
+    ["dates with points", clean.replace("2027-10-23", "23.10.27").replace("2027-02-03", "3.2.27")],
+    ["dates month first", clean.replace("2027-10-23", "10/23/2027").replace("2027-02-03", "2/3/2027 0:00")],
+    ["dates in words", clean.replace("2027-10-23", "23rd October 2027").replace("2027-02-03", "03-Feb-27")],
+    ["serial dates", clean.replace("2027-10-23", "46683").replace("2027-02-03", "46421")],
+    ["padding", clean.replace("Déesse", "Déesse\0")],
+  ])("reads the same with %s", async (_, variant) => {
+    const values = async (file) => {
+      const { assets, ...rest } = await previewAssets(file);
+      return [assets.map(({ line, ...asset }) => asset), rest];
+    };
+    expect(await values(variant)).toEqual(await values(clean));
+  });
+
+  test("reads a workbook's own numbers and dates, from the sheet that has the assets", async () => {
+    const expiry = { value: new Date("2027-02-03"), type: Date, format: "dd/mm/yyyy" };
+    const data = [
+      ["Boats"],
+      [],
+      ["Name", "Type", "Value (GBP)", "Insured until"],
+      ["Möwe", "boat", 1.234, expiry],
+    ];
+    const file = await writeXlsxFile([
+      { sheet: "Read me", data: [["Hello"], ["there"]] },
+      { sheet: "Fleet", data },
+    ]).toBuffer();
+    expect(await first(file)).toMatchObject({
+      line: 4,
+      fields: { insuranceExpiry: "2027-02-03" },
+      valuation: { amount: { hundredths: 123, currency: "GBP" } },
+    });
+  });
+
+  test("asks what it cannot know, and names an asset by its year, make and model", async () => {
+    const text = "Year,Make,Model,Reg. expiry\n1931,Ford,A,07/08/2027";
+    expect(await asked(text)).toEqual(["dateOrder", "type", "condition"]);
+    expect((await first(text)).fields).toEqual({
+      name: "1931 Ford A",
+      year: 1931,
+      make: "Ford",
+      model: "A",
+      condition: 3,
+    });
+    expect((await first(text, { dateOrder: "dayFirst", type: "car" })).fields).toMatchObject({
+      type: "car",
+      registrationExpiry: "2027-08-07",
+    });
+    expect((await first(text, { dateOrder: "monthFirst" })).fields.registrationExpiry).toBe("2027-07-08");
+  });
+
+  test.each([
+    ["Name,Type,Condition,Value\nA,car,1,$24.500", ["decimalMark"]],
+    ['Name,Type,Condition,Value\nA,car,1,"$24,500"', []],
+    ["Name,Type,Condition,Value\nA,car,1,24500", ["currency"]],
+    ["Name,Type,Condition\nA,Snowmobile,Mint", ["type:snowmobile", "condition:mint"]],
+    ["Name,Type,Condition,Reg expiry\nA,car,1,27-08-30", ["dateOrder"]],
+    ["Name,Type,Condition,Reg expiry (dd/mm/yyyy)\nA,car,1,07/08/2027", []],
+    [
+      "Name,Type,Condition,Reg expiry\nA,car,1,07/08/2027\nB,car,1,13/01/2027\nC,car,1,01/13/2027",
+      ["dateOrder"],
+    ],
+  ])("%j raises %j", async (text, ids) => expect(await asked(text)).toEqual(ids));
+
+  test("reports each bad row by line and column, and takes the good ones", async () => {
+    const { assets, problems } = await previewAssets(
+      [
+        "Name,Type,Year,Condition,Value,Reg expiry",
+        '@home,car,1961,#4,"$88,000",',
+        "B,car,19x4,,,",
+        "C,car,1849,,,",
+        "D,car,,,-$5,31/02/2027",
+        "E,car,,,$1,180.00,x",
+        ",car,1950,,,",
+        "Total,,,,$88000,",
+        '"F,car',
+      ].join("\n"),
+    );
+    expect(assets).toMatchObject([
+      { fields: { name: "@home", condition: 4 }, valuation: { amount: { hundredths: 8800000 } } },
+    ]);
+    expect(problems.map(({ line, column, code }) => [line, column, code])).toEqual([
+      [3, "Year", "not_a_number"],
+      [4, "Year", "too_small"],
+      [5, "Value", "negative"],
+      [5, "Reg expiry", "bad_date"],
+      [6, "", "extra_cells"],
+      [7, "Name", "required"],
+      [8, "", "total_row"],
+      [9, "", "open_quote"],
+    ]);
+  });
+
+  test("knows other apps' headers, and keeps the rest as facts unless they are dropped", async () => {
+    const homebox =
+      "HB.name,HB.manufacturer,HB.serial_number,HB.archived,HB.field.Make\nA,Norton,007,true,Red";
+    expect(await first(homebox)).toMatchObject({
+      fields: { make: "Norton", vin: "007", archived: true },
+      facts: [{ label: "Make", value: "Red" }],
+    });
+    const other = "Make,Lic#,Insurance#,Color\nBSA,AB 1,P-2,Green";
+    expect(await first(other)).toMatchObject({
+      fields: { registrationNo: "AB 1", policyNo: "P-2" },
+      facts: [{ label: "Color" }],
+    });
+    expect((await previewAssets(other, {}, { 3: DROP })).assets[0].facts).toEqual([]);
+  });
+
+  test.each([
+    ["no_rows", "Name,Type\n"],
+    ["not_a_sheet", Buffer.from([0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1, 0, 0, 0, 0])],
+    ["damaged_file", Buffer.from("PK\x03\x04 cut short")],
+    ["too_many_rows", `Name\n${"A\n".repeat(20_001)}`],
+    ["sheet_too_large", new Uint8Array(10 * 1024 * 1024 + 1)],
+  ])("refuses a file as %s", (code, file) => expect(previewAssets(file)).rejects.toMatchObject({ code }));
+
+  test("finds what the collection has, even renamed, and lets twins in", async () => {
+    const { assets } = await previewAssets("Name,Make,VIN\nOld,Ford,123\nTwin,,\nTwin,,\nOld,Ford,456");
+    const held = alreadyHeld(assets, [{ name: "New", make: "ford", vin: "1-23" }, { name: "twin" }]);
+    expect([...held].map(({ line }) => line).sort()).toEqual([2, 3]);
+    expect(
+      alreadyHeld(
+        assets,
+        assets.map(({ fields }) => fields),
+      ).size,
+    ).toBe(4);
+  });
+
+  test("gives the plan's room to the first rows, and none to archived ones", async () => {
+    const { fitting, over } = splitAtLimit((await previewAssets("Name,Archived\nA,yes\nB,\nC,no")).assets, 1);
+    expect([fitting.length, over.map(({ fields }) => fields.name)]).toEqual([2, ["C"]]);
+  });
+});
+
+describe("a sheet of service history", () => {
+  const TEXT =
+    'Date,Description,Cost,Notes,Odometer,Tags\n11/28/2026,coolant,$48.10,Blue,"52,300",\n3/4/2024,Relined brakes,"$2,015.00",,50110,brakes';
+  const deskWithCar = () => {
+    const desk = new Desk();
+    desk.do(() => assetOps({}, { templates: listFor("car"), today: desk.today }));
+    return desk;
+  };
+
+  test("becomes entries, moves the job that it names, and goes in only once", async () => {
+    const desk = deskWithCar();
+    const read = await previewHistory(TEXT, desk.file);
+    desk.do((context) => historyChanges(context, desk.file, read).flat());
+    expect(desk.file.entries).toMatchObject([
+      {
+        type: "service",
+        date: "2024-03-04",
+        amount: { hundredths: 201500 },
+        meter: 50110,
+        note: "Tags: brakes",
+      },
+      { date: "2026-11-28", title: "coolant", amount: { hundredths: 4810 }, meter: 52300, note: "Blue" },
+    ]);
+    expect([desk.job("coolant").due, desk.file.asset.meterUnit]).toEqual(["2028-11-27", "mi"]);
+    desk.do((context) => markDone(context, desk.job("battery")));
+    expect(await previewHistory(TEXT, desk.file)).toMatchObject({ entries: [], held: 2 });
+  });
+
+  test("reports a missing or future date and another unit, and takes only this asset's rows", async () => {
+    const text =
+      "Vehicle,Date,Type,Odometer\nRoadster,,Oil,\nRoadster,2030-01-01,Oil,\nRoadster,1998,Oil,5 km\nRoadster,1999,Oil,5 mi\nVan,2001,Oil,";
+    const { entries, problems, meterUnit } = await previewHistory(text, deskWithCar().file);
+    expect([meterUnit, entries]).toMatchObject([
+      "km",
+      [{ fields: { date: "1998", title: "Oil", meter: 5 } }],
+    ]);
+    expect(problems.map(({ code }) => code)).toEqual(["required", "future_date", "other_unit"]);
+  });
+});

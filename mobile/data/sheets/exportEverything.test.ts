@@ -1,0 +1,160 @@
+import { addAsset } from "@restoration/core/assets/assetChanges";
+import { ASSET_TYPES } from "@restoration/core/assets/asset";
+import { attachmentKind } from "@restoration/core/attachments/attachment";
+import { ZipWriter } from "@restoration/core/exporting/zipWriter";
+import { historyChanges } from "@restoration/core/importing/historyImport";
+import { addEntry } from "@restoration/core/logbook/entryChanges";
+import { newestValuation } from "@restoration/core/logbook/timeline";
+import { KINDS } from "@restoration/core/records/kinds";
+import { create, inAsset, remove } from "@restoration/core/records/ops";
+import { assetOps, newId } from "@restoration/core/testing/builders";
+import { previewAssets, previewHistory } from "@restoration/core/testing/sheets";
+import fc from "fast-check";
+import { strFromU8, unzipSync } from "fflate";
+import { expect, test } from "vitest";
+import { exportOf, Phone } from "../../testing/phone";
+
+const PIECES = [
+  "=1+1",
+  "'",
+  '"',
+  ",",
+  ";",
+  "\n",
+  "\t",
+  " ",
+  "-",
+  "@",
+  "+",
+  "007",
+  "n/a",
+  "Total",
+  "é",
+  "日本",
+  "🚜",
+  "<b>",
+  "Ab",
+];
+const odd = fc.array(fc.constantFrom(...PIECES), { maxLength: 6 }).map((pieces) => pieces.join("").trim());
+const filled = odd.filter(Boolean);
+const day = fc
+  .date({ min: new Date("1950"), max: new Date("2026"), noInvalidDate: true })
+  .map((date) => date.toISOString().slice(0, 10));
+const money = fc.record({ hundredths: fc.nat(1e10), currency: fc.constantFrom("USD", "EUR", "JPY") });
+const maybe = (given) => fc.option(given, { nil: null });
+const asset = fc.record({
+  fields: fc.record({
+    ...{ type: fc.constantFrom(...ASSET_TYPES), name: filled, make: odd, model: odd, vin: odd, titleNo: odd },
+    ...{ registrationNo: odd, insurer: odd, policyNo: odd, history: odd, awards: odd, archiveNotes: odd },
+    ...{ year: maybe(fc.integer({ min: 1850, max: 2027 })), condition: fc.integer({ min: 1, max: 5 }) },
+    ...{ insuranceExpiry: maybe(day), registrationExpiry: maybe(day), insuranceLead: fc.nat(60) },
+    ...{
+      agreedValue: maybe(money),
+      premium: maybe(money),
+      archived: fc.boolean(),
+      meterUnit: fc.constant("km"),
+    },
+  }),
+  valuation: maybe(fc.record({ amount: money, date: maybe(day) })),
+  facts: fc.array(fc.record({ label: filled, value: filled }), { maxLength: 3 }),
+  entries: fc.array(
+    fc.record({
+      type: fc.constantFrom("service", "note", "award"),
+      date: fc.oneof(
+        day,
+        day.map((date) => date.slice(0, 7)),
+        day.map((date) => date.slice(0, 4)),
+      ),
+      ...{ title: odd, note: odd, by: odd, result: odd, amount: maybe(money) },
+      meter: maybe(fc.nat(1e8).map((hundredths) => hundredths / 100)),
+    }),
+    { maxLength: 4 },
+  ),
+});
+
+const sorted = (items) =>
+  items.map(({ id, record, sortOrder, ...fields }) => JSON.stringify(Object.entries(fields).sort())).sort();
+const valuesOf = ({ asset, facts, entries }) => [
+  sorted([asset]),
+  sorted(facts),
+  sorted(entries),
+  newestValuation(entries)?.amount,
+];
+
+test("what is exported comes back the same in a new account", async () => {
+  const property = fc.asyncProperty(fc.array(asset, { minLength: 1, maxLength: 3 }), async (assets) => {
+    const [from, to] = [await Phone.of(), await Phone.of()];
+    const ids = assets.map(() => newId());
+    for (const [index, given] of assets.entries()) {
+      await from.do((context) => [
+        ...addAsset(context, ids[index], given, []),
+        ...given.entries.map((entry) => addEntry(context, ids[index], entry)),
+      ]);
+    }
+    const { zip } = await exportOf(from);
+    const read = await previewAssets(zip["csv/asset.csv"]);
+    expect([read.problems, read.questions, read.assets.length]).toEqual([[], [], assets.length]);
+
+    for (const [index, row] of read.assets.entries()) {
+      const [{ id }] = await to.do((context) => addAsset(context, newId(), row, []));
+      const [file, original] = [await to.file(id), await from.file(ids[index])];
+      if (original.entries.length) {
+        // A repeated name has a number in the export.
+        const repeats = assets
+          .slice(0, index)
+          .filter(({ fields }) => fields.name.toLowerCase() === row.fields.name.toLowerCase());
+        const label = row.fields.name + (repeats.length ? ` (${repeats.length + 1})` : "");
+        const history = await previewHistory(zip["csv/entry.csv"], file, { asset: label });
+        expect(history.problems).toEqual([]);
+        await to.do((context) => historyChanges(context, file, history).flat());
+      }
+      expect(valuesOf(await to.file(id))).toEqual(valuesOf(original));
+    }
+  });
+  await fc.assert(property, { seed: 20270106, numRuns: 80 });
+});
+
+test("the zip has every kind, readable paths, no formula, nothing deleted, and names what is missing", async () => {
+  const phone = await Phone.of();
+  const [{ id }] = await phone.do(() => assetOps({ name: "=HYPERLINK(1)/../x", history: "-2+3" }));
+  const [sold] = await phone.do(() =>
+    assetOps({ name: "Sold" }, { facts: [{ label: "Secret", value: "gone" }] }),
+  );
+  await phone.do(() => remove(sold));
+  const paper = (paperId) =>
+    create(attachmentKind, paperId, inAsset(id), {
+      place: "title",
+      mediaType: "application/pdf",
+      name: "Scan.PDF",
+      authorId: phone.client.id,
+    });
+  const held = newId();
+  await phone.cabinet.add([{ id: held, bytes: Buffer.from("pdf") }], [paper(held)]);
+  await phone.do(() => paper(newId()));
+
+  const { zip, missing } = await exportOf(phone);
+  const folder = "files/=HYPERLINK(1) .. x";
+  expect(Object.keys(zip)).toEqual([
+    ...KINDS.flatMap(({ name }) => [`csv/${name}.csv`, `json/${name}.json`]),
+    `${folder}/title Scan.pdf`,
+    "missing-files.txt",
+  ]);
+  expect(missing).toMatchObject([{ path: `${folder}/title Scan (2).pdf`, error: { code: "not_uploaded" } }]);
+  expect(strFromU8(zip["csv/asset.csv"])).toMatch(/,"'=HYPERLINK\(1\)\/\.\.\/x",.*,"'-2\+3",/);
+  expect(JSON.parse(strFromU8(zip["json/asset.json"]))).toMatchObject([
+    { id, history: "-2+3", condition: 3 },
+  ]);
+  expect(strFromU8(zip["json/fact.json"])).toBe("[]");
+});
+
+test("what does not fit in one zip goes into the next", async () => {
+  const parts = [];
+  const open = async (part) => ({
+    write: async (bytes) => void (parts[part - 1] ??= []).push(bytes),
+    finish: async () => undefined,
+  });
+  const writer = new ZipWriter(open, { bytes: 2500, files: 10 });
+  for (const name of ["a", "b", "c"]) await writer.add(name, new Uint8Array(1000));
+  await writer.finish();
+  expect(parts.map((chunks) => Object.keys(unzipSync(Buffer.concat(chunks))))).toEqual([["a", "b"], ["c"]]);
+});

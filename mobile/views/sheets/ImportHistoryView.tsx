@@ -1,0 +1,70 @@
+import { plural, t } from "@lingui/core/macro";
+
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { HISTORY_LAYOUT, historyChanges, readHistorySheet } from "@restoration/core/importing/historyImport";
+import type { Reader } from "@restoration/core/importing/readRows";
+import { entryKind, type EntryFields } from "@restoration/core/logbook/entry";
+import { useCallback, useMemo, type ReactElement } from "react";
+import { Banner } from "../../components/Banner";
+import { withAssetFile } from "../../components/withAssetFile";
+import { showToast } from "../../hooks/prompts";
+import { useGoBack } from "../../hooks/useGoBack";
+import { usualMeterUnit } from "../../utils/assetWords";
+import { entryWords } from "../../utils/entryWords";
+import { dotted, formatDay } from "../../utils/format";
+import { ImportScreen } from "./ImportScreen";
+import { problemLines } from "./importWords";
+import { useSheet } from "./useSheet";
+
+function ImportHistory({ file }: { file: AssetFile }): ReactElement {
+  const goBack = useGoBack();
+  const [controls, read] = useSheet(
+    HISTORY_LAYOUT,
+    useCallback((reader: Reader) => readHistorySheet(reader, file, usualMeterUnit(file.asset.type)), [file]),
+  );
+  const groups = useMemo(() => {
+    const { entries = [], problems = [], meterUnit = null } = read ?? {};
+    const lines = entries.map(({ line, fields }) => {
+      const { headline, details } = entryWords(
+        { ...entryKind.defaults, ...fields } as EntryFields,
+        meterUnit,
+      );
+      return {
+        id: String(line),
+        label: headline,
+        detail: dotted(formatDay(fields.date ?? null), details, fields.note),
+      };
+    });
+    return [
+      { title: t`Left out, until the sheet is corrected`, items: problemLines(problems) },
+      { title: t`To be added`, items: lines },
+    ];
+  }, [read]);
+  const count = read?.entries.length ?? 0;
+  const { name } = file.asset;
+  return (
+    <ImportScreen
+      title={t`Import history`}
+      invitation={t`Choose a CSV, TSV or xlsx file with the work done on ${name}, one job in each row.`}
+      keepLabel={t`Add to the note`}
+      saveLabel={count ? plural(count, { one: "Import # entry", other: "Import # entries" }) : null}
+      changesOf={(context) => (read ? historyChanges(context, file, read) : [])}
+      onSaved={() => {
+        showToast(plural(count, { one: "# entry imported.", other: "# entries imported." }));
+        goBack();
+      }}
+      {...{ controls, groups }}
+    >
+      {!!read?.held && (
+        <Banner
+          message={plural(read.held, {
+            one: "# row is in the logbook already.",
+            other: "# rows are in the logbook already.",
+          })}
+        />
+      )}
+    </ImportScreen>
+  );
+}
+
+export const ImportHistoryView = withAssetFile(ImportHistory);

@@ -1,0 +1,83 @@
+// Words for an import's questions and faults.
+import { plural, t } from "@lingui/core/macro";
+import type { AssetType, Condition, MeterUnit } from "@restoration/core/assets/asset";
+import type { Question } from "@restoration/core/importing/questions";
+import type { RowProblem } from "@restoration/core/importing/readRows";
+import { CURRENCY_CHOICES } from "../../components/form/ChoiceFields";
+import type { Choice } from "../../components/Pills";
+import { conditionLabel, meterUnitLabel, typeLabel } from "../../utils/assetWords";
+import { problemWords } from "../../utils/problemWords";
+
+export interface PreviewLine {
+  id: string;
+  label: string;
+  detail: string;
+}
+
+export function questionWords({ kind, example, options, lines }: Question): {
+  text: string;
+  choices: Choice<string>[];
+} {
+  const rows = plural(lines.length, { one: "# row", other: "# rows" });
+  const asking = (text: string, labelOf: (option: string) => string | undefined) => ({
+    text,
+    choices: options.map((value) => ({ value, label: labelOf(value) ?? value })),
+  });
+  switch (kind) {
+    case "dateOrder": {
+      const labels: Record<string, string> = {
+        dayFirst: t`The day`,
+        monthFirst: t`The month`,
+        yearFirst: t`The year`,
+      };
+      return asking(t`In dates like ${example}, what comes first?`, (order) => labels[order]);
+    }
+    case "decimalMark":
+      return asking(t`In numbers like ${example}, what is the decimal mark?`, (mark) =>
+        mark === "." ? t`A point` : t`A comma`,
+      );
+    case "type":
+      return asking(
+        example ? t`Which type is “${example}”?` : t`Which type for the ${rows} with none?`,
+        (type) => typeLabel(type as AssetType),
+      );
+    case "condition":
+      return asking(
+        example ? t`Which condition is “${example}”?` : t`Which condition for the ${rows} with none?`,
+        (condition) => conditionLabel(Number(condition) as Condition),
+      );
+    case "currency":
+      return { text: t`Which currency are the amounts in?`, choices: CURRENCY_CHOICES };
+    case "meterUnit":
+      return asking(t`What does the meter count?`, (unit) => meterUnitLabel(unit as MeterUnit));
+    default:
+      return asking(t`The sheet has several assets. Whose rows go in?`, (name) => name);
+  }
+}
+
+function causeOf({ code, limit, cell }: RowProblem): string {
+  switch (code) {
+    case "open_quote":
+      return t`A quotation mark is not closed.`;
+    case "extra_cells":
+      return t`It has more cells than the header. A value with a comma needs quotation marks.`;
+    case "total_row":
+      return t`It looks like a total.`;
+    case "other_unit":
+      return t`“${cell}” is not in the unit of this asset's meter.`;
+    default: {
+      const [cause, value] = [
+        problemWords({ code, limit }),
+        cell.length > 40 ? `${cell.slice(0, 40)}…` : cell,
+      ];
+      return value ? t`“${value}” ${cause}` : t`A value ${cause}`;
+    }
+  }
+}
+
+export const problemLines = (problems: RowProblem[]): PreviewLine[] =>
+  problems.map((problem, index) => {
+    const { line, column } = problem;
+    const label = column ? t`Line ${line}, column ${column}` : t`Line ${line}`;
+    return { id: `problem ${index}`, label, detail: causeOf(problem) };
+  });
