@@ -59,9 +59,9 @@ test("history comes in from a large workbook with no signal, and everything goes
   const workbook = await writeXlsxFile([["Date", "Description", "Cost ($)", "Odometer"], ...rows]).toBuffer();
   await app.signIn(owner);
   await app.sees("Roadster");
-  const tools = app.page.waitForResponse(/sheetTools/);
+
   await app.goto(`/asset/${assetId}/logbook`);
-  await (await tools).finished();
+  await app.loadsEverything();
   await app.setOffline(true);
   await app.tap("Add entry");
   await app.tap("Import service history");

@@ -11,6 +11,7 @@ import { handleError } from "./http/errors";
 import { serveWebApp } from "./http/webApp";
 import { addMediaRoutes } from "./media/routes";
 import { addPlanRoutes } from "./plans/routes";
+import { addProjectRoutes } from "./projects/routes";
 import type { Services } from "./services";
 import { addSyncRoutes } from "./sync/routes";
 
@@ -67,6 +68,7 @@ export async function buildApp(
       addAccountRoutes(api, services);
       addSyncRoutes(api, services);
       addPlanRoutes(api, services);
+      addProjectRoutes(api, services);
       await addMediaRoutes(api, services);
     },
     { prefix: "/api" },

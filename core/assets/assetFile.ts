@@ -3,9 +3,9 @@ import { attachmentKind, type Attachment } from "../attachments/attachment";
 import { entryKind, type Entry } from "../logbook/entry";
 import { compareEntries } from "../logbook/timeline";
 import { activityKind, type Activity } from "../maintenance/activity";
-import { itemsOf } from "../records/kind";
+import { byCreation, bySortOrder, itemsOf } from "../records/kind";
 import type { StoredRecord } from "../records/record";
-import { compareText } from "../text/fold";
+
 import { assetKind, type Asset } from "./asset";
 import { factKind, type Fact } from "./fact";
 
@@ -27,11 +27,11 @@ export function assetFileOf(records: StoredRecord[]): AssetFile | null {
   return {
     asset,
     entries,
-    facts: itemsOf(factKind, records).sort((a, b) => a.sortOrder - b.sortOrder || compareText(a.id, b.id)),
+    facts: itemsOf(factKind, records).sort(bySortOrder),
     activities: itemsOf(activityKind, records),
     attachments: itemsOf(attachmentKind, records)
       .filter(({ holderId }) => !holderId || entryIds.has(holderId))
-      .sort((a, b) => compareText(a.record.created, b.record.created)),
+      .sort(byCreation),
   };
 }
 

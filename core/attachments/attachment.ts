@@ -19,8 +19,9 @@ export const attachmentKind = defineKind({
   references: { holderId: ["entry", "invoice"] },
   heldBy: "holderId",
   serverFields: ["storageKey"],
+  // A project has no papers of its own, so a contributor cannot pass the cap by calling a photo one.
   quota: ({ fields, assetId, projectId }) =>
-    fields.place === "album" ? `album:${projectId ?? assetId}` : null,
+    fields.place === "album" || (projectId && !fields.holderId) ? `album:${projectId ?? assetId}` : null,
   shape: {
     place: z.enum(["album", "title", "registration", "policy", "entry", "invoice"]),
     holderId: orNull(recordId),

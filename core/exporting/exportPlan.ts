@@ -98,7 +98,7 @@ export function planExport(live: StoredRecord[]): ExportPlan {
   const paths = new Map(files.map(({ attachment, path }) => [attachment.id, path]));
 
   const rowOf = ({ id, kind, assetId, projectId, fields }: StoredRecord): FieldValues => ({
-    recordId: id,
+    uuid: id,
     ...(assetId && assetId !== id && { asset: names.get(assetId) }),
     ...(projectId && projectId !== id && { project: names.get(projectId) }),
     ...Object.fromEntries(Object.keys(kindNamed(kind)?.shape ?? {}).map((field) => [field, null])),

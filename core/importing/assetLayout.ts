@@ -109,5 +109,5 @@ export const ASSET_LAYOUT = defineLayout(
     laidUpUntil: internal("day"),
     meterUnit: internal("text"),
   },
-  "recordId, coverPhotoId, firstDatesAsked, HB import ref, import ref",
+  "uuid, coverPhotoId, firstDatesAsked, HB import ref, import ref",
 );

@@ -47,7 +47,7 @@ export const HISTORY_LAYOUT = defineLayout(
     condition: { reads: "word", words: CONDITION_WORDS, isInternal: true },
     conditionBefore: { reads: "word", words: CONDITION_WORDS, isInternal: true },
   },
-  "recordId, activityId",
+  "uuid, activityId",
 );
 
 const ENTRIES_PER_CHANGE = 50;

@@ -1,12 +1,11 @@
 // Reading a logbook. Every function here takes entries oldest first.
 import { totalsByCurrency, type Money } from "../money/money";
+import { byCreation } from "../records/kind";
 import { compareText } from "../text/fold";
 import type { Entry } from "./entry";
 
 export const compareEntries = (a: Entry, b: Entry): number =>
-  compareText(a.date ?? "", b.date ?? "") ||
-  compareText(a.record.created, b.record.created) ||
-  compareText(a.id, b.id);
+  compareText(a.date ?? "", b.date ?? "") || byCreation(a, b);
 
 /** An entry as it is shown, with the other phones' entries for the same job on the same day. */
 export type ShownEntry = Entry & { twins: Entry[] };

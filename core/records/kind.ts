@@ -1,6 +1,7 @@
 // A kind of record: its schema, and the few facts that let sync treat every kind alike.
 import type * as z from "zod";
 import type { Day } from "../dates/day";
+import { compareText } from "../text/fold";
 import { problemOf, type FieldProblem } from "./problem";
 import type { FieldValues, StoredRecord } from "./record";
 
@@ -55,6 +56,17 @@ export const itemOf = <K extends Kind>(kind: K, record: StoredRecord): Item<K> =
 
 export const itemsOf = <K extends Kind>(kind: K, records: StoredRecord[]): Item<K>[] =>
   records.filter((record) => record.kind === kind.name).map((record) => itemOf(kind, record));
+
+type Stored = { record: StoredRecord };
+
+export const byCreation = ({ record: a }: Stored, { record: b }: Stored): number =>
+  compareText(a.created, b.created) || compareText(a.id, b.id);
+
+export const bySortOrder = (a: Stored & { sortOrder: number }, b: Stored & { sortOrder: number }): number =>
+  a.sortOrder - b.sortOrder || byCreation(a, b);
+
+/** The place after the last of `items`, which are in order. */
+export const nextSortOrder = (items: { sortOrder: number }[]): number => (items.at(-1)?.sortOrder ?? 0) + 1;
 
 export function findProblem(
   kind: Kind,

@@ -2,10 +2,17 @@
 import { preferencesKind } from "../accounts/preferences";
 import { assetKind } from "../assets/asset";
 import { factKind } from "../assets/fact";
+import { photoLinkKind } from "../attachments/album";
 import { attachmentKind } from "../attachments/attachment";
 import { entryKind } from "../logbook/entry";
 import { activityKind } from "../maintenance/activity";
 import { listItemKind } from "../maintenance/ownLists";
+import { noteKind } from "../projects/note";
+import { componentKind, projectKind } from "../projects/project";
+import { invoiceKind, invoiceLineKind, partKind, vendorKind } from "../projects/purchases";
+import { memberKind } from "../projects/sharing";
+import { taskKind } from "../projects/task";
+import { timeEntryKind } from "../projects/timeLog";
 import { lostTextKind } from "../sync/lostText";
 import type { Kind } from "./kind";
 
@@ -17,7 +24,18 @@ export const KINDS: readonly Kind[] = [
   factKind,
   activityKind,
   entryKind,
+  vendorKind,
+  projectKind,
+  memberKind,
+  componentKind,
+  taskKind,
+  timeEntryKind,
+  noteKind,
+  partKind,
+  invoiceKind,
+  invoiceLineKind,
   attachmentKind,
+  photoLinkKind,
   lostTextKind,
 ];
 

@@ -66,6 +66,15 @@ export function edit<K extends Kind>(kind: K, item: Item<K>, patch: Partial<Fiel
   ];
 }
 
+/** Edits `held`, or creates the record if there is none. */
+export const save = <K extends Kind>(
+  context: RuleContext,
+  kind: K,
+  held: Item<K> | undefined,
+  home: Home,
+  fields: NewFieldsOf<K> & Partial<FieldsOf<K>>,
+): Op[] => (held ? edit(kind, held, fields) : [create(kind, context.newId(), home, fields)]);
+
 export const remove = (target: Address): Op => ({ op: "delete", ...addressOf(target) });
 
 /** Takes back a change that created records and edited `before`. */

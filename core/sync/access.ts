@@ -24,8 +24,7 @@ export function canWrite(writer: Writer, kind: Kind, op: Op, existing: StoredRec
   if (!writer.guestOf) return true;
   if (!canRead(writer, op) || kind.contributor === "read") return false;
   if (kind.contributor === "write") return true;
-  // They cannot pin things to the owner's records, such as a photo to an invoice.
-  if (kind.heldBy && fields[kind.heldBy] && op.op === "edit") return false;
+
   return authorId === writer.userId || (!isLive && op.op !== "create");
 }
 
@@ -64,7 +63,11 @@ export function canReferTo(
   target: StoredRecord,
 ): boolean {
   const isNear = !target.assetId || (target.assetId === from.assetId && target.projectId === from.projectId);
+  // A contributor cannot pin things to other people's records, such as a photo to an invoice.
+  const mayPin =
+    field !== kind.heldBy || !writer.guestOf || target.deleted || target.fields.authorId === writer.userId;
   return (
+    mayPin &&
     canRead(writer, target) &&
     !!kind.references?.[field]?.includes(target.kind) &&
     (isNear || !!kind.farReferences?.includes(field))

@@ -4,6 +4,7 @@ import { assetFileOf } from "../assets/assetFile";
 import { localDay } from "../dates/day";
 import { jobsOf } from "../maintenance/job";
 import { standardList } from "../maintenance/ownLists";
+import { projectFileOf } from "../projects/projectFile";
 import { applyOp } from "../sync/merge";
 import { nextStamp } from "../sync/stamp";
 
@@ -42,6 +43,10 @@ export class Desk {
 
   get file() {
     return assetFileOf(this.live);
+  }
+
+  get project() {
+    return projectFileOf(this.live);
   }
 
   job(name) {

@@ -13,11 +13,13 @@ export const PHONE = {
 
 export class App {
   readonly errors = [];
+  scripts = [];
 
   constructor(
     readonly page,
     readonly server,
   ) {
+    page.on("requestfinished", (request) => this.scripts.push(request.url()));
     page.on("pageerror", (error) => this.errors.push(String(error)));
   }
 
@@ -74,12 +76,25 @@ export class App {
       .click();
   }
   async goto(path) {
+    this.scripts = [];
     await this.page.goto(this.server.url + path);
   }
   async chooseFile(action, file) {
     const chooser = this.page.waitForEvent("filechooser");
     await this.tap(action);
     await (await chooser).setFiles(file);
+  }
+  /** A long list's order in the page is not its order on the screen. */
+  rowsTopDown(name) {
+    return this.button(name).evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.innerText),
+    );
+  }
+  /** Waits for the last of the code that follows the first paint. */
+  loadsEverything() {
+    return expect.poll(() => this.scripts.some((url) => url.includes("sheetTools"))).toBe(true);
   }
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);

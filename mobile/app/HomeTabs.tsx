@@ -12,6 +12,7 @@ import { useNotifications } from "./useNotifications";
 
 const Tab = createBottomTabNavigator<Tabs>();
 const Due = later("DueView");
+const Projects = later("ProjectsView");
 const Settings = later("SettingsView");
 const LARGEST_BADGE = 99;
 
@@ -27,6 +28,7 @@ export function HomeTabs(): ReactElement {
     <Tab.Navigator screenOptions={useTabOptions()}>
       <Tab.Screen name="Collection" component={CollectionView} options={tab(t`Collection`, "albums")} />
       <Tab.Screen name="Due" component={Due} options={{ ...tab(t`Due`, "alarm"), ...badge }} />
+      <Tab.Screen name="Projects" component={Projects} options={tab(t`Projects`, "hammer")} />
       <Tab.Screen name="Settings" component={Settings} options={tab(t`Settings`, "person-circle")} />
     </Tab.Navigator>
   );

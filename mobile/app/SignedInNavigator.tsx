@@ -12,6 +12,7 @@ import { HomeTabs } from "./HomeTabs";
 import { later, loadLaterScreens, route, type Route } from "./laterScreens";
 import { DOCUMENT_TITLE, LINKING } from "./linking";
 import { CARD, SHEET, useNavigationTheme } from "./navigationLook";
+import { ProjectTabs } from "./ProjectTabs";
 
 type Screens = Partial<Record<keyof Routes, Route>>;
 
@@ -29,6 +30,11 @@ const CARDS: Screens = {
   Export: route(later("ExportView")),
   Job: route(later("JobView")),
   FirstDates: route(later("FirstDatesView")),
+  Photo: route(later("PhotoView")),
+  LinkReference: route(later("LinkReferenceView")),
+  Project: route(ProjectTabs),
+  Contributors: route(later("ContributorsView")),
+  InvoiceEdit: route(later("InvoiceEditView")),
   Plan: route(later("PlanView")),
   NotSaved: route(later("NotSavedView")),
   Reminders: route(later("RemindersView")),
@@ -45,6 +51,14 @@ const SHEETS: Screens = {
   LayUp: route(later("LayUpView")),
   Meter: route(later("MeterView")),
   TemplateEdit: route(later("TemplateEditView")),
+  ProjectNew: route(later("ProjectNewView")),
+  ProjectEdit: route(later("ProjectEditView")),
+  ComponentEdit: route(later("ComponentEditView")),
+  TaskEdit: route(later("TaskEditView")),
+  TimeEdit: route(later("TimeEditView")),
+  NoteEdit: route(later("NoteEditView")),
+  PartEdit: route(later("PartEditView")),
+  VendorEdit: route(later("VendorEditView")),
 };
 
 // Long enough for the collection to be drawn first.

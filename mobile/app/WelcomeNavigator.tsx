@@ -1,13 +1,13 @@
 // The peach screens. Until the e-mail is verified, they are the only ones there are.
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useColorScheme } from "react-native";
 import { ThemeProvider } from "styled-components/native";
 import type { Routes } from "../constants/routes";
 import { WELCOME_PALETTES } from "../constants/theme";
 import { hasSignedInBefore, type Session } from "../data/session";
-import { later, loadLaterScreens, route } from "./laterScreens";
+import { later, route } from "./laterScreens";
 import { DOCUMENT_TITLE } from "./linking";
 import { CARD, useNavigationTheme } from "./navigationLook";
 
@@ -18,7 +18,6 @@ const Verify = later("VerifyView");
 const ForgotPassword = route(later("ForgotPasswordView"));
 
 export function WelcomeNavigator({ session }: { session: Session }): ReactElement {
-  useEffect(loadLaterScreens, []);
   const theme = useNavigationTheme();
   return (
     <ThemeProvider theme={WELCOME_PALETTES[useColorScheme() === "dark" ? "dark" : "light"]}>

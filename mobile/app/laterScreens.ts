@@ -1,33 +1,28 @@
 // Every screen but the first is loaded after the first paint. All are loaded then, so going offline breaks nothing.
-import { createElement, type ComponentProps, type ComponentType, type ReactElement } from "react";
-import { create } from "zustand";
+import { createElement, type ComponentType, type ReactElement } from "react";
+import { gestureKit } from "../components/gestureKit";
 import { loadSheetTools } from "../data/sheets/loadSheetTools";
-import { reportError } from "../services/crashReports";
+import { lateModule } from "../hooks/lateModule";
 import type * as Views from "./laterViews";
 
-const RETRY_MS = 2000;
-const TOOLS_DELAY_MS = 1000;
-const useLaterViews = create<{ views?: typeof Views }>(() => ({}));
+const REST_MS = 500;
+const laterViews = lateModule(() => import("./laterViews"));
+const IN_TURN = [laterViews, gestureKit, lateModule(loadSheetTools)];
 
-export function loadLaterScreens(): void {
-  import("./laterViews")
-    .then((views) => useLaterViews.setState({ views }))
-    .then(() => new Promise((rested) => setTimeout(rested, TOOLS_DELAY_MS)))
-    .then(loadSheetTools)
-    .catch((error: unknown) => {
-      reportError(error);
-      setTimeout(loadLaterScreens, RETRY_MS);
-    });
+export async function loadLaterScreens(): Promise<void> {
+  for (const { load } of IN_TURN) {
+    await load();
+    await new Promise((rested) => setTimeout(rested, REST_MS));
+  }
 }
 
 /** The view with this name, which draws nothing until it has loaded. */
-export function later<Name extends keyof typeof Views>(
-  name: Name,
-): ComponentType<ComponentProps<(typeof Views)[Name]>> {
-  return function LaterView(props): ReactElement | null {
-    const view = useLaterViews(({ views }) => views?.[name]);
-    return view ? createElement(view as ComponentType, props as object) : null;
-  };
+export function later<Name extends keyof typeof Views>(name: Name): (typeof Views)[Name] {
+  function LaterView(props: object): ReactElement | null {
+    const view: unknown = laterViews.useExports()?.[name];
+    return view ? createElement(view as ComponentType, props) : null;
+  }
+  return LaterView as never;
 }
 
 export type Route = (props: { route: { params?: object } }) => ReactElement;

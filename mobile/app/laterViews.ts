@@ -25,6 +25,25 @@ export { MaintenanceView } from "../views/maintenance/MaintenanceView";
 export { MeterView } from "../views/maintenance/MeterView";
 export { PostponeView } from "../views/maintenance/PostponeView";
 
+export { AssetAlbumView, ProjectAlbumView } from "../views/album/AlbumViews";
+export { LinkReferenceView } from "../views/album/LinkReferenceView";
+export { PhotoView } from "../views/album/PhotoView";
+
+export { InvoiceEditView } from "../views/parts/InvoiceEditView";
+export { PartEditView } from "../views/parts/PartEditView";
+export { PartsView } from "../views/parts/PartsView";
+export { VendorEditView } from "../views/parts/VendorEditView";
+export { BudgetView } from "../views/projects/BudgetView";
+export { ComponentEditView } from "../views/projects/ComponentEditView";
+export { ContributorsView } from "../views/projects/ContributorsView";
+export { NoteEditView, NotesView } from "../views/projects/NotesView";
+export { ProjectEditView, ProjectNewView } from "../views/projects/ProjectEditView";
+export { AssetProjectsView, ProjectsView } from "../views/projects/ProjectsView";
+export { TaskEditView } from "../views/projects/TaskEditView";
+export { TasksView } from "../views/projects/TasksView";
+export { TimeEditView } from "../views/projects/TimeEditView";
+export { TimeView } from "../views/projects/TimeView";
+
 export { NotSavedView } from "../views/settings/NotSavedView";
 export { PlanView } from "../views/plan/PlanView";
 export { RemindersView } from "../views/settings/RemindersView";

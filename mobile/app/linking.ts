@@ -9,6 +9,18 @@ const ASSET_TABS = {
   screens: { Info: "info", Photos: "photos", Maintenance: "maintenance", AssetProjects: "projects" },
 };
 
+const PROJECT_TABS = {
+  path: "project/:projectId",
+  screens: {
+    Budget: "budget",
+    Tasks: "tasks",
+    Time: "time",
+    Parts: "parts",
+    ProjectPhotos: "photos",
+    Notes: "notes",
+  },
+};
+
 export const LINKING: LinkingOptions<Routes> = {
   prefixes: ["restorationtracker://"],
   config: {
@@ -35,6 +47,19 @@ export const LINKING: LinkingOptions<Routes> = {
       LayUp: "asset/:assetId/lay-up",
       Meter: "asset/:assetId/meter",
       FirstDates: "asset/:assetId/first-dates",
+      Photo: "asset/:assetId/photo/:itemId",
+      LinkReference: "asset/:assetId/link-reference",
+      Project: PROJECT_TABS,
+      ProjectNew: "new-project",
+      ProjectEdit: "project/:projectId/edit",
+      Contributors: "project/:projectId/contributors",
+      ComponentEdit: "project/:projectId/component",
+      TaskEdit: "project/:projectId/task/:taskId",
+      TimeEdit: "project/:projectId/time-entry",
+      NoteEdit: "project/:projectId/note/:noteId",
+      PartEdit: "project/:projectId/part",
+      InvoiceEdit: "project/:projectId/invoice",
+      VendorEdit: "vendor",
       Plan: "plan",
       NotSaved: "not-saved",
       Reminders: "reminders",

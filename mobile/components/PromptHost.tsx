@@ -1,13 +1,15 @@
 // Shows the current menu or question over the whole app.
 import { t } from "@lingui/core/macro";
-import { useEffect, type ReactElement } from "react";
+import { fold } from "@restoration/core/text/fold";
+import { useEffect, useState, type ReactElement } from "react";
 import { BackHandler, Keyboard, Platform } from "react-native";
 import { SPACE } from "../constants/theme";
-import { usePrompts, type Action } from "../hooks/prompts";
+import { usePrompts, type Action, type Prompt } from "../hooks/prompts";
 import { Column } from "./Box";
 import { Button } from "./Button";
 import { Rows } from "./Card";
 import { ListRow } from "./ListRow";
+import { SearchBox } from "./SearchBox";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
@@ -20,6 +22,32 @@ function cancel(): true {
 function choose({ onPress }: Action): unknown {
   usePrompts.setState({ prompt: null });
   return onPress();
+}
+
+function Menu({ actions, create }: Prompt): ReactElement {
+  const [search, setSearch] = useState("");
+  const typed = search.trim();
+  const matches = actions.filter(({ label }) => fold(label).includes(fold(typed)));
+  const isNew = !!typed && !matches.some(({ label }) => fold(label) === fold(typed));
+  return (
+    <>
+      {create && (
+        <SearchBox placeholder={t`Search, or type a new name`} value={search} onChange={setSearch} />
+      )}
+      <Rows>
+        {[...(create && isNew ? [create(typed)] : []), ...matches].map((action) => (
+          <ListRow
+            key={action.label}
+            label={action.label}
+            icon={action.icon}
+            colour={action.tone === "danger" ? "dangerText" : undefined}
+            mark={null}
+            onPress={() => choose(action)}
+          />
+        ))}
+      </Rows>
+    </>
+  );
 }
 
 export function PromptHost(): ReactElement | null {
@@ -50,18 +78,7 @@ export function PromptHost(): ReactElement | null {
           <Button label={cancelLabel} tone="quiet" onPress={cancel} />
         </Column>
       ) : (
-        <Rows>
-          {actions.map((action) => (
-            <ListRow
-              key={action.label}
-              label={action.label}
-              icon={action.icon}
-              colour={action.tone === "danger" ? "dangerText" : undefined}
-              mark={null}
-              onPress={() => choose(action)}
-            />
-          ))}
-        </Rows>
+        <Menu {...prompt} />
       )}
     </Sheet>
   );

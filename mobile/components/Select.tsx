@@ -1,10 +1,11 @@
 // A drop-down picker. The library's own control has no role or name, so a labelled one lies over it.
 import { t } from "@lingui/core/macro";
-import { useRef, useState, type ReactElement } from "react";
+import { useContext, useRef, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useTheme } from "styled-components/native";
 import { FONT, RADIUS, SPACE, TAP_SIZE } from "../constants/theme";
+import { LockedContext } from "./form/contexts";
 import { Icon } from "./Icon";
 import type { Choice } from "./Pills";
 import { Text } from "./Text";
@@ -18,6 +19,36 @@ export interface SelectProps<T> {
   value: T | undefined;
   onChange: (value: T) => unknown;
   isInvalid?: boolean;
+}
+
+interface FaceProps {
+  label: string;
+  chosen?: string;
+  isOpen: boolean;
+  isInvalid?: boolean;
+  onPress: () => void;
+}
+
+/** What any picker looks like while it is closed. */
+export function SelectFace({ label, chosen, isOpen, isInvalid, onPress }: FaceProps): ReactElement {
+  const { card, dangerText, hairline } = useTheme();
+  const isLocked = useContext(LockedContext);
+  return (
+    <Touchable
+      role="combobox"
+      aria-label={label}
+      aria-expanded={isOpen}
+      accessibilityValue={{ text: chosen }}
+      disabled={isLocked}
+      onPress={onPress}
+      style={[styles.face, { backgroundColor: card, borderColor: isInvalid ? dangerText : hairline }]}
+    >
+      <Text fills numberOfLines={1} colour={chosen ? "text" : "meta"} style={{ fontSize: 16 }}>
+        {chosen || t`Choose`}
+      </Text>
+      <Icon name="chevron-down" size={16} colour="meta" />
+    </Touchable>
+  );
 }
 
 export function Select<T>({ label, choices, value, onChange, isInvalid }: SelectProps<T>): ReactElement {
@@ -51,8 +82,8 @@ export function Select<T>({ label, choices, value, onChange, isInvalid }: Select
           onFocus={() => setOpen(true)}
           onBlur={() => setOpen(false)}
           onChange={({ index }: { index: number }) => choices[index] && onChange(choices[index].value)}
-          renderItem={(item: { label: string }) => {
-            const isChosen = item.label === chosen?.label;
+          renderItem={(item: { label: string; index: number }) => {
+            const isChosen = choices[item.index] === chosen;
             return (
               <View
                 role="option"
@@ -65,22 +96,14 @@ export function Select<T>({ label, choices, value, onChange, isInvalid }: Select
           }}
         />
       </View>
-      <Touchable
-        role="combobox"
-        aria-label={label}
-        aria-expanded={isOpen}
-        accessibilityValue={{ text: chosen?.label }}
+      <SelectFace
+        {...{ label, isOpen, isInvalid }}
+        chosen={chosen?.label}
         onPress={() => {
           Keyboard.dismiss();
           dropdown.current?.open();
         }}
-        style={[surface, styles.face, { borderColor: isInvalid ? theme.dangerText : theme.hairline }]}
-      >
-        <Text fills numberOfLines={1} style={[letters, !chosen && { color: theme.meta }]}>
-          {chosen?.label ?? t`Choose`}
-        </Text>
-        <Icon name="chevron-down" size={16} colour="meta" />
-      </Touchable>
+      />
     </View>
   );
 }
@@ -91,5 +114,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     minHeight: TAP_SIZE + SPACE.hair,
     paddingHorizontal: SPACE.gutter,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
   },
 });

@@ -21,6 +21,8 @@ export interface Prompt {
   title: string;
   message?: string;
   actions: Action[];
+  /** Makes the menu searchable, and offers to create what is typed. */
+  create?: (typed: string) => Action;
   cancelLabel?: string;
   onCancel?: () => void;
 }

@@ -1,12 +1,14 @@
 // Archiving, restoring and deleting an asset, from its card or its Info.
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { assetKind } from "@restoration/core/assets/asset";
 import { hasRoom } from "@restoration/core/plans/plan";
 import { edit, inAsset, remove } from "@restoration/core/records/ops";
 import { useMemo } from "react";
+import { readAlbumSummaries } from "../data/queries/albums";
 import { readAssetFile } from "../data/queries/assets";
 import { readActiveCount } from "../data/queries/collection";
+import { readProjectCards } from "../data/queries/projects";
 import { commit } from "../data/store/changes";
 import { ask, askToDelete, showToast } from "./prompts";
 import { useWorkspace } from "./useWorkspace";
@@ -45,9 +47,16 @@ export function useAssetActions(): AssetActions {
         navigation.navigate("Plan");
       },
       delete: async ({ id, name }) => {
+        const cards = await store.use((sql) => readProjectCards(sql, id));
+        const albums = (await store.use(readAlbumSummaries)).filter(({ assetId }) => assetId === id);
+        const projects = plural(cards.length, { one: "# project", other: "# projects" });
+        const photos = plural(
+          albums.reduce((sum, album) => sum + album.photos, 0),
+          { one: "# photo", other: "# photos" },
+        );
         const isSure = await askToDelete(
           t`Delete ${name}?`,
-          t`Its logbook, papers and reminders go with it. This cannot be undone.`,
+          t`Its ${projects} and ${photos} go with it, as do its logbook, papers and reminders. This cannot be undone.`,
         );
         if (isSure) await commit(store, [[remove({ id, kind: assetKind.name, ...inAsset(id) })]]);
         return isSure;

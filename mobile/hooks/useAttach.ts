@@ -1,9 +1,10 @@
 // Adds photos and PDFs from the camera, the library or the phone's files.
 import { t } from "@lingui/core/macro";
-import { attachmentKind, type AttachmentFields } from "@restoration/core/attachments/attachment";
+import { ALBUM_LIMIT, attachmentKind, type AttachmentFields } from "@restoration/core/attachments/attachment";
 import { create, type Home, type Op } from "@restoration/core/records/ops";
 import { Linking } from "react-native";
-import { pickFiles, type PickedFile, type Source } from "../services/files/pickers";
+import { readPhotoCount } from "../data/queries/albums";
+import { FileFaultError, pickFiles, type PickedFile, type Source } from "../services/files/pickers";
 import { ask, showMenu, type Action } from "./prompts";
 import { useWorkspace } from "./useWorkspace";
 
@@ -40,7 +41,9 @@ export function sourceActions(
 /** Stores files in one change, after any `ops` that make what holds them. */
 export function useSaveFiles(): (files: PickedFile[], destination: Destination, ops?: Op[]) => Promise<void> {
   const { cabinet, store } = useWorkspace();
-  return (files, { home, fields, alongWith }, ops = []) => {
+  return async (files, { home, fields, alongWith }, ops = []) => {
+    const held = fields.place === "album" ? await store.use((sql) => readPhotoCount(sql, home)) : 0;
+    if (held + files.length > ALBUM_LIMIT) throw new FileFaultError("photo_limit");
     const added = files.map(({ bytes, thumbnail, ...found }) => ({
       id: store.options.newId(),
       bytes,

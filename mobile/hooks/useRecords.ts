@@ -1,8 +1,10 @@
 // Reads over the phone's database, kept current as records change.
 import { useIsFocused } from "@react-navigation/native";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { ProjectFile } from "@restoration/core/projects/projectFile";
 import { keepPreviousData, QueryClient, useQuery } from "@tanstack/react-query";
 import { readAssetFile } from "../data/queries/assets";
+import { readProjectFile } from "../data/queries/projects";
 import type { RecordStore } from "../data/store/recordStore";
 import type { SqlDriver } from "../services/database/sqlDriver";
 import { useWorkspace } from "./useWorkspace";
@@ -12,10 +14,10 @@ export function queryClientFor(store: RecordStore): QueryClient {
     // Local reads must not pause when the phone is offline.
     defaultOptions: { queries: { networkMode: "always", staleTime: Infinity, retry: false, gcTime: 60_000 } },
   });
-  store.onChange(({ assets }) => {
+  store.onChange(({ assets, projects }) => {
     // A write has already worked out the files that it changed, so their screens need no second read.
-    for (const [id, file] of assets)
-      if (client.getQueryData(["asset", id]) !== undefined) client.setQueryData(["asset", id], file);
+    for (const [id, file] of [...assets, ...projects])
+      if (client.getQueryData(["home", id]) !== undefined) client.setQueryData(["home", id], file);
     // Cancelled first, because a first read that is under way would otherwise be kept as current.
     void client.cancelQueries({ queryKey: ["list"] });
     void client.invalidateQueries({ queryKey: ["list"] });
@@ -35,13 +37,18 @@ export function useRead<T>(key: unknown[], read: (sql: SqlDriver) => Promise<T>)
   }).data as T | undefined;
 }
 
-/** Null once the asset is gone. */
-export function useAssetFile(assetId: string): AssetFile | null | undefined {
+/** Null once the asset or project is gone. */
+function useFile<File>(id: string, read: (sql: SqlDriver, id: string) => Promise<File>): File | undefined {
   const { store } = useWorkspace();
   return useQuery({
-    queryKey: ["asset", assetId],
-    queryFn: () => store.use((sql) => readAssetFile(sql, assetId)),
+    queryKey: ["home", id],
+    queryFn: () => store.use((sql) => read(sql, id)),
     subscribed: useIsFocused(),
+    // Comparing thousands of records with their old copies would cost more than drawing the few in view.
+    structuralSharing: false,
     throwOnError: true,
   }).data;
 }
+
+export const useAssetFile = (id: string): AssetFile | null | undefined => useFile(id, readAssetFile);
+export const useProjectFile = (id: string): ProjectFile | null | undefined => useFile(id, readProjectFile);

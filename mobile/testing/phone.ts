@@ -3,6 +3,7 @@ import { newId } from "@restoration/core/testing/builders";
 import { unzipSync } from "fflate";
 import { FileCabinet } from "../data/files/fileCabinet";
 import { readAssetFile } from "../data/queries/assets";
+import { readProjectFile } from "../data/queries/projects";
 import { exportEverything } from "../data/sheets/exportEverything";
 import { commit, ruleContextOf } from "../data/store/changes";
 import { RecordStore } from "../data/store/recordStore";
@@ -61,6 +62,10 @@ export class Phone {
 
   file(assetId) {
     return this.store.use((sql) => readAssetFile(sql, assetId));
+  }
+
+  project(projectId) {
+    return this.store.use((sql) => readProjectFile(sql, projectId));
   }
 
   /** Every live record, as the screens would see it. */

@@ -37,6 +37,12 @@ export const fieldLabels = () => ({
   label: t`Label`,
   value: t`Value`,
   caption: t`Caption`,
+  body: t`Note`,
+  minutes: t`Minutes`,
+  number: t`Number`,
+  qty: t`Quantity`,
+  dueDate: t`Due date`,
+  contactNote: t`Contact note`,
   notifyDaysBefore: t`Days of notice`,
 });
 

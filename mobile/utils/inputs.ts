@@ -66,6 +66,11 @@ export const laterThan = (earlier: LooseDay): Input<LooseDay> =>
 
 export const amountInput: Input<number | null> = typed(readHundredths).pipe(hundredths.nullable());
 
+export const amountOrZero: Input<number> = amountInput.transform((amount) => amount ?? 0);
+
+/** The id of a record that must be chosen. */
+export const idInput: Input<string> = required(typed((value) => ({ value })));
+
 export const numberInput = (rule: z.ZodType<number, number>): Input<number | null> =>
   typed(readHundredths)
     .transform((value) => (value === null ? null : value / 100))

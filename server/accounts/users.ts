@@ -5,6 +5,7 @@ import { randomUUID } from "node:crypto";
 import type { UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { countTry, forgiveTry } from "../http/throttle";
+import { acceptInvitations } from "../projects/members";
 import type { Services } from "../services";
 import { redeemCode, sendCode, wrongCode } from "./codes";
 
@@ -45,8 +46,9 @@ export async function checkPassword(
   return user;
 }
 
-export async function markVerified({ db }: Services, user: Pick<UserRow, "id" | "email">): Promise<void> {
-  await db.updateTable("users").set({ verified: 1 }).where("id", "=", user.id).execute();
+export async function markVerified(services: Services, user: Pick<UserRow, "id" | "email">): Promise<void> {
+  await services.db.updateTable("users").set({ verified: 1 }).where("id", "=", user.id).execute();
+  await acceptInvitations(services, user);
 }
 
 /** Answers alike for any address, also when mail is down or too many codes were asked for. */

@@ -32,6 +32,14 @@ const STATEMENTS: Record<string, string[]> = {
     `create table outcomes (
       user_id ${OWNED_BY_USER}, change_id text not null, refusal text, primary key (user_id, change_id))`,
   ],
+  "002": [
+    `create table memberships (
+      id text primary key, project_id text not null, owner_id ${OWNED_BY_USER},
+      email text not null, user_id text, state text not null, unique (project_id, email))`,
+    `create index memberships_by_user on memberships (user_id)`,
+    `create index memberships_by_email on memberships (email)`,
+    `create index memberships_by_owner on memberships (owner_id)`,
+  ],
 };
 
 export const MIGRATIONS: Record<string, Migration> = Object.fromEntries(

@@ -1,5 +1,6 @@
 // The tables. Times are milliseconds and flags are 0 or 1, so that SQLite and PostgreSQL run the same queries.
 import type { Entitlement } from "@restoration/core/plans/entitlement";
+import type { Member } from "@restoration/core/projects/sharing";
 import type { Kysely } from "kysely";
 
 export interface UserRow {
@@ -48,6 +49,15 @@ export interface Tables {
   throttles: { key: string; tries: number; resets_at: number };
   subscriptions: SubscriptionRow;
   records: RecordRow;
+  /** An index of the live member records. */
+  memberships: {
+    id: string;
+    project_id: string;
+    owner_id: string;
+    email: string;
+    user_id: string | null;
+    state: Member["state"];
+  };
   /** What became of each change, so that a resend has no second effect. */
   outcomes: { user_id: string; change_id: string; refusal: string | null };
 }

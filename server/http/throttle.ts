@@ -11,6 +11,7 @@ const LIMITS = {
   passwordFromAddress: { tries: 10, window: 15 * MINUTE },
   passwordForAccount: { tries: 100, window: HOUR },
   codesForAccount: { tries: 12, window: 24 * HOUR },
+  invitationsFromAccount: { tries: 30, window: 24 * HOUR },
   accountCallsFromAddress: { tries: 120, window: HOUR },
 };
 type Limit = keyof typeof LIMITS;

@@ -7,6 +7,18 @@ import { recordOf } from "../sync/ledger";
 
 export const noSuchFile = (): ApiError => new ApiError(404, "not_found", "There is no such file.");
 
+/** A contributor sees the files of their project, and the photos that it links to. */
+async function isSharedWith(db: Database, userId: string, id: string): Promise<boolean> {
+  const found = await db
+    .selectFrom("records")
+    .innerJoin("memberships", "memberships.project_id", "records.project_id")
+    .select("records.id")
+    .where((row) => row.or([row("records.id", "=", id), row("holder_id", "=", id)]))
+    .where((row) => row.and({ user_id: userId, state: "active", deleted: 0 }))
+    .executeTakeFirst();
+  return !!found;
+}
+
 /** Another account's file is answered exactly like one that does not exist. */
 export async function findAttachment(
   db: Database,
@@ -20,6 +32,6 @@ export async function findAttachment(
     .where("kind", "=", attachmentKind.name)
     .where("deleted", "=", 0)
     .executeTakeFirst();
-  if (row?.owner_id !== userId) throw noSuchFile();
+  if (!row || (row.owner_id !== userId && !(await isSharedWith(db, userId, id)))) throw noSuchFile();
   return { ownerId: row.owner_id, attachment: itemOf(attachmentKind, recordOf(row)) };
 }

@@ -41,7 +41,9 @@ export async function addMediaRoutes(api: Api, services: Services): Promise<void
       const isKept = await Ledger.use(services, ownerId, async (ledger) => {
         await ledger.load([id]);
         const record = ledger.own(id);
-        return !!record && !record.deleted && !!(await ledger.edit(record, { storageKey: id }));
+        if (!record || record.deleted) return false;
+        await ledger.edit(record, { storageKey: id });
+        return true;
       });
       if (isKept) return { storageKey: id };
       await files.remove(ownerId, id);

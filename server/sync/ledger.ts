@@ -2,18 +2,32 @@
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { chunksOf } from "@restoration/core/records/chunks";
 import { kindNamed } from "@restoration/core/records/kinds";
-import type { FieldValues, StoredRecord } from "@restoration/core/records/record";
+import type { Op } from "@restoration/core/records/ops";
+import { addressOf, type FieldValues, type StoredRecord } from "@restoration/core/records/record";
 import { applyOp, newestStampIn, tombstoneOf } from "@restoration/core/sync/merge";
 import { nextStamp, type Stamp } from "@restoration/core/sync/stamp";
-import { signedOut } from "../accounts/sessions";
 
 import type { Database, RecordRow } from "../db/schema";
+import { indexMembers } from "../projects/membershipIndex";
 import type { Services } from "../services";
 
 // Few enough that no statement has more parameters than a database allows.
 const ROWS_PER_STATEMENT = 500;
 
 export const recordOf = ({ body }: Pick<RecordRow, "body">): StoredRecord => JSON.parse(body) as StoredRecord;
+
+export async function loadRows(
+  db: Database,
+  ids: string[],
+): Promise<Pick<RecordRow, "id" | "owner_id" | "body">[]> {
+  const found = [];
+  for (const chunk of chunksOf([...new Set(ids)], ROWS_PER_STATEMENT)) {
+    found.push(
+      await db.selectFrom("records").select(["id", "owner_id", "body"]).where("id", "in", chunk).execute(),
+    );
+  }
+  return found.flat();
+}
 
 export const quotaOf = (record: StoredRecord | "foreign" | undefined): string | null =>
   (record && record !== "foreign" && !record.deleted && kindNamed(record.kind)?.quota?.(record)) || null;
@@ -45,7 +59,8 @@ export class Ledger {
         .where("id", "=", ownerId)
         .returning("counter")
         .executeTakeFirst();
-      if (!owner) throw signedOut();
+      // The retry is then refused, as that of a deleted account or of a removed contributor.
+      if (!owner) throw new Error("The account was deleted while it was being written to.");
       const ledger = new Ledger(trx, ownerId, owner.counter, services.now);
       const result = await work(ledger);
       await ledger.save();
@@ -56,18 +71,10 @@ export class Ledger {
   }
 
   async load(ids: string[]): Promise<void> {
-    for (const chunk of chunksOf(
-      [...new Set(ids)].filter((id) => !this.known.has(id)),
-      ROWS_PER_STATEMENT,
-    )) {
-      for (const id of chunk) this.known.set(id, undefined);
-      const rows = await this.trx
-        .selectFrom("records")
-        .select(["id", "owner_id", "body"])
-        .where("id", "in", chunk)
-        .execute();
-      for (const row of rows)
-        this.known.set(row.id, row.owner_id === this.ownerId ? recordOf(row) : "foreign");
+    const unknown = ids.filter((id) => !this.known.has(id));
+    for (const id of unknown) this.known.set(id, undefined);
+    for (const row of await loadRows(this.trx, unknown)) {
+      this.known.set(row.id, row.owner_id === this.ownerId ? recordOf(row) : "foreign");
     }
   }
 
@@ -110,15 +117,19 @@ export class Ledger {
   }
 
   /** A stamp for the server's own write, later than all that `record` has. */
-  stampAfter(record?: StoredRecord): Stamp {
+  private stampAfter(record?: StoredRecord): Stamp {
     return nextStamp(record ? newestStampIn(record) : "", this.now(), "server");
   }
 
-  async edit(record: StoredRecord, fields: FieldValues): Promise<StoredRecord> {
-    const edited = applyOp(record, { ...record, op: "edit", fields }, this.stampAfter(record)) ?? record;
-    this.known.set(record.id, record);
-    await this.write([edited]);
-    return edited;
+  /** Makes a write of the server's own, to a record that has been loaded. */
+  async apply(op: Op): Promise<void> {
+    const held = this.own(op.id);
+    const written = applyOp(held, op, this.stampAfter(held));
+    if (written) await this.write([written]);
+  }
+
+  edit(record: StoredRecord, fields: FieldValues): Promise<void> {
+    return this.apply({ ...addressOf(record), op: "edit", fields });
   }
 
   private recount(quota: string | null, by: number): void {
@@ -156,6 +167,7 @@ export class Ledger {
       deleted: record.deleted ? 1 : 0,
       body: JSON.stringify(record),
     }));
+    await indexMembers(this.trx, this.ownerId, [...this.unsaved.values()]);
     this.unsaved.clear();
     for (const chunk of chunksOf(rows, ROWS_PER_STATEMENT)) {
       const { numInsertedOrUpdatedRows } = await this.trx

@@ -1,12 +1,20 @@
 // Gives a phone a page of what it has not seen, for each of its scopes.
+import { canRead } from "@restoration/core/sync/access";
 import { RECORDS_PER_PULL, type PullReply, type PullRequest } from "@restoration/core/sync/contract";
 import type { Database } from "../db/schema";
+import { outsideFactsOf } from "../projects/outsideFacts";
 import { recordOf } from "./ledger";
 import { scopesOf, type Scope } from "./scopes";
 
 type Page = PullReply["scopes"][number];
 
-async function pageOf(db: Database, scope: Scope, cursor: number, room: number): Promise<Page> {
+async function pageOf(
+  db: Database,
+  userId: string,
+  scope: Scope,
+  cursor: number,
+  room: number,
+): Promise<Page> {
   if (cursor >= scope.counter || room <= 0) return { id: scope.id, cursor, records: [] };
   const rows = await db
     .selectFrom("records")
@@ -17,7 +25,10 @@ async function pageOf(db: Database, scope: Scope, cursor: number, room: number):
     .orderBy("seq")
     .limit(room)
     .execute();
-  return { id: scope.id, cursor: rows[room - 1]?.seq ?? scope.counter, records: rows.map(recordOf) };
+  const { ownerId, projectId } = scope;
+  const records = rows.map(recordOf).filter((record) => canRead({ userId, guestOf: projectId }, record));
+  if (projectId) records.push(...(await outsideFactsOf(db, ownerId, projectId)));
+  return { id: scope.id, cursor: rows[room - 1]?.seq ?? scope.counter, records };
 }
 
 export async function pull(
@@ -29,7 +40,7 @@ export async function pull(
   let room = RECORDS_PER_PULL;
   let more = false;
   for (const scope of await scopesOf(db, userId)) {
-    const page = await pageOf(db, scope, cursors[scope.id] ?? 0, room);
+    const page = await pageOf(db, userId, scope, cursors[scope.id] ?? 0, room);
     room -= page.records.length;
     more ||= page.cursor < scope.counter;
     scopes.push(page);

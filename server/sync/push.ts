@@ -16,7 +16,7 @@ import { problemText } from "../http/problemText";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { Ledger, quotaOf } from "./ledger";
-import { findScope } from "./scopes";
+import { ownerOfScope } from "./scopes";
 
 type Result = Pick<PushReply, "outcomes" | "records">;
 
@@ -74,16 +74,20 @@ async function earlierOutcomes(
 
 export async function push(services: Services, userId: string, request: PushRequest): Promise<Result> {
   const ids = request.changes.map(({ id }) => id);
-  const scope = await findScope(services.db, userId, request.scope);
-  if (!scope || !ids.length) {
-    return { outcomes: ids.map((id) => ({ id, refusal: worded({ code: "forbidden" }) })), records: [] };
-  }
-  const writer: Writer = { userId, guestOf: scope.projectId };
-  const { assetLimit } = await subscriptionOf(services, scope.ownerId);
+  const forbidden = {
+    outcomes: ids.map((id) => ({ id, refusal: worded({ code: "forbidden" }) })),
+    records: [],
+  };
+  const ownerId = await ownerOfScope(services.db, userId, request.scope);
+  if (!ownerId || !ids.length) return forbidden;
+  const writer: Writer = { userId, guestOf: ownerId === userId ? null : request.scope };
+  const { assetLimit } = await subscriptionOf(services, ownerId);
   const changes = request.changes.map((given) => change.safeParse(given).data);
   const ops = changes.flatMap((parsed) => parsed?.ops ?? []);
 
-  return Ledger.use(services, scope.ownerId, async (ledger) => {
+  return Ledger.use(services, ownerId, async (ledger) => {
+    // A contributor may have been removed while this waited for the lock.
+    if (!(await ownerOfScope(ledger.trx, userId, request.scope))) return forbidden;
     const outcomes = await earlierOutcomes(ledger, userId, ids);
     const touched = new Set(ops.map(({ id }) => id));
     await ledger.load(ops.flatMap(idsNamedBy));

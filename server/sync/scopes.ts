@@ -10,10 +10,25 @@ export interface Scope {
   counter: number;
 }
 
-export async function scopesOf(db: Database, userId: string): Promise<Scope[]> {
-  const own = await db.selectFrom("users").select("counter").where("id", "=", userId).execute();
-  return own.map(({ counter }) => ({ id: ACCOUNT_SCOPE, ownerId: userId, projectId: null, counter }));
+function sharedScopesOf(db: Database, userId: string): Promise<Scope[]> {
+  return db
+    .selectFrom("memberships")
+    .innerJoin("users", "users.id", "memberships.owner_id")
+    .select(["project_id as id", "owner_id as ownerId", "project_id as projectId", "counter"])
+    .where((row) => row.and({ user_id: userId, state: "active" }))
+    .execute();
 }
 
-export const findScope = async (db: Database, userId: string, id: string): Promise<Scope | undefined> =>
-  (await scopesOf(db, userId)).find((scope) => scope.id === id);
+export async function scopesOf(db: Database, userId: string): Promise<Scope[]> {
+  const own = await db.selectFrom("users").select("counter").where("id", "=", userId).execute();
+  return [
+    ...own.map(({ counter }) => ({ id: ACCOUNT_SCOPE, ownerId: userId, projectId: null, counter })),
+    ...(await sharedScopesOf(db, userId)),
+  ];
+}
+
+/** Whose records a push to this scope writes, if the user may make one. */
+export async function ownerOfScope(db: Database, userId: string, id: string): Promise<string | undefined> {
+  if (id === ACCOUNT_SCOPE) return userId;
+  return (await sharedScopesOf(db, userId)).find((scope) => scope.id === id)?.ownerId;
+}

@@ -49,6 +49,16 @@ export class Client {
     return this.call("/subscription", { store: "simulated", plan, period: "month", expired });
   }
 
+  invite(projectId, { email }) {
+    return this.call(`/projects/${projectId}/invite`, { email });
+  }
+
+  async dismiss(projectId, { email }) {
+    const members = await this.live("member");
+    const { id } = members.find((member) => member.projectId === projectId && member.fields.email === email);
+    return this.call(`/members/${id}/remove`, {});
+  }
+
   changeOf(ops) {
     this.stamp = nextStamp(this.stamp, this.server.now?.() ?? Date.now(), this.device);
     return { id: randomUUID(), stamp: this.stamp, ops };

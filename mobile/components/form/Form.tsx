@@ -1,6 +1,6 @@
 // A form as a full screen or as a sheet. A failed save is shown above its button, and all that was typed stays.
 import { t } from "@lingui/core/macro";
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
 import type { Draft } from "../../hooks/useDraft";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -11,7 +11,7 @@ import { Button } from "../Button";
 import { FieldScroll, RidesKeyboard } from "../keyboard";
 import { BODY_PADDING, Footer, Screen } from "../Screen";
 import { Sheet } from "../Sheet";
-import { SubmitContext } from "./SubmitContext";
+import { LockedContext, SubmitContext } from "./contexts";
 
 export interface FormProps<Typed extends FieldValues, Checked> {
   title: string;
@@ -21,6 +21,10 @@ export interface FormProps<Typed extends FieldValues, Checked> {
   /** The form holds something unsaved besides its fields, such as a photo. */
   hasMoreToLose?: boolean;
   saveLabel?: string;
+  /** Saving cannot be taken back. */
+  isDestructive?: boolean;
+  /** Why this user may only read it. */
+  lockedBecause?: string;
   children: ReactNode;
 }
 
@@ -34,11 +38,15 @@ export interface Submission {
 export function useSubmission<Typed extends FieldValues, Checked>(
   props: FormProps<Typed, Checked>,
 ): Submission {
-  const { draft, onSave, saveLabel = t`Save` } = props;
+  const { draft, onSave, saveLabel = t`Save`, lockedBecause, isDestructive } = props;
   const goBack = useGoBack();
   const { isDirty, isSubmitting, isSubmitted, errors } = useFormState({ control: draft.control });
   const [failure, setFailure] = useState<string | null>(null);
   const isSaved = useRef(false);
+  // A form that stays open after saving has been emptied, and is guarded again.
+  useEffect(() => {
+    if (!isDirty && !props.hasMoreToLose) isSaved.current = false;
+  });
 
   const submit = draft.handleSubmit(async (values) => {
     setFailure(null);
@@ -59,18 +67,28 @@ export function useSubmission<Typed extends FieldValues, Checked>(
     controls: (
       <>
         {message && <Banner tone="danger" icon="alert-circle" message={message} />}
-        <Button label={saveLabel} tone="confirm" isTall isBusy={isSubmitting} onPress={submit} />
+        {!!lockedBecause && <Banner icon="lock-closed" message={lockedBecause} />}
+        <Button
+          label={saveLabel}
+          tone={isDestructive ? "danger" : "confirm"}
+          isTall
+          isBusy={isSubmitting}
+          disabled={!!lockedBecause}
+          onPress={submit}
+        />
       </>
     ),
   };
 }
 
 export function Fields<Typed extends FieldValues, Checked>(
-  props: Pick<FormProps<Typed, Checked>, "draft" | "children"> & Pick<Submission, "submit">,
+  props: Pick<FormProps<Typed, Checked>, "draft" | "children" | "lockedBecause"> & Pick<Submission, "submit">,
 ): ReactElement {
   return (
     <FormProvider {...props.draft}>
-      <SubmitContext value={props.submit}>{props.children}</SubmitContext>
+      <LockedContext value={!!props.lockedBecause}>
+        <SubmitContext value={props.submit}>{props.children}</SubmitContext>
+      </LockedContext>
     </FormProvider>
   );
 }

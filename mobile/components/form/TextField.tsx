@@ -1,9 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { useContext, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useMaskedInputProps, type Mask } from "react-native-mask-input";
 import { Input, type InputProps } from "../Input";
+import { LockedContext, SubmitContext } from "./contexts";
 import { Field, type FieldProps } from "./Field";
-import { SubmitContext } from "./SubmitContext";
 
 export interface TextFieldProps extends FieldProps, Omit<InputProps, "ref"> {
   mask?: Mask;
@@ -37,6 +38,7 @@ export function TextField({
         ref={field.ref}
         aria-label={label}
         isInvalid={fieldState.invalid}
+        readOnly={useContext(LockedContext)}
         value={masked.value}
         onChangeText={masked.onChangeText}
         onBlur={field.onBlur}
@@ -60,6 +62,18 @@ const decimalMask = (text = ""): RegExp[] => Array<RegExp>(text.length).fill(/[\
 export const DecimalField = (props: TextFieldProps): ReactElement => (
   <TextField inputMode="decimal" mask={decimalMask} {...props} />
 );
+export const EmailField = ({ submits }: { submits?: boolean }): ReactElement => (
+  <TextField
+    name="email"
+    label={t`E-mail`}
+    inputMode="email"
+    autoComplete="email"
+    autoCapitalize="none"
+    autoCorrect={false}
+    submits={submits}
+  />
+);
+
 export const WholeNumberField = (props: TextFieldProps): ReactElement => (
   <TextField inputMode="numeric" {...props} />
 );

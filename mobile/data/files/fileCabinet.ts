@@ -6,6 +6,7 @@ import type { StoredRecord } from "@restoration/core/records/record";
 import { createStore } from "zustand/vanilla";
 import { ApiFailure, type Api } from "../../services/api/client";
 import type { FileSize, LocalFiles } from "../../services/files/localFiles";
+import { readSharedLinkedPhotos } from "../queries/albums";
 import { withChanges } from "../store/changes";
 import type { RecordStore } from "../store/recordStore";
 import { deleteRows, selectJson } from "../store/sql";
@@ -105,7 +106,9 @@ export class FileCabinet {
   async sweep(): Promise<void> {
     const held = (await this.files.listIds()).filter((id) => !this.arriving.has(id));
     if (!held.length) return;
-    const needed = new Set((await this.attachments()).map(({ id }) => id));
+    const needed = new Set(
+      [...(await this.attachments()), ...(await this.store.use(readSharedLinkedPhotos))].map(({ id }) => id),
+    );
     for (const { change } of this.store.state.getState().outbox)
       for (const { id } of change.ops) needed.add(id);
     const stale = held.filter((id) => !needed.has(id));

@@ -25,6 +25,12 @@ export const readAssets = async (sql: SqlDriver): Promise<Asset[]> =>
     ),
   );
 
+export const readAssetNames = (sql: SqlDriver): Promise<Pick<Asset, "id" | "name" | "type">[]> =>
+  selectJson(
+    sql,
+    "select json_object('id', id, 'name', body ->> 'name', 'type', type) as json from cards order by archived, sort_name",
+  );
+
 export const readInsurers = (sql: SqlDriver): Promise<string[]> =>
   selectJson(
     sql,

@@ -42,7 +42,7 @@ export function withChanges(
     .map((ops, index): OutboxItem => {
       for (const op of ops) check(op, today);
       stamp = nextStamp(stamp, now() + memory.clockOffset, memory.device);
-      const projectId = ops[0]?.projectId;
+      const projectId = ops.find((op) => op.projectId)?.projectId;
       const scope = projectId && projectId in memory.cursors ? projectId : ACCOUNT_SCOPE;
       return { position: first + index, scope, change: { id: newId(), stamp, ops } };
     });

@@ -1,5 +1,6 @@
 // Numbered migrations of the phone's database. A released one is never edited: a change is a new entry.
 import type { SqlDriver } from "../../services/database/sqlDriver";
+import { inTransaction } from "./sql";
 
 const MIGRATIONS = [
   `create table meta (key text primary key, value text not null);
@@ -24,16 +25,23 @@ const MIGRATIONS = [
    create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id);
    create index attachments on records (live) where kind = 'attachment';
    create index lost_texts on records (live) where kind = 'lostText';`,
+
+  `create table project_cards (id text primary key, asset_id text not null, body text not null);
+   create index projects on records (live) where kind = 'project';
+   create index albums on records (project_id, asset_id) where kind in ('attachment', 'photoLink');`,
 ];
 
 /** The database was written by a later version of the app. */
 export class NewerDatabaseError extends Error {}
 
-export async function migrate(sql: SqlDriver): Promise<void> {
+/** `refill` works out, in the same transaction, what new tables derive from the records that are already there. */
+export async function migrate(sql: SqlDriver, refill: (sql: SqlDriver) => Promise<void>): Promise<void> {
   const [row] = await sql.all<{ user_version: number }>("pragma user_version", []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
-  for (const [index, statements] of MIGRATIONS.entries()) {
-    if (index >= version) await sql.exec(`begin; ${statements} pragma user_version = ${index + 1}; commit`);
-  }
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(sql, async () => {
+    await sql.exec(`${MIGRATIONS.slice(version).join("\n")} pragma user_version = ${MIGRATIONS.length}`);
+    if (version) await refill(sql);
+  });
 }

@@ -6,8 +6,9 @@ import type { SqlDriver } from "../../services/database/sqlDriver";
 import { readAccountRecords, type AccountRecords } from "../queries/account";
 import { migrate } from "./migrations";
 import type { OutboxItem } from "./outbox";
+import { fillProjectCards } from "./projectCards";
 import { rewriteRows, type Changed, type Touch } from "./rows";
-import { deleteRows, readMeta, replaceRows, selectJson, writeMeta } from "./sql";
+import { deleteRows, inTransaction, readMeta, replaceRows, selectJson, writeMeta } from "./sql";
 import type { LabelsOf } from "./summaries";
 
 /** What the phone knows of the server. */
@@ -56,7 +57,7 @@ export class RecordStore {
 
   static async open(options: StoreOptions): Promise<RecordStore> {
     const { sql, newId } = options;
-    await migrate(sql);
+    await migrate(sql, fillProjectCards);
     const outbox = await selectJson<OutboxItem>(sql, "select item as json from outbox order by position");
     let memory = await readMeta<SyncMemory>(sql, "sync");
     if (!memory) {
@@ -89,20 +90,13 @@ export class RecordStore {
   transact(decide: (state: StoreState, sql: SqlDriver) => Outcome | Promise<Outcome>): Promise<void> {
     return this.use(async (sql) => {
       const before = this.state.getState();
-      await sql.exec("begin");
-      let after: StoreState;
-      let changed: Changed | null;
-      try {
+      const { after, changed } = await inTransaction(sql, async () => {
         const { touches = [], ...next } = await decide(before, sql);
-        after = { ...before, ...next };
-        changed = await this.save(sql, before, after, touches);
+        const after = { ...before, ...next };
+        const changed = await this.save(sql, before, after, touches);
         if (changed?.hasAccountRecords) after.account = await readAccountRecords(sql);
-        await sql.exec("commit");
-      } catch (error) {
-        // After some failures, such as a full disk, SQLite has rolled back already.
-        await sql.exec("rollback").catch(() => undefined);
-        throw error;
-      }
+        return { after, changed };
+      });
       this.state.setState(after);
       if (changed) for (const listener of this.listeners) listener(changed);
     });

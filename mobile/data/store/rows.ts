@@ -1,9 +1,12 @@
 // Each row holds the server's copy of a record and, while the outbox touches it, that copy with the edits applied.
 import { assetFileOf, type AssetFile } from "@restoration/core/assets/assetFile";
+import { projectFileOf, type ProjectFile } from "@restoration/core/projects/projectFile";
+import { groupBy } from "@restoration/core/records/groupBy";
 import type { Address, StoredRecord } from "@restoration/core/records/record";
 import { applyOp } from "@restoration/core/sync/merge";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { OutboxItem } from "./outbox";
+import { writeProjectCards } from "./projectCards";
 import { deleteRows, LIST, replaceRows, selectJson } from "./sql";
 import { writeSummaries, type LabelsOf } from "./summaries";
 
@@ -22,6 +25,7 @@ interface Row {
 /** The new state of all that a write changed. Null means gone. */
 export interface Changed {
   assets: Map<string, AssetFile | null>;
+  projects: Map<string, ProjectFile | null>;
   hasAccountRecords: boolean;
   hasDeletions: boolean;
 }
@@ -50,13 +54,8 @@ async function loadRows(
 }
 
 function liveByHome(rows: Iterable<Row>): Map<string | null, StoredRecord[]> {
-  const homes = new Map<string | null, StoredRecord[]>();
-  for (const record of [...rows].map(shownOf)) {
-    if (!record || record.deleted) continue;
-    const home = record.projectId ?? record.assetId;
-    if (!homes.get(home)?.push(record)) homes.set(home, [record]);
-  }
-  return homes;
+  const live = [...rows].flatMap((row) => shownOf(row) ?? []).filter(({ deleted }) => !deleted);
+  return groupBy(live, ({ projectId, assetId }) => projectId ?? assetId);
 }
 
 export async function rewriteRows(
@@ -109,8 +108,11 @@ export async function rewriteRows(
   const homes = liveByHome(rows.values());
   const assets = new Map(assetIds.map((id) => [id, assetFileOf(homes.get(id) ?? [])]));
   await writeSummaries(sql, assets, labelsOf);
+  const projects = new Map(projectIds.map((id) => [id, projectFileOf(homes.get(id) ?? [])]));
+  await writeProjectCards(sql, projects);
   return {
     assets,
+    projects,
     hasAccountRecords: addresses.some(({ assetId }) => !assetId),
     hasDeletions: dropped.length > 0 || written.some(({ live }) => !live),
   };

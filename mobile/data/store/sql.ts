@@ -4,6 +4,19 @@ import type { SqlDriver, SqlValue } from "../../services/database/sqlDriver";
 /** A list parameter: `id in ${LIST}` with `JSON.stringify(ids)`. */
 export const LIST = "(select value from json_each(?))";
 
+export async function inTransaction<T>(sql: SqlDriver, work: () => Promise<T>): Promise<T> {
+  await sql.exec("begin");
+  try {
+    const result = await work();
+    await sql.exec("commit");
+    return result;
+  } catch (error) {
+    // After some failures, such as a full disk, SQLite has rolled back already.
+    await sql.exec("rollback").catch(() => undefined);
+    throw error;
+  }
+}
+
 export async function replaceRows(
   sql: SqlDriver,
   table: string,

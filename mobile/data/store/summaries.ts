@@ -58,6 +58,7 @@ export async function writeSummaries(
   files: Map<string, AssetFile | null>,
   labelsOf: LabelsOf,
 ): Promise<void> {
+  if (!files.size) return;
   const gone = [...files].filter(([, file]) => !file).map(([id]) => id);
   const live = [...files.values()].flatMap((file) =>
     file ? [{ file, card: cardOf(file), jobs: openJobsOf(file) }] : [],

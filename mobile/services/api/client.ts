@@ -69,6 +69,8 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
     me: () => call<Account>({ url: "/me" }, 1),
     push: (request: PushRequest) => post<PushReply>("/sync/push", request),
     pull: (request: PullRequest) => post<PullReply>("/sync/pull", request),
+    invite: (projectId: string, email: string) => post(`/projects/${projectId}/invite`, { email }),
+    removeMember: (memberId: string) => post(`/members/${memberId}/remove`),
     recordPurchase: (receipt: Receipt) => post<Subscription>("/subscription", receipt),
     upload: (id: string, part: UploadPart) => {
       const data = new FormData();

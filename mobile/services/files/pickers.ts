@@ -16,7 +16,7 @@ export type PickedFile = Pick<AttachmentFields, "mediaType" | "name"> &
   };
 
 export class FileFaultError extends Error {
-  constructor(readonly code: FileFault) {
+  constructor(readonly code: FileFault | "photo_limit") {
     super(code);
   }
 }

@@ -7,7 +7,7 @@ import { seedActivities } from "@restoration/core/maintenance/activityChanges";
 import { additionsFrom } from "@restoration/core/maintenance/ownLists";
 import type { ReactElement } from "react";
 import { FormScreen } from "../../components/form/Form";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { ask } from "../../hooks/prompts";
 import { standardListOf, useAccountRecords, useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useDraft } from "../../hooks/useDraft";

@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import { factKind } from "@restoration/core/assets/fact";
-import { create, edit, inAsset, remove } from "@restoration/core/records/ops";
+import { nextSortOrder } from "@restoration/core/records/kind";
+import { inAsset, remove, save } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { Column } from "../../components/Box";
@@ -9,7 +10,7 @@ import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormSheet } from "../../components/form/Form";
 import { Suggestions } from "../../components/form/Suggestions";
 import { TextField } from "../../components/form/TextField";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
 import { useChange } from "../../hooks/useWorkspace";
 import { suggestedFacts } from "../../utils/assetWords";
@@ -20,17 +21,13 @@ const schema = z.object({ label: textInput(factKind.shape.label), value: textInp
 function FactEdit({ file: { asset, facts }, factId }: { file: AssetFile; factId?: string }): ReactElement {
   const change = useChange();
   const fact = facts.find(({ id }) => id === factId);
-  const sortOrder = (facts.at(-1)?.sortOrder ?? 0) + 1;
+  const sortOrder = fact?.sortOrder ?? nextSortOrder(facts);
   return (
     <FormSheet
       title={fact ? t`Edit fact` : t`Add a fact`}
       draft={useDraft(schema, { label: fact?.label ?? "", value: fact?.value ?? "" })}
       onSave={(fields) =>
-        change(({ newId }) =>
-          fact
-            ? edit(factKind, fact, fields)
-            : [create(factKind, newId(), inAsset(asset.id), { ...fields, sortOrder })],
-        )
+        change((context) => save(context, factKind, fact, inAsset(asset.id), { ...fields, sortOrder }))
       }
     >
       <Column>

@@ -14,7 +14,7 @@ import { ListRow } from "../../components/ListRow";
 import { Body, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";

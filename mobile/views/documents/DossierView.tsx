@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
 import { useState, type ReactElement } from "react";
 import { Pill, PillRow } from "../../components/Pills";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { SPACE } from "../../constants/theme";
 import { useToday } from "../../hooks/useToday";
 import { DocumentScreen, useEmbeddedCovers } from "./DocumentScreen";

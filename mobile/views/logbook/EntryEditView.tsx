@@ -10,7 +10,7 @@ import type { ReactElement } from "react";
 import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormSheet } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
-import { Gone, withAssetFile } from "../../components/withAssetFile";
+import { Gone, withAssetFile } from "../../components/withFile";
 import { ruleContextOf } from "../../data/store/changes";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useDraft } from "../../hooks/useDraft";

@@ -12,7 +12,7 @@ import { Feed } from "../../components/Feed";
 import { AboveKeyboard } from "../../components/keyboard";
 import { Pills } from "../../components/Pills";
 import { Screen } from "../../components/Screen";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { ENTRY_ICONS } from "../../constants/icons";
 import { showMenu } from "../../hooks/prompts";
 import { useChange } from "../../hooks/useWorkspace";

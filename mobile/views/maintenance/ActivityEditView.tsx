@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner } from "../../components/Banner";
 import { FormSheet } from "../../components/form/Form";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";

@@ -14,7 +14,7 @@ import { PillField } from "../../components/form/ChoiceFields";
 import { LooseDateField } from "../../components/form/DateField";
 import { FormScreen } from "../../components/form/Form";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { useChange } from "../../hooks/useWorkspace";

@@ -12,7 +12,7 @@ import { Chip } from "../../components/Chip";
 import { ListRow } from "../../components/ListRow";
 import { Body, Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { Gone, withAssetFile } from "../../components/withAssetFile";
+import { Gone, withAssetFile } from "../../components/withFile";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useMarkDone } from "../../hooks/useMarkDone";
 import { useNextReminder } from "../../hooks/useNextReminder";

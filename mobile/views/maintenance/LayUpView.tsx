@@ -11,7 +11,7 @@ import { DateField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
 import { QuickDates } from "../../components/form/QuickDates";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";

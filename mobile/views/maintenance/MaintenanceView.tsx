@@ -13,7 +13,7 @@ import { EmptyState } from "../../components/EmptyState";
 import { Pill, PillRow } from "../../components/Pills";
 import { Body, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { useNextReminder } from "../../hooks/useNextReminder";
 import { useToday } from "../../hooks/useToday";
 import { useChange } from "../../hooks/useWorkspace";

@@ -8,7 +8,7 @@ import { edit } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { FormSheet } from "../../components/form/Form";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
 import { useChange } from "../../hooks/useWorkspace";
 import { usualMeterUnit } from "../../utils/assetWords";

@@ -9,7 +9,7 @@ import { DateField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
 import { QuickDates } from "../../components/form/QuickDates";
 import { Text } from "../../components/Text";
-import { Gone, withAssetFile } from "../../components/withAssetFile";
+import { Gone, withAssetFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { useChange } from "../../hooks/useWorkspace";

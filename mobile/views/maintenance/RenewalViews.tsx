@@ -14,7 +14,7 @@ import { MoneyField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
 import { WholeNumberField } from "../../components/form/TextField";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { readAssets } from "../../data/queries/assets";
 import { ruleContextOf } from "../../data/store/changes";
 import { showToast } from "../../hooks/prompts";

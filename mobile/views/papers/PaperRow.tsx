@@ -14,7 +14,7 @@ import { showMenu } from "../../hooks/prompts";
 import { placeLabel } from "./paperWords";
 import { usePaperActions } from "./usePaperActions";
 
-export function PaperRow({ paper }: { paper: Attachment }): ReactElement {
+export function PaperRow({ paper, isLocked }: { paper: Attachment; isLocked?: boolean }): ReactElement {
   const navigation = useNavigation();
   const actions = usePaperActions();
   const name = paper.name || placeLabel(paper);
@@ -23,7 +23,7 @@ export function PaperRow({ paper }: { paper: Attachment }): ReactElement {
   const menu = (): void =>
     showMenu(name, [
       { label: t`Share`, icon: "share-outline", onPress: () => actions.share(paper) },
-      { label: t`Delete`, icon: "trash", tone: "danger", onPress: () => actions.delete(paper) },
+      !isLocked && { label: t`Delete`, icon: "trash", tone: "danger", onPress: () => actions.delete(paper) },
     ]);
   return (
     <Row gap="tiny" style={{ paddingLeft: SPACE.gutter, paddingVertical: SPACE.small }}>

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { IconButton } from "../../components/Button";
 import { FullPhoto } from "../../components/FullPhoto";
 import { Screen } from "../../components/Screen";
-import { Gone } from "../../components/withAssetFile";
+import { Gone } from "../../components/withFile";
 import { readRecords } from "../../data/queries/records";
 import { useRead } from "../../hooks/useRecords";
 import { placeLabel } from "./paperWords";

@@ -17,7 +17,8 @@ export interface FormPapers {
   commitWith(ops: Op[], destination: Destination): Promise<void>;
 }
 
-export function useFormPapers(held: Attachment[], label = t`Attach a photo or PDF`): FormPapers {
+export function useFormPapers(held: Attachment[], { isLocked = false } = {}): FormPapers {
+  const label = t`Attach a photo or PDF`;
   const saveFiles = useSaveFiles();
   const [chosen, setChosen] = useState<PickedFile[]>([]);
   const choose = (): void =>
@@ -31,7 +32,7 @@ export function useFormPapers(held: Attachment[], label = t`Attach a photo or PD
     list: (
       <Rows>
         {held.map((paper) => (
-          <PaperRow key={paper.id} paper={paper} />
+          <PaperRow key={paper.id} paper={paper} isLocked={isLocked} />
         ))}
         {chosen.map((file, index) => (
           <ListRow key={index} label={file.name || t`Photo`} icon="attach">
@@ -43,7 +44,7 @@ export function useFormPapers(held: Attachment[], label = t`Attach a photo or PD
             />
           </ListRow>
         ))}
-        <ListRow label={label} icon="add" colour="link" mark={null} onPress={choose} />
+        {!isLocked && <ListRow label={label} icon="add" colour="link" mark={null} onPress={choose} />}
       </Rows>
     ),
   };

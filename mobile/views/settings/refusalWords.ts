@@ -35,11 +35,11 @@ function valueWords(value: unknown): string {
       : "";
 }
 
-/** One line for each field that has a name and a value. Seeded activities were not typed, and are left out. */
+/** One line for each field that has a name and a value. Seeded activities and components were not typed, and are left out. */
 export function typedLines(ops: Op[]): string[] {
   const labels: Record<string, string | undefined> = fieldLabels();
   const isSeeded = (op: Op): boolean =>
-    op.op === "create" && op.kind === "activity" && ops[0]?.kind === "asset";
+    op.op === "create" && ["asset activity", "project component"].includes(`${ops[0]?.kind} ${op.kind}`);
   return ops
     .flatMap((op) => (op.op === "delete" || isSeeded(op) ? [] : Object.entries(op.fields)))
     .filter(([field, value]) => labels[field] && valueWords(value))

@@ -6,7 +6,7 @@ import type { Reader } from "@restoration/core/importing/readRows";
 import { entryKind, type EntryFields } from "@restoration/core/logbook/entry";
 import { useCallback, useMemo, type ReactElement } from "react";
 import { Banner } from "../../components/Banner";
-import { withAssetFile } from "../../components/withAssetFile";
+import { withAssetFile } from "../../components/withFile";
 import { showToast } from "../../hooks/prompts";
 import { useGoBack } from "../../hooks/useGoBack";
 import { usualMeterUnit } from "../../utils/assetWords";

@@ -3,9 +3,10 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { signInRequest, signUpRequest } from "@restoration/core/accounts/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
+import { EmailField } from "../../components/form/TextField";
 import { signIn, signUp, useSession } from "../../data/session";
 import { useDraft } from "../../hooks/useDraft";
-import { EmailField, PasswordField, WelcomeForm } from "./WelcomeForm";
+import { PasswordField, WelcomeForm } from "./WelcomeForm";
 
 export function SignUpView(): ReactElement {
   const navigation = useNavigation();

@@ -68,17 +68,6 @@ export function WelcomeForm<Typed extends FieldValues, Checked>(props: Props<Typ
   );
 }
 
-export const EmailField = (): ReactElement => (
-  <TextField
-    name="email"
-    label={t`E-mail`}
-    inputMode="email"
-    autoComplete="email"
-    autoCapitalize="none"
-    autoCorrect={false}
-  />
-);
-
 export const CodeField = ({ submits }: { submits?: boolean }): ReactElement => (
   <TextField
     name="code"

@@ -1,0 +1,69 @@
+// Making a project, and saving its parts and invoices.
+import type { FieldsOf, NewFieldsOf } from "../records/kind";
+import { create, edit, IN_ACCOUNT, remove, save, type Op, type RuleContext } from "../records/ops";
+import { fold } from "../text/fold";
+import { componentKind, projectKind, type Project } from "./project";
+import type { FiledInvoice } from "./projectFile";
+import { invoiceKind, invoiceLineKind, vendorKind, type Vendor } from "./purchases";
+
+export function addProject(
+  context: RuleContext,
+  home: { assetId: string; projectId: string },
+  fields: NewFieldsOf<typeof projectKind>,
+  componentNames: string[],
+): Op[] {
+  return [
+    create(projectKind, home.projectId, home, fields),
+    ...componentNames.map((name, sortOrder) =>
+      create(componentKind, context.newId(), home, { name, sortOrder }),
+    ),
+  ];
+}
+
+/** The vendor with this name, and the ops that create it if it is new. */
+export function vendorNamed(
+  context: RuleContext,
+  vendors: Vendor[],
+  name: string,
+): [vendorId: string, ops: Op[]] {
+  const keyOf = (text: string): string => fold(text) || text;
+  const known =
+    vendors.find((vendor) => vendor.name === name) ??
+    vendors.find((vendor) => keyOf(vendor.name) === keyOf(name));
+  const id = known?.id ?? context.newId();
+  return [id, known ? [] : [create(vendorKind, id, IN_ACCOUNT, { name })]];
+}
+
+export interface InvoiceDraft extends FieldsOf<typeof invoiceKind> {
+  id: string;
+  lines: (Pick<FieldsOf<typeof invoiceLineKind>, "partId" | "componentId" | "amount"> & {
+    lineId?: string;
+  })[];
+}
+
+/** `held` is the invoice as it was opened, if it is being corrected. */
+export function saveInvoice(
+  context: RuleContext,
+  project: Project,
+  draft: InvoiceDraft,
+  held?: FiledInvoice,
+): Op[] {
+  const { id, lines, ...fields } = draft;
+  const home = project.record;
+  const heldLines = held?.lines ?? [];
+  return [
+    ...(held ? edit(invoiceKind, held, fields) : [create(invoiceKind, id, home, fields)]),
+    ...lines.flatMap(({ lineId, ...line }, sortOrder) =>
+      save(
+        context,
+        invoiceLineKind,
+        heldLines.find((each) => each.id === lineId),
+        home,
+        { ...line, invoiceId: id, sortOrder },
+      ),
+    ),
+    ...heldLines
+      .filter((line) => !lines.some(({ lineId }) => lineId === line.id))
+      .map(({ record }) => remove(record)),
+  ];
+}

@@ -1,0 +1,31 @@
+// Gives a screen the file of the asset or project in its route.
+import { t } from "@lingui/core/macro";
+import { useState, type ComponentType, type ReactElement } from "react";
+import { useAssetFile, useProjectFile } from "../hooks/useRecords";
+import { EmptyState } from "./EmptyState";
+import { Screen } from "./Screen";
+
+export const Gone = (): ReactElement => (
+  <Screen title={t`Not found`}>
+    <EmptyState message={t`This has been deleted, or has not reached this phone yet.`} />
+  </Screen>
+);
+
+/** A form is `frozen`: it edits the record as it was opened, and stays open whatever a sync brings. */
+const withFileFrom =
+  <Param extends string, File>(param: Param, useFile: (id: string) => File | null | undefined) =>
+  <Props extends { file: File }>(
+    View: ComponentType<Props>,
+    { frozen = false } = {},
+  ): ComponentType<Omit<Props, "file"> & Record<Param, string>> =>
+    function FileScreen(props) {
+      const current = useFile((props as Record<Param, string>)[param]);
+      const [opened, setOpened] = useState(current);
+      if (frozen && current && !opened) setOpened(current);
+      const file = (frozen && opened) || current;
+      if (file === undefined) return null;
+      return file ? <View {...({ ...props, file } as unknown as Props)} /> : <Gone />;
+    };
+
+export const withAssetFile = withFileFrom("assetId", useAssetFile);
+export const withProjectFile = withFileFrom("projectId", useProjectFile);

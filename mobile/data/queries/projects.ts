@@ -1,0 +1,31 @@
+import { projectFileOf, type ProjectFile } from "@restoration/core/projects/projectFile";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import type { ProjectCard } from "../store/projectCards";
+import { selectJson } from "../store/sql";
+
+export const readProjectFile = async (sql: SqlDriver, projectId: string): Promise<ProjectFile | null> =>
+  projectFileOf(
+    await selectJson(sql, "select shown as json from records where project_id = ? and live", [projectId]),
+  );
+
+/** All projects or one asset's, finished ones last. Those of an asset that was just deleted are left out. */
+export const readProjectCards = (sql: SqlDriver, assetId: string | null): Promise<ProjectCard[]> =>
+  selectJson(
+    sql,
+    `select json_insert(project.body, '$.assetName', cards.body ->> 'name') as json
+     from project_cards as project left join cards on cards.id = project.asset_id
+     where (cards.id is not null or project.body ->> 'isShared') and (?1 is null or project.asset_id = ?1)
+     order by project.body ->> 'status' = 'done', project.body ->> 'name' collate nocase`,
+    [assetId],
+  );
+
+/** Whether any project's part or invoice names this vendor. */
+export async function readIsVendorInUse(sql: SqlDriver, vendorId: string): Promise<boolean> {
+  const users = await sql.all(
+    `select 1 from project_cards join cards on cards.id = project_cards.asset_id
+     cross join records on records.project_id = project_cards.id
+     where live and kind in ('part', 'invoice') and shown ->> '$.fields.vendorId' = ? limit 1`,
+    [vendorId],
+  );
+  return users.length > 0;
+}

@@ -1,0 +1,100 @@
+// The one album, as an asset's tab and as a project's.
+import { plural, t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { ALBUM_LIMIT, PHOTO_CATEGORIES, type PhotoCategory } from "@restoration/core/attachments/attachment";
+import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { Home } from "@restoration/core/records/ops";
+import { useState, type ReactElement } from "react";
+import { useStore } from "zustand";
+import { Column, Row } from "../../components/Box";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { Pills } from "../../components/Pills";
+import { Footer, Screen } from "../../components/Screen";
+import { SyncLine } from "../../components/SyncLine";
+import { Text } from "../../components/Text";
+import { withAssetFile, withProjectFile } from "../../components/withFile";
+import { showMenu } from "../../hooks/prompts";
+import { sourceActions, useSaveFiles } from "../../hooks/useAttach";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { dotted } from "../../utils/format";
+import { categoryLabel } from "../../utils/projectWords";
+import { ProjectScreen } from "../projects/ProjectScreen";
+import { PhotoGrid } from "./PhotoGrid";
+import { paramsOf, useAlbum } from "./useAlbum";
+
+function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const saveFiles = useSaveFiles();
+  const uploads = useStore(useWorkspace().cabinet.uploads);
+  const [filter, setFilter] = useState<PhotoCategory>();
+  const album = useAlbum(home);
+  const own = album?.filter(({ isLink }) => !isLink) ?? [];
+  const unsent = new Set(uploads.map(({ id }) => id));
+  const waiting = own.filter(({ id, photo }) => unsent.has(id) || !photo.storageKey).length;
+
+  const add = (): void => {
+    const category = filter ?? (home.projectId ? "before" : "final");
+    const label = categoryLabel(category);
+    const sources = sourceActions(
+      (file) => saveFiles([file], { home, fields: { place: "album", category } }),
+      {
+        most: Math.max(1, ALBUM_LIMIT - own.length),
+      },
+    );
+    showMenu(t`Add to ${label}`, [
+      ...sources,
+      mayLink && {
+        label: t`Link reference`,
+        icon: "link",
+        onPress: () => navigation.navigate("LinkReference", paramsOf(home)),
+      },
+    ]);
+  };
+  const filters = [
+    { value: undefined, label: t`All` },
+    ...PHOTO_CATEGORIES.map((value) => ({ value, label: categoryLabel(value) })),
+  ];
+  return (
+    <>
+      <Pills scrolls label={t`Show`} choices={filters} value={filter} onChange={setFilter} />
+      <Column fills>
+        {album && (
+          <PhotoGrid
+            items={album.filter(({ category }) => !filter || category === filter)}
+            onPress={({ id }) =>
+              navigation.navigate("Photo", { ...paramsOf(home), itemId: id, ...(filter && { filter }) })
+            }
+            empty={<EmptyState message={t`No photos here yet.`} />}
+          />
+        )}
+      </Column>
+      <Footer>
+        <Row>
+          <Text variant="meta" role="status" fills>
+            {own.length > 0 &&
+              dotted(
+                plural(own.length, { one: "# photo", other: "# photos" }),
+                waiting ? t`${waiting} pending` : t`all uploaded`,
+              )}
+          </Text>
+          <Button label={t`Add photos`} icon="add" onPress={add} />
+        </Row>
+      </Footer>
+    </>
+  );
+}
+
+export const AssetAlbumView = withAssetFile(({ file: { asset } }: { file: AssetFile }) => (
+  <Screen title={asset.name}>
+    <Album home={asset.record} mayLink />
+    <SyncLine />
+  </Screen>
+));
+
+export const ProjectAlbumView = withProjectFile(({ file }: { file: ProjectFile }) => (
+  <ProjectScreen file={file}>
+    <Album home={file.project.record} mayLink={!file.outside} />
+  </ProjectScreen>
+));

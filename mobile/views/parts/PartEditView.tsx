@@ -1,0 +1,89 @@
+import { t } from "@lingui/core/macro";
+import { receivedParts } from "@restoration/core/projects/budget";
+import { vendorNamed } from "@restoration/core/projects/projectChanges";
+import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import { partKind } from "@restoration/core/projects/purchases";
+import { remove, save } from "@restoration/core/records/ops";
+import type { ReactElement } from "react";
+import * as z from "zod";
+import { Row } from "../../components/Box";
+import { PillField } from "../../components/form/ChoiceFields";
+import { DeleteButton } from "../../components/form/DeleteButton";
+import { FormSheet } from "../../components/form/Form";
+import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
+import { Text } from "../../components/Text";
+import { withProjectFile } from "../../components/withFile";
+import { useAccountRecords } from "../../hooks/useAccountRecords";
+import { useDraft } from "../../hooks/useDraft";
+import { useChange } from "../../hooks/useWorkspace";
+import {
+  amountOrZero,
+  amountText,
+  idInput,
+  numberInput,
+  numberText,
+  required,
+  textInput,
+} from "../../utils/inputs";
+import { partStatusLabel } from "../../utils/projectWords";
+import { ComponentField, VendorField, vendorInput } from "./purchaseFields";
+
+const { shape } = partKind;
+const status = shape.status.unwrap();
+const schema = z.object({
+  name: textInput(shape.name),
+  vendor: vendorInput,
+  componentId: idInput,
+  qty: required(numberInput(shape.qty.unwrap())),
+  estUnitPrice: amountOrZero,
+  status,
+});
+
+function PartEdit({ file, partId }: { file: ProjectFile; partId?: string }): ReactElement {
+  const change = useChange();
+  const { vendors } = useAccountRecords();
+  const part = file.parts.find(({ id }) => id === partId);
+  const isReceived = !!part && receivedParts(file).has(part.id);
+  const draft = useDraft(schema, {
+    name: part?.name ?? "",
+    vendor: vendors.find(({ id }) => id === part?.vendorId)?.name ?? "",
+    componentId: part?.componentId ?? "",
+    qty: numberText(part?.qty ?? 1),
+    estUnitPrice: amountText(part?.estUnitPrice),
+    status: part?.status ?? "needed",
+  });
+  const onSave = ({ vendor, ...fields }: z.output<typeof schema>): Promise<void> =>
+    change((context) => {
+      const [vendorId, vendorOps] = vendorNamed(context, vendors, vendor);
+      return [...vendorOps, ...save(context, partKind, part, file.project.record, { ...fields, vendorId })];
+    });
+  return (
+    <FormSheet title={part ? t`Edit part` : t`New part`} draft={draft} onSave={onSave}>
+      <TextField name="name" label={t`Name`} />
+      <VendorField />
+      <ComponentField name="componentId" file={file} />
+      <Row align="flex-start">
+        <WholeNumberField name="qty" label={t`Quantity`} fills />
+        <DecimalField name="estUnitPrice" label={t`Estimated price`} hint={t`For one`} fills />
+      </Row>
+      {isReceived ? (
+        <Text variant="meta">{t`It is received, because an invoice line names it.`}</Text>
+      ) : (
+        <PillField
+          name="status"
+          label={t`Status`}
+          choices={status.options.map((value) => ({ value, label: partStatusLabel(value) }))}
+        />
+      )}
+      {part && (
+        <DeleteButton
+          question={t`Delete this part?`}
+          consequence={isReceived ? t`Its invoice line stays.` : undefined}
+          rule={() => [remove(part.record)]}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export const PartEditView = withProjectFile(PartEdit, { frozen: true });

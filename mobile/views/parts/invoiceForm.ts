@@ -1,0 +1,59 @@
+// The text of an invoice's form.
+import type { Day } from "@restoration/core/dates/day";
+import type { FiledInvoice } from "@restoration/core/projects/projectFile";
+import { invoiceKind, type Part } from "@restoration/core/projects/purchases";
+import * as z from "zod";
+import {
+  amountInput,
+  amountOrZero,
+  amountText,
+  dayInput,
+  dayText,
+  idInput,
+  required,
+  textInput,
+} from "../../utils/inputs";
+import { vendorInput } from "./purchaseFields";
+
+export const invoiceFormSchema = z.object({
+  vendor: vendorInput,
+  number: textInput(invoiceKind.shape.number),
+  date: required(dayInput),
+  tax: amountOrZero,
+  shipping: amountOrZero,
+  lines: z.array(
+    z.object({
+      lineId: z.string().optional(),
+      partId: z.string().nullable(),
+      componentId: idInput,
+      amount: required(amountInput),
+    }),
+  ),
+});
+export type InvoiceText = z.input<typeof invoiceFormSchema>;
+
+/** A part's line starts from its estimate. */
+export const lineTextFor = (part?: Part): InvoiceText["lines"][number] => ({
+  partId: part?.id ?? null,
+  componentId: part?.componentId ?? "",
+  amount: amountText(part && part.qty * part.estUnitPrice),
+});
+
+export const invoiceFormText = (
+  vendor: string,
+  today: Day,
+  invoice?: FiledInvoice,
+  part?: Part,
+): InvoiceText => ({
+  vendor,
+  number: invoice?.number ?? "",
+  date: dayText(invoice?.date ?? today),
+  tax: amountText(invoice?.tax),
+  shipping: amountText(invoice?.shipping),
+  lines: invoice?.lines.map(({ id, partId, componentId, amount }) => ({
+    lineId: id,
+    partId,
+    componentId,
+    amount: amountText(amount),
+  })) ?? [lineTextFor(part)],
+});

@@ -1,0 +1,146 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import {
+  budgetOf,
+  isOver,
+  varianceOf,
+  type BudgetLine,
+  type Figures,
+} from "@restoration/core/projects/budget";
+import { componentKind } from "@restoration/core/projects/project";
+import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import { edit } from "@restoration/core/records/ops";
+import type { ReactElement } from "react";
+import { Column, Row } from "../../components/Box";
+import { IconButton } from "../../components/Button";
+import { Card, Rows } from "../../components/Card";
+import { Chip } from "../../components/Chip";
+import { EditInPlace } from "../../components/EditInPlace";
+import { ListRow } from "../../components/ListRow";
+import { Body } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { withProjectFile } from "../../components/withFile";
+import { useChange } from "../../hooks/useWorkspace";
+import { dotted, formatDay } from "../../utils/format";
+import { amountOrZero, amountText } from "../../utils/inputs";
+import { projectStatusLabel } from "../../utils/projectWords";
+import { BudgetBar } from "./BudgetBar";
+import { ProjectScreen } from "./ProjectScreen";
+import { useProjectNames, type ProjectNames } from "./useProjectNames";
+
+function FigureLine({ figures, names }: { figures: Figures; names: ProjectNames }): ReactElement {
+  const { moneyOf } = names;
+  const [committed, actual, variance] = [
+    moneyOf(figures.committed),
+    moneyOf(figures.actual),
+    moneyOf(varianceOf(figures)),
+  ];
+  return (
+    <Text variant="small" colour={isOver(figures) ? "dangerText" : "meta"}>
+      {dotted(t`Committed ${committed}`, t`Actual ${actual}`, t`Variance ${variance}`)}
+    </Text>
+  );
+}
+
+function ComponentRow({ line, names }: { line: BudgetLine; names: ProjectNames }): ReactElement {
+  const navigation = useNavigation();
+  const change = useChange();
+  const { component } = line;
+  const name = component?.name ?? t`No component`;
+  const budgeted = names.moneyOf(line.budgeted);
+  const summary = (
+    <Column gap="hair">
+      <Row wraps gap="small">
+        <Text
+          variant="strong"
+          colour={isOver(line) ? "dangerText" : "text"}
+          style={{ flexGrow: 1, flexShrink: 1 }}
+        >
+          {name}
+        </Text>
+        {isOver(line) && <Chip label={t`Over`} tone="overdue" />}
+        <Text>{t`Budgeted ${budgeted}`}</Text>
+      </Row>
+      <FigureLine figures={line} names={names} />
+    </Column>
+  );
+  if (!component || !names.isOwner) {
+    return (
+      <Column role="group" aria-label={name} pad="gutter">
+        {summary}
+      </Column>
+    );
+  }
+  const open = (): void =>
+    navigation.navigate("ComponentEdit", {
+      projectId: component.record.projectId ?? "",
+      componentId: component.id,
+    });
+  return (
+    <Row role="group" aria-label={name} style={{ gap: 0 }}>
+      <Column fills>
+        <EditInPlace
+          label={t`Budget for ${name}`}
+          text={line.budgeted ? amountText(line.budgeted) : ""}
+          inputMode="decimal"
+          schema={amountOrZero}
+          onSave={(amount) => change(() => edit(componentKind, component, { budgeted: amount }))}
+        >
+          {summary}
+        </EditInPlace>
+      </Column>
+      <IconButton label={t`More for ${name}`} icon="ellipsis-horizontal" colour="meta" onPress={open} />
+    </Row>
+  );
+}
+
+function Budget({ file }: { file: ProjectFile }): ReactElement {
+  const navigation = useNavigation();
+  const names = useProjectNames(file);
+  const { id: projectId, status, startDate, endDate } = file.project;
+  const { lines, total } = budgetOf(file);
+  const [spent, budget, start, end] = [
+    names.moneyOf(total.actual),
+    names.moneyOf(total.budgeted),
+    formatDay(startDate),
+    formatDay(endDate),
+  ];
+  return (
+    <ProjectScreen file={file}>
+      <Body>
+        <Card pad="gutter" gap="small" role="group" aria-label={t`Total`}>
+          <Text variant="meta">
+            {dotted(
+              file.outside?.assetName,
+              projectStatusLabel(status),
+              startDate && t`from ${start}`,
+              endDate && t`until ${end}`,
+            )}
+          </Text>
+          <Row wraps gap="small">
+            <Text variant="heading">{t`${spent} of ${budget}`}</Text>
+            {isOver(total) && <Chip label={t`Over`} tone="overdue" />}
+          </Row>
+          <BudgetBar figures={total} />
+          <FigureLine figures={total} names={names} />
+        </Card>
+        <Rows>
+          {lines.map((line) => (
+            <ComponentRow key={line.component?.id ?? ""} line={line} names={names} />
+          ))}
+          {names.isOwner && (
+            <ListRow
+              label={t`Add a component`}
+              icon="add"
+              colour="link"
+              mark={null}
+              onPress={() => navigation.navigate("ComponentEdit", { projectId })}
+            />
+          )}
+        </Rows>
+      </Body>
+    </ProjectScreen>
+  );
+}
+
+export const BudgetView = withProjectFile(Budget);

@@ -1,0 +1,83 @@
+// All projects, or one asset's.
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { isOver } from "@restoration/core/projects/budget";
+import type { ReactElement } from "react";
+import { Row } from "../../components/Box";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Chip } from "../../components/Chip";
+import { EmptyState } from "../../components/EmptyState";
+import { LongList } from "../../components/LongList";
+import { Screen } from "../../components/Screen";
+import { SyncLine } from "../../components/SyncLine";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { withAssetFile } from "../../components/withFile";
+import { SPACE } from "../../constants/theme";
+import { readProjectCards } from "../../data/queries/projects";
+import type { ProjectCard } from "../../data/store/projectCards";
+import { useRead } from "../../hooks/useRecords";
+import { dotted, formatMeter, formatMoney } from "../../utils/format";
+import { projectStatusLabel } from "../../utils/projectWords";
+import { BudgetBar } from "./BudgetBar";
+
+function ProjectRow({ card }: { card: ProjectCard }): ReactElement {
+  const navigation = useNavigation();
+  const { currency } = card;
+  const spent = formatMoney({ hundredths: card.actual, currency });
+  const budget = formatMoney({ hundredths: card.budgeted, currency });
+  return (
+    <Touchable
+      onPress={() => navigation.navigate("Project", { projectId: card.id })}
+      style={{ marginTop: SPACE.medium }}
+    >
+      <Card pad="gutter" gap="tiny">
+        <Row>
+          <Text variant="strong" fills numberOfLines={2}>
+            {card.name}
+          </Text>
+          <Chip label={projectStatusLabel(card.status)} tone={card.status === "active" ? "good" : "plain"} />
+        </Row>
+        <Text variant="meta">{dotted(card.assetName, card.isShared && t`shared with you`)}</Text>
+        <BudgetBar figures={card} />
+        <Text variant="meta" colour={isOver(card) ? "dangerText" : "meta"}>
+          {dotted(t`${spent} of ${budget}`, isOver(card) && t`over budget`, formatMeter(card.hours, "h"))}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function ProjectsView({ file }: { file?: AssetFile }): ReactElement {
+  const navigation = useNavigation();
+  const assetId = file?.asset.id;
+  const cards = useRead(["projects", assetId], (sql) => readProjectCards(sql, assetId ?? null));
+  const add = (): void => navigation.navigate("ProjectNew", assetId ? { assetId } : undefined);
+  return (
+    <Screen
+      title={file?.asset.name ?? t`Projects`}
+      left={file ? undefined : null}
+      right={<Button label={t`Add`} icon="add" onPress={add} />}
+    >
+      <LongList
+        data={cards}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ProjectRow card={item} />}
+        ListEmptyComponent={
+          cards && (
+            <EmptyState
+              message={t`A project keeps the budget, tasks, time and parts of a restoration or a build.`}
+            >
+              <Button label={t`Start a project`} icon="add" onPress={add} />
+            </EmptyState>
+          )
+        }
+      />
+      <SyncLine />
+    </Screen>
+  );
+}
+
+export const AssetProjectsView = withAssetFile<{ file: AssetFile }>(ProjectsView);

@@ -1,0 +1,149 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import { moveTask, taskKind, type Task } from "@restoration/core/projects/task";
+import { nextSortOrder } from "@restoration/core/records/kind";
+import { create, edit } from "@restoration/core/records/ops";
+import { useState, type ReactElement } from "react";
+import { Pressable, type ViewStyle } from "react-native";
+import { Column } from "../../components/Box";
+import { Card } from "../../components/Card";
+import { Tick } from "../../components/CheckRow";
+import { Composer } from "../../components/Composer";
+import { EmptyState } from "../../components/EmptyState";
+import { gestureKit } from "../../components/gestureKit";
+import { Icon } from "../../components/Icon";
+import { AboveKeyboard } from "../../components/keyboard";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { withProjectFile } from "../../components/withFile";
+import { SPACE, TAP_SIZE } from "../../constants/theme";
+import { attempt, showMenu } from "../../hooks/prompts";
+import { useToday } from "../../hooks/useToday";
+import { useChange } from "../../hooks/useWorkspace";
+import { dotted, formatNearDay } from "../../utils/format";
+import { taskStatusLabel } from "../../utils/projectWords";
+import { ProjectScreen } from "./ProjectScreen";
+import { useProjectNames } from "./useProjectNames";
+
+const SQUARE: ViewStyle = {
+  width: TAP_SIZE,
+  minHeight: TAP_SIZE,
+  alignItems: "center",
+  justifyContent: "center",
+};
+// Without this, a browser takes a drag on the handle for a scroll.
+const HANDLE = { ...SQUARE, alignSelf: "stretch", touchAction: "none" } as ViewStyle;
+
+interface RowProps {
+  task: Task;
+  assignee: string | null;
+  onDrag: () => void;
+  onMove: (by: number) => unknown;
+}
+
+function TaskRow({ task, assignee, onDrag, onMove }: RowProps): ReactElement {
+  const navigation = useNavigation();
+  const change = useChange();
+  const today = useToday();
+  const { title, status, dueDate } = task;
+  const isDone = status === "done";
+  const isLate = !isDone && !!dueDate && dueDate < today;
+  const date = dueDate && formatNearDay(dueDate, today);
+  const menu = (): void =>
+    showMenu(title, [
+      { label: t`Move up`, icon: "arrow-up", onPress: () => onMove(-1) },
+      { label: t`Move down`, icon: "arrow-down", onPress: () => onMove(1) },
+    ]);
+  return (
+    <Card style={{ flexDirection: "row", alignItems: "center", marginBottom: SPACE.small }}>
+      <Touchable
+        role="checkbox"
+        aria-label={t`${title} is done`}
+        aria-checked={isDone}
+        style={SQUARE}
+        onPress={() => change(() => edit(taskKind, task, { status: isDone ? "todo" : "done" }))}
+      >
+        <Tick isChecked={isDone} />
+      </Touchable>
+      <Touchable
+        style={{ flex: 1, paddingVertical: SPACE.medium }}
+        onPress={() =>
+          navigation.navigate("TaskEdit", { projectId: task.record.projectId ?? "", taskId: task.id })
+        }
+        onHold={menu}
+      >
+        <Text variant="strong" colour={isDone ? "meta" : "text"}>
+          {title}
+        </Text>
+        <Text variant="small" colour={isLate ? "dangerText" : "meta"}>
+          {dotted(taskStatusLabel(status), date && (isLate ? t`was due ${date}` : t`due ${date}`), assignee)}
+        </Text>
+      </Touchable>
+      <Pressable
+        role="button"
+        aria-label={t`Reorder ${title}`}
+        style={HANDLE}
+        onPressIn={onDrag}
+        onAccessibilityTap={menu}
+      >
+        <Icon name="reorder-three" size={24} colour="meta" />
+      </Pressable>
+    </Card>
+  );
+}
+
+function Tasks({ file }: { file: ProjectFile }): ReactElement {
+  const { project, tasks } = file;
+  const kit = gestureKit.useExports();
+  const change = useChange();
+  const { personOf } = useProjectNames(file);
+  // A dropped row stays where it fell for the moment that storing it takes.
+  const [dropped, setDropped] = useState<Task[]>();
+  const move = (from: number, to: number): Promise<void> => change(() => moveTask(tasks, from, to));
+  const add = (title: string): Promise<void> =>
+    change(({ newId }) => [
+      create(taskKind, newId(), project.record, { title, sortOrder: nextSortOrder(tasks) }),
+    ]);
+  return (
+    <ProjectScreen file={file}>
+      <AboveKeyboard>
+        <Column fills>
+          {!tasks.length && <EmptyState message={t`No tasks yet. Write the first one below.`} />}
+          {kit && tasks.length > 0 && (
+            <kit.GestureHandlerRootView style={{ flex: 1 }}>
+              <kit.DraggableFlatList
+                data={dropped ?? tasks}
+                keyExtractor={({ id }) => id}
+                containerStyle={{ flex: 1 }}
+                contentContainerStyle={{ padding: SPACE.gutter }}
+                keyboardShouldPersistTaps="handled"
+                onDragEnd={async ({ data, from, to }) => {
+                  setDropped(data);
+                  await attempt(() => move(from, to));
+                  setTimeout(setDropped);
+                }}
+                renderItem={({ item, drag }) => (
+                  <TaskRow
+                    task={item}
+                    assignee={item.assigneeId && personOf(item.assigneeId)}
+                    onDrag={drag}
+                    onMove={(by) => move(tasks.indexOf(item), tasks.indexOf(item) + by)}
+                  />
+                )}
+              />
+            </kit.GestureHandlerRootView>
+          )}
+        </Column>
+        <Composer
+          draftName={`${project.id}.task`}
+          placeholder={t`Write a task…`}
+          sendLabel={t`Add task`}
+          onSend={add}
+        />
+      </AboveKeyboard>
+    </ProjectScreen>
+  );
+}
+
+export const TasksView = withProjectFile(Tasks);

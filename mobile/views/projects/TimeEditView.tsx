@@ -1,0 +1,105 @@
+import { t } from "@lingui/core/macro";
+import type { Day } from "@restoration/core/dates/day";
+import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import { MINUTES_IN_DAY, timeEntryKind } from "@restoration/core/projects/timeLog";
+import { remove, save } from "@restoration/core/records/ops";
+import { failsAs } from "@restoration/core/records/problem";
+import type { ReactElement } from "react";
+import * as z from "zod";
+import { Row } from "../../components/Box";
+import { SelectField } from "../../components/form/ChoiceFields";
+import { DateField } from "../../components/form/DateField";
+import { DeleteButton } from "../../components/form/DeleteButton";
+import { FormSheet } from "../../components/form/Form";
+import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
+import { Gone, withProjectFile } from "../../components/withFile";
+import { useDraft } from "../../hooks/useDraft";
+import { useToday } from "../../hooks/useToday";
+import { useChange } from "../../hooks/useWorkspace";
+import {
+  dayInput,
+  dayText,
+  notAfter,
+  numberInput,
+  numberText,
+  required,
+  textInput,
+} from "../../utils/inputs";
+import { useProjectNames } from "./useProjectNames";
+
+const schemaUpTo = (latest: Day) =>
+  z
+    .object({
+      date: required(notAfter(dayInput, latest)),
+      hours: numberInput(z.number()),
+      minutes: numberInput(z.int()),
+      taskId: z.string().nullable(),
+      note: textInput(timeEntryKind.shape.note),
+    })
+    .transform(({ hours, minutes, ...rest }) => ({
+      ...rest,
+      minutes: Math.round((hours ?? 0) * 60) + (minutes ?? 0),
+    }))
+    .refine(({ minutes }) => minutes > 0, { ...failsAs("required"), path: ["hours"] })
+    .refine(({ minutes }) => minutes <= MINUTES_IN_DAY, { ...failsAs("too_large", 24), path: ["hours"] });
+
+function TimeEdit({
+  file,
+  entryId,
+  date,
+}: {
+  file: ProjectFile;
+  entryId?: string;
+  date?: Day;
+}): ReactElement {
+  const change = useChange();
+  const today = useToday();
+  const { personOf, mayChange } = useProjectNames(file);
+  const entry = file.time.find(({ id }) => id === entryId);
+  // Someone in a later time zone may have logged it on what is still tomorrow here.
+  const draft = useDraft(schemaUpTo(entry && entry.date > today ? entry.date : today), {
+    date: dayText(entry?.date ?? date ?? today),
+    hours: numberText(entry && Math.floor(entry.minutes / 60)),
+    minutes: numberText(entry && entry.minutes % 60),
+    taskId: entry?.taskId ?? null,
+    note: entry?.note ?? "",
+  });
+  if (entryId && !entry) return <Gone />;
+  const person = entry ? personOf(entry.authorId) : "";
+  const isLocked = !!entry && !mayChange(entry);
+  return (
+    <FormSheet
+      title={person || t`Add time`}
+      draft={draft}
+      lockedBecause={isLocked ? t`Only ${person} and the project's owner can change this entry.` : undefined}
+      onSave={(fields) =>
+        change((context) =>
+          save(context, timeEntryKind, entry, file.project.record, {
+            ...fields,
+            authorId: entry?.authorId ?? context.userId,
+          }),
+        )
+      }
+    >
+      <Row align="flex-start">
+        <DecimalField name="hours" label={t`Hours`} fills />
+        <WholeNumberField name="minutes" label={t`Minutes`} fills />
+      </Row>
+      <DateField name="date" label={t`Date`} />
+      <SelectField<string | null>
+        name="taskId"
+        label={t`Task`}
+        choices={[
+          { value: null, label: t`No task` },
+          ...file.tasks.map(({ id, title }) => ({ value: id, label: title })),
+        ]}
+      />
+      <TextField name="note" label={t`Note`} />
+      {entry && !isLocked && (
+        <DeleteButton question={t`Delete this entry?`} rule={() => [remove(entry.record)]} />
+      )}
+    </FormSheet>
+  );
+}
+
+export const TimeEditView = withProjectFile(TimeEdit, { frozen: true });
