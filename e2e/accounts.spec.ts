@@ -102,3 +102,20 @@ test("a second tab says that the app is open already", async ({ app, owner, serv
   await second.goto(server.url);
   await expect(second.getByText("open in another tab")).toBeVisible();
 });
+
+test("deleting an account offers the export, asks for the password, and ends every session", async ({
+  app,
+  owner,
+}) => {
+  await app.signIn(owner);
+  await app.tab("Settings");
+  await app.tap("Delete account");
+  await app.sees("Export everything first", "This does not cancel a subscription.");
+  await app.fill({ Password: "not this one" });
+  await app.tap("Delete everything");
+  await app.sees("That password is not right.");
+  await app.fill({ Password: PASSWORD });
+  await app.tap("Delete everything");
+  await app.sees("Your account has been deleted.", "Welcome back");
+  expect((await owner.call("/me")).status).toBe(401);
+});

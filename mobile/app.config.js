@@ -39,6 +39,7 @@ module.exports = {
     ],
     "expo-background-task",
     "expo-font",
+    "expo-iap",
     "expo-localization",
     "expo-sqlite",
   ],

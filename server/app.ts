@@ -7,6 +7,7 @@ import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from "fa
 import { sql } from "kysely";
 import { version } from "../package.json";
 import { addAccountRoutes } from "./accounts/routes";
+import { addComplaintRoutes } from "./complaints/routes";
 import { handleError } from "./http/errors";
 import { serveWebApp } from "./http/webApp";
 import { addMediaRoutes } from "./media/routes";
@@ -69,6 +70,7 @@ export async function buildApp(
       addSyncRoutes(api, services);
       addPlanRoutes(api, services);
       addProjectRoutes(api, services);
+      addComplaintRoutes(api, services);
       await addMediaRoutes(api, services);
     },
     { prefix: "/api" },

@@ -5,6 +5,11 @@ import * as z from "zod";
 const urlWith = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
 
+const serviceAt = (usual: string) =>
+  urlWith(/^https?$/, usual)
+    .transform((url) => url.replace(/\/+$/, ""))
+    .default(usual);
+
 const environment = z.object({
   PORT: z.coerce.number({ error: "must be a port number" }).int().min(0).max(65_535).default(8080),
   HOST: z.string().default("127.0.0.1"),
@@ -22,6 +27,17 @@ const environment = z.object({
       z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must list IP addresses or CIDR ranges")),
     )
     .optional(),
+  APP_ID: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be the app's bundle identifier")
+    .default("app.restorationtracker"),
+  APPLE_KEY_FILE: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_ISSUER_ID: z.string().optional(),
+  APPLE_API_URL: serviceAt("https://api.storekit.apple.com"),
+  GOOGLE_KEY_FILE: z.string().optional(),
+  GOOGLE_API_URL: serviceAt("https://androidpublisher.googleapis.com"),
+  COMPLAINTS_URL: serviceAt("https://api.nhtsa.gov"),
 });
 
 export type Settings = z.output<typeof environment> & {

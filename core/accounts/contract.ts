@@ -7,7 +7,7 @@ export const RESEND_WAIT_SECONDS = 30;
 
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const newPassword = z.string().min(8).max(256);
-export const givenPassword = z
+const givenPassword = z
   .string()
   .max(256)
   .refine((text) => text !== "", failsAs("required"));
@@ -21,6 +21,7 @@ export const signInRequest = z.object({ email, password: givenPassword });
 export const verifyRequest = z.object({ code });
 export const forgotRequest = z.object({ email });
 export const resetRequest = z.object({ email, code, password: newPassword });
+export const deleteAccountRequest = z.object({ password: givenPassword });
 export type Credentials = z.output<typeof signInRequest>;
 export type ResetRequest = z.output<typeof resetRequest>;
 

@@ -1,9 +1,10 @@
 import { t } from "@lingui/core/macro";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import type { HomeTabs as Tabs } from "../constants/routes";
 import { readDueCount } from "../data/queries/due";
 import { useRead } from "../hooks/useRecords";
+import { useStoreBilling } from "../hooks/useStoreBilling";
 import { useToday } from "../hooks/useToday";
 import { CollectionView } from "../views/collection/CollectionView";
 import { later } from "./laterScreens";
@@ -18,6 +19,8 @@ const LARGEST_BADGE = 99;
 
 export function HomeTabs(): ReactElement {
   useNotifications();
+  const billing = useStoreBilling();
+  useEffect(() => billing?.watch(), [billing]);
   const today = useToday();
   const due = useRead(["dueCount", today], (sql) => readDueCount(sql, today)) ?? 0;
   const badge = due > 0 && {

@@ -3,6 +3,7 @@ export { SignInView, SignUpView } from "../views/welcome/CredentialsView";
 export { VerifyView } from "../views/welcome/VerifyView";
 
 export { AssetEditView, AssetNewView } from "../views/asset/AssetEditView";
+export { ComplaintsView } from "../views/asset/ComplaintsView";
 export { FactEditView } from "../views/asset/FactEditView";
 export { InfoView } from "../views/asset/InfoView";
 export { EntryEditView } from "../views/logbook/EntryEditView";
@@ -44,6 +45,7 @@ export { TasksView } from "../views/projects/TasksView";
 export { TimeEditView } from "../views/projects/TimeEditView";
 export { TimeView } from "../views/projects/TimeView";
 
+export { DeleteAccountView } from "../views/settings/DeleteAccountView";
 export { NotSavedView } from "../views/settings/NotSavedView";
 export { PlanView } from "../views/plan/PlanView";
 export { RemindersView } from "../views/settings/RemindersView";

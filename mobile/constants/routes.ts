@@ -31,6 +31,7 @@ export type Routes = {
   EntryEdit: OfAsset<{ entryId?: string; type?: EntryType; activityId?: string }>;
   Paper: { paperId: string };
   Dossier: OfAsset;
+  Complaints: OfAsset;
   InsuranceSchedule: undefined;
   ImportAssets: undefined;
   ImportHistory: OfAsset;
@@ -61,6 +62,7 @@ export type Routes = {
   VendorEdit: { vendorId: string } | undefined;
 
   Plan: undefined;
+  DeleteAccount: undefined;
   NotSaved: undefined;
   Reminders: undefined;
   StandardLists: { type?: AssetType } | undefined;

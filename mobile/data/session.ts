@@ -111,7 +111,7 @@ export async function verifyEmail(code: string): Promise<void> {
 }
 
 /** Leaves nothing of the user on this phone. */
-export async function clearPhone(): Promise<void> {
+async function clearPhone(): Promise<void> {
   const session = useSession.getState();
   await leave({ isEnded: false });
   if (session.phase !== "ready") return;
@@ -120,6 +120,11 @@ export async function clearPhone(): Promise<void> {
   deviceStorage.removeAll(id);
   await session.workspace.cabinet.files.removeAll();
   await deleteUserDatabase(id);
+}
+
+export async function deleteAccount(password: string): Promise<void> {
+  await api.deleteAccount(password);
+  await clearPhone();
 }
 
 export async function signOut(): Promise<void> {

@@ -1,4 +1,5 @@
 // All that one signed-in user has on this phone, and the background work that keeps it current.
+import type { Receipt } from "@restoration/core/plans/entitlement";
 import type { Op } from "@restoration/core/records/ops";
 import { createStore } from "zustand/vanilla";
 import { ApiFailure, type Api } from "../services/api/client";
@@ -11,6 +12,7 @@ import { backoffAfter, Repeater } from "./repeater";
 import { commit } from "./store/changes";
 import { waitingIn } from "./store/outbox";
 import type { RecordStore } from "./store/recordStore";
+import { storeSubscription } from "./sync/replies";
 import { syncRecords } from "./sync/syncRecords";
 
 export interface WorkspaceOptions {
@@ -88,6 +90,9 @@ export class Workspace {
       this.followUp();
     }
   }
+
+  readonly recordReceipt = async (receipt: Receipt): Promise<void> =>
+    storeSubscription(this.store, await this.options.api.recordPurchase(receipt));
 
   async askToNotify(): Promise<void> {
     await this.options.scheduler.requestPermission();

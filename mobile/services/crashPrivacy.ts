@@ -4,8 +4,11 @@ import type { Event } from "@bugsnag/expo";
 export function keepOnlyTheFault(event: Event, userId: string | null): void {
   // A message can quote anything that the user typed, and so can a stack line that was parsed out of one.
   for (const error of event.errors) {
+    const { errorMessage, stacktrace } = error;
     error.errorMessage = "";
-    error.stacktrace = error.stacktrace.filter(({ lineNumber }) => lineNumber !== undefined);
+    error.stacktrace = stacktrace.filter(
+      ({ lineNumber, file }) => lineNumber !== undefined && !errorMessage.includes(file),
+    );
   }
   event.setUser(userId ?? undefined);
   event.device = {};

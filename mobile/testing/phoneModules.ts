@@ -15,6 +15,7 @@ jest.mock("react-native-mmkv", () => {
     createMMKV: () => ({ getString: (key) => held.get(key), set: (key, value) => held.set(key, value) }),
   };
 });
+jest.mock("expo-iap", () => require("./fakeIap"));
 jest.mock("expo-notifications", () => require("./fakeNotifications"));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-US", currencyCode: "USD", regionCode: "US" }],

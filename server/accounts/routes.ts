@@ -1,5 +1,6 @@
 import {
   account,
+  deleteAccountRequest,
   forgotRequest,
   RESEND_WAIT_SECONDS,
   resetRequest,
@@ -10,12 +11,13 @@ import {
 } from "@restoration/core/accounts/contract";
 import type { FastifyRequest } from "fastify";
 import type { Api } from "../http/api";
-import { ApiError } from "../http/errors";
+import { ApiError, logFault } from "../http/errors";
 import { countTry } from "../http/throttle";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { CODE_LIFE_MS, redeemCode, sendCode } from "./codes";
-import { endSession, signedIn, startSession } from "./sessions";
+import { deleteAccount, finishDeletions } from "./deletion";
+import { endSession, signedIn, startSession, verified } from "./sessions";
 import { checkPassword, createUser, finishReset, markVerified, startReset } from "./users";
 
 export function addAccountRoutes(api: Api, services: Services): void {
@@ -63,6 +65,19 @@ export function addAccountRoutes(api: Api, services: Services): void {
     await endSession(services, request);
     return {};
   });
+
+  api.post(
+    "/account/delete",
+    { onRequest: verified(services), schema: { body: deleteAccountRequest } },
+    async (request) => {
+      const { user, body, ip } = request;
+      await checkPassword(services, { email: user.email, password: body.password }, ip);
+      await deleteAccount(services, user);
+      // The account is gone either way, and what is left is tried again every hour.
+      await finishDeletions(services).catch((error: unknown) => logFault(request.log, error));
+      return {};
+    },
+  );
 
   api.get("/me", { ...withSession, schema: { response: { 200: account } } }, async ({ user }) => ({
     id: user.id,

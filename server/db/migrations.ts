@@ -39,6 +39,8 @@ const STATEMENTS: Record<string, string[]> = {
     `create index memberships_by_user on memberships (user_id)`,
     `create index memberships_by_email on memberships (email)`,
     `create index memberships_by_owner on memberships (owner_id)`,
+    `create table departures (id text primary key, email text not null)`,
+    `create table complaints (key text primary key, expires_at bigint not null, body text not null)`,
   ],
 };
 

@@ -58,6 +58,9 @@ export interface Tables {
     user_id: string | null;
     state: Member["state"];
   };
+  /** Deleted accounts whose files, and work in other people's projects, are still to be removed. */
+  departures: Pick<UserRow, "id" | "email">;
+  complaints: { key: string; expires_at: number; body: string };
   /** What became of each change, so that a resend has no second effect. */
   outcomes: { user_id: string; change_id: string; refusal: string | null };
 }

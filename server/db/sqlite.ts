@@ -2,6 +2,7 @@
 import Sqlite from "better-sqlite3";
 import {
   CompiledQuery,
+  sql,
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
@@ -10,6 +11,7 @@ import {
 } from "kysely";
 import { mkdirSync } from "node:fs";
 import path from "node:path";
+import type { Database } from "./schema";
 
 export const databaseFileOf = (dataDir: string): string => path.join(dataDir, "tracker.sqlite");
 
@@ -33,6 +35,11 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
+}
+
+/** Deleted rows are overwritten in the database, but stay in its log until that is emptied. */
+export async function forgetDeleted(db: Database): Promise<void> {
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
 
 export function sqliteDialect(dataDir: string): Dialect {

@@ -1,6 +1,6 @@
 // Every failure leaves as {code, message}.
 import { problemOf } from "@restoration/core/records/problem";
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import type * as z from "zod";
 import { problemText } from "./problemText";
@@ -41,10 +41,12 @@ function asApiError(error: FastifyError): ApiError {
   return new ApiError(500, "server_error", "Something went wrong on the server.", error);
 }
 
+/** Only the stack is logged: a database error's other properties can quote the row. */
+export const logFault = (log: FastifyBaseLogger, cause: unknown, code = "server_error"): void =>
+  log.error({ code }, cause instanceof Error ? cause.stack : undefined);
+
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, cause } = asApiError(error);
-  // Only the stack is logged: a database error's other properties can quote the row.
-  if (status >= 500)
-    request.log.error({ code, cause: cause instanceof Error ? cause.stack : undefined }, message);
+  if (status >= 500) logFault(request.log, cause, code);
   void reply.status(status).send({ code, message });
 }

@@ -12,6 +12,8 @@ const LIMITS = {
   passwordForAccount: { tries: 100, window: HOUR },
   codesForAccount: { tries: 12, window: 24 * HOUR },
   invitationsFromAccount: { tries: 30, window: 24 * HOUR },
+  receiptsFromAccount: { tries: 30, window: HOUR },
+  lookUpsFromAccount: { tries: 60, window: HOUR },
   accountCallsFromAddress: { tries: 120, window: HOUR },
 };
 type Limit = keyof typeof LIMITS;

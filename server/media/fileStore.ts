@@ -21,6 +21,10 @@ export class FileStore {
     return open(this.pathOf(ownerId, key, size));
   }
 
+  removeOwner(ownerId: string): Promise<void> {
+    return rm(path.join(this.root, ownerId), { recursive: true, force: true, maxRetries: 3 });
+  }
+
   async remove(ownerId: string, key: string): Promise<void> {
     for (const size of ["full", "thumbnail"] as const)
       await rm(this.pathOf(ownerId, key, size), { force: true });

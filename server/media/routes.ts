@@ -5,7 +5,7 @@ import { verified } from "../accounts/sessions";
 import type { Api } from "../http/api";
 import { ApiError } from "../http/errors";
 import type { Services } from "../services";
-import { Ledger } from "../sync/ledger";
+import { Ledger, OwnerGoneError } from "../sync/ledger";
 import { findAttachment, noSuchFile } from "./access";
 import { fileError, inspectUpload } from "./inspect";
 
@@ -44,6 +44,9 @@ export async function addMediaRoutes(api: Api, services: Services): Promise<void
         if (!record || record.deleted) return false;
         await ledger.edit(record, { storageKey: id });
         return true;
+      }).catch(async (error: unknown) => {
+        if (error instanceof OwnerGoneError) await files.removeOwner(ownerId);
+        throw error;
       });
       if (isKept) return { storageKey: id };
       await files.remove(ownerId, id);

@@ -3,7 +3,8 @@ import { subscription } from "@restoration/core/plans/plan";
 import { verified } from "../accounts/sessions";
 import type { Api } from "../http/api";
 import type { Services } from "../services";
-import { recordPurchase, subscriptionOf } from "./subscriptions";
+import { recordPurchase } from "./purchases";
+import { subscriptionOf } from "./subscriptions";
 
 export function addPlanRoutes(api: Api, services: Services): void {
   api.post(

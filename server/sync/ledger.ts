@@ -37,6 +37,9 @@ function holderOf({ kind, fields }: StoredRecord): string | null {
   return typeof holder === "string" ? holder : null;
 }
 
+/** The account was deleted while a request was under way. Its retry is refused in the usual way. */
+export class OwnerGoneError extends Error {}
+
 export class Ledger {
   private readonly known = new Map<string, StoredRecord | "foreign" | undefined>();
   private readonly unsaved = new Map<string, StoredRecord>();
@@ -59,8 +62,7 @@ export class Ledger {
         .where("id", "=", ownerId)
         .returning("counter")
         .executeTakeFirst();
-      // The retry is then refused, as that of a deleted account or of a removed contributor.
-      if (!owner) throw new Error("The account was deleted while it was being written to.");
+      if (!owner) throw new OwnerGoneError();
       const ledger = new Ledger(trx, ownerId, owner.counter, services.now);
       const result = await work(ledger);
       await ledger.save();

@@ -28,10 +28,9 @@ export async function startTestServer({ local = true, env = {}, keepsMailer = fa
     SMTP_URL: "smtp://127.0.0.1:1",
     ...env,
   };
-  const services = await openServices(readSettings(given, local));
-  const mails = [];
   let skew = 0;
-  services.now = () => Date.now() + skew;
+  const services = await openServices(readSettings(given, local), () => Date.now() + skew);
+  const mails = [];
   if (!keepsMailer)
     services.mailer = { send: async (mail) => void mails.push(mail), check: async () => undefined };
   const app = await buildApp(services);

@@ -1,5 +1,6 @@
 // The server's API. A failure is always an ApiFailure.
 import type { Account, Credentials, ResetRequest } from "@restoration/core/accounts/contract";
+import type { Complaint, Vehicle } from "@restoration/core/complaints/contract";
 import type { Receipt } from "@restoration/core/plans/entitlement";
 import type { Subscription } from "@restoration/core/plans/plan";
 import type { PullReply, PullRequest, PushReply, PushRequest } from "@restoration/core/sync/contract";
@@ -71,6 +72,8 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
     pull: (request: PullRequest) => post<PullReply>("/sync/pull", request),
     invite: (projectId: string, email: string) => post(`/projects/${projectId}/invite`, { email }),
     removeMember: (memberId: string) => post(`/members/${memberId}/remove`),
+    deleteAccount: (password: string) => post("/account/delete", { password }),
+    complaints: (vehicle: Vehicle) => post<{ complaints: Complaint[] }>("/complaints", vehicle),
     recordPurchase: (receipt: Receipt) => post<Subscription>("/subscription", receipt),
     upload: (id: string, part: UploadPart) => {
       const data = new FormData();

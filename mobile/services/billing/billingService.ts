@@ -1,10 +1,8 @@
 // How plans are bought. The server, not the phone, decides what a receipt is worth.
-import type { Receipt } from "@restoration/core/plans/entitlement";
-import type { PaidPlan, Period, Subscription } from "@restoration/core/plans/plan";
+import type { Product, Receipt } from "@restoration/core/plans/entitlement";
+import type { PaidPlan, Period } from "@restoration/core/plans/plan";
 
-export interface PlanOffer {
-  plan: PaidPlan;
-  period: Period;
+export interface PlanOffer extends Product {
   /** As the store writes it. Null when nothing is charged. */
   price: string | null;
 }
@@ -12,7 +10,13 @@ export interface PlanOffer {
 export type PurchaseOutcome = "purchased" | "cancelled" | "failed" | "pending";
 
 /** Hands a receipt to the server. A purchase counts only once this has succeeded. */
-export type RecordReceipt = (receipt: Receipt) => Promise<Subscription>;
+export type RecordReceipt = (receipt: Receipt) => Promise<void>;
+
+export interface StoreAccount {
+  userId: string;
+  hasHadTrial: () => boolean;
+  record: RecordReceipt;
+}
 
 export interface BillingService {
   listPlans(): Promise<PlanOffer[]>;

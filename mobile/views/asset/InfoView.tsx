@@ -3,6 +3,7 @@ import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { describeAsset } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { hasComplaints } from "@restoration/core/complaints/contract";
 import { timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
 import { isLaidUp } from "@restoration/core/maintenance/job";
 import type { ReactElement } from "react";
@@ -18,6 +19,7 @@ import { withAssetFile } from "../../components/withFile";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
+import { useIsOnline } from "../../services/network";
 import { conditionLabel, typeLabel } from "../../utils/assetWords";
 import { dotted, formatTotals } from "../../utils/format";
 import { ArchivedBanner } from "./ArchivedBanner";
@@ -32,6 +34,7 @@ function Info({ file }: { file: AssetFile }): ReactElement {
   const goBack = useGoBack();
   const actions = useAssetActions();
   const today = useToday();
+  const isOnline = useIsOnline();
   const upkeep = formatTotals(upkeepCost(entries));
   const logged = plural(timelineOf(entries).length, {
     0: "Service, value, awards and history",
@@ -70,6 +73,14 @@ function Info({ file }: { file: AssetFile }): ReactElement {
             detail={t`A PDF for a buyer, a judge or an insurer`}
             onPress={() => navigation.navigate("Dossier", { assetId })}
           />
+          {hasComplaints(asset.type) && (
+            <ListRow
+              label={t`Safety complaints`}
+              icon="warning"
+              detail={isOnline ? undefined : t`Needs connection`}
+              onPress={() => navigation.navigate("Complaints", { assetId })}
+            />
+          )}
         </Rows>
         <IdentitySection file={file} />
         <TitleSection file={file} />

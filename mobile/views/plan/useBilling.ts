@@ -1,10 +1,11 @@
 // The store that this server takes purchases from.
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
-import { storeSubscription } from "../../data/sync/replies";
+
 import { showMenu, showToast } from "../../hooks/prompts";
+import { useStoreBilling } from "../../hooks/useStoreBilling";
 import { useSubscription, useWorkspace } from "../../hooks/useWorkspace";
-import type { BillingService, PurchaseOutcome, RecordReceipt } from "../../services/billing/billingService";
+import type { BillingService, PurchaseOutcome } from "../../services/billing/billingService";
 import { LocalBilling } from "../../services/billing/localBilling";
 
 function manageSimulation(billing: LocalBilling): void {
@@ -29,17 +30,15 @@ function manageSimulation(billing: LocalBilling): void {
 
 /** Null where nothing can be bought. */
 export function useBilling(): BillingService | null {
-  const { store, options } = useWorkspace();
+  const { recordReceipt } = useWorkspace();
   const subscription = useSubscription();
-  const [billing] = useState(() => {
-    const record: RecordReceipt = async (receipt) => {
-      const recorded = await options.api.recordPurchase(receipt);
-      await storeSubscription(store, recorded);
-      return recorded;
-    };
-    if (!subscription.simulated) return null;
-    const local: LocalBilling = new LocalBilling(record, async () => manageSimulation(local), subscription);
+  const [simulation] = useState(() => {
+    const local: LocalBilling = new LocalBilling(
+      recordReceipt,
+      async () => manageSimulation(local),
+      subscription,
+    );
     return local;
   });
-  return billing;
+  return useStoreBilling() ?? (subscription.simulated ? simulation : null);
 }

@@ -124,6 +124,12 @@ export function SettingsView(): ReactElement {
               onPress={() => navigation.navigate("Plan")}
             />
             <ListRow label={t`Sign out`} icon="log-out" detail={email} mark={null} onPress={confirmSignOut} />
+            <ListRow
+              label={t`Delete account`}
+              icon="trash"
+              colour="dangerText"
+              onPress={() => navigation.navigate("DeleteAccount")}
+            />
           </Rows>
         </Section>
         <Text variant="small" align="center">{t`Restoration Tracker ${version}`}</Text>

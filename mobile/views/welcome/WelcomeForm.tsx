@@ -78,7 +78,15 @@ export const CodeField = ({ submits }: { submits?: boolean }): ReactElement => (
   />
 );
 
-export const PasswordField = ({ label, isNew }: { label: string; isNew: boolean }): ReactElement => (
+export const PasswordField = ({
+  label,
+  isNew,
+  submits = true,
+}: {
+  label: string;
+  isNew: boolean;
+  submits?: boolean;
+}): ReactElement => (
   <TextField
     name="password"
     label={label}
@@ -86,6 +94,6 @@ export const PasswordField = ({ label, isNew }: { label: string; isNew: boolean 
     secureTextEntry
     autoCapitalize="none"
     autoComplete={isNew ? "new-password" : "current-password"}
-    submits
+    submits={submits}
   />
 );

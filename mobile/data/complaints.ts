@@ -1,0 +1,16 @@
+// Safety complaints, with the last answer kept for when there is no signal.
+import type { Complaint, Vehicle } from "@restoration/core/complaints/contract";
+import type { SqlDriver } from "../services/database/sqlDriver";
+import { readMeta, writeMeta } from "./store/sql";
+import type { Workspace } from "./workspace";
+
+const keyOf = ({ year, make, model }: Vehicle): string => `complaints ${year} ${make} ${model}`;
+
+export const readSavedComplaints = async (sql: SqlDriver, vehicle: Vehicle): Promise<Complaint[]> =>
+  (await readMeta<Complaint[]>(sql, keyOf(vehicle))) ?? [];
+
+export async function fetchComplaints({ store, options }: Workspace, vehicle: Vehicle): Promise<Complaint[]> {
+  const { complaints } = await options.api.complaints(vehicle);
+  await store.use((sql) => writeMeta(sql, keyOf(vehicle), complaints));
+  return complaints;
+}

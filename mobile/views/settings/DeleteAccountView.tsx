@@ -1,0 +1,52 @@
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import { deleteAccountRequest } from "@restoration/core/accounts/contract";
+import type { ReactElement } from "react";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { FormScreen } from "../../components/form/Form";
+import { Text } from "../../components/Text";
+import { deleteAccount, useUser } from "../../data/session";
+import { showToast } from "../../hooks/prompts";
+import { useDraft } from "../../hooks/useDraft";
+import { ApiFailure } from "../../services/api/client";
+import { PasswordField } from "../welcome/WelcomeForm";
+
+export function DeleteAccountView(): ReactElement {
+  const navigation = useNavigation();
+  const { email } = useUser();
+  const draft = useDraft(deleteAccountRequest, { password: "" });
+  const onSave = async ({ password }: { password: string }): Promise<() => void> => {
+    try {
+      await deleteAccount(password);
+      showToast(t`Your account has been deleted.`);
+    } catch (error) {
+      if (!(error instanceof ApiFailure && error.code === "wrong_password")) throw error;
+      draft.setError("password", { type: "server", message: t`That password is not right.` });
+    }
+    // The session decides which screen comes next.
+    return () => undefined;
+  };
+  return (
+    <FormScreen
+      title={t`Delete account`}
+      draft={draft}
+      onSave={onSave}
+      saveLabel={t`Delete everything`}
+      isDestructive
+    >
+      <Text>{t`This deletes ${email} with every asset, project, photo and paper, and your time, notes and photos in other people's projects. It cannot be undone.`}</Text>
+      <Button
+        label={t`Export everything first`}
+        icon="share-outline"
+        onPress={() => navigation.navigate("Export")}
+      />
+      <Banner
+        tone="warning"
+        icon="card"
+        message={t`This does not cancel a subscription. Cancel it in the App Store or Google Play, or you will still be charged.`}
+      />
+      <PasswordField label={t`Password`} isNew={false} submits={false} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,61 @@
+// Deleting an account. Its own rows go at once; a note of what is left to do survives a crash.
+import { memberKind } from "@restoration/core/projects/sharing";
+import { remove } from "@restoration/core/records/ops";
+import type { UserRow } from "../db/schema";
+import { forgetDeleted } from "../db/sqlite";
+import type { Services } from "../services";
+import { Ledger, OwnerGoneError, recordOf } from "../sync/ledger";
+
+type User = Pick<UserRow, "id" | "email">;
+
+/** Their time, notes and photos go, and their tasks are unassigned. */
+async function leaveProject(ledger: Ledger, projectId: string, user: User): Promise<void> {
+  const rows = await ledger.trx
+    .selectFrom("records")
+    .select("body")
+    .where((row) => row.and({ project_id: projectId, deleted: 0 }))
+    .execute();
+  const records = rows.map(recordOf);
+  await ledger.load(records.map(({ id }) => id));
+  for (const record of records) {
+    const { authorId, assigneeId, email } = record.fields;
+    if (authorId === user.id || (record.kind === memberKind.name && email === user.email))
+      await ledger.apply(remove(record));
+    else if (assigneeId === user.id) await ledger.edit(record, { assigneeId: null });
+  }
+}
+
+/** Safe to run at any time, and by several processes at once. */
+export async function finishDeletions(services: Services): Promise<void> {
+  const { db, files } = services;
+  const departed = await db.selectFrom("departures").selectAll().execute();
+  for (const user of departed) {
+    const joined = await db
+      .selectFrom("memberships")
+      .select(["owner_id", "project_id"])
+      .where("email", "=", user.email)
+      .execute();
+    for (const { owner_id, project_id } of joined) {
+      await Ledger.use(services, owner_id, (ledger) => leaveProject(ledger, project_id, user)).catch(
+        (error: unknown) => {
+          if (!(error instanceof OwnerGoneError)) throw error;
+        },
+      );
+    }
+    await files.removeOwner(user.id);
+    await db.deleteFrom("departures").where("id", "=", user.id).execute();
+  }
+  if (departed.length && !services.settings.DATABASE_URL) await forgetDeleted(db);
+}
+
+/** Sessions, records and the subscription go with the user's row. */
+export async function deleteAccount({ db }: Services, { id, email }: User): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await trx
+      .insertInto("departures")
+      .values({ id, email })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await trx.deleteFrom("users").where("id", "=", id).execute();
+  });
+}

@@ -1,0 +1,97 @@
+// Records a purchase. The server believes the store, never the phone.
+import { productNamed, TRIAL_MS, type Receipt } from "@restoration/core/plans/entitlement";
+import type { SubscriptionRow } from "../db/schema";
+import { ApiError } from "../http/errors";
+import { countTry } from "../http/throttle";
+import type { Services } from "../services";
+import { storeUnavailable } from "./store";
+import { findSubscription, isSomeoneElses } from "./subscriptions";
+
+type Terms = Omit<SubscriptionRow, "user_id" | "store" | "checked_at">;
+
+const anotherAccounts = (): ApiError =>
+  new ApiError(409, "purchase_taken", "That purchase belongs to another account.");
+
+function simulatedTerms(
+  { settings, now }: Services,
+  userId: string,
+  receipt: Receipt & { store: "simulated" },
+  held?: SubscriptionRow,
+): Terms {
+  if (!settings.local)
+    throw new ApiError(403, "simulated_purchase", "This server takes no simulated purchases.");
+  const { plan, period, expired } = receipt;
+  const trial_ends_at = held?.trial_ends_at ?? now() + TRIAL_MS;
+  return {
+    purchase_id: userId,
+    plan,
+    period,
+    state: expired ? "expired" : "active",
+    renews_at: null,
+    trial_ends_at,
+  };
+}
+
+/** Null if the purchase changes nothing. */
+async function storeTerms(
+  services: Services,
+  userId: string,
+  receipt: Exclude<Receipt, { store: "simulated" }>,
+  held?: SubscriptionRow,
+): Promise<Terms | null> {
+  const { db, stores, now } = services;
+  const store = stores[receipt.store];
+  if (!store) throw storeUnavailable(new Error(`The server has no key for the ${receipt.store} store.`));
+  await countTry(services, "receiptsFromAccount", userId);
+  const purchase = await store(receipt.purchaseId).catch((error: unknown) =>
+    Promise.reject(storeUnavailable(error)),
+  );
+  const product = purchase && productNamed(purchase.productId);
+  if (!purchase || !product) throw new ApiError(400, "purchase_unknown", "The store knows no such purchase.");
+  const { purchaseId, replaces, state, isTrial, expiresAt } = purchase;
+  if (state === "pending")
+    throw new ApiError(409, "purchase_pending", "The purchase has not been paid for yet.");
+  if (await isSomeoneElses(db, userId, purchase)) throw anotherAccounts();
+
+  const continuesHeld = [purchaseId, replaces].includes(held?.purchase_id ?? "");
+  if (state === "expired" && !continuesHeld) return null;
+  if (isTrial && held && held.store !== "simulated" && !continuesHeld) {
+    throw new ApiError(409, "second_trial", "This account has had its free trial.");
+  }
+  if (purchase.accountId === userId) {
+    // One Apple account keeps its purchase id when it subscribes again for another of ours.
+    await db
+      .updateTable("subscriptions")
+      .set((row) => ({ state: "expired", store: "released", purchase_id: row.ref("user_id") }))
+      .where((row) => row.and({ store: receipt.store, purchase_id: purchaseId }))
+      .where("user_id", "!=", userId)
+      .execute();
+  }
+  const firstTrialEnd = isTrial ? Math.min(expiresAt ?? Infinity, now() + TRIAL_MS) : now();
+  const trial_ends_at = (held?.store !== "simulated" && held?.trial_ends_at) || firstTrialEnd;
+  return { purchase_id: purchaseId, ...product, state, renews_at: expiresAt, trial_ends_at };
+}
+
+export async function recordPurchase(services: Services, userId: string, receipt: Receipt): Promise<void> {
+  const held = await findSubscription(services.db, userId);
+  const terms =
+    receipt.store === "simulated"
+      ? simulatedTerms(services, userId, receipt, held)
+      : await storeTerms(services, userId, receipt, held);
+  if (!terms) return;
+  const row: SubscriptionRow = {
+    ...terms,
+    user_id: userId,
+    store: receipt.store,
+    checked_at: services.now(),
+  };
+  await services.db
+    .insertInto("subscriptions")
+    .values(row)
+    .onConflict((conflict) => conflict.column("user_id").doUpdateSet(row))
+    .execute()
+    // The table allows a purchase to one account, however many ask at once.
+    .catch((error: { code?: string }) =>
+      Promise.reject(/^(SQLITE_CONSTRAINT_UNIQUE|23505)$/.test(error.code ?? "") ? anotherAccounts() : error),
+    );
+}

@@ -1,0 +1,147 @@
+// Loopback stand-ins for the outside services, written from their published contracts.
+import { jwtVerify, UnsecuredJWT } from "jose";
+import { generateKeyPairSync } from "node:crypto";
+import { once } from "node:events";
+import { rmSync, writeFileSync } from "node:fs";
+import { createServer } from "node:http";
+import path from "node:path";
+import { text } from "node:stream/consumers";
+import { scratchFolder } from "./serverProcess";
+
+/** `answer` gives a status and a body, or nothing to leave the caller hanging. */
+async function startStandIn(answer) {
+  const server = createServer(async (request, response) => {
+    const given = await Promise.resolve(answer(new URL(request.url, "http://stand-in"), request)).catch(
+      () => [401, {}],
+    );
+    if (given)
+      response.writeHead(given[0]).end(typeof given[1] === "string" ? given[1] : JSON.stringify(given[1]));
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  const stop = () => void server.close().closeAllConnections();
+  return { url: `http://127.0.0.1:${server.address().port}`, stop };
+}
+
+/** Both stores. They check the server's signatures, and answer from `purchases`. */
+export async function startStores() {
+  const [apple, google] = [
+    generateKeyPairSync("ec", { namedCurve: "P-256" }),
+    generateKeyPairSync("rsa", { modulusLength: 2048 }),
+  ];
+  const stores = { purchases: new Map(), isDown: false, asked: 0 };
+  const { url, stop } = await startStandIn(async ({ pathname }, request) => {
+    const bearer = request.headers.authorization?.slice("Bearer ".length);
+    if (stores.isDown) return [500, "Down"];
+    if (pathname === "/token") {
+      await jwtVerify(new URLSearchParams(await text(request)).get("assertion"), google.publicKey, {
+        audience: `${url}/token`,
+      });
+      return [200, { access_token: "granted", expires_in: 3600 }];
+    }
+    stores.asked++;
+    const held = stores.purchases.get(pathname.split("/").at(-1));
+    if (pathname.startsWith("/inApps/v1/subscriptions/")) {
+      const { payload, protectedHeader } = await jwtVerify(bearer, apple.publicKey, {
+        issuer: "issuer",
+        audience: "appstoreconnect-v1",
+      });
+      if (payload.bid !== "app.restorationtracker" || protectedHeader.kid !== "key") return [401, {}];
+      if (!held) return [404, { errorCode: 4040010 }];
+      const signedTransactionInfo = new UnsecuredJWT({
+        productId: held.productId,
+        originalTransactionId: held.id,
+        expiresDate: held.expiresAt,
+        appAccountToken: held.accountId?.toUpperCase(),
+        offerDiscountType: held.isTrial ? "FREE_TRIAL" : undefined,
+      }).encode();
+      const status = { active: 1, expired: 2, onHold: 3, grace: 4 }[held.state];
+      return [200, { data: [{ lastTransactions: [{ status, signedTransactionInfo }] }] }];
+    }
+    if (
+      bearer !== "granted" ||
+      !pathname.includes("/app.restorationtracker/purchases/subscriptionsv2/tokens/")
+    )
+      return [401, {}];
+    if (!held) return [400, { error: { message: "Invalid Value" } }];
+    const state = { onHold: "ON_HOLD", grace: "IN_GRACE_PERIOD" }[held.state] ?? held.state.toUpperCase();
+    const line = {
+      productId: held.productId,
+      expiryTime: new Date(held.expiresAt).toISOString(),
+      offerPhase: held.isTrial ? { freeTrial: {} } : { basePrice: {} },
+    };
+    return [
+      200,
+      {
+        subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+        linkedPurchaseToken: held.replaces,
+        externalAccountIdentifiers: { obfuscatedExternalAccountId: held.accountId },
+        lineItems: [line],
+      },
+    ];
+  });
+
+  const folder = scratchFolder();
+  const pemOf = ({ privateKey }) => privateKey.export({ type: "pkcs8", format: "pem" });
+  const env = {
+    ...{
+      APPLE_API_URL: url,
+      APPLE_KEY_ID: "key",
+      APPLE_ISSUER_ID: "issuer",
+      APPLE_KEY_FILE: path.join(folder, "apple.p8"),
+    },
+    ...{ GOOGLE_API_URL: url, GOOGLE_KEY_FILE: path.join(folder, "google.json") },
+  };
+  writeFileSync(env.APPLE_KEY_FILE, pemOf(apple));
+  writeFileSync(
+    env.GOOGLE_KEY_FILE,
+    JSON.stringify({
+      client_email: "server@example.com",
+      private_key: pemOf(google),
+      token_uri: `${url}/token`,
+    }),
+  );
+  return Object.assign(stores, { env, stop: () => (stop(), rmSync(folder, { recursive: true })) });
+}
+
+const complaint = (odiNumber, dateComplaintFiled, summary = "The pedal sinks to the floor.") => ({
+  odiNumber,
+  dateComplaintFiled,
+  summary,
+  components: "SERVICE BRAKES",
+});
+const VEHICLES = {
+  FORD: {
+    MUSTANG: [complaint(101, "03/04/2006"), complaint(102, "11/30/2009")],
+    "F-150 SUPER CREW": [complaint(201, "01/02/2007"), complaint(202, "01/03/2007")],
+    "F-150 SUPERCAB": [complaint(202, "01/03/2007")],
+    "F-1500": [complaint(999, "01/01/2007")],
+    EXPLORER: Array.from({ length: 2000 }, (_, index) =>
+      complaint(1000 + index, "05/06/2008", "It stalls. ".repeat(90)),
+    ),
+  },
+  "MERCEDES BENZ": { SL500: [complaint(301, "07/08/2010")] },
+  "MERCEDES-BENZ": { "SL 500": [complaint(302, "07/09/2010")] },
+};
+
+/** The complaint source. The makes "Broken" and "Silent" get an HTML error and no answer. */
+export async function startComplaintSource() {
+  const source = { asked: 0 };
+  const listOf = (results) => [
+    results.length ? 200 : 400,
+    { count: results.length, message: "Results returned successfully", results },
+  ];
+  const standIn = await startStandIn(({ pathname, searchParams }) => {
+    source.asked++;
+    const { make, model, modelYear } = Object.fromEntries(searchParams);
+    if (make === "Broken") return [400, "<html><body>Bad request</body></html>"];
+    if (make === "Silent") return undefined;
+    if (pathname === "/products/vehicle/makes")
+      return listOf(Object.keys(VEHICLES).map((name) => ({ modelYear, make: name })));
+    if (pathname === "/products/vehicle/models")
+      return listOf(
+        Object.keys(VEHICLES[make]).flatMap((name) => Array(2).fill({ modelYear, make, model: name })),
+      );
+    return listOf(VEHICLES[make]?.[model] ?? []);
+  });
+  return Object.assign(source, standIn);
+}
