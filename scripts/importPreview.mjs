@@ -1,5 +1,5 @@
 import { run } from "./lib/run.mjs";
-import { install } from "./lib/setUp.mjs";
+import { installPackages } from "./lib/setUp.mjs";
 
-await install();
+await installPackages();
 run("tsx", ["scripts/printImport.ts", ...process.argv.slice(2)]);

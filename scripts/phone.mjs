@@ -1,8 +1,8 @@
 // Makes a development build for "ios" or "android". It needs Xcode or the Android SDK.
 import { run } from "./lib/run.mjs";
-import { compileWords, install } from "./lib/setUp.mjs";
+import { compileWords, installPackages } from "./lib/setUp.mjs";
 
 const [platform, ...options] = process.argv.slice(2);
-await install();
+await installPackages();
 await compileWords();
 run("expo", [`run:${platform}`, ...options], { cwd: "mobile" });

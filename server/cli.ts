@@ -1,46 +1,46 @@
 // The command line.
-import type { AddressInfo } from "node:net";
-import { fileURLToPath } from "node:url";
+import path from "node:path";
 import { parseArgs } from "node:util";
-import { finishDeletions } from "./accounts/deletion";
-import { buildApp } from "./app";
-import { logFault } from "./http/errors";
-import { openServices } from "./services";
-import { OperatorError, readSettings, type Settings } from "./settings";
+import { backUp } from "./backup/backUp";
+import { restore } from "./backup/restore";
+import { serve } from "./serve";
+import { OperatorError, readSettings } from "./settings";
 
-const HOUR_MS = 3_600_000;
-const USAGE = `Usage: restoration-tracker serve [--local]`;
-
-async function serve(settings: Settings): Promise<void> {
-  const services = await openServices(settings);
-  const webRoot = fileURLToPath(new URL("web", import.meta.url));
-  const app = await buildApp(services, { webRoot, logLevel: settings.local ? "warn" : "info" });
-  const tidy = (): Promise<void> =>
-    finishDeletions(services).catch((error: unknown) => logFault(app.log, error));
-  await tidy();
-  setInterval(tidy, HOUR_MS).unref();
-  app.addHook("onClose", () => services.db.destroy());
-  await app.listen({ port: settings.PORT, host: settings.HOST }).catch((error: Error) => {
-    throw new OperatorError(
-      `Cannot listen on HOST ${settings.HOST}, PORT ${settings.PORT}: ${error.message}`,
-    );
-  });
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void app.close());
-  const host = settings.HOST.includes(":") ? `[${settings.HOST}]` : settings.HOST;
-  console.log(`Ready at http://${host}:${(app.server.address() as AddressInfo).port}`);
-}
+const USAGE = `Usage: restoration-tracker serve [--local]
+       restoration-tracker backup FOLDER
+       restoration-tracker restore FOLDER`;
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({ allowPositionals: true, strict: false });
-  const { local, ...unknown } = values;
-  const [command] = positionals;
+  const { local, help, ...unknown } = values;
+  if (help) return console.log(USAGE);
+  const [command, folder, ...extra] = positionals;
+  if (Object.keys(unknown).length || extra.length) throw new OperatorError(USAGE);
   const settings = readSettings(process.env, local === true);
-  if (Object.keys(unknown).length) throw new OperatorError(USAGE);
-  if (command === "serve") return serve(settings);
-  throw new OperatorError(USAGE);
+  if (command === "serve" && !folder) return serve(settings);
+  if (!folder || (command !== "backup" && command !== "restore")) throw new OperatorError(USAGE);
+  if (settings.DATABASE_URL) {
+    throw new OperatorError(
+      `DATABASE_URL: ${command} is for the embedded database. Use PostgreSQL's own tools.`,
+    );
+  }
+
+  if (command === "restore") {
+    const takenAt = await restore(path.resolve(folder), settings.DATA_DIR);
+    return console.log(
+      `Restored the backup of ${takenAt}. Phones send their later changes when they next sync.`,
+    );
+  }
+  const { copied, missing } = await backUp(settings.DATA_DIR, path.resolve(folder));
+  console.log(`Backed up the database and ${copied} files to ${folder}.`);
+  if (missing.length)
+    throw new OperatorError(
+      `The data folder lacks these files, so the backup does too:\n${missing.join("\n")}`,
+    );
 }
 
 main().catch((error: unknown) => {
-  console.error(error instanceof OperatorError ? error.message : error);
+  const isFileFault = error instanceof Error && "syscall" in error;
+  console.error(error instanceof OperatorError || isFileFault ? error.message : error);
   process.exit(1);
 });

@@ -1,5 +1,5 @@
 // What the routes work with. Tests put in their own clock and mailer.
-import path from "node:path";
+
 import { openDatabase, readEpoch } from "./db/open";
 import type { Database } from "./db/schema";
 import { createMailer, type Mailer } from "./mail/mailer";
@@ -7,7 +7,7 @@ import { FileStore } from "./media/fileStore";
 import { openAppStore } from "./plans/appStore";
 import { openPlayStore } from "./plans/playStore";
 import type { Store } from "./plans/store";
-import type { Settings } from "./settings";
+import { OperatorError, type Settings } from "./settings";
 
 export interface Services {
   settings: Settings;
@@ -20,12 +20,13 @@ export interface Services {
   now: () => number;
 }
 
-export const filesFolderOf = (dataDir: string): string => path.join(dataDir, "files");
-
 export async function openServices(settings: Settings, now = Date.now): Promise<Services> {
   const mailer = createMailer(settings);
   const stores = { apple: openAppStore(settings), google: openPlayStore(settings, now) };
+  const files = new FileStore(settings.DATA_DIR);
+  await files.check().catch((error: Error) => {
+    throw new OperatorError(`DATA_DIR: cannot be written to. ${error.message}`);
+  });
   const db = await openDatabase(settings);
-  const files = new FileStore(filesFolderOf(settings.DATA_DIR));
   return { settings, db, epoch: await readEpoch(db), files, mailer, stores, now };
 }

@@ -30,6 +30,7 @@ export const account = z.object({
   id: z.string(),
   email: z.string(),
   emailVerified: z.boolean(),
+  epoch: z.string(),
   subscription,
 });
 export type Account = z.infer<typeof account>;

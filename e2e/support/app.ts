@@ -17,7 +17,7 @@ export class App {
 
   constructor(
     readonly page,
-    readonly server,
+    public server,
   ) {
     page.on("requestfinished", (request) => this.scripts.push(request.url()));
     page.on("pageerror", (error) => this.errors.push(String(error)));
@@ -108,7 +108,8 @@ export class App {
 
   async signIn({ email }) {
     await this.goto("/");
-    await this.tap("Sign in");
+    await expect(this.button("Sign up")).toBeVisible();
+    if (!(await this.text("Welcome back").isVisible())) await this.tap("Sign in");
     await this.sees("Welcome back");
     await this.fill({ "E-mail": email, Password: PASSWORD });
     await this.tap("Sign in");

@@ -5,7 +5,7 @@ import { create } from "zustand";
 import { SERVER_URL } from "../services/api/address";
 import { createApi } from "../services/api/client";
 import { reportError, tagReports } from "../services/crashReports";
-import { deleteUserDatabase, openUserDatabase } from "../services/database/expoDriver";
+import { openUserDatabase } from "../services/database/expoDriver";
 import { deviceStorage } from "../services/deviceStorage";
 import { openUserFiles } from "../services/files/userFiles";
 import { useIsOnline } from "../services/network";
@@ -15,6 +15,7 @@ import { conditionLabel, typeLabel } from "../utils/assetWords";
 import { wordNotice } from "../utils/noticeWords";
 import { RecordStore } from "./store/recordStore";
 import { storeSubscription } from "./sync/replies";
+import { keepForReturn, settleWhatWasKept, storageIdOf, wipeUser } from "./userStorage";
 import { Workspace } from "./workspace";
 
 type User = Pick<Account, "id" | "email" | "emailVerified">;
@@ -48,7 +49,7 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
   tagReports(user.id);
   try {
     const store = await RecordStore.open({
-      sql: await openUserDatabase(user.id),
+      sql: await openUserDatabase(storageIdOf(user.id)),
       userId: user.id,
       now: () => Date.now(),
       newId: randomUUID,
@@ -59,7 +60,7 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
       store,
       api,
       wordNotice,
-      files: openUserFiles(user.id),
+      files: openUserFiles(storageIdOf(user.id)),
       scheduler: deviceScheduler,
       isOnline: useIsOnline.getState,
       onError: reportError,
@@ -76,6 +77,8 @@ async function leave({ isEnded }: { isEnded: boolean }): Promise<void> {
   token = null;
   deviceStorage.set(USER_KEY, undefined);
   tagReports(null);
+  if (isEnded && session.phase === "ready")
+    keepForReturn(session.user, session.workspace.store.state.getState().memory.epoch);
   if ("user" in session)
     setSession({ phase: "signedOut", endedFor: isEnded ? session.user.email : undefined });
   await writeToken(null);
@@ -93,7 +96,8 @@ export async function resumeSession(): Promise<void> {
 /** Nothing is remembered as signed in until the server has said who this is. */
 async function adopt(reply: { token: string | null }): Promise<void> {
   token = reply.token;
-  const { subscription, ...user } = await api.me();
+  const { subscription, epoch, ...user } = await api.me();
+  if (user.emailVerified) await settleWhatWasKept(user, epoch);
   await writeToken(token);
   deviceStorage.set(USER_KEY, user);
   deviceStorage.set("hasSignedIn", true);
@@ -115,11 +119,8 @@ async function clearPhone(): Promise<void> {
   const session = useSession.getState();
   await leave({ isEnded: false });
   if (session.phase !== "ready") return;
-  const { id } = session.user;
   for (const notice of await deviceScheduler.pending()) await deviceScheduler.cancel(notice.id);
-  deviceStorage.removeAll(id);
-  await session.workspace.cabinet.files.removeAll();
-  await deleteUserDatabase(id);
+  await wipeUser(session.user.id);
 }
 
 export async function deleteAccount(password: string): Promise<void> {

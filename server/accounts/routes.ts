@@ -83,6 +83,7 @@ export function addAccountRoutes(api: Api, services: Services): void {
     id: user.id,
     email: user.email,
     emailVerified: !!user.verified,
+    epoch: services.epoch,
     subscription: await subscriptionOf(services, user.id),
   }));
 }

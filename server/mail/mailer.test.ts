@@ -1,24 +1,10 @@
-import { SMTPServer } from "smtp-server";
 import { expect, test } from "vitest";
 import { Client, newEmail, PASSWORD } from "../testing/client";
+import { startSmtp } from "../testing/standIns";
 import { startTestServer } from "../testing/testServer";
 
-async function startSmtp(port, received) {
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ["STARTTLS"],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData: (stream, _session, done) =>
-      void stream.toArray().then((chunks) => received.push(chunks.join("")) && done()),
-  });
-  await new Promise((ready) => smtp.listen(port, "127.0.0.1", ready));
-  return { port: smtp.server.address().port, stop: () => new Promise((closed) => smtp.close(closed)) };
-}
-
 test("a mail server that is down gives a clear error, and sign-up works once it is back", async () => {
-  const received = [];
-  const { port, stop } = await startSmtp(0, received);
+  const { port, stop } = await startSmtp();
   await stop();
   const server = await startTestServer({
     local: false,
@@ -32,9 +18,11 @@ test("a mail server that is down gives a clear error, and sign-up works once it 
     await client.call("/auth/forgot", { email: client.email }),
   );
 
-  const smtp = await startSmtp(port, received);
+  const smtp = await startSmtp(port);
   client.token = (await signUp()).token;
-  expect(await client.call("/auth/verify", { code: /Your code is (\d{6})/.exec(received[0])[1] })).toEqual({
+  expect(
+    await client.call("/auth/verify", { code: /Your code is (\d{6})/.exec(smtp.received[0])[1] }),
+  ).toEqual({
     status: 200,
   });
   await Promise.all([server.stop(), smtp.stop()]);

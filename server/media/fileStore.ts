@@ -1,20 +1,29 @@
 // Photos and papers on disk, in a folder for each owner. A file appears whole or not at all.
-import { mkdir, open, rm, type FileHandle } from "node:fs/promises";
+import { access, constants, mkdir, open, rm, type FileHandle } from "node:fs/promises";
 import path from "node:path";
-import writeFileAtomic from "write-file-atomic";
+import { writeDurably } from "./durable";
 
 export type FileSize = "full" | "thumbnail";
 
 export class FileStore {
-  constructor(private readonly root: string) {}
+  private readonly root: string;
+
+  constructor(dataDir: string) {
+    this.root = path.join(dataDir, "files");
+  }
+
+  /** Fails at the start, and not at the first upload, if the folder cannot be written to. */
+  async check(): Promise<void> {
+    await mkdir(this.root, { recursive: true, mode: 0o700 });
+    await access(this.root, constants.W_OK);
+  }
 
   pathOf(ownerId: string, key: string, size: FileSize): string {
     return path.join(this.root, ownerId, size === "full" ? key : `${key}.thumbnail`);
   }
 
-  async write(ownerId: string, key: string, size: FileSize, bytes: Buffer): Promise<void> {
-    await mkdir(path.join(this.root, ownerId), { recursive: true, mode: 0o700 });
-    await writeFileAtomic(this.pathOf(ownerId, key, size), bytes);
+  write(ownerId: string, key: string, size: FileSize, bytes: Buffer): Promise<void> {
+    return writeDurably(this.pathOf(ownerId, key, size), bytes);
   }
 
   open(ownerId: string, key: string, size: FileSize): Promise<FileHandle> {

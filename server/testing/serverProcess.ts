@@ -1,16 +1,25 @@
 // The built server in a process of its own, as users run it.
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-export const CLI = path.resolve("dist/cli.mjs");
+const CLI = path.resolve("dist/cli.mjs");
 export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), "tracker-"));
 
-export async function startServerProcess(env = {}, args = ["serve", "--local"]) {
+export const runCommand = (args, env) =>
+  new Promise((ended) =>
+    execFile(process.execPath, [CLI, ...args], { env }, (error, stdout, stderr) =>
+      ended({ code: error?.code ?? 0, output: stdout + stderr }),
+    ),
+  );
+
+/** `wrapper` is a command that ends by running the rest of its arguments. */
+export async function startServerProcess(env = {}, { args = ["serve", "--local"], wrapper = [] } = {}) {
   const dataDir = env.DATA_DIR ?? scratchFolder();
-  const child = spawn(process.execPath, [CLI, ...args], {
+  const [command, ...rest] = [...wrapper, process.execPath, CLI, ...args];
+  const child = spawn(command, rest, {
     env: { PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...env },
   });
   const exited = once(child, "exit");

@@ -1,24 +1,12 @@
 // The real server on a loopback port, with a clock and a mailbox that tests control.
 // With TEST_DATABASE_URL it runs on PostgreSQL, in a database of its own.
-import { randomUUID } from "node:crypto";
 import { rmSync } from "node:fs";
-import pg from "pg";
 import { afterAll, beforeAll } from "vitest";
 import { buildApp } from "../app";
 import { openServices } from "../services";
 import { readSettings } from "../settings";
+import { freshPostgresUrl } from "./postgres";
 import { scratchFolder } from "./serverProcess";
-
-export async function freshPostgresUrl() {
-  if (!process.env.TEST_DATABASE_URL) return undefined;
-  const url = new URL(process.env.TEST_DATABASE_URL);
-  const admin = new pg.Client(url.href);
-  url.pathname = `test_${randomUUID().replaceAll("-", "")}`;
-  await admin.connect();
-  await admin.query(`create database ${url.pathname.slice(1)}`);
-  await admin.end();
-  return url.href;
-}
 
 export async function startTestServer({ local = true, env = {}, keepsMailer = false } = {}) {
   const dataDir = env.DATA_DIR ?? scratchFolder();

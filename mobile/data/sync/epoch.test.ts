@@ -2,8 +2,10 @@ import { assetKind } from "@restoration/core/assets/asset";
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { create, edit, inAsset, remove } from "@restoration/core/records/ops";
 import { assetOps, listFor, newId } from "@restoration/core/testing/builders";
-import { cpSync, rmSync } from "node:fs";
+import { rmSync } from "node:fs";
 import { expect, test } from "vitest";
+import { backUp } from "../../../server/backup/backUp";
+import { restore } from "../../../server/backup/restore";
 import { Client } from "../../../server/testing/client";
 import { PDF } from "../../../server/testing/sampleFiles";
 import { scratchFolder } from "../../../server/testing/serverProcess";
@@ -19,13 +21,13 @@ async function syncAll(phone) {
   await phone.sync();
 }
 
-test("a server put back to an older copy regains later edits, deletions and files from a phone", async () => {
-  const [live, copy] = [scratchFolder(), scratchFolder()];
+test("a server restored from a backup regains later edits, deletions and files from a phone", async () => {
+  const [live, backup, copy] = [scratchFolder(), scratchFolder(), scratchFolder()];
   const client = await Client.verified(await serve(live));
   const phone = await Phone.of(client);
   const [sold] = await phone.do(() => assetOps({ name: "Sold" }, { templates: listFor("other") }));
   await phone.sync();
-  cpSync(live, copy, { recursive: true });
+  await backUp(live, backup);
 
   await phone.do(() => remove(sold));
   const [{ id }] = await phone.do(() => assetOps({ name: "Bought" }, { templates: listFor("boat") }));
@@ -43,9 +45,7 @@ test("a server put back to an older copy regains later edits, deletions and file
   await phone.do(() => edit(assetKind, asset, { make: "Not yet sent" }));
 
   await client.server.stop();
-  const unmarked = await serve(copy);
-  await unmarked.services.db.deleteFrom("meta").execute();
-  await unmarked.stop();
+  await restore(backup, copy);
   client.server = await serve(copy);
   await syncAll(phone);
 
@@ -56,5 +56,5 @@ test("a server put back to an older copy regains later edits, deletions and file
   expect([(await client.live("activity")).length, (await phone.shown("activity")).length]).toEqual([11, 11]);
   expect(Buffer.from(await (await client.request(`/files/${paper.id}`)).arrayBuffer())).toEqual(PDF);
   await client.server.stop();
-  for (const folder of [live, copy]) rmSync(folder, { recursive: true });
+  for (const folder of [live, backup, copy]) rmSync(folder, { recursive: true });
 });

@@ -1,0 +1,38 @@
+// Writes a small phone database and server folder in today's formats, for every later release to be tested against.
+// Run it once for each release that changes a format: npx tsx mobile/testing/keepFormat.ts NAME
+import { everyKind } from "@restoration/core/testing/projects";
+import { assetOps } from "@restoration/core/testing/builders";
+import { mkdirSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { Client } from "../../server/testing/client";
+import { jpeg } from "../../server/testing/sampleFiles";
+import { startServerProcess } from "../../server/testing/serverProcess";
+import { nodeSqlite } from "./nodeSqlite";
+import { Phone } from "./phone";
+
+async function keepFormat(folder) {
+  mkdirSync(folder, { recursive: true });
+  const server = await startServerProcess({ DATA_DIR: path.join(folder, "server") });
+  const client = await Client.verified(server, "rat", "owner@example.com");
+  const phone = await Phone.of(client, nodeSqlite(path.join(folder, "phone.db")));
+  const records = everyKind(client.id);
+  await phone.do(() => Object.values(records));
+  await phone.do(() => assetOps({ name: "Second" }));
+  await phone.do(() => assetOps({ name: "Past the limit" }));
+  await phone.sync();
+  await client.upload(records.paper.id, await jpeg(24, 16).toBuffer());
+  await phone.sync();
+  await phone.do(() => ({ ...records.asset, op: "edit", fields: { make: "Not yet sent" } }));
+
+  const expected = {
+    userId: client.id,
+    paperId: records.paper.id,
+    onServer: await client.pullAll(),
+    onPhone: await phone.shown(),
+  };
+  writeFileSync(path.join(folder, "expected.json"), JSON.stringify(expected));
+  await phone.store.close();
+  await server.stop();
+}
+
+void keepFormat(path.resolve("mobile/testing/formats", process.argv[2]));
