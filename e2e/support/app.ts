@@ -116,6 +116,15 @@ export class App {
     await expect(this.role("heading", "Collection")).toBeVisible();
   }
 
+  /** Makes this a phone that is signed in already, but has no records yet. */
+  rememberSession({ id, email, token }) {
+    const remember = (held) => {
+      for (const [key, value] of Object.entries(held))
+        localStorage.setItem(`device\\${key}`, JSON.stringify(value));
+    };
+    return this.page.context().addInitScript(remember, { token, user: { id, email, emailVerified: true } });
+  }
+
   async addAsset(type, values) {
     await this.tap("Add");
     await this.choose("Type", type);
