@@ -1,5 +1,6 @@
 // What the routes work with. Tests put in their own clock and mailer.
 
+import { inGroups, oneByOne, type Transact } from "./db/groupCommit";
 import { openDatabase, readEpoch } from "./db/open";
 import type { Database } from "./db/schema";
 import { createMailer, type Mailer } from "./mail/mailer";
@@ -12,6 +13,8 @@ import { OperatorError, type Settings } from "./settings";
 export interface Services {
   settings: Settings;
   db: Database;
+  /** For the writes that come by the hundred. Its work may be run twice, so it must touch only the database. */
+  transact: Transact;
   epoch: string;
   files: FileStore;
   mailer: Mailer;
@@ -28,5 +31,6 @@ export async function openServices(settings: Settings, now = Date.now): Promise<
     throw new OperatorError(`DATA_DIR: cannot be written to. ${error.message}`);
   });
   const db = await openDatabase(settings);
-  return { settings, db, epoch: await readEpoch(db), files, mailer, stores, now };
+  const transact = settings.DATABASE_URL ? oneByOne(db) : inGroups(db);
+  return { settings, db, transact, epoch: await readEpoch(db), files, mailer, stores, now };
 }

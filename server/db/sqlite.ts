@@ -8,6 +8,7 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDatabase,
 } from "kysely";
 import { mkdirSync } from "node:fs";
 import path from "node:path";
@@ -15,9 +16,25 @@ import type { Database } from "./schema";
 
 export const databaseFileOf = (dataDir: string): string => path.join(dataDir, "tracker.sqlite");
 
+// Longer ones are the inserts and lists of a large batch, which seldom come twice.
+const LONGEST_KEPT_SQL = 1000;
+
+/** Preparing a statement costs more than running most of ours. */
+function withKeptStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => void database.close(),
+    prepare(text) {
+      const statement = kept.get(text) ?? database.prepare(text);
+      if (text.length <= LONGEST_KEPT_SQL) kept.set(text, statement);
+      return statement;
+    },
+  };
+}
+
 class ImmediateDriver extends SqliteDriver {
   constructor(private readonly database: Sqlite.Database) {
-    super({ database });
+    super({ database: withKeptStatements(database) });
   }
 
   /** Taking the write lock at once makes a second writer wait instead of fail. */

@@ -55,7 +55,7 @@ export class Ledger {
 
   /** The lock orders an owner's writes, so a pull never skips one and a limit cannot be raced. */
   static async use<T>(services: Services, ownerId: string, work: (ledger: Ledger) => Promise<T>): Promise<T> {
-    const { result, deletedFiles } = await services.db.transaction().execute(async (trx) => {
+    const { result, deletedFiles } = await services.transact(async (trx) => {
       const owner = await trx
         .updateTable("users")
         .set((row) => ({ counter: row.ref("counter") }))
