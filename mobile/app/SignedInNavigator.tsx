@@ -64,7 +64,7 @@ const SHEETS: Screens = {
 };
 
 // Long enough for the collection to be drawn first.
-const LOAD_DELAY_MS = 150;
+const LOAD_DELAY_MS = 250;
 const Stack = createStackNavigator<Routes>();
 
 const screensOf = (screens: Screens): ReactElement[] =>
@@ -83,9 +83,10 @@ export function SignedInNavigator({ workspace }: { workspace: Workspace }): Reac
     depth.current = state?.index ?? 0;
   };
   useEffect(() => {
-    const timer = setTimeout(loadLaterScreens, LOAD_DELAY_MS);
+    let timer: ReturnType<typeof setTimeout>;
+    void workspace.store.use(async () => (timer = setTimeout(loadLaterScreens, LOAD_DELAY_MS)));
     return () => clearTimeout(timer);
-  }, []);
+  }, [workspace]);
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queryClient}>

@@ -1,6 +1,7 @@
 // Every screen but the first is loaded after the first paint. All are loaded then, so going offline breaks nothing.
 import { createElement, type ComponentType, type ReactElement } from "react";
 import { gestureKit } from "../components/gestureKit";
+import { useIsOpening } from "../data/session";
 import { loadSheetTools } from "../data/sheets/loadSheetTools";
 import { lateModule } from "../hooks/lateModule";
 import type * as Views from "./laterViews";
@@ -20,7 +21,7 @@ export async function loadLaterScreens(): Promise<void> {
 export function later<Name extends keyof typeof Views>(name: Name): (typeof Views)[Name] {
   function LaterView(props: object): ReactElement | null {
     const view: unknown = laterViews.useExports()?.[name];
-    return view ? createElement(view as ComponentType, props) : null;
+    return !useIsOpening() && view ? createElement(view as ComponentType, props) : null;
   }
   return LaterView as never;
 }

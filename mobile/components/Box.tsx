@@ -1,7 +1,8 @@
 // Layout: a column or a row with a gap.
 import type { ReactElement } from "react";
-import { View, type ViewProps, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { SPACE, type Space } from "../constants/theme";
+import { sharedStyle } from "../utils/sharedStyle";
 
 interface Props extends ViewProps {
   gap?: Space;
@@ -19,7 +20,7 @@ export function Column({ gap, pad, fills, wraps, align, style, ...rest }: Props)
     flexWrap: wraps ? "wrap" : undefined,
     alignItems: align,
   };
-  return <View style={[layout, style]} {...rest} />;
+  return <View style={sharedStyle({ ...layout, ...StyleSheet.flatten(style) })} {...rest} />;
 }
 
 export const Row = ({ gap = "medium", align = "center", style, ...rest }: Props): ReactElement => (

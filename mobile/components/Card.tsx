@@ -10,7 +10,7 @@ export const Card = styled(Column)`
   overflow: hidden;
 `;
 
-export const Hairline = styled.View`
+export const Hairline = styled(Column)`
   height: 1px;
   margin: 0 ${SPACE.gutter}px;
   background-color: ${({ theme }) => theme.hairline};

@@ -1,8 +1,9 @@
 // One row of a card, for lists that draw their rows separately.
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+
 import { useTheme } from "styled-components/native";
 import { RADIUS, SPACE } from "../constants/theme";
+import { Column } from "./Box";
 import { Hairline } from "./Card";
 
 export function CardSlice({
@@ -16,7 +17,7 @@ export function CardSlice({
 }): ReactElement {
   const [top, bottom] = [isFirst ? RADIUS.card : 0, isLast ? RADIUS.card : 0];
   return (
-    <View
+    <Column
       style={{
         backgroundColor: useTheme().card,
         borderTopLeftRadius: top,
@@ -29,6 +30,6 @@ export function CardSlice({
     >
       {!isFirst && <Hairline />}
       {children}
-    </View>
+    </Column>
   );
 }

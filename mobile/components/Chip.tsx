@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import styled from "styled-components/native";
 import type { IconName } from "../constants/icons";
 import { RADIUS, SPACE, type Colour } from "../constants/theme";
+import { Column } from "./Box";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -15,7 +16,7 @@ export const CHIP_TONES = {
   plain: { fill: "idle", text: "text", icon: undefined },
 } as const satisfies Record<string, { fill: Colour; text: Colour; icon?: IconName }>;
 
-const Body = styled.View<{ $fill: Colour }>`
+const Body = styled(Column)<{ $fill: Colour }>`
   flex-direction: row;
   align-items: center;
   flex-shrink: 1;

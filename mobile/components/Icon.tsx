@@ -1,11 +1,12 @@
 // Icons are decoration: the control or the words beside one carry its meaning.
-import createIconSet from "@expo/vector-icons/build/createIconSet";
-import Ionicons from "@expo/vector-icons/Ionicons";
+import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json";
 import type { AssetType } from "@restoration/core/assets/asset";
 import type { ReactElement } from "react";
+import { Text } from "react-native";
 import { useTheme } from "styled-components/native";
 import type { IconName } from "../constants/icons";
 import type { Colour } from "../constants/theme";
+import { sharedStyle } from "../utils/sharedStyle";
 
 // Seven glyphs of Font Awesome 6, named here to spare the app its 100 KB table of names.
 const TYPE_GLYPHS: Record<AssetType, number> = {
@@ -17,13 +18,11 @@ const TYPE_GLYPHS: Record<AssetType, number> = {
   bicycle: 0xf206,
   other: 0xf085,
 };
-const TypeGlyph = createIconSet(
-  TYPE_GLYPHS,
-  "FontAwesome6Free-Solid",
-  require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf"),
-);
 
-export const ICON_FONTS = { ...Ionicons.font, ...TypeGlyph.font };
+export const ICON_FONTS = {
+  ionicons: require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf"),
+  typeIcons: require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf"),
+};
 
 interface Props<Name> {
   name: Name;
@@ -31,10 +30,34 @@ interface Props<Name> {
   colour?: Colour;
 }
 
-export const Icon = ({ name, size = 18, colour = "text" }: Props<IconName>): ReactElement => (
-  <Ionicons name={name} size={size} color={useTheme()[colour]} aria-hidden />
+// The library's own component is three deep and waits for its font, which the app has already done.
+function Glyph({
+  font,
+  code,
+  size = 18,
+  colour,
+}: Omit<Props<never>, "name"> & {
+  font: keyof typeof ICON_FONTS;
+  code: number;
+  colour: Colour;
+}): ReactElement {
+  const style = sharedStyle({
+    fontFamily: font,
+    fontSize: size,
+    color: useTheme()[colour],
+    userSelect: "none",
+  });
+  return (
+    <Text aria-hidden allowFontScaling={false} style={style}>
+      {String.fromCodePoint(code)}
+    </Text>
+  );
+}
+
+export const Icon = ({ name, size, colour = "text" }: Props<IconName>): ReactElement => (
+  <Glyph font="ionicons" code={GLYPHS[name]} size={size} colour={colour} />
 );
 
-export const TypeIcon = ({ name, size = 18, colour = "dueText" }: Props<AssetType>): ReactElement => (
-  <TypeGlyph name={name} size={size} color={useTheme()[colour]} aria-hidden />
+export const TypeIcon = ({ name, size, colour = "dueText" }: Props<AssetType>): ReactElement => (
+  <Glyph font="typeIcons" code={TYPE_GLYPHS[name]} size={size} colour={colour} />
 );

@@ -1,6 +1,6 @@
 // A row in a card: a label, perhaps a second line, and a value or a control at the right.
 import type { ReactElement, ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import type { ViewStyle } from "react-native";
 import type { IconName } from "../constants/icons";
 import { SPACE, TAP_SIZE, type Colour } from "../constants/theme";
 import { Column } from "./Box";
@@ -64,6 +64,6 @@ export function ListRow({
       {content}
     </Touchable>
   ) : (
-    <View style={LAYOUT}>{content}</View>
+    <Column style={LAYOUT}>{content}</Column>
   );
 }

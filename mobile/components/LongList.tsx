@@ -5,6 +5,8 @@ import { SPACE } from "../constants/theme";
 import { useWorkspace } from "../hooks/useWorkspace";
 
 const PADDING = { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.tiny, paddingBottom: SPACE.huge * 2 };
+// Left alone, it fills the first screen two rows at a time, with a layout after each.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const STAYS_AT_TOP = { disabled: true };
 
 export function LongList<T>(props: FlashListProps<T>): ReactElement {
@@ -21,6 +23,8 @@ export function LongList<T>(props: FlashListProps<T>): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={STAYS_AT_TOP}
+      drawDistance={250}
+      overrideProps={FIRST_DRAW}
       onEndReachedThreshold={2}
       refreshing={isRefreshing}
       onRefresh={refresh}

@@ -10,6 +10,7 @@ import type { FileRef } from "../data/store/summaries";
 import { useWorkspace } from "../hooks/useWorkspace";
 import type { FileSize } from "../services/files/localFiles";
 import { useIsOnline } from "../services/network";
+import { Column } from "./Box";
 import { TypeIcon } from "./Icon";
 
 const FADE_MS = 120;
@@ -49,7 +50,7 @@ export function Photo({ file, size, fit = "cover", label = "" }: Props): ReactEl
   );
 }
 
-export const Tile = styled.View`
+export const Tile = styled(Column)`
   align-items: center;
   justify-content: center;
   overflow: hidden;

@@ -4,7 +4,7 @@ import { ScrollView } from "react-native";
 import styled from "styled-components/native";
 import type { IconName } from "../constants/icons";
 import { SPACE, TAP_SIZE } from "../constants/theme";
-import { Row } from "./Box";
+import { Column, Row } from "./Box";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -14,7 +14,7 @@ export interface Choice<T> {
   label: string;
 }
 
-const Face = styled.View<{ $isActive: boolean }>`
+const Face = styled(Column)<{ $isActive: boolean }>`
   padding: ${SPACE.small}px ${SPACE.gutter}px;
   border-radius: ${TAP_SIZE}px;
   flex-direction: row;

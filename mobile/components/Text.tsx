@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import type { TextProps } from "react-native";
-import styled from "styled-components/native";
+import { StyleSheet, Text as Words, type TextProps } from "react-native";
+import { useTheme } from "styled-components/native";
 import { TYPE, type Colour } from "../constants/theme";
+import { sharedStyle } from "../utils/sharedStyle";
 
 type Variant = keyof typeof TYPE;
 const QUIET: Variant[] = ["meta", "small", "label"];
@@ -14,16 +15,14 @@ interface Props extends TextProps {
   fills?: boolean;
 }
 
-const Words = styled.Text<{ $colour: Colour }>`
-  color: ${({ theme, $colour }) => theme[$colour]};
-`;
-
 export function Text({ variant = "body", colour, align, fills, style, ...rest }: Props): ReactElement {
-  return (
-    <Words
-      $colour={colour ?? (QUIET.includes(variant) ? "meta" : "text")}
-      style={[TYPE[variant], align && { textAlign: align }, fills && { flex: 1 }, style]}
-      {...rest}
-    />
-  );
+  const color = useTheme()[colour ?? (QUIET.includes(variant) ? "meta" : "text")];
+  const look = {
+    ...TYPE[variant],
+    color,
+    textAlign: align,
+    flex: fills ? 1 : undefined,
+    ...StyleSheet.flatten(style),
+  };
+  return <Words style={sharedStyle(look)} {...rest} />;
 }

@@ -1,8 +1,9 @@
 // Everything that can be tapped. It shows the press, ignores a second tap while the first works, and shows a failure.
 import * as Haptics from "expo-haptics";
 import { useRef, type ReactElement } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { attempt } from "../hooks/prompts";
+import { sharedStyle } from "../utils/sharedStyle";
 
 export interface TouchableProps extends Omit<PressableProps, "onPress" | "onLongPress" | "style"> {
   onPress?: () => unknown;
@@ -29,7 +30,9 @@ export function Touchable({ onPress, onHold, disabled, style, ...rest }: Touchab
       disabled={disabled}
       onPress={press}
       onLongPress={onHold && hold}
-      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.5 }]}
+      style={({ pressed }) =>
+        sharedStyle({ ...StyleSheet.flatten(style), opacity: pressed || disabled ? 0.5 : 1 })
+      }
       {...rest}
     />
   );

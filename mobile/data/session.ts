@@ -30,6 +30,9 @@ export type Session =
 export const useSession = create<Session>(() => ({ phase: "starting" }));
 const setSession = (session: Session): void => useSession.setState(session, true);
 
+/** Until the database is open, the account's records and plan are not known, so no form may start from them. */
+export const useIsOpening = create<boolean>(() => false);
+
 // A screen may draw once more while the user is being signed out.
 const NOBODY: User = { id: "", email: "", emailVerified: false };
 export const useUser = (): User => useSession((session) => ("user" in session ? session.user : NOBODY));
@@ -48,14 +51,14 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
   if (!user.emailVerified) return setSession({ phase: "unverified", user });
   tagReports(user.id);
   try {
-    const store = await RecordStore.open({
+    const store = new RecordStore({
       sql: await openUserDatabase(storageIdOf(user.id)),
       userId: user.id,
       now: () => Date.now(),
       newId: randomUUID,
       labelsOf: (asset) => [typeLabel(asset.type), conditionLabel(asset.condition)],
     });
-    if (subscription) await storeSubscription(store, subscription);
+
     const workspace = new Workspace({
       store,
       api,
@@ -65,11 +68,17 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
       isOnline: useIsOnline.getState,
       onError: reportError,
     });
-    workspace.start();
+    const opened = store.opened.then(() => subscription && storeSubscription(store, subscription));
+    // After a sign-in, its form stays until all is ready. At a start, the collection's frame is drawn meanwhile.
+    if (subscription) await opened;
+    else useIsOpening.setState(true, true);
     setSession({ phase: "ready", user, workspace });
+    await opened;
+    workspace.start();
   } catch (error) {
     setSession({ phase: "unopened", user, error });
   }
+  useIsOpening.setState(false, true);
 }
 
 async function leave({ isEnded }: { isEnded: boolean }): Promise<void> {

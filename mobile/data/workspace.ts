@@ -63,7 +63,8 @@ export class Workspace {
       if (!this.isBusy) this.followUp();
     });
     this.cabinet.refreshUploads().catch(this.options.onError);
-    this.sync.runIn(this.store.state.getState().memory.isFilled ? SYNC_DELAY_MS : 0);
+    if (this.store.state.getState().memory.isFilled) this.sync.runIn(SYNC_DELAY_MS);
+    else void this.sync.run();
     this.reminders.runIn(PLAN_DELAY_MS);
   }
 
@@ -114,6 +115,7 @@ export class Workspace {
 
   private async syncOnce(): Promise<number | void> {
     if (!this.options.isOnline()) return;
+    await this.store.opened;
     try {
       await syncRecords(this.store, this.options.api);
       this.failures = 0;
@@ -144,6 +146,7 @@ export class Workspace {
 
   private async planReminders(): Promise<void> {
     const { scheduler, wordNotice } = this.options;
+    await this.store.opened;
     this.reminderStatus.setState(await reconcileReminders(this.store, scheduler, wordNotice), true);
   }
 }

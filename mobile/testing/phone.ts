@@ -40,13 +40,14 @@ export class Phone {
 
   /** Forgets all that is not in the database. */
   async restart() {
-    this.store = await RecordStore.open({
+    this.store = new RecordStore({
       sql: this.sql,
       userId: this.client.id,
       now: () => this.now(),
       newId,
       labelsOf: () => [],
     });
+    await this.store.opened;
     this.cabinet = new FileCabinet(this.store, this.api, this.files);
   }
 

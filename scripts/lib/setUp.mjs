@@ -38,15 +38,25 @@ export const compileWords = () =>
     run("lingui", ["compile"], inApp);
   });
 
+/** The first screen needs the fonts and the database, which the app would ask for only once its script has run. */
+function earlyLinkTo(name) {
+  if (name.endsWith(".ttf")) return `<link rel="preload" as="font" crossorigin href="/${name}">`;
+  return /\.wasm$|\/worker-/.test(name) ? `<link rel="prefetch" href="/${name}">` : "";
+}
+
 const buildWeb = () =>
-  whenStale("web", ["mobile", "core", "package-lock.json"], "dist/web", () => {
+  whenStale("web", ["mobile", "core", "scripts/lib", "package-lock.json"], "dist/web", () => {
     console.error("Building the app for the browser…");
     const web = inRoot("dist/web");
     rmSync(web, { recursive: true, force: true });
     run("expo", ["export", "--platform", "web", "--output-dir", "../dist/web"], inApp);
-    for (const name of readdirSync(web, { recursive: true }).filter((file) =>
-      /\.(js|wasm|ttf)$/.test(file),
-    )) {
+    const names = readdirSync(web, { recursive: true }).map((name) => name.replaceAll(path.sep, "/"));
+    const page = path.join(web, "index.html");
+    writeFileSync(
+      page,
+      readFileSync(page, "utf8").replace("</head>", `${names.map(earlyLinkTo).join("")}</head>`),
+    );
+    for (const name of names.filter((file) => /\.(js|wasm|ttf)$/.test(file))) {
       writeFileSync(path.join(web, `${name}.gz`), gzipSync(readFileSync(path.join(web, name)), { level: 9 }));
     }
   });

@@ -15,5 +15,8 @@ test("one failing write is undone alone, and the others of its group are stored 
     });
   const outcomes = await Promise.allSettled(["a", "b", "c"].map(write));
   expect(outcomes.map(({ value, reason }) => value ?? reason.message)).toEqual(["a", "refused", "c"]);
-  expect(await db.selectFrom("meta").select("key").where("value", "=", "test").execute()).toEqual([{ key: "a" }, { key: "c" }]);
+  expect(await db.selectFrom("meta").select("key").where("value", "=", "test").execute()).toEqual([
+    { key: "a" },
+    { key: "c" },
+  ]);
 });

@@ -6,6 +6,9 @@ import { outsideFactsOf } from "../projects/outsideFacts";
 import { recordOf } from "./ledger";
 import { scopesOf, type Scope } from "./scopes";
 
+// A new phone draws its first screen from this much, while the rest is on its way.
+const FIRST_PAGE = 200;
+
 type Page = PullReply["scopes"][number];
 
 async function pageOf(
@@ -37,7 +40,7 @@ export async function pull(
   { cursors }: PullRequest,
 ): Promise<Pick<PullReply, "scopes" | "more">> {
   const scopes: Page[] = [];
-  let room = RECORDS_PER_PULL;
+  let room = Object.keys(cursors).length ? RECORDS_PER_PULL : FIRST_PAGE;
   let more = false;
   for (const scope of await scopesOf(db, userId)) {
     const page = await pageOf(db, userId, scope, cursors[scope.id] ?? 0, room);

@@ -14,7 +14,7 @@ export interface AccountRecords {
   vendors: Vendor[];
 }
 
-const accountRecordsOf = (records: StoredRecord[]): AccountRecords => ({
+export const accountRecordsOf = (records: StoredRecord[]): AccountRecords => ({
   preferences: itemsOf(preferencesKind, records)[0] ?? (preferencesKind.defaults as Preferences),
   listItems: itemsOf(listItemKind, records),
   vendors: itemsOf(vendorKind, records).sort((a, b) => compareText(fold(a.name), fold(b.name))),

@@ -1,9 +1,9 @@
 // The phone's records and outbox. Every write is one transaction, and they run one at a time.
 import { FREE_SUBSCRIPTION, type Subscription } from "@restoration/core/plans/plan";
 import type { Stamp } from "@restoration/core/sync/stamp";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import { createStore } from "zustand/vanilla";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { readAccountRecords, type AccountRecords } from "../queries/account";
+import { accountRecordsOf, readAccountRecords, type AccountRecords } from "../queries/account";
 import { migrate } from "./migrations";
 import type { OutboxItem } from "./outbox";
 import { fillProjectCards } from "./projectCards";
@@ -46,38 +46,32 @@ export interface StoreOptions {
 const touchesOf = ({ change, scope }: OutboxItem): Touch[] =>
   change.ops.map((address) => ({ address, scope }));
 
+const NEW_MEMORY: SyncMemory = {
+  device: "",
+  epoch: null,
+  cursors: {},
+  clockOffset: 0,
+  newestSeen: "",
+  subscription: FREE_SUBSCRIPTION,
+  isFilled: false,
+};
+
 export class RecordStore {
-  private queue: Promise<unknown> = Promise.resolve();
+  /** Empty until `opened`. */
+  readonly state = createStore<StoreState>(() => ({
+    outbox: [],
+    memory: NEW_MEMORY,
+    account: accountRecordsOf([]),
+  }));
+  readonly opened: Promise<void>;
+  private queue: Promise<unknown>;
   private readonly listeners = new Set<(changed: Changed) => void>();
 
-  private constructor(
-    readonly options: StoreOptions,
-    readonly state: StoreApi<StoreState>,
-  ) {}
-
-  static async open(options: StoreOptions): Promise<RecordStore> {
-    const { sql, newId } = options;
-    await migrate(sql, fillProjectCards);
-    const outbox = await selectJson<OutboxItem>(sql, "select item as json from outbox order by position");
-    let memory = await readMeta<SyncMemory>(sql, "sync");
-    if (!memory) {
-      const device = newId().slice(0, 8);
-      memory = {
-        device,
-        epoch: null,
-        cursors: {},
-        clockOffset: 0,
-        newestSeen: "",
-        subscription: FREE_SUBSCRIPTION,
-        isFilled: false,
-      };
-      await writeMeta(sql, "sync", memory);
-    }
-    const state: StoreState = { outbox, memory, account: await readAccountRecords(sql) };
-    return new RecordStore(
-      options,
-      createStore(() => state),
-    );
+  /** It can be used at once, so that the first screen is drawn while the database opens. */
+  constructor(readonly options: StoreOptions) {
+    this.opened = this.open();
+    // Nothing may touch a database that could not be opened or migrated.
+    this.queue = new Promise((start) => this.opened.then(start, () => undefined));
   }
 
   /** Waits its turn, so that it never sees half of a write. */
@@ -110,6 +104,19 @@ export class RecordStore {
   close(): Promise<void> {
     this.listeners.clear();
     return this.use((sql) => sql.close());
+  }
+
+  private async open(): Promise<void> {
+    const { sql, newId } = this.options;
+    await migrate(sql, fillProjectCards);
+    const [outbox, memory, account] = await Promise.all([
+      selectJson<OutboxItem>(sql, "select item as json from outbox order by position"),
+      readMeta<SyncMemory>(sql, "sync"),
+      readAccountRecords(sql),
+    ]);
+    const started = memory ?? { ...NEW_MEMORY, device: newId().slice(0, 8) };
+    if (!memory) await writeMeta(sql, "sync", started);
+    this.state.setState({ outbox, memory: started, account });
   }
 
   private async save(

@@ -5,6 +5,7 @@ export const PRAGMAS = "pragma locking_mode = exclusive; pragma journal_mode = t
 
 // Long enough for the page that a reload replaces to let go.
 const WAIT_MS = 1500;
+const HEAD_START_MS = 25;
 let claim: Promise<void> | undefined;
 
 /** Only one tab can have the database's files open, so the first holds a lock for as long as it lives. */
@@ -18,3 +19,7 @@ export function claimDatabase(): Promise<void> {
   });
   return claim;
 }
+
+/** The database's worker cannot start while the page is busy drawing, but once started it runs beside it. */
+export const giveHeadStart = (): Promise<void> =>
+  new Promise((started) => setTimeout(started, HEAD_START_MS));

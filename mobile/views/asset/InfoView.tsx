@@ -7,6 +7,7 @@ import { hasComplaints } from "@restoration/core/complaints/contract";
 import { timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
 import { isLaidUp } from "@restoration/core/maintenance/job";
 import type { ReactElement } from "react";
+import { AfterFirstFrame } from "../../components/AfterFirstFrame";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
 import { Rows } from "../../components/Card";
@@ -84,37 +85,39 @@ function Info({ file }: { file: AssetFile }): ReactElement {
         </Rows>
         <IdentitySection file={file} />
         <TitleSection file={file} />
-        <InsuranceSection file={file} />
-        <StorySection file={file} field="history" entryType="history" invitation={t`Tell its story`} />
-        <StorySection
-          file={file}
-          field="awards"
-          entryType="award"
-          invitation={t`Note its awards and certificates`}
-        />
-        <StorySection
-          file={file}
-          field="archiveNotes"
-          invitation={t`Note where its documents and spares are kept`}
-        />
-        <Rows>
-          {!asset.archived && (
-            <ListRow
-              label={t`Archive`}
-              icon="archive"
-              detail={t`Keeps the record and stops its reminders`}
-              mark={null}
-              onPress={() => actions.archive(asset)}
-            />
-          )}
-          <ListRow
-            label={t`Delete`}
-            icon="trash"
-            colour="dangerText"
-            mark={null}
-            onPress={async () => (await actions.delete(asset)) && goBack()}
+        <AfterFirstFrame>
+          <InsuranceSection file={file} />
+          <StorySection file={file} field="history" entryType="history" invitation={t`Tell its story`} />
+          <StorySection
+            file={file}
+            field="awards"
+            entryType="award"
+            invitation={t`Note its awards and certificates`}
           />
-        </Rows>
+          <StorySection
+            file={file}
+            field="archiveNotes"
+            invitation={t`Note where its documents and spares are kept`}
+          />
+          <Rows>
+            {!asset.archived && (
+              <ListRow
+                label={t`Archive`}
+                icon="archive"
+                detail={t`Keeps the record and stops its reminders`}
+                mark={null}
+                onPress={() => actions.archive(asset)}
+              />
+            )}
+            <ListRow
+              label={t`Delete`}
+              icon="trash"
+              colour="dangerText"
+              mark={null}
+              onPress={async () => (await actions.delete(asset)) && goBack()}
+            />
+          </Rows>
+        </AfterFirstFrame>
       </Body>
       <SyncLine />
     </Screen>
