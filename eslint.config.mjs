@@ -3,7 +3,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
-const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**", "bench/**"];
+const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**", "bench/**", "demo/**"];
 
 // Imports run one way: a layer may import only those after it, and constants, utils and locales.
 const LAYERS = ["app", "views", "components", "hooks", "data", "services", "utils", "constants"];

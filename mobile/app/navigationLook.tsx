@@ -38,6 +38,8 @@ export function useTabOptions(): BottomTabNavigationOptions {
   return {
     headerShown: false,
     tabBarInactiveTintColor: meta,
+    // Six labels have no room to grow. iOS shows a large one when its tab is held.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: "below-icon",
     tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
     tabBarLabelStyle: { fontFamily: FONT.medium, fontSize: 11, lineHeight: 15, fontWeight: "normal" },

@@ -1,6 +1,7 @@
 // The real navigators and screens over real SQLite, as each phone platform draws them.
 import "../locales/activate";
 import { assetOps, listFor } from "@restoration/core/testing/builders";
+import { opOf, projectOps } from "@restoration/core/testing/projects";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useSession } from "../data/session";
 import { Workspace } from "../data/workspace";
@@ -16,12 +17,20 @@ jest.mock("./laterScreens", () => ({
   later: (name) => require("./laterViews")[name],
   loadLaterScreens: () => undefined,
 }));
+jest.mock("../components/gestureKit", () => ({
+  gestureKit: { useExports: () => require("../components/gestureLibraries") },
+}));
 jest.mock("expo-font", () => ({ useFonts: () => [true], isLoaded: () => true }));
 
 const PATIENTLY = { timeout: 30_000 };
 const sees = (text) => screen.findAllByText(text, {}, PATIENTLY);
 async function tap(text) {
   const target = (await sees(text)).at(-1);
+  await act(async () => void fireEvent.press(target));
+}
+
+async function tapLabelled(label) {
+  const target = await screen.findByLabelText(label, {}, PATIENTLY);
   await act(async () => void fireEvent.press(target));
 }
 
@@ -76,6 +85,47 @@ test("Collection, Due, Settings, Info, Maintenance and the asset form all draw a
     asset: { make: "Chris-Craft" },
     entries: [{ type: "service" }],
   });
+});
+
+test("a project's six tabs and the album's viewer all draw and work", async () => {
+  const { phone, ops } = await withBoat();
+  const [project] = await phone.do(() => projectOps(ops[0].id));
+  await phone.do(({ userId }) =>
+    opOf("attachment", project, { place: "album", mediaType: "image/jpeg", authorId: userId }),
+  );
+  render(<App />);
+  await tap("Projects");
+  await tap("Rebuild");
+  await sees("Engine");
+  await tap("Tasks");
+  fireEvent.changeText(await screen.findByLabelText("Write a task…", {}, PATIENTLY), "Strip the hull");
+  await tapLabelled("Add task");
+  await sees("To do");
+  for (const [tab, words] of [
+    ["Time", "Start timer"],
+    ["Parts", "Add a part"],
+    ["Notes", /^No notes yet/],
+    ["Photos", "Add photos"],
+  ]) {
+    await tap(tab);
+    await sees(words);
+  }
+  await tapLabelled("Photo · Final");
+  await sees("Add a caption");
+  expect((await act(() => phone.project(project.id))).tasks).toMatchObject([{ title: "Strip the hull" }]);
+});
+
+test("a screen that fails to draw is reported, and the user carries on", async () => {
+  const reported = jest.spyOn(console, "error").mockImplementation(() => undefined);
+  const { phone } = await withBoat();
+  await phone.sql.exec("alter table cards rename to hidden");
+  render(<App />);
+  await sees(/^Something went wrong on that screen/);
+  expect(String(reported.mock.calls)).toContain("no such table: cards");
+  await phone.sql.exec("alter table hidden rename to cards");
+  await tap("Carry on");
+  await sees("Miss Adeline");
+  reported.mockRestore();
 });
 
 test("a notification's Mark done button works from a cold start", async () => {

@@ -20,6 +20,8 @@ export function Text({ variant = "body", colour, align, fills, style, ...rest }:
   const look = {
     ...TYPE[variant],
     color,
+    // Without this, a browser lets a long word push its row apart.
+    minWidth: 0,
     textAlign: align,
     flex: fills ? 1 : undefined,
     ...StyleSheet.flatten(style),

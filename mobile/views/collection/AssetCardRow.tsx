@@ -4,6 +4,7 @@ import { describeAsset } from "@restoration/core/assets/asset";
 import type { Day } from "@restoration/core/dates/day";
 import { isLaidUp, statusOf } from "@restoration/core/maintenance/job";
 import { memo, type ReactElement } from "react";
+import { Dimensions } from "react-native";
 import styled from "styled-components/native";
 import { Column, Row } from "../../components/Box";
 import { Chip } from "../../components/Chip";
@@ -18,7 +19,9 @@ import { conditionLabel, typeLabel } from "../../utils/assetWords";
 import { dotted, formatMoney } from "../../utils/format";
 import { jobTitle, urgencyWords } from "../../utils/jobWords";
 
-const COVER = { width: 84, height: 84 };
+// A narrow phone gives the room to the reminder.
+const COVER_SIDE = Dimensions.get("window").width < 360 ? 56 : 84;
+const COVER = { width: COVER_SIDE, height: COVER_SIDE };
 
 const Face = styled(Touchable)`
   flex-direction: row;
@@ -78,7 +81,7 @@ export const AssetCardRow = memo(function AssetCardRow(props: {
             props.showsValue && card.value && formatMoney(card.value),
             describeAsset({ ...card, model: "" }),
             typeLabel(card.type),
-            conditionLabel(card.condition),
+            conditionLabel(card.condition).replace(" ", "\u00a0"),
           )}
         </Text>
         <Row style={{ marginTop: SPACE.tiny }}>
