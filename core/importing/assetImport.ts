@@ -61,7 +61,7 @@ export function readAssetSheet(reader: Reader): AssetImport {
 
 type Identity = Partial<Pick<AssetFields, "name" | "vin" | "make" | "year">>;
 
-// The same VIN and make is the same asset whatever it is now called; so is the same name and year, unless VINs differ.
+// In turn: the same in everything; the same VIN and make, whatever it is now called; for a row with no VIN, the same name and year.
 const IDENTITIES: ((asset: Identity, isHeld: boolean) => string | false)[] = [
   ({ name = "", vin = "", year }) => `${fold(name) || name} ${fold(vin)} ${year ?? ""}`,
   ({ vin = "", make = "" }) => /\d/.test(vin) && `${fold(vin)} ${fold(make)}`,

@@ -3,7 +3,7 @@ import { dayFromNumber, dayNumber, localDay, localInstant, type Day } from "../d
 import type { Job } from "../maintenance/job";
 
 /** iOS silently keeps only 64, so a day has one notification and a phone holds at most this many days. */
-export const NOTIFICATION_LIMIT = 60;
+const NOTIFICATION_LIMIT = 60;
 const WEEK = 7;
 
 export type Remindable = Pick<Job, "id" | "critical" | "remindFrom" | "overdueFrom">;

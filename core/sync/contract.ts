@@ -10,7 +10,7 @@ import { stamp } from "./stamp";
 export const ACCOUNT_SCOPE = "account";
 
 export const CHANGES_PER_PUSH = 200;
-export const OPS_PER_CHANGE = 2000;
+const OPS_PER_CHANGE = 2000;
 export const BYTES_PER_PUSH = 8 * 1024 * 1024;
 export const RECORDS_PER_PULL = 2000;
 

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from "react";
 import type { HomeTabs as Tabs } from "../constants/routes";
 import { readDueCount } from "../data/queries/due";
 import { useRead } from "../hooks/useRecords";
+
 import { useStoreBilling } from "../hooks/useStoreBilling";
 import { useToday } from "../hooks/useToday";
 import { CollectionView } from "../views/collection/CollectionView";
@@ -13,6 +14,7 @@ import { useNotifications } from "./useNotifications";
 
 const Tab = createBottomTabNavigator<Tabs>();
 const Due = later("DueView");
+const DueAhead = later("DueAhead", { isUrgent: false });
 const Projects = later("ProjectsView");
 const Settings = later("SettingsView");
 const LARGEST_BADGE = 99;
@@ -23,16 +25,20 @@ export function HomeTabs(): ReactElement {
   useEffect(() => billing?.watch(), [billing]);
   const today = useToday();
   const due = useRead(["dueCount", today], (sql) => readDueCount(sql, today)) ?? 0;
+
   const badge = due > 0 && {
     tabBarBadge: due > LARGEST_BADGE ? `${LARGEST_BADGE}+` : due,
     tabBarAccessibilityLabel: t`Due, ${due}`,
   };
   return (
-    <Tab.Navigator screenOptions={useTabOptions()}>
-      <Tab.Screen name="Collection" component={CollectionView} options={tab(t`Collection`, "albums")} />
-      <Tab.Screen name="Due" component={Due} options={{ ...tab(t`Due`, "alarm"), ...badge }} />
-      <Tab.Screen name="Projects" component={Projects} options={tab(t`Projects`, "hammer")} />
-      <Tab.Screen name="Settings" component={Settings} options={tab(t`Settings`, "person-circle")} />
-    </Tab.Navigator>
+    <>
+      <DueAhead />
+      <Tab.Navigator screenOptions={useTabOptions()}>
+        <Tab.Screen name="Collection" component={CollectionView} options={tab(t`Collection`, "albums")} />
+        <Tab.Screen name="Due" component={Due} options={{ ...tab(t`Due`, "alarm"), ...badge }} />
+        <Tab.Screen name="Projects" component={Projects} options={tab(t`Projects`, "hammer")} />
+        <Tab.Screen name="Settings" component={Settings} options={tab(t`Settings`, "person-circle")} />
+      </Tab.Navigator>
+    </>
   );
 }

@@ -18,9 +18,12 @@ export async function loadLaterScreens(): Promise<void> {
 }
 
 /** The view with this name, which draws nothing until it has loaded. */
-export function later<Name extends keyof typeof Views>(name: Name): (typeof Views)[Name] {
+export function later<Name extends keyof typeof Views>(
+  name: Name,
+  { isUrgent = true } = {},
+): (typeof Views)[Name] {
   function LaterView(props: object): ReactElement | null {
-    const view: unknown = laterViews.useExports()?.[name];
+    const view: unknown = laterViews.useExports({ isUrgent })?.[name];
     return !useIsOpening() && view ? createElement(view as ComponentType, props) : null;
   }
   return LaterView as never;

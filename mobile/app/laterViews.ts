@@ -17,7 +17,7 @@ export { ImportAssetsView } from "../views/sheets/ImportAssetsView";
 export { ImportHistoryView } from "../views/sheets/ImportHistoryView";
 
 export { ActivityEditView } from "../views/maintenance/ActivityEditView";
-export { DueView } from "../views/due/DueView";
+export { DueAhead, DueView } from "../views/due/DueView";
 export { ExpiryEditView, RenewView } from "../views/maintenance/RenewalViews";
 export { FirstDatesView } from "../views/maintenance/FirstDatesView";
 export { JobView } from "../views/maintenance/JobView";

@@ -2,6 +2,7 @@
 import { AppState } from "react-native";
 import { resumeSession, useSession } from "../data/session";
 import { refreshToday } from "../hooks/useToday";
+import { forgetAddress } from "../services/browserAddress";
 import { reportError, startCrashReports } from "../services/crashReports";
 import { useIsOnline, watchConnection } from "../services/network";
 import { refillInBackground } from "../services/reminders/backgroundRefill";
@@ -32,9 +33,7 @@ export function startUp(): void {
     useSession.setState({ phase: "signedOut" }, true);
   });
   // In a browser, the next user must not start at the address where the last one left off.
-  useSession.subscribe(
-    (_, before) => before.phase === "ready" && globalThis.history?.replaceState(null, "", "/"),
-  );
+  useSession.subscribe((_, before) => before.phase === "ready" && forgetAddress());
   watchConnection();
   watchClock();
   useIsOnline.subscribe((isOnline) => isOnline && void refresh());

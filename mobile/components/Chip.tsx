@@ -6,7 +6,7 @@ import { Column } from "./Box";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-export const CHIP_TONES = {
+const CHIP_TONES = {
   overdue: { fill: "danger", text: "dangerText", icon: "alert-circle" },
   due: { fill: "due", text: "dueText", icon: "time" },
   upcoming: { fill: "idle", text: "text", icon: "calendar" },

@@ -43,7 +43,7 @@ export function SelectFace({ label, chosen, isOpen, isInvalid, onPress }: FacePr
       onPress={onPress}
       style={[styles.face, { backgroundColor: card, borderColor: isInvalid ? dangerText : hairline }]}
     >
-      <Text fills numberOfLines={1} colour={chosen ? "text" : "meta"} style={{ fontSize: 16 }}>
+      <Text fills numberOfLines={2} colour={chosen ? "text" : "meta"} style={{ fontSize: 16 }}>
         {chosen || t`Choose`}
       </Text>
       <Icon name="chevron-down" size={16} colour="meta" />

@@ -34,7 +34,7 @@ export interface SyncStatus {
 const SYNC_DELAY_MS = 250;
 const PLAN_DELAY_MS = 400;
 const LEAST_BATCH = 100;
-const MOST_BATCHES = 20;
+const MOST_BATCHES = 10;
 
 export class Workspace {
   readonly store: RecordStore;

@@ -8,8 +8,8 @@ const RETRY_MS = 2000;
 export interface LateModule<Exports> {
   /** Keeps trying until it is there. */
   load(): Promise<void>;
-  /** Undefined until it is there. A screen that needs it does not wait for its turn. */
-  useExports(): Exports | undefined;
+  /** Undefined until it is there. An urgent need does not wait for its turn. */
+  useExports(need?: { isUrgent: boolean }): Exports | undefined;
 }
 
 export function lateModule<Exports>(fetchCode: () => Promise<Exports>): LateModule<Exports> {
@@ -26,8 +26,8 @@ export function lateModule<Exports>(fetchCode: () => Promise<Exports>): LateModu
   const load = (): Promise<void> => (loading ??= tryToLoad());
   return {
     load,
-    useExports() {
-      useEffect(() => void load(), []);
+    useExports({ isUrgent } = { isUrgent: true }) {
+      useEffect(() => void (isUrgent && load()), [isUrgent]);
       return useLoaded().loaded;
     },
   };

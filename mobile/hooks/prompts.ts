@@ -35,7 +35,7 @@ export const usePrompts = create<{ toast: Toast | null; prompt: Prompt | null }>
 export const showToast = (message: string, actions?: Action[]): void =>
   usePrompts.setState({ toast: { message, actions } });
 
-export const showFailure = (error: unknown): void =>
+const showFailure = (error: unknown): void =>
   usePrompts.setState({ toast: { message: failureWords(error), isFailure: true } });
 
 export const showMenu = (

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-const FIRST_PAGE = 30;
+export const FIRST_PAGE = 30;
 
 /** How many rows a long list has read so far. It doubles as the user nears the end. */
 export function usePaging(listKey: string): { limit: number; readMore: (rowsRead: number) => void } {

@@ -37,7 +37,7 @@ export const formatNearDay = (day: Day, today: Day): string =>
 
 export const formatHour = (hour: number): string => formatUtc("hour", hour * 3_600_000);
 
-export const formatNumber = (value: number): string =>
+const formatNumber = (value: number): string =>
   formatter("number", () => new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 2 })).format(value);
 
 export function formatMoney({ hundredths, currency }: Money): string {

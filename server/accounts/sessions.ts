@@ -18,7 +18,7 @@ type Hook = (request: FastifyRequest) => Promise<void>;
 const tokenHashOf = (request: FastifyRequest): string =>
   digest(request.headers.authorization?.replace(/^Bearer /i, "") ?? "");
 
-export const signedOut = (): ApiError => new ApiError(401, "signed_out", "Sign in again.");
+const signedOut = (): ApiError => new ApiError(401, "signed_out", "Sign in again.");
 
 export async function startSession({ db, now }: Services, userId: string): Promise<{ token: string }> {
   const token = randomBytes(32).toString("base64url");

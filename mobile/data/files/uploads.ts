@@ -5,7 +5,7 @@ import type { LocalFiles } from "../../services/files/localFiles";
 import { backoffAfter } from "../repeater";
 import type { RecordStore } from "../store/recordStore";
 
-export const UPLOAD_ATTEMPTS = 5;
+const UPLOAD_ATTEMPTS = 5;
 
 export interface Upload {
   id: string;

@@ -20,21 +20,21 @@ const BY_URGENCY = [
 ];
 
 /** Overdue jobs, then due ones, then the rest by date. */
-export async function readDueJobs(
+export function readDueJobs(
   sql: SqlDriver,
   today: Day,
   criticalOnly: boolean,
   limit: number,
 ): Promise<DueJob[]> {
-  let jobs: DueJob[] = [];
-  for (const condition of BY_URGENCY) {
-    if (jobs.length >= limit) break;
-    const page = `select asset_id, body from jobs where ${condition} and critical >= ?2 order by overdue_from, critical desc limit ?3`;
-    jobs = jobs.concat(
-      await selectJson<DueJob>(sql, withAssets(page), [today, Number(criticalOnly), limit - jobs.length]),
-    );
-  }
-  return jobs;
+  const pages = BY_URGENCY.map(
+    (condition) => `select * from (select asset_id, body from jobs where ${condition} and critical >= ?2
+                                   order by overdue_from, critical desc limit ?3)`,
+  );
+  return selectJson(sql, withAssets(`${pages.join(" union all ")} limit ?3`), [
+    today,
+    Number(criticalOnly),
+    limit,
+  ]);
 }
 
 export async function readDueCount(sql: SqlDriver, today: Day): Promise<number> {

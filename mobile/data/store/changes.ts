@@ -9,7 +9,7 @@ import { newestOf, nextStamp } from "@restoration/core/sync/stamp";
 import { waitingIn, type OutboxItem } from "./outbox";
 import type { RecordStore, StoreState } from "./recordStore";
 
-export class InvalidChangeError extends Error {
+class InvalidChangeError extends Error {
   constructor(readonly problem: FieldProblem) {
     super(`${problem.field}: ${problem.code}`);
   }

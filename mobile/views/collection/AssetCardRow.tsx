@@ -19,8 +19,9 @@ import { conditionLabel, typeLabel } from "../../utils/assetWords";
 import { dotted, formatMoney } from "../../utils/format";
 import { jobTitle, urgencyWords } from "../../utils/jobWords";
 
-// A narrow phone gives the room to the reminder.
-const COVER_SIDE = Dimensions.get("window").width < 360 ? 56 : 84;
+// A narrow phone, or large text, gives the room to the reminder.
+const { width, fontScale } = Dimensions.get("window");
+const COVER_SIDE = width / fontScale < 340 ? 56 : 84;
 const COVER = { width: COVER_SIDE, height: COVER_SIDE };
 
 const Face = styled(Touchable)`

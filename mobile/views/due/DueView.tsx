@@ -10,10 +10,11 @@ import { GroupedList } from "../../components/GroupedList";
 import { Pills } from "../../components/Pills";
 import { Footer, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
-import { readDueJobs } from "../../data/queries/due";
+import { readDueJobs, type DueJob } from "../../data/queries/due";
 import { useMarkDone } from "../../hooks/useMarkDone";
-import { usePaging } from "../../hooks/usePaging";
+import { FIRST_PAGE, usePaging } from "../../hooks/usePaging";
 import { useRead } from "../../hooks/useRecords";
+
 import { useToday } from "../../hooks/useToday";
 import { formatDay } from "../../utils/format";
 import { statusLabel } from "../../utils/jobWords";
@@ -25,15 +26,24 @@ function headingOf(job: Job, today: Day): string {
   return status === "upcoming" ? formatDay(job.due.slice(0, 7)) : statusLabel(status);
 }
 
+function useDueJobs(criticalOnly: boolean, limit: number): DueJob[] | undefined {
+  const today = useToday();
+  return useRead(["due", today, criticalOnly, limit], (sql) => readDueJobs(sql, today, criticalOnly, limit));
+}
+
+/** Reads the first page before its tab is tapped, so that the tab is drawn once, and with its rows. */
+export function DueAhead(): null {
+  useDueJobs(false, FIRST_PAGE);
+  return null;
+}
+
 export function DueView(): ReactElement {
   const today = useToday();
   const markDone = useMarkDone();
   const [criticalOnly, setCriticalOnly] = useState(false);
   const [selected, setSelected] = useState<Job[] | null>(null);
   const { limit, readMore } = usePaging(String(criticalOnly));
-  const jobs = useRead(["due", today, criticalOnly, limit], (sql) =>
-    readDueJobs(sql, today, criticalOnly, limit),
-  );
+  const jobs = useDueJobs(criticalOnly, limit);
   const groups = useMemo(
     () =>
       [...groupBy(jobs ?? [], (job) => headingOf(job, today))].map(([title, items]) => ({ title, items })),

@@ -17,7 +17,7 @@ import { useMarkDone } from "../../hooks/useMarkDone";
 import { dueWords, jobTitle } from "../../utils/jobWords";
 import { useJobMenu } from "./useJobActions";
 
-export const STATUS_COLOURS = { overdue: "dangerText", due: "dueText", upcoming: "meta" } as const;
+const STATUS_COLOURS = { overdue: "dangerText", due: "dueText", upcoming: "meta" } as const;
 
 interface Props {
   job: Job;

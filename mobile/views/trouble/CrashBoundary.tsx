@@ -1,6 +1,7 @@
 // Catches a screen that fails to draw, reports it, and lets the user carry on.
 import { t } from "@lingui/core/macro";
 import { Component, type ReactNode } from "react";
+import { forgetAddress } from "../../services/browserAddress";
 import { reportError } from "../../services/crashReports";
 import { TroubleScreen } from "./TroubleScreen";
 
@@ -17,7 +18,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
 
   private readonly carryOn = (): void => {
     // In a browser the address would lead straight back to the screen that failed.
-    globalThis.history?.replaceState(null, "", "/");
+    forgetAddress();
     this.setState({ hasCrashed: false });
   };
 
