@@ -19,6 +19,9 @@ const REASONS: Record<string, string> = {
   no_rows: "The file has no rows below a header.",
   open_quote: "A quotation mark is not closed.",
   extra_cells: "The row has more cells than the header. A value with a comma needs quotation marks.",
+  taken_as_header:
+    "No column name in this row is known. It is taken as the header, so add one above it if it is not.",
+  rounded_number: "A spreadsheet has rounded this long number. Type it again in a cell formatted as text.",
   total_row: "The row looks like a total, so it is left out.",
   bad_date: "The cell is not a whole, real date.",
 };
@@ -28,6 +31,7 @@ const QUESTIONS: Record<string, string> = {
   decimalMark: "Is the decimal mark a point or a comma?",
   type: "Which type of asset is it?",
   condition: "What is its condition?",
+  sign: "Which currency does the sign stand for?",
   currency: "Which currency are the amounts in?",
 };
 

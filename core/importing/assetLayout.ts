@@ -48,7 +48,7 @@ export const ASSET_LAYOUT = defineLayout(
     make: { reads: "text", names: "manufacturer, marque, brand, maker, marke, hersteller, marca" },
     model: { reads: "text", names: "model name, model number, model no, modell, modele, modelo" },
     vin: {
-      reads: "text",
+      reads: "identifier",
       names: `vin or serial, vin serial, vin number, vin no, chassis number, chassis no, chassis, serial number, serial no,
         serial, hull number, hull no, hull id, hin, frame number, frame no, fahrgestellnummer`,
     },
@@ -65,9 +65,10 @@ export const ASSET_LAYOUT = defineLayout(
     },
     currency: { reads: "currency", names: "ccy, wahrung, devise" },
     valuationDate: { reads: "pastDay", names: "value date, date valued, valued on, appraisal date" },
-    titleNo: { reads: "text", names: "title number, title" },
+    titleNo: { reads: "identifier", names: "title number, title" },
     registrationNo: {
-      reads: "text",
+      reads: "identifier",
+      withDates: "registrationExpiry",
       names: `registration number, registration, reg number, reg no, reg, license plate, licence plate, number plate,
         plate number, plate, lic, tag, rego, tail number, kennzeichen, immatriculation`,
     },
@@ -79,10 +80,12 @@ export const ASSET_LAYOUT = defineLayout(
     },
     insurer: {
       reads: "text",
+      withDates: "insuranceExpiry",
       names: "insurance company, insurance provider, insured with, insurance, versicherung",
     },
     policyNo: {
-      reads: "text",
+      reads: "identifier",
+      withDates: "insuranceExpiry",
       names:
         "policy number, insurance policy number, insurance policy, policy, insurance number, insurance no",
     },

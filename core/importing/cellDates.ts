@@ -6,11 +6,21 @@ import type { Cell } from "./table";
 export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-// How each month starts in English, German, French, Spanish, Italian and Dutch.
-const MONTHS =
-  "jan|ene|gen feb|fev mar|mrz|mrt apr|avr|abr may|mai|mag|mei jun|juin|giu jul|juil|lug aug|aou|ago sep|set oct|okt|ott nov dec|dez|dic"
-    .split(" ")
-    .map((starts) => new RegExp(`^(${starts})`));
+// In English, German, French, Spanish, Italian and Dutch. Three letters or more of one will do.
+const MONTHS = [
+  "january januar janvier enero gennaio januari",
+  "february februar fevrier febrero febbraio februari",
+  "march marz mrz mars marzo maart mrt",
+  "april avril abril aprile",
+  "may mai mayo maggio mei",
+  "june juni juin junio giugno",
+  "july juli juillet julio luglio",
+  "august aout agosto augustus",
+  "september septembre septiembre settembre",
+  "october oktober octobre octubre ottobre",
+  "november novembre noviembre",
+  "december dezember decembre diciembre dicembre",
+].map((names) => names.split(" "));
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\b/i;
 const TIME = /[T\s,]+\d{1,2}:\d\d.*$/i;
 const SERIAL_ZERO = "1899-12-30";
@@ -27,7 +37,7 @@ export function readingsOf(cell: Cell, latestYear: number): Record<DateOrder, Lo
   const always = (day: LooseDay | null) => ({ dayFirst: day, monthFirst: day, yearFirst: day });
   const from = (...parts: (string | undefined)[]): LooseDay | null => dayFrom(latestYear, ...parts);
   const text = String(cell).normalize("NFKC").replace(TIME, "").replace(WEEKDAY, "");
-  if (/^\d{5}([.,]\d+)?$/.test(text)) return always(addDays(SERIAL_ZERO, parseInt(text)));
+  if (isSerial(text)) return always(addDays(SERIAL_ZERO, parseInt(text)));
   if (/^\d{8}$/.test(text)) return always(from(text.slice(0, 4), text.slice(4, 6), text.slice(6)));
 
   const numbers = text.match(/\d+/g) ?? [];
@@ -35,7 +45,10 @@ export function readingsOf(cell: Cell, latestYear: number): Record<DateOrder, Lo
   const [a = "", b, c] = numbers;
   if (words.length > 1 || numbers.length > 3) return always(null);
   if (words[0]) {
-    const month = String(MONTHS.findIndex((starts) => starts.test(fold(words[0] ?? ""))) + 1);
+    const word = fold(words[0]);
+    const month = String(
+      MONTHS.findIndex((names) => word.length > 2 && names.some((name) => name.startsWith(word))) + 1,
+    );
     if (c || (!b && a.length !== 4)) return always(null);
     return always(a.length === 4 ? from(a, month, b) : from(b, month, a));
   }
@@ -43,20 +56,36 @@ export function readingsOf(cell: Cell, latestYear: number): Record<DateOrder, Lo
   if (!c) return always(b?.length === 4 ? from(b, a) : null);
   return {
     dayFirst: from(c, b, a),
-    // Nobody who puts the month first writes it with points, unless the date can be nothing else.
-    monthFirst: /^\d+\.\s?\d+\./.test(text) && Number(b) <= 12 ? null : from(c, a, b),
-    yearFirst: /^\d\d-\d\d-\d\d$/.test(text) ? from(a, b, c) : null,
+    monthFirst: from(c, a, b),
+    yearFirst: a.length === 2 && c.length <= 2 ? from(a, b, c) : null,
   };
 }
 
-/** The orders under which every date can be read. If the dates disagree, none is ruled out. */
-export function ordersFitting(cells: Cell[], today: Day, hints: string[]): DateOrder[] {
-  const readable = cells
-    .map((cell) => readingsOf(cell, yearOf(today)))
-    .filter((readings) => DATE_ORDERS.some((order) => readings[order]));
-  const fitting = DATE_ORDERS.filter((order) => readable.every((readings) => readings[order]));
-  const hinted = fitting.filter((order) =>
+export const isSerial = (cell: Cell): boolean => /^\d{5}([.,]\d+)?$/.test(String(cell).normalize("NFKC"));
+export const isDotted = (cell: Cell): boolean => /^\d+\.\s?\d+\./.test(String(cell));
+
+/** Whether it is a whole date that could not be mistaken for a number. */
+export const isWrittenDate = (cell: Cell): boolean =>
+  /\D/.test(String(cell)) && Object.values(readingsOf(cell, Infinity)).some((day) => day?.length === 10);
+
+export interface OrderClues {
+  orders: DateOrder[];
+  /** No one order fits all the dates, so none is ruled out. */
+  isMixed: boolean;
+}
+
+/** The orders that the headers name, or else those under which every date can be read. */
+export function orderCluesOf(cells: Cell[], today: Day, hints: string[]): OrderClues {
+  const hinted = DATE_ORDERS.filter((order) =>
     hints.some((hint) => /^[dmy]{6,8}$/.test(hint) && hint[0] === order[0]),
   );
-  return hinted.length ? hinted : fitting.length ? fitting : [...DATE_ORDERS];
+  if (hinted.length) return { orders: hinted, isMixed: hinted.length > 1 };
+  // A short year is put first only between dashes.
+  const hasDashes = cells.some((cell) => /^\d\d-\d\d-\d\d$/.test(String(cell)));
+  const possible = DATE_ORDERS.filter((order) => order !== "yearFirst" || hasDashes);
+  const readable = cells
+    .map((cell) => readingsOf(cell, yearOf(today)))
+    .filter((readings) => possible.some((order) => readings[order]));
+  const fitting = possible.filter((order) => readable.every((readings) => readings[order]));
+  return { orders: fitting.length ? fitting : possible, isMixed: !fitting.length };
 }

@@ -4,7 +4,7 @@ import { CURRENCIES } from "../money/currencies";
 import type { DecimalMark } from "../money/hundredths";
 import type { Problem } from "../records/problem";
 import { fold } from "../text/fold";
-import { DATE_ORDERS, ordersFitting, readingsOf, type DateOrder } from "./cellDates";
+import { isDotted, isSerial, orderCluesOf, readingsOf, type DateOrder, type OrderClues } from "./cellDates";
 import { bareNumber, markShownBy, readNumber } from "./cellNumbers";
 import { currencyIn } from "./currencySigns";
 import { qualifierOf, type SheetField } from "./layout";
@@ -12,7 +12,8 @@ import type { Questions } from "./questions";
 import type { Cell, Table } from "./table";
 
 /** A value of null means that the cell is empty, or waits for an answer. */
-export type Reading = { value: unknown } | { problem: Problem };
+export type Reading = { value: unknown } | { problem: CellProblem };
+export type CellProblem = Omit<Problem, "code"> & { code: Problem["code"] | "rounded_number" | "other_unit" };
 
 export interface Place {
   line: number;
@@ -24,10 +25,13 @@ export interface Place {
 const NOTHING = /^(n\.?\/?a\.?|none|null|nil|unknown|tb[acd]|[-–—?]*)$/i;
 const METER_UNIT = /\s*(km|kms|mi|miles|h|hrs?|hours)\.?$/i;
 const YEARS_AHEAD = 30;
+const SERIAL_YEARS = 8;
+// What a spreadsheet makes of a long number. Its last digits are gone.
+const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
 const FLAGS = { true: /^(true|yes|y|x|1|ja|oui|wahr)$/i, false: /^(false|no|n|0|nein|non|falsch)$/i };
 
 export const isNothing = (cell: Cell): boolean => NOTHING.test(String(cell));
-const failing = (code: Problem["code"]): Reading => ({ problem: { code } });
+const failing = (code: CellProblem["code"]): Reading => ({ problem: { code } });
 
 /** "km", "mi" or "h", if the text ends in a unit. */
 export const unitIn = (text: string): string | undefined =>
@@ -43,7 +47,7 @@ function numberText(cell: Cell): string {
 }
 
 export class CellReader {
-  private readonly orders: DateOrder[];
+  private readonly clues: OrderClues;
   private readonly marks: Set<DecimalMark>;
 
   constructor(
@@ -58,18 +62,25 @@ export class CellReader {
         field && reads.includes(field.reads) ? table.rows.flatMap(({ cells }) => cells[column] || []) : [],
       );
     const hints = table.headers.map((header) => fold(qualifierOf(header)));
-    this.orders = ordersFitting(cellsThat("day", "pastDay"), today, hints);
+    this.clues = orderCluesOf(cellsThat("day", "pastDay"), today, hints);
     const numbers = cellsThat("amount", "meter").filter((cell) => typeof cell === "string");
     this.marks = new Set(numbers.flatMap((cell) => markShownBy(numberText(cell)) ?? []));
   }
 
   read(field: SheetField, cell: Cell, place: Place): Reading {
     const text = String(cell);
-    if (field.reads === "text") return { value: text };
+    if (field.reads === "identifier" && (ROUNDED.test(text) || (typeof cell === "number" && cell >= 1e15)))
+      return failing("rounded_number");
+    if (field.reads === "text" || field.reads === "identifier") return { value: text };
     if (isNothing(cell)) return { value: null };
     switch (field.reads) {
-      case "day":
-        return this.date(cell, place, yearOf(this.today) + YEARS_AHEAD);
+      case "day": {
+        const reading = this.date(cell, place, yearOf(this.today) + YEARS_AHEAD);
+        // Far from today, five digits are more likely a date typed without its slashes.
+        const years =
+          isSerial(cell) && "value" in reading ? yearOf(String(reading.value)) - yearOf(this.today) : 0;
+        return Math.abs(years) > SERIAL_YEARS ? failing("bad_date") : reading;
+      }
       case "pastDay":
         return this.date(cell, place, yearOf(this.today));
       case "amount":
@@ -85,7 +96,9 @@ export class CellReader {
       }
       case "currency": {
         const found = currencyIn(text);
-        return found?.rest === "" ? { value: this.likeliest(found.codes) } : failing("invalid");
+        return found?.rest === ""
+          ? { value: this.settle(found.codes, text, place.line) }
+          : failing("invalid");
       }
       case "flag":
         return FLAGS.true.test(text) || FLAGS.false.test(text)
@@ -100,7 +113,10 @@ export class CellReader {
 
   private date(cell: Cell, { line }: Place, latestYear: number): Reading {
     const readings = readingsOf(cell, latestYear);
-    const options = DATE_ORDERS.filter((order) => this.orders.includes(order) && readings[order]);
+    const options = this.clues.orders.filter((order) => readings[order]);
+    // Points mean that the day is first, unless another date says otherwise.
+    if (isDotted(cell) && !this.clues.isMixed && options.includes("dayFirst"))
+      return { value: readings.dayFirst };
     const days = new Set(options.map((order) => readings[order]));
     if (days.size < 2) return days.size ? { value: [...days][0] } : failing("bad_date");
     const question = { id: "dateOrder", kind: "dateOrder", example: String(cell), options };
@@ -119,15 +135,22 @@ export class CellReader {
     return "problem" in parsed ? failing(parsed.problem) : { value: valueOf(parsed.hundredths) };
   }
 
-  private likeliest(codes: string[], named?: string): string | undefined {
-    return [named, this.usualCurrency].find((code) => code && codes.includes(code)) ?? codes[0];
+  /** A sign that several currencies share is the row's or the account's own. If it can be neither, the user is asked. */
+  private settle(codes: string[], example: string, line: number, named?: string): string | undefined {
+    const [assumed] = codes;
+    const expected = named ?? this.usualCurrency;
+    if (codes.length === 1 || codes.includes(expected)) return codes.length === 1 ? assumed : expected;
+    return this.questions.ask(
+      { id: `sign:${assumed}`, kind: "sign", example, options: codes, assumed },
+      line,
+    );
   }
 
   private currencyOf(text: string, { line, header, currency }: Place): string | undefined {
     const inHeader = currencyIn(qualifierOf(header)) ?? currencyIn(header.replace(/\P{Sc}/gu, ""));
-    const named = currency ?? (inHeader ? this.likeliest(inHeader.codes) : undefined);
+    const named = currency ?? (inHeader ? this.settle(inHeader.codes, header, line) : undefined);
     const inCell = currencyIn(text);
-    if (inCell) return this.likeliest(inCell.codes, named);
+    if (inCell) return this.settle(inCell.codes, text, line, named);
     const question = {
       id: "currency",
       kind: "currency",

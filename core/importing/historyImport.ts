@@ -72,13 +72,16 @@ const identityOf = ({ type, date, title, amount, meter }: Partial<EntryFields>):
 function rowsOfAsset(reader: Reader, name: string): Reader {
   const { table, targets, questions } = reader;
   const column = targets.indexOf("asset");
-  const byAsset = groupBy(table.rows, ({ cells }) => String(cells[column] ?? ""));
+  // An asset may be named only on the first of its rows.
+  let above = "";
+  const byAsset = groupBy(table.rows, ({ cells }) => (above = String(cells[column] ?? "") || above));
   const options = [...byAsset.keys()].filter(Boolean);
-  if (options.length < 2) return reader;
+
   const assumed =
     options.find((option) => option === name) ?? options.find((option) => fold(option) === fold(name));
+  if (options.every((option) => option === assumed)) return reader;
   const chosen = questions.ask({ id: "asset", kind: "asset", example: "", options, assumed }, 0);
-  const rows = table.rows.filter(({ cells }) => [chosen, ""].includes(String(cells[column] ?? "")));
+  const rows = ["", chosen].flatMap((option) => (option === undefined ? [] : (byAsset.get(option) ?? [])));
   return { ...reader, table: { ...table, rows } };
 }
 
@@ -126,7 +129,7 @@ export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: Mete
     };
     result.meterUnit ??= (unit ?? questions.ask(question, row.line)) as MeterUnit;
     if (!unit || unit === result.meterUnit) return null;
-    return { ...problemAt(reader, row, "meter", { code: "invalid" }), code: "other_unit" };
+    return problemAt(reader, row, "meter", { code: "other_unit" });
   };
 
   for (const read of rows) {

@@ -108,6 +108,9 @@ describe("a sheet of assets", () => {
     ["Name,Type,Condition,Value\nA,car,1,$24.500", ["decimalMark"]],
     ['Name,Type,Condition,Value\nA,car,1,"$24,500"', []],
     ["Name,Type,Condition,Value\nA,car,1,24500", ["currency"]],
+    ["Name,Type,Condition,Value\nA,car,1,45000 kr", ["sign:SEK"]],
+    ["Name,Type,Condition,Value,Currency\nA,car,1,$100,EUR", ["sign:USD"]],
+    ["Name,Type,Condition,Reg expiry\nA,car,1,01.02.2027\nB,car,1,03/04/2027", ["dateOrder"]],
     ["Name,Type,Condition\nA,Snowmobile,Mint", ["type:snowmobile", "condition:mint"]],
     ["Name,Type,Condition,Reg expiry\nA,car,1,27-08-30", ["dateOrder"]],
     ["Name,Type,Condition,Reg expiry (dd/mm/yyyy)\nA,car,1,07/08/2027", []],
@@ -144,6 +147,57 @@ describe("a sheet of assets", () => {
       [8, "", "total_row"],
       [9, "", "open_quote"],
     ]);
+  });
+
+  test.each([
+    [
+      "Insurance,Registration\n2027-05-01,1 June 2027",
+      { insuranceExpiry: "2027-05-01", registrationExpiry: "2027-06-01" },
+    ],
+    ["Insurance,Registration\nAcme,12345", { insurer: "Acme", registrationNo: "12345" }],
+    ["Reg expiry (yy/mm/dd)\n27/03/15", { registrationExpiry: "2027-03-15" }],
+    ["Reg expiry,Insured until\n3.4.2027,12.25.2027", { registrationExpiry: "2027-03-04" }],
+    [
+      "Reg expiry,Insured until\n3.4.2027,1 déc. 2027",
+      { registrationExpiry: "2027-04-03", insuranceExpiry: "2027-12-01" },
+    ],
+    ['Title number\n="00123"', { titleNo: "00123" }],
+  ])("reads %j as %j", async (text, fields) =>
+    expect((await first(`Name,${text.replace("\n", "\nA,")}`)).fields).toMatchObject(fields),
+  );
+
+  test.each([
+    ["Name,VIN\nA,1.24379E+11", "rounded_number"],
+    ["Name,Date valued\nA,Marketplace 2020", "bad_date"],
+    ["Name,Reg expiry\nA,31527", "bad_date"],
+    ["Name,Value\nTOTAL (2 cars),100", "total_row"],
+    ["Name,Value,Notes\nA,$8,000,", "extra_cells"],
+  ])("reports %j as %s", async (text, code) =>
+    expect(await previewAssets(text)).toMatchObject({ assets: [], problems: [{ code }] }),
+  );
+
+  test("loses no row to a stray quotation mark, or to a missing header", async () => {
+    const { assets, problems } = await previewAssets(
+      'Name,Notes\nA,"Big Red" it is\nB,ok\nC,"two\nlines"\nD,"open\nE,fine',
+    );
+    expect([assets.map(({ line, fields }) => line + fields.name), problems.map(({ line }) => line)]).toEqual([
+      ["3B", "4C", "6E"],
+      [2, 5],
+    ]);
+    const headless = await previewAssets("1967,Ford\n1955,Chevrolet", {}, ["year", "make"]);
+    expect(headless).toMatchObject({
+      assets: [{ line: 2 }],
+      problems: [{ line: 1, code: "taken_as_header" }],
+    });
+  });
+
+  test.each([
+    ["win1252", "Coupé,Citroën,Trèfle"],
+    ["utf8", `Coupé,Ford,${"and then the one that is in the thing ".repeat(4).trim()}`],
+    ["win1251", "Волга,Горьковский автомобильный завод,двадцать первая"],
+  ])("finds %s with little to go by", async (encoding, row) => {
+    const { name, make, model } = (await first(iconv.encode(`Name,Make,Model\n${row}`, encoding))).fields;
+    expect([name, make, model].join()).toBe(row);
   });
 
   test("knows other apps' headers, and keeps the rest as facts unless they are dropped", async () => {
@@ -217,12 +271,14 @@ describe("a sheet of service history", () => {
 
   test("reports a missing or future date and another unit, and takes only this asset's rows", async () => {
     const text =
-      "Vehicle,Date,Type,Odometer\nRoadster,,Oil,\nRoadster,2030-01-01,Oil,\nRoadster,1998,Oil,5 km\nRoadster,1999,Oil,5 mi\nVan,2001,Oil,";
+      "Vehicle,Date,Type,Odometer\nRoadster,,Oil,\nRoadster,2030-01-01,Oil,\nRoadster,1998,Oil,5 km\nRoadster,1999,Oil,5 mi\nVan,2001,Oil,\n,2002,Oil,";
     const { entries, problems, meterUnit } = await previewHistory(text, deskWithCar().file);
     expect([meterUnit, entries]).toMatchObject([
       "km",
       [{ fields: { date: "1998", title: "Oil", meter: 5 } }],
     ]);
     expect(problems.map(({ code }) => code)).toEqual(["required", "future_date", "other_unit"]);
+    const anothers = await previewHistory("Vehicle,Date\nVan,2001", deskWithCar().file);
+    expect(anothers).toMatchObject({ entries: [], questions: [{ id: "asset", options: ["Van"] }] });
   });
 });

@@ -1,16 +1,20 @@
 // What an import looks for in a sheet: its fields, the names that people give them, and how each is read.
 import { fold } from "../text/fold";
+import { isWrittenDate } from "./cellDates";
 import { currencyIn } from "./currencySigns";
 import type { Table } from "./table";
 
 export interface SheetField {
   /** Its usual headers, the most telling first. The field's own name is always one. */
   names?: string;
-  reads: "text" | "day" | "pastDay" | "amount" | "currency" | "meter" | "whole" | "flag" | "word";
+  reads:
+    "text" | "identifier" | "day" | "pastDay" | "amount" | "currency" | "meter" | "whole" | "flag" | "word";
   /** For a word: the values, each with the words that mean it. */
   words?: Record<string, string>;
   /** A word that is missing or unknown is asked about, and is not a fault. */
   isAsked?: boolean;
+  /** The field that its column is for if it holds dates: "Insurance" may head an insurer or an expiry. */
+  withDates?: string;
   /** Only our own export has it, so it is not offered as a choice. */
   isInternal?: boolean;
 }
@@ -62,8 +66,14 @@ export function labelOf(headers: string[], column: number): string {
 }
 
 /** Where each column goes. Of two columns for one field, the one with the more telling name has it. */
-export function matchColumns({ headers }: Table, layout: Layout): string[] {
-  const found = headers.map((header) => lookUp(header, layout));
+export function matchColumns({ headers, rows }: Table, layout: Layout): string[] {
+  const named = headers.map((header) => lookUp(header, layout));
+  const found = named.map((match, column) => {
+    const field = match && layout.fields[match.field]?.withDates;
+    if (!field || named.some((other) => other?.field === field)) return match;
+    const cells = rows.flatMap((row) => row.cells[column] || []);
+    return cells.filter(isWrittenDate).length > cells.length / 2 ? { ...match, field } : match;
+  });
   return found.map((match, column) => {
     if (!match || match.field === DROP) return match?.field ?? KEEP;
     const isOutranked = found.some(

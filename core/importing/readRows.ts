@@ -1,9 +1,9 @@
 // Reads every row of a table into field values. A row with a fault is reported, and the others go on.
 import type { Day } from "../dates/day";
-import type { Problem } from "../records/problem";
+
 import type { FieldValues } from "../records/record";
 import { fold } from "../text/fold";
-import { CellReader, isNothing, meaningOf } from "./cellReader";
+import { CellReader, isNothing, meaningOf, type CellProblem } from "./cellReader";
 import { KEEP, labelOf, type Layout, type SheetField } from "./layout";
 import type { Questions } from "./questions";
 import type { Row, Table } from "./table";
@@ -13,7 +13,7 @@ export interface RowProblem {
   /** Its header. Empty when the whole row is at fault. */
   column: string;
   cell: string;
-  code: Problem["code"] | NonNullable<Row["fault"]> | "total_row" | "other_unit";
+  code: CellProblem["code"] | NonNullable<Row["fault"]> | "total_row";
   limit?: number;
 }
 
@@ -37,9 +37,14 @@ export interface Reader {
 
 // With more unknown words than this, they share one question.
 const MOST_WORDS_ASKED = 12;
-const TOTAL = /^((grand|sub)?totals?|sum|summe|gesamt)$/;
+const TOTAL = /^((grand |sub-? ?)?totals?|sum|summe|gesamt)\b/i;
 
-export function problemAt({ table, targets }: Reader, row: Row, field: string, problem: Problem): RowProblem {
+export function problemAt(
+  { table, targets }: Reader,
+  row: Row,
+  field: string,
+  problem: CellProblem,
+): RowProblem {
   const column = targets.indexOf(field);
   const { code, limit } = problem;
   return {
@@ -54,7 +59,7 @@ export function problemAt({ table, targets }: Reader, row: Row, field: string, p
 /** A sum line starts with its word, and has nothing else but figures. */
 function isTotal({ cells }: Row): boolean {
   const [first = "", ...rest] = cells.map(String).filter(Boolean);
-  return TOTAL.test(fold(first)) && rest.length > 0 && rest.every((cell) => !/\p{L}{4}/u.test(cell));
+  return TOTAL.test(first) && rest.length > 0 && rest.every((cell) => /\d|^[A-Z]{3}$/.test(cell));
 }
 
 export function readRows(

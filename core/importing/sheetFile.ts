@@ -1,6 +1,6 @@
 // Turns a CSV, TSV or xlsx file into tables. The file's name is not looked at.
 import { Buffer } from "buffer";
-import { detect } from "chardet";
+import { analyse, type Match } from "chardet";
 import { unzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
@@ -11,6 +11,7 @@ import { SHEET_BYTES_LIMIT, SHEET_ROWS_LIMIT, SheetError } from "./limits";
 import { HEADER_SEARCH_ROWS, headerOf, tableOf, type Cell, type Table } from "./table";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const MOST_MISQUOTED = 200;
 // A PDF, or the control codes of an old .xls or a photo. NULs alone are padding.
 const BINARY = /^%PDF-|[^\P{Cc}\0\s\x7f-\x9f]/u;
 // Far more than the limit of rows needs, and little enough for a phone to unpack.
@@ -20,7 +21,12 @@ const UNPACKED_BYTES_LIMIT = 60 * 1024 * 1024;
 function cellOf(value: unknown): Cell {
   if (typeof value === "number") return value;
   if (value instanceof Date) return value.toISOString().slice(0, 10);
-  return withoutFormulaGuard(String(value ?? "").trim()).normalize("NFC");
+  // ="00123" is how other programs keep a spreadsheet from dropping the zeros.
+  return withoutFormulaGuard(
+    String(value ?? "")
+      .trim()
+      .replace(/^="([^"]*)"$/, "$1"),
+  ).normalize("NFC");
 }
 
 async function readWorkbook(bytes: Uint8Array, layout: Layout): Promise<Table[]> {
@@ -45,25 +51,53 @@ async function readWorkbook(bytes: Uint8Array, layout: Layout): Promise<Table[]>
   }));
 }
 
+/** A sheet has little prose for the detector to go by, so valid Unicode wins, and Western letters win a close call. */
+const weightOf = ({ name, confidence }: Match): number =>
+  confidence +
+  (name.startsWith("UTF") && confidence >= 80 ? 100 : /8859-[29]$|125[047]/.test(name) ? -20 : 0);
+
+/** A stray quotation mark would swallow the rows after it, so reading starts again at the next line. */
+function rowsOf(text: string, delimiter: string): { rows: string[][]; misquoted: Set<number> } {
+  const [rows, misquoted] = [[] as string[][], new Set<number>()];
+  for (let rest = text; rest;) {
+    let readTo = 0;
+    Papa.parse<string[]>(rest, {
+      delimiter,
+      newline: "\n",
+      step: ({ data, errors, meta }, parser) => {
+        if (errors.length) return parser.abort();
+        rows.push(data);
+        readTo = meta.cursor;
+      },
+    });
+    const [line = ""] = rest.slice(readTo).split("\n", 1);
+    if (line) misquoted.add(rows.push(line.split(delimiter)) - 1);
+    if (misquoted.size > MOST_MISQUOTED) throw new SheetError("damaged_file");
+    rest = rest.slice(readTo + line.length + 1);
+  }
+  return { rows, misquoted };
+}
+
 function readText(bytes: Uint8Array, layout: Layout): Table {
-  const encoding = detect(bytes) ?? "";
+  const encoding = analyse(bytes).sort((a, b) => weightOf(b) - weightOf(a))[0]?.name ?? "";
   if (!iconv.encodingExists(encoding)) throw new SheetError("not_a_sheet");
   const decoded = iconv.decode(Buffer.from(bytes), encoding);
   if (BINARY.test(decoded.slice(0, 1000))) throw new SheetError("not_a_sheet");
   const text = decoded.replace(/\r\n?/g, "\n").replaceAll("\0", "");
-  const parse = (delimiter: string, preview = 0) =>
-    Papa.parse<string[]>(text, { delimiter, newline: "\n", preview });
 
   // A title or decimal commas mislead a count of delimiters, so the one that finds the best header wins.
   const [best] = DELIMITERS.map((delimiter) => ({
     delimiter,
-    ...headerOf(parse(delimiter, HEADER_SEARCH_ROWS).data, layout),
+    ...headerOf(
+      Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: HEADER_SEARCH_ROWS }).data,
+      layout,
+    ),
   })).sort((a, b) => b.known - a.known || b.width - a.width);
-  const { data, errors } = parse(best?.delimiter ?? ",");
+  const { rows, misquoted } = rowsOf(text, best?.delimiter ?? ",");
   return tableOf(
-    data.map((row) => row.map(cellOf)),
+    rows.map((row) => row.map(cellOf)),
     layout,
-    new Set(errors.map(({ row }) => row)),
+    misquoted,
   );
 }
 
@@ -77,7 +111,9 @@ export async function readSheetFile(bytes: Uint8Array, layout: Layout): Promise<
         throw error instanceof SheetError ? error : new SheetError("damaged_file");
       })
     : [readText(bytes, layout)];
-  const [first, ...others] = tables.filter(({ rows }) => rows.length).sort((a, b) => b.known - a.known);
+  const [first, ...others] = tables
+    .filter(({ rows }) => rows.some(({ fault }) => fault !== "taken_as_header"))
+    .sort((a, b) => b.known - a.known);
   if (!first) throw new SheetError("no_rows");
   if (first.rows.length > SHEET_ROWS_LIMIT) throw new SheetError("too_many_rows");
   return [first, ...others.filter(({ rows }) => rows.length <= SHEET_ROWS_LIMIT)];

@@ -8,8 +8,8 @@ export interface Row {
   /** Its number, as a spreadsheet shows it. */
   line: number;
   cells: Cell[];
-  /** Its cells cannot be told apart. */
-  fault?: "open_quote" | "extra_cells";
+  /** Why it cannot be read as data. */
+  fault?: "open_quote" | "extra_cells" | "taken_as_header";
 }
 
 export interface Table {
@@ -25,6 +25,12 @@ export const HEADER_SEARCH_ROWS = 50;
 
 const isRuledLine = (cells: Cell[]): boolean =>
   cells.every((cell) => /^[\s\-–—=_*|+:`]*$/.test(String(cell)));
+
+/** "$8,000" without quotation marks makes two cells, and the one that it pushes off the end may be empty. */
+const hasSplitNumber = (cells: Cell[]): boolean =>
+  cells.some(
+    (cell, index) => /^\d{3}(\.\d\d)?$/.test(String(cell)) && /(^|\D)\d{1,3}$/.test(String(cells[index - 1])),
+  );
 
 /** The row with the most known names. With none, the first of the widest. */
 export function headerOf(rows: Cell[][], layout: Layout): { index: number; known: number; width: number } {
@@ -42,14 +48,21 @@ export function headerOf(rows: Cell[][], layout: Layout): { index: number; known
 }
 
 /** `misquoted` holds the indexes of the rows whose quotes do not close. */
-export function tableOf(all: Cell[][], layout: Layout, misquoted = new Set<number | undefined>()): Table {
+export function tableOf(all: Cell[][], layout: Layout, misquoted = new Set<number>()): Table {
   const { index: at, known } = headerOf(all, layout);
   const headers = (all[at] ?? []).map(String);
   const headerText = fold(headers.join());
+  const isAllWider =
+    all.length > at + 3 && all.slice(at + 1).every((cells) => cells.length !== headers.length);
+  const usualWidth = headers.length + Number(isAllWider);
   const rows = all.flatMap((cells, index): Row[] => {
     const isHeaderAgain = cells[0] === headers[0] && fold(cells.join()) === headerText;
+    // With no known name in it, it may be no header at all.
+    if (index === at && !known) return [{ line: index + 1, cells: [], fault: "taken_as_header" }];
     if (index <= at || isRuledLine(cells) || isHeaderAgain) return [];
-    const hasExtraCells = cells.slice(headers.length).some((cell) => cell !== "");
+    const hasExtraCells =
+      cells.slice(headers.length).some((cell) => cell !== "") ||
+      (cells.length > usualWidth && hasSplitNumber(cells));
     const fault = misquoted.has(index) ? "open_quote" : hasExtraCells ? "extra_cells" : undefined;
     return [{ line: index + 1, cells, fault }];
   });

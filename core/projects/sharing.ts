@@ -9,7 +9,7 @@ import type { StoredRecord } from "../records/record";
 export const memberKind = defineKind({
   name: "member",
   parents: ["project"],
-  serverOnly: true,
+  serverOnly: { but: { state: "removed" } },
   shape: { email: z.string(), userId: orNull(recordId), state: z.enum(["invited", "active", "removed"]) },
 });
 export type Member = Item<typeof memberKind>;

@@ -25,8 +25,8 @@ interface KindRules {
   heldBy?: string;
   /** Fields that only the server writes. */
   serverFields?: string[];
-  /** Only the server writes these records. */
-  serverOnly?: boolean;
+  /** Only the server writes these records, but for one edit that their owner must be able to repeat after a restore. */
+  serverOnly?: { but: FieldValues };
   /** The allowance that a record counts against, if any. */
   quota?: (record: StoredRecord) => string | null;
   /** Rules that depend on the date. */

@@ -3,7 +3,7 @@ import { preferencesIdOf, preferencesKind } from "../accounts/preferences";
 import { recordId } from "../records/fields";
 import type { Kind } from "../records/kind";
 import { kindNamed } from "../records/kinds";
-import type { Op } from "../records/ops";
+import { isSameValue, type Op } from "../records/ops";
 import { parentIdOf, type Address, type FieldValues, type StoredRecord } from "../records/record";
 
 export interface Writer {
@@ -19,7 +19,9 @@ export function canWrite(writer: Writer, kind: Kind, op: Op, existing: StoredRec
   const fields = op.op === "delete" ? {} : op.fields;
   const isLive = existing && !existing.deleted;
   const authorId = isLive ? existing.fields.authorId : fields.authorId;
-  if (kind.serverOnly || kind.serverFields?.some((field) => field in fields)) return false;
+  if (kind.serverOnly)
+    return !writer.guestOf && !!isLive && op.op === "edit" && isSameValue(fields, kind.serverOnly.but);
+  if (kind.serverFields?.some((field) => field in fields)) return false;
   if ("authorId" in fields && fields.authorId !== authorId) return false;
   if (!writer.guestOf) return true;
   if (!canRead(writer, op) || kind.contributor === "read") return false;

@@ -1,7 +1,7 @@
 // After a server is restored from a backup, a phone offers it every record again, with the old stamps.
 import type { Kind } from "../records/kind";
 import { kindNamed, KINDS } from "../records/kinds";
-import { remove, type Op } from "../records/ops";
+import { isSameValue, remove, type Op } from "../records/ops";
 import { addressOf, type StoredRecord } from "../records/record";
 
 const rankOf = (kindName: string): number => KINDS.findIndex(({ name }) => name === kindName);
@@ -31,6 +31,12 @@ export function offersOf(records: StoredRecord[]): Op[] {
   });
   offered.sort((a, b) => a.rank - b.rank);
   return [
+    // A removed contributor is shut out again before anything newer arrives.
+    ...records.flatMap((record): Op[] => {
+      const fields = kindNamed(record.kind)?.serverOnly?.but;
+      const isSo = fields && isSameValue(record.fields, { ...record.fields, ...fields });
+      return isSo ? [{ op: "edit", ...addressOf(record), fields }] : [];
+    }),
     ...offered.map(({ record, kind }) =>
       record.deleted
         ? remove(record)

@@ -1,11 +1,11 @@
 import { t } from "@lingui/core/macro";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import type { HomeTabs as Tabs } from "../constants/routes";
 import { readDueCount } from "../data/queries/due";
 import { useRead } from "../hooks/useRecords";
 
-import { useStoreBilling } from "../hooks/useStoreBilling";
+import { useStoreWatch } from "../hooks/useStoreBilling";
 import { useToday } from "../hooks/useToday";
 import { CollectionView } from "../views/collection/CollectionView";
 import { later } from "./laterScreens";
@@ -21,8 +21,7 @@ const LARGEST_BADGE = 99;
 
 export function HomeTabs(): ReactElement {
   useNotifications();
-  const billing = useStoreBilling();
-  useEffect(() => billing?.watch(), [billing]);
+  useStoreWatch();
   const today = useToday();
   const due = useRead(["dueCount", today], (sql) => readDueCount(sql, today)) ?? 0;
 

@@ -1,11 +1,14 @@
 // The real navigators and screens over real SQLite, as each phone platform draws them.
 import "../locales/activate";
+import { FREE_SUBSCRIPTION } from "@restoration/core/plans/plan";
 import { assetOps, listFor } from "@restoration/core/testing/builders";
 import { opOf, projectOps } from "@restoration/core/testing/projects";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useSession } from "../data/session";
+import { storeSubscription } from "../data/sync/replies";
 import { Workspace } from "../data/workspace";
 import { deviceScheduler } from "../services/reminders/deviceScheduler";
+import { shop } from "../testing/fakeIap";
 import { system } from "../testing/fakeNotifications";
 import { Phone } from "../testing/phone";
 import { wordNotice } from "../utils/noticeWords";
@@ -113,6 +116,20 @@ test("a project's six tabs and the album's viewer all draw and work", async () =
   await tapLabelled("Photo · Final");
   await sees("Add a caption");
   expect((await act(() => phone.project(project.id))).tasks).toMatchObject([{ title: "Strip the hull" }]);
+});
+
+test("a plan that the server has forgotten is offered to it again from the store", async () => {
+  const { phone } = await withBoat();
+  const paid = { ...FREE_SUBSCRIPTION, plan: "rat", assetLimit: 2 };
+  useSession.getState().workspace.options.api.recordPurchase = async () => paid;
+  shop.held = [{ id: "1", purchaseToken: "token", productId: "rat_month", purchaseState: "purchased" }];
+  await storeSubscription(phone.store, paid);
+  render(<App />);
+  await sees("1 of 2");
+  await act(() => storeSubscription(phone.store, FREE_SUBSCRIPTION));
+  await sees("1 of 2");
+  expect(phone.store.state.getState().memory.subscription).toEqual(paid);
+  shop.held = [];
 });
 
 test("a screen that fails to draw is reported, and the user carries on", async () => {

@@ -1,4 +1,5 @@
 // The phone's app store, for the signed-in user.
+import { useEffect } from "react";
 import type { Workspace } from "../data/workspace";
 import { openStoreBilling } from "../services/billing/storeBilling";
 import { useSubscription, useWorkspace } from "./useWorkspace";
@@ -7,6 +8,25 @@ type StoreBilling = ReturnType<typeof openStoreBilling>;
 
 // The screen that starts a purchase and the listener that hears its end must share one.
 const opened = new WeakMap<Workspace, StoreBilling>();
+
+/** Hears the store for as long as the user is signed in. */
+export function useStoreWatch(): void {
+  const { store, recordReceipt } = useWorkspace();
+  const billing = useStoreBilling();
+  useEffect(() => billing?.watch(), [billing]);
+  // A server that was restored from a backup may have forgotten a purchase that the store still knows.
+  useEffect(
+    () =>
+      store.state.subscribe(({ memory }, before) => {
+        if (memory.subscription.plan !== "free" || before.memory.subscription.plan === "free") return;
+        billing
+          ?.currentEntitlement()
+          .then((receipt) => receipt && recordReceipt(receipt))
+          .catch(() => undefined);
+      }),
+    [billing, recordReceipt, store],
+  );
+}
 
 /** Null in a browser, and where the server simulates purchases. */
 export function useStoreBilling(): StoreBilling {

@@ -2,6 +2,7 @@ import { assetKind } from "@restoration/core/assets/asset";
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { create, edit, inAsset, remove } from "@restoration/core/records/ops";
 import { assetOps, listFor, newId } from "@restoration/core/testing/builders";
+import { projectOps } from "@restoration/core/testing/projects";
 import { rmSync } from "node:fs";
 import { expect, test } from "vitest";
 import { backUp } from "../../../server/backup/backUp";
@@ -56,5 +57,28 @@ test("a server restored from a backup regains later edits, deletions and files f
   expect([(await client.live("activity")).length, (await phone.shown("activity")).length]).toEqual([11, 11]);
   expect(Buffer.from(await (await client.request(`/files/${paper.id}`)).arrayBuffer())).toEqual(PDF);
   await client.server.stop();
+  for (const folder of [live, backup, copy]) rmSync(folder, { recursive: true });
+});
+
+test("a contributor who was removed after the backup is shut out again", async () => {
+  const [live, backup, copy] = [scratchFolder(), scratchFolder(), scratchFolder()];
+  const owner = await Client.verified(await serve(live));
+  const [guest, late] = [await Client.verified(owner.server), await Client.verified(owner.server)];
+  const [asset] = assetOps();
+  const [project] = projectOps(asset.id);
+  await owner.seed([[asset, project]]);
+  await owner.invite(project.id, guest);
+  await backUp(live, backup);
+  await owner.invite(project.id, late);
+  for (const member of [guest, late]) await owner.dismiss(project.id, member);
+  const phone = await Phone.of(owner);
+  await phone.sync();
+
+  await owner.server.stop();
+  await restore(backup, copy);
+  owner.server = guest.server = await serve(copy);
+  await phone.sync();
+  expect([await guest.pullAll(), phone.outbox]).toEqual([[], []]);
+  await owner.server.stop();
   for (const folder of [live, backup, copy]) rmSync(folder, { recursive: true });
 });

@@ -62,6 +62,8 @@ test("a contributor's replies and database hold only the project, and after remo
   await guest.cabinet.sweep();
   expect(await guest.files.listIds()).toEqual([assetPhoto.id]);
 
+  expect(JSON.parse(strFromU8((await exportOf(guest)).zip["json/timeEntry.json"]))).toHaveLength(2);
+
   await owner.dismiss(project.id, guest.client);
   await sync();
   await guest.cabinet.sweep();

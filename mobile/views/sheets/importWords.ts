@@ -48,10 +48,12 @@ export function questionWords({ kind, example, options, lines }: Question): {
       );
     case "currency":
       return { text: t`Which currency are the amounts in?`, choices: CURRENCY_CHOICES };
+    case "sign":
+      return asking(t`Which currency is “${example}” in?`, (code) => code);
     case "meterUnit":
       return asking(t`What does the meter count?`, (unit) => meterUnitLabel(unit as MeterUnit));
     default:
-      return asking(t`The sheet has several assets. Whose rows go in?`, (name) => name);
+      return asking(t`Whose rows in the sheet are this asset's?`, (name) => name);
   }
 }
 
@@ -61,6 +63,10 @@ function causeOf({ code, limit, cell }: RowProblem): string {
       return t`A quotation mark is not closed.`;
     case "extra_cells":
       return t`It has more cells than the header. A value with a comma needs quotation marks.`;
+    case "taken_as_header":
+      return t`It is taken as the header. If it is not one, add a header row above it.`;
+    case "rounded_number":
+      return t`A spreadsheet has rounded this number to ${cell}. Type it again in a cell formatted as text.`;
     case "total_row":
       return t`It looks like a total.`;
     case "other_unit":
