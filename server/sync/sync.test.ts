@@ -190,9 +190,11 @@ test("a pull is paged, and misses nothing", async () => {
   const client = await Client.verified(server, "professional");
   await client.seed(Array.from({ length: 200 }, () => assetOps({}, { templates: listFor("boat") })));
   const first = await client.call("/sync/pull", { epoch: null, cursors: {} });
-  expect([first.more, first.scopes[0].records.length, (await client.pullAll()).length]).toEqual([
-    true,
-    2000,
-    2400,
+  const cursors = { account: first.scopes[0].cursor };
+  const second = await client.call("/sync/pull", { epoch: null, cursors });
+  expect([first, second].map(({ more, scopes }) => [more, scopes[0].records.length])).toEqual([
+    [true, 200],
+    [true, 2000],
   ]);
+  expect(await client.pullAll()).toHaveLength(2400);
 });
