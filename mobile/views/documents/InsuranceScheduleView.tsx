@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { coverOf } from "@restoration/core/assets/assetFile";
 import { useMemo, type ReactElement } from "react";
+import { withWholeCollection } from "../../components/withWholeCollection";
 import { readValuedAssets } from "../../data/queries/assets";
 import { useUser } from "../../data/session";
 import type { FileRef } from "../../data/store/summaries";
@@ -9,7 +10,7 @@ import { useToday } from "../../hooks/useToday";
 import { DocumentScreen, useEmbeddedCovers } from "./DocumentScreen";
 import { insuranceScheduleHtml } from "./insuranceSchedule";
 
-export function InsuranceScheduleView(): ReactElement {
+function InsuranceSchedule(): ReactElement {
   const today = useToday();
   const { email } = useUser();
   const files = useRead(["valuedAssets"], readValuedAssets);
@@ -31,3 +32,5 @@ export function InsuranceScheduleView(): ReactElement {
     />
   );
 }
+
+export const InsuranceScheduleView = withWholeCollection(InsuranceSchedule);

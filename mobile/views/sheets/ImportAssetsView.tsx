@@ -13,6 +13,7 @@ import type { Op, RuleContext } from "@restoration/core/records/ops";
 import { useMemo, type ReactElement } from "react";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
+import { withWholeCollection } from "../../components/withWholeCollection";
 import { readAssets } from "../../data/queries/assets";
 import { showToast } from "../../hooks/prompts";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
@@ -48,7 +49,7 @@ function lineOf({ line, fields, valuation, facts = [] }: AssetRow): PreviewLine 
   };
 }
 
-export function ImportAssetsView(): ReactElement {
+function ImportAssets(): ReactElement {
   const navigation = useNavigation();
   const { listItems } = useAccountRecords();
   const { assetLimit } = useSubscription();
@@ -104,3 +105,5 @@ export function ImportAssetsView(): ReactElement {
     </ImportScreen>
   );
 }
+
+export const ImportAssetsView = withWholeCollection(ImportAssets);
