@@ -5,8 +5,10 @@ import { markDone } from "../maintenance/activityChanges";
 import { assetOps, Desk, listFor } from "../testing/builders";
 import { previewAssets, previewHistory } from "../testing/sheets";
 import { alreadyHeld, splitAtLimit } from "./assetImport";
+import { ASSET_LAYOUT } from "./assetLayout";
 import { historyChanges } from "./historyImport";
 import { DROP } from "./layout";
+import { readSheetFile } from "./sheetFile";
 
 const first = async (text, answers?) => (await previewAssets(text, answers)).assets[0];
 const asked = async (text) => (await previewAssets(text)).questions.map(({ id }) => id);
@@ -85,6 +87,41 @@ describe("a sheet of assets", () => {
       fields: { insuranceExpiry: "2027-02-03" },
       valuation: { amount: { hundredths: 123, currency: "GBP" } },
     });
+  });
+
+  test("keeps the leading zeros that a workbook's number format shows", async () => {
+    const padded = (value, format) => ({ value, type: Number, format });
+    const file = await writeXlsxFile([
+      ["Name", "Type", "Year", "Title number", "VIN", "Value", "Key code"],
+      [
+        "Möwe",
+        "boat",
+        padded(1951, "0000"),
+        padded(417, "000000"),
+        875001,
+        padded(900, "0.00"),
+        padded(7, "000"),
+      ],
+    ]).toBuffer();
+    expect(await first(file)).toMatchObject({
+      fields: { year: 1951, titleNo: "000417", vin: "875001" },
+      valuation: { amount: { hundredths: 90000 } },
+      facts: [{ label: "Key code", value: "007" }],
+    });
+  });
+
+  test.each([
+    ["win1252", "Coupé"],
+    ["macintosh", "Citroën DS"],
+    ["win1250", "Żuk Łódź"],
+    ["win1251", "Волга"],
+    ["shiftjis", "トヨタ"],
+  ])("offers the right spelling of a short sheet in %s", async (encoding, name) => {
+    const file = iconv.encode(`Name,Type\r\n${name},car`, encoding);
+    const [{ spellings }] = await readSheetFile(file, ASSET_LAYOUT);
+    const chosen = spellings.find(({ sample }) => sample === name);
+    const [{ rows }] = await readSheetFile(file, ASSET_LAYOUT, chosen.encoding);
+    expect(rows[0].cells).toEqual([name, "car"]);
   });
 
   test("asks what it cannot know, and names an asset by its year, make and model", async () => {

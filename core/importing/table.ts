@@ -1,5 +1,6 @@
 // Finds the header among a sheet's rows, and the rows of data below it.
 import { fold } from "../text/fold";
+import { withoutFormulaGuard } from "../text/formula";
 import { fieldNamed, type Layout } from "./layout";
 
 export type Cell = string | number;
@@ -12,9 +13,17 @@ export interface Row {
   fault?: "open_quote" | "extra_cells" | "taken_as_header";
 }
 
+export interface Spelling {
+  encoding: string;
+  sample: string;
+}
+
 export interface Table {
   /** A workbook's name for the sheet. */
   name?: string;
+  /** How a text file was decoded, and the ways in which it could be. */
+  encoding?: string;
+  spellings?: Spelling[];
   headers: string[];
   /** How many headers are names that the layout knows. */
   known: number;
@@ -22,6 +31,18 @@ export interface Table {
 }
 
 export const HEADER_SEARCH_ROWS = 50;
+
+/** Cells are read as text. A workbook's numbers and dates are already past any locale, and are kept so. */
+function cellOf(value: unknown): Cell {
+  if (typeof value === "number") return value;
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  // ="00123" is how other programs keep a spreadsheet from dropping the zeros.
+  return withoutFormulaGuard(
+    String(value ?? "")
+      .trim()
+      .replace(/^="([^"]*)"$/, "$1"),
+  ).normalize("NFC");
+}
 
 const isRuledLine = (cells: Cell[]): boolean =>
   cells.every((cell) => /^[\s\-–—=_*|+:`]*$/.test(String(cell)));
@@ -48,7 +69,8 @@ export function headerOf(rows: Cell[][], layout: Layout): { index: number; known
 }
 
 /** `misquoted` holds the indexes of the rows whose quotes do not close. */
-export function tableOf(all: Cell[][], layout: Layout, misquoted = new Set<number>()): Table {
+export function tableOf(values: unknown[][], layout: Layout, misquoted = new Set<number>()): Table {
+  const all = values.map((row) => row.map(cellOf));
   const { index: at, known } = headerOf(all, layout);
   const headers = (all[at] ?? []).map(String);
   const headerText = fold(headers.join());

@@ -2,8 +2,13 @@ import { SHEET_BYTES_LIMIT, SheetError } from "@restoration/core/importing/limit
 import { getDocumentAsync } from "expo-document-picker";
 import { readUri } from "./readUri";
 
+export interface SheetFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
 /** Any file may be chosen, since phones give CSV files many different types. */
-export async function pickSheet(): Promise<{ name: string; bytes: Uint8Array } | undefined> {
+export async function pickSheet(): Promise<SheetFile | undefined> {
   const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if ((file?.size ?? 0) > SHEET_BYTES_LIMIT) throw new SheetError("sheet_too_large");
   return file && { name: file.name, bytes: await readUri(file.uri) };

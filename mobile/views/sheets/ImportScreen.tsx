@@ -72,7 +72,7 @@ export function ImportScreen(props: Props): ReactElement {
         ListHeaderComponent={
           <Column gap="medium" style={{ paddingBottom: SPACE.small }}>
             <ListRow
-              label={sheet.fileName}
+              label={sheet.file.name}
               detail={t`Nothing is saved yet. Tap for another file.`}
               icon="document"
               mark={null}

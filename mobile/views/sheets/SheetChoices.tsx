@@ -34,6 +34,7 @@ interface Props {
 
 export function SheetChoices({ controls, sheet, keepLabel }: Props): ReactElement {
   const { tables, table, targets, answers } = sheet;
+  const { spellings = [] } = table;
   const { fields } = controls.layout;
   const destinations = (held: string): Choice<string>[] => [
     { value: KEEP, label: keepLabel },
@@ -52,6 +53,14 @@ export function SheetChoices({ controls, sheet, keepLabel }: Props): ReactElemen
           choices={tables.map((value) => ({ value, label: value.name ?? "" }))}
           value={table}
           onChange={controls.chooseTable}
+        />
+      )}
+      {spellings.length > 1 && (
+        <Ask
+          label={t`Which is spelled as in your sheet?`}
+          choices={spellings.map(({ encoding, sample }) => ({ value: encoding, label: sample }))}
+          value={table.encoding}
+          onChange={controls.chooseEncoding}
         />
       )}
       {controls.questions.map((question) => {

@@ -7,10 +7,10 @@ import { useMemo, useState } from "react";
 import { loadSheetTools } from "../../data/sheets/loadSheetTools";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useToday } from "../../hooks/useToday";
-import { pickSheet } from "../../services/files/pickSheet";
+import { pickSheet, type SheetFile } from "../../services/files/pickSheet";
 
 export interface OpenSheet {
-  fileName: string;
+  file: SheetFile;
   tables: Table[];
   table: Table;
   targets: string[];
@@ -25,6 +25,7 @@ export interface SheetControls {
   questions: Question[];
   hasOpenQuestions: boolean;
   chooseFile(): Promise<void>;
+  chooseEncoding(encoding: string): Promise<void>;
   chooseTable(table: Table): void;
   assign(column: number, target: string): void;
   answer(id: string, value: string): void;
@@ -44,13 +45,15 @@ export function useSheet<Result>(layout: Layout, read: (reader: Reader) => Resul
 
   const change = (patch: Partial<OpenSheet>): void => sheet && setSheet({ ...sheet, ...patch });
   const startOn = (table: Table) => ({ table, targets: matchColumns(table, layout), answers: {} });
+  const open = async (file?: SheetFile, encoding?: string): Promise<void> => {
+    if (!file) return;
+    const tables = await (await loadSheetTools()).readSheetFile(file.bytes, layout, encoding);
+    setSheet({ file, tables, ...startOn(tables[0]) });
+    setFailure(undefined);
+  };
   const chooseFile = async (): Promise<void> => {
     try {
-      const file = await pickSheet();
-      if (!file) return;
-      const tables = await (await loadSheetTools()).readSheetFile(file.bytes, layout);
-      setSheet({ fileName: file.name, tables, ...startOn(tables[0]) });
-      setFailure(undefined);
+      await open(await pickSheet());
     } catch (error) {
       setSheet(undefined);
       setFailure(error);
@@ -59,6 +62,7 @@ export function useSheet<Result>(layout: Layout, read: (reader: Reader) => Resul
   const controls: SheetControls = {
     ...{ layout, sheet, failure, questions, chooseFile },
     hasOpenQuestions: questions.some((question) => isOpen(question, sheet?.answers ?? {})),
+    chooseEncoding: (encoding) => open(sheet?.file, encoding),
     chooseTable: (table) => change(startOn(table)),
     assign: (column, target) => change({ targets: reassign(sheet?.targets ?? [], column, target) }),
     answer: (id, value) => change({ answers: { ...sheet?.answers, [id]: value } }),
