@@ -31,7 +31,6 @@ export default typescript.config(
     rules: {
       eqeqeq: "error",
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
-      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.ttf$"] }],
     },
   },
   { files: ["**/*.{js,mjs}"], languageOptions: { globals: globals.node } },

@@ -16,6 +16,10 @@ const ASSETS = [
       model: "Mustang",
       condition: 2,
       meterUnit: "mi",
+      titleNo: "00417302",
+      registrationNo: "67 SAMPLE",
+      agreedValue: usd(80_000),
+      history: "Three owners from new, and always garaged. It has its original engine and gearbox.",
     },
     paint: "#1f5c45",
     values: [52_000, 61_500, 59_000, 78_500],
@@ -94,6 +98,7 @@ function assetWithStory({ fields, values, renewsIn, jobs }, index, on) {
     insurer: "Sample Mutual",
     policyNo: `SM-${2291 + index}`,
     insuranceExpiry: on(renewsIn),
+    registrationExpiry: fields.registrationNo ? on(237) : null,
   };
   const [asset] = assetOps({
     ...fields,
@@ -116,7 +121,8 @@ function assetWithStory({ fields, values, renewsIn, jobs }, index, on) {
         critical,
         schedule: { kind: "days", every },
         notifyDaysBefore: 7,
-        setDue: { date: on(dueIn), reason: "chosen", on: on(0) },
+        pausesInLayUp: /^(Start|Fly)/.test(title),
+        setDue: { date: on(dueIn), reason: every < 365 ? "chosen" : "estimated", on: on(0) },
       }),
     ),
   ];

@@ -92,6 +92,7 @@ test("a pseudo-locale leaves only the user's own words, months and currency code
     "caption",
     "vin",
     "insurer",
+    "history",
     "archiveNotes",
     "contactNote",
     "awardClass",

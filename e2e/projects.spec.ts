@@ -50,7 +50,7 @@ test("acceptance 6: an invoice line of 1200 against 1000 shows actual 1200, vari
   await app.sees("Moss · A-17");
   await app.tab("Budget");
   const engine = app.role("group", "Engine");
-  await expect(engine).toContainText(/Over.*Budgeted \$1,000.*Actual \$1,200 · Variance −\$200/);
+  await expect(engine).toContainText(/Over.*Budgeted \$1,000.*Actual\$1,200Variance−\$200/);
   await expect(engine.getByText(/Variance/)).toHaveCSS("color", "rgb(180, 35, 24)");
   await app.tap("Back");
   await app.sees("$1,200 of $1,000 · over budget");
@@ -82,7 +82,7 @@ test("acceptance 7: an invoice line makes an ordered part received, and committe
   await app.sees("Ask for the trade desk");
   const committed = async (amount) => {
     await app.tab("Budget");
-    await expect(app.role("group", "Total")).toContainText(`Committed ${amount} `);
+    await expect(app.role("group", "Total")).toContainText(`Committed${amount}Actual`);
     await app.tab("Parts");
   };
   await committed("$309.97");

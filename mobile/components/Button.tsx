@@ -61,15 +61,16 @@ export function IconButton({
   label,
   icon,
   colour,
+  size = 24,
   ...rest
-}: TouchableProps & { label: string; icon: IconName; colour?: Colour }): ReactElement {
+}: TouchableProps & { label: string; icon: IconName; colour?: Colour; size?: number }): ReactElement {
   return (
     <Touchable
       aria-label={label}
       style={{ width: TAP_SIZE, height: TAP_SIZE, alignItems: "center", justifyContent: "center" }}
       {...rest}
     >
-      <Icon name={icon} size={24} colour={colour} />
+      <Icon name={icon} size={size} colour={colour} />
     </Touchable>
   );
 }

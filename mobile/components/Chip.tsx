@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import styled from "styled-components/native";
 import type { IconName } from "../constants/icons";
 import { RADIUS, SPACE, type Colour } from "../constants/theme";
-import { Column } from "./Box";
+import { Column, Row } from "./Box";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -28,7 +28,7 @@ const Body = styled(Column)<{ $fill: Colour }>`
 
 interface Props {
   label: string;
-  /** Follows the label, and is never cut short. */
+  /** Follows the label, on a line of its own if need be, and is never cut short. */
   suffix?: string;
   tone?: keyof typeof CHIP_TONES;
 }
@@ -38,10 +38,16 @@ export function Chip({ label, suffix, tone = "plain" }: Props): ReactElement {
   return (
     <Body $fill={fill}>
       {icon && <Icon name={icon} size={13} colour={text} />}
-      <Text variant="small" colour={text} numberOfLines={suffix ? 1 : undefined} style={{ flexShrink: 1 }}>
-        {label}
-      </Text>
-      {!!suffix && <Text variant="small" colour={text} style={{ flexShrink: 0 }}>{`· ${suffix}`}</Text>}
+      <Row wraps style={{ flexShrink: 1, gap: 0, columnGap: SPACE.tiny }}>
+        <Text variant="small" colour={text} numberOfLines={suffix ? 1 : undefined} style={{ flexShrink: 1 }}>
+          {suffix ? `${label} ·` : label}
+        </Text>
+        {!!suffix && (
+          <Text variant="small" colour={text}>
+            {suffix}
+          </Text>
+        )}
+      </Row>
     </Body>
   );
 }

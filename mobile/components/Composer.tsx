@@ -52,6 +52,7 @@ export function Composer({
         <IconButton
           label={sendLabel}
           icon="arrow-forward-circle"
+          size={32}
           colour="confirmText"
           disabled={!text.trim()}
           onPress={send}

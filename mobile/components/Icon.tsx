@@ -1,5 +1,6 @@
 // Icons are decoration: the control or the words beside one carry its meaning.
-import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json";
+import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
+import Ionicons from "@expo/vector-icons/Ionicons";
 import type { AssetType } from "@restoration/core/assets/asset";
 import type { ReactElement } from "react";
 import { Text } from "react-native";
@@ -8,21 +9,18 @@ import type { IconName } from "../constants/icons";
 import type { Colour } from "../constants/theme";
 import { sharedStyle } from "../utils/sharedStyle";
 
-// Seven glyphs of Font Awesome 6, named here to spare the app its 100 KB table of names.
-const TYPE_GLYPHS: Record<AssetType, number> = {
-  car: 0xf5e4,
-  boat: 0xe445,
-  motorcycle: 0xf21c,
-  airplane: 0xf072,
-  tractor: 0xf722,
-  bicycle: 0xf206,
-  other: 0xf085,
+const TYPE_ICONS: Record<AssetType, string> = {
+  car: "car-side",
+  boat: "sailboat",
+  motorcycle: "motorcycle",
+  airplane: "plane",
+  tractor: "tractor",
+  bicycle: "bicycle",
+  other: "gears",
 };
+const SOLID: string = FontAwesome6.getFontFamily("solid");
 
-export const ICON_FONTS = {
-  ionicons: require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf"),
-  typeIcons: require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf"),
-};
+export const ICON_FONTS = { ...Ionicons.font, [SOLID]: FontAwesome6.font[SOLID] };
 
 interface Props<Name> {
   name: Name;
@@ -37,7 +35,7 @@ function Glyph({
   size = 18,
   colour,
 }: Omit<Props<never>, "name"> & {
-  font: keyof typeof ICON_FONTS;
+  font: string;
   code: number;
   colour: Colour;
 }): ReactElement {
@@ -55,9 +53,14 @@ function Glyph({
 }
 
 export const Icon = ({ name, size, colour = "text" }: Props<IconName>): ReactElement => (
-  <Glyph font="ionicons" code={GLYPHS[name]} size={size} colour={colour} />
+  <Glyph font={Ionicons.getFontFamily()} code={Number(Ionicons.glyphMap[name])} size={size} colour={colour} />
 );
 
 export const TypeIcon = ({ name, size, colour = "dueText" }: Props<AssetType>): ReactElement => (
-  <Glyph font="typeIcons" code={TYPE_GLYPHS[name]} size={size} colour={colour} />
+  <Glyph
+    font={SOLID}
+    code={FontAwesome6.getRawGlyphMap("solid")[TYPE_ICONS[name]]}
+    size={size}
+    colour={colour}
+  />
 );

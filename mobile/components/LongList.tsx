@@ -5,6 +5,7 @@ import { SPACE } from "../constants/theme";
 import { useWorkspace } from "../hooks/useWorkspace";
 
 const PADDING = { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.tiny, paddingBottom: SPACE.huge * 2 };
+const CENTRED = { ...PADDING, flexGrow: 1 };
 // Left alone, it fills the first screen two rows at a time, with a layout after each.
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const STAYS_AT_TOP = { disabled: true };
@@ -29,6 +30,7 @@ export function LongList<T>(props: FlashListProps<T>): ReactElement {
       refreshing={isRefreshing}
       onRefresh={refresh}
       {...props}
+      {...(props.data?.length === 0 && { contentContainerStyle: CENTRED })}
     />
   );
 }

@@ -40,7 +40,8 @@ export const compileWords = () =>
 
 /** The first screen needs the fonts and the database, which the app would ask for only once its script has run. */
 function earlyLinkTo(name) {
-  if (name.endsWith(".ttf")) return `<link rel="preload" as="font" crossorigin href="/${name}">`;
+  if (/(Inter_|Ionicons|_Solid).*\.ttf$/.test(name))
+    return `<link rel="preload" as="font" crossorigin href="/${name}">`;
   return /\.wasm$|\/worker-/.test(name) ? `<link rel="prefetch" href="/${name}">` : "";
 }
 

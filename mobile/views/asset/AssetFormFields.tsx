@@ -4,7 +4,8 @@ import { looksMistyped } from "@restoration/core/assets/vin";
 import type { ReactElement, ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { Column, Row } from "../../components/Box";
-import { Section } from "../../components/Card";
+import { Text } from "../../components/Text";
+import { SPACE } from "../../constants/theme";
 import { MoneyField, PillField, SelectField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
 import { Suggestions } from "../../components/form/Suggestions";
@@ -23,9 +24,12 @@ const named = (name: keyof ReturnType<typeof fieldLabels>): { name: string; labe
 });
 
 const Part = ({ title, children }: { title: string; children: ReactNode }): ReactElement => (
-  <Section title={title}>
-    <Column gap="gutter">{children}</Column>
-  </Section>
+  <Column gap="gutter" style={{ paddingBottom: SPACE.gutter }}>
+    <Text variant="title" role="heading" aria-level={2} style={{ paddingHorizontal: SPACE.tiny }}>
+      {title}
+    </Text>
+    {children}
+  </Column>
 );
 
 function VinField({ hint }: { hint?: string }): ReactElement {

@@ -1,6 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { coverOf } from "@restoration/core/assets/assetFile";
 import { useMemo, type ReactElement } from "react";
+import { EmptyState } from "../../components/EmptyState";
+import { Screen } from "../../components/Screen";
 import { withWholeCollection } from "../../components/withWholeCollection";
 import { readValuedAssets } from "../../data/queries/assets";
 import { useUser } from "../../data/session";
@@ -23,6 +25,15 @@ function InsuranceSchedule(): ReactElement {
     () => files && photos && insuranceScheduleHtml(files, photos, email, today),
     [files, photos, email, today],
   );
+  if (files?.length === 0) {
+    return (
+      <Screen title={t`Insurance schedule`}>
+        <EmptyState
+          message={t`Once you have assets, this lists them with their values and policies, for your insurer.`}
+        />
+      </Screen>
+    );
+  }
   return (
     <DocumentScreen
       title={t`Insurance schedule`}

@@ -81,7 +81,9 @@ export function DueView(): ReactElement {
         )
       }
     >
-      <Pills scrolls label={t`Show`} choices={filters} value={criticalOnly} onChange={setCriticalOnly} />
+      {(criticalOnly || jobs?.length !== 0) && (
+        <Pills scrolls label={t`Show`} choices={filters} value={criticalOnly} onChange={setCriticalOnly} />
+      )}
       <GroupedList
         groups={groups}
         extraData={selected}

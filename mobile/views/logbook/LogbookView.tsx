@@ -100,7 +100,7 @@ function Logbook({ file, filter: opened = "all" }: { file: AssetFile; filter?: s
           draftName={assetId}
           placeholder={t`Write a note…`}
           onSend={addNote}
-          leading={<IconButton label={t`Add entry`} icon="add-circle" onPress={chooseEntry} />}
+          leading={<IconButton label={t`Add entry`} icon="add-circle" size={32} onPress={chooseEntry} />}
         />
       </AboveKeyboard>
     </Screen>

@@ -35,17 +35,20 @@ interface Props {
 function JobLines({ job, today, detail, reminder, isDormant }: Props): ReactElement {
   return (
     <>
-      <Row gap="tiny">
-        <Text variant="strong" style={{ flexShrink: 1 }}>
-          {jobTitle(job)}
-        </Text>
+      <Text variant="strong">
+        {jobTitle(job)}
         {job.critical && (
-          <View role="img" aria-label={t`Critical`}>
+          <Text role="img" aria-label={t`Critical`}>
+            {"\u00a0"}
             <Icon name="flag" size={12} colour="dueText" />
-          </View>
+          </Text>
         )}
-      </Row>
-      {!!detail && <Text variant="meta">{detail}</Text>}
+      </Text>
+      {!!detail && (
+        <Text variant="meta" numberOfLines={2}>
+          {detail}
+        </Text>
+      )}
       {!isDormant && (
         <Text variant="meta" colour={job.closed ? "meta" : STATUS_COLOURS[statusOf(job, today)]}>
           {dueWords(job, today)}

@@ -29,16 +29,25 @@ import { ProjectScreen } from "./ProjectScreen";
 import { useProjectNames, type ProjectNames } from "./useProjectNames";
 
 function FigureLine({ figures, names }: { figures: Figures; names: ProjectNames }): ReactElement {
-  const { moneyOf } = names;
-  const [committed, actual, variance] = [
-    moneyOf(figures.committed),
-    moneyOf(figures.actual),
-    moneyOf(varianceOf(figures)),
+  const colour = isOver(figures) ? "dangerText" : undefined;
+  const columns: [string, number][] = [
+    [t`Committed`, figures.committed],
+    [t`Actual`, figures.actual],
+    [t`Variance`, varianceOf(figures)],
   ];
   return (
-    <Text variant="small" colour={isOver(figures) ? "dangerText" : "meta"}>
-      {dotted(t`Committed ${committed}`, t`Actual ${actual}`, t`Variance ${variance}`)}
-    </Text>
+    <Row gap="small" align="flex-start">
+      {columns.map(([label, amount]) => (
+        <Column key={label} fills>
+          <Text variant="small" colour={colour}>
+            {label}
+          </Text>
+          <Text variant="meta" colour={colour ?? "text"}>
+            {names.moneyOf(amount)}
+          </Text>
+        </Column>
+      ))}
+    </Row>
   );
 }
 
@@ -49,7 +58,8 @@ function ComponentRow({ line, names }: { line: BudgetLine; names: ProjectNames }
   const name = component?.name ?? t`No component`;
   const budgeted = names.moneyOf(line.budgeted);
   const summary = (
-    <Column gap="hair">
+    <Column gap="tiny">
+      {" "}
       <Row wraps gap="small">
         <Text
           variant="strong"
