@@ -18,6 +18,8 @@ export type ListItem = Item<typeof listItemKind>;
 
 export type Template = Routine & { item?: ListItem };
 
+export const templateKeyOf = ({ standardKey, item }: Template): string | undefined => standardKey || item?.id;
+
 export function standardList(
   type: AssetType,
   items: ListItem[],

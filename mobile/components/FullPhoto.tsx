@@ -2,9 +2,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { FileRef } from "../data/store/summaries";
+import { useFileUri } from "../hooks/useFileUri";
 import { failureWords } from "../utils/failureWords";
 import { EmptyState } from "./EmptyState";
-import { Photo, useFileUri } from "./Photo";
+import { Photo } from "./Photo";
 import { Zoomable } from "./Zoomable";
 
 export function FullPhoto({ file, label }: { file: FileRef; label: string }): ReactElement {

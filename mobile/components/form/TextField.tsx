@@ -1,4 +1,3 @@
-import { t } from "@lingui/core/macro";
 import { useContext, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useMaskedInputProps, type Mask } from "react-native-mask-input";
@@ -62,18 +61,6 @@ const decimalMask = (text = ""): RegExp[] => Array<RegExp>(text.length).fill(/[\
 export const DecimalField = (props: TextFieldProps): ReactElement => (
   <TextField inputMode="decimal" mask={decimalMask} {...props} />
 );
-export const EmailField = ({ submits }: { submits?: boolean }): ReactElement => (
-  <TextField
-    name="email"
-    label={t`E-mail`}
-    inputMode="email"
-    autoComplete="email"
-    autoCapitalize="none"
-    autoCorrect={false}
-    submits={submits}
-  />
-);
-
 export const WholeNumberField = (props: TextFieldProps): ReactElement => (
   <TextField inputMode="numeric" {...props} />
 );

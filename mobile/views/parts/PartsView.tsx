@@ -1,155 +1,17 @@
-// A project's parts by vendor, and its invoices.
-import { plural, t } from "@lingui/core/macro";
+// The tab that switches between parts, invoices and vendors.
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { invoiceTotal, receivedParts } from "@restoration/core/projects/budget";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
-import { partKind, type Part, type PartStatus } from "@restoration/core/projects/purchases";
-import { groupBy } from "@restoration/core/records/groupBy";
-import { edit } from "@restoration/core/records/ops";
-import { compareText, fold } from "@restoration/core/text/fold";
-import { useMemo, useState, type ReactElement } from "react";
-import { Column, Row } from "../../components/Box";
+import { useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
-import { SectionTitle } from "../../components/Card";
-import { Chip } from "../../components/Chip";
-import { EmptyState } from "../../components/EmptyState";
-import { GroupedList } from "../../components/GroupedList";
-import { ListRow } from "../../components/ListRow";
 import { Pills } from "../../components/Pills";
 import { Footer } from "../../components/Screen";
-import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
-import { SPACE } from "../../constants/theme";
-import { useAccountRecords } from "../../hooks/useAccountRecords";
-import { useChange } from "../../hooks/useWorkspace";
-import { dotted, formatDay } from "../../utils/format";
-import { partStatusLabel } from "../../utils/projectWords";
 import { ProjectScreen } from "../projects/ProjectScreen";
-import { useProjectNames, type ProjectNames } from "../projects/useProjectNames";
-
-interface Props {
-  file: ProjectFile;
-  names: ProjectNames;
-}
-
-const STATUS_TONES = { needed: "plain", ordered: "active", received: "good" } as const;
-
-function PartRow({ file, names, part, status }: Props & { part: Part; status: PartStatus }): ReactElement {
-  const navigation = useNavigation();
-  const change = useChange();
-  const ids = { projectId: file.project.id, partId: part.id };
-  const component = file.components.find(({ id }) => id === part.componentId);
-  return (
-    <Column role="group" aria-label={part.name}>
-      <ListRow
-        label={part.name}
-        detail={dotted(component?.name, `${part.qty} × ${names.moneyOf(part.estUnitPrice)}`)}
-        mark={null}
-        onPress={names.isOwner ? () => navigation.navigate("PartEdit", ids) : undefined}
-      >
-        <Row>
-          <Chip label={partStatusLabel(status)} tone={STATUS_TONES[status]} />
-        </Row>
-      </ListRow>
-      {names.isOwner && status !== "received" && (
-        <Row gap="hair" wraps style={{ justifyContent: "flex-end", marginTop: -SPACE.small }}>
-          {status === "needed" && (
-            <Button
-              label={t`Mark ordered`}
-              tone="link"
-              onPress={() => change(() => edit(partKind, part, { status: "ordered" }))}
-            />
-          )}
-          <Button label={t`Receive`} tone="link" onPress={() => navigation.navigate("InvoiceEdit", ids)} />
-        </Row>
-      )}
-    </Column>
-  );
-}
-
-function PartList({ file, names }: Props): ReactElement {
-  const { vendors } = useAccountRecords();
-  const received = useMemo(() => receivedParts(file), [file]);
-  const groups = useMemo(
-    () =>
-      [...groupBy(file.parts, ({ vendorId }) => vendorId)]
-        .map(([vendorId, items]) => {
-          const title = names.vendorOf(vendorId);
-          const contact = vendors.find(({ id }) => id === vendorId)?.contactNote;
-          const heading = (
-            <Column>
-              <SectionTitle>{title}</SectionTitle>
-              {!!contact && (
-                <Text variant="small" selectable style={{ paddingHorizontal: SPACE.tiny }}>
-                  {contact}
-                </Text>
-              )}
-            </Column>
-          );
-          return { title, heading, items };
-        })
-        .sort((a, b) => compareText(fold(a.title), fold(b.title))),
-    [file.parts, names, vendors],
-  );
-  return (
-    <GroupedList
-      groups={groups}
-      renderRow={(part) => (
-        <PartRow
-          file={file}
-          names={names}
-          part={part}
-          status={received.has(part.id) ? "received" : part.status}
-        />
-      )}
-      ListEmptyComponent={
-        <EmptyState
-          message={t`No parts yet. Each part's price counts as committed until its invoice arrives.`}
-        />
-      }
-    />
-  );
-}
-
-function InvoiceList({ file, names }: Props): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <GroupedList
-      groups={[{ items: file.invoices }]}
-      renderRow={(invoice) => (
-        <ListRow
-          label={dotted(names.vendorOf(invoice.vendorId), invoice.number)}
-          detail={dotted(
-            formatDay(invoice.date),
-            plural(invoice.lines.length, { one: "# line", other: "# lines" }),
-          )}
-          value={names.moneyOf(invoiceTotal(invoice))}
-          onPress={() =>
-            navigation.navigate("InvoiceEdit", { projectId: file.project.id, invoiceId: invoice.id })
-          }
-        />
-      )}
-      ListEmptyComponent={<EmptyState message={t`No invoices yet. Tap Receive on a part when it arrives.`} />}
-    />
-  );
-}
-
-function VendorList(): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <GroupedList
-      groups={[{ items: useAccountRecords().vendors }]}
-      renderRow={({ id, name, contactNote }) => (
-        <ListRow
-          label={name}
-          detail={contactNote}
-          onPress={() => navigation.navigate("VendorEdit", { vendorId: id })}
-        />
-      )}
-      ListEmptyComponent={<EmptyState message={t`No vendors yet. All your projects share them.`} />}
-    />
-  );
-}
+import { useProjectNames } from "../projects/useProjectNames";
+import { InvoiceList } from "./InvoiceList";
+import { PartList } from "./PartList";
+import { VendorList } from "./VendorList";
 
 function Parts({ file }: { file: ProjectFile }): ReactElement {
   const navigation = useNavigation();

@@ -2,23 +2,17 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { noteKind } from "@restoration/core/projects/note";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
-import { create, edit, remove } from "@restoration/core/records/ops";
+import { create } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
-import * as z from "zod";
 import { Bubble } from "../../components/Bubble";
 import { Composer } from "../../components/Composer";
 import { Feed } from "../../components/Feed";
-import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormSheet } from "../../components/form/Form";
-import { TextField } from "../../components/form/TextField";
 import { AboveKeyboard } from "../../components/keyboard";
 import { Text } from "../../components/Text";
-import { Gone, withProjectFile } from "../../components/withFile";
+import { withProjectFile } from "../../components/withFile";
 import { ENTRY_ICONS } from "../../constants/icons";
-import { useDraft } from "../../hooks/useDraft";
 import { useChange } from "../../hooks/useWorkspace";
 import { dotted, formatDay } from "../../utils/format";
-import { textInput } from "../../utils/inputs";
 import { ProjectScreen } from "./ProjectScreen";
 import { useProjectNames } from "./useProjectNames";
 
@@ -58,24 +52,4 @@ function Notes({ file }: { file: ProjectFile }): ReactElement {
   );
 }
 
-const schema = z.object({ body: textInput(noteKind.shape.body) });
-
-function NoteEdit({ file, noteId }: { file: ProjectFile; noteId: string }): ReactElement {
-  const change = useChange();
-  const note = file.notes.find(({ id }) => id === noteId);
-  const draft = useDraft(schema, { body: note?.body ?? "" });
-  if (!note) return <Gone />;
-  return (
-    <FormSheet
-      title={formatDay(note.date)}
-      draft={draft}
-      onSave={(fields) => change(() => edit(noteKind, note, fields))}
-    >
-      <TextField name="body" label={t`Note`} multiline />
-      <DeleteButton question={t`Delete this note?`} rule={() => [remove(note.record)]} />
-    </FormSheet>
-  );
-}
-
 export const NotesView = withProjectFile(Notes);
-export const NoteEditView = withProjectFile(NoteEdit, { frozen: true });

@@ -4,13 +4,13 @@ import { deleteAccountRequest } from "@restoration/core/accounts/contract";
 import type { ReactElement } from "react";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
+import { PasswordField } from "../../components/form/AccountFields";
 import { FormScreen } from "../../components/form/Form";
 import { Text } from "../../components/Text";
 import { deleteAccount, useUser } from "../../data/session";
 import { showToast } from "../../hooks/prompts";
 import { useDraft } from "../../hooks/useDraft";
 import { ApiFailure } from "../../services/api/client";
-import { PasswordField } from "../welcome/WelcomeForm";
 
 export function DeleteAccountView(): ReactElement {
   const navigation = useNavigation();

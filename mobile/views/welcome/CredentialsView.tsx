@@ -3,10 +3,10 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { signInRequest, signUpRequest } from "@restoration/core/accounts/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
-import { EmailField } from "../../components/form/TextField";
+import { EmailField, PasswordField } from "../../components/form/AccountFields";
 import { signIn, signUp, useSession } from "../../data/session";
 import { useDraft } from "../../hooks/useDraft";
-import { PasswordField, WelcomeForm } from "./WelcomeForm";
+import { WelcomeForm } from "./WelcomeForm";
 
 export function SignUpView(): ReactElement {
   const navigation = useNavigation();

@@ -2,12 +2,12 @@ import { t } from "@lingui/core/macro";
 import { forgotRequest, resetRequest } from "@restoration/core/accounts/contract";
 import { useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
-import { EmailField } from "../../components/form/TextField";
+import { CodeField, EmailField, PasswordField } from "../../components/form/AccountFields";
 import { api, resetPassword } from "../../data/session";
 import { showToast } from "../../hooks/prompts";
 import { useDraft } from "../../hooks/useDraft";
 import { useGoBack } from "../../hooks/useGoBack";
-import { CodeField, PasswordField, WelcomeForm } from "./WelcomeForm";
+import { WelcomeForm } from "./WelcomeForm";
 
 const BackToSignIn = (): ReactElement => <Button label={t`Back`} tone="link" onPress={useGoBack()} />;
 

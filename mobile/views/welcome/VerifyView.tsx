@@ -2,10 +2,11 @@ import { t } from "@lingui/core/macro";
 import { verifyRequest } from "@restoration/core/accounts/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
+import { CodeField } from "../../components/form/AccountFields";
 import { api, signOut, useUser, verifyEmail } from "../../data/session";
 import { showToast } from "../../hooks/prompts";
 import { useDraft } from "../../hooks/useDraft";
-import { CodeField, WelcomeForm } from "./WelcomeForm";
+import { WelcomeForm } from "./WelcomeForm";
 
 export function VerifyView(): ReactElement {
   const { email } = useUser();

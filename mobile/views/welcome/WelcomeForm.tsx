@@ -5,7 +5,6 @@ import type { FieldValues, Path } from "react-hook-form";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, Row } from "../../components/Box";
 import { Fields, useSubmission, type FormProps } from "../../components/form/Form";
-import { TextField } from "../../components/form/TextField";
 import { TypeIcon } from "../../components/Icon";
 import { FieldScroll } from "../../components/keyboard";
 import { ProgressBar } from "../../components/ProgressBar";
@@ -67,33 +66,3 @@ export function WelcomeForm<Typed extends FieldValues, Checked>(props: Props<Typ
     </Page>
   );
 }
-
-export const CodeField = ({ submits }: { submits?: boolean }): ReactElement => (
-  <TextField
-    name="code"
-    label={t`Verification code`}
-    inputMode="numeric"
-    autoComplete="one-time-code"
-    submits={submits}
-  />
-);
-
-export const PasswordField = ({
-  label,
-  isNew,
-  submits = true,
-}: {
-  label: string;
-  isNew: boolean;
-  submits?: boolean;
-}): ReactElement => (
-  <TextField
-    name="password"
-    label={label}
-    hint={isNew ? t`At least 8 characters` : undefined}
-    secureTextEntry
-    autoCapitalize="none"
-    autoComplete={isNew ? "new-password" : "current-password"}
-    submits={submits}
-  />
-);

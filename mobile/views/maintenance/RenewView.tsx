@@ -1,11 +1,9 @@
-// Renewing an expiry, and correcting one.
+// Moves an expiry on, and logs the renewal.
 import { t } from "@lingui/core/macro";
-import { assetKind } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Renewal } from "@restoration/core/logbook/entry";
 import { onSamePolicy, proposedExpiry, renew } from "@restoration/core/maintenance/renewals";
-import { leadDays } from "@restoration/core/records/fields";
-import { edit, undoOf } from "@restoration/core/records/ops";
+import { undoOf } from "@restoration/core/records/ops";
 import { useState, type ReactElement } from "react";
 import * as z from "zod";
 import { Rows, Section } from "../../components/Card";
@@ -13,7 +11,6 @@ import { CheckRow } from "../../components/CheckRow";
 import { MoneyField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
-import { WholeNumberField } from "../../components/form/TextField";
 import { withAssetFile } from "../../components/withFile";
 import { readAssets } from "../../data/queries/assets";
 import { ruleContextOf } from "../../data/store/changes";
@@ -23,18 +20,8 @@ import { useDraft } from "../../hooks/useDraft";
 import { useRead } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
 import { useChange, useWorkspace } from "../../hooks/useWorkspace";
-import { fieldLabels } from "../../utils/fieldWords";
 import { formatDay } from "../../utils/format";
-import {
-  amountInput,
-  dayInput,
-  dayText,
-  laterThan,
-  moneyOf,
-  numberInput,
-  numberText,
-  required,
-} from "../../utils/inputs";
+import { amountInput, dayText, laterThan, moneyOf } from "../../utils/inputs";
 import { renewalTitle } from "../../utils/jobWords";
 
 interface Props {
@@ -99,27 +86,4 @@ function Renew({ file: { asset }, renewal }: Props): ReactElement {
   );
 }
 
-const expirySchema = z.object({ expiry: required(dayInput), lead: required(numberInput(leadDays)) });
-
-function ExpiryEdit({ file: { asset }, renewal }: Props): ReactElement {
-  const change = useChange();
-  const [expiryField, leadField] = [`${renewal}Expiry`, `${renewal}Lead`] as const;
-  return (
-    <FormSheet
-      title={renewalTitle(renewal)}
-      draft={useDraft(expirySchema, {
-        expiry: dayText(asset[expiryField]),
-        lead: numberText(asset[leadField]),
-      })}
-      onSave={({ expiry, lead }) =>
-        change(() => edit(assetKind, asset, { [expiryField]: expiry, [leadField]: lead }))
-      }
-    >
-      <DateField name="expiry" label={fieldLabels()[expiryField]} />
-      <WholeNumberField name="lead" label={t`Days of notice`} hint={t`0 to 60`} />
-    </FormSheet>
-  );
-}
-
 export const RenewView = withAssetFile(Renew, { frozen: true });
-export const ExpiryEditView = withAssetFile(ExpiryEdit, { frozen: true });

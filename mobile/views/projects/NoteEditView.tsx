@@ -1,0 +1,35 @@
+import { t } from "@lingui/core/macro";
+import { noteKind } from "@restoration/core/projects/note";
+import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import { edit, remove } from "@restoration/core/records/ops";
+import type { ReactElement } from "react";
+import * as z from "zod";
+import { DeleteButton } from "../../components/form/DeleteButton";
+import { FormSheet } from "../../components/form/Form";
+import { TextField } from "../../components/form/TextField";
+import { Gone, withProjectFile } from "../../components/withFile";
+import { useDraft } from "../../hooks/useDraft";
+import { useChange } from "../../hooks/useWorkspace";
+import { formatDay } from "../../utils/format";
+import { textInput } from "../../utils/inputs";
+
+const schema = z.object({ body: textInput(noteKind.shape.body) });
+
+function NoteEdit({ file, noteId }: { file: ProjectFile; noteId: string }): ReactElement {
+  const change = useChange();
+  const note = file.notes.find(({ id }) => id === noteId);
+  const draft = useDraft(schema, { body: note?.body ?? "" });
+  if (!note) return <Gone />;
+  return (
+    <FormSheet
+      title={formatDay(note.date)}
+      draft={draft}
+      onSave={(fields) => change(() => edit(noteKind, note, fields))}
+    >
+      <TextField name="body" label={t`Note`} multiline />
+      <DeleteButton question={t`Delete this note?`} rule={() => [remove(note.record)]} />
+    </FormSheet>
+  );
+}
+
+export const NoteEditView = withProjectFile(NoteEdit, { frozen: true });
