@@ -38,7 +38,7 @@ export function Chip({ label, suffix, tone = "plain" }: Props): ReactElement {
   return (
     <Body $fill={fill}>
       {icon && <Icon name={icon} size={13} colour={text} />}
-      <Row wraps style={{ flexShrink: 1, gap: 0, columnGap: SPACE.tiny }}>
+      <Row gap="tiny" wraps style={{ flexShrink: 1, rowGap: 0 }}>
         <Text variant="small" colour={text} numberOfLines={suffix ? 1 : undefined} style={{ flexShrink: 1 }}>
           {suffix ? `${label} ·` : label}
         </Text>

@@ -49,14 +49,14 @@ export function useAssetActions(): AssetActions {
       delete: async ({ id, name }) => {
         const cards = await store.use((sql) => readProjectCards(sql, id));
         const albums = (await store.use(readAlbumSummaries)).filter(({ assetId }) => assetId === id);
-        const projects = plural(cards.length, { one: "# project", other: "# projects" });
+        const projects = plural(cards.length, { 0: "no projects", one: "# project", other: "# projects" });
         const photos = plural(
           albums.reduce((sum, album) => sum + album.photos, 0),
-          { one: "# photo", other: "# photos" },
+          { 0: "no photos", one: "# photo", other: "# photos" },
         );
         const isSure = await askToDelete(
           t`Delete ${name}?`,
-          t`Its ${projects} and ${photos} go with it, as do its logbook, papers and reminders. This cannot be undone.`,
+          t`It has ${projects} and ${photos}. All that it holds goes with it, its logbook, papers and reminders too. This cannot be undone.`,
         );
         if (isSure) await commit(store, [[remove({ id, kind: assetKind.name, ...inAsset(id) })]]);
         return isSure;

@@ -142,9 +142,12 @@ export function CollectionView(): ReactElement {
               </Row>
             }
             ListEmptyComponent={
-              <EmptyState
-                message={search ? t`Nothing matches “${search}”.` : t`All your assets are archived.`}
-              />
+              // Kept at the top, clear of the keyboard.
+              <Column>
+                <EmptyState
+                  message={search ? t`Nothing matches “${search}”.` : t`All your assets are archived.`}
+                />
+              </Column>
             }
             ListFooterComponent={
               rows.length && !search && filter.show === "all" ? (
