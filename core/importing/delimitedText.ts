@@ -9,6 +9,7 @@ import { HEADER_SEARCH_ROWS, headerOf, tableOf, type Spelling, type Table } from
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const MOST_MISQUOTED = 200;
+const MOST_WORDS_COMPARED = 2000;
 // A PDF, or the control codes of an old .xls or a photo. NULs alone are padding.
 const BINARY = /^%PDF-|[^\P{Cc}\0\s\x7f-\x9f]/u;
 // What spreadsheet programs save CSV in, besides Unicode. Nothing in such a file says which it is.
@@ -31,18 +32,21 @@ const likeliestEncoding = (bytes: Uint8Array): string => {
   );
 };
 
-/** The file's first accented word as each code page spells it, for the user to confirm. */
+/** The words on which the code pages differ most, as each spells them, for the user to confirm. */
 function spellingsOf(bytes: Buffer, used: string): Spelling[] {
-  const at = used.startsWith("UTF") ? -1 : bytes.findIndex((byte) => byte > 127);
-  if (at < 0) return [];
-  const around = bytes.subarray(Math.max(0, at - 10), at + 20);
-  const all = [used, ...CODE_PAGES].map((encoding) => ({
-    encoding,
-    sample: /[^,;"\t\r\n]*[^\s -~][^,;"\t\r\n]*/.exec(iconv.decode(around, encoding))?.[0] ?? "",
-  }));
-  return all
-    .filter(({ sample }, index) => sample && all.findIndex((other) => other.sample === sample) === index)
-    .sort((a, b) => CODE_PAGES.indexOf(a.encoding) - CODE_PAGES.indexOf(b.encoding));
+  if (used.startsWith("UTF")) return [];
+  const encodings = [...new Set([used, ...CODE_PAGES])];
+  const accented = bytes.toString("latin1").match(/\w{0,10}[\x80-\xff][^,;"\t\r\n]{0,20}/g) ?? [];
+  const [mostTelling = []] = [...new Set(accented)]
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MOST_WORDS_COMPARED)
+    .map((words) =>
+      encodings
+        .map((encoding) => ({ encoding, sample: iconv.decode(Buffer.from(words, "latin1"), encoding) }))
+        .filter(({ sample }, index, all) => all.findIndex((other) => other.sample === sample) === index),
+    )
+    .sort((a, b) => b.length - a.length);
+  return mostTelling.sort((a, b) => CODE_PAGES.indexOf(a.encoding) - CODE_PAGES.indexOf(b.encoding));
 }
 
 /** A stray quotation mark would swallow the rows after it, so reading starts again at the next line. */
