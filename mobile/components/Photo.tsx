@@ -1,12 +1,9 @@
 // A stored photo. It comes from the phone's own files, and is fetched first if it is not there.
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import type { FileRef } from "../data/store/summaries";
 import { useFileUri } from "../hooks/useFileUri";
 import type { FileSize } from "../services/files/localFiles";
-
-const FADE_MS = 120;
+import { Picture } from "./Picture";
 
 interface Props {
   file: FileRef;
@@ -18,16 +15,5 @@ interface Props {
 /** Fills its parent. */
 export function Photo({ file, size, fit = "cover", label = "" }: Props): ReactElement | null {
   const { uri } = useFileUri(file, size);
-  if (!uri) return null;
-  return (
-    <Image
-      source={{ uri }}
-      recyclingKey={file.id}
-      alt={label}
-      accessibilityLabel={label}
-      contentFit={fit}
-      transition={FADE_MS}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return uri ? <Picture uri={uri} subject={file.id} fit={fit} label={label} /> : null;
 }
