@@ -83,3 +83,20 @@ test("history comes in from a large workbook with no signal, and everything goes
   expect(strFromU8(zip["csv/entry.csv"])).toContain("Roadster,service,2026-05-19,Job 7,,64.20,USD");
   await app.sees("Everything was exported.");
 });
+
+test("imports and documents wait until a new phone has fetched every record", async ({ app, owner }) => {
+  const id = await seedAsset(owner, { name: "Roadster" });
+  await app.rememberSession(owner);
+  await app.page.route("**/api/sync/pull", async (route) => {
+    if (route.request().postDataJSON().epoch) return route.abort();
+    await route.fulfill({ json: { ...(await (await route.fetch()).json()), more: true } });
+  });
+  await app.goto("/");
+  await app.sees("Roadster");
+  for (const path of ["/import", "/insurance-schedule", `/asset/${id}/dossier`, `/asset/${id}/import`]) {
+    await app.goto(path);
+    await app.sees("Fetching your collection…");
+  }
+  await app.page.unroute("**/api/sync/pull");
+  await app.sees("Choose a file");
+});

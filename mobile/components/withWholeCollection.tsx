@@ -1,4 +1,4 @@
-// A screen that speaks for the whole collection waits until a new phone has fetched all of it.
+// A document or an import would be wrong with records missing, so it waits until a new phone has fetched them all.
 import { t } from "@lingui/core/macro";
 import type { ComponentType } from "react";
 import { useStore } from "zustand";
@@ -7,9 +7,9 @@ import { EmptyState } from "./EmptyState";
 import { Screen } from "./Screen";
 import { SyncLine } from "./SyncLine";
 
-export const withWholeCollection = (View: ComponentType): ComponentType =>
-  function WholeCollectionScreen() {
-    if (useStore(useWorkspace().store.state, ({ memory }) => memory.isFilled)) return <View />;
+export const withWholeCollection = <Props extends object>(View: ComponentType<Props>): ComponentType<Props> =>
+  function WholeCollectionScreen(props) {
+    if (useStore(useWorkspace().store.state, ({ memory }) => memory.isFilled)) return <View {...props} />;
     return (
       <Screen title={t`One moment`}>
         <EmptyState message={t`Fetching your collection…`} />

@@ -3,6 +3,7 @@ import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
 import { useState, type ReactElement } from "react";
 import { Pill, PillRow } from "../../components/Pills";
 import { withAssetFile } from "../../components/withFile";
+import { withWholeCollection } from "../../components/withWholeCollection";
 import { SPACE } from "../../constants/theme";
 import { useToday } from "../../hooks/useToday";
 import { DocumentScreen, useEmbeddedCovers } from "./DocumentScreen";
@@ -46,4 +47,4 @@ function Dossier({ file }: { file: AssetFile }): ReactElement {
   );
 }
 
-export const DossierView = withAssetFile(Dossier);
+export const DossierView = withWholeCollection(withAssetFile(Dossier));

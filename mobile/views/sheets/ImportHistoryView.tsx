@@ -7,6 +7,7 @@ import { entryKind, type EntryFields } from "@restoration/core/logbook/entry";
 import { useCallback, useMemo, type ReactElement } from "react";
 import { Banner } from "../../components/Banner";
 import { withAssetFile } from "../../components/withFile";
+import { withWholeCollection } from "../../components/withWholeCollection";
 import { showToast } from "../../hooks/prompts";
 import { useGoBack } from "../../hooks/useGoBack";
 import { usualMeterUnit } from "../../utils/assetWords";
@@ -67,4 +68,4 @@ function ImportHistory({ file }: { file: AssetFile }): ReactElement {
   );
 }
 
-export const ImportHistoryView = withAssetFile(ImportHistory);
+export const ImportHistoryView = withWholeCollection(withAssetFile(ImportHistory));
