@@ -90,6 +90,8 @@ export const JobRow = memo(function JobRow(props: Props): ReactElement {
       style={{ paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.medium }}
     >
       <Touchable
+        // A phone's screen reader skips the label of a flag that is inside a text.
+        accessibilityHint={job.critical ? t`Critical` : undefined}
         style={lines}
         onPress={() => navigation.navigate("Job", { assetId: job.assetId, jobId: job.id })}
         onHold={() => showJobMenu(job)}

@@ -36,9 +36,9 @@ function FigureLine({ figures, names }: { figures: Figures; names: ProjectNames 
     [t`Variance`, varianceOf(figures)],
   ];
   return (
-    <Row gap="small" align="flex-start">
+    <Row gap="small" wraps>
       {columns.map(([label, amount]) => (
-        <Column key={label} fills>
+        <Column key={label} style={{ flexGrow: 1, minWidth: "28%" }}>
           <Text variant="small" colour={colour}>
             {label}
           </Text>
