@@ -39,7 +39,18 @@ export default typescript.config(
     files: ["mobile/**/*.{ts,tsx}"],
     ignores: TESTS,
     plugins: { "react-hooks": reactHooks },
-    rules: reactHooks.configs.recommended.rules,
+    rules: {
+      ...reactHooks.configs.recommended.rules,
+      "no-restricted-syntax": [
+        "error",
+        ...["JSXExpressionContainer > Literal[value=type(string)]", "JSXText[value=/\\S|^ +$/]"].map(
+          (text) => ({
+            selector: `JSXElement[openingElement.name.name!="Text"] > ${text}`,
+            message: "A browser allows text outside <Text>, but a phone does not.",
+          }),
+        ),
+      ],
+    },
   },
   forbid(
     ["core/**"],

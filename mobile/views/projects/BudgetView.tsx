@@ -59,7 +59,6 @@ function ComponentRow({ line, names }: { line: BudgetLine; names: ProjectNames }
   const budgeted = names.moneyOf(line.budgeted);
   const summary = (
     <Column gap="tiny">
-      {" "}
       <Row wraps gap="small">
         <Text
           variant="strong"
