@@ -9,7 +9,6 @@ export const Picture = ({ uri, fit, label, subject }: PictureProps): ReactElemen
     alt={label}
     decoding="async"
     draggable={false}
-
     style={{
       position: "absolute",
       inset: 0,
