@@ -103,7 +103,6 @@ function assetWithStory({ fields, values, renewsIn, jobs }, index, on) {
   const [asset] = assetOps({
     ...fields,
     ...papers,
-    firstDatesAsked: true,
     archiveNotes: "Sample data. Nothing in this record is real.",
   });
   return [
@@ -122,7 +121,7 @@ function assetWithStory({ fields, values, renewsIn, jobs }, index, on) {
         schedule: { kind: "days", every },
         notifyDaysBefore: 7,
         pausesInLayUp: /^(Start|Fly)/.test(title),
-        setDue: { date: on(dueIn), reason: every < 365 ? "chosen" : "estimated", on: on(0) },
+        setDue: { date: on(dueIn), reason: "proposed", on: on(0) },
       }),
     ),
   ];

@@ -43,7 +43,8 @@ export const assetKind = defineKind({
     model: line,
     year: orNull(z.int().min(EARLIEST_YEAR)),
     vin: line,
-    condition: condition.default(3),
+    /** As it was rated when it was added. Later ratings are logbook entries: see `conditionOf`. */
+    condition: orNull(condition),
     titleNo: line,
     registrationNo: line,
     registrationExpiry: orNull(day),
@@ -63,8 +64,6 @@ export const assetKind = defineKind({
     archiveNotes: longText,
     meterUnit: orNull(z.enum(METER_UNITS)),
     laidUpUntil: orNull(day),
-    /** The owner has been through, or dismissed, "When was this last done?". */
-    firstDatesAsked: flag,
     coverPhotoId: orNull(recordId),
     archived: flag,
   },

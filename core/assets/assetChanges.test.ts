@@ -18,7 +18,7 @@ test("a type and a name are enough, and identifiers are kept as typed", () => {
   expect(
     findProblem(assetKind, { type: "car", name: "Tin Lizzie", ...typed }, true, "2027-01-06"),
   ).toBeNull();
-  expect(deskWith(typed).file.asset).toMatchObject({ ...typed, condition: 3 });
+  expect(deskWith(typed).file.asset).toMatchObject({ ...typed, condition: null });
 });
 
 test.each([
@@ -61,10 +61,9 @@ test("a new date adds a valuation, the same date corrects it, and the newest by 
 });
 
 test("a form sends only what was edited, and a new condition keeps the old one", () => {
-  const desk = deskWith({ make: "Ford" });
+  const desk = deskWith({ make: "Ford", condition: 3 });
   const ops = desk.do((context) => editAsset(context, desk.file, { make: "Ford", model: "", condition: 2 }));
   expect(ops.map(({ fields }) => fields)).toEqual([
-    { condition: 2 },
-    { type: "condition", date: "2027-01-06", condition: 2, conditionBefore: 3 },
+    { type: "condition", date: "2027-01-06", writtenOn: "2027-01-06", condition: 2, conditionBefore: 3 },
   ]);
 });

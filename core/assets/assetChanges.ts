@@ -2,7 +2,7 @@
 import type { LooseDay } from "../dates/day";
 import { entryKind } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
-import { newestValuation } from "../logbook/timeline";
+import { conditionOf, newestValuation } from "../logbook/timeline";
 import { seedActivities } from "../maintenance/activityChanges";
 import type { Template } from "../maintenance/ownLists";
 import type { Money } from "../money/money";
@@ -37,14 +37,16 @@ export function addAsset(context: RuleContext, id: string, given: NewAsset, temp
 export function editAsset(
   context: RuleContext,
   file: AssetFile,
-  patch: Partial<AssetFields>,
+  { condition, ...patch }: Partial<AssetFields>,
   valuation?: Valuation | null,
 ): Op[] {
   const { asset } = file;
   const ops = edit(assetKind, asset, patch);
-  if (patch.condition && patch.condition !== asset.condition) {
-    const conditions = { condition: patch.condition, conditionBefore: asset.condition };
-    ops.push(addEntry(context, asset.id, { type: "condition", date: context.today, ...conditions }));
+  const conditionBefore = conditionOf(file);
+  if (condition !== undefined && condition !== conditionBefore) {
+    ops.push(
+      addEntry(context, asset.id, { type: "condition", date: context.today, condition, conditionBefore }),
+    );
   }
   if (!valuation) return ops;
   const newest = newestValuation(file.entries);

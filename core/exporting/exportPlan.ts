@@ -2,7 +2,7 @@
 import Papa from "papaparse";
 import { assetFileOf } from "../assets/assetFile";
 import { attachmentKind, isPhoto, type Attachment } from "../attachments/attachment";
-import { newestValuation } from "../logbook/timeline";
+import { conditionOf, newestValuation } from "../logbook/timeline";
 import { money } from "../money/money";
 import { groupBy } from "../records/groupBy";
 import { itemsOf } from "../records/kind";
@@ -53,15 +53,18 @@ function csvOf(kind: string, rows: FieldValues[]): string {
   return BYTE_ORDER_MARK + Papa.unparse(table, { escapeFormulae: STARTS_LIKE_FORMULA });
 }
 
-/** An asset's row also shows its value and its facts, so that the one file can be imported again. */
+/** An asset's row also shows today's condition and value, and its facts, so that the one file can be imported again. */
 function assetSummary(records: StoredRecord[]): FieldValues {
-  const { entries = [], facts = [] } = assetFileOf(records) ?? {};
+  const file = assetFileOf(records);
+  if (!file) return {};
+  const { entries, facts } = file;
   const valuation = newestValuation(entries);
   // Two facts may share a label, so each column's key has a count that its header leaves out.
   const columns = [...groupBy(facts, ({ label }) => label)].flatMap(([label, same]) =>
     same.map(({ value }, index) => [`fact: ${label}\0${index}`, value]),
   );
   return {
+    condition: conditionOf(file),
     valuation: valuation?.amount ?? null,
     valuationDate: valuation?.date ?? null,
     ...Object.fromEntries(columns),

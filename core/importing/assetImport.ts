@@ -49,7 +49,7 @@ function assetOf(reader: Reader, { row, values, extras }: ReadRow): AssetRow | R
 }
 
 export function readAssetSheet(reader: Reader): AssetImport {
-  const { rows, problems } = readRows(reader, { condition: String(assetKind.defaults.condition) });
+  const { rows, problems } = readRows(reader);
   const assets: AssetRow[] = [];
   for (const row of rows) {
     const made = assetOf(reader, row);

@@ -56,6 +56,7 @@ export const ASSET_LAYOUT = defineLayout(
       reads: "word",
       names: "condition grade, cond, zustand, etat",
       words: CONDITION_WORDS,
+      isOptional: true,
       isAsked: true,
     },
     valuation: {

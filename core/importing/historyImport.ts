@@ -41,13 +41,14 @@ export const HISTORY_LAYOUT = defineLayout(
     type: { reads: "text", isInternal: true },
     renewal: { reads: "text", isInternal: true },
     renewedUntil: { reads: "day", isInternal: true },
+    expiryBefore: { reads: "day", isInternal: true },
     awardClass: { reads: "text", isInternal: true },
     result: { reads: "text", isInternal: true },
     event: { reads: "text", isInternal: true },
     condition: { reads: "word", words: CONDITION_WORDS, isInternal: true },
     conditionBefore: { reads: "word", words: CONDITION_WORDS, isInternal: true },
   },
-  "uuid, activityId",
+  "uuid, activityId, activityIds, writtenOn",
 );
 
 const ENTRIES_PER_CHANGE = 50;
@@ -113,7 +114,9 @@ export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: Mete
   const { rows, problems } = readRows(reader);
   const waiting = new Set(questions.all.flatMap(({ kind, lines }) => (kind === "dateOrder" ? lines : [])));
   const logged = groupBy(file.entries, identityOf);
-  const activityIds = new Map(file.activities.map(({ title, id }) => [fold(title), id]));
+  // Old work of the same name must not close a one-off that is still to do.
+  const repeating = file.activities.filter(({ schedule }) => schedule.kind !== "once");
+  const activityIds = new Map(repeating.map(({ title, id }) => [fold(title), id]));
   const meterColumn = targets.indexOf("meter");
   const meterHeader = table.headers[meterColumn] ?? "";
   const result: HistoryImport = { entries: [], held: 0, meterUnit: file.asset.meterUnit, problems };
@@ -148,7 +151,11 @@ export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: Mete
       fields.type === "service" && fields.title ? activityIds.get(fold(fields.title)) : undefined;
     if (fault) problems.push(fault);
     else if (logged.get(identityOf(fields))?.pop()) result.held++;
-    else result.entries.push({ line: row.line, fields: { ...fields, activityId } });
+    else
+      result.entries.push({
+        line: row.line,
+        fields: { ...fields, activityIds: activityId ? [activityId] : undefined },
+      });
   }
   problems.sort((a, b) => a.line - b.line);
   return result;

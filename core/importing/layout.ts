@@ -13,6 +13,8 @@ export interface SheetField {
   words?: Record<string, string>;
   /** A word that is missing or unknown is asked about, and is not a fault. */
   isAsked?: boolean;
+  /** Only an unknown word is asked about; a row with none is left without. */
+  isOptional?: boolean;
   /** The field that its column is for if it holds dates: "Insurance" may head an insurer or an expiry. */
   withDates?: string;
   /** Only our own export has it, so it is not offered as a choice. */

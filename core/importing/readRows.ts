@@ -36,6 +36,9 @@ export interface Reader {
 }
 
 // With more unknown words than this, they share one question.
+/** The answer that leaves an optional field empty. */
+export const LEAVE_EMPTY = "none";
+
 const MOST_WORDS_ASKED = 12;
 const TOTAL = /^((grand |sub-? ?)?totals?|sum|summe|gesamt)\b/i;
 
@@ -62,10 +65,7 @@ function isTotal({ cells }: Row): boolean {
   return TOTAL.test(first) && rest.length > 0 && rest.every((cell) => /\d|^[A-Z]{3}$/.test(cell));
 }
 
-export function readRows(
-  reader: Reader,
-  assumed: Record<string, string> = {},
-): { rows: ReadRow[]; problems: RowProblem[] } {
+export function readRows(reader: Reader): { rows: ReadRow[]; problems: RowProblem[] } {
   const { table, targets, layout, questions } = reader;
   const fields = targets.map((target) => layout.fields[target]);
   const cells = new CellReader(table, fields, questions, reader.today, reader.currency);
@@ -86,10 +86,11 @@ export function readRows(
     if (word) extras.push({ label: labels[column] ?? name, value: word });
     const id = `${name}:${fold(word) || word}`;
     if (word && wordsAsked.size < MOST_WORDS_ASKED) wordsAsked.add(id);
-    const about = wordsAsked.has(id)
-      ? { id, example: word }
-      : { id: name, example: "", assumed: assumed[name] };
-    return questions.ask({ kind: name, options: Object.keys(field.words ?? {}), ...about }, row.line);
+    if (field.isOptional && !wordsAsked.has(id)) return undefined;
+    const about = wordsAsked.has(id) ? { id, example: word } : { id: name, example: "" };
+    const options = [...Object.keys(field.words ?? {}), ...(field.isOptional ? [LEAVE_EMPTY] : [])];
+    const answer = questions.ask({ kind: name, options, ...about }, row.line);
+    return answer === LEAVE_EMPTY ? undefined : answer;
   }
 
   const rows: ReadRow[] = [];

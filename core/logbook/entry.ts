@@ -2,7 +2,7 @@
 import * as z from "zod";
 import { condition } from "../assets/asset";
 import { money } from "../money/money";
-import { line, longText, looseDay, meterReading, orNull, recordId } from "../records/fields";
+import { day, line, longText, looseDay, meterReading, orNull, recordId } from "../records/fields";
 import { defineKind, type FieldsOf, type Item, type NewFieldsOf } from "../records/kind";
 
 export const HISTORY_EVENTS = ["built", "bought", "sold", "restored", "other"] as const;
@@ -10,15 +10,19 @@ export type HistoryEvent = (typeof HISTORY_EVENTS)[number];
 export const RENEWALS = ["insurance", "registration"] as const;
 export type Renewal = (typeof RENEWALS)[number];
 
+const MOST_JOBS_PER_ENTRY = 500;
+
 export const entryKind = defineKind({
   name: "entry",
   parents: ["asset"],
   longTexts: ["note"],
-  references: { activityId: ["activity"] },
+  references: { activityIds: ["activity"] },
   shape: {
     type: z.enum(["service", "renewal", "reading", "valuation", "condition", "award", "history", "note"]),
     /** Null for an imported valuation whose sheet gave no date. */
     date: orNull(looseDay),
+    /** The day that it was on the phone that wrote it. */
+    writtenOn: orNull(day),
     /** The work done, or the event where an award was won. */
     title: line,
     note: longText,
@@ -27,9 +31,11 @@ export const entryKind = defineKind({
     /** Who did the work, or the source of a valuation. */
     by: line,
     meter: orNull(meterReading),
-    activityId: orNull(recordId),
+    /** The jobs that this work completes. */
+    activityIds: z.array(recordId).max(MOST_JOBS_PER_ENTRY).default([]),
     renewal: orNull(z.enum(RENEWALS)),
     renewedUntil: orNull(looseDay),
+    expiryBefore: orNull(day),
     awardClass: line,
     result: line,
     event: orNull(z.enum(HISTORY_EVENTS)),

@@ -1,55 +1,66 @@
 // Reading a logbook. Every function here takes entries oldest first.
+import type { Asset, Condition } from "../assets/asset";
+import type { Attachment } from "../attachments/attachment";
 import { totalsByCurrency, type Money } from "../money/money";
+import { groupBy } from "../records/groupBy";
 import { byCreation } from "../records/kind";
+import { stampOf } from "../records/record";
 import { compareText } from "../text/fold";
 import type { Entry } from "./entry";
 
 export const compareEntries = (a: Entry, b: Entry): number =>
   compareText(a.date ?? "", b.date ?? "") || byCreation(a, b);
 
-/** An entry as it is shown, with the other phones' entries for the same job on the same day. */
-export type ShownEntry = Entry & { twins: Entry[] };
+type Logbook = { entries: Entry[]; attachments: Pick<Attachment, "holderId">[] };
 
-export function timelineOf(entries: Entry[]): ShownEntry[] {
-  const shown = new Map<string, ShownEntry>();
-  for (const entry of entries) {
-    const job = entry.activityId ?? entry.renewedUntil?.concat(entry.renewal ?? "");
-    const key = job ? `${job} ${entry.date}` : entry.id;
-    const first = shown.get(key);
-    shown.set(key, first ? withTwin(first, entry) : { ...entry, twins: [] });
-  }
-  return [...shown.values()];
+/** Each entry is a line of its own. Only bare ticks for one job and day, as two phones leave, share one. */
+export function linesOf({ entries, attachments }: Logbook): Entry[][] {
+  const withPapers = new Set(attachments.map(({ holderId }) => holderId));
+  const isBareTick = ({ id, activityIds, amount, note, by, meter }: Entry): boolean =>
+    activityIds.length === 1 && !amount && !note && !by && meter === null && !withPapers.has(id);
+  const lineKeyOf = (entry: Entry): string =>
+    isBareTick(entry) ? `${entry.activityIds[0]} ${entry.date} ${entry.title}` : entry.id;
+  return [...groupBy(entries, lineKeyOf).values()];
 }
 
-const joined = (a: string, b: string, separator: string): string =>
-  [...new Set([a, b])].filter(Boolean).join(separator);
+/** The entries that are drawn. */
+export const timelineOf = (logbook: Logbook): Entry[] => linesOf(logbook).flatMap((line) => line.slice(0, 1));
 
-const withTwin = (first: ShownEntry, twin: Entry): ShownEntry => ({
-  ...first,
-  note: joined(first.note, twin.note, "\n"),
-  by: joined(first.by, twin.by, ", "),
-  amount: first.amount ?? twin.amount,
-  meter: twin.meter ?? first.meter,
-  twins: [...first.twins, twin],
-});
+/** The last by date, unless another was written after it on a phone where the day was still the one before. */
+function latestOf<T extends Entry>(entries: T[]): T | undefined {
+  const last = entries.at(-1);
+  if (!last) return undefined;
+  const datedAt = stampOf(last.record, "date");
+  const writtenSince = entries.filter(
+    ({ date, writtenOn, record }) => !!date && date === writtenOn && record.created > datedAt,
+  );
+  return writtenSince.sort(byCreation).at(-1) ?? last;
+}
 
 export type Valued = Entry & { amount: Money };
 
 export const valuationsOf = (entries: Entry[]): Valued[] =>
   entries.filter((entry): entry is Valued => entry.type === "valuation" && entry.amount !== null);
 
-export const newestValuation = (entries: Entry[]): Valued | undefined => valuationsOf(entries).at(-1);
+export const newestValuation = (entries: Entry[]): Valued | undefined => latestOf(valuationsOf(entries));
+
+/** Null until the owner has rated it. */
+export function conditionOf({ asset, entries }: { asset: Asset; entries: Entry[] }): Condition | null {
+  const rating = latestOf(entries.filter(({ type }) => type === "condition"));
+  return (rating ?? asset).condition;
+}
 
 export type Reading = Entry & { meter: number };
 
 export const readingsOf = (entries: Entry[]): Reading[] =>
   entries.filter((entry): entry is Reading => entry.meter !== null);
 
-export const currentReading = (entries: Entry[]): number | null => readingsOf(entries).at(-1)?.meter ?? null;
+export const currentReading = (entries: Entry[]): number | null =>
+  latestOf(readingsOf(entries))?.meter ?? null;
 
 export const upkeepCost = (entries: Entry[]): Money[] =>
   totalsByCurrency(
-    timelineOf(entries).flatMap(({ type, amount }) =>
+    entries.flatMap(({ type, amount }) =>
       amount && (type === "service" || type === "renewal") ? [amount] : [],
     ),
   );

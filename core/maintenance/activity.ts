@@ -1,28 +1,32 @@
 // A maintenance activity holds only what the owner decided. Its due date is computed, in job.ts.
 import * as z from "zod";
-import { day, flag, leadDays, line, meterReading, requiredText } from "../records/fields";
+import { day, flag, leadDays, line, meterReading, orNull, recordId, requiredText } from "../records/fields";
 import { defineKind, type FieldsOf, type Item } from "../records/kind";
 import { schedule } from "./schedule";
 
-/** A due date that did not come from the logbook. It holds until the next completion. */
+/** A due date that did not come from the logbook. */
 const setDue = z.strictObject({
   date: day,
-  reason: z.enum(["estimated", "chosen", "postponed", "skipped"]),
+  /** The first two are the app's: only a start, which any completion replaces. The rest are the owner's. */
+  reason: z.enum(["estimated", "proposed", "chosen", "postponed", "skipped"]),
   /** The day on which it was set. */
   on: day,
-  /** The last completion known then. */
-  after: day.optional(),
+  /** Completions that would end the owner's date, had they not been logged before it was set. */
+  alreadyLogged: z.array(recordId).optional(),
   /** The reading from which the meter interval was being counted. */
   meterFrom: meterReading.optional(),
 });
 export type SetDue = z.infer<typeof setDue>;
+
+export const isOwnersDate = ({ reason }: SetDue): boolean => reason !== "estimated" && reason !== "proposed";
 
 /** What an activity shares with the standard lists that it can come from. */
 export const routineShape = {
   title: requiredText(),
   schedule,
   critical: flag,
-  notifyDaysBefore: leadDays,
+  /** Null while it follows the interval. */
+  notifyDaysBefore: orNull(leadDays),
   pausesInLayUp: flag,
   /** Which built-in activity this began as, if any. */
   standardKey: line,

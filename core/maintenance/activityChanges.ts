@@ -1,22 +1,22 @@
-// What an owner can do to an activity. Each function returns the ops of one change.
+// Adding, editing and completing an activity. Each function returns the ops of one change.
 import type { AssetFile } from "../assets/assetFile";
-import { laterOf, type Day } from "../dates/day";
+import type { Day } from "../dates/day";
 import type { NewEntry } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
-import { currentReading, readingsOf } from "../logbook/timeline";
+import { currentReading } from "../logbook/timeline";
 import { create, edit, inAsset, isSameValue, type Op, type RuleContext } from "../records/ops";
-import { activityKind, routineOf, type Activity, type Routine, type SetDue } from "./activity";
-import { activityJob, completionsOf, type Job } from "./job";
-import { turnAfter } from "./schedule";
-
-/** The job as it would be without a lay-up, which is what an owner edits. */
-export const unpausedJob = (file: AssetFile, activity: Activity): Job =>
-  activityJob(
-    { ...file.asset, laidUpUntil: null },
-    activity,
-    completionsOf(activity, file.entries),
-    readingsOf(file.entries),
-  );
+import {
+  activityKind,
+  isOwnersDate,
+  routineOf,
+  type Activity,
+  type ActivityFields,
+  type Routine,
+  type SetDue,
+} from "./activity";
+import { ownersDate } from "./dueChanges";
+import { unpausedJobOf, type Job } from "./job";
+import { turnAfter, type Schedule } from "./schedule";
 
 export const seedActivities = (context: RuleContext, assetId: string, routines: Routine[]): Op[] =>
   routines.map((routine) => {
@@ -25,58 +25,85 @@ export const seedActivities = (context: RuleContext, assetId: string, routines: 
     return create(activityKind, context.newId(), inAsset(assetId), { ...routineOf(routine), setDue });
   });
 
-export function addActivity(context: RuleContext, file: AssetFile, routine: Routine, due: Day): Op[] {
+/** An interval gives a first date by itself. A yearly job's and a one-off's are the owner's to give. */
+const firstTurn = (schedule: Schedule, from: Day): Day | null =>
+  "every" in schedule ? turnAfter(schedule, from) : null;
+
+/** Under a new interval a date of the owner's stays, and any other is counted afresh from the day it was set. */
+function setDueUnder(file: AssetFile, activity: Activity, schedule: Schedule): SetDue {
+  const { setDue } = activity;
+  const { reason, on, meterFrom } = setDue;
+  const date = firstTurn(schedule, on);
+  const isHeld = isOwnersDate(setDue) && !!unpausedJobOf(file, activity).dateReason;
+  if (!date || isHeld || isSameValue(schedule, activity.schedule)) return setDue;
+  return { date, reason: reason === "estimated" ? reason : "proposed", on, meterFrom };
+}
+
+/** The date that a form fills in for `schedule`. Saving it as it is chooses nothing. */
+export function proposedDue(
+  file: AssetFile,
+  activity: Activity | undefined,
+  schedule: Schedule,
+  today: Day,
+): Day | null {
+  if (!activity) return firstTurn(schedule, today);
+  return unpausedJobOf(file, { ...activity, schedule, setDue: setDueUnder(file, activity, schedule) }).due;
+}
+
+export function newActivityFields(file: AssetFile, routine: Routine, due: Day, today: Day): ActivityFields {
+  const reason = due === firstTurn(routine.schedule, today) ? "proposed" : "chosen";
   const meterFrom = currentReading(file.entries) ?? undefined;
-  const setDue: SetDue = { date: due, reason: "chosen", on: context.today, meterFrom };
-  return [create(activityKind, context.newId(), inAsset(file.asset.id), { ...routine, setDue })];
+  return { ...routineOf(routine), setDue: { date: due, reason, on: today, meterFrom } };
 }
 
-function setDueOf(context: RuleContext, job: Job, date: Day, reason: SetDue["reason"]): SetDue {
-  return { date, reason, on: context.today, after: job.lastDone, meterFrom: job.meter?.from };
+export function editedActivityFields(
+  file: AssetFile,
+  activity: Activity,
+  routine: Routine,
+  due: Day,
+  today: Day,
+): ActivityFields {
+  const before = activity.schedule;
+  const fields = routineOf(routine);
+  // A form shows a postponed yearly job's new date. Its own day changes only if that date is edited.
+  if (
+    before.kind === "yearly" &&
+    fields.schedule.kind === "yearly" &&
+    due === unpausedJobOf(file, activity).due
+  ) {
+    fields.schedule = { ...fields.schedule, on: before.on };
+  }
+  const { schedule } = fields;
+  const needsOwnDate = schedule.kind !== before.kind && !firstTurn(schedule, today);
+  const isChosen = needsOwnDate || due !== proposedDue(file, activity, schedule, today);
+  const setDue = isChosen
+    ? ownersDate(file, { ...activity, ...fields }, { date: due, reason: "chosen", on: today })
+    : setDueUnder(file, activity, schedule);
+  return { ...fields, setDue };
 }
 
-/** `due` is stored only if the schedule alone would not give it. */
-export function editActivity(
+export const addActivity = (context: RuleContext, file: AssetFile, routine: Routine, due: Day): Op[] => [
+  create(
+    activityKind,
+    context.newId(),
+    inAsset(file.asset.id),
+    newActivityFields(file, routine, due, context.today),
+  ),
+];
+
+export const editActivity = (
   context: RuleContext,
   file: AssetFile,
   activity: Activity,
   routine: Routine,
   due: Day,
-): Op[] {
-  const job = unpausedJob(file, { ...activity, ...routineOf(routine) });
-  const becameOneOff = routine.schedule.kind === "once" && !isSameValue(routine.schedule, activity.schedule);
-  const isImplied = job.due === due && !becameOneOff;
-  return edit(activityKind, activity, {
-    ...routineOf(routine),
-    setDue: isImplied ? undefined : setDueOf(context, job, due, "chosen"),
-  });
-}
+): Op[] => edit(activityKind, activity, editedActivityFields(file, activity, routine, due, context.today));
 
 export const markDone = (context: RuleContext, job: Job, details?: Partial<NewEntry>): Op =>
   addEntry(context, job.assetId, {
     type: "service",
     date: context.today,
     title: job.title,
-    activityId: job.id,
+    activityIds: [job.id],
     ...details,
   });
-
-/** Postponing, confirming an estimate and reopening a one-off all set the date and claim no work. */
-export const moveDue = (
-  context: RuleContext,
-  file: AssetFile,
-  activity: Activity,
-  date: Day,
-  reason: "chosen" | "postponed",
-): Op[] =>
-  edit(activityKind, activity, { setDue: setDueOf(context, unpausedJob(file, activity), date, reason) });
-
-export const dueAfterSkip = (job: Job, today: Day): Day | null =>
-  job.schedule ? turnAfter(job.schedule, laterOf(job.due, today)) : null;
-
-export function skipOnce(context: RuleContext, file: AssetFile, activity: Activity, job: Job): Op[] {
-  const date = dueAfterSkip(job, context.today);
-  if (!date) return [];
-  const meterFrom = currentReading(file.entries) ?? undefined;
-  return edit(activityKind, activity, { setDue: { ...setDueOf(context, job, date, "skipped"), meterFrom } });
-}

@@ -1,38 +1,40 @@
-// An activity's due date, from its schedule, its completions and any date set by hand.
+// An activity's due date: the one that the owner set, until the work is next done, and otherwise the logbook's.
 import { firstDayOf, type Day } from "../dates/day";
 import type { Entry } from "../logbook/entry";
-import { stampOf } from "../records/record";
-import type { Activity } from "./activity";
-import { dueAfterDone } from "./schedule";
+import { isOwnersDate, type ActivityFields } from "./activity";
+import { dueAfterWork, type Schedule } from "./schedule";
 
-export const doneOn = (completion: Entry): Day => firstDayOf(completion.date ?? "1850");
+/** Work of which only the month or year is known counts from its first day, so that no reminder comes late. */
+export const doneOn = (completion: Pick<Entry, "date">): Day => firstDayOf(completion.date ?? "1850");
+
+/** Whether this work ends a date that the owner set on `setOn`. A one-off is done whenever it was done. */
+export const endsDateSetOn = (schedule: Schedule, setOn: Day, completion: Pick<Entry, "date">): boolean =>
+  schedule.kind === "once" || doneOn(completion) >= setOn;
+
+/** Null if the job does not repeat, or was never done. `completions` are oldest first. */
+export const dueByLogbook = ({ schedule, setDue }: ActivityFields, completions: Entry[]): Day | null =>
+  dueAfterWork(schedule, setDue.date, completions.map(doneOn));
 
 export interface DueDate {
   due: Day;
-  /** Whether the date set by hand still stands. */
+  /** Whether the activity's `setDue` still stands. */
   isSet: boolean;
   closed: boolean;
 }
 
-/** `completions` are oldest first. */
-export function dueDateOf(activity: Activity, completions: Entry[]): DueDate {
-  const { schedule, setDue } = activity;
-  const setAt = stampOf(activity.record, "setDue");
-  const after = setDue.after ?? "";
-  const since = completions.filter(
-    (entry) => doneOn(entry) > after || (doneOn(entry) === after && entry.record.created > setAt),
+function isSetDueReplaced({ schedule, setDue }: ActivityFields, completions: Entry[]): boolean {
+  if (!isOwnersDate(setDue)) return completions.length > 0;
+  return completions.some(
+    (entry) => endsDateSetOn(schedule, setDue.on, entry) && !setDue.alreadyLogged?.includes(entry.id),
   );
-  const last = since.at(-1);
-  const asSet = { due: setDue.date, isSet: true, closed: false };
-  if (!last) return asSet;
+}
 
-  let due = setDue.date;
-  for (const entry of schedule.kind === "yearly" ? since : [last]) {
-    const next = dueAfterDone(schedule, due, doneOn(entry));
-    if (!next) return { due, isSet: false, closed: true };
-    due = next;
-  }
-  // Filling in old history must not undo a date that the owner chose after that work was done.
-  const isOldHistory = setDue.reason !== "estimated" && doneOn(last) < setDue.on && due <= setDue.date;
-  return isOldHistory ? asSet : { due, isSet: false, closed: false };
+export function dueDateOf(activity: ActivityFields, completions: Entry[]): DueDate {
+  const { schedule, setDue } = activity;
+  if (!isSetDueReplaced(activity, completions)) return { due: setDue.date, isSet: true, closed: false };
+  return {
+    due: dueByLogbook(activity, completions) ?? setDue.date,
+    isSet: false,
+    closed: schedule.kind === "once",
+  };
 }

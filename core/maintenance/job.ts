@@ -1,14 +1,16 @@
 // A job is an activity or an expiry with its dates worked out. Nothing here is stored, so phones cannot disagree.
 import type { Asset, MeterUnit } from "../assets/asset";
 import type { AssetFile } from "../assets/assetFile";
-import { addDays, earlierOf, laterOf, type Day } from "../dates/day";
+import { addDays, earlierOf, laterOf, type Day, type LooseDay } from "../dates/day";
 import { RENEWALS, type Entry, type Renewal } from "../logbook/entry";
 import { readingsOf, type Reading } from "../logbook/timeline";
 import { compareText } from "../text/fold";
-import type { Activity, SetDue } from "./activity";
-import { doneOn, dueDateOf } from "./dueDate";
+import type { ActivityFields, SetDue } from "./activity";
+import { dueDateOf } from "./dueDate";
 import { meterDueOf } from "./meter";
-import type { Schedule } from "./schedule";
+import { leadOf, postponedNoticeFrom } from "./notice";
+import { isNotRenewing } from "./renewals";
+import { DAYS_IN_YEAR, intervalDays, type Schedule } from "./schedule";
 
 export interface Job {
   id: string;
@@ -18,11 +20,13 @@ export interface Job {
   renewal?: Renewal;
   schedule?: Schedule;
   critical: boolean;
+  /** An expiry, or a critical job that comes round at most once a year. */
+  isDeadline: boolean;
   due: Day;
   /** The first day on which it counts as due, and as overdue, by date or by meter. */
   remindFrom: Day;
   overdueFrom: Day;
-  lastDone?: Day;
+  lastDone?: LooseDay;
   /** Why the date is not simply the schedule's. */
   dateReason?: SetDue["reason"];
   /** `isCalling` once the reading is in the last tenth of the interval, or past it. */
@@ -42,27 +46,30 @@ export const isLaidUp = ({ laidUpUntil }: Pick<Asset, "laidUpUntil">, today: Day
   !!laidUpUntil && today < laidUpUntil;
 
 export const completionsOf = (job: Pick<Job, "id" | "renewal">, entries: Entry[]): Entry[] =>
-  entries.filter((entry) => (job.renewal ? entry.renewal === job.renewal : entry.activityId === job.id));
+  entries.filter((entry) =>
+    job.renewal ? entry.renewal === job.renewal : entry.activityIds.includes(job.id),
+  );
 
-export function activityJob(
-  asset: Asset,
-  activity: Activity,
-  completions: Entry[],
-  readings: Reading[],
-): Job {
+type ActivityWithId = ActivityFields & { id: string };
+
+function activityJob(asset: Asset, activity: ActivityWithId, completions: Entry[], readings: Reading[]): Job {
   const { due, isSet, closed } = dueDateOf(activity, completions);
   const last = completions.at(-1);
+  const dateReason = isSet ? activity.setDue.reason : undefined;
+  const noticeFrom = addDays(due, -leadOf(activity));
   const job: Job = {
     id: activity.id,
     assetId: asset.id,
     title: activity.title,
     schedule: activity.schedule,
     critical: activity.critical,
+    isDeadline: activity.critical && (intervalDays(activity.schedule) ?? Infinity) >= DAYS_IN_YEAR,
     due,
-    remindFrom: addDays(due, -activity.notifyDaysBefore),
+    remindFrom:
+      dateReason === "postponed" ? postponedNoticeFrom(noticeFrom, due, activity.setDue.on) : noticeFrom,
     overdueFrom: addDays(due, 1),
-    lastDone: last && doneOn(last),
-    dateReason: isSet ? activity.setDue.reason : undefined,
+    lastDone: last?.date ?? undefined,
+    dateReason,
     closed: closed || undefined,
   };
 
@@ -83,6 +90,13 @@ export function activityJob(
   };
 }
 
+export const jobOf = ({ asset, entries }: AssetFile, activity: ActivityWithId): Job =>
+  activityJob(asset, activity, completionsOf(activity, entries), readingsOf(entries));
+
+/** The job as it would be without a lay-up, which is what an owner edits. */
+export const unpausedJobOf = (file: AssetFile, activity: ActivityWithId): Job =>
+  jobOf({ ...file, asset: { ...file.asset, laidUpUntil: null } }, activity);
+
 /** The asset's expiry field is the one source of the date; the job exists while the field is set. */
 export function renewalJob(asset: Asset, renewal: Renewal): Job | null {
   const due = asset[`${renewal}Expiry`];
@@ -93,10 +107,11 @@ export function renewalJob(asset: Asset, renewal: Renewal): Job | null {
     title: "",
     renewal,
     critical: true,
+    isDeadline: true,
     due,
     remindFrom: addDays(due, -asset[`${renewal}Lead`]),
     overdueFrom: addDays(due, 1),
-    closed: asset[`${renewal}NotRenewed`] === due || undefined,
+    closed: isNotRenewing(asset, renewal) || undefined,
   };
 }
 

@@ -3,8 +3,7 @@ import type { Day } from "../dates/day";
 import type { Entry } from "../logbook/entry";
 import { compareEntries, type Reading } from "../logbook/timeline";
 import { roundToHundredths } from "../money/hundredths";
-import { stampOf } from "../records/record";
-import type { Activity } from "./activity";
+import type { ActivityFields } from "./activity";
 import { doneOn } from "./dueDate";
 
 export interface MeterDue {
@@ -16,7 +15,7 @@ export interface MeterDue {
 }
 
 export function meterDueOf(
-  activity: Activity,
+  activity: ActivityFields,
   isSet: boolean,
   lastDone: Entry | undefined,
   readings: Reading[],
@@ -37,11 +36,7 @@ export function meterDueOf(
   const neared = firstSeen((meter) => meter >= nearAt);
   const passed = firstSeen((meter) => meter > dueAt);
   // Postponing quiets a meter that was already calling, until the new date.
-  const isQuieted =
-    isSet &&
-    setDue.reason === "postponed" &&
-    !!neared &&
-    neared.record.created < stampOf(activity.record, "setDue");
+  const isQuieted = isSet && setDue.reason === "postponed" && !!neared && doneOn(neared) <= setDue.on;
   const dayOf = (reading: Reading | undefined): Day | null =>
     reading && !isQuieted ? doneOn(reading) : null;
   return { from, dueAt, nearedOn: dayOf(neared), passedOn: dayOf(passed) };

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { itemsOf } from "../records/kind";
 import { Desk, listFor } from "../testing/builders";
 import { additionsFrom, listItemKind, removeFromList, resetList, saveToList, standardList } from "./ownLists";
-import { defaultLead } from "./schedule";
+import { defaultLead } from "./notice";
 
 // ! is critical, ~ pauses in a lay-up, and m counts calendar months to the month's end.
 test.each([

@@ -2,10 +2,9 @@
 import { assetType, type AssetType } from "../assets/asset";
 import { flag } from "../records/fields";
 import { defineKind, type Item } from "../records/kind";
-import { create, edit, IN_ACCOUNT, remove, type Op, type RuleContext } from "../records/ops";
+import { create, edit, IN_ACCOUNT, isSameValue, remove, type Op, type RuleContext } from "../records/ops";
 import { compareText, fold } from "../text/fold";
 import { routineOf, routineShape, type Routine } from "./activity";
-import { defaultLead } from "./schedule";
 import { STANDARD_LISTS, type StandardKey } from "./standardLists";
 
 /** An addition or, with a standardKey, the replacement or removal of a built-in activity. */
@@ -32,7 +31,7 @@ export function standardList(
       title: titleOf(key),
       schedule,
       critical: has("critical"),
-      notifyDaysBefore: defaultLead(schedule),
+      notifyDaysBefore: null,
       pausesInLayUp: has("running"),
       standardKey: key,
     });
@@ -58,9 +57,9 @@ export function saveToList(
   replaces?: Template,
 ): Op[] {
   const fields = { ...routineOf(routine), standardKey: replaces?.standardKey ?? "" };
-  return replaces?.item
-    ? edit(listItemKind, replaces.item, fields)
-    : [create(listItemKind, context.newId(), IN_ACCOUNT, { assetType: type, ...fields })];
+  if (replaces?.item) return edit(listItemKind, replaces.item, fields);
+  if (replaces && isSameValue(fields, routineOf(replaces))) return [];
+  return [create(listItemKind, context.newId(), IN_ACCOUNT, { assetType: type, ...fields })];
 }
 
 export function removeFromList(context: RuleContext, type: AssetType, template: Template): Op[] {

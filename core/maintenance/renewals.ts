@@ -1,24 +1,46 @@
 // Renewing a policy or a registration moves the asset's expiry and logs it.
 import { assetKind, type Asset } from "../assets/asset";
 import { addMonths, type Day } from "../dates/day";
-import type { Renewal } from "../logbook/entry";
+import type { Entry, Renewal } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
 import type { Money } from "../money/money";
 import { edit, type Op, type RuleContext } from "../records/ops";
 import { fold } from "../text/fold";
 
-export const proposedExpiry = (expiry: Day): Day => addMonths(expiry, 12);
+/** A year on from the old expiry, or as many years as it takes to pass today. */
+export function proposedExpiry(expiry: Day, today: Day): Day {
+  let years = 1;
+  while (addMonths(expiry, years * 12) <= today) years++;
+  return addMonths(expiry, years * 12);
+}
 
-export const renew = (
+export function renew(
   context: RuleContext,
   asset: Asset,
   renewal: Renewal,
   renewedUntil: Day,
   amount: Money | null = null,
-): Op[] => [
-  ...edit(assetKind, asset, { [`${renewal}Expiry`]: renewedUntil }),
-  addEntry(context, asset.id, { type: "renewal", date: context.today, renewal, renewedUntil, amount }),
-];
+): Op[] {
+  const dates = { date: context.today, renewedUntil, expiryBefore: asset[`${renewal}Expiry`] };
+  return [
+    ...setExpiry(asset, renewal, renewedUntil),
+    addEntry(context, asset.id, { type: "renewal", renewal, amount, ...dates }),
+  ];
+}
+
+export const setExpiry = (asset: Asset, renewal: Renewal, expiry: Day): Op[] =>
+  edit(assetKind, asset, { [`${renewal}Expiry`]: expiry });
+
+/** Whether the asset's expiry is the one that this entry gave it. */
+export const gaveCurrentExpiry = (asset: Asset, { renewal, renewedUntil }: Entry): boolean =>
+  !!renewal && !!renewedUntil && asset[`${renewal}Expiry`] === renewedUntil;
+
+export const isNotRenewing = (asset: Asset, renewal: Renewal): boolean =>
+  !!asset[`${renewal}Expiry`] && asset[`${renewal}NotRenewed`] === asset[`${renewal}Expiry`];
+
+/** Another asset on the policy that expires on the same day is surely renewed with it, unless the owner said not. */
+export const isRenewedWith = (asset: Asset, other: Asset): boolean =>
+  other.insuranceExpiry === asset.insuranceExpiry && !isNotRenewing(other, "insurance");
 
 export const setNotRenewing = (asset: Asset, renewal: Renewal, notRenewing: boolean): Op[] =>
   edit(assetKind, asset, { [`${renewal}NotRenewed`]: notRenewing ? asset[`${renewal}Expiry`] : null });

@@ -1,6 +1,16 @@
 // How often a job comes round.
 import * as z from "zod";
-import { addDays, addMonths, daysBetween, endOfMonth, isDay, laterOf, yearOf, type Day } from "../dates/day";
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  earlierOf,
+  endOfMonth,
+  isDay,
+  laterOf,
+  yearOf,
+  type Day,
+} from "../dates/day";
 import { meterReading } from "../records/fields";
 import { failsAs } from "../records/problem";
 
@@ -25,14 +35,20 @@ export type Schedule = z.infer<typeof schedule>;
 
 const HALF_A_YEAR = 183;
 
-function anniversaryAfter(day: Day, monthDay: string): Day {
-  // Counted from a leap year, so that 29 February falls back to the 28th only when it must.
-  const inYear = (year: number): Day => addMonths(`2000-${monthDay}`, (year - 2000) * 12);
-  const thisYear = inYear(yearOf(day));
-  return thisYear > day ? thisYear : inYear(yearOf(day) + 1);
+// Counted from a leap year, so that 29 February falls back to the 28th only when it must.
+const anniversaryIn = (year: number, monthDay: string): Day =>
+  addMonths(`2000-${monthDay}`, (year - 2000) * 12);
+
+/** The last one on or before `day`. */
+function anniversaryUpTo(day: Day, monthDay: string): Day {
+  const thisYear = anniversaryIn(yearOf(day), monthDay);
+  return thisYear <= day ? thisYear : anniversaryIn(yearOf(day) - 1, monthDay);
 }
 
-/** The schedule's next turn after `day`. A one-off has none. */
+const anniversaryAfter = (day: Day, monthDay: string): Day =>
+  anniversaryIn(yearOf(anniversaryUpTo(day, monthDay)) + 1, monthDay);
+
+/** The schedule's next turn after `day`. A one-off has none, nor has a kind that only a later version knows. */
 export function turnAfter(repeat: Schedule, day: Day): Day | null {
   switch (repeat.kind) {
     case "days":
@@ -43,21 +59,45 @@ export function turnAfter(repeat: Schedule, day: Day): Day | null {
       return endOfMonth(addMonths(day, repeat.every));
     case "yearly":
       return anniversaryAfter(day, repeat.on);
-    case "once":
+    default:
       return null;
   }
 }
 
-/** When a job that was due on `due` is next due, once it is done on `doneOn`. */
-export function dueAfterDone(repeat: Schedule, due: Day, doneOn: Day): Day | null {
-  if (repeat.kind !== "yearly") return turnAfter(repeat, doneOn);
-  // Early work counts for the coming date only if it is nearer to that one than to the last.
-  return daysBetween(doneOn, due) > HALF_A_YEAR ? due : turnAfter(repeat, laterOf(due, doneOn));
+/** Late work counts for the turn that was missed, and early work for the coming one if that is the nearer. */
+function yearlyDueAfter(monthDay: string, start: Day, doneDays: Day[], lastDone: Day): Day {
+  const firstTurn = anniversaryUpTo(start, monthDay);
+  const turnNearLastDone = anniversaryUpTo(addDays(lastDone, HALF_A_YEAR), monthDay);
+  let due = earlierOf(firstTurn, turnNearLastDone);
+  for (const done of doneDays) {
+    if (daysBetween(done, due) <= HALF_A_YEAR) due = anniversaryAfter(laterOf(due, done), monthDay);
+  }
+  return due;
 }
 
-export function defaultLead(repeat: Schedule): number {
-  if (repeat.kind === "once") return 7;
-  if (repeat.kind === "yearly") return 30;
-  const days = repeat.kind === "days" ? repeat.every : (repeat.every * 365) / 12;
-  return days >= 365 ? 30 : Math.min(7, Math.floor(days / 4));
+/** When a job that was first due on `start` is next due, once it was done on `doneDays`, oldest first. */
+export function dueAfterWork(repeat: Schedule, start: Day, doneDays: Day[]): Day | null {
+  const lastDone = doneDays.at(-1);
+  if (!lastDone) return null;
+  return repeat.kind === "yearly"
+    ? yearlyDueAfter(repeat.on, start, doneDays, lastDone)
+    : turnAfter(repeat, lastDone);
+}
+
+export const DAYS_IN_YEAR = 365;
+const DAYS_IN_SHORTEST_MONTH = 28;
+
+/** At least this many days lie between two turns. Null if it does not repeat. */
+export function intervalDays(repeat: Schedule): number | null {
+  switch (repeat.kind) {
+    case "days":
+      return repeat.every;
+    case "months":
+    case "monthEnd":
+      return Math.floor(repeat.every / 12) * DAYS_IN_YEAR + (repeat.every % 12) * DAYS_IN_SHORTEST_MONTH;
+    case "yearly":
+      return DAYS_IN_YEAR;
+    default:
+      return null;
+  }
 }

@@ -17,7 +17,7 @@ interface KindRules {
   longTexts?: string[];
   /** Fields that hold hundredths of the project's currency. */
   amounts?: string[];
-  /** Fields that name another record, with the kinds that it may be. */
+  /** Fields that name another record, or a list of them, with the kinds that it may be. */
   references?: Record<string, string[]>;
   /** References that may lead to another asset or project. */
   farReferences?: string[];

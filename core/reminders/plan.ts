@@ -6,7 +6,7 @@ import type { Job } from "../maintenance/job";
 const NOTIFICATION_LIMIT = 60;
 const WEEK = 7;
 
-export type Remindable = Pick<Job, "id" | "critical" | "remindFrom" | "overdueFrom">;
+export type Remindable = Pick<Job, "id" | "critical" | "remindFrom" | "overdueFrom" | "dateReason">;
 
 export interface ReminderMemory {
   /** What the last plan handed to the phone. */
@@ -67,8 +67,12 @@ function eachReminderDay(
     return visit(chance);
   };
   const from = dayNumber(job.remindFrom);
-  if (!offer(from) || !job.critical) return;
   const due = dayNumber(job.overdueFrom) - 1;
+  if (!offer(from)) return;
+  if (!job.critical) {
+    if (job.dateReason === "postponed") offer(due);
+    return;
+  }
   let day = due + Math.max(0, Math.floor((firstOpen - 1 - due) / WEEK)) * WEEK;
   while (day < from || offer(day)) day += WEEK;
 }

@@ -47,8 +47,8 @@ export function isWellPlaced(writer: Writer, kind: Kind, target: Address): boole
 
 export const referencesIn = (kind: Kind | undefined, fields: FieldValues): [field: string, id: string][] =>
   Object.keys(kind?.references ?? {}).flatMap((field) => {
-    const id = fields[field];
-    return typeof id === "string" ? [[field, id]] : [];
+    const ids = [fields[field]].flat().filter((id) => typeof id === "string");
+    return ids.map((id): [string, string] => [field, id]);
   });
 
 /** Every record that an op writes, lives in or refers to. */

@@ -156,5 +156,5 @@ test("a notification's Mark done button works from a cold start", async () => {
   render(<App />);
   await sees(/^Done\. Next on/);
   await sees("Past entries");
-  expect((await act(() => phone.file(ops[0].id))).entries).toMatchObject([{ activityId: job.id }]);
+  expect((await act(() => phone.file(ops[0].id))).entries).toMatchObject([{ activityIds: [job.id] }]);
 });

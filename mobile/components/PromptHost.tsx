@@ -35,9 +35,9 @@ function Menu({ actions, create }: Prompt): ReactElement {
         <SearchBox placeholder={t`Search, or type a new name`} value={search} onChange={setSearch} />
       )}
       <Rows>
-        {[...(create && isNew ? [create(typed)] : []), ...matches].map((action) => (
+        {[...(create && isNew ? [create(typed)] : []), ...matches].map((action, place) => (
           <ListRow
-            key={action.label}
+            key={`${place} ${action.label}`}
             label={action.label}
             icon={action.icon}
             colour={action.tone === "danger" ? "dangerText" : undefined}

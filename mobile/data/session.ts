@@ -56,7 +56,7 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
       userId: user.id,
       now: () => Date.now(),
       newId: randomUUID,
-      labelsOf: (asset) => [typeLabel(asset.type), conditionLabel(asset.condition)],
+      labelsOf: ({ type, condition }) => [typeLabel(type), conditionLabel(condition)],
     });
 
     const workspace = new Workspace({

@@ -44,15 +44,26 @@ export const showMenu = (
   message?: string,
 ): void => usePrompts.setState({ prompt: { title, message, actions: actions.filter((action) => !!action) } });
 
-/** Resolves to whether the user took the action. */
-export function ask(
-  question: Omit<Prompt, "actions" | "onCancel"> & { action: string; tone?: Action["tone"] },
-): Promise<boolean> {
-  const { action, tone = "danger", ...rest } = question;
+type Question = Omit<Prompt, "actions" | "onCancel">;
+
+/** Resolves to the value of the option that the user took, or to undefined if they took none. */
+export function askToChoose<T>({
+  options,
+  ...question
+}: Question & { options: (Omit<Action, "onPress"> & { value: T })[] }): Promise<T | undefined> {
   return new Promise((answer) => {
-    const actions = [{ label: action, tone, onPress: () => answer(true) }];
-    usePrompts.setState({ prompt: { ...rest, actions, onCancel: () => answer(false) } });
+    const actions = options.map(({ value, ...look }) => ({ ...look, onPress: () => answer(value) }));
+    usePrompts.setState({ prompt: { ...question, actions, onCancel: () => answer(undefined) } });
   });
+}
+
+/** Resolves to whether the user took the action. */
+export async function ask({
+  action,
+  tone = "danger",
+  ...question
+}: Question & { action: string; tone?: Action["tone"] }): Promise<boolean> {
+  return !!(await askToChoose({ ...question, options: [{ label: action, tone, value: true }] }));
 }
 
 export const askToDelete = (title: string, message = t`This cannot be undone.`): Promise<boolean> =>

@@ -1,27 +1,31 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { laterOf, type Day } from "@restoration/core/dates/day";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { Day } from "@restoration/core/dates/day";
 import { markDone } from "@restoration/core/maintenance/activityChanges";
-import type { Job } from "@restoration/core/maintenance/job";
-import { dueAfterDone } from "@restoration/core/maintenance/schedule";
+import { jobOf, type Job } from "@restoration/core/maintenance/job";
 import { remove } from "@restoration/core/records/ops";
 import * as Haptics from "expo-haptics";
 import { useCallback } from "react";
 import { commit, ruleContextOf } from "../data/store/changes";
 import { formatNearDay } from "../utils/format";
 import { showToast } from "./prompts";
+import { useAskWhichDate } from "./useAskWhichDate";
 import { useWorkspace } from "./useWorkspace";
 
-function doneWords(job: Job, today: Day): string {
-  const next = job.schedule && dueAfterDone(job.schedule, job.due, today);
-  const date = next && formatNearDay(laterOf(next, job.pausedUntil ?? next), today);
-  return date ? t`Done. Next on ${date}` : t`Done.`;
+function doneWords(file: AssetFile, { id, title }: Job, today: Day): string {
+  const { name } = file.asset;
+  const activity = file.activities.find((each) => each.id === id);
+  const next = activity && jobOf(file, activity);
+  const date = next && !next.closed && formatNearDay(next.due, today);
+  return date ? t`${name}: ${title} done. Next on ${date}` : t`${name}: ${title} done.`;
 }
 
 /** Logs jobs as done today, and offers to take it back. A renewal first asks for its new expiry. */
 export function useMarkDone(): (jobs: Job[]) => Promise<void> {
   const { store } = useWorkspace();
   const navigation = useNavigation();
+  const askWhichDate = useAskWhichDate();
   return useCallback(
     async (jobs) => {
       const only = jobs.length === 1 ? jobs[0] : undefined;
@@ -35,19 +39,19 @@ export function useMarkDone(): (jobs: Job[]) => Promise<void> {
       );
       Haptics.notificationAsync().catch(() => undefined);
 
-      const undo = {
-        label: t`Undo`,
-        onPress: () =>
-          commit(
-            store,
-            entries.map((entry) => [remove(entry)]),
-          ),
+      const removals = entries.map((entry) => [remove(entry)]);
+      const undo = { label: t`Undo`, onPress: () => commit(store, removals) };
+      const entryId = entries[0]?.id;
+      if (!only || !entryId)
+        return showToast(plural(jobs.length, { one: "# job done.", other: "# jobs done." }), [undo]);
+      const { assetId } = only;
+      const file = await askWhichDate(assetId, entryId);
+      const addDetails = {
+        label: t`Add details`,
+        onPress: () => navigation.navigate("EntryEdit", { assetId, entryId }),
       };
-      if (!only) return showToast(plural(jobs.length, { one: "# job done.", other: "# jobs done." }), [undo]);
-      const addDetails = (): void =>
-        navigation.navigate("EntryEdit", { assetId: only.assetId, entryId: entries[0]?.id });
-      showToast(doneWords(only, context.today), [{ label: t`Add details`, onPress: addDetails }, undo]);
+      if (file) showToast(doneWords(file, only, context.today), [addDetails, undo]);
     },
-    [navigation, store],
+    [askWhichDate, navigation, store],
   );
 }

@@ -31,14 +31,16 @@ export const typePluralLabel = (type: AssetType): string =>
     other: t`Other assets`,
   })[type];
 
-export const conditionLabel = (condition: Condition): string =>
-  ({ 1: t`1 Concours`, 2: t`2 Excellent`, 3: t`3 Good`, 4: t`4 Fair`, 5: t`5 Project` })[condition];
+export const conditionLabel = (condition: Condition | null): string =>
+  condition
+    ? { 1: t`1 Concours`, 2: t`2 Excellent`, 3: t`3 Good`, 4: t`4 Fair`, 5: t`5 Project` }[condition]
+    : t`Not rated`;
 
 export const typeChoices = (): { value: AssetType; label: string }[] =>
   ASSET_TYPES.map((value) => ({ value, label: typeLabel(value) }));
 
-export const conditionChoices = (): { value: Condition; label: string }[] =>
-  CONDITIONS.map((value) => ({ value, label: conditionLabel(value) }));
+export const conditionChoices = (): { value: Condition | null; label: string }[] =>
+  [...CONDITIONS, null].map((value) => ({ value, label: conditionLabel(value) }));
 
 /** What this type's owners call the serial, the registration and the title. */
 export function identityHints(type: AssetType | ""): {

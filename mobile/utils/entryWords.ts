@@ -44,7 +44,7 @@ export function entryWords(entry: EntryFields, unit: MeterUnit | null): EntryWor
     case "valuation":
       return { headline: amount ? t`Valued at ${amount}` : t`Valuation`, details: by };
     case "condition": {
-      const now = condition ? conditionLabel(condition) : "";
+      const now = conditionLabel(condition);
       const before = conditionBefore && conditionLabel(conditionBefore);
       return { headline: t`Condition ${now}`, details: before ? t`was ${before}` : "" };
     }

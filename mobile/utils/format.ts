@@ -32,8 +32,10 @@ export const formatDay = (day: LooseDay | null): string =>
 export const formatMonthDay = (monthDay: string): string => formatUtc("near", Date.parse(`2000-${monthDay}`));
 
 /** Leaves out the year when it is this one. */
-export const formatNearDay = (day: Day, today: Day): string =>
-  yearOf(day) === yearOf(today) ? formatMonthDay(day.slice(5)) : formatDay(day);
+export const formatNearDay = (day: LooseDay, today: Day): string =>
+  yearOf(day) === yearOf(today) && finestPartOf(day) === "day"
+    ? formatMonthDay(day.slice(5))
+    : formatDay(day);
 
 export const formatHour = (hour: number): string => formatUtc("hour", hour * 3_600_000);
 

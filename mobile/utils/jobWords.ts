@@ -33,6 +33,8 @@ function calendarWords(schedule: Schedule): string {
     }
     case "once":
       return t`One-off`;
+    default:
+      return t`Update the app to see how it repeats`;
   }
 }
 
@@ -57,12 +59,18 @@ export function distanceWords(due: Day, today: Day): string {
 }
 
 /** How pressing a job is, by whichever of date and meter is the more urgent. */
-export function urgencyWords(job: Job, today: Day): string {
+function urgencyWords(job: Job, today: Day): string {
   if (job.meter?.isCalling && !isPaused(job, today) && job.due >= today) {
     const reading = formatMeter(job.meter.dueAt, job.meter.unit);
     return statusOf(job, today) === "overdue" ? t`overdue, past ${reading}` : t`due at ${reading}`;
   }
   return distanceWords(job.due, today);
+}
+
+/** The urgency alone, where there is no room to say where the date came from. */
+export function briefDueWords(job: Job, today: Day): string {
+  const urgency = urgencyWords(job, today);
+  return job.dateReason === "estimated" ? t`${urgency}, estimated` : urgency;
 }
 
 export function dueWords(job: Job, today: Day): string {
@@ -73,13 +81,17 @@ export function dueWords(job: Job, today: Day): string {
   return dotted(reading ? t`${date} or ${reading}` : date, urgencyWords(job, today));
 }
 
+/** Empty for a date that needs no explaining. */
+export const dateReasonWords = ({ dateReason = "chosen" }: Job): string =>
+  ({ estimated: t`estimated`, postponed: t`postponed`, skipped: t`skipped once`, proposed: "", chosen: "" })[
+    dateReason
+  ];
+
 /** The schedule, and where its date came from. */
 export function routineWords(job: Job, today: Day): string {
   const last = job.lastDone && formatNearDay(job.lastDone, today);
-  const reasons = { estimated: t`estimated`, postponed: t`postponed`, skipped: t`skipped once`, chosen: "" };
   return dotted(
     job.schedule && scheduleWords(job.schedule, job.meter?.unit ?? null),
-    (job.dateReason && reasons[job.dateReason]) ||
-      (last && (job.lastDone === today ? t`done today` : t`last ${last}`)),
+    dateReasonWords(job) || (last && (job.lastDone === today ? t`done today` : t`last ${last}`)),
   );
 }

@@ -2,7 +2,7 @@
 import { plural, t } from "@lingui/core/macro";
 import type { Day } from "@restoration/core/dates/day";
 import type { Job } from "@restoration/core/maintenance/job";
-import { jobTitle, urgencyWords } from "./jobWords";
+import { briefDueWords, jobTitle } from "./jobWords";
 
 export interface NoticeFacts {
   day: Day;
@@ -15,7 +15,7 @@ export interface NoticeFacts {
 
 export function wordNotice({ day, named, count, asksToOpen }: NoticeFacts): { title: string; body: string } {
   const lines = named.map((job) => {
-    const what = `${jobTitle(job)}, ${urgencyWords(job, day)}`;
+    const what = `${jobTitle(job)}, ${briefDueWords(job, day)}`;
     return count === 1 ? what : `${job.assetName}: ${what}`;
   });
   const others = count - named.length;

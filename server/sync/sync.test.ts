@@ -32,7 +32,7 @@ describe("another account", () => {
       [remove(asset)],
       [{ ...remove(activity), assetId: own.id }],
       [noteOn(asset.id)],
-      [noteOn(own.id, { activityId: activity.id })],
+      [noteOn(own.id, { activityIds: [activity.id] })],
       [editOf(own, { coverPhotoId: activity.id })],
       setPreferences(client.id, { reminderHour: 3 }),
     ];
@@ -151,7 +151,7 @@ describe("a change", () => {
       "forbidden",
     );
     expect(await client.try([{ ...editOf(activity, { title: "Entry" }), kind: "entry" }])).toBe("forbidden");
-    expect(await client.try([noteOn(other.id, { activityId: activity.id })])).toBe("not_found");
+    expect(await client.try([noteOn(other.id, { activityIds: [activity.id] })])).toBe("not_found");
     expect(await client.try([noteOn(activity.id)])).toBe("not_found");
     const fields = { place: "title", mediaType: "image/jpeg", authorId: client.id, storageKey: newId() };
     expect(await client.try([{ ...noteOn(asset.id), kind: "attachment", fields }])).toBe("forbidden");

@@ -12,9 +12,11 @@ interface Props {
   question: string;
   consequence?: string;
   rule: (context: RuleContext) => Op[];
+  /** Runs once the form has closed. */
+  onDeleted?: () => Promise<void>;
 }
 
-export function DeleteButton({ question, consequence, rule }: Props): ReactElement {
+export function DeleteButton({ question, consequence, rule, onDeleted }: Props): ReactElement {
   const { reset } = useFormContext();
   const change = useChange();
   const goBack = useGoBack();
@@ -24,6 +26,7 @@ export function DeleteButton({ question, consequence, rule }: Props): ReactEleme
     reset();
     await change(rule);
     goBack();
+    await onDeleted?.();
   };
   return <Button label={t`Delete`} icon="trash" tone="danger" onPress={deleteIt} />;
 }

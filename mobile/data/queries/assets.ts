@@ -37,12 +37,12 @@ export const readInsurers = (sql: SqlDriver): Promise<string[]> =>
     `select distinct shown -> '$.fields.insurer' as json from cards join records using (id) where json != '""' order by json`,
   );
 
-/** The active assets by name, each with only its valuations and its attachments. */
+/** The active assets by name, each with only its valuations, its ratings and its attachments. */
 export async function readValuedAssets(sql: SqlDriver): Promise<AssetFile[]> {
   const groups = await selectJson<StoredRecord[]>(
     sql,
     `select (select '[' || group_concat(shown) || ']' from records where project_id is null and asset_id = cards.id and live
-               and (kind in ('asset', 'attachment') or (kind = 'entry' and shown ->> '$.fields.type' = 'valuation'))) as json
+               and (kind in ('asset', 'attachment') or (kind = 'entry' and shown ->> '$.fields.type' in ('valuation', 'condition')))) as json
      from cards where archived = 0 order by sort_name`,
   );
   return groups.flatMap((records) => assetFileOf(records) ?? []);

@@ -47,15 +47,31 @@ export async function readDueCount(sql: SqlDriver, today: Day): Promise<number> 
 
 export async function readRemindables(sql: SqlDriver): Promise<Remindable[]> {
   const query =
-    "select json_array(id, critical, remind_from, overdue_from) as json from jobs order by overdue_from";
-  const rows = await selectJson<[string, number, Day, Day]>(sql, query);
-  return rows.map(([id, critical, remindFrom, overdueFrom]) => ({
+    "select json_array(id, critical, remind_from, overdue_from, date_reason) as json from jobs order by overdue_from";
+  const rows = await selectJson<[string, number, Day, Day, Job["dateReason"] | null]>(sql, query);
+  return rows.map(([id, critical, remindFrom, overdueFrom, dateReason]) => ({
     id,
     critical: !!critical,
     remindFrom,
     overdueFrom,
+    dateReason: dateReason ?? undefined,
   }));
 }
+
+export interface EstimatedDeadlines {
+  assetId: string;
+  assetName: string;
+  count: number;
+}
+
+/** The assets with deadlines whose dates nobody has confirmed, by name. */
+export const readEstimatedDeadlines = (sql: SqlDriver): Promise<EstimatedDeadlines[]> =>
+  selectJson(
+    sql,
+    `select json_object('assetId', id, 'assetName', body ->> 'name', 'count', count) as json
+     from (select asset_id, count(*) as count from jobs where date_reason = 'estimated' and deadline group by 1)
+     join cards on cards.id = asset_id order by sort_name`,
+  );
 
 export async function readDueJobsById(sql: SqlDriver, ids: string[]): Promise<Map<string, DueJob>> {
   const chosen = `select asset_id, body from jobs where rowid in (select rowid from jobs where id in ${LIST})`;

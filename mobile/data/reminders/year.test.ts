@@ -31,6 +31,7 @@ function monthEndAfter(day, months) {
 }
 const dueAfter = ({ kind, every }, day) =>
   kind === "days" ? plusDays(day, every) : monthEndAfter(day, every);
+const usualLead = ({ kind, every }) => (kind === "days" && every < 365 ? 7 : 30);
 
 function collect(count, random, judge) {
   return Array.from({ length: count }, () => {
@@ -49,12 +50,12 @@ function collect(count, random, judge) {
       critical: true,
     });
     for (const { id, fields } of activities) {
-      const { schedule, notifyDaysBefore, critical, pausesInLayUp } = fields;
+      const { schedule, critical, pausesInLayUp } = fields;
       judge.jobs.set(id, {
         asset: asset.id,
         schedule,
         due: dueAfter(schedule, added),
-        lead: notifyDaysBefore,
+        lead: usualLead(schedule),
         critical,
         pauses: pausesInLayUp,
       });

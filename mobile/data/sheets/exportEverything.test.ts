@@ -142,7 +142,7 @@ test("the zip has every kind, readable paths, no formula, nothing deleted, and n
   expect(missing).toMatchObject([{ path: `${folder}/title Scan (2).pdf`, error: { code: "not_uploaded" } }]);
   expect(strFromU8(zip["csv/asset.csv"])).toMatch(/,"'=HYPERLINK\(1\)\/\.\.\/x",.*,"'-2\+3",/);
   expect(JSON.parse(strFromU8(zip["json/asset.json"]))).toMatchObject([
-    { id, history: "-2+3", condition: 3 },
+    { id, history: "-2+3", condition: null },
   ]);
   expect(strFromU8(zip["json/fact.json"])).toBe("[]");
 });

@@ -29,6 +29,12 @@ const MIGRATIONS = [
   `create table project_cards (id text primary key, asset_id text not null, body text not null);
    create index projects on records (live) where kind = 'project';
    create index albums on records (project_id, asset_id) where kind in ('attachment', 'photoLink');`,
+
+  `alter table jobs add column date_reason text;
+   alter table jobs add column deadline integer not null default 0;
+   drop index jobs_by_date;
+   create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id, date_reason);
+   create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;`,
 ];
 
 /** The database was written by a later version of the app. */

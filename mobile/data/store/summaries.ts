@@ -1,8 +1,8 @@
 // What lists read: a card, the open jobs and the search words of each asset, rebuilt whenever it changes.
-import type { Asset, AssetFields } from "@restoration/core/assets/asset";
+import type { AssetFields } from "@restoration/core/assets/asset";
 import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
 import { searchTextOf } from "@restoration/core/assets/searchText";
-import { newestValuation } from "@restoration/core/logbook/timeline";
+import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import { openJobsOf } from "@restoration/core/maintenance/job";
 import type { Money } from "@restoration/core/money/money";
 import type { SqlDriver } from "../../services/database/sqlDriver";
@@ -23,10 +23,10 @@ export interface AssetCard extends Pick<
 }
 
 /** The words that the app shows for an asset's type and condition, so that search finds them too. */
-export type LabelsOf = (asset: Asset) => string[];
+export type LabelsOf = (card: AssetCard) => string[];
 
 function cardOf(file: AssetFile): AssetCard {
-  const { id, name, type, year, make, model, condition, archived, laidUpUntil } = file.asset;
+  const { id, name, type, year, make, model, archived, laidUpUntil } = file.asset;
   const photo = coverOf(file);
   const cover = photo && { id: photo.id, storageKey: photo.storageKey };
   return {
@@ -36,7 +36,7 @@ function cardOf(file: AssetFile): AssetCard {
     year,
     make,
     model,
-    condition,
+    condition: conditionOf(file),
     archived,
     laidUpUntil,
     cover,
@@ -73,6 +73,8 @@ export async function writeSummaries(
       critical: Number(job.critical),
       remind_from: job.remindFrom,
       overdue_from: job.overdueFrom,
+      date_reason: job.dateReason ?? null,
+      deadline: Number(job.isDeadline),
       body: JSON.stringify(job),
     }));
   // Jobs lie all over the index of dates, so rewriting those that have not changed would cost a page each.
@@ -99,6 +101,6 @@ export async function writeSummaries(
   await replaceRows(
     sql,
     "search",
-    live.map(({ file }) => ({ asset_id: file.asset.id, words: searchTextOf(file, labelsOf(file.asset)) })),
+    live.map(({ file, card }) => ({ asset_id: card.id, words: searchTextOf(file, labelsOf(card)) })),
   );
 }

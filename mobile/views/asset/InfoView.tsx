@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { describeAsset } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import { hasComplaints } from "@restoration/core/complaints/contract";
-import { timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
+import { conditionOf, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
 import { isLaidUp } from "@restoration/core/maintenance/job";
 import type { ReactElement } from "react";
 import { AfterFirstFrame } from "../../components/AfterFirstFrame";
@@ -36,8 +36,9 @@ function Info({ file }: { file: AssetFile }): ReactElement {
   const actions = useAssetActions();
   const today = useToday();
   const isOnline = useIsOnline();
+  const condition = conditionOf(file);
   const upkeep = formatTotals(upkeepCost(entries));
-  const logged = plural(timelineOf(entries).length, {
+  const logged = plural(timelineOf(file).length, {
     0: "Service, value, awards and history",
     one: "# entry",
     other: "# entries",
@@ -55,7 +56,7 @@ function Info({ file }: { file: AssetFile }): ReactElement {
             {asset.make || asset.model ? describeAsset(asset) : dotted(asset.name, asset.year)}
           </Text>
           <Row gap="small" wraps>
-            <Chip label={conditionLabel(asset.condition)} tone="active" />
+            <Chip label={conditionLabel(condition)} tone={condition ? "active" : "plain"} />
             <Chip label={typeLabel(asset.type)} />
             {isLaidUp(asset, today) && <Chip label={t`Laid up`} tone="paused" />}
           </Row>

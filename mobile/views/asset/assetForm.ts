@@ -9,7 +9,7 @@ import {
 import type { Valuation } from "@restoration/core/assets/assetChanges";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Day } from "@restoration/core/dates/day";
-import { newestValuation } from "@restoration/core/logbook/timeline";
+import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import { failsAs } from "@restoration/core/records/problem";
 import * as z from "zod";
 import {
@@ -53,7 +53,7 @@ export function assetFormSchema(today: Day, file?: AssetFile) {
       ...forEachText((name) => textInput(shape[name])),
       type: choiceInput(ASSET_TYPES),
       year: keeping(numberInput(shape.year.unwrap().unwrap()), (year) => yearProblem(year, today)),
-      condition,
+      condition: condition.nullable(),
       valuation: amountInput,
       currency: z.string(),
       valuationDate: held?.date && held.date > today ? looseDayInput : notAfter(looseDayInput, today),
@@ -105,7 +105,7 @@ export function assetFormText(defaultCurrency: string, file?: AssetFile): AssetF
     ...forEachText((name) => asset?.[name] ?? ""),
     type: asset?.type ?? "",
     year: numberText(asset?.year),
-    condition: asset?.condition ?? shape.condition.parse(undefined),
+    condition: file ? conditionOf(file) : null,
     valuation: amountText(valuation?.amount.hundredths),
     currency,
     valuationDate: dayText(valuation?.date),

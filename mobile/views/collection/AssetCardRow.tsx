@@ -17,7 +17,7 @@ import { showMenu } from "../../hooks/prompts";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { conditionLabel, typeLabel } from "../../utils/assetWords";
 import { dotted, formatMoney } from "../../utils/format";
-import { jobTitle, urgencyWords } from "../../utils/jobWords";
+import { briefDueWords, jobTitle } from "../../utils/jobWords";
 
 // A narrow phone, or large text, gives the room to the reminder.
 const { width, fontScale } = Dimensions.get("window");
@@ -43,7 +43,7 @@ function NextReminder({ card, next, today }: CollectionRow & { today: Day }): Re
     <Chip
       tone={isResting ? "paused" : status}
       label={dotted(isResting && t`Laid up`, jobTitle(next))}
-      suffix={urgencyWords(next, today)}
+      suffix={briefDueWords(next, today)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { describeAsset } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Day } from "@restoration/core/dates/day";
 import type { EntryType } from "@restoration/core/logbook/entry";
-import { currentReading, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
+import { conditionOf, currentReading, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
 import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
 import { entryWords } from "../../utils/entryWords";
 import { fieldLabels } from "../../utils/fieldWords";
@@ -48,7 +48,8 @@ export function dossierHtml(file: AssetFile, on: DossierSections, today: Day, co
   const labels = fieldLabels();
   const hints = identityHints(asset.type);
   const reading = currentReading(entries);
-  const timeline = timelineOf(entries);
+  const timeline = timelineOf(file);
+  const condition = conditionOf(file);
 
   const entryTable = (type: EntryType): Html | false => {
     const rows = timeline
@@ -71,7 +72,7 @@ export function dossierHtml(file: AssetFile, on: DossierSections, today: Day, co
     [hints.vin ?? labels.vin, asset.vin],
     [labels.registrationNo, asset.registrationNo],
     [labels.registrationExpiry, asset.registrationExpiry && formatDay(asset.registrationExpiry)],
-    [labels.condition, conditionLabel(asset.condition)],
+    [labels.condition, condition && conditionLabel(condition)],
     [labels.meter, reading !== null && formatMeter(reading, asset.meterUnit)],
   ]);
   const policy = factTable([

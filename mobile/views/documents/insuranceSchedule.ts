@@ -3,7 +3,7 @@ import { plural, t } from "@lingui/core/macro";
 import { describeAsset } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Day } from "@restoration/core/dates/day";
-import { newestValuation } from "@restoration/core/logbook/timeline";
+import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import { totalsByCurrency } from "@restoration/core/money/money";
 import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
 import { fieldLabels } from "../../utils/fieldWords";
@@ -18,6 +18,7 @@ const labelled = (label: string, value: string): Html | false =>
 
 function rowOf({ asset, entries }: AssetFile, today: Day, photo: Html | false): Html {
   const valuation = newestValuation(entries);
+  const condition = conditionOf({ asset, entries });
   const hints = identityHints(asset.type);
   const date = formatDay(asset.insuranceExpiry);
   const agreed = asset.agreedValue && formatMoney(asset.agreedValue);
@@ -27,7 +28,7 @@ function rowOf({ asset, entries }: AssetFile, today: Day, photo: Html | false): 
       ? markup`<div class="warning">${t`Expired ${date}`}</div>`
       : quiet(t`Expires ${date}`));
   return markup`<tr>${photo}
-    <td><b>${asset.name}</b><div>${describeAsset(asset)}</div>${quiet(dotted(typeLabel(asset.type), conditionLabel(asset.condition)))}</td>
+    <td><b>${asset.name}</b><div>${describeAsset(asset)}</div>${quiet(dotted(typeLabel(asset.type), condition && conditionLabel(condition)))}</td>
     <td>${labelled(hints.vin ?? fieldLabels().vin, asset.vin)}${labelled(t`Registration`, asset.registrationNo)}</td>
     <td><div>${asset.insurer}</div><div>${asset.policyNo}</div>${expiry}</td>
     <td class="amount">${valuation ? markup`<b>${formatMoney(valuation.amount)}</b>${quiet(formatDay(valuation.date))}` : quiet(t`Not valued`)}${quiet(agreed && t`Agreed ${agreed}`)}</td>

@@ -4,6 +4,7 @@ import type { Day } from "@restoration/core/dates/day";
 import { statusOf, type Job } from "@restoration/core/maintenance/job";
 import { groupBy } from "@restoration/core/records/groupBy";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
+import { Column } from "../../components/Box";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { GroupedList } from "../../components/GroupedList";
@@ -16,10 +17,11 @@ import { FIRST_PAGE, usePaging } from "../../hooks/usePaging";
 import { useRead } from "../../hooks/useRecords";
 
 import { useToday } from "../../hooks/useToday";
-import { formatDay } from "../../utils/format";
-import { statusLabel } from "../../utils/jobWords";
+import { dotted, formatDay } from "../../utils/format";
+import { dateReasonWords, statusLabel } from "../../utils/jobWords";
 import { JobRow } from "../maintenance/JobRow";
 import { PermissionBanner } from "../maintenance/PermissionBanner";
+import { EstimatedDeadlinesRow, useEstimatedDeadlines } from "./EstimatedDeadlinesRow";
 
 function headingOf(job: Job, today: Day): string {
   const status = statusOf(job, today);
@@ -34,6 +36,7 @@ function useDueJobs(criticalOnly: boolean, limit: number): DueJob[] | undefined 
 /** Reads the first page before its tab is tapped, so that the tab is drawn once, and with its rows. */
 export function DueAhead(): null {
   useDueJobs(false, FIRST_PAGE);
+  useEstimatedDeadlines();
   return null;
 }
 
@@ -88,7 +91,14 @@ export function DueView(): ReactElement {
         groups={groups}
         extraData={selected}
         onEndReached={() => readMore(jobs?.length ?? 0)}
-        ListHeaderComponent={jobs?.length ? <PermissionBanner /> : null}
+        ListHeaderComponent={
+          jobs?.length ? (
+            <Column gap="medium">
+              <PermissionBanner />
+              <EstimatedDeadlinesRow />
+            </Column>
+          ) : null
+        }
         ListEmptyComponent={
           jobs && (
             <EmptyState
@@ -104,7 +114,7 @@ export function DueView(): ReactElement {
           <JobRow
             job={job}
             today={today}
-            detail={job.assetName}
+            detail={dotted(job.assetName, dateReasonWords(job))}
             isSelected={selected?.some(({ id }) => id === job.id)}
             onSelect={selected ? toggle : undefined}
           />

@@ -1,6 +1,6 @@
 import { plural } from "@lingui/core/macro";
 import type { MeterUnit } from "@restoration/core/assets/asset";
-import type { ShownEntry } from "@restoration/core/logbook/timeline";
+import type { Entry } from "@restoration/core/logbook/entry";
 import type { ReactElement } from "react";
 import { Bubble } from "../../components/Bubble";
 import { Text } from "../../components/Text";
@@ -9,7 +9,7 @@ import { entryWords } from "../../utils/entryWords";
 import { dotted, formatDay } from "../../utils/format";
 
 interface Props {
-  entry: ShownEntry;
+  entry: Entry;
   unit: MeterUnit | null;
   papers: number;
   onPress: () => void;

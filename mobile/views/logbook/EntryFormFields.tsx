@@ -8,6 +8,7 @@ import { LooseDateField } from "../../components/form/DateField";
 import { TextField } from "../../components/form/TextField";
 import { eventLabel } from "../../utils/entryWords";
 import { MeterFields } from "../maintenance/MeterFields";
+import { WorkFields } from "./WorkFields";
 
 const Amount = ({ label }: { label: string }): ReactElement => (
   <MoneyField name="amount" label={label} currencyName="currency" />
@@ -19,7 +20,7 @@ export function EntryFormFields({ type, file }: { type: EntryType; file: AssetFi
     case "service":
       return (
         <>
-          <TextField name="title" label={t`Work done`} />
+          <WorkFields file={file} />
           {date}
           <Amount label={t`Cost`} />
           <TextField name="by" label={t`Done by`} autoCapitalize="words" />

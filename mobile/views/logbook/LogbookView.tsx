@@ -38,8 +38,8 @@ function Logbook({ file, filter: opened = "all" }: { file: AssetFile; filter?: s
   const change = useChange();
   const [filter, setFilter] = useState(opened);
   const entries = useMemo(
-    () => timelineOf(file.entries).filter(({ type }) => filter === "all" || FILTER_OF[type] === filter),
-    [file.entries, filter],
+    () => timelineOf(file).filter(({ type }) => filter === "all" || FILTER_OF[type] === filter),
+    [file, filter],
   );
   const filters = [
     { value: "all", label: t`All` },
@@ -88,10 +88,7 @@ function Logbook({ file, filter: opened = "all" }: { file: AssetFile; filter?: s
             <EntryBubble
               entry={item}
               unit={asset.meterUnit}
-              papers={
-                attachments.filter(({ holderId }) => [item, ...item.twins].some(({ id }) => id === holderId))
-                  .length
-              }
+              papers={attachments.filter(({ holderId }) => holderId === item.id).length}
               onPress={() => navigation.navigate("EntryEdit", { assetId, entryId: item.id })}
             />
           )}

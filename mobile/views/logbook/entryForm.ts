@@ -33,6 +33,7 @@ export function entryFormSchema(type: EntryType, today: Day, mayBeUndated: boole
       by: textInput(shape.by),
       meter: type === "reading" ? required(meter) : meter,
       meterUnit: z.enum(METER_UNITS),
+      activityIds: shape.activityIds.unwrap(),
       awardClass: textInput(shape.awardClass),
       result: textInput(shape.result),
       event: z.enum(HISTORY_EVENTS).nullable(),
@@ -50,6 +51,7 @@ export function entryFormText(entry: Partial<EntryFields>, asset: Asset, currenc
   const { title = "", note = "", by = "", awardClass = "", result = "", event = null } = entry;
   return {
     ...{ title, note, by, awardClass, result, event },
+    activityIds: entry.activityIds ?? [],
     date: dayText(entry.date),
     amount: amountText(entry.amount?.hundredths),
     currency: entry.amount?.currency ?? currency,

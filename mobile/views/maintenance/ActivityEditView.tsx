@@ -1,10 +1,16 @@
 import { t } from "@lingui/core/macro";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
-import { addDays, type Day } from "@restoration/core/dates/day";
-import { addActivity, editActivity, unpausedJob } from "@restoration/core/maintenance/activityChanges";
-import { turnAfter } from "@restoration/core/maintenance/schedule";
+import type { Activity } from "@restoration/core/maintenance/activity";
+import {
+  addActivity,
+  editActivity,
+  editedActivityFields,
+  newActivityFields,
+  proposedDue,
+} from "@restoration/core/maintenance/activityChanges";
+import { jobOf, unpausedJobOf } from "@restoration/core/maintenance/job";
 import { EMPTY_MEMORY, nextReminders } from "@restoration/core/reminders/plan";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner } from "../../components/Banner";
 import { FormSheet } from "../../components/form/Form";
@@ -25,19 +31,20 @@ const schema = routineFormSchema(false);
 const readSoFar = (text: RoutineText): RoutineValues | undefined =>
   schema.safeParse({ ...text, title: "-" }).data;
 
-function Preview({ file }: { file: AssetFile }): ReactElement | null {
+/** The job as it will be once it is saved. */
+function Preview({ file, activity }: { file: AssetFile; activity?: Activity }): ReactElement | null {
   const { reminderHour } = useAccountRecords().preferences;
+  const today = useToday();
   const { routine, due } = readSoFar(useWatch() as RoutineText) ?? {};
   if (!routine || !due) return null;
-  const job = {
-    id: "",
-    critical: routine.critical,
-    remindFrom: addDays(due, -routine.notifyDaysBefore),
-    overdueFrom: addDays(due, 1),
-  };
-  const repeats = scheduleWords(routine.schedule, file.asset.meterUnit);
+  const fields = activity
+    ? editedActivityFields(file, activity, routine, due, today)
+    : newActivityFields(file, routine, due, today);
+  const job = jobOf(file, { ...fields, id: activity?.id ?? "" });
+  if (job.closed) return <Banner icon="checkmark" message={t`It is done. A new date reopens it.`} />;
+  const repeats = scheduleWords(fields.schedule, file.asset.meterUnit);
   const [date, reminder, time] = [
-    formatDay(due),
+    formatDay(job.due),
     formatDay(nextReminders(EMPTY_MEMORY, reminderHour, Date.now())(job)),
     formatHour(reminderHour),
   ];
@@ -53,28 +60,25 @@ function ActivityEdit({ file, activityId }: { file: AssetFile; activityId?: stri
   const change = useChange();
   const today = useToday();
   const activity = file.activities.find(({ id }) => id === activityId);
-  const job = activity && unpausedJob(file, activity);
-  const draft = useDraft(schema, routineText(activity, job?.due));
+  const opened = routineText(activity, activity && unpausedJobOf(file, activity).due);
+  const draft = useDraft(schema, opened);
+  const filledIn = useRef(opened.due);
 
   // The date follows the interval until the owner types one.
   const followSchedule = (): void => {
-    const { schedule } = readSoFar({ ...draft.getValues(), due: dayText(today) })?.routine ?? {};
-    if (!schedule || schedule.kind === "yearly" || draft.getFieldState("due").isTouched) return;
-    const due: Day | null = turnAfter(schedule, job?.lastDone ?? today);
-    if (due) draft.setValue("due", dayText(due));
+    const text = draft.getValues();
+    const { schedule } = readSoFar({ ...text, due: dayText(today), notifyDaysBefore: "" })?.routine ?? {};
+    const isTyped = text.due !== "" && text.due !== filledIn.current;
+    if (!schedule || !("every" in schedule) || isTyped) return;
+    filledIn.current = dayText(proposedDue(file, activity, schedule, today));
+    draft.setValue("due", filledIn.current, { shouldValidate: draft.formState.isSubmitted });
   };
 
   const save = ({ routine, due }: RoutineValues): Promise<void> =>
     change((context) =>
       activity
-        ? editActivity(
-            context,
-            file,
-            activity,
-            { ...routine, standardKey: activity.standardKey },
-            due ?? today,
-          )
-        : addActivity(context, file, { ...routine, standardKey: "" }, due ?? today),
+        ? editActivity(context, file, activity, routine, due ?? today)
+        : addActivity(context, file, routine, due ?? today),
     );
 
   return (
@@ -83,7 +87,7 @@ function ActivityEdit({ file, activityId }: { file: AssetFile; activityId?: stri
         isTemplate={false}
         meterUnit={file.asset.meterUnit}
         onReschedule={followSchedule}
-        preview={<Preview file={file} />}
+        preview={<Preview file={file} activity={activity} />}
       />
     </FormSheet>
   );

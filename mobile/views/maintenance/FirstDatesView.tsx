@@ -1,11 +1,11 @@
 // One quick pass that turns a new asset's estimated dates into honest ones.
 import { t } from "@lingui/core/macro";
-import { assetKind } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Day } from "@restoration/core/dates/day";
-import { markDone, moveDue } from "@restoration/core/maintenance/activityChanges";
+import { markDone } from "@restoration/core/maintenance/activityChanges";
+import { chooseDue } from "@restoration/core/maintenance/dueChanges";
 import { jobsOf, type Job } from "@restoration/core/maintenance/job";
-import { edit, remove, type Op, type RuleContext } from "@restoration/core/records/ops";
+import { remove, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import * as z from "zod";
@@ -42,7 +42,7 @@ function opsFor(context: RuleContext, file: AssetFile, job: Job, { answer, date 
     case "date":
       return [markDone(context, job, { date })];
     case "due":
-      return moveDue(context, file, activity, context.today, "chosen");
+      return chooseDue(context, file, activity, context.today);
     case "drop":
       return [remove(activity.record)];
   }
@@ -68,15 +68,16 @@ function Question({ job, name }: { job: Job; name: string }): ReactElement {
 
 function FirstDates({ file }: { file: AssetFile }): ReactElement {
   const change = useChange();
-  const jobs = jobsOf(file).filter(({ dateReason }) => dateReason === "estimated");
+  const jobs = jobsOf(file)
+    .filter(({ dateReason }) => dateReason === "estimated")
+    .sort((a, b) => Number(b.isDeadline) - Number(a.isDeadline));
   const draft = useDraft(schemaOn(useToday()), {
     answers: jobs.map(() => ({ answer: "unsure" as const, date: "" })),
   });
   const save = ({ answers }: { answers: Answer[] }): Promise<void> =>
-    change((context) => [
-      ...edit(assetKind, file.asset, { firstDatesAsked: true }),
-      ...jobs.flatMap((job, index) => (answers[index] ? opsFor(context, file, job, answers[index]) : [])),
-    ]);
+    change((context) =>
+      jobs.flatMap((job, index) => (answers[index] ? opsFor(context, file, job, answers[index]) : [])),
+    );
   return (
     <FormScreen title={t`Last done`} draft={draft} onSave={save}>
       <Text variant="heading">{t`When was this last done?`}</Text>

@@ -35,7 +35,7 @@ function JobDetail({ file, jobId }: { file: AssetFile; jobId: string }): ReactEl
   const job = jobsOf(file).find(({ id }) => id === jobId);
   if (!job) return <Gone />;
   const isOpen = !job.closed && !asset.archived;
-  const past = timelineOf(completionsOf(job, file.entries)).reverse();
+  const past = completionsOf(job, timelineOf(file)).reverse();
 
   return (
     <Screen title={asset.name}>

@@ -1,12 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { assetKind } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import { currentReading } from "@restoration/core/logbook/timeline";
 import { isLaidUp, jobsOf, statusOf, STATUSES, type Job } from "@restoration/core/maintenance/job";
-import { edit } from "@restoration/core/records/ops";
 import { useMemo, type ReactElement } from "react";
-import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { Rows, Section } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
@@ -16,10 +13,10 @@ import { SyncLine } from "../../components/SyncLine";
 import { withAssetFile } from "../../components/withFile";
 import { useNextReminder } from "../../hooks/useNextReminder";
 import { useToday } from "../../hooks/useToday";
-import { useChange } from "../../hooks/useWorkspace";
 import { formatMeter, formatNearDay } from "../../utils/format";
 import { routineWords, statusLabel } from "../../utils/jobWords";
 import { ArchivedBanner } from "../asset/ArchivedBanner";
+import { EstimatesBanner } from "./EstimatesBanner";
 import { JobRow } from "./JobRow";
 import { PermissionBanner } from "./PermissionBanner";
 
@@ -53,7 +50,6 @@ function Maintenance({ file }: { file: AssetFile }): ReactElement {
   const { asset } = file;
   const assetId = asset.id;
   const navigation = useNavigation();
-  const change = useChange();
   const today = useToday();
   const reminderOf = useNextReminder();
   const jobs = useMemo(() => jobsOf(file), [file]);
@@ -73,8 +69,7 @@ function Maintenance({ file }: { file: AssetFile }): ReactElement {
         ? asset.insurer
         : asset.registrationNo
       : routineWords(job, today);
-  const asksFirstDates =
-    !asset.firstDatesAsked && !asset.archived && jobs.some(({ dateReason }) => dateReason === "estimated");
+  const estimates = jobs.filter(({ dateReason }) => dateReason === "estimated").length;
 
   return (
     <Screen
@@ -86,23 +81,7 @@ function Maintenance({ file }: { file: AssetFile }): ReactElement {
       <Body>
         <Shortcuts file={file} />
         {asset.archived ? <ArchivedBanner asset={asset} /> : open.length > 0 && <PermissionBanner />}
-        {asksFirstDates && (
-          <Banner
-            icon="help-circle"
-            message={t`These dates are estimates, counted from the day you added it.`}
-          >
-            <Button
-              label={t`Not now`}
-              tone="link"
-              onPress={() => change(() => edit(assetKind, asset, { firstDatesAsked: true }))}
-            />
-            <Button
-              label={t`When was this last done?`}
-              tone="link"
-              onPress={() => navigation.navigate("FirstDates", { assetId })}
-            />
-          </Banner>
-        )}
+        {estimates > 0 && !asset.archived && <EstimatesBanner assetId={assetId} count={estimates} />}
         {!jobs.length && (
           <EmptyState message={t`Nothing is scheduled. Add an activity to be reminded of it.`} />
         )}

@@ -1,8 +1,9 @@
 import { t } from "@lingui/core/macro";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
-import { addDays, addMonths, laterOf } from "@restoration/core/dates/day";
+import { addDays, addMonths } from "@restoration/core/dates/day";
 import type { Activity } from "@restoration/core/maintenance/activity";
-import { moveDue, unpausedJob } from "@restoration/core/maintenance/activityChanges";
+import { postpone, postponesFrom } from "@restoration/core/maintenance/dueChanges";
+import { jobOf } from "@restoration/core/maintenance/job";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { DateField } from "../../components/form/DateField";
@@ -12,27 +13,36 @@ import { Text } from "../../components/Text";
 import { Gone, withAssetFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
-import { useChange } from "../../hooks/useWorkspace";
+import { formatDay } from "../../utils/format";
 import { dayText, laterThan } from "../../utils/inputs";
+import { useMoveDue } from "./useMoveDue";
 
 function PostponeForm({ file, activity }: { file: AssetFile; activity: Activity }): ReactElement {
-  const change = useChange();
+  const moveDue = useMoveDue();
   const today = useToday();
-  const job = unpausedJob(file, activity);
-  const from = job.meter?.isCalling ? today : laterOf(job.due, today);
+  const from = postponesFrom(jobOf(file, activity), today);
   const choices = [
     { label: t`A week`, value: addDays(from, 7) },
     { label: t`Two weeks`, value: addDays(from, 14) },
     { label: t`A month`, value: addMonths(from, 1) },
   ];
   const { title } = activity;
+  const earliest = formatDay(from);
+  const save = ({ due }: { due: string }): Promise<void> => {
+    const date = formatDay(due);
+    return moveDue(
+      activity,
+      (context) => postpone(context, file, activity, due),
+      t`${title} postponed to ${date}`,
+    );
+  };
   return (
     <FormSheet
       title={t`Postpone`}
       draft={useDraft(z.object({ due: laterThan(today) }), { due: dayText(choices[0]?.value) })}
-      onSave={({ due }) => change((context) => moveDue(context, file, activity, due, "postponed"))}
+      onSave={save}
     >
-      <Text variant="meta">{t`“${title}” moves to a later date. Nothing is logged as done.`}</Text>
+      <Text variant="meta">{t`“${title}” moves to a day after ${earliest}. Nothing is logged as done.`}</Text>
       <QuickDates name="due" label={t`Postpone by`} choices={choices} />
       <DateField name="due" label={t`New due date`} submits />
     </FormSheet>

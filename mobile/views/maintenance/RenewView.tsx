@@ -2,7 +2,13 @@
 import { t } from "@lingui/core/macro";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Renewal } from "@restoration/core/logbook/entry";
-import { onSamePolicy, proposedExpiry, renew } from "@restoration/core/maintenance/renewals";
+import {
+  isNotRenewing,
+  isRenewedWith,
+  onSamePolicy,
+  proposedExpiry,
+  renew,
+} from "@restoration/core/maintenance/renewals";
 import { undoOf } from "@restoration/core/records/ops";
 import { useState, type ReactElement } from "react";
 import * as z from "zod";
@@ -20,7 +26,7 @@ import { useDraft } from "../../hooks/useDraft";
 import { useRead } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
 import { useChange, useWorkspace } from "../../hooks/useWorkspace";
-import { formatDay } from "../../utils/format";
+import { dotted, formatDay } from "../../utils/format";
 import { amountInput, dayText, laterThan, moneyOf } from "../../utils/inputs";
 import { renewalTitle } from "../../utils/jobWords";
 
@@ -37,14 +43,12 @@ function Renew({ file: { asset }, renewal }: Props): ReactElement {
   const expiry = asset[`${renewal}Expiry`] ?? today;
   const collection = useRead(["assets"], readAssets) ?? [];
   const others = renewal === "insurance" ? onSamePolicy(asset, collection) : [];
-  // Those that expire on the same day are surely renewed with it; any other is the owner's to say.
   const [choices, setChoices] = useState<Record<string, boolean>>({});
-  const isChosen = ({ id, insuranceExpiry }: typeof asset): boolean =>
-    choices[id] ?? insuranceExpiry === expiry;
+  const isChosen = (other: typeof asset): boolean => choices[other.id] ?? isRenewedWith(asset, other);
 
   const schema = z.object({ until: laterThan(expiry), cost: amountInput, currency: z.string() });
   const draft = useDraft(schema, {
-    until: dayText(proposedExpiry(expiry)),
+    until: dayText(proposedExpiry(expiry, today)),
     cost: "",
     currency: asset.premium?.currency ?? defaultCurrency,
   });
@@ -73,7 +77,10 @@ function Renew({ file: { asset }, renewal }: Props): ReactElement {
                 <CheckRow
                   key={other.id}
                   label={other.name}
-                  detail={other.insuranceExpiry ? t`Expires ${date}` : t`No expiry yet`}
+                  detail={dotted(
+                    other.insuranceExpiry ? t`Expires ${date}` : t`No expiry yet`,
+                    isNotRenewing(other, renewal) && t`not renewing`,
+                  )}
                   isChecked={isChosen(other)}
                   onChange={(isChecked) => setChoices({ ...choices, [other.id]: isChecked })}
                 />

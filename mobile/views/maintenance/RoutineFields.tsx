@@ -61,7 +61,7 @@ export function RoutineFields({ isTemplate, meterUnit, onReschedule, preview }: 
         <WholeNumberField
           name="notifyDaysBefore"
           label={t`Days of notice`}
-          hint={t`0 to 60. Empty suits it to the interval.`}
+          hint={t`0 to 60. If it is empty, it follows the interval.`}
         />
         <Rows>
           <CheckField

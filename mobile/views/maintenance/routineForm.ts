@@ -1,13 +1,9 @@
 // The text of an activity's form, shared with the standard lists, and how it becomes a routine.
 import { routineShape, type Routine } from "@restoration/core/maintenance/activity";
-import {
-  defaultLead,
-  everyDays,
-  everyMonths,
-  meterInterval,
-  type Schedule,
-} from "@restoration/core/maintenance/schedule";
+import { leadOf, longestLead } from "@restoration/core/maintenance/notice";
+import { everyDays, everyMonths, meterInterval, type Schedule } from "@restoration/core/maintenance/schedule";
 import type { Day } from "@restoration/core/dates/day";
+import { leadDays } from "@restoration/core/records/fields";
 import * as z from "zod";
 import { dayInput, dayText, numberInput, numberText, required, textInput } from "../../utils/inputs";
 
@@ -20,9 +16,10 @@ export interface RoutineText {
   critical: boolean;
   notifyDaysBefore: string;
   pausesInLayUp: boolean;
+  standardKey: string;
 }
 
-export type RoutineValues = { routine: Omit<Routine, "standardKey">; due: Day | null };
+export type RoutineValues = { routine: Routine; due: Day | null };
 
 const unused = z.string().transform(() => null);
 
@@ -50,8 +47,9 @@ export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues,
       due: isTemplate && kind !== "yearly" ? unused : required(dayInput),
       meter: numberInput(meterInterval),
       critical: z.boolean(),
-      notifyDaysBefore: numberInput(routineShape.notifyDaysBefore),
+      notifyDaysBefore: numberInput(leadDays),
       pausesInLayUp: z.boolean(),
+      standardKey: z.string(),
     });
   const interval = (rule: typeof everyDays) => (isTemplate ? required(numberInput(rule)) : numberInput(rule));
   return z
@@ -62,17 +60,24 @@ export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues,
       withKind("yearly", unused),
       withKind("once", unused),
     ])
-    .transform(({ kind, every, due, meter, notifyDaysBefore, ...rest }): RoutineValues => {
+    .transform(({ kind, every, due, meter, ...rest }, { issues }): RoutineValues => {
       const schedule = scheduleOf(kind, every, due, meter);
-      return {
-        routine: { ...rest, schedule, notifyDaysBefore: notifyDaysBefore ?? defaultLead(schedule) },
-        due,
-      };
+      const limit = longestLead(schedule);
+      const input = rest.notifyDaysBefore ?? 0;
+      if (input > limit)
+        issues.push({
+          code: "custom",
+          path: ["notifyDaysBefore"],
+          params: { code: "too_large", limit },
+          input,
+        });
+      return { routine: { ...rest, schedule }, due };
     });
 }
 
 export function routineText(routine?: Routine, due?: Day | null): RoutineText {
   const schedule = routine?.schedule;
+  const isNoticeInUse = !!routine && routine.notifyDaysBefore === leadOf(routine);
   return {
     title: routine?.title ?? "",
     kind: schedule?.kind ?? "days",
@@ -80,7 +85,8 @@ export function routineText(routine?: Routine, due?: Day | null): RoutineText {
     due: dayText(due),
     meter: numberText(schedule?.meter),
     critical: routine?.critical ?? false,
-    notifyDaysBefore: numberText(routine?.notifyDaysBefore),
+    notifyDaysBefore: numberText(isNoticeInUse ? routine.notifyDaysBefore : null),
     pausesInLayUp: routine?.pausesInLayUp ?? false,
+    standardKey: routine?.standardKey ?? "",
   };
 }

@@ -3,13 +3,18 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Activity } from "@restoration/core/maintenance/activity";
-import { dueAfterSkip, moveDue, skipOnce } from "@restoration/core/maintenance/activityChanges";
+import {
+  chooseDue,
+  dateConflictOf,
+  dueAfterSkip,
+  followLogbook,
+  skipOnce,
+} from "@restoration/core/maintenance/dueChanges";
 import type { Job } from "@restoration/core/maintenance/job";
 import { isSameRoutine, saveToList } from "@restoration/core/maintenance/ownLists";
 import { setNotRenewing } from "@restoration/core/maintenance/renewals";
-import { remove, undoOf } from "@restoration/core/records/ops";
+import { remove } from "@restoration/core/records/ops";
 import { readAssetFile } from "../../data/queries/assets";
-import { ruleContextOf } from "../../data/store/changes";
 import { askToDelete, showMenu, showToast, type Action } from "../../hooks/prompts";
 import { standardListOf } from "../../hooks/useAccountRecords";
 import { useToday } from "../../hooks/useToday";
@@ -17,19 +22,13 @@ import { useChange, useWorkspace } from "../../hooks/useWorkspace";
 import { typePluralLabel } from "../../utils/assetWords";
 import { formatNearDay } from "../../utils/format";
 import { jobTitle } from "../../utils/jobWords";
+import { useMoveDue } from "./useMoveDue";
 
 export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => void) => Action[] {
   const navigation = useNavigation();
   const { store } = useWorkspace();
   const change = useChange();
-
-  const skip = async (file: AssetFile, activity: Activity, job: Job, date: string): Promise<void> => {
-    const ops = skipOnce(ruleContextOf(store), file, activity, job);
-    await change(() => ops);
-    showToast(t`Skipped. Next on ${date}`, [
-      { label: t`Undo`, onPress: () => change(() => undoOf(ops, activity)) },
-    ]);
-  };
+  const moveDue = useMoveDue();
 
   const addToList = async ({ asset }: AssetFile, activity: Activity): Promise<void> => {
     const list = standardListOf(asset.type, store.state.getState().account.listItems);
@@ -66,8 +65,11 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
     const today = useToday.getState();
     const afterSkip = dueAfterSkip(job, today);
     const types = typePluralLabel(file.asset.type).toLocaleLowerCase();
-    const setDate = (date: string) => () =>
-      change((context) => moveDue(context, file, activity, date, "chosen"));
+    const conflict = dateConflictOf(file, activity);
+    const counted = conflict && formatNearDay(conflict.logbookDue, today);
+    const skip = (date: string): Promise<void> =>
+      moveDue(activity, (context) => skipOnce(context, file, activity), t`${title} skipped. Next on ${date}`);
+    const reopen = (): Promise<void> => change((context) => chooseDue(context, file, activity, today));
     const deleteIt = async (): Promise<void> => {
       if (!(await askToDelete(t`Delete “${title}”?`, t`Its past entries stay in the logbook.`))) return;
       onDeleted?.();
@@ -82,10 +84,15 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
       job.dateReason === "estimated" && {
         label: t`Confirm this date`,
         icon: "checkmark",
-        onPress: setDate(job.due),
+        onPress: () => change(() => followLogbook(activity)),
+      },
+      !!counted && {
+        label: t`Count from the last time: ${counted}`,
+        icon: "return-up-back",
+        onPress: () => moveDue(activity, () => followLogbook(activity), t`${title} is due on ${counted}`),
       },
       closed
-        ? { label: t`Reopen`, icon: "refresh", onPress: setDate(today) }
+        ? { label: t`Reopen`, icon: "refresh", onPress: reopen }
         : {
             label: t`Postpone`,
             icon: "time",
@@ -95,7 +102,7 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
         ? {
             label: t`Skip this time`,
             icon: "play-skip-forward",
-            onPress: () => skip(file, activity, job, formatNearDay(afterSkip, today)),
+            onPress: () => skip(formatNearDay(afterSkip, today)),
           }
         : null,
       {

@@ -38,9 +38,7 @@ export function TemplateEditView({
           template?.schedule.kind === "yearly" ? turnAfter(template.schedule, today) : null,
         ),
       )}
-      onSave={({ routine }) =>
-        change((context) => saveToList(context, type, { ...routine, standardKey: "" }, template))
-      }
+      onSave={({ routine }) => change((context) => saveToList(context, type, routine, template))}
     >
       <RoutineFields isTemplate meterUnit={null} />
       {template && (

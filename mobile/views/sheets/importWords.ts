@@ -2,7 +2,7 @@
 import { plural, t } from "@lingui/core/macro";
 import type { AssetType, Condition, MeterUnit } from "@restoration/core/assets/asset";
 import type { Question } from "@restoration/core/importing/questions";
-import type { RowProblem } from "@restoration/core/importing/readRows";
+import { LEAVE_EMPTY, type RowProblem } from "@restoration/core/importing/readRows";
 import { CURRENCY_CHOICES } from "../../components/form/ChoiceFields";
 import type { Choice } from "../../components/Pills";
 import { conditionLabel, meterUnitLabel, typeLabel } from "../../utils/assetWords";
@@ -42,9 +42,8 @@ export function questionWords({ kind, example, options, lines }: Question): {
         (type) => typeLabel(type as AssetType),
       );
     case "condition":
-      return asking(
-        example ? t`Which condition is “${example}”?` : t`Which condition for the ${rows} with none?`,
-        (condition) => conditionLabel(Number(condition) as Condition),
+      return asking(t`Which condition is “${example}”?`, (condition) =>
+        conditionLabel(condition === LEAVE_EMPTY ? null : (Number(condition) as Condition)),
       );
     case "currency":
       return { text: t`Which currency are the amounts in?`, choices: CURRENCY_CHOICES };

@@ -1,0 +1,73 @@
+// What an owner can do to a due date. None of it claims that any work was done.
+import type { AssetFile } from "../assets/assetFile";
+import { laterOf, type Day } from "../dates/day";
+import { currentReading } from "../logbook/timeline";
+import { edit, type Op, type RuleContext } from "../records/ops";
+import { activityKind, type Activity, type SetDue } from "./activity";
+import { dueByLogbook, endsDateSetOn } from "./dueDate";
+import { completionsOf, isPaused, jobOf, unpausedJobOf, type Job } from "./job";
+import { turnAfter } from "./schedule";
+
+/** A date that holds until the work is next done. */
+export function ownersDate(file: AssetFile, activity: Activity, given: SetDue): SetDue {
+  const logged = completionsOf(activity, file.entries)
+    .filter((entry) => endsDateSetOn(activity.schedule, given.on, entry))
+    .map(({ id }) => id);
+  const meterFrom = unpausedJobOf(file, activity).meter?.from;
+  return { meterFrom, alreadyLogged: logged.length ? logged : undefined, ...given };
+}
+
+const holdDate = (file: AssetFile, activity: Activity, given: SetDue): Op[] =>
+  edit(activityKind, activity, { setDue: ownersDate(file, activity, given) });
+
+/** It also reopens a one-off. */
+export const chooseDue = ({ today }: RuleContext, file: AssetFile, activity: Activity, date: Day): Op[] =>
+  holdDate(file, activity, { date, reason: "chosen", on: today });
+
+/** Confirms an estimate, or lets go of the owner's date. Either way the logbook decides, once it has an entry. */
+export const followLogbook = (activity: Activity): Op[] =>
+  edit(activityKind, activity, {
+    setDue: { ...activity.setDue, reason: "proposed", alreadyLogged: undefined },
+  });
+
+/** A postponement must go beyond this day. A job that its meter has made due is due today. */
+export const postponesFrom = (job: Job, today: Day): Day =>
+  job.meter?.isCalling && !isPaused(job, today) ? today : laterOf(job.due, today);
+
+export function postpone({ today }: RuleContext, file: AssetFile, activity: Activity, date: Day): Op[] {
+  if (date <= postponesFrom(jobOf(file, activity), today)) return [];
+  return holdDate(file, activity, { date, reason: "postponed", on: today });
+}
+
+export const dueAfterSkip = (job: Job, today: Day): Day | null =>
+  job.schedule ? turnAfter(job.schedule, laterOf(job.due, today)) : null;
+
+export function skipOnce({ today }: RuleContext, file: AssetFile, activity: Activity): Op[] {
+  const date = dueAfterSkip(jobOf(file, activity), today);
+  const meterFrom = currentReading(file.entries) ?? undefined;
+  return date ? holdDate(file, activity, { date, reason: "skipped", on: today, meterFrom }) : [];
+}
+
+/** The owner's date stands, and the logbook would give another. */
+export interface DateConflict {
+  activity: Activity;
+  ownersDue: Day;
+  logbookDue: Day;
+  /** The entry that the logbook's date counts from. */
+  entryId: string;
+}
+
+export function dateConflictOf(file: AssetFile, activity: Activity): DateConflict | null {
+  const { due, dateReason } = unpausedJobOf(file, activity);
+  const completions = completionsOf(activity, file.entries);
+  const last = completions.at(-1);
+  const logbookDue = dueByLogbook(activity, completions);
+  if (!dateReason || !last || !logbookDue || logbookDue === due) return null;
+  return { activity, ownersDue: due, logbookDue, entryId: last.id };
+}
+
+/** What the owner must be asked, having logged this entry. */
+export const dateConflictsFrom = (file: AssetFile, entryId: string): DateConflict[] =>
+  file.activities
+    .flatMap((activity) => dateConflictOf(file, activity) ?? [])
+    .filter((conflict) => conflict.entryId === entryId);

@@ -1,0 +1,49 @@
+// One asset with one job, and what an owner does to it.
+import { addEntry } from "../logbook/entryChanges";
+import { addActivity, editActivity, markDone, proposedDue } from "../maintenance/activityChanges";
+import { statusOf } from "../maintenance/job";
+import { assetOps, Desk } from "./builders";
+
+export const days = (every, meter?) => ({ kind: "days", every, ...(meter && { meter }) });
+export const yearly = (on) => ({ kind: "yearly", on });
+
+const ROUTINE = {
+  title: "job",
+  critical: false,
+  notifyDaysBefore: null,
+  pausesInLayUp: false,
+  standardKey: "",
+};
+
+export class Garage extends Desk {
+  constructor(schedule, due = "2027-01-06", today = "2026-01-01") {
+    super(today);
+    this.do(() => assetOps({ meterUnit: "mi" }));
+    this.do((context) => addActivity(context, this.file, { ...ROUTINE, schedule }, due));
+  }
+  done(date, details?) {
+    if (date > this.today) this.today = date;
+    return this.do((context) => markDone(context, this.job("job"), { date, ...details }))[0];
+  }
+  read(meter) {
+    this.do((context) => addEntry(context, this.file.asset.id, { type: "reading", date: this.today, meter }));
+    return this.status;
+  }
+  /** Postpones, skips or chooses. */
+  move(rule, date?) {
+    return this.do((context) => rule(context, this.file, this.activity("job"), date));
+  }
+  /** Saves the form, with the date that it fills in unless one is typed. */
+  edit(patch, typedDue?) {
+    const activity = this.activity("job");
+    const routine = { ...activity, ...patch };
+    const due = typedDue ?? proposedDue(this.file, activity, routine.schedule, this.today);
+    return this.do((context) => editActivity(context, this.file, activity, routine, due));
+  }
+  get due() {
+    return this.job("job").due;
+  }
+  get status() {
+    return statusOf(this.job("job"), this.today);
+  }
+}
