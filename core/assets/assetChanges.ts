@@ -1,21 +1,14 @@
 // Adding and editing an asset, with the logbook entries and activities that follow from it.
-import type { LooseDay } from "../dates/day";
-import { entryKind } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
-import { conditionOf, newestValuation } from "../logbook/timeline";
+import { conditionOf } from "../logbook/timeline";
 import { seedActivities } from "../maintenance/activityChanges";
 import type { Template } from "../maintenance/ownLists";
-import type { Money } from "../money/money";
 import type { NewFieldsOf } from "../records/kind";
 import { create, edit, inAsset, type Op, type RuleContext } from "../records/ops";
 import { assetKind, type AssetFields } from "./asset";
 import type { AssetFile } from "./assetFile";
 import { factKind, type FactFields } from "./fact";
-
-export interface Valuation {
-  amount: Money;
-  date: LooseDay | null;
-}
+import type { Valuation } from "./valuation";
 
 export interface NewAsset {
   fields: NewFieldsOf<typeof assetKind>;
@@ -33,12 +26,11 @@ export function addAsset(context: RuleContext, id: string, given: NewAsset, temp
   ];
 }
 
-/** A new condition and a newly dated valuation go into the logbook, so that the earlier ones are kept. */
+/** A new condition goes into the logbook, so that the earlier ones are kept. */
 export function editAsset(
   context: RuleContext,
   file: AssetFile,
   { condition, ...patch }: Partial<AssetFields>,
-  valuation?: Valuation | null,
 ): Op[] {
   const { asset } = file;
   const ops = edit(assetKind, asset, patch);
@@ -48,9 +40,5 @@ export function editAsset(
       addEntry(context, asset.id, { type: "condition", date: context.today, condition, conditionBefore }),
     );
   }
-  if (!valuation) return ops;
-  const newest = newestValuation(file.entries);
-  return newest?.date === valuation.date
-    ? [...ops, ...edit(entryKind, newest, valuation)]
-    : [...ops, addEntry(context, asset.id, { type: "valuation", ...valuation })];
+  return ops;
 }

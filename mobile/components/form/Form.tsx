@@ -13,11 +13,14 @@ import { BODY_PADDING, Footer, Screen } from "../Screen";
 import { Sheet } from "../Sheet";
 import { LockedContext, SubmitContext } from "./contexts";
 
+/** What `onSave` returns when the user backs out of its question. The form stays open, and guarded. */
+export const KEEP_EDITING = Symbol("keep editing");
+
 export interface FormProps<Typed extends FieldValues, Checked> {
   title: string;
   draft: Draft<Typed, Checked>;
   /** May return where to go next; otherwise the form closes. */
-  onSave: (values: Checked) => Promise<void | (() => void)>;
+  onSave: (values: Checked) => Promise<void | (() => void) | typeof KEEP_EDITING>;
   /** The form holds something unsaved besides its fields, such as a photo. */
   hasMoreToLose?: boolean;
   saveLabel?: string;
@@ -52,6 +55,7 @@ export function useSubmission<Typed extends FieldValues, Checked>(
     setFailure(null);
     try {
       const leave = await onSave(values);
+      if (leave === KEEP_EDITING) return;
       isSaved.current = true;
       (leave ?? goBack)();
     } catch (error) {

@@ -2,17 +2,19 @@ import { plural, t } from "@lingui/core/macro";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { addAsset, editAsset } from "@restoration/core/assets/assetChanges";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { asNewValuation, saveValuation } from "@restoration/core/assets/valuation";
 import { newestValuation } from "@restoration/core/logbook/timeline";
 import { seedActivities } from "@restoration/core/maintenance/activityChanges";
 import { additionsFrom } from "@restoration/core/maintenance/ownLists";
 import type { ReactElement } from "react";
-import { FormScreen } from "../../components/form/Form";
+import { FormScreen, KEEP_EDITING } from "../../components/form/Form";
 import { withAssetFile } from "../../components/withFile";
 import { ask } from "../../hooks/prompts";
 import { standardListOf, useAccountRecords, useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { useChange, useWorkspace } from "../../hooks/useWorkspace";
+import { askValuationIntent } from "./askValuationIntent";
 import { assetFormSchema, assetFormText, type AssetFormValues } from "./assetForm";
 import { AssetFormFields } from "./AssetFormFields";
 
@@ -24,11 +26,11 @@ export function AssetNewView(): ReactElement {
   const { newId } = useWorkspace().store.options;
   const { listItems } = useAccountRecords();
   const change = useChange();
-  const save = async (values: AssetFormValues): Promise<() => void> => {
+  const today = useToday();
+  const save = async ({ fields, valuation }: AssetFormValues): Promise<() => void> => {
     const assetId = newId();
-    await change((context) =>
-      addAsset(context, assetId, values, standardListOf(values.fields.type, listItems)),
-    );
+    const asset = { fields, valuation: valuation && asNewValuation(valuation, today) };
+    await change((context) => addAsset(context, assetId, asset, standardListOf(fields.type, listItems)));
     return () => navigation.dispatch(StackActions.replace("Asset", { assetId }));
   };
   return (
@@ -41,7 +43,10 @@ export function AssetNewView(): ReactElement {
 function AssetEdit({ file }: { file: AssetFile }): ReactElement {
   const { listItems } = useAccountRecords();
   const change = useChange();
-  const save = async ({ fields, valuation }: AssetFormValues): Promise<void> => {
+  const today = useToday();
+  const save = async ({ fields, valuation }: AssetFormValues): Promise<void | typeof KEEP_EDITING> => {
+    const intent = valuation ? await askValuationIntent(file, valuation, today) : "new";
+    if (!intent) return KEEP_EDITING;
     const offered =
       fields.type === file.asset.type
         ? []
@@ -59,7 +64,8 @@ function AssetEdit({ file }: { file: AssetFile }): ReactElement {
         cancelLabel: t`Keep the list as it is`,
       }));
     await change((context) => [
-      ...editAsset(context, file, fields, valuation),
+      ...editAsset(context, file, fields),
+      ...(valuation ? saveValuation(context, file, valuation, intent) : []),
       ...seedActivities(context, file.asset.id, takesThem ? offered : []),
     ]);
   };

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { AssetType } from "@restoration/core/assets/asset";
 import { looksMistyped } from "@restoration/core/assets/vin";
 import type { ReactElement, ReactNode } from "react";
-import { useFormContext, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { Column, Row } from "../../components/Box";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
@@ -12,11 +12,8 @@ import { Suggestions } from "../../components/form/Suggestions";
 import { IDENTIFIER, TextField, WholeNumberField } from "../../components/form/TextField";
 import { readInsurers } from "../../data/queries/assets";
 import { useRead } from "../../hooks/useRecords";
-import { useToday } from "../../hooks/useToday";
 import { conditionChoices, identityHints, typeChoices } from "../../utils/assetWords";
 import { fieldLabels } from "../../utils/fieldWords";
-import { dayText } from "../../utils/inputs";
-import type { AssetFormText } from "./assetForm";
 
 const named = (name: keyof ReturnType<typeof fieldLabels>): { name: string; label: string } => ({
   name,
@@ -44,14 +41,8 @@ function VinField({ hint }: { hint?: string }): ReactElement {
 }
 
 export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): ReactElement {
-  const { setValue, getFieldState } = useFormContext<AssetFormText>();
-  const today = useToday();
   const hints = identityHints(useWatch({ name: "type" }) as AssetType | "");
   const insurers = useRead(["insurers"], readInsurers) ?? [];
-  // A new figure is a new valuation, unless the owner gives it a date of their own.
-  const dateNewValuation = (): void => {
-    if (hasValuation && !getFieldState("valuationDate").isTouched) setValue("valuationDate", dayText(today));
-  };
   return (
     <>
       <Part title={t`Identity`}>
@@ -69,8 +60,7 @@ export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): Re
         <MoneyField
           {...named("valuation")}
           currencyName="currency"
-          onChangeText={dateNewValuation}
-          hint={hasValuation ? t`Earlier ones stay in the logbook, where they can be deleted.` : undefined}
+          hint={hasValuation ? t`Change it to add a new valuation, or to correct this one.` : undefined}
         />
         <DateField {...named("valuationDate")} />
       </Part>

@@ -3,7 +3,7 @@ import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import { dayNumber, firstDayOf } from "@restoration/core/dates/day";
-import { valuationsOf, type Valued } from "@restoration/core/logbook/timeline";
+import { newestValuation, valuationsOf, type Valued } from "@restoration/core/logbook/timeline";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Polyline } from "react-native-svg";
@@ -51,7 +51,7 @@ export function ValueCard({ file }: { file: AssetFile }): ReactElement {
   const navigation = useNavigation();
   const assetId = file.asset.id;
   const valuations = valuationsOf(file.entries);
-  const newest = valuations.at(-1);
+  const newest = newestValuation(file.entries);
   if (!newest) {
     return (
       <Rows>

@@ -6,8 +6,8 @@ import {
   yearProblem,
   type AssetFields,
 } from "@restoration/core/assets/asset";
-import type { Valuation } from "@restoration/core/assets/assetChanges";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { Valuation } from "@restoration/core/assets/valuation";
 import type { Day } from "@restoration/core/dates/day";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import { failsAs } from "@restoration/core/records/problem";
@@ -21,7 +21,6 @@ import {
   keeping,
   looseDayInput,
   moneyOf,
-  notAfter,
   numberInput,
   numberText,
   textInput,
@@ -56,7 +55,11 @@ export function assetFormSchema(today: Day, file?: AssetFile) {
       condition: condition.nullable(),
       valuation: amountInput,
       currency: z.string(),
-      valuationDate: held?.date && held.date > today ? looseDayInput : notAfter(looseDayInput, today),
+      // The last one may come from a phone that is a day ahead.
+      valuationDate: keeping(
+        looseDayInput,
+        (day) => day > today && day !== held?.date && { code: "future_date" },
+      ),
       registrationExpiry: dayInput,
       insuranceExpiry: dayInput,
       agreedValue: amountInput,
@@ -78,14 +81,13 @@ export function assetFormSchema(today: Day, file?: AssetFile) {
         ...typed
       }): AssetFormValues => {
         const amount = moneyOf(valuation, currency);
-        const staysUndated = held?.date === null && held.amount.hundredths === valuation;
         return {
           fields: {
             ...typed,
             agreedValue: moneyOf(typed.agreedValue, agreedCurrency),
             premium: moneyOf(typed.premium, premiumCurrency),
           },
-          valuation: amount && { amount, date: valuationDate ?? (staysUndated ? null : today) },
+          valuation: amount && { amount, date: valuationDate },
         };
       },
     );
