@@ -153,7 +153,7 @@ test("first dates and the owner's own standard list", async ({ app, newPhone, ow
   await app.save({ "Last done": "11/01/2026" });
   await expect(app.job("Inspect")).toContainText("last Nov 1, 2026Jan 30");
   await expect(app.job("Review valuation")).toHaveCount(0);
-  await app.lacks("These dates are estimates");
+  await app.sees("1 date is an estimate");
 
   await app.tap("Add");
   await app.save({ Title: "Oil the wicks", "Interval in days": "14" });

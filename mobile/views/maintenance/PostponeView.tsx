@@ -39,7 +39,7 @@ function PostponeForm({ file, activity }: { file: AssetFile; activity: Activity 
   return (
     <FormSheet
       title={t`Postpone`}
-      draft={useDraft(z.object({ due: laterThan(today) }), { due: dayText(choices[0]?.value) })}
+      draft={useDraft(z.object({ due: laterThan(from) }), { due: dayText(choices[0]?.value) })}
       onSave={save}
     >
       <Text variant="meta">{t`“${title}” moves to a day after ${earliest}. Nothing is logged as done.`}</Text>
