@@ -32,10 +32,7 @@ export const assetKind = defineKind({
   longTexts: ["history", "awards", "archiveNotes"],
   references: { coverPhotoId: ["attachment"] },
   quota: (record) => (record.fields.archived ? null : ASSET_QUOTA),
-  check: (fields, today) => {
-    const problem = yearProblem(fields.year, today);
-    return problem && { field: "year", ...problem };
-  },
+  rules: [{ field: "year", problemIn: ({ year }, today) => yearProblem(year, today) }],
   shape: {
     type: assetType,
     name: requiredText(80),

@@ -33,9 +33,16 @@ function assetOf(reader: Reader, { row, values, extras }: ReadRow): AssetRow | R
   const problem = findProblem(assetKind, fields, false, today);
   if (problem) return problemAt(reader, row, problem.field, problem);
   const date = valuationDate as string | null;
-  if (date && date > today) return problemAt(reader, row, "valuationDate", { code: "future_date" });
-  const amountProblem = valuation ? findProblem(entryKind, { amount: valuation }, false, today) : null;
-  if (amountProblem) return problemAt(reader, row, "valuation", amountProblem);
+  const entry = { date, ...(valuation ? { amount: valuation } : {}) };
+  const entryProblem = findProblem(entryKind, entry, false, today);
+  if (entryProblem) {
+    return problemAt(
+      reader,
+      row,
+      entryProblem.field === "date" ? "valuationDate" : "valuation",
+      entryProblem,
+    );
+  }
   for (const fact of extras) {
     const { code, limit } = findProblem(factKind, fact, true, today) ?? {};
     if (code) return { line: row.line, column: fact.label, cell: fact.value, code, limit };

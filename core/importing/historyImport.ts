@@ -6,11 +6,13 @@ import { addEntry } from "../logbook/entryChanges";
 import { chunksOf } from "../records/chunks";
 import { LINE_LIMIT } from "../records/fields";
 import { groupBy } from "../records/groupBy";
-import { findProblem } from "../records/kind";
+import { shapeProblem } from "../records/kind";
 import { edit, type Op, type RuleContext } from "../records/ops";
+import type { FieldProblem } from "../records/problem";
+import { brokenRules } from "../records/rules";
 import { fold } from "../text/fold";
 import { CONDITION_WORDS } from "./assetLayout";
-import { unitIn } from "./cellReader";
+import { isNothing, unitIn } from "./cellReader";
 import { defineLayout, qualifierOf } from "./layout";
 import { problemAt, readRows, type Reader, type ReadRow, type RowProblem } from "./readRows";
 
@@ -100,19 +102,30 @@ function fieldsOf({ values, extras }: ReadRow): NewEntry {
   ];
   for (const field of ["condition", "conditionBefore"])
     if (fields[field]) Object.assign(fields, { [field]: Number(fields[field]) });
+  const isOnlyReading = !work && fields.meter !== undefined && !fields.amount && !fields.by;
   return {
     ...fields,
-    type: ownType ?? "service",
+    type: ownType ?? (isOnlyReading ? "reading" : "service"),
     title: isLong ? `${work.slice(0, LINE_LIMIT - 1)}…` : work,
     note: lines.filter(Boolean).join("\n"),
   };
 }
 
+function entryProblem(
+  { targets, today }: Reader,
+  { row, values }: ReadRow,
+  entry: NewEntry,
+): FieldProblem | null {
+  const awaitsAnswer = (field: string): boolean =>
+    !(field in values) && !isNothing(row.cells[targets.indexOf(field)] ?? "");
+  const broken = brokenRules(entryKind, entry, today).find(({ field }) => !awaitsAnswer(field));
+  return shapeProblem(entryKind, entry, true) ?? broken ?? null;
+}
+
 export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: MeterUnit): HistoryImport {
   const reader = rowsOfAsset(whole, file.asset.name);
-  const { table, targets, questions, today } = reader;
+  const { table, targets, questions } = reader;
   const { rows, problems } = readRows(reader);
-  const waiting = new Set(questions.all.flatMap(({ kind, lines }) => (kind === "dateOrder" ? lines : [])));
   const logged = groupBy(file.entries, identityOf);
   // Old work of the same name must not close a one-off that is still to do.
   const repeating = file.activities.filter(({ schedule }) => schedule.kind !== "once");
@@ -138,11 +151,7 @@ export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: Mete
   for (const read of rows) {
     const { row } = read;
     const fields = fieldsOf(read);
-    const needsDate = !fields.date && fields.type !== "valuation" && !waiting.has(row.line);
-    const problem =
-      findProblem(entryKind, fields, true, today) ??
-      (needsDate ? ({ field: "date", code: "required" } as const) : null) ??
-      (fields.date && fields.date > today ? ({ field: "date", code: "future_date" } as const) : null);
+    const problem = entryProblem(reader, read, fields);
     const fault = problem
       ? problemAt(reader, row, problem.field, problem)
       : fields.meter !== undefined && unitProblem(read);

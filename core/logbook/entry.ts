@@ -4,6 +4,7 @@ import { condition } from "../assets/asset";
 import { money } from "../money/money";
 import { day, line, longText, looseDay, meterReading, orNull, recordId } from "../records/fields";
 import { defineKind, type FieldsOf, type Item, type NewFieldsOf } from "../records/kind";
+import { notInFuture, type RecordRule } from "../records/rules";
 
 export const HISTORY_EVENTS = ["built", "bought", "sold", "restored", "other"] as const;
 export type HistoryEvent = (typeof HISTORY_EVENTS)[number];
@@ -12,13 +13,42 @@ export type Renewal = (typeof RENEWALS)[number];
 
 const MOST_JOBS_PER_ENTRY = 500;
 
+const entryType = z.enum([
+  "service",
+  "renewal",
+  "reading",
+  "valuation",
+  "condition",
+  "award",
+  "history",
+  "note",
+]);
+export type EntryType = z.infer<typeof entryType>;
+
+const isBlank = (value: unknown): boolean => (typeof value === "string" ? !value.trim() : value === null);
+
+const requiredFor = (types: EntryType[], field: string): RecordRule => ({
+  field,
+  alsoGuards: ["type"],
+  problemIn: (entry) =>
+    types.includes(entry.type as EntryType) && isBlank(entry[field]) ? { code: "required" } : null,
+});
+
 export const entryKind = defineKind({
   name: "entry",
   parents: ["asset"],
   longTexts: ["note"],
   references: { activityIds: ["activity"] },
+  rules: [
+    requiredFor(entryType.exclude(["valuation"]).options, "date"),
+    notInFuture("date"),
+    requiredFor(["service", "award"], "title"),
+    requiredFor(["valuation"], "amount"),
+    requiredFor(["reading"], "meter"),
+    requiredFor(["note"], "note"),
+  ],
   shape: {
-    type: z.enum(["service", "renewal", "reading", "valuation", "condition", "award", "history", "note"]),
+    type: entryType,
     /** Null for an imported valuation whose sheet gave no date. */
     date: orNull(looseDay),
     /** The day that it was on the phone that wrote it. */
@@ -46,4 +76,3 @@ export const entryKind = defineKind({
 export type Entry = Item<typeof entryKind>;
 export type EntryFields = FieldsOf<typeof entryKind>;
 export type NewEntry = NewFieldsOf<typeof entryKind>;
-export type EntryType = EntryFields["type"];

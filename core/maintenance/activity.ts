@@ -2,7 +2,10 @@
 import * as z from "zod";
 import { day, flag, leadDays, line, meterReading, orNull, recordId, requiredText } from "../records/fields";
 import { defineKind, type FieldsOf, type Item } from "../records/kind";
-import { schedule } from "./schedule";
+import type { Problem } from "../records/problem";
+import type { RecordRule } from "../records/rules";
+import { longestLead } from "./notice";
+import { schedule, type Schedule } from "./schedule";
 
 /** A due date that did not come from the logbook. */
 const setDue = z.strictObject({
@@ -32,16 +35,30 @@ export const routineShape = {
   standardKey: line,
 };
 
+function noticeProblem(notice: unknown, repeats: Schedule): Problem | null {
+  const limit = longestLead(repeats);
+  return typeof notice === "number" && notice > limit ? { code: "too_large", limit } : null;
+}
+
+/** A shorter interval is never refused for the notice's sake: `leadOf` gives way to it. */
+const noticeWithinInterval: RecordRule = {
+  field: "notifyDaysBefore",
+  problemIn: (routine) => noticeProblem(routine.notifyDaysBefore, routine.schedule as Schedule),
+};
+
 export const activityKind = defineKind({
   name: "activity",
   parents: ["asset"],
+  rules: [noticeWithinInterval],
   shape: { ...routineShape, setDue },
 });
 export type Activity = Item<typeof activityKind>;
 export type ActivityFields = FieldsOf<typeof activityKind>;
 export type Routine = Omit<ActivityFields, "setDue">;
 
+/** A notice too long for the interval is not in use, and is left behind. */
 export function routineOf(source: Routine): Routine {
-  const { title, schedule, critical, notifyDaysBefore, pausesInLayUp, standardKey } = source;
+  const { title, schedule, critical, pausesInLayUp, standardKey } = source;
+  const notifyDaysBefore = noticeProblem(source.notifyDaysBefore, schedule) ? null : source.notifyDaysBefore;
   return { title, schedule, critical, notifyDaysBefore, pausesInLayUp, standardKey };
 }

@@ -2,6 +2,7 @@
 import * as z from "zod";
 import { day, orNull, recordId } from "../records/fields";
 import { byCreation, defineKind, type Item } from "../records/kind";
+import { notInFuture } from "../records/rules";
 import { compareText } from "../text/fold";
 
 export const MINUTES_IN_DAY = 1440;
@@ -11,6 +12,7 @@ export const timeEntryKind = defineKind({
   parents: ["project"],
   contributor: "own",
   references: { taskId: ["task"] },
+  rules: [notInFuture("date")],
   shape: {
     authorId: recordId,
     taskId: orNull(recordId),

@@ -4,10 +4,11 @@ import type { Day } from "../dates/day";
 import { compareText } from "../text/fold";
 import { problemOf, type FieldProblem } from "./problem";
 import type { FieldValues, StoredRecord } from "./record";
+import { brokenRules, type RecordRule } from "./rules";
 
 type Shape = Record<string, z.ZodType>;
 
-interface KindRules {
+interface KindTraits {
   name: string;
   /** What may hold it. */
   parents: ("account" | "asset" | "project")[];
@@ -29,11 +30,11 @@ interface KindRules {
   serverOnly?: { but: FieldValues };
   /** The allowance that a record counts against, if any. */
   quota?: (record: StoredRecord) => string | null;
-  /** Rules that depend on the date. */
-  check?: (fields: FieldValues, today: Day) => FieldProblem | null;
+  /** What the schema of one field cannot say. Forms, imports, the phone and the server all check these. */
+  rules?: RecordRule[];
 }
 
-export interface Kind<S extends Shape = Shape> extends KindRules {
+export interface Kind<S extends Shape = Shape> extends KindTraits {
   shape: S;
   defaults: FieldValues;
 }
@@ -43,10 +44,10 @@ export type NewFieldsOf<K extends Kind> = z.input<z.ZodObject<K["shape"]>>;
 /** A record's fields with their defaults filled in, for reading. */
 export type Item<K extends Kind> = FieldsOf<K> & { id: string; record: StoredRecord };
 
-export function defineKind<S extends Shape>(rules: KindRules & { shape: S }): Kind<S> {
-  const defaulted = Object.entries(rules.shape).filter(([, schema]) => schema.def.type === "default");
+export function defineKind<S extends Shape>(traits: KindTraits & { shape: S }): Kind<S> {
+  const defaulted = Object.entries(traits.shape).filter(([, schema]) => schema.def.type === "default");
   return {
-    ...rules,
+    ...traits,
     defaults: Object.fromEntries(defaulted.map(([name, schema]) => [name, schema.parse(undefined)])),
   };
 }
@@ -68,12 +69,7 @@ export const bySortOrder = (a: Stored & { sortOrder: number }, b: Stored & { sor
 /** The place after the last of `items`, which are in order. */
 export const nextSortOrder = (items: { sortOrder: number }[]): number => (items.at(-1)?.sortOrder ?? 0) + 1;
 
-export function findProblem(
-  kind: Kind,
-  fields: FieldValues,
-  isNew: boolean,
-  today: Day,
-): FieldProblem | null {
+export function shapeProblem(kind: Kind, fields: FieldValues, isWhole: boolean): FieldProblem | null {
   for (const [field, value] of Object.entries(fields)) {
     const schema = Object.hasOwn(kind.shape, field) ? kind.shape[field] : undefined;
     if (!schema) return { field, code: "unknown_field" };
@@ -81,6 +77,17 @@ export function findProblem(
     if (issue) return { field, ...problemOf(issue) };
   }
   const missing =
-    isNew && Object.keys(kind.shape).find((field) => !(field in fields || field in kind.defaults));
-  return missing ? { field: missing, code: "required" } : (kind.check?.(fields, today) ?? null);
+    isWhole && Object.keys(kind.shape).find((field) => !(field in fields || field in kind.defaults));
+  return missing ? { field: missing, code: "required" } : null;
+}
+
+/** The first fault in a new record or, unless it `isWhole`, in those of its fields that are given. */
+export function findProblem(
+  kind: Kind,
+  fields: FieldValues,
+  isWhole: boolean,
+  today: Day,
+): FieldProblem | null {
+  const held = isWhole ? undefined : kind.defaults;
+  return shapeProblem(kind, fields, isWhole) ?? brokenRules(kind, fields, today, held)[0] ?? null;
 }

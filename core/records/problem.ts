@@ -15,6 +15,7 @@ export const problem = z.object({
     "bad_date",
     "future_date",
     "past_date",
+    "before_start",
     "bad_email",
     "bad_code",
     "unknown_field",

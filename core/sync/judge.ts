@@ -1,6 +1,6 @@
 // Decides one change without touching a database: the records that it writes, or why it is refused.
 import { dayFromNumber } from "../dates/day";
-import { findProblem, type Kind } from "../records/kind";
+import type { Kind } from "../records/kind";
 import { kindNamed } from "../records/kinds";
 import { create, isSameValue, type Op } from "../records/ops";
 import { addressOf, parentIdOf, type StoredRecord } from "../records/record";
@@ -8,6 +8,7 @@ import { canRead, canReferTo, canWrite, isWellPlaced, referencesIn, type Writer 
 import type { Change, Refusal } from "./contract";
 import { lostTextKind, textsLostTo } from "./lostText";
 import { applyOp, newestStampIn } from "./merge";
+import { opProblem } from "./opProblem";
 import { deviceOf, nextStamp, timeOf, type Stamp } from "./stamp";
 
 export interface Court {
@@ -28,10 +29,10 @@ export function judgeChange(change: Change, court: Court): Verdict {
     if (existing === "foreign" || (existing && !canRead(court.writer, existing))) {
       return { refusal: { code: "not_found" } };
     }
-    const refusal = refusalOf(op, existing, view);
+    const stamp = clamp(change.stamp, existing, court.now);
+    const refusal = refusalOf(op, existing, stamp, view);
     if (refusal) return { refusal };
 
-    const stamp = clamp(change.stamp, existing, court.now);
     for (const lost of existing ? textsLostTo(existing, op, stamp) : []) {
       const fields = { ...lost, recordId: op.id, authorId: court.writer.userId };
       const kept = applyOp(undefined, create(lostTextKind, court.newId(), op, fields), stamp);
@@ -43,7 +44,7 @@ export function judgeChange(change: Change, court: Court): Verdict {
   return { writes };
 }
 
-function refusalOf(op: Op, existing: StoredRecord | undefined, court: Court): Refusal | null {
+function refusalOf(op: Op, existing: StoredRecord | undefined, stamp: Stamp, court: Court): Refusal | null {
   const kind = kindNamed(op.kind);
   if (!kind) return { code: "invalid", problem: { field: "kind", code: "invalid" } };
   const hasMoved = existing && !isSameValue(addressOf(existing), addressOf(op));
@@ -56,7 +57,7 @@ function refusalOf(op: Op, existing: StoredRecord | undefined, court: Court): Re
 
   // It is already tomorrow in some of the world.
   const today = dayFromNumber(Math.floor(court.now / 86_400_000) + 1);
-  const problem = findProblem(kind, op.fields, !existing, today);
+  const problem = opProblem(kind, op, { held: existing, stamp, today });
   return problem
     ? { code: "invalid", problem }
     : (parentRefusal(op, court) ?? referenceRefusal(kind, op, court));

@@ -35,7 +35,7 @@ export function everyKind(authorId) {
     estUnitPrice: 1999,
   });
   const invoice = opOf("invoice", project, { vendorId: vendor.id, date: "2027-01-02", tax: 100 });
-  const note = opOf("note", project, { authorId, date: "2027-01-02", body: "Head is cracked" });
+  const note = opOf("note", project, { authorId, date: "2020-01-02", body: "Head is cracked" });
   return {
     preferences: create(kindNamed("preferences"), `${authorId}:preferences`, IN_ACCOUNT, { reminderHour: 7 }),
     listItem: opOf("listItem", IN_ACCOUNT, { assetType: "car", ...routine }),
@@ -49,7 +49,7 @@ export function everyKind(authorId) {
     ...{ otherProject, project, component, part, invoice, note },
     otherTask: opOf("task", otherProject, { title: "SECRET task" }),
     task: opOf("task", project, { title: "Lift the head" }),
-    timeEntry: opOf("timeEntry", project, { authorId, date: "2027-01-02", minutes: 90 }),
+    timeEntry: opOf("timeEntry", project, { authorId, date: "2020-01-02", minutes: 90 }),
     invoiceLine: opOf("invoiceLine", project, {
       invoiceId: invoice.id,
       partId: part.id,

@@ -4,6 +4,8 @@ import { Client, PASSWORD } from "../../server/testing/client";
 import { startServerProcess } from "../../server/testing/serverProcess";
 
 export const TODAY = "2027-01-06";
+// The server refuses work done in its future, so its clock is past every day that a phone here travels to.
+const SERVER_DAY = "2030-01-01";
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: "en-US",
@@ -136,7 +138,7 @@ export const test = base.extend({
   serverEnv: [{}, { scope: "worker", option: true }],
   server: [
     async ({ serverEnv }, provide) => {
-      const server = await startServerProcess(serverEnv);
+      const server = await startServerProcess(serverEnv, { startsAt: SERVER_DAY });
       await provide(server);
       await server.stop();
     },

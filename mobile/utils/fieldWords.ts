@@ -41,6 +41,8 @@ export const fieldLabels = () => ({
   minutes: t`Minutes`,
   number: t`Number`,
   qty: t`Quantity`,
+  startDate: t`Start date`,
+  endDate: t`End date`,
   dueDate: t`Due date`,
   contactNote: t`Contact note`,
   notifyDaysBefore: t`Days of notice`,

@@ -28,6 +28,8 @@ export function problemWords({ code, limit = 0 }: Problem): string {
       return t`must not be in the future`;
     case "past_date":
       return t`must be later`;
+    case "before_start":
+      return t`must not be before the start date`;
     case "bad_email":
       return t`is not an e-mail address`;
     case "bad_code":

@@ -14,6 +14,7 @@ const CAUSES: Record<Problem["code"], string> = {
   bad_date: "must be a real date, written YYYY-MM-DD",
   future_date: "must not be in the future",
   past_date: "must be in the future",
+  before_start: "must not be before the start date",
   bad_email: "must be an e-mail address",
   bad_code: "must be 6 digits",
   unknown_field: "is not a field that this server knows",

@@ -10,7 +10,7 @@ import { useTestServer } from "../testing/testServer";
 const server = useTestServer();
 const editOf = (target, fields, more?) => ({ ...remove(target), op: "edit", fields, ...more });
 const noteOn = (assetId, fields?) =>
-  addEntry(contextOn(), assetId, { type: "note", note: "Hello", ...fields });
+  addEntry(contextOn(), assetId, { type: "note", date: "2020", note: "Hello", ...fields });
 const stamped = (ops, at, device) => ({ id: newId(), stamp: nextStamp("", at, device), ops });
 
 async function withAsset(plan?, fields?) {

@@ -15,10 +15,18 @@ export const runCommand = (args, env) =>
     ),
   );
 
-/** `wrapper` is a command that ends by running the rest of its arguments. */
-export async function startServerProcess(env = {}, { args = ["serve", "--local"], wrapper = [] } = {}) {
+const clockShiftedBy = (ms) =>
+  `--import=data:text/javascript,const { now } = Date; Date.now = () => now() + ${ms};`;
+
+/** `wrapper` is a command that ends by running the rest of its arguments. `startsAt` sets the server's clock. */
+export async function startServerProcess(
+  env = {},
+  { args = ["serve", "--local"], wrapper = [], startsAt = "" } = {},
+) {
   const dataDir = env.DATA_DIR ?? scratchFolder();
-  const [command, ...rest] = [...wrapper, process.execPath, CLI, ...args];
+  const skew = startsAt ? Date.parse(startsAt) - Date.now() : 0;
+  const clock = skew ? [clockShiftedBy(skew)] : [];
+  const [command, ...rest] = [...wrapper, process.execPath, ...clock, CLI, ...args];
   const child = spawn(command, rest, {
     env: { PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...env },
   });
@@ -40,6 +48,7 @@ export async function startServerProcess(env = {}, { args = ["serve", "--local"]
     url,
     dataDir,
     pid: child.pid,
+    now: () => Date.now() + skew,
     output: () => output,
     mailsTo,
     /** The code in the newest mail, once more than `seen` have been printed. */

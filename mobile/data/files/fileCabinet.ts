@@ -45,7 +45,7 @@ export class FileCabinet {
       }
       await this.store.transact(async (state, sql) => {
         for (const { id } of added) await queueUpload(sql, id);
-        return { outbox: withChanges(this.store, state, [ops]) };
+        return { outbox: await withChanges(this.store, sql, state, [ops]) };
       });
     } finally {
       for (const { id } of added) this.arriving.delete(id);

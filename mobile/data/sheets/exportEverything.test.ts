@@ -65,7 +65,7 @@ const asset = fc.record({
         day.map((date) => date.slice(0, 7)),
         day.map((date) => date.slice(0, 4)),
       ),
-      ...{ title: odd, note: odd, by: odd, result: odd, amount: maybe(money) },
+      ...{ title: filled, note: filled, by: odd, result: odd, amount: maybe(money) },
       meter: maybe(fc.nat(1e8).map((hundredths) => hundredths / 100)),
     }),
     { maxLength: 4 },

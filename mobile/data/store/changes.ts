@@ -1,11 +1,14 @@
 // Putting the user's changes into the outbox, and taking refused ones back out.
-import { localDay } from "@restoration/core/dates/day";
-import { findProblem } from "@restoration/core/records/kind";
+import { localDay, type Day } from "@restoration/core/dates/day";
 import { kindNamed } from "@restoration/core/records/kinds";
 import type { Op, RuleContext } from "@restoration/core/records/ops";
 import type { FieldProblem } from "@restoration/core/records/problem";
-import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
+import { ACCOUNT_SCOPE, type Change } from "@restoration/core/sync/contract";
+import { applyOp } from "@restoration/core/sync/merge";
+import { opProblem } from "@restoration/core/sync/opProblem";
 import { newestOf, nextStamp } from "@restoration/core/sync/stamp";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import { readRecords } from "../queries/records";
 import { waitingIn, type OutboxItem } from "./outbox";
 import type { RecordStore, StoreState } from "./recordStore";
 
@@ -21,37 +24,54 @@ export function ruleContextOf({ options }: RecordStore): RuleContext {
 
 const nextPosition = (outbox: OutboxItem[]): number => (outbox.at(-1)?.position ?? 0) + 1;
 
-function check(op: Op, today: string): void {
-  const kind = kindNamed(op.kind);
-  const problem = kind && op.op !== "delete" && findProblem(kind, op.fields, op.op === "create", today);
-  if (problem) throw new InvalidChangeError(problem);
+async function check(sql: SqlDriver, changes: Change[], today: Day): Promise<void> {
+  const editedIds = changes
+    .flatMap(({ ops }) => ops)
+    .filter(({ op, kind }) => op === "edit" && kindNamed(kind)?.rules)
+    .map(({ id }) => id);
+  const edited = editedIds.length ? await readRecords(sql, editedIds) : [];
+  const records = new Map(edited.map((record) => [record.id, record]));
+  for (const { ops, stamp } of changes) {
+    for (const op of ops) {
+      const kind = kindNamed(op.kind);
+      const held = records.get(op.id);
+      const problem = kind && opProblem(kind, op, { held, stamp, today });
+      if (problem) throw new InvalidChangeError(problem);
+      const merged = applyOp(held, op, stamp);
+      if (merged) records.set(op.id, merged);
+    }
+  }
 }
 
 /** The outbox with each list of ops added as one change. */
-export function withChanges(
+export async function withChanges(
   store: RecordStore,
+  sql: SqlDriver,
   { outbox, memory }: StoreState,
   changes: Op[][],
-): OutboxItem[] {
+): Promise<OutboxItem[]> {
   const { now, newId } = store.options;
-  const today = localDay(now());
   const first = nextPosition(outbox);
   let stamp = newestOf([memory.newestSeen, ...waitingIn(outbox).map(({ change }) => change.stamp)]);
   const added = changes
     .filter((ops) => ops.length)
     .map((ops, index): OutboxItem => {
-      for (const op of ops) check(op, today);
       stamp = nextStamp(stamp, now() + memory.clockOffset, memory.device);
       const projectId = ops.find((op) => op.projectId)?.projectId;
       const scope = projectId && projectId in memory.cursors ? projectId : ACCOUNT_SCOPE;
       return { position: first + index, scope, change: { id: newId(), stamp, ops } };
     });
+  await check(
+    sql,
+    added.map(({ change }) => change),
+    localDay(now()),
+  );
   return outbox.concat(added);
 }
 
 /** Stores the changes together, and shows them at once. */
 export const commit = (store: RecordStore, changes: Op[][]): Promise<void> =>
-  store.transact((state) => ({ outbox: withChanges(store, state, changes) }));
+  store.transact(async (state, sql) => ({ outbox: await withChanges(store, sql, state, changes) }));
 
 /** The server remembers its refusal by the change's id, so a retry has new ids. It keeps its place in time. */
 export const retryRefused = (store: RecordStore, isChosen: (item: OutboxItem) => boolean): Promise<void> =>

@@ -87,7 +87,12 @@ function actionsOf(phone, random, witness, step, shared, isGuest) {
     [4, editAsset({ history: `words ${step}` })],
     [2, editAsset({ archived: random.chance(0.5) })],
     [3, onAsset((file, context) => markDone(context, random.pick(jobsOf(file))))],
-    [2, onAsset((file, context) => addEntry(context, file.asset.id, { type: "note", note: `note ${step}` }))],
+    [
+      2,
+      onAsset((file, context) =>
+        addEntry(context, file.asset.id, { type: "note", date: context.today, note: `note ${step}` }),
+      ),
+    ],
     [2, onAsset(({ entries }) => entries.slice(-1).map(({ record }) => remove(record)))],
     [1, onAsset(({ asset }) => (asset.id === shared.assetId ? [] : remove(asset.record)))],
     [2, onProject((_, { newId }) => create(taskKind, newId(), shared, { title: `task ${step}` }))],

@@ -23,7 +23,7 @@ test("a refused asset is parked with its later edits, survives a restart, and re
   const phone = await Phone.of(client);
   const [{ id }] = await phone.do(() => assetOps({ name: "Second" }, { templates: listFor("car") }));
   await editAsset(phone, id, { make: "Ford" });
-  await phone.do((context) => addEntry(context, id, { type: "note", note: "Kept" }));
+  await phone.do((context) => addEntry(context, id, { type: "note", date: "2020", note: "Kept" }));
   await phone.sync();
   await phone.restart();
   expect(refusedGroups(phone.outbox).map((items) => items.map(({ refusal }) => refusal.code))).toEqual([
@@ -79,7 +79,9 @@ test("a change that is too large is refused alone, and the queue goes on", async
   const phone = await Phone.of(await Client.verified(server, "professional"));
   const [{ id }] = await phone.do(() => assetOps({ name: "Small" }));
   await phone.do((context) =>
-    Array.from({ length: 90 }, () => addEntry(context, id, { type: "note", note: "x".repeat(100_000) })),
+    Array.from({ length: 90 }, () =>
+      addEntry(context, id, { type: "note", date: "2020", note: "x".repeat(100_000) }),
+    ),
   );
   await phone.do(() => assetOps({ name: "Large for the proxy", history: "x".repeat(50_000) }));
   await phone.do(() => assetOps({ name: "Last" }));

@@ -68,10 +68,7 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
 
   const currency =
     (type === "valuation" && newestValuation(file.entries)?.amount.currency) || defaultCurrency;
-  const draft = useDraft(
-    entryFormSchema(type, today, entry?.date === null),
-    entryFormText(entry ?? start, asset, currency),
-  );
+  const draft = useDraft(entryFormSchema(type, today, entry), entryFormText(entry ?? start, asset, currency));
   const attachments = useAssetFile(asset.id)?.attachments ?? [];
   const papers = useFormPapers(attachments.filter(({ holderId }) => holderId === entry?.id));
 

@@ -1,17 +1,24 @@
 // The text of a logbook entry's form, and how it becomes an entry.
 import { METER_UNITS, type Asset } from "@restoration/core/assets/asset";
 import type { Day } from "@restoration/core/dates/day";
-import { entryKind, HISTORY_EVENTS, type EntryFields, type EntryType } from "@restoration/core/logbook/entry";
-import { meterReading, requiredText, LONG_TEXT_LIMIT } from "@restoration/core/records/fields";
+import {
+  entryKind,
+  HISTORY_EVENTS,
+  type Entry,
+  type EntryFields,
+  type EntryType,
+} from "@restoration/core/logbook/entry";
+import { meterReading } from "@restoration/core/records/fields";
+import { brokenRules } from "@restoration/core/records/rules";
 import * as z from "zod";
 import { usualMeterUnit } from "../../utils/assetWords";
+import { withRules } from "../../utils/formRules";
 import {
   amountInput,
   amountText,
   dayText,
   looseDayInput,
   moneyOf,
-  notAfter,
   numberInput,
   numberText,
   required,
@@ -20,28 +27,28 @@ import {
 
 const { shape } = entryKind;
 
-export function entryFormSchema(type: EntryType, today: Day, mayBeUndated: boolean) {
-  const date = notAfter(looseDayInput, today);
-  const meter = numberInput(meterReading);
-  return z
-    .object({
-      date: mayBeUndated ? date : required(date),
-      title: textInput(type === "service" || type === "award" ? requiredText() : shape.title),
-      note: textInput(type === "note" ? requiredText(LONG_TEXT_LIMIT) : shape.note),
-      amount: type === "valuation" ? required(amountInput) : amountInput,
-      currency: z.string(),
-      by: textInput(shape.by),
-      meter: type === "reading" ? required(meter) : meter,
-      meterUnit: z.enum(METER_UNITS),
-      activityIds: shape.activityIds.unwrap(),
-      awardClass: textInput(shape.awardClass),
-      result: textInput(shape.result),
-      event: z.enum(HISTORY_EVENTS).nullable(),
-    })
-    .transform(({ amount, currency, meterUnit, ...fields }) => ({
-      fields: { ...fields, amount: moneyOf(amount, currency) },
-      meterUnit,
-    }));
+export function entryFormSchema(type: EntryType, today: Day, held?: Entry) {
+  const form = z.object({
+    // A valuation from a sheet may have no date, but an emptied field is a slip.
+    date: held?.date === null ? looseDayInput : required(looseDayInput),
+    title: textInput(shape.title),
+    note: textInput(shape.note),
+    amount: amountInput,
+    currency: z.string(),
+    by: textInput(shape.by),
+    meter: numberInput(meterReading),
+    meterUnit: z.enum(METER_UNITS),
+    activityIds: shape.activityIds.unwrap(),
+    awardClass: textInput(shape.awardClass),
+    result: textInput(shape.result),
+    event: z.enum(HISTORY_EVENTS).nullable(),
+  });
+  return withRules(form, ({ amount = null, currency = "", ...fields }) =>
+    brokenRules(entryKind, { ...fields, type, amount: moneyOf(amount, currency) }, today, held),
+  ).transform(({ amount, currency, meterUnit, ...fields }) => ({
+    fields: { ...fields, amount: moneyOf(amount, currency) },
+    meterUnit,
+  }));
 }
 
 type Schema = ReturnType<typeof entryFormSchema>;

@@ -2,9 +2,11 @@
 import { t } from "@lingui/core/macro";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Day } from "@restoration/core/dates/day";
+import { entryKind } from "@restoration/core/logbook/entry";
 import { markDone } from "@restoration/core/maintenance/activityChanges";
 import { chooseDue } from "@restoration/core/maintenance/dueChanges";
 import { jobsOf, type Job } from "@restoration/core/maintenance/job";
+import { findProblem } from "@restoration/core/records/kind";
 import { remove, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -18,13 +20,16 @@ import { withAssetFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { useChange } from "../../hooks/useWorkspace";
-import { looseDayInput, notAfter, required } from "../../utils/inputs";
+import { keeping, looseDayInput, required } from "../../utils/inputs";
+
+const lastDoneInput = (today: Day) =>
+  required(keeping(looseDayInput, (date) => findProblem(entryKind, { date }, false, today)));
 
 const schemaOn = (today: Day) =>
   z.object({
     answers: z.array(
       z.discriminatedUnion("answer", [
-        z.object({ answer: z.literal("date"), date: required(notAfter(looseDayInput, today)) }),
+        z.object({ answer: z.literal("date"), date: lastDoneInput(today) }),
         z.object({ answer: z.enum(["unsure", "today", "due", "drop"]), date: z.string() }),
       ]),
     ),

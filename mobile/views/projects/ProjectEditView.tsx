@@ -5,7 +5,7 @@ import { PROJECT_STATUSES, projectKind, type Project } from "@restoration/core/p
 import { addProject } from "@restoration/core/projects/projectChanges";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
 import { edit } from "@restoration/core/records/ops";
-import { failsAs } from "@restoration/core/records/problem";
+import { brokenRules } from "@restoration/core/records/rules";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { Row } from "../../components/Box";
@@ -22,28 +22,27 @@ import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useDraft } from "../../hooks/useDraft";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useRead } from "../../hooks/useRecords";
+import { useToday } from "../../hooks/useToday";
 import { useChange, useWorkspace } from "../../hooks/useWorkspace";
+import { withRules } from "../../utils/formRules";
 import { dayInput, dayText, idInput, textInput } from "../../utils/inputs";
 import { componentNames, projectStatusLabel } from "../../utils/projectWords";
 
-const schema = z
-  .object({
-    assetId: idInput,
-    name: textInput(projectKind.shape.name),
-    status: z.enum(PROJECT_STATUSES),
-    startDate: dayInput,
-    endDate: dayInput,
-    currency: z.string(),
-  })
-  .refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
-    ...failsAs("past_date"),
-    path: ["endDate"],
-  });
+const schema = z.object({
+  assetId: idInput,
+  name: textInput(projectKind.shape.name),
+  status: z.enum(PROJECT_STATUSES),
+  startDate: dayInput,
+  endDate: dayInput,
+  currency: z.string(),
+});
 type Values = z.output<typeof schema>;
 
 function useProjectDraft(assetId: string | null | undefined, project?: Project) {
   const currency = useDefaultCurrency();
-  return useDraft(schema, {
+  const today = useToday();
+  const ruled = withRules(schema, (fields) => brokenRules(projectKind, fields, today, project));
+  return useDraft(ruled, {
     assetId: assetId ?? "",
     name: project?.name ?? "",
     status: project?.status ?? "planning",

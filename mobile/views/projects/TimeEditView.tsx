@@ -1,9 +1,10 @@
 import { t } from "@lingui/core/macro";
 import type { Day } from "@restoration/core/dates/day";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
-import { MINUTES_IN_DAY, timeEntryKind } from "@restoration/core/projects/timeLog";
+import { MINUTES_IN_DAY, timeEntryKind, type TimeEntry } from "@restoration/core/projects/timeLog";
 import { remove, save } from "@restoration/core/records/ops";
 import { failsAs } from "@restoration/core/records/problem";
+import { brokenRules } from "@restoration/core/records/rules";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { Row } from "../../components/Box";
@@ -16,26 +17,20 @@ import { Gone, withProjectFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { useChange } from "../../hooks/useWorkspace";
-import {
-  dayInput,
-  dayText,
-  notAfter,
-  numberInput,
-  numberText,
-  required,
-  textInput,
-} from "../../utils/inputs";
+import { withRules } from "../../utils/formRules";
+import { dayInput, dayText, numberInput, numberText, required, textInput } from "../../utils/inputs";
 import { useProjectNames } from "./useProjectNames";
 
-const schemaUpTo = (latest: Day) =>
-  z
-    .object({
-      date: required(notAfter(dayInput, latest)),
-      hours: numberInput(z.number()),
-      minutes: numberInput(z.int()),
-      taskId: z.string().nullable(),
-      note: textInput(timeEntryKind.shape.note),
-    })
+const form = z.object({
+  date: required(dayInput),
+  hours: numberInput(z.number()),
+  minutes: numberInput(z.int()),
+  taskId: z.string().nullable(),
+  note: textInput(timeEntryKind.shape.note),
+});
+
+const schemaOn = (today: Day, held?: TimeEntry) =>
+  withRules(form, ({ date }) => brokenRules(timeEntryKind, { date }, today, held))
     .transform(({ hours, minutes, ...rest }) => ({
       ...rest,
       minutes: Math.round((hours ?? 0) * 60) + (minutes ?? 0),
@@ -56,8 +51,7 @@ function TimeEdit({
   const today = useToday();
   const { personOf, mayChange } = useProjectNames(file);
   const entry = file.time.find(({ id }) => id === entryId);
-  // Someone in a later time zone may have logged it on what is still tomorrow here.
-  const draft = useDraft(schemaUpTo(entry && entry.date > today ? entry.date : today), {
+  const draft = useDraft(schemaOn(today, entry), {
     date: dayText(entry?.date ?? date ?? today),
     hours: numberText(entry && Math.floor(entry.minutes / 60)),
     minutes: numberText(entry && entry.minutes % 60),

@@ -1,0 +1,27 @@
+// The one check of an op's values, run by a phone before it queues the op and by the server before it takes it.
+import type { Day } from "../dates/day";
+import { shapeProblem, type Kind } from "../records/kind";
+import type { Op } from "../records/ops";
+import type { FieldProblem } from "../records/problem";
+import type { StoredRecord } from "../records/record";
+import { brokenRules } from "../records/rules";
+import { applyOp } from "./merge";
+import type { Stamp } from "./stamp";
+
+interface Occasion {
+  /** The record before the op, if there is one. */
+  held: StoredRecord | undefined;
+  stamp: Stamp;
+  today: Day;
+}
+
+export function opProblem(kind: Kind, op: Op, { held, stamp, today }: Occasion): FieldProblem | null {
+  if (op.op === "delete") return null;
+  const problem = shapeProblem(kind, op.fields, op.op === "create" && !held);
+  // What is offered to a restored server was accepted once, perhaps before there was a rule against it.
+  const isOffer = op.op === "create" && !!op.created;
+  if (problem || isOffer) return problem;
+  const merged = applyOp(held, op, stamp);
+  if (!merged) return null;
+  return brokenRules(kind, merged.fields, today, held?.fields)[0] ?? null;
+}
