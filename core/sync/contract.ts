@@ -6,6 +6,17 @@ import { problem } from "../records/problem";
 import { storedRecord } from "../records/record";
 import { stamp } from "./stamp";
 
+/** Raised whenever an older app or server would misread the records. Both sides must have the same. */
+export const SYNC_FORMAT = 3;
+
+/** The number travels as the request's media type, which a server of any other format refuses unread. */
+export const syncMediaType = (format = SYNC_FORMAT): string =>
+  `application/vnd.restoration-tracker.v${format}+json`;
+
+/** Zero if it names none, as before format 3. */
+export const syncFormatOf = (mediaType = ""): number =>
+  Number(/^application\/vnd\.restoration-tracker\.v(\d+)\+json/i.exec(mediaType)?.[1] ?? 0);
+
 /** The user's own records. Every other scope is the id of a project that is shared with them. */
 export const ACCOUNT_SCOPE = "account";
 

@@ -22,6 +22,8 @@ export function codeWords(code: string): string | undefined {
     disk_full: t`The server's disk is full. Your work is safe on this phone.`,
     database_unavailable: t`The server cannot reach its database. Your work is safe on this phone.`,
     server_error: t`Something went wrong on the server. Try again shortly.`,
+    app_outdated: t`Update this app to sync again. Your work is safe on this phone.`,
+    server_outdated: t`The server needs an update before this app can sync. Your work is safe on this phone.`,
     simulated_purchase: t`This server takes no simulated purchases.`,
     store_unavailable: t`The store cannot confirm the purchase just now. Try Restore purchases later.`,
     purchase_unknown: t`The store knows no such purchase. Nothing has changed.`,

@@ -4,24 +4,45 @@ import {
   pullRequest,
   pushReply,
   pushRequest,
+  SYNC_FORMAT,
+  syncFormatOf,
+  syncMediaType,
 } from "@restoration/core/sync/contract";
+import type { FastifyRequest } from "fastify";
 import { verified } from "../accounts/sessions";
 import type { Api } from "../http/api";
+import { ApiError } from "../http/errors";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { pull } from "./pull";
 import { push } from "./push";
 
+// Version 0.2.0 shows this after its own guess that the phone's storage may be full.
+const UPDATE_THE_APP =
+  "Storage is not the cause. Update this app to sync again. Your work is safe on this phone.";
+
+async function requireSameFormat({ headers }: FastifyRequest): Promise<void> {
+  const format = syncFormatOf(headers["content-type"]);
+  if (format < SYNC_FORMAT) throw new ApiError(426, "app_outdated", UPDATE_THE_APP);
+  if (format > SYNC_FORMAT) throw new ApiError(415, "server_outdated", "The server needs an update.");
+}
+
 export function addSyncRoutes(api: Api, services: Services): void {
   const { epoch } = services;
-  const onRequest = verified(services);
+  const onRequest = [verified(services), requireSameFormat];
+  const consumes = [syncMediaType()];
+  api.addContentTypeParser(consumes, { parseAs: "string" }, api.getDefaultJsonParser("error", "error"));
   // A phone from before a restore is told only the new epoch. It offers its records again, and then comes back.
   const isStale = (request: { epoch: string | null }): boolean =>
     request.epoch !== null && request.epoch !== epoch;
 
   api.post(
     "/sync/push",
-    { onRequest, bodyLimit: BYTES_PER_PUSH, schema: { body: pushRequest, response: { 200: pushReply } } },
+    {
+      onRequest,
+      bodyLimit: BYTES_PER_PUSH,
+      schema: { consumes, body: pushRequest, response: { 200: pushReply } },
+    },
     async ({ user, body }) => {
       const result = isStale(body) ? { outcomes: [], records: [] } : await push(services, user.id, body);
       return { epoch, now: services.now(), ...result };
@@ -30,7 +51,7 @@ export function addSyncRoutes(api: Api, services: Services): void {
 
   api.post(
     "/sync/pull",
-    { onRequest, schema: { body: pullRequest, response: { 200: pullReply } } },
+    { onRequest, schema: { consumes, body: pullRequest, response: { 200: pullReply } } },
     async ({ user, body }) => {
       const page = isStale(body) ? { scopes: [], more: true } : await pull(services.db, user.id, body);
       const subscription = await subscriptionOf(services, user.id);

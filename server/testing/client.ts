@@ -1,4 +1,5 @@
 // A plain HTTP client for one account, with no phone behind it.
+import { syncMediaType } from "@restoration/core/sync/contract";
 import { nextStamp } from "@restoration/core/sync/stamp";
 import { randomUUID } from "node:crypto";
 
@@ -24,7 +25,7 @@ export class Client {
   async call(path, body?) {
     const post = {
       method: "POST",
-      headers: { "content-type": "application/json" },
+      headers: { "content-type": path.startsWith("/sync/") ? syncMediaType() : "application/json" },
       body: JSON.stringify(body),
     };
     const response = await this.request(path, body === undefined ? {} : post);

@@ -3,7 +3,13 @@ import type { Account, Credentials, ResetRequest } from "@restoration/core/accou
 import type { Complaint, Vehicle } from "@restoration/core/complaints/contract";
 import type { Receipt } from "@restoration/core/plans/entitlement";
 import type { Subscription } from "@restoration/core/plans/plan";
-import type { PullReply, PullRequest, PushReply, PushRequest } from "@restoration/core/sync/contract";
+import {
+  syncMediaType,
+  type PullReply,
+  type PullRequest,
+  type PushReply,
+  type PushRequest,
+} from "@restoration/core/sync/contract";
 import axios, { type AxiosError, type AxiosRequestConfig } from "axios";
 import type { FileSize, UploadPart } from "../files/localFiles";
 
@@ -59,6 +65,14 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
   const post = <Reply = unknown>(url: string, data: unknown = {}): Promise<Reply> =>
     call({ method: "post", url, data });
 
+  const sync = <Reply>(url: string, data: unknown): Promise<Reply> =>
+    call<Reply>({ method: "post", url, data, headers: { "Content-Type": syncMediaType() } }).catch(
+      (failure: ApiFailure) => {
+        // A server from before formats had numbers says only that it does not know the media type.
+        throw failure.status === 415 ? new ApiFailure("server_outdated", failure.status) : failure;
+      },
+    );
+
   return {
     signUp: (credentials: Credentials) => post<{ token: string }>("/auth/sign-up", credentials),
     signIn: (credentials: Credentials) => post<{ token: string }>("/auth/sign-in", credentials),
@@ -68,8 +82,8 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
     reset: (request: ResetRequest) => post<{ token: string }>("/auth/reset", request),
     signOut: () => call({ method: "post", url: "/auth/sign-out", data: {}, timeout: 3000 }),
     me: () => call<Account>({ url: "/me" }, 1),
-    push: (request: PushRequest) => post<PushReply>("/sync/push", request),
-    pull: (request: PullRequest) => post<PullReply>("/sync/pull", request),
+    push: (request: PushRequest) => sync<PushReply>("/sync/push", request),
+    pull: (request: PullRequest) => sync<PullReply>("/sync/pull", request),
     invite: (projectId: string, email: string) => post(`/projects/${projectId}/invite`, { email }),
     removeMember: (memberId: string) => post(`/members/${memberId}/remove`),
     deleteAccount: (password: string) => post("/account/delete", { password }),
