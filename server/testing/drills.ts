@@ -14,7 +14,7 @@ export async function killDrill(kills, random) {
   const client = await Client.verified(await startServerProcess(env), "professional");
   const [sent, acknowledged, uploaded] = [[], new Set(), new Set()];
 
-  const write = async () => {
+  const write = async (onStored) => {
     for (;;) {
       const ops = assetOps({}, { templates: listFor("car") });
       const paper = opOf("attachment", ops[0], {
@@ -26,11 +26,16 @@ export async function killDrill(kills, random) {
       sent.push(change);
       if ((await client.try(change)) === "accepted") acknowledged.add(change);
       if ((await client.upload(paper.id, photo)).storageKey) uploaded.add(paper.id);
+      onStored();
     }
   };
   for (let kill = 0; kill < kills; kill++) {
-    const writers = Promise.allSettled([0, 1, 2, 3].map(write));
-    await sleep(100 + random.below(300));
+    let writers;
+    // However slow the machine, each kill comes after some work was acknowledged.
+    await new Promise((onStored) => {
+      writers = Promise.allSettled([0, 1, 2, 3].map(() => write(onStored))).then(onStored);
+    });
+    await sleep(random.below(300));
     await client.server.stop("SIGKILL");
     await writers;
     client.server = await startServerProcess(env);
