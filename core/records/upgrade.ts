@@ -1,82 +1,61 @@
-// Brings records and unsent ops of formats 1 and 2 to today's. The phone's and the server's migrations both run it.
-import { addDays, dayFromNumber, type Day } from "../dates/day";
+// Brings records and unsent ops of formats 1 and 2 to format 3. The phone's and the server's migrations both run it.
 import { entryKind, type Entry } from "../logbook/entry";
 import { compareEntries } from "../logbook/timeline";
-import type { SetDue } from "../maintenance/activity";
-import { doneOn, endsDateSetOn } from "../maintenance/dueDate";
-import { defaultLead } from "../maintenance/notice";
-import { dueAfterWork, turnAfter, type Schedule } from "../maintenance/schedule";
-import { timeOf } from "../sync/stamp";
+import { defaultLead, longestLead } from "../maintenance/notice";
+import type { Schedule } from "../maintenance/schedule";
 import { itemsOf } from "./kind";
 import type { Op } from "./ops";
-import { addressOf, stampOf, type FieldValues, type StoredRecord } from "./record";
+import { addressOf, type FieldValues, type StoredRecord } from "./record";
+import { upgradeSetDue } from "./upgradeSetDue";
 
-type OldEntry = Entry & { activityId?: string | null };
-/** `after` was the day of the last completion known when the date was set. */
-type OldSetDue = SetDue & { after?: Day };
+/** No other kind changes, or is needed as a neighbour. */
+export const UPGRADED_KINDS = ["asset", "activity", "entry", "listItem"];
 
 const RENAMED: Record<string, string> = { "entry.activityId": "activityIds" };
 const DROPPED = ["asset.firstDatesAsked"];
-
-/** A form's own date, and a confirmed estimate, were both stored as chosen. */
-function wasProposed(activity: StoredRecord, schedule: Schedule, { date, on, after }: OldSetDue): boolean {
-  if ("every" in schedule && date === turnAfter(schedule, after ?? on)) return true;
-  if (after || !activity.stamps.setDue || activity.stamps.schedule) return false;
-  // The zone in which it was seeded is not known.
-  const seededOn = dayFromNumber(Math.floor(timeOf(activity.created) / 86_400_000));
-  return [-1, 0, 1].some((days) => date === turnAfter(schedule, addDays(seededOn, days)));
-}
-
-function upgradeSetDue(activity: StoredRecord, entries: OldEntry[]): SetDue {
-  const old = activity.fields.setDue as OldSetDue;
-  const schedule = activity.fields.schedule as Schedule | undefined;
-  const { after = "", ...setDue } = old;
-  if (!schedule || setDue.reason === "estimated") return setDue;
-
-  const completions = entries.filter(({ activityId }) => activityId === activity.id);
-  const wasLoggedSince = (entry: Entry): boolean =>
-    doneOn(entry) > after || (doneOn(entry) === after && entry.record.created > stampOf(activity, "setDue"));
-  // Backdated work that gave a later date had replaced the owner's, and must not be seen to fall due again.
-  const dueSince = dueAfterWork(schedule, setDue.date, completions.filter(wasLoggedSince).map(doneOn));
-  const hasEnded = completions.some((entry) => wasLoggedSince(entry) && doneOn(entry) >= setDue.on);
-  const wasReplaced = !hasEnded && !!dueSince && dueSince > setDue.date;
-  if (wasReplaced || (setDue.reason === "chosen" && wasProposed(activity, schedule, old))) {
-    return { ...setDue, reason: "proposed" };
-  }
-
-  const logged = completions.filter(
-    (entry) => !wasLoggedSince(entry) && endsDateSetOn(schedule, setDue.on, entry),
-  );
-  return logged.length ? { ...setDue, alreadyLogged: logged.map(({ id }) => id) } : setDue;
-}
+const STANDARD_NOTICES = [7, 30];
 
 /** The notice that suited the interval was stored as if the owner had set it, and stayed when the interval changed. */
-function upgradeNotice({ fields, stamps }: StoredRecord): unknown {
-  const { schedule, notifyDaysBefore } = fields as { schedule?: Schedule; notifyDaysBefore: number };
-  const suitsInterval = !!schedule && notifyDaysBefore === defaultLead(schedule);
-  const suitedFirstInterval =
-    !!stamps.schedule && !stamps.notifyDaysBefore && [7, 30].includes(notifyDaysBefore);
-  return suitsInterval || suitedFirstInterval ? null : notifyDaysBefore;
+function upgradeNotice({ fields, stamps }: StoredRecord): number | null {
+  const { schedule, notifyDaysBefore: notice } = fields as { schedule?: Schedule; notifyDaysBefore: number };
+  if (!schedule) return notice;
+  if (notice === defaultLead(schedule) || notice > longestLead(schedule)) return null;
+  // Only a standard job is known not to have had its notice typed when it was added.
+  const wasSeeded = !!fields.standardKey && !stamps.notifyDaysBefore && STANDARD_NOTICES.includes(notice);
+  return wasSeeded && stamps.schedule ? null : notice;
 }
 
-function upgradeValue(record: StoredRecord, field: string, entries: OldEntry[]): unknown {
+/** An edit put the newest rating here, which the logbook has too. The first is known only from its entry. */
+function upgradeCondition({ fields, stamps }: StoredRecord, entries: Entry[]): unknown {
+  if (!stamps.condition) return fields.condition;
+  return entries.find(({ type }) => type === "condition")?.conditionBefore ?? fields.condition;
+}
+
+function upgradeValue(record: StoredRecord, field: string, entries: Entry[]): unknown {
   const value = record.fields[field];
   switch (`${record.kind}.${field}`) {
     case "entry.activityId":
       return value ? [value] : [];
     case "activity.setDue":
-      return upgradeSetDue(record, entries);
+      return upgradeSetDue(
+        record,
+        entries.filter((entry) => entry.record.fields.activityId === record.id),
+      );
     case "activity.notifyDaysBefore":
     case "listItem.notifyDaysBefore":
       return upgradeNotice(record);
-    case "asset.condition": {
-      // It held the newest rating, which the logbook has too.
-      const ratings = entries.filter(({ type }) => type === "condition");
-      return ratings[0]?.conditionBefore ?? value;
-    }
+    case "asset.condition":
+      return upgradeCondition(record, entries);
     default:
       return value;
   }
+}
+
+/** Two copies of such a record may come out differently, where one side has entries that the other lacks. */
+export function dependsOnNeighbours({ kind, fields, stamps }: StoredRecord): boolean {
+  if (kind === "asset") return !!stamps.condition;
+  if (kind !== "activity") return false;
+  return !!stamps.schedule || (fields.setDue as { reason: string }).reason !== "estimated";
 }
 
 function withNewNames<T>(kind: string, fields: string[], valueOf: (field: string) => T): Record<string, T> {
@@ -84,33 +63,43 @@ function withNewNames<T>(kind: string, fields: string[], valueOf: (field: string
   return Object.fromEntries(kept.map((field) => [RENAMED[`${kind}.${field}`] ?? field, valueOf(field)]));
 }
 
+const upgradeStamps = (kind: string, stamps: StoredRecord["stamps"]): StoredRecord["stamps"] =>
+  withNewNames(kind, Object.keys(stamps), (field) => stamps[field] ?? "");
+
 export interface Upgrader {
-  record(record: StoredRecord): StoredRecord;
-  op(op: Op): Op;
+  record: (record: StoredRecord) => StoredRecord;
+  op: (op: Op) => Op;
 }
 
 /** `neighbours` are all the live records of one asset, or of the account itself, as they were stored. */
 export function upgraderAmong(neighbours: StoredRecord[]): Upgrader {
   const entries = itemsOf(entryKind, neighbours).sort(compareEntries);
   const byId = new Map(neighbours.map((record) => [record.id, record]));
-  const fieldsOf = (record: StoredRecord, fields: FieldValues): FieldValues =>
-    withNewNames(record.kind, Object.keys(fields), (field) => upgradeValue(record, field, entries));
-  const stampsOf = (kind: string, stamps: StoredRecord["stamps"]): StoredRecord["stamps"] =>
-    withNewNames(kind, Object.keys(stamps), (field) => stamps[field] ?? "");
+  const fieldsOf = (record: StoredRecord, names: string[]): FieldValues =>
+    withNewNames(record.kind, names, (field) => upgradeValue(record, field, entries));
+
+  function opFields(op: Op & { op: "create" | "edit" }): FieldValues {
+    const isAsset = op.kind === "asset";
+    // An edit's new condition is in the entry that the same change adds.
+    const isLogged = (name: string): boolean => isAsset && op.op === "edit" && name === "condition";
+    const names = Object.keys(op.fields).filter((name) => !isLogged(name));
+    const stamps = (op.op === "create" && op.stamps) || {};
+    const alone = { ...addressOf(op), fields: {}, created: "", stamps };
+    const target = isAsset ? alone : (byId.get(op.id) ?? alone);
+    return fieldsOf({ ...target, fields: { ...target.fields, ...op.fields } }, names);
+  }
 
   return {
     record: (record) => ({
       ...record,
-      fields: fieldsOf(record, record.fields),
-      stamps: stampsOf(record.kind, record.stamps),
+      fields: fieldsOf(record, Object.keys(record.fields)),
+      stamps: upgradeStamps(record.kind, record.stamps),
     }),
     op(op) {
       if (op.op === "delete") return op;
-      const target = byId.get(op.id) ?? { ...addressOf(op), fields: {}, created: "", stamps: {} };
-      const fields = fieldsOf({ ...target, fields: { ...target.fields, ...op.fields } }, op.fields);
       return op.op === "create" && op.stamps
-        ? { ...op, fields, stamps: stampsOf(op.kind, op.stamps) }
-        : { ...op, fields };
+        ? { ...op, fields: opFields(op), stamps: upgradeStamps(op.kind, op.stamps) }
+        : { ...op, fields: opFields(op) };
     },
   };
 }

@@ -44,9 +44,11 @@ export class Workspace {
   readonly sync: Repeater;
   readonly transfers: Repeater;
   readonly reminders: Repeater;
+  private readonly rebuild: Repeater;
   private failures = 0;
   private mayHaveStaleFiles = true;
   private isBusy = false;
+  private isClosing = false;
 
   constructor(readonly options: WorkspaceOptions) {
     const { store, api, files, onError } = options;
@@ -55,6 +57,7 @@ export class Workspace {
     this.sync = new Repeater(() => this.syncOnce(), onError);
     this.transfers = new Repeater(() => this.transferFiles(), onError);
     this.reminders = new Repeater(() => this.planReminders(), onError);
+    this.rebuild = new Repeater(() => store.rebuildSummaries(() => this.isClosing), onError);
   }
 
   start(): void {
@@ -62,6 +65,7 @@ export class Workspace {
       this.mayHaveStaleFiles ||= hasDeletions;
       if (!this.isBusy) this.followUp();
     });
+    void this.rebuild.run();
     this.cabinet.refreshUploads().catch(this.options.onError);
     if (this.store.state.getState().memory.isFilled) this.sync.runIn(SYNC_DELAY_MS);
     else void this.sync.run();
@@ -102,6 +106,7 @@ export class Workspace {
 
   /** A request that is still under way is not waited for; its reply finds the database closed. */
   async close(): Promise<void> {
+    this.isClosing = true;
     void this.sync.stop();
     void this.transfers.stop();
     await this.reminders.stop();
@@ -147,6 +152,9 @@ export class Workspace {
   private async planReminders(): Promise<void> {
     const { scheduler, wordNotice } = this.options;
     await this.store.opened;
+    // If the rebuild fails, the jobs are still all there, and old reminders are better than none.
+    await this.rebuild.run();
+    if (this.isClosing) return;
     this.reminderStatus.setState(await reconcileReminders(this.store, scheduler, wordNotice), true);
   }
 }

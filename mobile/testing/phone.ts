@@ -91,3 +91,12 @@ export async function exportOf({ store, cabinet }) {
   const missing = await exportEverything({ store, cabinet, open, onProgress: () => undefined });
   return { missing, zip: unzipSync(Buffer.concat(chunks)) };
 }
+
+/** Every row that the phone derives from its records, by table. */
+export async function summariesIn(sql) {
+  const rows = {};
+  for (const table of ["cards", "jobs", "search", "project_cards"]) {
+    rows[table] = await sql.all(`select * from ${table} order by 1`, []);
+  }
+  return rows;
+}

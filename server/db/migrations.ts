@@ -1,10 +1,17 @@
 // Numbered migrations. A released one is never edited: a change to the tables is a new entry.
 import { sql, type Migration } from "kysely";
+import { upgradeRecords } from "./upgradeRecords";
 
 const OWNED_BY_USER = "text not null references users (id) on delete cascade";
 
-const STATEMENTS: Record<string, string[]> = {
-  "001": [
+const running = (statements: string[]): Migration => ({
+  up: async (db) => {
+    for (const statement of statements) await sql.raw(statement).execute(db);
+  },
+});
+
+export const MIGRATIONS: Record<string, Migration> = {
+  "001": running([
     `create table meta (key text primary key, value text not null)`,
     `create table users (
       id text primary key, email text not null unique, password_hash text not null,
@@ -31,8 +38,8 @@ const STATEMENTS: Record<string, string[]> = {
     `create index records_by_quota on records (owner_id, quota) where quota is not null`,
     `create table outcomes (
       user_id ${OWNED_BY_USER}, change_id text not null, refusal text, primary key (user_id, change_id))`,
-  ],
-  "002": [
+  ]),
+  "002": running([
     `create table memberships (
       id text primary key, project_id text not null, owner_id ${OWNED_BY_USER},
       email text not null, user_id text, state text not null, unique (project_id, email))`,
@@ -41,16 +48,6 @@ const STATEMENTS: Record<string, string[]> = {
     `create index memberships_by_owner on memberships (owner_id)`,
     `create table departures (id text primary key, email text not null)`,
     `create table complaints (key text primary key, expires_at bigint not null, body text not null)`,
-  ],
-};
-
-export const MIGRATIONS: Record<string, Migration> = Object.fromEntries(
-  Object.entries(STATEMENTS).map(([name, statements]): [string, Migration] => [
-    name,
-    {
-      up: async (db) => {
-        for (const statement of statements) await sql.raw(statement).execute(db);
-      },
-    },
   ]),
-);
+  "003": { up: upgradeRecords },
+};

@@ -1,8 +1,11 @@
 // Numbered migrations of the phone's database. A released one is never edited: a change is a new entry.
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { inTransaction } from "./sql";
+import { upgradeRecords } from "./upgradeRecords";
 
-const MIGRATIONS = [
+type Migration = string | ((sql: SqlDriver, newId: () => string) => Promise<void>);
+
+const MIGRATIONS: Migration[] = [
   `create table meta (key text primary key, value text not null);
    create table records (
      id text primary key, kind text not null, scope text not null, asset_id text, project_id text,
@@ -30,24 +33,31 @@ const MIGRATIONS = [
    create index projects on records (live) where kind = 'project';
    create index albums on records (project_id, asset_id) where kind in ('attachment', 'photoLink');`,
 
-  `alter table jobs add column date_reason text;
-   alter table jobs add column deadline integer not null default 0;
-   drop index jobs_by_date;
-   create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id, date_reason);
-   create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;`,
+  async (sql, newId) => {
+    await sql.exec(
+      `alter table jobs add column date_reason text;
+       alter table jobs add column deadline integer not null default 0;
+       drop index jobs_by_date;
+       create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id, date_reason);
+       create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;`,
+    );
+    await upgradeRecords(sql, newId);
+  },
 ];
 
 /** The database was written by a later version of the app. */
 export class NewerDatabaseError extends Error {}
 
-/** `refill` works out, in the same transaction, what new tables derive from the records that are already there. */
-export async function migrate(sql: SqlDriver, refill: (sql: SqlDriver) => Promise<void>): Promise<void> {
+/** What lists derive from the records is not migrated: it is rebuilt afterwards, in rebuild.ts. */
+export async function migrate(sql: SqlDriver, newId: () => string): Promise<void> {
   const [row] = await sql.all<{ user_version: number }>("pragma user_version", []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   if (version === MIGRATIONS.length) return;
   await inTransaction(sql, async () => {
-    await sql.exec(`${MIGRATIONS.slice(version).join("\n")} pragma user_version = ${MIGRATIONS.length}`);
-    if (version) await refill(sql);
+    for (const migration of MIGRATIONS.slice(version)) {
+      await (typeof migration === "string" ? sql.exec(migration) : migration(sql, newId));
+    }
+    await sql.exec(`pragma user_version = ${MIGRATIONS.length}`);
   });
 }

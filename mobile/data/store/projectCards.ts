@@ -4,7 +4,6 @@ import type { Project } from "@restoration/core/projects/project";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
 import { totalHours } from "@restoration/core/projects/timeLog";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { readProjectFile } from "../queries/projects";
 import { deleteRows, replaceRows } from "./sql";
 
 export interface ProjectCard extends Pick<Project, "id" | "name" | "status" | "currency">, Figures {
@@ -38,14 +37,4 @@ export async function writeProjectCards(
       file ? [{ id, asset_id: file.project.record.assetId, body: JSON.stringify(cardOf(file)) }] : [],
     ),
   );
-}
-
-/** A version that knew no projects has still synced and kept their records. */
-export async function fillProjectCards(sql: SqlDriver): Promise<void> {
-  for (const { id } of await sql.all<{ id: string }>(
-    "select id from records where kind = 'project' and live",
-    [],
-  )) {
-    await writeProjectCards(sql, new Map([[id, await readProjectFile(sql, id)]]));
-  }
 }

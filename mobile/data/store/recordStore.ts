@@ -6,7 +6,7 @@ import type { SqlDriver } from "../../services/database/sqlDriver";
 import { accountRecordsOf, readAccountRecords, type AccountRecords } from "../queries/account";
 import { migrate } from "./migrations";
 import type { OutboxItem } from "./outbox";
-import { fillProjectCards } from "./projectCards";
+import { markRebuilt, readNextBatch, rebuildBatch } from "./rebuild";
 import { rewriteRows, type Changed, type Touch } from "./rows";
 import { deleteRows, inTransaction, readMeta, replaceRows, selectJson, writeMeta } from "./sql";
 import type { LabelsOf } from "./summaries";
@@ -56,6 +56,14 @@ const NEW_MEMORY: SyncMemory = {
   isFilled: false,
 };
 
+const ONLY_LISTS: Changed = {
+  assets: new Map(),
+  projects: new Map(),
+  hasAccountRecords: false,
+  hasDeletions: false,
+};
+const BATCHES_PER_REDRAW = 25;
+
 export class RecordStore {
   /** Empty until `opened`. */
   readonly state = createStore<StoreState>(() => ({
@@ -66,6 +74,7 @@ export class RecordStore {
   readonly opened: Promise<void>;
   private queue: Promise<unknown>;
   private readonly listeners = new Set<(changed: Changed) => void>();
+  private hasStaleSummaries = false;
 
   /** It can be used at once, so that the first screen is drawn while the database opens. */
   constructor(readonly options: StoreOptions) {
@@ -92,8 +101,19 @@ export class RecordStore {
         return { after, changed };
       });
       this.state.setState(after);
-      if (changed) for (const listener of this.listeners) listener(changed);
+      if (changed) this.announce(changed);
     });
+  }
+
+  /** Brings the lists up to today's rules, if other rules made them. Taps, reads and edits come between batches. */
+  async rebuildSummaries(isStopped = (): boolean => false): Promise<void> {
+    await this.opened;
+    const { labelsOf } = this.options;
+    for (let batches = 1; this.hasStaleSummaries && !isStopped(); batches++) {
+      this.hasStaleSummaries = await this.use((sql) => inTransaction(sql, () => rebuildBatch(sql, labelsOf)));
+      if (!this.hasStaleSummaries || batches % BATCHES_PER_REDRAW === 0) this.announce(ONLY_LISTS);
+      await new Promise((resume) => setTimeout(resume));
+    }
   }
 
   onChange(listener: (changed: Changed) => void): () => void {
@@ -106,16 +126,27 @@ export class RecordStore {
     return this.use((sql) => sql.close());
   }
 
+  private announce(changed: Changed): void {
+    for (const listener of this.listeners) listener(changed);
+  }
+
   private async open(): Promise<void> {
     const { sql, newId } = this.options;
-    await migrate(sql, fillProjectCards);
-    const [outbox, memory, account] = await Promise.all([
+    await migrate(sql, newId);
+    const [outbox, memory, account, staleBatch] = await Promise.all([
       selectJson<OutboxItem>(sql, "select item as json from outbox order by position"),
       readMeta<SyncMemory>(sql, "sync"),
       readAccountRecords(sql),
+      readNextBatch(sql),
     ]);
     const started = memory ?? { ...NEW_MEMORY, device: newId().slice(0, 8) };
-    if (!memory) await writeMeta(sql, "sync", started);
+    if (!memory) {
+      await inTransaction(sql, async () => {
+        await writeMeta(sql, "sync", started);
+        await markRebuilt(sql);
+      });
+    }
+    this.hasStaleSummaries = !!memory && !!staleBatch;
     this.state.setState({ outbox, memory: started, account });
   }
 
