@@ -1,3 +1,4 @@
+import { writeFile } from "node:fs/promises";
 import sharp from "sharp";
 import { expect, test } from "./support/app";
 import { jpeg, PDF } from "../server/testing/sampleFiles";
@@ -30,12 +31,14 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
     "Agreed value": "65000",
     Premium: "640",
   });
-  await app.sees("Chassis number", "Jan 16, 2027 · in 10 days");
+  await app.sees("Chassis number", "Not rated", "Jan 16, 2027 · in 10 days");
   await app.open("Title number");
   expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe("00481920");
   await app.tap("Edit");
   await app.pick("2 Excellent");
-  await app.save({ Valuation: "78500" });
+  await app.fill({ Valuation: "78500" });
+  await app.tap("Save");
+  await app.tap("Add a new valuation");
   await app.sees("$78,500", "The valuation is $13,500 above the agreed value");
   await expect(app.role("img", "Chart of 2 valuations")).toBeVisible();
   await app.tap("Add a fact");
@@ -46,11 +49,15 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
   await app.open("Logbook");
   await log(app, "History", { "Who or where": "From the second owner", Date: "1998", Price: "9000" }, [
     "Bought",
-    "Year only",
   ]);
   await log(app, "Service", { "Work done": "New suspension spheres", Cost: "640.50" });
   await log(app, "Valuation", { Amount: "20000", Date: "03/2010", Source: "Price guide" }, ["Month only"]);
-  await app.sees("Bought · From the second owner", "March 2010", "Valued at $60,000", "was 3 Good");
+  await app.sees(
+    "Bought · From the second owner",
+    "March 2010",
+    "Valued at $60,000",
+    "Condition 2 Excellent",
+  );
   await app.pick("Value");
   await app.lacks("New suspension spheres");
   await app.tap("Back");
@@ -201,8 +208,11 @@ test("a file over the limit, a renamed non-image and a truncated JPEG each get t
   await app.signIn(owner);
   await app.open("Mustang");
   const photo = await jpeg().toBuffer();
+  // By path, since handing the browser so large a buffer is slow.
+  const bigFile = test.info().outputPath("big.pdf");
+  await writeFile(bigFile, Buffer.concat([PDF, Buffer.alloc(25 * 1024 * 1024)]));
   const files = {
-    "larger than 25 MB": fileOf("big.pdf", Buffer.concat([PDF, Buffer.alloc(25 * 1024 * 1024)])),
+    "larger than 25 MB": bigFile,
     "not a photo or a PDF": fileOf("notes.jpg", Buffer.from("These are only words.")),
     "damaged or was cut short": fileOf("half.jpg", photo.subarray(0, photo.length / 2)),
   };

@@ -58,3 +58,20 @@ test("an old event may have only a year or a month", () => {
     ["1938", "6/1938", "1/6/2027", "2027-01-06", "1/6/27"].map((text) => parseTypedDay(text, US.order)),
   ).toEqual(["1938", "1938-06", "2027-01-06", "2027-01-06", null]);
 });
+
+test.each([
+  ["6/30/27", US, 2057, "2027-06-30"],
+  ["6/30/38", US, 2057, "2038-06-30"],
+  ["6/30/38", US, 2027, "1938-06-30"],
+  ["5/1/65", US, 2027, "1965-05-01"],
+  ["1/6/27", US, 2027, "2027-01-06"],
+  ["2/29/00", US, 2027, "2000-02-29"],
+  ["30.6.27", GERMAN, 2057, "2027-06-30"],
+  ["27/6/30", JAPANESE, 2057, "2027-06-30"],
+  ["6/30/202", US, 2057, null],
+  ["6/30/2", US, 2057, null],
+  ["06/30", US, 2027, null],
+  ["65", US, 2027, null],
+])("a short year: %s in %j, no later than %i, is %s", (text, { order }, latestYear, day) => {
+  expect(parseTypedDay(text, order, latestYear)).toBe(day);
+});

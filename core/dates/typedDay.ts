@@ -24,15 +24,23 @@ export const partsDownTo = (finest: DayPart, order: DayPart[]): DayPart[] =>
 
 export const finestPartOf = (day: LooseDay): DayPart => ISO_ORDER[day.split("-").length - 1] ?? "day";
 
-/** One number is a year, two are a month and three are a day. A leading year always means ISO order. */
-export function parseTypedDay(text: string, order: DayPart[]): LooseDay | null {
+/** The last year up to `latestYear` that ends in these two digits. */
+const fullYear = (digits: string, latestYear: number): number =>
+  latestYear - ((latestYear - Number(digits)) % 100);
+
+/**
+ * One number is a year, two are a month and three are a day. A leading year always means ISO order.
+ * Given `latestYear`, a whole day may have a year of two digits. A month may not: 06/30 is an unfinished day.
+ */
+export function parseTypedDay(text: string, order: DayPart[], latestYear?: number): LooseDay | null {
   const numbers = text.split(/[\s./-]+/).filter(Boolean);
   const finest = ISO_ORDER[numbers.length - 1];
   if (!finest) return null;
   const typed = partsDownTo(finest, numbers[0]?.length === 4 ? ISO_ORDER : order);
-  const day = partsDownTo(finest, ISO_ORDER)
-    .map((part) => numbers[typed.indexOf(part)]?.padStart(2, "0"))
-    .join("-");
+  const [digits = "", ...rest] = partsDownTo(finest, ISO_ORDER).map((part) => numbers[typed.indexOf(part)]);
+  const year =
+    latestYear && finest === "day" && /^\d\d$/.test(digits) ? fullYear(digits, latestYear) : digits;
+  const day = [year, ...rest.map((number) => number?.padStart(2, "0"))].join("-");
   return isLooseDay(day) ? day : null;
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseHundredths, toTypedHundredths } from "./hundredths";
+import { bothReadingsOf, parseHundredths, toTypedHundredths } from "./hundredths";
 import { totalsByCurrency } from "./money";
 
 test.each([
@@ -24,6 +24,20 @@ test.each([
   ["12.345", "too_many_decimals"],
 ])("%s is refused as %s, not guessed at", (text, problem) => {
   expect(parseHundredths(text, ".")).toEqual({ problem });
+});
+
+test.each([
+  ["45.000", ".", { asDecimals: 4500, asThousands: 4_500_000 }],
+  ["45,000", ",", { asDecimals: 4500, asThousands: 4_500_000 }],
+  [" 1.250 ", ".", { asDecimals: 125, asThousands: 125_000 }],
+  ["45,000", ".", null],
+  ["45.000", ",", null],
+  ["45.00", ".", null],
+  ["0.500", ".", null],
+  ["1,200.000", ".", null],
+  ["12.345", ".", null],
+])("%j with the mark %s has the two readings %j", (text, mark, readings) => {
+  expect(bothReadingsOf(text, mark)).toEqual(readings);
 });
 
 test("currencies are never added together", () => {

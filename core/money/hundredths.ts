@@ -16,6 +16,17 @@ export function parseHundredths(text: string, mark: DecimalMark): Parsed {
   return { hundredths: Number(grouped.replace(/_/g, "") + fraction.padEnd(2, "0").slice(0, 2)) };
 }
 
+/** "45.000" reads as 45.00, but half the world writes 45,000 that way. Null if `text` leaves no such doubt. */
+export function bothReadingsOf(
+  text: string,
+  mark: DecimalMark,
+): { asDecimals: number; asThousands: number } | null {
+  const [, whole, separator, lastThree] = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(text.trim()) ?? [];
+  const parsed = parseHundredths(text, mark);
+  if (separator !== mark || "problem" in parsed) return null;
+  return { asDecimals: parsed.hundredths, asThousands: Number(`${whole}${lastThree}`) * 100 };
+}
+
 /** The text that `parseHundredths` reads back, without grouping. */
 export function toTypedHundredths(hundredths: number, mark: DecimalMark): string {
   const fraction = hundredths % 100;

@@ -51,6 +51,8 @@ export function askToChoose<T>({
   options,
   ...question
 }: Question & { options: (Omit<Action, "onPress"> & { value: T })[] }): Promise<T | undefined> {
+  // Whoever waits on a question that this one replaces must not wait for ever.
+  usePrompts.getState().prompt?.onCancel?.();
   return new Promise((answer) => {
     const actions = options.map(({ value, ...look }) => ({ ...look, onPress: () => answer(value) }));
     usePrompts.setState({ prompt: { ...question, actions, onCancel: () => answer(undefined) } });

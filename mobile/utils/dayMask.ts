@@ -3,15 +3,29 @@ import { partsDownTo, type DayLayout, type DayPart } from "@restoration/core/dat
 
 const ISO: DayLayout = { order: ["year", "month", "day"], separator: "-" };
 
-export function dayMask(text: string, local: DayLayout, finest: DayPart): (string | RegExp)[] {
-  const { order, separator } = /^\d{4}-/.test(text) ? ISO : local;
+const YEAR_ALONE = /^(18|19|20)\d{0,2}$/;
+const MONTH_THEN_YEAR = /^\D*(\d\d\D*|\d\D+)(18|19|20)\d{0,2}$/;
+
+function layoutOf(text: string, local: DayLayout): DayLayout {
+  const hasYearForMonth = local.order[0] === "month" && /^(18|19|20)\d\d/.test(text);
+  return hasYearForMonth || /^\d{4}-/.test(text) ? ISO : local;
+}
+
+/** Digits that may be a year stay together until more follow, so that 03/2010 never becomes 03/20/10. */
+function finestTyped(text: string, { order }: DayLayout): DayPart {
+  if (YEAR_ALONE.test(text)) return "year";
+  return order[0] !== "year" && MONTH_THEN_YEAR.test(text) ? "month" : "day";
+}
+
+export function dayMask(text: string, local: DayLayout): (string | RegExp)[] {
+  const layout = layoutOf(text, local);
   let rest = text;
-  return partsDownTo(finest, order).flatMap((part, index) => {
+  return partsDownTo(finestTyped(text, layout), layout.order).flatMap((part, index) => {
     const width = part === "year" ? 4 : 2;
     const [taken = "", digits = "", end] = new RegExp(`^\\D*(\\d{0,${width}})(\\D)?`).exec(rest) ?? [];
     rest = rest.slice(taken.length);
     return [
-      ...(index ? [separator] : []),
+      ...(index ? [layout.separator] : []),
       ...Array<RegExp>(end && digits ? digits.length : width).fill(/\d/),
     ];
   });

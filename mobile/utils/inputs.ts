@@ -1,6 +1,7 @@
 // Schemas that turn typed text into values. Forms pipe them into the record schemas of core.
 import { finestPartOf, parseTypedDay, toTypedDay } from "@restoration/core/dates/typedDay";
-import type { LooseDay } from "@restoration/core/dates/day";
+import { localDay, yearOf, type LooseDay } from "@restoration/core/dates/day";
+import { USUAL_EXPIRY_YEARS } from "@restoration/core/dates/doubtfulDay";
 import { parseHundredths, toTypedHundredths } from "@restoration/core/money/hundredths";
 import { hundredths, type Money } from "@restoration/core/money/money";
 import type { Problem } from "@restoration/core/records/problem";
@@ -51,12 +52,21 @@ export const textInput = (rule: z.ZodType<string, string | undefined>): Input<st
 export const choiceInput = <T extends string>(choices: readonly T[]): Input<T> =>
   required(typed((text) => ({ value: choices.find((choice) => choice === text) ?? null })));
 
-export const looseDayInput = typed<LooseDay>((text) => {
-  const value = parseTypedDay(text, DAY_LAYOUT.order);
-  return value ? { value } : { code: "bad_date" };
-});
+/** A year of two digits is read as at most `yearsAhead` from now. */
+const typedDay = (yearsAhead: number): Input<LooseDay | null> =>
+  typed<LooseDay>((text) => {
+    const latestYear = yearOf(localDay(Date.now())) + yearsAhead;
+    const value = parseTypedDay(text, DAY_LAYOUT.order, latestYear);
+    return value ? { value } : { code: "bad_date" };
+  });
 
-export const dayInput = keeping(looseDayInput, (day) => finestPartOf(day) !== "day" && { code: "bad_date" });
+/** The day, month or year of a past event. */
+export const looseDayInput = typedDay(0);
+
+export const dayInput = keeping(
+  typedDay(USUAL_EXPIRY_YEARS),
+  (day) => finestPartOf(day) !== "day" && { code: "bad_date" },
+);
 
 export const notAfter = (input: Input<LooseDay | null>, today: LooseDay): Input<LooseDay | null> =>
   keeping(input, (day) => day > today && { code: "future_date" });

@@ -1,25 +1,29 @@
 // Dates are typed in the locale's order, which the field shows, and are read back in words.
 import { t } from "@lingui/core/macro";
-import { firstDayOf } from "@restoration/core/dates/day";
+import type { LooseDay } from "@restoration/core/dates/day";
 import { finestPartOf, partsDownTo, type DayPart } from "@restoration/core/dates/typedDay";
 import { useState, type ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { dayMask } from "../../utils/dayMask";
 import { formatDay } from "../../utils/format";
-import { dayText, looseDayInput } from "../../utils/inputs";
+import { dayInput, dayText, looseDayInput } from "../../utils/inputs";
 import { DAY_LAYOUT } from "../../utils/locale";
 import { Column } from "../Box";
 import { Pills } from "../Pills";
+import { doubtBeforeBuilt, doubtFarOffExpiry } from "./doubts";
 import { TextField, type TextFieldProps } from "./TextField";
 
-const useTypedDay = (name: string): string | null => looseDayInput.safeParse(useWatch({ name })).data ?? null;
+interface Props extends Omit<TextFieldProps, "hint"> {
+  /** Shown until there is a date to read back. */
+  hint?: string;
+}
 
-export function DateField({
-  finest = "day",
+function MaskedDateField({
+  reading,
+  finest,
   hint,
   ...field
-}: TextFieldProps & { finest?: DayPart }): ReactElement {
-  const day = useTypedDay(field.name);
+}: Props & { reading?: LooseDay | null; finest: DayPart }): ReactElement {
   const letters = { year: t`YYYY`, month: t`MM`, day: t`DD` };
   const pattern = partsDownTo(finest, DAY_LAYOUT.order)
     .map((part) => letters[part])
@@ -28,26 +32,40 @@ export function DateField({
     <TextField
       inputMode="numeric"
       placeholder={pattern}
-      mask={(text = "") => dayMask(text, DAY_LAYOUT, finest)}
-      hint={hint ?? (day && finestPartOf(day) === finest && finest !== "year" ? formatDay(day) : undefined)}
+      mask={(text = "") => dayMask(text, DAY_LAYOUT)}
+      hint={reading ? formatDay(reading) : hint}
       {...field}
     />
   );
 }
 
+export function DateField(field: Props): ReactElement {
+  const day = dayInput.safeParse(useWatch({ name: field.name })).data;
+  return <MaskedDateField {...field} reading={day} finest="day" />;
+}
+
+export const ExpiryField = (field: Props): ReactElement => <DateField {...field} doubt={doubtFarOffExpiry} />;
+
 const LENGTHS: Record<DayPart, number> = { year: 4, month: 7, day: 10 };
 
-/** For an old event, of which only the month or the year may be known. */
-export function LooseDateField(field: TextFieldProps): ReactElement {
+/** For a past event, of which only the month or the year may be known. One before `builtIn` is asked about. */
+export function LooseDateField({
+  builtIn = null,
+  ...field
+}: Omit<Props, "onChangeText"> & { builtIn?: number | null }): ReactElement {
   const { setValue } = useFormContext();
-  const day = useTypedDay(field.name);
-  const [finest, setFinest] = useState<DayPart>(day ? finestPartOf(day) : "day");
+  const day = looseDayInput.safeParse(useWatch({ name: field.name })).data;
+  const [chosenPart, setChosenPart] = useState<DayPart>("day");
+  // Kept so that a tap on the wrong pill can be taken back.
+  const [dayAsTyped, setDayAsTyped] = useState<LooseDay | null>(null);
+  const finest = day ? finestPartOf(day) : chosenPart;
+
   const choose = (part: DayPart): void => {
-    const isKnown = day && day.length >= LENGTHS[part];
-    setValue(field.name, isKnown ? dayText(firstDayOf(day).slice(0, LENGTHS[part])) : "", {
-      shouldDirty: true,
-    });
-    setFinest(part);
+    const known = dayAsTyped ?? day ?? "";
+    const text = known.length < LENGTHS[part] ? "" : dayText(known.slice(0, LENGTHS[part]));
+    setValue(field.name, text, { shouldDirty: true });
+    setDayAsTyped(known);
+    setChosenPart(part);
   };
   const choices = [
     { value: "day", label: t`Exact day` },
@@ -56,7 +74,13 @@ export function LooseDateField(field: TextFieldProps): ReactElement {
   ] as const;
   return (
     <Column>
-      <DateField {...field} finest={finest} />
+      <MaskedDateField
+        {...field}
+        reading={day}
+        finest={finest}
+        doubt={doubtBeforeBuilt(builtIn)}
+        onChangeText={() => setDayAsTyped(null)}
+      />
       <Pills label={t`How exactly it is known`} choices={[...choices]} value={finest} onChange={choose} />
     </Column>
   );

@@ -11,7 +11,8 @@ import { Button } from "../Button";
 import { FieldScroll, RidesKeyboard } from "../keyboard";
 import { BODY_PADDING, Footer, Screen } from "../Screen";
 import { Sheet } from "../Sheet";
-import { LockedContext, SubmitContext } from "./contexts";
+import { ChosenCurrencyContext, LockedContext, SubmitContext } from "./contexts";
+import { DoubtsContext, useFormDoubts, type FormDoubts } from "./useDoubts";
 
 /** What `onSave` returns when the user backs out of its question. The form stays open, and guarded. */
 export const KEEP_EDITING = Symbol("keep editing");
@@ -33,6 +34,7 @@ export interface FormProps<Typed extends FieldValues, Checked> {
 
 export interface Submission {
   submit: () => Promise<void>;
+  doubts?: FormDoubts["doubts"];
   /** The failure, if any, and the confirm button. */
   controls: ReactElement;
   hasUnsavedText: () => boolean;
@@ -45,13 +47,15 @@ export function useSubmission<Typed extends FieldValues, Checked>(
   const goBack = useGoBack();
   const { isDirty, isSubmitting, isSubmitted, errors } = useFormState({ control: draft.control });
   const [failure, setFailure] = useState<string | null>(null);
+  const { doubts, settleDoubts } = useFormDoubts(draft);
+  const isUnderway = useRef(false);
   const isSaved = useRef(false);
   // A form that stays open after saving has been emptied, and is guarded again.
   useEffect(() => {
     if (!isDirty && !props.hasMoreToLose) isSaved.current = false;
   });
 
-  const submit = draft.handleSubmit(async (values) => {
+  const save = draft.handleSubmit(async (values) => {
     setFailure(null);
     try {
       const leave = await onSave(values);
@@ -62,11 +66,26 @@ export function useSubmission<Typed extends FieldValues, Checked>(
       setFailure(failureWords(error));
     }
   });
+  // An answer may change a field's text, so saving reads the form again.
+  const askThenSave = draft.handleSubmit(async () => {
+    if (await settleDoubts()) await save();
+  });
+  const submit = async (): Promise<void> => {
+    // The return key still reaches a field that lies under a question.
+    if (isUnderway.current) return;
+    isUnderway.current = true;
+    try {
+      await askThenSave();
+    } finally {
+      isUnderway.current = false;
+    }
+  };
   // The field at fault may be far up a long form.
   const faults = isSubmitted ? Object.values(errors).filter((error) => error?.type !== "server").length : 0;
   const message = failure ?? (faults ? t`Check the fields marked in red.` : null);
   return {
     submit,
+    doubts,
     hasUnsavedText: () => (isDirty || !!props.hasMoreToLose) && !isSaved.current,
     controls: (
       <>
@@ -86,12 +105,18 @@ export function useSubmission<Typed extends FieldValues, Checked>(
 }
 
 export function Fields<Typed extends FieldValues, Checked>(
-  props: Pick<FormProps<Typed, Checked>, "draft" | "children" | "lockedBecause"> & Pick<Submission, "submit">,
+  props: Pick<FormProps<Typed, Checked>, "draft" | "children" | "lockedBecause"> &
+    Pick<Submission, "submit" | "doubts">,
 ): ReactElement {
+  const chosenCurrency = useState<string | null>(null);
   return (
     <FormProvider {...props.draft}>
       <LockedContext value={!!props.lockedBecause}>
-        <SubmitContext value={props.submit}>{props.children}</SubmitContext>
+        <SubmitContext value={props.submit}>
+          <DoubtsContext value={props.doubts}>
+            <ChosenCurrencyContext value={chosenCurrency}>{props.children}</ChosenCurrencyContext>
+          </DoubtsContext>
+        </SubmitContext>
       </LockedContext>
     </FormProvider>
   );
@@ -100,12 +125,12 @@ export function Fields<Typed extends FieldValues, Checked>(
 export function FormScreen<Typed extends FieldValues, Checked>(
   props: FormProps<Typed, Checked>,
 ): ReactElement {
-  const { submit, controls, hasUnsavedText } = useSubmission(props);
+  const { submit, doubts, controls, hasUnsavedText } = useSubmission(props);
   useLeaveGuard(hasUnsavedText);
   return (
     <Screen title={props.title}>
       <FieldScroll contentContainerStyle={BODY_PADDING}>
-        <Fields {...props} submit={submit} />
+        <Fields {...props} submit={submit} doubts={doubts} />
       </FieldScroll>
       <RidesKeyboard>
         <Footer>{controls}</Footer>
@@ -117,11 +142,11 @@ export function FormScreen<Typed extends FieldValues, Checked>(
 export function FormSheet<Typed extends FieldValues, Checked>(
   props: FormProps<Typed, Checked>,
 ): ReactElement {
-  const { submit, controls, hasUnsavedText } = useSubmission(props);
+  const { submit, doubts, controls, hasUnsavedText } = useSubmission(props);
   useLeaveGuard(hasUnsavedText);
   return (
     <Sheet title={props.title} onClose={useGoBack()} footer={<Footer>{controls}</Footer>}>
-      <Fields {...props} submit={submit} />
+      <Fields {...props} submit={submit} doubts={doubts} />
     </Sheet>
   );
 }

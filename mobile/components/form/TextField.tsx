@@ -3,10 +3,13 @@ import { useController } from "react-hook-form";
 import { useMaskedInputProps, type Mask } from "react-native-mask-input";
 import { Input, type InputProps } from "../Input";
 import { LockedContext, SubmitContext } from "./contexts";
+import { doubtThousands } from "./doubts";
 import { Field, type FieldProps } from "./Field";
+import { useFieldDoubt, type Doubt } from "./useDoubts";
 
 export interface TextFieldProps extends FieldProps, Omit<InputProps, "ref"> {
   mask?: Mask;
+  doubt?: Doubt;
   /** The keyboard's return key submits the form. */
   submits?: boolean;
 }
@@ -17,12 +20,14 @@ export function TextField({
   hint,
   fills,
   mask,
+  doubt,
   submits,
   onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
   const { field, fieldState } = useController({ name });
   const submit = useContext(SubmitContext);
+  useFieldDoubt(name, label, doubt);
   const masked = useMaskedInputProps({
     mask,
     value: field.value,
@@ -38,7 +43,7 @@ export function TextField({
         aria-label={label}
         isInvalid={fieldState.invalid}
         readOnly={useContext(LockedContext)}
-        value={masked.value}
+        value={field.value}
         onChangeText={masked.onChangeText}
         onBlur={field.onBlur}
         onSubmitEditing={submits ? submit : undefined}
@@ -59,7 +64,7 @@ export const IDENTIFIER: Partial<TextFieldProps> = {
 const decimalMask = (text = ""): RegExp[] => Array<RegExp>(text.length).fill(/[\d.,'’\s−-]/);
 
 export const DecimalField = (props: TextFieldProps): ReactElement => (
-  <TextField inputMode="decimal" mask={decimalMask} {...props} />
+  <TextField inputMode="decimal" mask={decimalMask} doubt={doubtThousands} {...props} />
 );
 export const WholeNumberField = (props: TextFieldProps): ReactElement => (
   <TextField inputMode="numeric" {...props} />

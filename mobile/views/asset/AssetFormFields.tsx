@@ -7,13 +7,14 @@ import { Column, Row } from "../../components/Box";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
 import { MoneyField, PillField, SelectField } from "../../components/form/ChoiceFields";
-import { DateField } from "../../components/form/DateField";
+import { ExpiryField, LooseDateField } from "../../components/form/DateField";
 import { Suggestions } from "../../components/form/Suggestions";
 import { IDENTIFIER, TextField, WholeNumberField } from "../../components/form/TextField";
 import { readInsurers } from "../../data/queries/assets";
 import { useRead } from "../../hooks/useRecords";
 import { conditionChoices, identityHints, typeChoices } from "../../utils/assetWords";
 import { fieldLabels } from "../../utils/fieldWords";
+import { yearInput } from "./assetForm";
 
 const named = (name: keyof ReturnType<typeof fieldLabels>): { name: string; label: string } => ({
   name,
@@ -40,6 +41,11 @@ function VinField({ hint }: { hint?: string }): ReactElement {
   );
 }
 
+function ValuationDateField({ hint }: { hint?: string }): ReactElement {
+  const year = yearInput.safeParse(useWatch({ name: "year" })).data;
+  return <LooseDateField {...named("valuationDate")} builtIn={year} hint={hint} />;
+}
+
 export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): ReactElement {
   const hints = identityHints(useWatch({ name: "type" }) as AssetType | "");
   const insurers = useRead(["insurers"], readInsurers) ?? [];
@@ -62,12 +68,12 @@ export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): Re
           currencyName="currency"
           hint={hasValuation ? t`Change it to add a new valuation, or to correct this one.` : undefined}
         />
-        <DateField {...named("valuationDate")} />
+        <ValuationDateField hint={hasValuation ? undefined : t`Today, if it is left empty`} />
       </Part>
       <Part title={t`Title and registration`}>
         <TextField {...named("titleNo")} {...IDENTIFIER} hint={hints.titleNo} />
         <TextField {...named("registrationNo")} {...IDENTIFIER} hint={hints.registrationNo} />
-        <DateField {...named("registrationExpiry")} />
+        <ExpiryField {...named("registrationExpiry")} />
       </Part>
       <Part title={t`Insurance`}>
         <Column>
@@ -75,7 +81,7 @@ export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): Re
           <Suggestions name="insurer" options={insurers} />
         </Column>
         <TextField {...named("policyNo")} {...IDENTIFIER} />
-        <DateField {...named("insuranceExpiry")} />
+        <ExpiryField {...named("insuranceExpiry")} />
         <MoneyField {...named("agreedValue")} currencyName="agreedCurrency" currencyLabel={t`Agreed in`} />
         <MoneyField {...named("premium")} currencyName="premiumCurrency" currencyLabel={t`Paid in`} />
         <TextField {...named("insurerContact")} hint={t`An agent, a phone number or an e-mail`} />

@@ -45,13 +45,15 @@ const TEXTS = [
 const forEachText = <T>(value: (name: (typeof TEXTS)[number]) => T) =>
   Object.fromEntries(TEXTS.map((name) => [name, value(name)])) as Record<(typeof TEXTS)[number], T>;
 
+export const yearInput = numberInput(shape.year.unwrap().unwrap());
+
 export function assetFormSchema(today: Day, file?: AssetFile) {
   const held = file && newestValuation(file.entries);
   return z
     .object({
       ...forEachText((name) => textInput(shape[name])),
       type: choiceInput(ASSET_TYPES),
-      year: keeping(numberInput(shape.year.unwrap().unwrap()), (year) => yearProblem(year, today)),
+      year: keeping(yearInput, (year) => yearProblem(year, today)),
       condition: condition.nullable(),
       valuation: amountInput,
       currency: z.string(),

@@ -15,7 +15,7 @@ const Amount = ({ label }: { label: string }): ReactElement => (
 );
 
 export function EntryFormFields({ type, file }: { type: EntryType; file: AssetFile }): ReactElement {
-  const date = <LooseDateField name="date" label={t`Date`} />;
+  const date = <LooseDateField name="date" label={t`Date`} builtIn={file.asset.year} />;
   switch (type) {
     case "service":
       return (

@@ -7,7 +7,7 @@ import { leadDays } from "@restoration/core/records/fields";
 import { edit } from "@restoration/core/records/ops";
 import { type ReactElement } from "react";
 import * as z from "zod";
-import { DateField } from "../../components/form/DateField";
+import { ExpiryField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
 import { WholeNumberField } from "../../components/form/TextField";
 import { withAssetFile } from "../../components/withFile";
@@ -33,7 +33,7 @@ function ExpiryEdit({ file: { asset }, renewal }: { file: AssetFile; renewal: Re
         change(() => edit(assetKind, asset, { [expiryField]: expiry, [leadField]: lead }))
       }
     >
-      <DateField name="expiry" label={fieldLabels()[expiryField]} />
+      <ExpiryField name="expiry" label={fieldLabels()[expiryField]} />
       <WholeNumberField name="lead" label={t`Days of notice`} hint={t`0 to 60`} />
     </FormSheet>
   );

@@ -15,7 +15,7 @@ import * as z from "zod";
 import { Rows, Section } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
 import { MoneyField } from "../../components/form/ChoiceFields";
-import { DateField } from "../../components/form/DateField";
+import { ExpiryField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
 import { withAssetFile } from "../../components/withFile";
 import { readAssets } from "../../data/queries/assets";
@@ -66,7 +66,7 @@ function Renew({ file: { asset }, renewal }: Props): ReactElement {
   const { policyNo } = asset;
   return (
     <FormSheet title={renewalTitle(renewal)} draft={draft} onSave={save}>
-      <DateField name="until" label={t`New expiry`} />
+      <ExpiryField name="until" label={t`New expiry`} />
       <MoneyField name="cost" label={t`Cost`} currencyName="currency" />
       {others.length > 0 && (
         <Section title={t`Also on policy ${policyNo}`}>
