@@ -65,17 +65,15 @@ export function editedActivityFields(
 ): ActivityFields {
   const before = activity.schedule;
   const fields = routineOf(routine);
+  const isNewDate = due !== unpausedJobOf(file, activity).due;
   // A form shows a postponed yearly job's new date. Its own day changes only if that date is edited.
-  if (
-    before.kind === "yearly" &&
-    fields.schedule.kind === "yearly" &&
-    due === unpausedJobOf(file, activity).due
-  ) {
+  if (before.kind === "yearly" && fields.schedule.kind === "yearly" && !isNewDate) {
     fields.schedule = { ...fields.schedule, on: before.on };
   }
   const { schedule } = fields;
-  const needsOwnDate = schedule.kind !== before.kind && !firstTurn(schedule, today);
-  const isChosen = needsOwnDate || due !== proposedDue(file, activity, schedule, today);
+  const isChosen = firstTurn(schedule, today)
+    ? due !== proposedDue(file, activity, schedule, today)
+    : isNewDate || schedule.kind !== before.kind;
   const setDue = isChosen
     ? ownersDate(file, { ...activity, ...fields }, { date: due, reason: "chosen", on: today })
     : setDueUnder(file, activity, schedule);

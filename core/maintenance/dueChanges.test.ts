@@ -71,6 +71,14 @@ describe("a date that the owner set", () => {
     expect(garage.due).toBe("2027-02-05");
   });
 
+  test("for a yearly job holds even if the logbook would give the same", () => {
+    const garage = new Garage(yearly("03-31"), "2027-03-31", TODAY);
+    const mistake = garage.done("2027-03-10");
+    garage.edit({ schedule: yearly("03-15") }, "2028-03-15");
+    garage.do(() => remove(mistake));
+    expect(garage.due).toBe("2028-03-15");
+  });
+
   test("stays ended when a later skip is undone", () => {
     const garage = new Garage(days(30));
     garage.done(TODAY);
