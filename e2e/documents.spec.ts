@@ -4,7 +4,7 @@ import { create, inAsset } from "../core/records/ops";
 import { contextOn, newId, usd } from "../core/testing/builders";
 import { expect, test } from "./support/app";
 import { jpeg } from "../server/testing/sampleFiles";
-import { seedAsset } from "./support/samples";
+import { fileOf, seedAsset } from "./support/samples";
 
 const HOSTILE = `<img src=x onerror="document.title='run'">`;
 const LONG =
@@ -135,6 +135,42 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
   const whole = await print(app, info, "dossier-whole");
   expect(whole.images).toBe(0);
   for (const secret of hidden) expect(whole.text).toContain(secret);
+});
+
+test("amounts in a sheet's spare columns print only with prices on", async ({ app, owner }, info) => {
+  const assets = [
+    "Name,Type,Purchase price,Engine number,History",
+    "Alvis,car,45000,204511,Found in a barn for £950 in 1998",
+  ];
+  const history = [
+    "Work done,Date,Parts cost,Lohn,Oil,Filter,Total",
+    'Engine rebuild,3/14/2019,"$4,200.00","Motor 7800\nGetriebe 615,50",20W-50,GFE-121,"$12,000.00"',
+  ];
+  const choose = (rows) => app.chooseFile("Choose a file", fileOf("sheet.csv", Buffer.from(rows.join("\n"))));
+  await app.signIn(owner);
+  await app.tap("Import a spreadsheet");
+  await choose(assets);
+  await app.tap("Import 1 asset");
+  await expect.poll(() => owner.live("asset")).toHaveLength(1);
+  const [{ id }] = await owner.live("asset");
+  await app.goto(`/asset/${id}/import`);
+  await choose(history);
+  await app.tap("Import 1 entry");
+  await app.sees("1 entry imported.");
+
+  await app.goto(`/asset/${id}/dossier`);
+  await app.role("checkbox", "Your own facts").click();
+  await app.sees("may be prices are left out");
+  const amounts = ["45000", "£950", "4,200", "7800", "615,50", "12,000"];
+  const forBuyer = await print(app, info, "imported");
+  for (const amount of amounts) expect(forBuyer.html).not.toContain(amount);
+  for (const shown of ["204511", "Oil: 20W-50", "Filter: GFE-121", "Found in a barn for £[…] in 1998"])
+    expect(forBuyer.text).toContain(shown);
+
+  await app.role("checkbox", "Prices and valuations").click();
+  await app.lacks("may be prices are left out");
+  const whole = await print(app, info, "imported-whole");
+  for (const amount of amounts) expect(whole.text).toContain(amount);
 });
 
 for (const count of [1, 50]) {

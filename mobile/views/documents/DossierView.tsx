@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
 import { useState, type ReactElement } from "react";
 import { Pill, PillRow } from "../../components/Pills";
+import { Text } from "../../components/Text";
 import { withAssetFile } from "../../components/withFile";
 import { withWholeCollection } from "../../components/withWholeCollection";
 import { SPACE } from "../../constants/theme";
@@ -43,6 +44,11 @@ function Dossier({ file }: { file: AssetFile }): ReactElement {
           );
         })}
       </PillRow>
+      {!sections.prices && (
+        <Text variant="small" style={{ paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small }}>
+          {t`Figures in your notes and facts that may be prices are left out.`}
+        </Text>
+      )}
     </DocumentScreen>
   );
 }

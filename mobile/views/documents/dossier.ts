@@ -11,6 +11,7 @@ import { fieldLabels } from "../../utils/fieldWords";
 import { formatDay, formatMeter, formatMoney, formatTotals } from "../../utils/format";
 import { markup, type Html } from "./html";
 import { factTable, pageOf, section } from "./page";
+import { withoutPrices } from "./withoutPrices";
 
 /** What a stranger should not see is off until the owner switches it on. */
 export const DEFAULT_SECTIONS = {
@@ -43,7 +44,8 @@ export const sectionLabels = (): Record<keyof DossierSections, string> => ({
 
 const paragraph = (text: string): Html | false => !!text && markup`<p>${text}</p>`;
 
-export function dossierHtml(file: AssetFile, on: DossierSections, today: Day, coverUri?: string): string {
+export function dossierHtml(whole: AssetFile, on: DossierSections, today: Day, coverUri?: string): string {
+  const file = on.prices ? whole : withoutPrices(whole);
   const { asset, facts, entries } = file;
   const labels = fieldLabels();
   const hints = identityHints(asset.type);
@@ -55,10 +57,7 @@ export function dossierHtml(file: AssetFile, on: DossierSections, today: Day, co
     const rows = timeline
       .filter((entry) => entry.type === type)
       .map((entry) => {
-        const { headline, details } = entryWords(
-          on.prices ? entry : { ...entry, amount: null },
-          asset.meterUnit,
-        );
+        const { headline, details } = entryWords(entry, asset.meterUnit);
         return markup`<tr><th class="date">${formatDay(entry.date)}</th><td><b>${headline}</b>${details && markup`<br>${details}`}${entry.note && markup`<div class="quiet">${entry.note}</div>`}</td></tr>`;
       });
     return rows.length > 0 && markup`<table>${rows}</table>`;
@@ -79,8 +78,8 @@ export function dossierHtml(file: AssetFile, on: DossierSections, today: Day, co
     [labels.insurer, asset.insurer],
     [labels.policyNo, asset.policyNo],
     [labels.insuranceExpiry, asset.insuranceExpiry && formatDay(asset.insuranceExpiry)],
-    [labels.agreedValue, on.prices && asset.agreedValue && formatMoney(asset.agreedValue)],
-    [labels.premium, on.prices && asset.premium && formatMoney(asset.premium)],
+    [labels.agreedValue, asset.agreedValue && formatMoney(asset.agreedValue)],
+    [labels.premium, asset.premium && formatMoney(asset.premium)],
     [labels.insurerContact, asset.insurerContact],
   ]);
   const upkeep = on.prices && formatTotals(upkeepCost(entries.filter(({ type }) => type === "service")));

@@ -1,0 +1,34 @@
+// An asset's file as it may be printed with prices off. What is stored does not change.
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { factWithoutAmounts, noteWithoutAmounts, proseWithoutAmounts } from "@restoration/core/text/amounts";
+
+export function withoutPrices(file: AssetFile): AssetFile {
+  const { asset, facts, entries } = file;
+  return {
+    ...file,
+    asset: {
+      ...asset,
+      agreedValue: null,
+      premium: null,
+      history: proseWithoutAmounts(asset.history),
+      awards: proseWithoutAmounts(asset.awards),
+      archiveNotes: proseWithoutAmounts(asset.archiveNotes),
+      insurer: proseWithoutAmounts(asset.insurer),
+      insurerContact: proseWithoutAmounts(asset.insurerContact),
+    },
+    facts: facts.map((fact) => ({
+      ...fact,
+      label: proseWithoutAmounts(fact.label),
+      value: factWithoutAmounts(fact),
+    })),
+    entries: entries.map((entry) => ({
+      ...entry,
+      amount: null,
+      title: proseWithoutAmounts(entry.title),
+      by: proseWithoutAmounts(entry.by),
+      awardClass: proseWithoutAmounts(entry.awardClass),
+      result: proseWithoutAmounts(entry.result),
+      note: noteWithoutAmounts(entry.note),
+    })),
+  };
+}
