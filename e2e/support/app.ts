@@ -2,6 +2,7 @@
 import { expect, test as base } from "@playwright/test";
 import { Client, PASSWORD } from "../../server/testing/client";
 import { startServerProcess } from "../../server/testing/serverProcess";
+import { keepTouchTimes, pauseBeforeClicks } from "./inPage";
 
 export const TODAY = "2027-01-06";
 // The server refuses work done in its future, so its clock is past every day that a phone here travels to.
@@ -16,11 +17,13 @@ export const PHONE = {
 export class App {
   readonly errors = [];
   scripts = [];
+  private readonly prepared;
 
   constructor(
     readonly page,
     public server,
   ) {
+    this.prepared = page.context().addInitScript(pauseBeforeClicks);
     page.on("requestfinished", (request) => this.scripts.push(request.url()));
     page.on("pageerror", (error) => this.errors.push(String(error)));
   }
@@ -79,6 +82,7 @@ export class App {
   }
   async goto(path) {
     this.scripts = [];
+    await this.prepared;
     await this.page.goto(this.server.url + path);
   }
   async chooseFile(action, file) {
@@ -154,6 +158,7 @@ export const test = base.extend({
         permissions: ["notifications", "clipboard-read", "clipboard-write"],
         ...options,
       });
+      await context.addInitScript(keepTouchTimes);
       await context.clock.install({ time: new Date(`${TODAY}T15:00Z`) });
       apps.push(new App(await context.newPage(), server));
       return apps.at(-1);

@@ -68,3 +68,25 @@ export function plainWords() {
   ]);
   return [document.querySelector("#root").innerText, ...labels].join(" ").match(/[a-z]{3,}/gi) ?? [];
 }
+
+/**
+ * Playwright clicks faster than anyone could, which the app would take for double taps. So each single click of the
+ * mouse is dated a second later, as if a person had paused before it. Touches and double clicks keep their pace.
+ */
+export function pauseBeforeClicks() {
+  let paused = 0;
+  document.addEventListener(
+    "click",
+    (event) => {
+      if (event.pointerType === "mouse" && event.detail === 1) paused += 1000;
+      Object.defineProperty(event, "timeStamp", { value: event.timeStamp + paused, configurable: true });
+    },
+    { capture: true },
+  );
+}
+
+/** Playwright's clock dates an event when it is first read. A tap keeps the time of its touch, as it does for users. */
+export function keepTouchTimes() {
+  const browsersOwn = Object.getOwnPropertyDescriptor(Event.prototype, "timeStamp");
+  Object.defineProperty(PointerEvent.prototype, "timeStamp", browsersOwn);
+}

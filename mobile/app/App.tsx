@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useColorScheme, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ThemeProvider } from "styled-components/native";
+import { DoubleTapGuard } from "../components/DoubleTapGuard";
 import { ICON_FONTS } from "../components/Icon";
 import { KeyboardProvider } from "../components/keyboard";
 import { PromptHost } from "../components/PromptHost";
@@ -51,11 +52,13 @@ export function App(): ReactElement {
           style={{ width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center", overflow: "hidden" }}
         >
           <KeyboardProvider>
-            <View style={{ flex: 1 }} aria-hidden={hasPrompt} {...{ inert: hasPrompt }}>
-              <CrashBoundary>{isShown && <SessionScreens />}</CrashBoundary>
-            </View>
-            <ToastHost />
-            <PromptHost />
+            <DoubleTapGuard>
+              <View style={{ flex: 1 }} aria-hidden={hasPrompt} {...{ inert: hasPrompt }}>
+                <CrashBoundary>{isShown && <SessionScreens />}</CrashBoundary>
+              </View>
+              <ToastHost />
+              <PromptHost />
+            </DoubleTapGuard>
           </KeyboardProvider>
         </SafeAreaProvider>
       </Page>
