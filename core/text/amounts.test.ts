@@ -21,6 +21,7 @@ test.each([
   ["قطع", "٤٢٠٠"],
   ["Spares", "Rs1,20,000"],
   ["Spares", "CHF4200"],
+  ["Alkatrész", "4200 Ft"],
   ["Refund", "(40.00)"],
   ["Estimate", "400-500"],
   ["F", "310.5"],
@@ -51,6 +52,10 @@ test.each([
 ])("%s: %s is kept", (label, value) => {
   expect(noteWithoutAmounts(`${label}: ${value}`)).toBe(`${label}: ${value}`);
   expect(factWithoutAmounts({ label, value })).toBe(value);
+});
+
+test("a letter before cents or thousands does not make a part number", () => {
+  expect(noteWithoutAmounts("Spares: R4,200.00 for M8 studs")).toBe("Spares: R[…] for M8 studs");
 });
 
 test("a cell of several lines loses the amounts on each, and keeps its words", () => {
@@ -96,8 +101,23 @@ test("no amount survives under an unknown label, however a country writes it", (
     "pt-BR",
     "ja-JP",
     "ar-EG",
+    "hu-HU",
+    "en-ZA",
+    "ms-MY",
   );
-  const currencies = fc.constantFrom(undefined, "USD", "EUR", "CHF", "SEK", "BRL", "JPY", "INR");
+  const currencies = fc.constantFrom(
+    undefined,
+    "USD",
+    "EUR",
+    "CHF",
+    "SEK",
+    "BRL",
+    "JPY",
+    "INR",
+    "HUF",
+    "ZAR",
+    "MYR",
+  );
   fc.assert(
     fc.property(fc.nat(), locales, currencies, (hundredths, locale, currency) => {
       const cell = (hundredths / 100).toLocaleString(locale, currency && { style: "currency", currency });

@@ -21,6 +21,8 @@ const MONTHS =
   wordSet(`jan january feb february mar march apr april may jun june jul july aug august sep sept september
   oct october nov november dec december`);
 const BEFORE_YEAR = wordSet("in since until the a");
+// Only their case tells these from units and words.
+const CURRENCY_MARKS = ["Ft", "RM", "Rp"];
 // Codes that are more often words, as in "ALL 4 TYRES".
 const WORDLIKE_CODES = ["ALL", "BOB", "CUP", "GEL", "MOP", "PEN", "TOP", "TRY"];
 
@@ -49,7 +51,9 @@ const wordBefore = ({ before }: Figure): string => /(\p{L}+)[.:]?\s*-?$/u.exec(b
 const wordAfter = ({ after }: Figure): string => /^[\s(-]*(\p{L}+)/u.exec(after)?.[1] ?? "";
 
 const isCurrency = (word: string): boolean =>
-  CURRENCY_NAMES.has(fold(word)) || (CURRENCIES.includes(word) && !WORDLIKE_CODES.includes(word));
+  CURRENCY_NAMES.has(fold(word)) ||
+  CURRENCY_MARKS.includes(word) ||
+  (CURRENCIES.includes(word) && !WORDLIKE_CODES.includes(word));
 
 function hasCurrency(figure: Figure): boolean {
   // In "1998 $9,000" the sign is not the year's.
@@ -70,8 +74,11 @@ const isMeasure = (figure: Figure): boolean =>
   UNITS.has(fold(wordAfter(figure))) || /^(\s?[%°]|"|\s?N[·. -]m| R\d\d| V\d)/.test(figure.after);
 
 /** Such as GFE-121, 20W-50 and #4. */
-const isInCode = ({ before, after }: Figure): boolean =>
-  /([A-Z]-?|#|\b(SAE|DOT) )$/.test(before) || /^([A-Z]+|w)-?\d/.test(after) || /\dw-?$/.test(before);
+function isInCode({ before, text, after }: Figure): boolean {
+  // Cents or thousands make "R4,200" a sum in rand.
+  if (/[.,]\d\d/.test(text)) return false;
+  return /([A-Z]-?|\dw-?|#|\b(SAE|DOT) )$/.test(before) || /^([A-Z]+|w)-?\d/.test(after);
+}
 
 /** Such as "4 new plugs". */
 const isCount = ({ text, after }: Figure): boolean => /^\d$/.test(text) && /^ (?!each|per)\p{L}/u.test(after);

@@ -46,7 +46,7 @@ function Dossier({ file }: { file: AssetFile }): ReactElement {
       </PillRow>
       {!sections.prices && (
         <Text variant="small" style={{ paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small }}>
-          {t`Figures in your notes and facts that may be prices are left out.`}
+          {t`Any figures that may be prices are left out.`}
         </Text>
       )}
     </DocumentScreen>
