@@ -84,7 +84,7 @@ test("Collection, Due, Settings, Info, Maintenance and the asset form all draw a
   await sees("1938 Chris-Craft");
   await tap("Maintenance");
   await tap("Mark done");
-  await sees(/^Done\. Next on/);
+  await sees(/^Miss Adeline: .+ done\. Next on/);
   expect(await act(() => phone.file(ops[0].id))).toMatchObject({
     asset: { make: "Chris-Craft" },
     entries: [{ type: "service" }],
@@ -154,7 +154,7 @@ test("a notification's Mark done button works from a cold start", async () => {
     notification: { request: { content: { data: { notice: JSON.stringify({ job }) } } } },
   };
   render(<App />);
-  await sees(/^Done\. Next on/);
+  await sees(/^Miss Adeline: .+ done\. Next on/);
   await sees("Past entries");
   expect((await act(() => phone.file(ops[0].id))).entries).toMatchObject([{ activityIds: [job.id] }]);
 });
