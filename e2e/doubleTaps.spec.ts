@@ -35,7 +35,7 @@ for (const gap of [50, 250, 400]) {
       await app.tab("Due");
       await expectDue(app, 6);
       await doubleTap(app, app.button("Mark done").first(), gap);
-      await app.sees(/^\w+: Check bilge and pump done\./);
+      await app.sees(/^(Ada|Bea|Cleo): (Run engine|Check bilge and pump) done\./);
       await expectDue(app, 5);
       await doubleTap(app, app.button("Undo"), gap);
       await expectDue(app, 6);

@@ -81,7 +81,9 @@ test("history comes in from a large workbook with no signal, and everything goes
   await app.tap("Export");
   const zip = unzipSync(readFileSync(await (await download).path()));
   expect(JSON.parse(strFromU8(zip["json/entry.json"]))).toHaveLength(3000);
-  expect(strFromU8(zip["csv/entry.csv"])).toContain("Roadster,service,2026-05-19,Job 7,,64.20,USD");
+  expect(strFromU8(zip["csv/entry.csv"])).toContain(
+    "Roadster,service,2026-05-19,2027-01-06,Job 7,,64.20,USD",
+  );
   await app.sees("Everything was exported.");
 });
 
