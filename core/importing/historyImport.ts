@@ -25,7 +25,7 @@ export const HISTORY_LAYOUT = defineLayout(
     title: {
       reads: "text",
       names:
-        "work done, description, work, service, services, job, task, repair, item, summary, what, arbeit",
+        "work done, description, work, service, services, job, task, repair, item, summary, what, cost type, arbeit",
     },
     amount: { reads: "amount", names: "total cost, cost, total, price, paid, kosten, betrag" },
     currency: { reads: "currency", names: "amount currency, ccy" },
@@ -102,7 +102,8 @@ function fieldsOf({ values, extras }: ReadRow): NewEntry {
   ];
   for (const field of ["condition", "conditionBefore"])
     if (fields[field]) Object.assign(fields, { [field]: Number(fields[field]) });
-  const isOnlyReading = !work && fields.meter !== undefined && !fields.amount && !fields.by;
+  const saysMore = [work, fields.amount, fields.by, ...lines].some(Boolean);
+  const isOnlyReading = fields.meter !== undefined && !saysMore;
   return {
     ...fields,
     type: ownType ?? (isOnlyReading ? "reading" : "service"),

@@ -19,6 +19,11 @@ test("a row needs what its type of entry needs in the form", async () => {
   expect(entries).toMatchObject([{ line: 4, fields: { type: "reading", meter: 5000 } }]);
 });
 
+test("a row with a reading and words of its own is not taken for a bare reading", async () => {
+  const { entries, problems } = await preview("Date,Odometer,Notes\n2020-01-01,5000,New pump");
+  expect([entries, problems]).toMatchObject([[], [{ line: 2, code: "required" }]]);
+});
+
 test("a cell that waits for an answer is not reported as missing", async () => {
   const { problems, questions } = await preview("Date;Type;Cost\n3/4/2020;valuation;$45.000");
   expect(questions.map(({ kind }) => kind)).toEqual(["dateOrder", "decimalMark"]);
