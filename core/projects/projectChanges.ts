@@ -1,5 +1,5 @@
 // Making a project, and saving its parts and invoices.
-import type { FieldsOf, NewFieldsOf } from "../records/kind";
+import { nextSortOrder, type FieldsOf, type NewFieldsOf } from "../records/kind";
 import { create, edit, IN_ACCOUNT, remove, save, type Op, type RuleContext } from "../records/ops";
 import { fold } from "../text/fold";
 import { componentKind, projectKind, type Project } from "./project";
@@ -53,15 +53,11 @@ export function saveInvoice(
   const heldLines = held?.lines ?? [];
   return [
     ...(held ? edit(invoiceKind, held, fields) : [create(invoiceKind, id, home, fields)]),
-    ...lines.flatMap(({ lineId, ...line }, sortOrder) =>
-      save(
-        context,
-        invoiceLineKind,
-        heldLines.find((each) => each.id === lineId),
-        home,
-        { ...line, invoiceId: id, sortOrder },
-      ),
-    ),
+    ...lines.flatMap(({ lineId, ...line }, place) => {
+      const heldLine = heldLines.find((each) => each.id === lineId);
+      const sortOrder = heldLine?.sortOrder ?? nextSortOrder(heldLines) + place;
+      return save(context, invoiceLineKind, heldLine, home, { ...line, invoiceId: id, sortOrder });
+    }),
     ...heldLines
       .filter((line) => !lines.some(({ lineId }) => lineId === line.id))
       .map(({ record }) => remove(record)),

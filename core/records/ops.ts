@@ -48,10 +48,14 @@ export function create<K extends Kind>(kind: K, id: string, home: Home, fields: 
   return { op: "create", id, kind: kind.name, assetId, projectId, fields: Object.fromEntries(given) };
 }
 
+/** A form trims every text, touched or not, so outer spaces alone are no edit. */
+const isUnchanged = (value: unknown, held: unknown): boolean =>
+  isSameValue(value, held) || (typeof held === "string" && value === held.trim());
+
 /** Holds only what differs from `item`, which is the record as the user saw it. Empty if nothing does. */
 export function edit<K extends Kind>(kind: K, item: Item<K>, patch: Partial<FieldsOf<K>>): Op[] {
   const changed = Object.entries(patch).filter(
-    ([name, value]) => value !== undefined && !isSameValue(value, (item as FieldValues)[name]),
+    ([name, value]) => value !== undefined && !isUnchanged(value, (item as FieldValues)[name]),
   );
   if (!changed.length) return [];
   const texts = changed.map(([name]) => name).filter((name) => kind.longTexts?.includes(name));

@@ -16,7 +16,7 @@ import { ruleContextOf } from "../../data/store/changes";
 import { ask } from "../../hooks/prompts";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAskWhichDate } from "../../hooks/useAskWhichDate";
-import { useDraft } from "../../hooks/useDraft";
+import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { useAssetFile } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -76,7 +76,7 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
     const isUnticked = !entry && type === "service" && !fields.activityIds.length;
     const activityIds = isUnticked ? await askForUntickedJob(file, fields.title) : fields.activityIds;
     const written = entry
-      ? edit(entryKind, entry, fields)
+      ? edit(entryKind, entry, { ...fields, meter: isUntouched(draft, "meter") ? entry.meter : fields.meter })
       : [addEntry(ruleContextOf(store), asset.id, { ...start, ...fields, activityIds })];
     const savedId = entry?.id ?? written[0]?.id;
     const unit = fields.meter === null || !written.length ? [] : edit(assetKind, asset, { meterUnit });

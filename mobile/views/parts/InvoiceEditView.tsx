@@ -15,7 +15,7 @@ import { Text } from "../../components/Text";
 import { Gone, withProjectFile } from "../../components/withFile";
 import { ruleContextOf } from "../../data/store/changes";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
-import { useDraft } from "../../hooks/useDraft";
+import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { useProjectFile } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -49,10 +49,10 @@ function InvoiceEdit({
   const names = useProjectNames(file);
   const invoice = file.invoices.find(({ id }) => id === invoiceId);
   const part = file.parts.find(({ id }) => id === partId);
-  const vendorId = (invoice ?? part)?.vendorId;
+  const openedVendorId = (invoice ?? part)?.vendorId;
   const draft = useDraft(
     invoiceFormSchema,
-    invoiceFormText(vendorId ? names.vendorOf(vendorId) : "", useToday(), invoice, part),
+    invoiceFormText(openedVendorId ? names.vendorOf(openedVendorId) : "", useToday(), invoice, part),
   );
   const held = useProjectFile(project.id)?.invoices.find(({ id }) => id === invoiceId)?.papers ?? [];
   const papers = useFormPapers(held, { isLocked: !names.isOwner });
@@ -60,7 +60,8 @@ function InvoiceEdit({
   const save = ({ vendor, ...fields }: z.output<typeof invoiceFormSchema>): Promise<void> => {
     const context = ruleContextOf(store);
     const id = invoice?.id ?? context.newId();
-    const [vendorId, vendorOps] = vendorNamed(context, vendors, vendor);
+    const keptId = isUntouched(draft, "vendor") && openedVendorId;
+    const [vendorId, vendorOps] = keptId ? [keptId, []] : vendorNamed(context, vendors, vendor);
     const ops = saveInvoice(context, project, { ...fields, id, vendorId }, invoice);
     return papers.commitWith([...vendorOps, ...ops], {
       home: project.record,

@@ -14,7 +14,7 @@ import { DecimalField, TextField, WholeNumberField } from "../../components/form
 import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
-import { useDraft } from "../../hooks/useDraft";
+import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { useChange } from "../../hooks/useWorkspace";
 import {
   amountOrZero,
@@ -54,7 +54,8 @@ function PartEdit({ file, partId }: { file: ProjectFile; partId?: string }): Rea
   });
   const onSave = ({ vendor, ...fields }: z.output<typeof schema>): Promise<void> =>
     change((context) => {
-      const [vendorId, vendorOps] = vendorNamed(context, vendors, vendor);
+      const keptId = isUntouched(draft, "vendor") && part?.vendorId;
+      const [vendorId, vendorOps] = keptId ? [keptId, []] : vendorNamed(context, vendors, vendor);
       return [...vendorOps, ...save(context, partKind, part, file.project.record, { ...fields, vendorId })];
     });
   return (

@@ -6,12 +6,12 @@ import { useState, type ReactElement } from "react";
 import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormSheet } from "../../components/form/Form";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
-import { useDraft } from "../../hooks/useDraft";
+import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { useChange } from "../../hooks/useWorkspace";
 import { typePluralLabel } from "../../utils/assetWords";
 import { RoutineFields } from "../maintenance/RoutineFields";
-import { routineFormSchema, routineText } from "../maintenance/routineForm";
+import { routineFormSchema, routineText, type RoutineValues } from "../maintenance/routineForm";
 
 const schema = routineFormSchema(true);
 
@@ -28,18 +28,15 @@ export function TemplateEditView({
   const [template] = useState(() =>
     standardListOf(type, listItems).find((each) => templateKeyOf(each) === key),
   );
+  const due = template?.schedule.kind === "yearly" ? turnAfter(template.schedule, today) : null;
+  const draft = useDraft(schema, routineText(template, due));
+  const save = ({ routine }: RoutineValues): Promise<void> => {
+    // In most years, 29 February is shown as the 28th.
+    const { schedule } = template && isUntouched(draft, "kind", "every", "due", "meter") ? template : routine;
+    return change((context) => saveToList(context, type, { ...routine, schedule }, template));
+  };
   return (
-    <FormSheet
-      title={typePluralLabel(type)}
-      draft={useDraft(
-        schema,
-        routineText(
-          template,
-          template?.schedule.kind === "yearly" ? turnAfter(template.schedule, today) : null,
-        ),
-      )}
-      onSave={({ routine }) => change((context) => saveToList(context, type, routine, template))}
-    >
+    <FormSheet title={typePluralLabel(type)} draft={draft} onSave={save}>
       <RoutineFields isTemplate meterUnit={null} />
       {template && (
         <DeleteButton
