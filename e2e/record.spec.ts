@@ -104,7 +104,7 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
   await app.goto("/");
 
   await app.sees("Total value $142,500 + £41,000");
-  const cards = app.button(/(Car|Boat|Airplane) · \d/);
+  const cards = app.button(/(Car|Boat|Airplane) · (\d|Not\srated)/);
   const finds = {
     "citroen ds21": "Göttin",
     "4468": "Göttin",

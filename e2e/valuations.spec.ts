@@ -49,6 +49,9 @@ test("an edited valuation is new or a correction, as its owner says", async ({ a
   await answer(app, "with $78,500 (2019 · Appraiser)", "Correct the last one");
 
   await app.tap("Edit");
+  await type(app, "Valuation date", "6/1/27");
+  await app.tap("Save");
+  await app.sees("Valuation date: must not be in the future");
   await type(app, "Valuation date", "6/1/19");
   await app.tap("Save");
   await answer(app, "with $78,500 (Jun 1, 2019 · Appraiser)", "Correct the last one");

@@ -8,9 +8,11 @@ import {
 } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Valuation } from "@restoration/core/assets/valuation";
-import type { Day } from "@restoration/core/dates/day";
+import type { Day, LooseDay } from "@restoration/core/dates/day";
+import { entryKind } from "@restoration/core/logbook/entry";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
-import { failsAs } from "@restoration/core/records/problem";
+import { findProblem } from "@restoration/core/records/kind";
+import { failsAs, type Problem } from "@restoration/core/records/problem";
 import * as z from "zod";
 import {
   amountInput,
@@ -49,6 +51,9 @@ export const yearInput = numberInput(shape.year.unwrap().unwrap());
 
 export function assetFormSchema(today: Day, file?: AssetFile) {
   const held = file && newestValuation(file.entries);
+  // An unchanged date is not judged again: it may come from a phone that is a day ahead.
+  const dateProblem = (date: LooseDay): Problem | null =>
+    date === held?.date ? null : findProblem(entryKind, { date }, false, today);
   return z
     .object({
       ...forEachText((name) => textInput(shape[name])),
@@ -57,11 +62,7 @@ export function assetFormSchema(today: Day, file?: AssetFile) {
       condition: condition.nullable(),
       valuation: amountInput,
       currency: z.string(),
-      // The last one may come from a phone that is a day ahead.
-      valuationDate: keeping(
-        looseDayInput,
-        (day) => day > today && day !== held?.date && { code: "future_date" },
-      ),
+      valuationDate: keeping(looseDayInput, dateProblem),
       registrationExpiry: dayInput,
       insuranceExpiry: dayInput,
       agreedValue: amountInput,
