@@ -1,11 +1,13 @@
 // A phone's upgrade of one asset, which must show now what the server will hold once the unsent work is there.
 import { assetFileOf } from "../assets/assetFile";
+import { entryKind } from "../logbook/entry";
 import { activityKind } from "../maintenance/activity";
 import { unpausedJobOf, type Job } from "../maintenance/job";
 import { applyOp } from "../sync/merge";
 import { deviceOf, nextStamp, type Stamp } from "../sync/stamp";
 import { edit, type Op } from "./ops";
 import { stampOf, type StoredRecord } from "./record";
+import { brokenRules } from "./rules";
 import { upgraderAmong } from "./upgrade";
 
 export interface UnsentOp {
@@ -24,6 +26,8 @@ export interface UpgradedHome {
   corrections: UnsentOp[];
 }
 
+const LAST_DAY = "2999-12-31";
+
 function applied(records: StoredRecord[], ops: UnsentOp[]): StoredRecord[] {
   const byId = new Map(records.map((record) => [record.id, record]));
   for (const { op, stamp } of ops) {
@@ -35,6 +39,12 @@ function applied(records: StoredRecord[], ops: UnsentOp[]): StoredRecord[] {
 
 const liveIn = (records: StoredRecord[]): StoredRecord[] => records.filter(({ deleted }) => !deleted);
 const hasSameDate = (a: Job, b: Job): boolean => a.due === b.due && a.closed === b.closed;
+
+/** An import could log work with no title. As a record that already exists, it is spared the later rule. */
+function sparedNewRules(op: Op, stamp: Stamp): Op {
+  if (op.op !== "create" || op.kind !== entryKind.name) return op;
+  return brokenRules(entryKind, op.fields, LAST_DAY).length ? { created: stamp, ...op } : op;
+}
 
 function correctionsBetween(reached: StoredRecord[], wanted: StoredRecord[]): UnsentOp[] {
   const [reachedFile, wantedFile] = [assetFileOf(reached), assetFileOf(wanted)];
@@ -59,7 +69,11 @@ export function upgradeWithUnsent(confirmed: StoredRecord[], unsent: UnsentOp[])
   const shown = liveIn(applied(confirmed, waiting));
   const amongShown = upgraderAmong(shown);
   const amongRetried = upgraderAmong(liveIn(applied(confirmed, unsent)));
-  const ops = new Map(unsent.map(({ op, isParked }) => [op, (isParked ? amongRetried : amongShown).op(op)]));
+  const ops = new Map<Op, Op>();
+  for (const { op, stamp, isParked } of unsent) {
+    const upgrader = isParked ? amongRetried : amongShown;
+    ops.set(op, sparedNewRules(upgrader.op(op), stamp));
+  }
 
   const upgraded = waiting.map(({ op, stamp }) => ({ op: ops.get(op) ?? op, stamp }));
   const corrections = correctionsBetween(liveIn(applied(asOnServer, upgraded)), shown.map(amongShown.record));
