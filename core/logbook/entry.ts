@@ -27,11 +27,14 @@ export type EntryType = z.infer<typeof entryType>;
 
 const isBlank = (value: unknown): boolean => (typeof value === "string" ? !value.trim() : value === null);
 
-const requiredFor = (types: EntryType[], field: string): RecordRule => ({
+/** Any of `standIns` will do in its place. */
+const requiredFor = (types: EntryType[], field: string, standIns: string[] = []): RecordRule => ({
   field,
-  alsoGuards: ["type"],
+  alsoGuards: ["type", ...standIns],
   problemIn: (entry) =>
-    types.includes(entry.type as EntryType) && isBlank(entry[field]) ? { code: "required" } : null,
+    types.includes(entry.type as EntryType) && [field, ...standIns].every((name) => isBlank(entry[name]))
+      ? { code: "required" }
+      : null,
 });
 
 export const entryKind = defineKind({
@@ -42,7 +45,9 @@ export const entryKind = defineKind({
   rules: [
     requiredFor(entryType.exclude(["valuation"]).options, "date"),
     notInFuture("date"),
-    requiredFor(["service", "award"], "title"),
+    // An old bill may say what it cost and not what it was for.
+    requiredFor(["service"], "title", ["amount", "note", "by", "meter"]),
+    requiredFor(["award"], "title"),
     requiredFor(["valuation"], "amount"),
     requiredFor(["reading"], "meter"),
     requiredFor(["note"], "note"),

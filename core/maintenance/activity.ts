@@ -35,13 +35,13 @@ export const routineShape = {
   standardKey: line,
 };
 
-function noticeProblem(notice: unknown, repeats: Schedule): Problem | null {
+export function noticeProblem(notice: unknown, repeats: Schedule): Problem | null {
   const limit = longestLead(repeats);
   return typeof notice === "number" && notice > limit ? { code: "too_large", limit } : null;
 }
 
 /** A shorter interval is never refused for the notice's sake: `leadOf` gives way to it. */
-const noticeWithinInterval: RecordRule = {
+export const noticeWithinInterval: RecordRule = {
   field: "notifyDaysBefore",
   problemIn: (routine) => noticeProblem(routine.notifyDaysBefore, routine.schedule as Schedule),
 };

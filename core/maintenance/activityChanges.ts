@@ -34,8 +34,8 @@ function setDueUnder(file: AssetFile, activity: Activity, schedule: Schedule): S
   const { setDue } = activity;
   const { reason, on, meterFrom } = setDue;
   const date = firstTurn(schedule, on);
-  const isHeld = isOwnersDate(setDue) && !!unpausedJobOf(file, activity).dateReason;
-  if (!date || isHeld || isSameValue(schedule, activity.schedule)) return setDue;
+  const staysOwners = isOwnersDate(setDue) && !unpausedJobOf(file, activity).closed;
+  if (!date || staysOwners || isSameValue(schedule, activity.schedule)) return setDue;
   return { date, reason: reason === "estimated" ? reason : "proposed", on, meterFrom };
 }
 
@@ -95,7 +95,12 @@ export const editActivity = (
   activity: Activity,
   routine: Routine,
   due: Day,
-): Op[] => edit(activityKind, activity, editedActivityFields(file, activity, routine, due, context.today));
+): Op[] =>
+  edit(
+    activityKind,
+    { ...activity, ...routineOf(activity) },
+    editedActivityFields(file, activity, routine, due, context.today),
+  );
 
 export const markDone = (context: RuleContext, job: Job, details?: Partial<NewEntry>): Op =>
   addEntry(context, job.assetId, {

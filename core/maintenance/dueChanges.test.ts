@@ -51,6 +51,14 @@ describe("a date that the owner set", () => {
     expect(garage.due).toBe("2027-06-15");
   });
 
+  test("comes back when a mistaken tick is deleted after a new interval", () => {
+    const garage = new Garage(days(30), "2027-06-15", TODAY);
+    const mistake = garage.done(TODAY);
+    garage.edit({ schedule: days(180) });
+    garage.do(() => remove(mistake));
+    expect(garage.due).toBe("2027-06-15");
+  });
+
   test("stands against older work, until the owner says that the logbook's is right", () => {
     const garage = new Garage(days(30), "2027-02-01", TODAY);
     const { id } = garage.done("2026-12-20");
@@ -150,6 +158,16 @@ test.each([
   garage.edit({ notifyDaysBefore });
   garage.edit({ schedule: days(every) });
   expect([garage.status, garage.job("job").remindFrom]).toEqual(["upcoming", from]);
+});
+
+test.each([
+  [["2027-01-06", "2027-01-06", "2027-01-09"], "2027-03-31"],
+  [["2027-01-06", "2027-03-25"], "2028-03-31"],
+  [["2027-03-30"], "2028-03-31"],
+])("a yearly job overdue since 2026-03-31, with work on %j, is next due %s", (doneDays, due) => {
+  const garage = new Garage(yearly("03-31"), "2026-03-31");
+  for (const day of doneDays) garage.done(day);
+  expect(garage.due).toBe(due);
 });
 
 test("filling in a yearly job's old history does not move it", () => {

@@ -4,13 +4,14 @@ import { flag } from "../records/fields";
 import { defineKind, type Item } from "../records/kind";
 import { create, edit, IN_ACCOUNT, isSameValue, remove, type Op, type RuleContext } from "../records/ops";
 import { compareText, fold } from "../text/fold";
-import { routineOf, routineShape, type Routine } from "./activity";
+import { noticeWithinInterval, routineOf, routineShape, type Routine } from "./activity";
 import { STANDARD_LISTS, type StandardKey } from "./standardLists";
 
 /** An addition or, with a standardKey, the replacement or removal of a built-in activity. */
 export const listItemKind = defineKind({
   name: "listItem",
   parents: ["account"],
+  rules: [noticeWithinInterval],
   shape: { assetType, ...routineShape, removed: flag },
 });
 export type ListItem = Item<typeof listItemKind>;
@@ -57,7 +58,7 @@ export function saveToList(
   replaces?: Template,
 ): Op[] {
   const fields = { ...routineOf(routine), standardKey: replaces?.standardKey ?? "" };
-  if (replaces?.item) return edit(listItemKind, replaces.item, fields);
+  if (replaces?.item) return edit(listItemKind, { ...replaces.item, ...routineOf(replaces) }, fields);
   if (replaces && isSameValue(fields, routineOf(replaces))) return [];
   return [create(listItemKind, context.newId(), IN_ACCOUNT, { assetType: type, ...fields })];
 }

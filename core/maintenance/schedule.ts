@@ -34,6 +34,7 @@ export const schedule = z.discriminatedUnion("kind", [
 export type Schedule = z.infer<typeof schedule>;
 
 const HALF_A_YEAR = 183;
+const DAYS_AT_HAND = 30;
 
 // Counted from a leap year, so that 29 February falls back to the 28th only when it must.
 const anniversaryIn = (year: number, monthDay: string): Day =>
@@ -64,13 +65,20 @@ export function turnAfter(repeat: Schedule, day: Day): Day | null {
   }
 }
 
-/** Late work counts for the turn that was missed, and early work for the coming one if that is the nearer. */
+/**
+ * Early work counts for the coming turn if it is nearer to that than to the last time. Late work counts for the turn
+ * that was missed, and for the coming one too once that is at hand.
+ */
 function yearlyDueAfter(monthDay: string, start: Day, doneDays: Day[], lastDone: Day): Day {
   const firstTurn = anniversaryUpTo(start, monthDay);
   const turnNearLastDone = anniversaryUpTo(addDays(lastDone, HALF_A_YEAR), monthDay);
   let due = earlierOf(firstTurn, turnNearLastDone);
+  let lastCounted: Day | undefined;
   for (const done of doneDays) {
-    if (daysBetween(done, due) <= HALF_A_YEAR) due = anniversaryAfter(laterOf(due, done), monthDay);
+    const daysSinceLast = lastCounted ? daysBetween(lastCounted, done) : Infinity;
+    if (daysBetween(done, due) > Math.min(HALF_A_YEAR, daysSinceLast)) continue;
+    due = anniversaryAfter(laterOf(due, addDays(done, DAYS_AT_HAND)), monthDay);
+    lastCounted = done;
   }
   return due;
 }

@@ -11,11 +11,17 @@ let claim: Promise<void> | undefined;
 /** Only one tab can have the database's files open, so the first holds a lock for as long as it lives. */
 export function claimDatabase(): Promise<void> {
   claim ??= new Promise<void>((claimed, refuse) => {
-    const holdForever = (): Promise<never> => new Promise(() => claimed());
-    navigator.locks.request("records", { signal: AbortSignal.timeout(WAIT_MS) }, holdForever).catch(() => {
-      claim = undefined;
-      refuse(new DatabaseInUseError());
-    });
+    const holdForever = (lock: Lock | null): Promise<never> | null => lock && new Promise(() => claimed());
+    // A free lock is taken at once: on a busy device, a wait for it could time out before it is granted.
+    const waitForIt = (): Promise<unknown> =>
+      navigator.locks.request("records", { signal: AbortSignal.timeout(WAIT_MS) }, holdForever);
+    navigator.locks
+      .request("records", { ifAvailable: true }, holdForever)
+      .then(waitForIt)
+      .catch(() => {
+        claim = undefined;
+        refuse(new DatabaseInUseError());
+      });
   });
   return claim;
 }

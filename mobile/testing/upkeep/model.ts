@@ -33,8 +33,11 @@ function yearlyDue(job, doneDays) {
   const [before, after] = anniversariesAround(job.ownDay, lastDone);
   const nearest = daysFrom(lastDone, after) <= 183 ? after : before;
   let [turn] = [anniversariesAround(job.ownDay, job.set.due)[0], nearest].sort();
+  let paidOn = "1800-01-01";
   for (const done of doneDays) {
-    if (daysFrom(done, turn) <= 183) turn = turnAfter(job, later(turn, done));
+    const early = daysFrom(done, turn);
+    if (early > 183 || early > daysFrom(paidOn, done)) continue;
+    [turn, paidOn] = [turnAfter(job, later(turn, plusDays(done, 30))), done];
   }
   return turn;
 }
@@ -113,7 +116,8 @@ export class Model {
     const job = { set: { by: "app", on: this.today, logged: {} }, ...before, ...fields, id };
     const isNewKind = job.kind !== before?.kind;
     const isNewInterval = !isFixed(job) && (isNewKind || job.every !== before.every);
-    if (isNewInterval && !(before && this.ownersDateHolds(before))) {
+    const isOwners = before && ["owner", "postponing"].includes(before.set.by) && !this.isClosed(before);
+    if (isNewInterval && !isOwners) {
       const by = job.set.by === "estimate" ? "estimate" : "app";
       job.set = { ...job.set, by, due: turnAfter(job, job.set.on) };
     }

@@ -16,7 +16,7 @@ import { Banner } from "../../components/Banner";
 import { FormSheet } from "../../components/form/Form";
 import { withAssetFile } from "../../components/withFile";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
-import { useDraft } from "../../hooks/useDraft";
+import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { useChange } from "../../hooks/useWorkspace";
 import { formatDay, formatHour } from "../../utils/format";
@@ -75,11 +75,12 @@ function ActivityEdit({ file, activityId }: { file: AssetFile; activityId?: stri
   };
 
   const save = ({ routine, due }: RoutineValues): Promise<void> =>
-    change((context) =>
-      activity
-        ? editActivity(context, file, activity, routine, due ?? today)
-        : addActivity(context, file, routine, due ?? today),
-    );
+    change((context) => {
+      if (!activity) return addActivity(context, file, routine, due ?? today);
+      // The form rounds a meter interval to two decimals.
+      const { schedule } = isUntouched(draft, "kind", "every", "due", "meter") ? activity : routine;
+      return editActivity(context, file, activity, { ...routine, schedule }, due ?? today);
+    });
 
   return (
     <FormSheet title={activity ? t`Edit activity` : t`New activity`} draft={draft} onSave={save}>

@@ -1,6 +1,5 @@
 // The text of an activity's form, shared with the standard lists, and how it becomes a routine.
-import { routineShape, type Routine } from "@restoration/core/maintenance/activity";
-import { leadOf, longestLead } from "@restoration/core/maintenance/notice";
+import { noticeProblem, routineOf, routineShape, type Routine } from "@restoration/core/maintenance/activity";
 import { everyDays, everyMonths, meterInterval, type Schedule } from "@restoration/core/maintenance/schedule";
 import type { Day } from "@restoration/core/dates/day";
 import { leadDays } from "@restoration/core/records/fields";
@@ -62,22 +61,15 @@ export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues,
     ])
     .transform(({ kind, every, due, meter, ...rest }, { issues }): RoutineValues => {
       const schedule = scheduleOf(kind, every, due, meter);
-      const limit = longestLead(schedule);
-      const input = rest.notifyDaysBefore ?? 0;
-      if (input > limit)
-        issues.push({
-          code: "custom",
-          path: ["notifyDaysBefore"],
-          params: { code: "too_large", limit },
-          input,
-        });
+      const input = rest.notifyDaysBefore;
+      const params = noticeProblem(input, schedule);
+      if (params) issues.push({ code: "custom", path: ["notifyDaysBefore"], params, input });
       return { routine: { ...rest, schedule }, due };
     });
 }
 
 export function routineText(routine?: Routine, due?: Day | null): RoutineText {
   const schedule = routine?.schedule;
-  const isNoticeInUse = !!routine && routine.notifyDaysBefore === leadOf(routine);
   return {
     title: routine?.title ?? "",
     kind: schedule?.kind ?? "days",
@@ -85,7 +77,7 @@ export function routineText(routine?: Routine, due?: Day | null): RoutineText {
     due: dayText(due),
     meter: numberText(schedule?.meter),
     critical: routine?.critical ?? false,
-    notifyDaysBefore: numberText(isNoticeInUse ? routine.notifyDaysBefore : null),
+    notifyDaysBefore: numberText(routine && routineOf(routine).notifyDaysBefore),
     pausesInLayUp: routine?.pausesInLayUp ?? false,
     standardKey: routine?.standardKey ?? "",
   };
