@@ -5,6 +5,7 @@ import { SPACE, TAP_SIZE } from "../constants/theme";
 import { useLeaveGuard } from "../hooks/useLeaveGuard";
 import { Column, Row } from "./Box";
 import { IconButton } from "./Button";
+import { doubtThousands } from "./form/doubts";
 import { Input, type InputProps } from "./Input";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -33,7 +34,9 @@ function Editor<T>({
   const [fault, setFault] = useState<string>();
   useLeaveGuard(() => typed !== opened.text);
   const save = async (): Promise<void> => {
-    const checked = schema.safeParse(typed);
+    const meant = input.inputMode === "decimal" ? await doubtThousands(typed, label) : typed;
+    if (meant === undefined) return;
+    const checked = schema.safeParse(meant);
     if (!checked.success) return setFault(`${label}: ${checked.error.issues[0]?.message}`);
     await opened.onSave(checked.data);
     onClose();

@@ -68,9 +68,6 @@ export const dayInput = keeping(
   (day) => finestPartOf(day) !== "day" && { code: "bad_date" },
 );
 
-export const notAfter = (input: Input<LooseDay | null>, today: LooseDay): Input<LooseDay | null> =>
-  keeping(input, (day) => day > today && { code: "future_date" });
-
 export const laterThan = (earlier: LooseDay): Input<LooseDay> =>
   required(keeping(dayInput, (day) => day <= earlier && { code: "past_date" }));
 

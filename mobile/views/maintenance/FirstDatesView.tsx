@@ -53,7 +53,7 @@ function opsFor(context: RuleContext, file: AssetFile, job: Job, { answer, date 
   }
 }
 
-function Question({ job, name }: { job: Job; name: string }): ReactElement {
+function Question({ job, name, builtIn }: { job: Job; name: string; builtIn: number | null }): ReactElement {
   const choices = [
     { value: "unsure", label: t`Not sure` },
     { value: "today", label: t`Today` },
@@ -65,7 +65,7 @@ function Question({ job, name }: { job: Job; name: string }): ReactElement {
     <Card pad="gutter" gap="small" role="group" aria-label={job.title}>
       <PillField name={`${name}.answer`} label={job.title} isHeading choices={choices} />
       {useWatch({ name: `${name}.answer` }) === "date" && (
-        <LooseDateField name={`${name}.date`} label={t`Last done`} />
+        <LooseDateField name={`${name}.date`} label={t`Last done`} builtIn={builtIn} />
       )}
     </Card>
   );
@@ -88,7 +88,7 @@ function FirstDates({ file }: { file: AssetFile }): ReactElement {
       <Text variant="heading">{t`When was this last done?`}</Text>
       <Text variant="meta">{t`Answer the ones you know. The rest keep their estimate.`}</Text>
       {jobs.map((job, index) => (
-        <Question key={job.id} job={job} name={`answers.${index}`} />
+        <Question key={job.id} job={job} name={`answers.${index}`} builtIn={file.asset.year} />
       ))}
     </FormScreen>
   );
