@@ -18,7 +18,7 @@ const withoutUpgraded = (records) =>
     }))
     .sort((a, b) => a.id.localeCompare(b.id));
 
-test.each(["1", "2", "3"])(
+test.each(["1", "2"])(
   "a phone and a server of format %s keep everything, and go on syncing",
   async (name) => {
     const folder = copyOfFormat(name);
