@@ -41,6 +41,8 @@ test("two phones log one job on one day: both bills are kept, totalled and corre
   await app.tap("Back");
   await app.tab("Info");
   await app.sees("2 entries · upkeep $180");
+  await app.open("Dossier");
+  await expect(app.page.frameLocator("iframe").getByText("Check for damp")).toHaveCount(2);
 });
 
 test("Log work offers the likely jobs first, completes those that are ticked, and asks about one that is not", async ({
@@ -95,7 +97,7 @@ test("a date that the form filled in gives way to older work, and one that was t
   await app.sees("You set it for Mar 1, 2027. Counted from this work, it is due on Jun 1, 2026.");
   await app.tap("Keep Mar 1, 2027");
   await app.sees("Mar 1 · in 54 days");
-  await app.open("Count from the last time");
+  await app.open("Go back to its usual date");
   await app.sees("Jun 1, 2026 · 7 months overdue");
 });
 
@@ -167,6 +169,32 @@ test("a lapsed renewal proposes a day to come, leaves out what is not renewing, 
   await deleteOpenEntry(app);
   await app.tap("Back to Mar 31, 2024");
   await app.sees("Mar 31, 2024 · 33 months overdue");
+});
+
+test("a shared policy's mistaken renewal is corrected, and taken back, for every asset on it", async ({
+  app,
+  owner,
+}) => {
+  for (const name of ["Mustang", "Roadster"])
+    await seedAsset(owner, { name, policyNo: "HM-1", insuranceExpiry: "2027-01-20" });
+  const expiries = async () => (await owner.live("asset")).map(({ fields }) => fields.insuranceExpiry);
+  await openMaintenance(app, owner, "Mustang");
+  await app.open("Insurance renewal");
+  await app.tap("Renewed");
+  await app.save({ "New expiry": "01/20/2038" });
+  await app.open("Jan 6, 2027");
+  await app.fill({ "New expiry": "01/20/2028" });
+  await app.tap("Save");
+  await app.sees("Also renewed until Jan 20, 2038: Roadster.");
+  await app.tap("Correct them too");
+  await expect.poll(expiries).toEqual(["2028-01-20", "2028-01-20"]);
+
+  await app.open("Jan 6, 2027");
+  await deleteOpenEntry(app);
+  await app.tap("Back to Jan 20, 2027");
+  await app.tap("Put them back too");
+  await expect.poll(expiries).toEqual(["2027-01-20", "2027-01-20"]);
+  expect(await owner.live("entry")).toEqual([]);
 });
 
 test("estimates are asked about until each is answered, and a year is shown back as a year", async ({

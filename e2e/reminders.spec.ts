@@ -126,7 +126,7 @@ test("schedules, a meter, postponing, skipping and correcting an entry all move 
   await app.save();
   await app.sees("Feb 12 ·", "postponed", "Not logged yet");
   await app.tap("Skip this time");
-  await app.sees("Mar 14 ·", "skipped once", "Not logged yet");
+  await app.sees("Mar 14 ·", "· skipped", "Not logged yet");
   await app.tap("Mark done");
   await app.open("Jan 6, 2027");
   await app.tap("Delete", app.sheet);

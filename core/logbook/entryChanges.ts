@@ -1,5 +1,6 @@
 // Writing and deleting logbook entries.
 import type { AssetFile } from "../assets/assetFile";
+import { handOnExpiryBefore } from "../maintenance/renewalCorrections";
 import { create, inAsset, remove, type Op, type RuleContext } from "../records/ops";
 import { entryKind, type Entry, type NewEntry } from "./entry";
 import { linesOf } from "./timeline";
@@ -10,5 +11,5 @@ export const addEntry = (context: RuleContext, assetId: string, fields: NewEntry
 /** Deletes the line that the owner sees, which may stand for several bare ticks. */
 export function deleteEntry(file: AssetFile, entry: Entry): Op[] {
   const line = linesOf(file).find((entries) => entries.some(({ id }) => id === entry.id)) ?? [entry];
-  return line.map(({ record }) => remove(record));
+  return [...line.map(({ record }) => remove(record)), ...handOnExpiryBefore(file, entry)];
 }

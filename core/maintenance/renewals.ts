@@ -1,7 +1,7 @@
 // Renewing a policy or a registration moves the asset's expiry and logs it.
 import { assetKind, type Asset } from "../assets/asset";
 import { addMonths, type Day } from "../dates/day";
-import type { Entry, Renewal } from "../logbook/entry";
+import type { Renewal } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
 import type { Money } from "../money/money";
 import { edit, type Op, type RuleContext } from "../records/ops";
@@ -28,12 +28,8 @@ export function renew(
   ];
 }
 
-export const setExpiry = (asset: Asset, renewal: Renewal, expiry: Day): Op[] =>
+export const setExpiry = (asset: Asset, renewal: Renewal, expiry: Day | null): Op[] =>
   edit(assetKind, asset, { [`${renewal}Expiry`]: expiry });
-
-/** Whether the asset's expiry is the one that this entry gave it. */
-export const gaveCurrentExpiry = (asset: Asset, { renewal, renewedUntil }: Entry): boolean =>
-  !!renewal && !!renewedUntil && asset[`${renewal}Expiry`] === renewedUntil;
 
 export const isNotRenewing = (asset: Asset, renewal: Renewal): boolean =>
   !!asset[`${renewal}Expiry`] && asset[`${renewal}NotRenewed`] === asset[`${renewal}Expiry`];

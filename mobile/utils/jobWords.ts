@@ -83,7 +83,7 @@ export function dueWords(job: Job, today: Day): string {
 
 /** Empty for a date that needs no explaining. */
 export const dateReasonWords = ({ dateReason = "chosen" }: Job): string =>
-  ({ estimated: t`estimated`, postponed: t`postponed`, skipped: t`skipped once`, proposed: "", chosen: "" })[
+  ({ estimated: t`estimated`, postponed: t`postponed`, skipped: t`skipped`, proposed: "", chosen: "" })[
     dateReason
   ];
 

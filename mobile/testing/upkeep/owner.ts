@@ -129,7 +129,16 @@ export class Owner {
     if (!line) return;
     const [{ id, renewal, renewedFrom, renewedUntil }] = line;
     const expiry = this.model.state.expiries[renewal];
-    const offered = expiry?.due === renewedUntil ? renewedFrom : undefined;
+    const renewals = Object.values(this.model.state.entries).filter(
+      (each) => renewal && each.renewal === renewal,
+    );
+    const isGivenByAnother = (day) => renewals.some((each) => each.id !== id && each.renewedUntil === day);
+    const isLeftUnexplained =
+      renewals.at(-1)?.id === id && expiry.due !== renewedFrom && !isGivenByAnother(expiry.due);
+    const offered = isLeftUnexplained ? renewedFrom : undefined;
+    for (const next of isGivenByAnother(renewedUntil) ? [] : renewals) {
+      if (next.renewedFrom === renewedUntil) next.renewedFrom = renewedFrom;
+    }
     expect(await this.app.deleteEntry(id), "the expiry offered back").toBe(offered);
     for (const entry of line) delete this.model.state.entries[entry.id];
     if (!offered || !takesExpiryBack) return;

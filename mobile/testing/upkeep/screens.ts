@@ -17,13 +17,8 @@ import {
   skipOnce,
 } from "@restoration/core/maintenance/dueChanges";
 import { jobsOf, unpausedJobOf } from "@restoration/core/maintenance/job";
-import {
-  gaveCurrentExpiry,
-  proposedExpiry,
-  renew,
-  setExpiry,
-  setNotRenewing,
-} from "@restoration/core/maintenance/renewals";
+import { isExpiryOwedTo } from "@restoration/core/maintenance/renewalCorrections";
+import { proposedExpiry, renew, setExpiry, setNotRenewing } from "@restoration/core/maintenance/renewals";
 import { edit, remove, undoOf } from "@restoration/core/records/ops";
 import { assetOps, newId } from "@restoration/core/testing/builders";
 import { dayText } from "../../utils/inputs";
@@ -134,7 +129,7 @@ export class Screens {
   async deleteEntry(entryId) {
     const entry = withId(this.file.entries, entryId);
     await this.change(() => deleteEntry(this.file, entry));
-    return gaveCurrentExpiry(this.file.asset, entry) ? entry.expiryBefore : undefined;
+    return isExpiryOwedTo(this.file, entry) ? entry.expiryBefore : undefined;
   }
 
   layUp(laidUpUntil) {

@@ -66,7 +66,11 @@ export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): Re
         <MoneyField
           {...named("valuation")}
           currencyName="currency"
-          hint={hasValuation ? t`Change it to add a new valuation, or to correct this one.` : undefined}
+          hint={
+            hasValuation
+              ? t`Change it to add a new valuation, or to correct this one. The logbook can delete it.`
+              : undefined
+          }
         />
         <ValuationDateField hint={hasValuation ? undefined : t`Today, if it is left empty`} />
       </Part>

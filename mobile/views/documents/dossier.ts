@@ -45,16 +45,17 @@ export const sectionLabels = (): Record<keyof DossierSections, string> => ({
 const paragraph = (text: string): Html | false => !!text && markup`<p>${text}</p>`;
 
 export function dossierHtml(whole: AssetFile, on: DossierSections, today: Day, coverUri?: string): string {
-  const file = on.prices ? whole : withoutPrices(whole);
+  // Before prices are taken out, when two bills would look like two bare ticks.
+  const drawn = { ...whole, entries: timelineOf(whole) };
+  const file = on.prices ? drawn : withoutPrices(drawn);
   const { asset, facts, entries } = file;
   const labels = fieldLabels();
   const hints = identityHints(asset.type);
   const reading = currentReading(entries);
-  const timeline = timelineOf(file);
   const condition = conditionOf(file);
 
   const entryTable = (type: EntryType): Html | false => {
-    const rows = timeline
+    const rows = entries
       .filter((entry) => entry.type === type)
       .map((entry) => {
         const { headline, details } = entryWords(entry, asset.meterUnit);

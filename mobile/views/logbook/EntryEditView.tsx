@@ -6,14 +6,15 @@ import { entryKind, type EntryType, type NewEntry } from "@restoration/core/logb
 import { addEntry } from "@restoration/core/logbook/entryChanges";
 import { newestValuation } from "@restoration/core/logbook/timeline";
 import { openJobsOf } from "@restoration/core/maintenance/job";
-import { jobTitled } from "@restoration/core/maintenance/likelyJobs";
+import { jobsNamedIn } from "@restoration/core/maintenance/likelyJobs";
+import { correctRenewal } from "@restoration/core/maintenance/renewalCorrections";
 import { edit, inAsset, isSameValue } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
-import { FormSheet } from "../../components/form/Form";
+import { FormSheet, KEEP_EDITING } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { Gone, withAssetFile } from "../../components/withFile";
 import { ruleContextOf } from "../../data/store/changes";
-import { ask } from "../../hooks/prompts";
+import { askToChoose } from "../../hooks/prompts";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAskWhichDate } from "../../hooks/useAskWhichDate";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
@@ -25,6 +26,7 @@ import { useFormPapers } from "../papers/useFormPapers";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { entryFormSchema, entryFormText, type EntryFormValues } from "./entryForm";
 import { EntryFormFields } from "./EntryFormFields";
+import { useRenewalFollowUps } from "./useRenewalFollowUps";
 
 interface Props {
   file: AssetFile;
@@ -34,19 +36,27 @@ interface Props {
   activityId?: string;
 }
 
-/** Work with a job's very title and no tick may be a slip, or only a part of that job. */
-async function askForUntickedJob(file: AssetFile, work: string): Promise<string[]> {
-  const job = jobTitled(openJobsOf(file), work);
-  if (!job) return [];
-  const { title } = job;
-  const completesIt = await ask({
-    title: t`Does this complete “${title}”?`,
-    message: t`If so, its next date is counted from this work.`,
-    action: t`Yes, it does`,
-    tone: "confirm",
-    cancelLabel: t`No, only log it`,
+/** Work that names a job and ticks none may be a slip, or only a part of that job. Undefined goes back to the form. */
+async function askForUntickedJobs(file: AssetFile, work: string): Promise<string[] | undefined> {
+  const jobs = jobsNamedIn(openJobsOf(file), work);
+  if (!jobs.length) return [];
+  const titles = jobs.map(({ title }) => `“${title}”`).join(", ");
+  return askToChoose({
+    title: t`Does this complete ${titles}?`,
+    message: t`If so, the next date is counted from this work.`,
+    options: [
+      { label: t`Yes, it does`, tone: "confirm", value: jobs.map(({ id }) => id) },
+      { label: t`No, only log it`, value: [] },
+    ],
+    cancelLabel: t`Keep editing`,
   });
-  return completesIt ? [job.id] : [];
+}
+
+/** The currency in which this asset was last valued, or last paid for. */
+function usualCurrency({ asset, entries }: AssetFile, type: EntryType): string | undefined {
+  if (type === "valuation") return newestValuation(entries)?.amount.currency;
+  const lastPaid = entries.filter((entry) => entry.type === type && entry.amount).at(-1)?.amount;
+  return (lastPaid ?? asset.premium)?.currency;
 }
 
 function EntryEdit({ file, entryId, type: newType = "service", activityId }: Props): ReactElement {
@@ -55,6 +65,7 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
   const today = useToday();
   const defaultCurrency = useDefaultCurrency();
   const askWhichDate = useAskWhichDate();
+  const { afterCorrecting } = useRenewalFollowUps(file);
   const entry = file.entries.find(({ id }) => id === entryId);
   const activity = file.activities.find(({ id }) => id === activityId);
   const type = entry?.type ?? newType;
@@ -66,24 +77,30 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
     event: type === "history" ? "bought" : null,
   };
 
-  const currency =
-    (type === "valuation" && newestValuation(file.entries)?.amount.currency) || defaultCurrency;
+  const currency = usualCurrency(file, type) ?? defaultCurrency;
   const draft = useDraft(entryFormSchema(type, today, entry), entryFormText(entry ?? start, asset, currency));
   const attachments = useAssetFile(asset.id)?.attachments ?? [];
   const papers = useFormPapers(attachments.filter(({ holderId }) => holderId === entry?.id));
 
-  const save = async ({ fields, meterUnit }: EntryFormValues): Promise<void> => {
+  const save = async ({
+    fields,
+    meterUnit,
+    renewedUntil,
+  }: EntryFormValues): Promise<void | typeof KEEP_EDITING> => {
     const isUnticked = !entry && type === "service" && !fields.activityIds.length;
-    const activityIds = isUnticked ? await askForUntickedJob(file, fields.title) : fields.activityIds;
+    const activityIds = isUnticked ? await askForUntickedJobs(file, fields.title) : fields.activityIds;
+    if (!activityIds) return KEEP_EDITING;
     const written = entry
       ? edit(entryKind, entry, { ...fields, meter: isUntouched(draft, "meter") ? entry.meter : fields.meter })
       : [addEntry(ruleContextOf(store), asset.id, { ...start, ...fields, activityIds })];
     const savedId = entry?.id ?? written[0]?.id;
     const unit = fields.meter === null || !written.length ? [] : edit(assetKind, asset, { meterUnit });
-    await papers.commitWith([...written, ...unit], {
+    const renewal = entry && renewedUntil ? correctRenewal(file, entry, renewedUntil) : [];
+    await papers.commitWith([...written, ...unit, ...renewal], {
       home: inAsset(asset.id),
       fields: { place: "entry", holderId: savedId },
     });
+    if (entry && renewedUntil && renewal.length) await afterCorrecting(entry, renewedUntil);
     const movesJobs = fields.date !== entry?.date || !isSameValue(activityIds, entry.activityIds);
     if (savedId && activityIds.length && movesJobs) await askWhichDate(asset.id, savedId);
   };

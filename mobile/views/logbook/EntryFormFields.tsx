@@ -4,7 +4,7 @@ import type { AssetFile } from "@restoration/core/assets/assetFile";
 import { HISTORY_EVENTS, type EntryType } from "@restoration/core/logbook/entry";
 import type { ReactElement } from "react";
 import { MoneyField, PillField } from "../../components/form/ChoiceFields";
-import { LooseDateField } from "../../components/form/DateField";
+import { ExpiryField, LooseDateField } from "../../components/form/DateField";
 import { TextField } from "../../components/form/TextField";
 import { eventLabel } from "../../utils/entryWords";
 import { MeterFields } from "../maintenance/MeterFields";
@@ -61,6 +61,7 @@ export function EntryFormFields({ type, file }: { type: EntryType; file: AssetFi
       return (
         <>
           {date}
+          <ExpiryField name="renewedUntil" label={t`New expiry`} />
           <Amount label={t`Cost`} />
         </>
       );

@@ -39,15 +39,17 @@ export function entryFormSchema(type: EntryType, today: Day, held?: Entry) {
     meter: numberInput(meterReading),
     meterUnit: z.enum(METER_UNITS),
     activityIds: shape.activityIds.unwrap(),
+    renewedUntil: held?.renewedUntil ? required(looseDayInput) : looseDayInput,
     awardClass: textInput(shape.awardClass),
     result: textInput(shape.result),
     event: z.enum(HISTORY_EVENTS).nullable(),
   });
   return withRules(form, ({ amount = null, currency = "", ...fields }) =>
     brokenRules(entryKind, { ...fields, type, amount: moneyOf(amount, currency) }, today, held),
-  ).transform(({ amount, currency, meterUnit, ...fields }) => ({
+  ).transform(({ amount, currency, meterUnit, renewedUntil, ...fields }) => ({
     fields: { ...fields, amount: moneyOf(amount, currency) },
     meterUnit,
+    renewedUntil,
   }));
 }
 
@@ -60,6 +62,7 @@ export function entryFormText(entry: Partial<EntryFields>, asset: Asset, currenc
     ...{ title, note, by, awardClass, result, event },
     activityIds: entry.activityIds ?? [],
     date: dayText(entry.date),
+    renewedUntil: dayText(entry.renewedUntil),
     amount: amountText(entry.amount?.hundredths),
     currency: entry.amount?.currency ?? currency,
     meter: numberText(entry.meter),

@@ -86,7 +86,7 @@ function FirstDates({ file }: { file: AssetFile }): ReactElement {
   return (
     <FormScreen title={t`Last done`} draft={draft} onSave={save}>
       <Text variant="heading">{t`When was this last done?`}</Text>
-      <Text variant="meta">{t`Answer the ones you know. The rest keep their estimate.`}</Text>
+      <Text variant="meta">{t`Answer the ones you know. The rest keep their estimate, and one that does not apply is deleted.`}</Text>
       {jobs.map((job, index) => (
         <Question key={job.id} job={job} name={`answers.${index}`} builtIn={file.asset.year} />
       ))}

@@ -52,7 +52,7 @@ function JobDetail({ file, jobId }: { file: AssetFile; jobId: string }): ReactEl
         {isOpen && (
           <Button
             label={job.renewal ? t`Renewed` : t`Mark done`}
-            icon="checkmark"
+            icon={job.renewal ? "refresh" : "checkmark"}
             tone="confirm"
             isTall
             onPress={() => markDone([job])}

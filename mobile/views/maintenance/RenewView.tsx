@@ -17,6 +17,7 @@ import { CheckRow } from "../../components/CheckRow";
 import { MoneyField } from "../../components/form/ChoiceFields";
 import { ExpiryField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
+import { Text } from "../../components/Text";
 import { withAssetFile } from "../../components/withFile";
 import { readAssets } from "../../data/queries/assets";
 import { ruleContextOf } from "../../data/store/changes";
@@ -64,9 +65,11 @@ function Renew({ file: { asset }, renewal }: Props): ReactElement {
   };
 
   const { policyNo } = asset;
+  const oldExpiry = formatDay(expiry);
   return (
     <FormSheet title={renewalTitle(renewal)} draft={draft} onSave={save}>
       <ExpiryField name="until" label={t`New expiry`} />
+      <Text variant="meta">{t`The expiry until now is ${oldExpiry}.`}</Text>
       <MoneyField name="cost" label={t`Cost`} currencyName="currency" />
       {others.length > 0 && (
         <Section title={t`Also on policy ${policyNo}`}>

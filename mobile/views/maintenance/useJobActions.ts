@@ -87,7 +87,7 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
         onPress: () => change(() => followLogbook(activity)),
       },
       !!counted && {
-        label: t`Count from the last time: ${counted}`,
+        label: t`Go back to its usual date, ${counted}`,
         icon: "return-up-back",
         onPress: () => moveDue(activity, () => followLogbook(activity), t`${title} is due on ${counted}`),
       },

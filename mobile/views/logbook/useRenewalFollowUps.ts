@@ -1,0 +1,93 @@
+// What else a corrected or deleted renewal may change: the asset's expiry, and the other assets on its policy.
+import { t } from "@lingui/core/macro";
+import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { LooseDay } from "@restoration/core/dates/day";
+import type { Entry } from "@restoration/core/logbook/entry";
+import { deleteEntry } from "@restoration/core/logbook/entryChanges";
+import {
+  correctRenewal,
+  isExpiryOwedTo,
+  sameRenewalIn,
+} from "@restoration/core/maintenance/renewalCorrections";
+import { onSamePolicy, setExpiry } from "@restoration/core/maintenance/renewals";
+import type { Op } from "@restoration/core/records/ops";
+import { useNavigation } from "@react-navigation/native";
+import { readAssetFile, readAssets } from "../../data/queries/assets";
+import { ask, showToast } from "../../hooks/prompts";
+import { useChange, useWorkspace } from "../../hooks/useWorkspace";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import { formatDay } from "../../utils/format";
+
+type Renewed = { file: AssetFile; entry: Entry };
+
+async function readRenewedWith(sql: SqlDriver, renewed: Renewed): Promise<Renewed[]> {
+  if (renewed.entry.renewal !== "insurance") return [];
+  const found: Renewed[] = [];
+  for (const { id } of onSamePolicy(renewed.file.asset, await readAssets(sql))) {
+    const file = await readAssetFile(sql, id);
+    const entry = file && sameRenewalIn(file, renewed.entry);
+    if (entry) found.push({ file, entry });
+  }
+  return found;
+}
+
+interface RenewalFollowUps {
+  afterDeleting(entry: Entry): Promise<void>;
+  afterCorrecting(entry: Entry, renewedUntil: LooseDay): Promise<void>;
+}
+
+export function useRenewalFollowUps(file: AssetFile): RenewalFollowUps {
+  const { asset } = file;
+  const { store } = useWorkspace();
+  const navigation = useNavigation();
+  const change = useChange();
+
+  const offerForOthers = async (
+    entry: Entry,
+    action: string,
+    rule: (other: Renewed) => Op[],
+  ): Promise<void> => {
+    const others = await store.use((sql) => readRenewedWith(sql, { file, entry }));
+    if (!others.length) return;
+    const [names, until] = [
+      others.map((other) => other.file.asset.name).join(", "),
+      formatDay(entry.renewedUntil),
+    ];
+    const isWanted = await ask({
+      title: t`And the others on this policy?`,
+      message: t`Also renewed until ${until}: ${names}.`,
+      action,
+      tone: "confirm",
+      cancelLabel: t`Leave them`,
+    });
+    if (isWanted) await change(() => others.map(rule));
+  };
+
+  return {
+    afterCorrecting: (entry, renewedUntil) =>
+      offerForOthers(entry, t`Correct them too`, (other) =>
+        correctRenewal(other.file, other.entry, renewedUntil),
+      ),
+
+    afterDeleting: async (entry) => {
+      const { renewal, expiryBefore } = entry;
+      if (!renewal || !isExpiryOwedTo(file, entry)) return;
+      const [current, earlier] = [formatDay(asset[`${renewal}Expiry`]), formatDay(expiryBefore)];
+      const wantsItBack = await ask({
+        title: t`Put the expiry back?`,
+        message: t`It is still ${current}, though its renewal is deleted.`,
+        action: expiryBefore ? t`Back to ${earlier}` : t`Enter the earlier expiry`,
+        tone: "confirm",
+        cancelLabel: t`Keep ${current}`,
+      });
+      if (!wantsItBack) return;
+      if (!expiryBefore) return navigation.navigate("ExpiryEdit", { assetId: asset.id, renewal });
+      await change(() => setExpiry(asset, renewal, expiryBefore));
+      showToast(t`The expiry is ${earlier} again.`);
+      await offerForOthers(entry, t`Put them back too`, (other) => [
+        ...deleteEntry(other.file, other.entry),
+        ...setExpiry(other.file.asset, renewal, other.entry.expiryBefore),
+      ]);
+    },
+  };
+}
