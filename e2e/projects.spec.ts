@@ -199,7 +199,7 @@ test("acceptance 10: a photo added offline is pending, and uploaded after reconn
   await expect(app.button("Linked photo · Reference · As found")).toBeVisible();
   await app.goto(`/asset/${assetId}/info`);
   await app.tap("Delete");
-  await app.sees("It has 1 project and 2 photos. All that it holds goes with it");
+  await app.sees("This also deletes 1 project, 2 photos, 1 link in an album");
 });
 
 test("tasks are dragged into order, the timer outlives a restart, and notes are kept", async ({

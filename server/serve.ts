@@ -5,6 +5,7 @@ import { buildApp } from "./app";
 import { logFault } from "./http/errors";
 import { openServices } from "./services";
 import { OperatorError, type Settings } from "./settings";
+import { purgeExpired } from "./sync/purge";
 
 const HOUR_MS = 3_600_000;
 // After this, a request that is still under way is cut off. Its phone sends it again.
@@ -15,7 +16,9 @@ export async function serve(settings: Settings): Promise<void> {
   const webRoot = fileURLToPath(new URL("web", import.meta.url));
   const app = await buildApp(services, { webRoot, logLevel: settings.local ? "warn" : "info" });
   const tidy = (): Promise<void> =>
-    finishDeletions(services).catch((error: unknown) => logFault(app.log, error));
+    finishDeletions(services)
+      .then(() => purgeExpired(services))
+      .catch((error: unknown) => logFault(app.log, error));
   await tidy();
   setInterval(tidy, HOUR_MS).unref();
 

@@ -1,9 +1,18 @@
-// The three things that can happen to a record. Rules return lists of these, and each list is one change.
+// The four things that can happen to a record. Rules return lists of these, and each list is one change.
 import * as z from "zod";
 import type { Day } from "../dates/day";
 import { stamp } from "../sync/stamp";
 import type { FieldsOf, Item, Kind, NewFieldsOf } from "./kind";
-import { address, addressOf, fieldValues, stampOf, type Address, type FieldValues } from "./record";
+import {
+  address,
+  addressOf,
+  deletion,
+  fieldValues,
+  seenStamps,
+  stampOf,
+  type Address,
+  type FieldValues,
+} from "./record";
 
 export const op = z.discriminatedUnion("op", [
   address.extend({
@@ -12,6 +21,8 @@ export const op = z.discriminatedUnion("op", [
     /** Given only when a phone offers an existing record to a restored server. */
     created: stamp.optional(),
     stamps: z.record(z.string(), stamp).optional(),
+    deleted: z.literal(true).optional(),
+    deletion: deletion.optional(),
   }),
   address.extend({
     op: z.literal("edit"),
@@ -19,9 +30,12 @@ export const op = z.discriminatedUnion("op", [
     /** For each long text, the stamp of the version that the editor started from. */
     bases: z.record(z.string(), z.string().max(40)).optional(),
   }),
-  address.extend({ op: z.literal("delete") }),
+  address.extend({ op: z.literal("delete"), seen: seenStamps.optional() }),
+  address.extend({ op: z.literal("restore") }),
 ]);
 export type Op = z.infer<typeof op>;
+
+export const fieldsWrittenBy = (op: Op): FieldValues => ("fields" in op ? op.fields : {});
 
 /** What rules need from the outside world. */
 export interface RuleContext {
@@ -80,11 +94,14 @@ export const save = <K extends Kind>(
 ): Op[] => (held ? edit(kind, held, fields) : [create(kind, context.newId(), home, fields)]);
 
 export const remove = (target: Address): Op => ({ op: "delete", ...addressOf(target) });
+export const restore = (target: Address): Op => ({ op: "restore", ...addressOf(target) });
 
-/** Takes back a change that created records and edited `before`. */
+/** Takes back a change, whose edits were all made to `before`. */
 export const undoOf = (ops: Op[], before: FieldValues): Op[] =>
-  ops.map((op) =>
-    op.op === "edit"
-      ? { ...op, fields: Object.fromEntries(Object.keys(op.fields).map((field) => [field, before[field]])) }
-      : remove(op),
-  );
+  ops.map((op) => {
+    if (op.op !== "edit") return op.op === "delete" ? restore(op) : remove(op);
+    return {
+      ...op,
+      fields: Object.fromEntries(Object.keys(op.fields).map((field) => [field, before[field]])),
+    };
+  });

@@ -16,14 +16,31 @@ export type Address = z.infer<typeof address>;
 export const fieldValues = z.record(z.string(), z.unknown());
 export type FieldValues = z.infer<typeof fieldValues>;
 
+/** For each other device, the newest of its writes that the deleting phone had, in all that it deleted. */
+export const seenStamps = z.record(z.string().max(12), stamp);
+
+/** A record's latest deletion or, on a live record, the restoring that undid it. */
+export const deletion = z.object({
+  stamp,
+  seen: seenStamps.optional(),
+  /** The user who deleted it, and when it goes for good. The server adds both. */
+  by: id.optional(),
+  purgeAt: z.number().optional(),
+});
+export type Deletion = z.infer<typeof deletion>;
+
 export const storedRecord = address.extend({
   fields: fieldValues,
   created: stamp,
   /** Only the fields edited since creation. */
   stamps: z.record(z.string(), stamp),
+  /** It keeps its fields and its `deletion` until it is purged, which leaves an empty tombstone. */
   deleted: z.literal(true).optional(),
+  deletion: deletion.optional(),
 });
 export type StoredRecord = z.infer<typeof storedRecord>;
+
+export const isPurged = (record: StoredRecord): boolean => !!record.deleted && !record.deletion;
 
 export const addressOf = ({ id, kind, assetId, projectId }: Address): Address => ({
   id,

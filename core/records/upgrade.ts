@@ -96,7 +96,7 @@ export function upgraderAmong(neighbours: StoredRecord[]): Upgrader {
       stamps: upgradeStamps(record.kind, record.stamps),
     }),
     op(op) {
-      if (op.op === "delete") return op;
+      if (!("fields" in op)) return op;
       return op.op === "create" && op.stamps
         ? { ...op, fields: opFields(op), stamps: upgradeStamps(op.kind, op.stamps) }
         : { ...op, fields: opFields(op) };

@@ -3,8 +3,8 @@ import { preferencesIdOf, preferencesKind } from "../accounts/preferences";
 import { recordId } from "../records/fields";
 import type { Kind } from "../records/kind";
 import { kindNamed } from "../records/kinds";
-import { isSameValue, type Op } from "../records/ops";
-import { parentIdOf, type Address, type FieldValues, type StoredRecord } from "../records/record";
+import { fieldsWrittenBy, isSameValue, type Op } from "../records/ops";
+import { isPurged, parentIdOf, type Address, type FieldValues, type StoredRecord } from "../records/record";
 
 export interface Writer {
   userId: string;
@@ -15,20 +15,29 @@ export interface Writer {
 export const canRead = (writer: Writer, record: Address): boolean =>
   !writer.guestOf || (record.projectId === writer.guestOf && !!kindNamed(record.kind)?.contributor);
 
+/** Of what is deleted, a contributor sees and restores only what they wrote or deleted themselves. */
+export const isOwnDeletion = ({ fields, deleted, deletion }: StoredRecord, userId: string): boolean =>
+  fields.authorId === userId || (!!deleted && !!deletion && (deletion.by ?? userId) === userId);
+
 export function canWrite(writer: Writer, kind: Kind, op: Op, existing: StoredRecord | undefined): boolean {
-  const fields = op.op === "delete" ? {} : op.fields;
-  const isLive = existing && !existing.deleted;
-  const authorId = isLive ? existing.fields.authorId : fields.authorId;
+  const fields = fieldsWrittenBy(op);
+  const exists = !!existing && !isPurged(existing);
+  const authorId = exists ? existing.fields.authorId : fields.authorId;
   if (kind.serverOnly)
-    return !writer.guestOf && !!isLive && op.op === "edit" && isSameValue(fields, kind.serverOnly.but);
+    return !writer.guestOf && exists && op.op === "edit" && isSameValue(fields, kind.serverOnly.but);
   if (kind.serverFields?.some((field) => field in fields)) return false;
   if ("authorId" in fields && fields.authorId !== authorId) return false;
   if (!writer.guestOf) return true;
   if (!canRead(writer, op) || kind.contributor === "read") return false;
+  const isRestoring = op.op === "restore" || (op.op === "create" && !!op.deletion && !op.deleted);
+  if (isRestoring && exists && existing.deleted && !isOwnDeletion(existing, writer.userId)) return false;
   if (kind.contributor === "write") return true;
 
-  return authorId === writer.userId || (!isLive && op.op !== "create");
+  return authorId === writer.userId || (!exists && op.op !== "create");
 }
+
+export const canPurge = (writer: Writer, record: StoredRecord): boolean =>
+  !writer.guestOf || (canRead(writer, record) && record.fields.authorId === writer.userId);
 
 export function isWellPlaced(writer: Writer, kind: Kind, target: Address): boolean {
   const { id, assetId, projectId } = target;
@@ -54,7 +63,7 @@ export const referencesIn = (kind: Kind | undefined, fields: FieldValues): [fiel
 /** Every record that an op writes, lives in or refers to. */
 export const idsNamedBy = (op: Op): string[] =>
   [op.id, op.assetId, op.projectId]
-    .concat(op.op === "delete" ? [] : referencesIn(kindNamed(op.kind), op.fields).map(([, id]) => id))
+    .concat(referencesIn(kindNamed(op.kind), fieldsWrittenBy(op)).map(([, id]) => id))
     .filter((id) => id !== null);
 
 export function canReferTo(
@@ -67,7 +76,7 @@ export function canReferTo(
   const isNear = !target.assetId || (target.assetId === from.assetId && target.projectId === from.projectId);
   // A contributor cannot pin things to other people's records, such as a photo to an invoice.
   const mayPin =
-    field !== kind.heldBy || !writer.guestOf || target.deleted || target.fields.authorId === writer.userId;
+    field !== kind.heldBy || !writer.guestOf || isPurged(target) || target.fields.authorId === writer.userId;
   return (
     mayPin &&
     canRead(writer, target) &&

@@ -59,6 +59,10 @@ export type PushReply = z.infer<typeof pushReply>;
 export const pullRequest = z.object({ epoch, cursors: z.record(scope, z.int().min(0)) });
 export type PullRequest = z.infer<typeof pullRequest>;
 
+/** "Delete now". `cursor` shows how much of the scope the user had seen when they agreed. */
+export const purgeRequest = z.object({ scope, id: z.uuid(), cursor: z.int().min(0) });
+export type PurgeRequest = z.infer<typeof purgeRequest>;
+
 export const pullReply = z.object({
   epoch: z.string(),
   now: z.number(),

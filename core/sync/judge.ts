@@ -3,9 +3,10 @@ import { dayFromNumber } from "../dates/day";
 import type { Kind } from "../records/kind";
 import { kindNamed } from "../records/kinds";
 import { create, isSameValue, type Op } from "../records/ops";
-import { addressOf, parentIdOf, type StoredRecord } from "../records/record";
+import { addressOf, isPurged, parentIdOf, type StoredRecord } from "../records/record";
 import { canRead, canReferTo, canWrite, isWellPlaced, referencesIn, type Writer } from "./access";
 import type { Change, Refusal } from "./contract";
+import { withPurgeTime } from "./deletion";
 import { lostTextKind, textsLostTo } from "./lostText";
 import { applyOp, newestStampIn } from "./merge";
 import { opProblem } from "./opProblem";
@@ -39,7 +40,8 @@ export function judgeChange(change: Change, court: Court): Verdict {
       if (kept) writes.set(kept.id, kept);
     }
     const merged = applyOp(existing, withClampedStamps(op, court.now), stamp);
-    if (merged && !isSameValue(merged, existing)) writes.set(op.id, merged);
+    const written = merged && withPurgeTime(merged, existing, court.writer.userId, court.now);
+    if (written && !isSameValue(written, existing)) writes.set(op.id, written);
   }
   return { writes };
 }
@@ -51,9 +53,10 @@ function refusalOf(op: Op, existing: StoredRecord | undefined, stamp: Stamp, cou
   if (hasMoved || !isWellPlaced(court.writer, kind, op) || !canWrite(court.writer, kind, op, existing)) {
     return { code: "forbidden" };
   }
-  if (op.op === "delete") return null;
-  if (existing?.deleted) return op.op === "edit" ? { code: "deleted" } : null;
-  if (!existing && op.op === "edit") return { code: "not_found" };
+  if (existing && isPurged(existing))
+    return op.op === "edit" || op.op === "restore" ? { code: "deleted" } : null;
+  if (!existing && op.op !== "create") return { code: "not_found" };
+  if (op.op === "delete" || op.op === "restore") return null;
 
   // It is already tomorrow in some of the world.
   const today = dayFromNumber(Math.floor(court.now / 86_400_000) + 1);
@@ -69,7 +72,7 @@ function parentRefusal(op: Op, court: Court): Refusal | null {
   const parent = court.find(parentId);
   if (!parent || parent === "foreign" || parent.assetId !== op.assetId) return { code: "not_found" };
   if (parentId === op.projectId && parent.projectId !== parentId) return { code: "not_found" };
-  return parent.deleted ? { code: "deleted" } : null;
+  return isPurged(parent) ? { code: "deleted" } : null;
 }
 
 function referenceRefusal(kind: Kind, op: Op & { op: "create" | "edit" }, court: Court): Refusal | null {
@@ -78,7 +81,7 @@ function referenceRefusal(kind: Kind, op: Op & { op: "create" | "edit" }, court:
     if (!target || target === "foreign" || !canReferTo(court.writer, kind, field, op, target)) {
       return { code: "not_found" };
     }
-    if (target.deleted && field === kind.heldBy) return { code: "deleted" };
+    if (isPurged(target) && field === kind.heldBy) return { code: "deleted" };
   }
   return null;
 }
@@ -88,7 +91,7 @@ const clamp = (stamp: Stamp, existing: StoredRecord | undefined, now: number): S
   timeOf(stamp) > now ? nextStamp(existing ? newestStampIn(existing) : "", now, deviceOf(stamp)) : stamp;
 
 function withClampedStamps(op: Op, now: number): Op {
-  if (op.op !== "create" || !(op.created || op.stamps)) return op;
+  if (op.op !== "create" || !(op.created || op.stamps || op.deletion)) return op;
   const stamps = Object.entries(op.stamps ?? {}).map(([field, stamp]) => [
     field,
     clamp(stamp, undefined, now),
@@ -97,5 +100,6 @@ function withClampedStamps(op: Op, now: number): Op {
     ...op,
     created: op.created && clamp(op.created, undefined, now),
     stamps: Object.fromEntries(stamps),
+    deletion: op.deletion && { ...op.deletion, stamp: clamp(op.deletion.stamp, undefined, now) },
   };
 }

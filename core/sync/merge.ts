@@ -1,6 +1,13 @@
-// The one merge, run by phones and the server: the newer stamp wins each field, and deletion wins over all.
+// The one merge, run by phones and the server: the newer stamp wins each field, and whether it is deleted.
 import type { Op } from "../records/ops";
-import { addressOf, stampOf, type Address, type StoredRecord } from "../records/record";
+import {
+  addressOf,
+  isPurged,
+  stampOf,
+  type Address,
+  type Deletion,
+  type StoredRecord,
+} from "../records/record";
 import { newestOf, type Stamp } from "./stamp";
 
 export const tombstoneOf = (target: Address, created: Stamp): StoredRecord => ({
@@ -12,19 +19,45 @@ export const tombstoneOf = (target: Address, created: Stamp): StoredRecord => ({
 });
 
 export const newestStampIn = (record: StoredRecord): Stamp =>
-  newestOf([record.created, ...Object.values(record.stamps)]);
+  newestOf([record.created, record.deletion?.stamp ?? "", ...Object.values(record.stamps)]);
 
+function withDeletion(
+  record: StoredRecord,
+  deletion: Deletion | undefined,
+  isDeleted: boolean,
+): StoredRecord {
+  if (!deletion || deletion.stamp < (record.deletion?.stamp ?? "")) return record;
+  const { deleted, ...rest } = record;
+  return isDeleted ? { ...rest, deletion, deleted: true } : { ...rest, deletion };
+}
+
+/** An edit to a deleted record is kept with it. Nothing changes one that has been purged. */
 export function applyOp(record: StoredRecord | undefined, op: Op, stamp: Stamp): StoredRecord | undefined {
-  if (record?.deleted) return record;
-  if (op.op === "delete") return tombstoneOf(op, stamp);
-  const created = (op.op === "create" && op.created) || stamp;
-  const stamps = (op.op === "create" && op.stamps) || {};
-  if (!record)
-    return op.op === "create" ? { ...addressOf(op), fields: op.fields, created, stamps } : undefined;
+  if (record && isPurged(record)) return record;
+  if (op.op === "create") {
+    const { fields, created = stamp, stamps = {} } = op;
+    const merged = record
+      ? withFields(record, fields, created, stamps)
+      : { ...addressOf(op), fields, created, stamps };
+    return withDeletion(merged, op.deletion, !!op.deleted);
+  }
+  if (!record) return undefined;
+  if (op.op === "edit") return withFields(record, op.fields, stamp);
+  return op.op === "delete"
+    ? withDeletion(record, { stamp, seen: op.seen }, true)
+    : withDeletion(record, { stamp }, false);
+}
 
+/** Each field was written at `stamp`, unless it has a stamp of its own. */
+function withFields(
+  record: StoredRecord,
+  fields: StoredRecord["fields"],
+  stamp: Stamp,
+  stamps: StoredRecord["stamps"] = {},
+): StoredRecord {
   const merged = { ...record, fields: { ...record.fields }, stamps: { ...record.stamps } };
-  for (const [field, value] of Object.entries(op.fields)) {
-    const written = stamps[field] ?? created;
+  for (const [field, value] of Object.entries(fields)) {
+    const written = stamps[field] ?? stamp;
     // Equal stamps come from one change, whose later op has the last word.
     if (written < stampOf(record, field)) continue;
     merged.fields[field] = value;

@@ -2,7 +2,7 @@
 import type { Kind } from "../records/kind";
 import { kindNamed, KINDS } from "../records/kinds";
 import { isSameValue, remove, type Op } from "../records/ops";
-import { addressOf, type StoredRecord } from "../records/record";
+import { addressOf, isPurged, type StoredRecord } from "../records/record";
 
 const rankOf = (kindName: string): number => KINDS.findIndex(({ name }) => name === kindName);
 
@@ -15,6 +15,8 @@ function offerOf(record: StoredRecord, takes: (field: string) => boolean): Op & 
     created: record.created,
     fields: only(record.fields),
     stamps: only(record.stamps),
+    deleted: record.deleted,
+    deletion: record.deletion,
   };
 }
 
@@ -26,7 +28,9 @@ export function offersOf(records: StoredRecord[]): Op[] {
   const offered = records.flatMap((record) => {
     const kind = kindNamed(record.kind);
     // Deletions and archived assets go first, to free the room that newer assets need.
-    const rank = record.deleted ? -1 : rankOf(record.kind) + (kind?.quota?.(record) ? 0.5 : 0);
+    const rank = isPurged(record)
+      ? -1
+      : rankOf(record.kind) + (!record.deleted && kind?.quota?.(record) ? 0.5 : 0);
     return kind && !kind.serverOnly ? [{ record, kind, rank }] : [];
   });
   offered.sort((a, b) => a.rank - b.rank);
@@ -38,7 +42,7 @@ export function offersOf(records: StoredRecord[]): Op[] {
       return isSo ? [{ op: "edit", ...addressOf(record), fields }] : [];
     }),
     ...offered.map(({ record, kind }) =>
-      record.deleted
+      isPurged(record)
         ? remove(record)
         : offerOf(record, (field) => !kind.serverFields?.includes(field) && !pointsAhead(kind, field)),
     ),

@@ -16,7 +16,7 @@ interface Occasion {
 }
 
 export function opProblem(kind: Kind, op: Op, { held, stamp, today }: Occasion): FieldProblem | null {
-  if (op.op === "delete") return null;
+  if (!("fields" in op)) return null;
   const problem = shapeProblem(kind, op.fields, op.op === "create" && !held);
   // What is offered to a restored server was accepted once, perhaps before there was a rule against it.
   const isOffer = op.op === "create" && !!op.created;

@@ -39,6 +39,7 @@ const CARDS: Screens = {
   Plan: route(later("PlanView")),
   DeleteAccount: route(later("DeleteAccountView")),
   NotSaved: route(later("NotSavedView")),
+  RecentlyDeleted: route(later("RecentlyDeletedView")),
   Reminders: route(later("RemindersView")),
   StandardLists: route(later("StandardListsView")),
 };

@@ -50,6 +50,7 @@ export { TimeView } from "../views/projects/TimeView";
 export { DeleteAccountView } from "../views/settings/DeleteAccountView";
 export { NotSavedView } from "../views/settings/NotSavedView";
 export { PlanView } from "../views/plan/PlanView";
+export { RecentlyDeletedView } from "../views/settings/RecentlyDeletedView";
 export { RemindersView } from "../views/settings/RemindersView";
 export { SettingsView } from "../views/settings/SettingsView";
 export { StandardListsView } from "../views/settings/StandardListsView";

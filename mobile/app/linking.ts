@@ -64,6 +64,7 @@ export const LINKING: LinkingOptions<Routes> = {
       Plan: "plan",
       DeleteAccount: "delete-account",
       NotSaved: "not-saved",
+      RecentlyDeleted: "recently-deleted",
       Reminders: "reminders",
       StandardLists: "standard-lists",
       TemplateEdit: "standard-lists/:type",

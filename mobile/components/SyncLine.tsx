@@ -24,7 +24,20 @@ export function SyncLine(): ReactElement | null {
   const waiting =
     changes + useStore(cabinet.uploads, (uploads) => (isStalled && !changes ? uploads.length : 0));
   const notSaved = useNotSavedCount();
+  const hasWorkDeleted = useStore(store.state, ({ memory }) =>
+    Object.values(memory.deletions).some(({ isUnread }) => isUnread),
+  );
 
+  if (hasWorkDeleted) {
+    return (
+      <ListRow
+        label={t`Something that you worked on was deleted on another phone`}
+        icon="trash-bin"
+        colour="dueText"
+        onPress={() => navigation.navigate("RecentlyDeleted")}
+      />
+    );
+  }
   if (notSaved) {
     const label = plural(notSaved, { one: "# change was not saved", other: "# changes were not saved" });
     return (

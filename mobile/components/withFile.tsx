@@ -1,15 +1,22 @@
 // Gives a screen the file of the asset or project in its route.
 import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ComponentType, type ReactElement } from "react";
 import { useAssetFile, useProjectFile } from "../hooks/useRecords";
+import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { Screen } from "./Screen";
 
-export const Gone = (): ReactElement => (
-  <Screen title={t`Not found`}>
-    <EmptyState message={t`This has been deleted, or has not reached this phone yet.`} />
-  </Screen>
-);
+export function Gone(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen title={t`Not found`}>
+      <EmptyState message={t`This has been deleted, or has not reached this phone yet.`}>
+        <Button label={t`Recently deleted`} onPress={() => navigation.navigate("RecentlyDeleted")} />
+      </EmptyState>
+    </Screen>
+  );
+}
 
 /** A form is `frozen`: it edits the record as it was opened, and stays open whatever a sync brings. */
 const withFileFrom =

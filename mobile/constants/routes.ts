@@ -64,6 +64,7 @@ export type Routes = {
   Plan: undefined;
   DeleteAccount: undefined;
   NotSaved: undefined;
+  RecentlyDeleted: undefined;
   Reminders: undefined;
   StandardLists: { type?: AssetType } | undefined;
   TemplateEdit: { type: AssetType; template?: string };

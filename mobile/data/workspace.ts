@@ -7,6 +7,7 @@ import type { LocalFiles } from "../services/files/localFiles";
 import type { ReminderScheduler } from "../services/reminders/reminderScheduler";
 import { FileCabinet } from "./files/fileCabinet";
 import { sendUploads } from "./files/uploads";
+import type { DeletedRecord } from "./queries/deleted";
 import { reconcileReminders, type ReminderStatus, type WordNotice } from "./reminders/reconcile";
 import { backoffAfter, Repeater } from "./repeater";
 import { commit } from "./store/changes";
@@ -98,6 +99,21 @@ export class Workspace {
 
   readonly recordReceipt = async (receipt: Receipt): Promise<void> =>
     storeSubscription(this.store, await this.options.api.recordPurchase(receipt));
+
+  /** Deletes for good. It syncs first, so that `isSure` is asked about all that any phone has added. */
+  async purge({ record, scope }: DeletedRecord, isSure: () => Promise<boolean>): Promise<void> {
+    await this.syncOrFail();
+    const cursor = this.store.state.getState().memory.cursors[scope] ?? 0;
+    if (!(await isSure())) return;
+    await this.options.api.purge({ scope, id: record.id, cursor }).finally(() => this.sync.run());
+  }
+
+  async syncOrFail(): Promise<void> {
+    if (!this.options.isOnline()) throw new ApiFailure("unreachable", 0);
+    await this.sync.run();
+    const { failure } = this.syncStatus.getState();
+    if (failure) throw failure;
+  }
 
   async askToNotify(): Promise<void> {
     await this.options.scheduler.requestPermission();

@@ -68,9 +68,6 @@ export async function ask({
   return !!(await askToChoose({ ...question, options: [{ label: action, tone, value: true }] }));
 }
 
-export const askToDelete = (title: string, message = t`This cannot be undone.`): Promise<boolean> =>
-  ask({ title, message, action: t`Delete` });
-
 /** Runs what a tap asked for, and shows its failure. */
 export async function attempt(action: () => unknown): Promise<void> {
   try {

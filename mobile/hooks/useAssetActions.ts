@@ -1,16 +1,15 @@
 // Archiving, restoring and deleting an asset, from its card or its Info.
-import { plural, t } from "@lingui/core/macro";
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { assetKind } from "@restoration/core/assets/asset";
 import { hasRoom } from "@restoration/core/plans/plan";
 import { edit, inAsset, remove } from "@restoration/core/records/ops";
 import { useMemo } from "react";
-import { readAlbumSummaries } from "../data/queries/albums";
 import { readAssetFile } from "../data/queries/assets";
 import { readActiveCount } from "../data/queries/collection";
-import { readProjectCards } from "../data/queries/projects";
 import { commit } from "../data/store/changes";
-import { ask, askToDelete, showToast } from "./prompts";
+import { ask, showToast } from "./prompts";
+import { useDelete } from "./useDelete";
 import { useWorkspace } from "./useWorkspace";
 
 type Named = { id: string; name: string };
@@ -27,6 +26,7 @@ export interface AssetActions {
 export function useAssetActions(): AssetActions {
   const { store } = useWorkspace();
   const navigation = useNavigation();
+  const askAndDelete = useDelete();
   return useMemo(() => {
     const isRoom = async (): Promise<boolean> =>
       hasRoom(store.state.getState().memory.subscription.assetLimit, await store.use(readActiveCount));
@@ -46,21 +46,11 @@ export function useAssetActions(): AssetActions {
         showToast(t`Your plan has no room for another asset.`);
         navigation.navigate("Plan");
       },
-      delete: async ({ id, name }) => {
-        const cards = await store.use((sql) => readProjectCards(sql, id));
-        const albums = (await store.use(readAlbumSummaries)).filter(({ assetId }) => assetId === id);
-        const projects = plural(cards.length, { 0: "no projects", one: "# project", other: "# projects" });
-        const photos = plural(
-          albums.reduce((sum, album) => sum + album.photos, 0),
-          { 0: "no photos", one: "# photo", other: "# photos" },
-        );
-        const isSure = await askToDelete(
-          t`Delete ${name}?`,
-          t`It has ${projects} and ${photos}. All that it holds goes with it, its logbook, papers and reminders too. This cannot be undone.`,
-        );
-        if (isSure) await commit(store, [[remove({ id, kind: assetKind.name, ...inAsset(id) })]]);
-        return isSure;
-      },
+      delete: ({ id, name }) =>
+        askAndDelete({
+          question: t`Delete ${name}?`,
+          rule: () => [remove({ id, kind: assetKind.name, ...inAsset(id) })],
+        }),
     };
-  }, [navigation, store]);
+  }, [askAndDelete, navigation, store]);
 }

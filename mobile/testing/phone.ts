@@ -2,6 +2,7 @@
 import { newId } from "@restoration/core/testing/builders";
 import { unzipSync } from "fflate";
 import { FileCabinet } from "../data/files/fileCabinet";
+import { sendUploads } from "../data/files/uploads";
 import { readAssetFile } from "../data/queries/assets";
 import { readProjectFile } from "../data/queries/projects";
 import { exportEverything } from "../data/sheets/exportEverything";
@@ -59,6 +60,12 @@ export class Phone {
 
   sync(api = this.api) {
     return syncRecords(this.store, api);
+  }
+
+  async syncWithFiles() {
+    await this.sync();
+    await sendUploads({ ...this, api: this.api, isOnline: () => true, onProgress: async () => undefined });
+    await this.sync();
   }
 
   file(assetId) {

@@ -35,6 +35,7 @@ export function codeWords(code: string): string | undefined {
     unsupported_file: t`That file is not a photo or a PDF, whatever its name says.`,
     damaged_file: t`That file is damaged or was cut short.`,
     photo_limit: t`An album holds at most 500 photos.`,
+    changed_meanwhile: t`Another phone has just changed it, so it was kept. Look at it again.`,
     own_email: t`That is your own address.`,
     no_project: t`The server does not have this project. Look under Settings, Not saved.`,
     sheet_too_large: t`That file is larger than 10 MB. Split it, and import each part.`,

@@ -1,6 +1,5 @@
 // Deleting an account. Its own rows go at once; a note of what is left to do survives a crash.
 import { memberKind } from "@restoration/core/projects/sharing";
-import { remove } from "@restoration/core/records/ops";
 import type { UserRow } from "../db/schema";
 import { forgetDeleted } from "../db/sqlite";
 import type { Services } from "../services";
@@ -20,7 +19,7 @@ async function leaveProject(ledger: Ledger, projectId: string, user: User): Prom
   for (const record of records) {
     const { authorId, assigneeId, email } = record.fields;
     if (authorId === user.id || (record.kind === memberKind.name && email === user.email))
-      await ledger.apply(remove(record));
+      await ledger.purge([record]);
     else if (assigneeId === user.id) await ledger.edit(record, { assigneeId: null });
   }
 }

@@ -4,9 +4,10 @@ import { upgradeRecords } from "./upgradeRecords";
 
 const OWNED_BY_USER = "text not null references users (id) on delete cascade";
 
-const running = (statements: string[]): Migration => ({
+const running = (statements: string[], afterwards?: Migration["up"]): Migration => ({
   up: async (db) => {
     for (const statement of statements) await sql.raw(statement).execute(db);
+    await afterwards?.(db);
   },
 });
 
@@ -49,5 +50,11 @@ export const MIGRATIONS: Record<string, Migration> = {
     `create table departures (id text primary key, email text not null)`,
     `create table complaints (key text primary key, expires_at bigint not null, body text not null)`,
   ]),
-  "003": { up: upgradeRecords },
+  "003": running(
+    [
+      `alter table records add column purge_at bigint`,
+      `create index records_by_purge on records (purge_at) where purge_at is not null`,
+    ],
+    upgradeRecords,
+  ),
 };

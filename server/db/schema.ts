@@ -24,7 +24,10 @@ export interface RecordRow {
   /** The allowance that it counts against. */
   quota: string | null;
   seq: number;
+  /** 1 once it has been purged. */
   deleted: number;
+  /** Set while it is under Recently deleted. */
+  purge_at: number | null;
   /** The record as JSON, exactly as phones receive it. */
   body: string;
 }

@@ -4,19 +4,21 @@ import { itemOf } from "@restoration/core/records/kind";
 import type { Database } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { recordOf } from "../sync/ledger";
+import { onlyLive } from "../sync/visibility";
 
 export const noSuchFile = (): ApiError => new ApiError(404, "not_found", "There is no such file.");
 
-/** A contributor sees the files of their project, and the photos that it links to. */
-async function isSharedWith(db: Database, userId: string, id: string): Promise<boolean> {
-  const found = await db
+/** A contributor sees their project's files and the photos that it links to. Of deleted ones they see only their own. */
+async function isSharedWith(db: Database, userId: string, { id, authorId }: Attachment): Promise<boolean> {
+  const rows = await db
     .selectFrom("records")
     .innerJoin("memberships", "memberships.project_id", "records.project_id")
-    .select("records.id")
+    .select("records.body")
     .where((row) => row.or([row("records.id", "=", id), row("holder_id", "=", id)]))
     .where((row) => row.and({ user_id: userId, state: "active", deleted: 0 }))
-    .executeTakeFirst();
-  return !!found;
+    .execute();
+  const shared = rows.map(recordOf);
+  return (authorId === userId ? shared : await onlyLive(db, shared)).length > 0;
 }
 
 /** Another account's file is answered exactly like one that does not exist. */
@@ -32,6 +34,8 @@ export async function findAttachment(
     .where("kind", "=", attachmentKind.name)
     .where("deleted", "=", 0)
     .executeTakeFirst();
-  if (!row || (row.owner_id !== userId && !(await isSharedWith(db, userId, id)))) throw noSuchFile();
-  return { ownerId: row.owner_id, attachment: itemOf(attachmentKind, recordOf(row)) };
+  if (!row) throw noSuchFile();
+  const attachment = itemOf(attachmentKind, recordOf(row));
+  if (row.owner_id !== userId && !(await isSharedWith(db, userId, attachment))) throw noSuchFile();
+  return { ownerId: row.owner_id, attachment };
 }

@@ -70,12 +70,13 @@ test("another account gets nothing for a storage key", async () => {
   ]).toEqual([404, 401]);
 });
 
-test("deleting an asset removes its files from the disk", async () => {
+test("a deleted asset's files stay on the disk until it is purged", async () => {
   const { client, asset, id } = await withAttachment();
   await client.upload(id, await jpeg().toBuffer());
   const onDisk = () => readdirSync(path.join(server.dataDir, "files", client.id));
-  expect(onDisk()).toHaveLength(2);
   await client.try([remove(asset)]);
+  expect(onDisk()).toHaveLength(2);
+  await client.purge(asset);
   expect(onDisk()).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import multipart from "@fastify/multipart";
 import { FILE_BYTES_LIMIT, isPhoto } from "@restoration/core/attachments/attachment";
+import { isPurged } from "@restoration/core/records/record";
 import * as z from "zod";
 import { verified } from "../accounts/sessions";
 import type { Api } from "../http/api";
@@ -41,7 +42,7 @@ export async function addMediaRoutes(api: Api, services: Services): Promise<void
       const isKept = await Ledger.use(services, ownerId, async (ledger) => {
         await ledger.load([id]);
         const record = ledger.own(id);
-        if (!record || record.deleted) return false;
+        if (!record || isPurged(record)) return false;
         await ledger.edit(record, { storageKey: id });
         return true;
       }).catch(async (error: unknown) => {

@@ -171,12 +171,12 @@ describe("an invitation", () => {
     expect((await owner.invite(projectId, stranger)).code).toBe("too_many_tries");
   });
 
-  test("ends with the asset, which takes its projects, files and the links to them", async () => {
+  test("ends when the asset is purged, which takes its projects, files and the links to them", async () => {
     const { owner, contributor, records } = await setUp();
     const keeper = copyOf(records.asset, owner);
     await owner.seed([[keeper, opOf("photoLink", keeper, { photoId: records.projectPhoto.id })]]);
     await owner.upload(records.projectPhoto.id, await jpeg(60, 40).toBuffer());
-    await owner.try([remove(records.asset)]);
+    await owner.purge(records.asset);
     expect(
       (await owner.pullAll()).filter(({ deleted, assetId }) => !deleted && assetId).map(({ id }) => id),
     ).toEqual([keeper.id]);

@@ -9,6 +9,7 @@ import { ApiError } from "../http/errors";
 import { countTry, forgiveTry } from "../http/throttle";
 import type { Services } from "../services";
 import { Ledger, recordOf } from "../sync/ledger";
+import { onlyLive } from "../sync/visibility";
 
 type User = Pick<UserRow, "id" | "email">;
 
@@ -21,8 +22,9 @@ async function ownProjectName(db: Database, ownerId: string, id: string): Promis
     .select("body")
     .where((record) => record.and({ id, owner_id: ownerId, kind: projectKind.name, deleted: 0 }))
     .executeTakeFirst();
-  if (!row) throw noSuchProject();
-  return String(recordOf(row).fields.name);
+  const [project] = row ? await onlyLive(db, [recordOf(row)]) : [];
+  if (!project) throw noSuchProject();
+  return String(project.fields.name);
 }
 
 export async function invite(

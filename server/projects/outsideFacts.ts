@@ -6,6 +6,7 @@ import { OUTSIDE_FACTS, outsideFactsIdOf, type OutsideFacts } from "@restoration
 import { addressOf, type StoredRecord } from "@restoration/core/records/record";
 import type { Database } from "../db/schema";
 import { loadRows, recordOf } from "../sync/ledger";
+import { onlyLive } from "../sync/visibility";
 
 export async function outsideFactsOf(
   db: Database,
@@ -22,7 +23,7 @@ export async function outsideFactsOf(
       [projectKind, partKind, invoiceKind, photoLinkKind].map(({ name }) => name),
     )
     .execute();
-  const inside = rows.map(recordOf);
+  const inside = await onlyLive(db, rows.map(recordOf));
   const project = inside.find(({ id }) => id === projectId);
   if (!project) return [];
   const named = inside.map(({ assetId, fields }) => String(fields.vendorId ?? fields.photoId ?? assetId));

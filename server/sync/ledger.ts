@@ -3,7 +3,7 @@ import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { chunksOf } from "@restoration/core/records/chunks";
 import { kindNamed } from "@restoration/core/records/kinds";
 import type { Op } from "@restoration/core/records/ops";
-import { addressOf, type FieldValues, type StoredRecord } from "@restoration/core/records/record";
+import { addressOf, isPurged, type FieldValues, type StoredRecord } from "@restoration/core/records/record";
 import { applyOp, newestStampIn, tombstoneOf } from "@restoration/core/sync/merge";
 import { nextStamp, type Stamp } from "@restoration/core/sync/stamp";
 
@@ -29,8 +29,20 @@ export async function loadRows(
   return found.flat();
 }
 
+/** The rows that these records hold, whether or not they are under Recently deleted. */
+export const rowsHeldBy = (db: Database, ids: string[]) =>
+  db
+    .selectFrom("records")
+    .select(["owner_id", "seq", "body"])
+    .where((row) =>
+      row.or([row("asset_id", "in", ids), row("project_id", "in", ids), row("holder_id", "in", ids)]),
+    )
+    .where("deleted", "=", 0);
+
 export const quotaOf = (record: StoredRecord | "foreign" | undefined): string | null =>
   (record && record !== "foreign" && !record.deleted && kindNamed(record.kind)?.quota?.(record)) || null;
+
+const idsOf = (records: StoredRecord[]): string[] => records.map(({ id }) => id);
 
 function holderOf({ kind, fields }: StoredRecord): string | null {
   const holder = fields[kindNamed(kind)?.heldBy ?? ""];
@@ -102,20 +114,35 @@ export class Ledger {
     return total;
   }
 
-  /** Writes records; a tombstone also deletes all that its record held. */
   async write(records: StoredRecord[]): Promise<void> {
+    const toggled = records.filter((record) => {
+      const before = this.own(record.id);
+      return before && !isPurged(record) && before.deleted !== record.deleted;
+    });
     for (const record of records) {
       this.recount(quotaOf(this.known.get(record.id)), -1);
       this.recount(quotaOf(record), 1);
       this.known.set(record.id, record);
       this.unsaved.set(record.id, record);
-      if (record.deleted && record.kind === attachmentKind.name) this.deletedFiles.push(record.id);
     }
-    for (const chunk of chunksOf(
-      records.filter((record) => record.deleted),
-      ROWS_PER_STATEMENT,
-    ))
-      await this.deleteHeldBy(chunk);
+    const mayBeShared = toggled.filter(
+      ({ id, kind, assetId, projectId }) => projectId || id === assetId || kind === attachmentKind.name,
+    );
+    for (const chunk of chunksOf(mayBeShared, ROWS_PER_STATEMENT)) await this.resendToContributors(chunk);
+  }
+
+  /** Leaves only tombstones of these records and of all that they hold, and removes their files. */
+  async purge(records: StoredRecord[]): Promise<void> {
+    for (const chunk of chunksOf(records, ROWS_PER_STATEMENT)) {
+      for (const record of chunk) {
+        this.known.set(record.id, record);
+        if (record.kind === attachmentKind.name) this.deletedFiles.push(record.id);
+      }
+      await this.write(chunk.map((record) => tombstoneOf(record, this.stampAfter())));
+      await this.save();
+      const held = await rowsHeldBy(this.trx, idsOf(chunk)).execute();
+      await this.purge(held.filter((row) => row.owner_id === this.ownerId).map(recordOf));
+    }
   }
 
   /** A stamp for the server's own write, later than all that `record` has. */
@@ -139,20 +166,15 @@ export class Ledger {
     if (quota && count !== undefined) this.counts.set(quota, count + by);
   }
 
-  private async deleteHeldBy(tombstones: StoredRecord[]): Promise<void> {
+  /** A contributor is sent blanks for what a deleted record holds, so each deletion or restoring sends it all anew. */
+  private async resendToContributors(holders: StoredRecord[]): Promise<void> {
     await this.save();
-    const ids = tombstones.map(({ id }) => id);
-    const rows = await this.trx
-      .selectFrom("records")
-      .select(["owner_id", "body"])
-      .where((row) =>
-        row.or([row("asset_id", "in", ids), row("project_id", "in", ids), row("holder_id", "in", ids)]),
-      )
-      .where("deleted", "=", 0)
-      .execute();
-    const held = rows.filter((row) => row.owner_id === this.ownerId).map(recordOf);
-    for (const record of held) this.known.set(record.id, record);
-    await this.write(held.map((record) => tombstoneOf(record, this.stampAfter())));
+    const shared = this.trx
+      .selectFrom("memberships")
+      .select("project_id")
+      .where("owner_id", "=", this.ownerId);
+    const held = await rowsHeldBy(this.trx, idsOf(holders)).where("project_id", "in", shared).execute();
+    for (const record of held.map(recordOf)) this.unsaved.set(record.id, record);
   }
 
   private async save(): Promise<void> {
@@ -166,7 +188,8 @@ export class Ledger {
       holder_id: holderOf(record),
       quota: quotaOf(record),
       seq: ++this.counter,
-      deleted: record.deleted ? 1 : 0,
+      deleted: isPurged(record) ? 1 : 0,
+      purge_at: (record.deleted && record.deletion?.purgeAt) || null,
       body: JSON.stringify(record),
     }));
     await indexMembers(this.trx, this.ownerId, [...this.unsaved.values()]);
@@ -183,6 +206,7 @@ export class Ledger {
               quota: ref("excluded.quota"),
               seq: ref("excluded.seq"),
               deleted: ref("excluded.deleted"),
+              purge_at: ref("excluded.purge_at"),
               body: ref("excluded.body"),
             }))
             .where("records.owner_id", "=", this.ownerId),

@@ -1,10 +1,10 @@
 // Gives a phone a page of what it has not seen, for each of its scopes.
-import { canRead } from "@restoration/core/sync/access";
 import { RECORDS_PER_PULL, type PullReply, type PullRequest } from "@restoration/core/sync/contract";
 import type { Database } from "../db/schema";
 import { outsideFactsOf } from "../projects/outsideFacts";
 import { recordOf } from "./ledger";
 import { scopesOf, type Scope } from "./scopes";
+import { asSentTo } from "./visibility";
 
 // A new phone draws its first screen from this much, while the rest is on its way.
 const FIRST_PAGE = 200;
@@ -29,7 +29,7 @@ async function pageOf(
     .limit(room)
     .execute();
   const { ownerId, projectId } = scope;
-  const records = rows.map(recordOf).filter((record) => canRead({ userId, guestOf: projectId }, record));
+  const records = await asSentTo(db, { userId, guestOf: projectId }, rows.map(recordOf));
   if (projectId) records.push(...(await outsideFactsOf(db, ownerId, projectId)));
   return { id: scope.id, cursor: rows[room - 1]?.seq ?? scope.counter, records };
 }

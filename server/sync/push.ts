@@ -2,7 +2,7 @@
 import { ASSET_QUOTA } from "@restoration/core/assets/asset";
 import { ALBUM_LIMIT } from "@restoration/core/attachments/attachment";
 import type { StoredRecord } from "@restoration/core/records/record";
-import { canRead, idsNamedBy, type Writer } from "@restoration/core/sync/access";
+import { idsNamedBy, type Writer } from "@restoration/core/sync/access";
 import {
   change,
   type Change,
@@ -10,6 +10,7 @@ import {
   type PushRequest,
   type Refusal,
 } from "@restoration/core/sync/contract";
+import { restoreArchived } from "@restoration/core/sync/deletion";
 import { judgeChange } from "@restoration/core/sync/judge";
 import { randomUUID } from "node:crypto";
 import { problemText } from "../http/problemText";
@@ -17,6 +18,7 @@ import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { Ledger, quotaOf } from "./ledger";
 import { ownerOfScope } from "./scopes";
+import { asSentTo } from "./visibility";
 
 type Result = Pick<PushReply, "outcomes" | "records">;
 
@@ -54,6 +56,16 @@ async function quotaRefusal(
     }
   }
   return null;
+}
+
+/** A change that only restores, with its assets archived. Null for any other change. */
+function withAssetsArchived(ledger: Ledger, given: Change): Change | null {
+  if (given.ops.some(({ op }) => op !== "restore")) return null;
+  const ops = given.ops.flatMap((op) => {
+    const asset = op.id === op.assetId && ledger.own(op.id);
+    return asset ? restoreArchived(asset) : [op];
+  });
+  return { ...given, ops };
 }
 
 async function earlierOutcomes(
@@ -103,6 +115,8 @@ export async function push(services: Services, userId: string, request: PushRequ
       if ("refusal" in verdict) return verdict.refusal;
       const writes = [...verdict.writes.values()];
       const refusal = await quotaRefusal(ledger, writes, assetLimit);
+      const archiving = refusal?.code === "asset_limit" && withAssetsArchived(ledger, parsed);
+      if (archiving) return decide(archiving);
       if (!refusal) await ledger.write(writes);
       return refusal;
     };
@@ -121,7 +135,11 @@ export async function push(services: Services, userId: string, request: PushRequ
         const refusal = outcomes.get(id);
         return { id, refusal: refusal ? worded(refusal) : null };
       }),
-      records: [...touched].flatMap((id) => ledger.own(id) ?? []).filter((record) => canRead(writer, record)),
+      records: await asSentTo(
+        ledger.trx,
+        writer,
+        [...touched].flatMap((id) => ledger.own(id) ?? []),
+      ),
     };
   });
 }

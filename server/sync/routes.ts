@@ -2,6 +2,7 @@ import {
   BYTES_PER_PUSH,
   pullReply,
   pullRequest,
+  purgeRequest,
   pushReply,
   pushRequest,
   SYNC_FORMAT,
@@ -15,6 +16,7 @@ import { ApiError } from "../http/errors";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { pull } from "./pull";
+import { purgeNow } from "./purge";
 import { push } from "./push";
 
 // Version 0.2.0 shows this after its own guess that the phone's storage may be full.
@@ -58,4 +60,9 @@ export function addSyncRoutes(api: Api, services: Services): void {
       return { epoch, now: services.now(), ...page, subscription };
     },
   );
+
+  api.post("/sync/purge", { onRequest, schema: { consumes, body: purgeRequest } }, async ({ user, body }) => {
+    await purgeNow(services, user.id, body);
+    return {};
+  });
 }

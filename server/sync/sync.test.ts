@@ -158,9 +158,9 @@ describe("a change", () => {
   });
 });
 
-test("a deletion cascades, leaves no content, and wins over a later edit", async () => {
+test("a purge cascades, leaves no content, and wins over a later edit", async () => {
   const { client, asset } = await withAsset(undefined, { vin: "7R02C154321" });
-  await client.try([remove(asset)]);
+  await client.purge(asset);
   expect([await client.try([editOf(asset, { make: "Late" })]), await client.try([noteOn(asset.id)])]).toEqual(
     ["deleted", "deleted"],
   );

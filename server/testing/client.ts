@@ -1,4 +1,6 @@
 // A plain HTTP client for one account, with no phone behind it.
+import { remove } from "@restoration/core/records/ops";
+import { withoutOrphans } from "@restoration/core/records/orphans";
 import { syncMediaType } from "@restoration/core/sync/contract";
 import { nextStamp } from "@restoration/core/sync/stamp";
 import { randomUUID } from "node:crypto";
@@ -75,6 +77,12 @@ export class Client {
     return reply.outcomes[0].refusal?.code ?? "accepted";
   }
 
+  /** Deletes a record, and then deletes it for good. */
+  async purge(record) {
+    await this.try([remove(record)]);
+    return this.call("/sync/purge", { scope: "account", id: record.id, cursor: Number.MAX_SAFE_INTEGER });
+  }
+
   /** Pushes many changes, all of which must be accepted. */
   async seed(lists, scope?) {
     for (let at = 0; at < lists.length; at += 100) {
@@ -103,7 +111,8 @@ export class Client {
   }
 
   async live(kind) {
-    return (await this.pullAll()).filter((record) => record.kind === kind && !record.deleted);
+    const undeleted = (await this.pullAll()).filter((record) => !record.deleted);
+    return withoutOrphans(undeleted).filter((record) => record.kind === kind);
   }
 
   async upload(id, bytes) {

@@ -5,8 +5,10 @@ import type { Op } from "@restoration/core/records/ops";
 import type { StoredRecord } from "@restoration/core/records/record";
 import { createStore } from "zustand/vanilla";
 import { ApiFailure, type Api } from "../../services/api/client";
+import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { FileSize, LocalFiles } from "../../services/files/localFiles";
 import { readSharedLinkedPhotos } from "../queries/albums";
+import { readDeletedRecords } from "../queries/deleted";
 import { withChanges } from "../store/changes";
 import type { RecordStore } from "../store/recordStore";
 import { deleteRows, selectJson } from "../store/sql";
@@ -17,6 +19,11 @@ export interface NewFile {
   id: string;
   bytes: Uint8Array;
   thumbnail?: Uint8Array;
+}
+
+async function readAttachments(sql: SqlDriver): Promise<Attachment[]> {
+  const query = "select shown as json from records where kind = 'attachment' and live";
+  return itemsOf(attachmentKind, await selectJson<StoredRecord>(sql, query));
 }
 
 export class FileCabinet {
@@ -87,7 +94,7 @@ export class FileCabinet {
     const covers = await this.store.use((sql) =>
       selectJson<FileRef>(sql, "select body -> 'cover' as json from cards where json is not null"),
     );
-    const papers = (await this.attachments()).filter(({ place }) => place !== "album");
+    const papers = (await this.store.use(readAttachments)).filter(({ place }) => place !== "album");
     const photos = papers.filter(({ mediaType }) => mediaType === "image/jpeg");
     for (const [size, wanted] of [
       ["thumbnail", [...covers, ...photos]],
@@ -102,15 +109,22 @@ export class FileCabinet {
     }
   }
 
-  /** Bytes that belong to a refused change are unsent work, and stay. */
+  /** Bytes that belong to a refused change or to something recently deleted stay. */
   async sweep(): Promise<void> {
     const held = (await this.files.listIds()).filter((id) => !this.arriving.has(id));
     if (!held.length) return;
-    const needed = new Set(
-      [...(await this.attachments()), ...(await this.store.use(readSharedLinkedPhotos))].map(({ id }) => id),
-    );
-    for (const { change } of this.store.state.getState().outbox)
-      for (const { id } of change.ops) needed.add(id);
+    // Read in one turn, so that a record cannot slip between the reads as it is deleted or accepted.
+    const needed = await this.store.use(async (sql) => {
+      const deleted = (await readDeletedRecords(sql)).map(({ record }) => record);
+      const unsent = this.store.state.getState().outbox.flatMap(({ change }) => change.ops);
+      const all = [
+        ...(await readAttachments(sql)),
+        ...(await readSharedLinkedPhotos(sql)),
+        ...deleted,
+        ...unsent,
+      ];
+      return new Set(all.map(({ id }) => id));
+    });
     const stale = held.filter((id) => !needed.has(id));
     await this.store.use((sql) => deleteRows(sql, "uploads", "id", stale));
     for (const id of stale) await this.files.remove(id);
@@ -120,10 +134,5 @@ export class FileCabinet {
   private async download({ storageKey }: FileRef, size: FileSize): Promise<Uint8Array> {
     if (!storageKey) throw new ApiFailure("not_uploaded", 404);
     return this.api.download(storageKey, size);
-  }
-
-  private async attachments(): Promise<Attachment[]> {
-    const query = "select shown as json from records where kind = 'attachment' and live";
-    return itemsOf(attachmentKind, await this.store.use((sql) => selectJson<StoredRecord>(sql, query)));
   }
 }

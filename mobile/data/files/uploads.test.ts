@@ -1,5 +1,5 @@
 import { attachmentKind } from "@restoration/core/attachments/attachment";
-import { create, inAsset, remove } from "@restoration/core/records/ops";
+import { create, inAsset } from "@restoration/core/records/ops";
 import { assetOps, newId } from "@restoration/core/testing/builders";
 import { expect, test } from "vitest";
 import { Client } from "../../../server/testing/client";
@@ -58,7 +58,7 @@ test("a file that the server rejects fails at once, with the reason", async () =
   expect(await uploads()).toMatchObject([{ attempts: 5, fault: "unsupported_file" }]);
 });
 
-test("unsent bytes outlive a refusal, and go with their asset", async () => {
+test("unsent bytes outlive a refusal, and go when their asset is purged", async () => {
   const client = await Client.verified(server);
   await client.seed([assetOps()]);
   const { phone, asset, id, send } = await phoneWithPaper(client);
@@ -74,8 +74,7 @@ test("unsent bytes outlive a refusal, and go with their asset", async () => {
   await other.cabinet.keepOffline();
   expect(Buffer.from(await other.files.read(id, "full"))).toEqual(PDF);
 
-  await other.do(() => remove(asset));
-  await other.sync();
+  await client.purge(asset);
   await phone.sync();
   await phone.cabinet.sweep();
   expect(await phone.files.listIds()).toEqual([]);

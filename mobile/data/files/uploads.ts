@@ -59,7 +59,7 @@ export async function sendUploads(uploader: Uploader): Promise<number | undefine
     store.use((sql) =>
       sql.all(
         `select uploads.*, confirmed ->> '$.fields.storageKey' as key from uploads join records using (id)
-         where live and confirmed is not null and attempts < ? order by retry_at, uploads.rowid`,
+         where (live or shown ->> 'deletion' is not null) and confirmed is not null and attempts < ? order by retry_at, uploads.rowid`,
         [UPLOAD_ATTEMPTS],
       ),
     );

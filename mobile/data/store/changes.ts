@@ -4,10 +4,12 @@ import { kindNamed } from "@restoration/core/records/kinds";
 import type { Op, RuleContext } from "@restoration/core/records/ops";
 import type { FieldProblem } from "@restoration/core/records/problem";
 import { ACCOUNT_SCOPE, type Change } from "@restoration/core/sync/contract";
+import { newestStampByDevice } from "@restoration/core/sync/deletion";
 import { applyOp } from "@restoration/core/sync/merge";
 import { opProblem } from "@restoration/core/sync/opProblem";
 import { newestOf, nextStamp } from "@restoration/core/sync/stamp";
 import type { SqlDriver } from "../../services/database/sqlDriver";
+import { readWithContents } from "../queries/deleted";
 import { readRecords } from "../queries/records";
 import { waitingIn, type OutboxItem } from "./outbox";
 import type { RecordStore, StoreState } from "./recordStore";
@@ -43,6 +45,17 @@ async function check(sql: SqlDriver, changes: Change[], today: Day): Promise<voi
   }
 }
 
+/** Each deletion says how much it saw, so that a phone whose work it takes along unseen can tell its user. */
+async function withSeenStamps(sql: SqlDriver, ops: Op[]): Promise<Op[]> {
+  const noted: Op[] = [];
+  for (const op of ops) {
+    noted.push(
+      op.op === "delete" ? { ...op, seen: newestStampByDevice(await readWithContents(sql, op)) } : op,
+    );
+  }
+  return noted;
+}
+
 /** The outbox with each list of ops added as one change. */
 export async function withChanges(
   store: RecordStore,
@@ -61,6 +74,7 @@ export async function withChanges(
       const scope = projectId && projectId in memory.cursors ? projectId : ACCOUNT_SCOPE;
       return { position: first + index, scope, change: { id: newId(), stamp, ops } };
     });
+  for (const { change } of added) change.ops = await withSeenStamps(sql, change.ops);
   await check(
     sql,
     added.map(({ change }) => change),

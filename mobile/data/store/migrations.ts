@@ -39,7 +39,8 @@ const MIGRATIONS: Migration[] = [
        alter table jobs add column deadline integer not null default 0;
        drop index jobs_by_date;
        create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id, date_reason);
-       create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;`,
+       create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;
+       create index recently_deleted on records (live) where not live and shown ->> 'deletion' is not null;`,
     );
     await upgradeRecords(sql, newId);
   },

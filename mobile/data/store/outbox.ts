@@ -42,7 +42,6 @@ export function refusedGroups(outbox: OutboxItem[]): OutboxItem[][] {
 export function afterPush(outbox: OutboxItem[], outcomes: PushReply["outcomes"]): OutboxItem[] {
   const outcomeOf = new Map(outcomes.map(({ id, refusal }) => [id, refusal]));
   const parkedCreates = new Map<string, OutboxItem>();
-  const abandoned = new Set<number | undefined>();
   const kept: OutboxItem[] = [];
 
   for (const item of outbox) {
@@ -54,11 +53,11 @@ export function afterPush(outbox: OutboxItem[], outcomes: PushReply["outcomes"])
           .map((id) => parkedCreates.get(id))
           .find(Boolean)
       : undefined;
-    // The user has since deleted the very thing that was refused, so there is nothing to come back to.
-    const deletesBase = change.ops.some(({ op, id }) => op === "delete" && id === base?.change.ops[0]?.id);
-    if (deletesBase && base?.group === base?.position) abandoned.add(base?.group);
 
-    const isMootOffer = isOffer && (outcome?.code === "deleted" || outcome?.code === "forbidden");
+    const isMootOffer =
+      isOffer &&
+      !!outcome &&
+      (outcome.code === "deleted" || outcome.code === "forbidden" || change.ops[0]?.op === "delete");
     if (outcome === null || isMootOffer) continue;
     const refusal = item.refusal ?? base?.refusal ?? outcome;
     const next = refusal && !item.refusal ? { ...item, refusal, group: base?.group ?? position } : item;
@@ -68,5 +67,5 @@ export function afterPush(outbox: OutboxItem[], outcomes: PushReply["outcomes"])
       if (op.op === "create" && op.kind !== "preferences") parkedCreates.set(op.id, next);
     }
   }
-  return kept.filter(({ group }) => group === undefined || !abandoned.has(group));
+  return kept;
 }

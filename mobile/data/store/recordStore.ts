@@ -22,6 +22,8 @@ export interface SyncMemory {
   subscription: Subscription;
   /** A pull has once run to its end. */
   isFilled: boolean;
+  /** Other phones' deletions by record id, and whether each took work of this phone's that they had not seen. */
+  deletions: Record<string, { stamp: Stamp; tookWork: boolean; isUnread: boolean }>;
 }
 
 export interface StoreState {
@@ -54,6 +56,7 @@ const NEW_MEMORY: SyncMemory = {
   newestSeen: "",
   subscription: FREE_SUBSCRIPTION,
   isFilled: false,
+  deletions: {},
 };
 
 const ONLY_LISTS: Changed = {
@@ -139,7 +142,7 @@ export class RecordStore {
       readAccountRecords(sql),
       readNextBatch(sql),
     ]);
-    const started = memory ?? { ...NEW_MEMORY, device: newId().slice(0, 8) };
+    const started = { ...NEW_MEMORY, ...(memory ?? { device: newId().slice(0, 8) }) };
     if (!memory) {
       await inTransaction(sql, async () => {
         await writeMeta(sql, "sync", started);

@@ -7,6 +7,7 @@ import { taskKind } from "@restoration/core/projects/task";
 import { timeEntryKind } from "@restoration/core/projects/timeLog";
 import { kindNamed } from "@restoration/core/records/kinds";
 import { create, edit, remove } from "@restoration/core/records/ops";
+import { withoutOrphans } from "@restoration/core/records/orphans";
 import { timeOf } from "@restoration/core/sync/stamp";
 import { assetOps, listFor, randomFrom } from "@restoration/core/testing/builders";
 import { projectOps } from "@restoration/core/testing/projects";
@@ -181,7 +182,7 @@ test.each([1938, 1946, 1952, 1967, 1972, 2027])(
     expect(await guest.sql.all("select id from records union all select id from project_cards", [])).toEqual(
       [],
     );
-    const written = onServer.filter(({ kind }) => kind !== "lostText" && kind !== "member");
+    const written = withoutOrphans(onServer).filter(({ kind }) => kind !== "lostText" && kind !== "member");
     expect(Object.fromEntries(written.map(({ id, fields }) => [id, fields]))).toEqual(witness.expected());
     const lostWords = onServer.filter(({ kind }) => kind === "lostText").map(({ fields }) => fields.text);
     expect(new Set(lostWords).size).toBe(lostWords.length);

@@ -54,7 +54,9 @@ test("a server restored from a backup regains later edits, deletions and files f
   expect((await client.live("asset")).map(({ fields }) => fields)).toEqual([
     { type: "car", name: "Bought", make: "Not yet sent", coverPhotoId: paper.id },
   ]);
-  expect([(await client.live("activity")).length, (await phone.shown("activity")).length]).toEqual([11, 11]);
+  expect([(await client.live("activity")).length, (await phone.file(id)).activities.length]).toEqual([
+    11, 11,
+  ]);
   expect(Buffer.from(await (await client.request(`/files/${paper.id}`)).arrayBuffer())).toEqual(PDF);
   await client.server.stop();
   for (const folder of [live, backup, copy]) rmSync(folder, { recursive: true });

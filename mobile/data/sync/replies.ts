@@ -3,7 +3,7 @@ import { attachmentKind } from "@restoration/core/attachments/attachment";
 import type { Subscription } from "@restoration/core/plans/plan";
 import { isSameValue } from "@restoration/core/records/ops";
 import type { StoredRecord } from "@restoration/core/records/record";
-import type { PullReply, PushReply } from "@restoration/core/sync/contract";
+import { ACCOUNT_SCOPE, type PullReply, type PushReply } from "@restoration/core/sync/contract";
 import { newestStampIn } from "@restoration/core/sync/merge";
 import { offersOf } from "@restoration/core/sync/offers";
 import { newestOf } from "@restoration/core/sync/stamp";
@@ -102,7 +102,9 @@ export const startEpoch = (store: RecordStore, epoch: string): Promise<void> =>
     for (const { scope } of await sql.all<{ scope: string }>("select distinct scope from records", [])) {
       const records = await takeScope(sql, scope, "confirmed");
       for (const address of records) touches.push({ address, scope });
-      for (const op of offersOf(records)) {
+      for (const op of offersOf(
+        scope === ACCOUNT_SCOPE ? records : records.filter(({ fields }) => Object.keys(fields).length),
+      )) {
         offers.push({
           scope,
           isOffer: true,

@@ -1,6 +1,7 @@
 // One whole sync: push until the outbox is empty, then pull until nothing is new.
 import { BYTES_PER_PUSH, CHANGES_PER_PUSH } from "@restoration/core/sync/contract";
 import { ApiFailure, type Api } from "../../services/api/client";
+import { noticeDeletions } from "../deletions";
 import { afterPush, nextBatch, type OutboxItem } from "../store/outbox";
 import type { RecordStore } from "../store/recordStore";
 import { startEpoch, storePullReply, storePushReply } from "./replies";
@@ -45,7 +46,7 @@ export async function syncRecords(store: RecordStore, api: SyncApi): Promise<voi
   for (;;) {
     const batch = nextBatch(store.state.getState().outbox, most);
     const [first] = batch;
-    if (!first && !mustPull) return;
+    if (!first && !mustPull) return noticeDeletions(store);
     if (!first) {
       mustPull = await pullPage(store, api);
       continue;

@@ -7,6 +7,7 @@ import {
   syncMediaType,
   type PullReply,
   type PullRequest,
+  type PurgeRequest,
   type PushReply,
   type PushRequest,
 } from "@restoration/core/sync/contract";
@@ -84,6 +85,7 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
     me: () => call<Account>({ url: "/me" }, 1),
     push: (request: PushRequest) => sync<PushReply>("/sync/push", request),
     pull: (request: PullRequest) => sync<PullReply>("/sync/pull", request),
+    purge: (request: PurgeRequest) => sync("/sync/purge", request),
     invite: (projectId: string, email: string) => post(`/projects/${projectId}/invite`, { email }),
     removeMember: (memberId: string) => post(`/members/${memberId}/remove`),
     deleteAccount: (password: string) => post("/account/delete", { password }),

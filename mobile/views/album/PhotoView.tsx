@@ -17,6 +17,7 @@ import { Text } from "../../components/Text";
 import { UploadBadge } from "../../components/UploadBadge";
 import { Gone } from "../../components/withFile";
 import { showMenu, showToast } from "../../hooks/prompts";
+import { useDelete } from "../../hooks/useDelete";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useAssetFile } from "../../hooks/useRecords";
 import { useChange, useWorkspace } from "../../hooks/useWorkspace";
@@ -34,6 +35,7 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
   const kit = gestureKit.useExports();
   const goBack = useGoBack();
   const change = useChange();
+  const askAndDelete = useDelete();
   const papers = usePaperActions();
   const { userId } = useWorkspace().store.options;
   // A contributor's phone does not hold the asset.
@@ -54,9 +56,15 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
 
   const { photo, isLink } = item;
   const mayChange = !!asset || (!isLink && photo.authorId === userId);
+  const removeLink = (): Promise<boolean> =>
+    askAndDelete({
+      question: t`Remove this link?`,
+      consequence: t`The photo stays in its own album.`,
+      words: { action: t`Remove`, done: t`Link removed.` },
+      rule: () => [remove(item.record)],
+    });
   const deleteIt = async (): Promise<void> => {
-    if (isLink) await change(() => [remove(item.record)]);
-    else if (!(await papers.delete(photo))) return;
+    if (!(await (isLink ? removeLink() : papers.delete(photo)))) return;
     const next = items[index + 1] ?? items[index - 1];
     if (next) setShownId(next.id);
     else goBack();

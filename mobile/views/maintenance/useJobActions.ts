@@ -15,8 +15,9 @@ import { isSameRoutine, saveToList } from "@restoration/core/maintenance/ownList
 import { setNotRenewing } from "@restoration/core/maintenance/renewals";
 import { remove } from "@restoration/core/records/ops";
 import { readAssetFile } from "../../data/queries/assets";
-import { askToDelete, showMenu, showToast, type Action } from "../../hooks/prompts";
+import { showMenu, showToast, type Action } from "../../hooks/prompts";
 import { standardListOf } from "../../hooks/useAccountRecords";
+import { useDelete } from "../../hooks/useDelete";
 import { useToday } from "../../hooks/useToday";
 import { useChange, useWorkspace } from "../../hooks/useWorkspace";
 import { typePluralLabel } from "../../utils/assetWords";
@@ -28,6 +29,7 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
   const navigation = useNavigation();
   const { store } = useWorkspace();
   const change = useChange();
+  const askAndDelete = useDelete();
   const moveDue = useMoveDue();
 
   const addToList = async ({ asset }: AssetFile, activity: Activity): Promise<void> => {
@@ -71,9 +73,12 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
       moveDue(activity, (context) => skipOnce(context, file, activity), t`${title} skipped. Next on ${date}`);
     const reopen = (): Promise<void> => change((context) => chooseDue(context, file, activity, today));
     const deleteIt = async (): Promise<void> => {
-      if (!(await askToDelete(t`Delete “${title}”?`, t`Its past entries stay in the logbook.`))) return;
-      onDeleted?.();
-      await change(() => [remove(activity.record)]);
+      const isDeleted = await askAndDelete({
+        question: t`Delete “${title}”?`,
+        consequence: t`Its past entries stay in the logbook.`,
+        rule: () => [remove(activity.record)],
+      });
+      if (isDeleted) onDeleted?.();
     };
     const actions: (Action | false | null)[] = [
       !closed && {

@@ -1,8 +1,8 @@
 import { t } from "@lingui/core/macro";
 import type { Attachment } from "@restoration/core/attachments/attachment";
 import { remove } from "@restoration/core/records/ops";
-import { askToDelete } from "../../hooks/prompts";
-import { useChange, useWorkspace } from "../../hooks/useWorkspace";
+import { useDelete } from "../../hooks/useDelete";
+import { useWorkspace } from "../../hooks/useWorkspace";
 import { openPdf, startSharedFile } from "../../services/files/sharing";
 import { outgoingNameOf } from "./paperWords";
 
@@ -15,7 +15,7 @@ export interface PaperActions {
 
 export function usePaperActions(): PaperActions {
   const { cabinet } = useWorkspace();
-  const change = useChange();
+  const askAndDelete = useDelete();
   return {
     openPdf: async (paper) => openPdf(outgoingNameOf(paper), await cabinet.read(paper, "full")),
     share: async (paper) => {
@@ -24,12 +24,10 @@ export function usePaperActions(): PaperActions {
       await sink.write(bytes);
       await sink.finish();
     },
-    delete: async (paper) => {
-      const isSure = await askToDelete(
-        paper.place === "album" ? t`Delete this photo?` : t`Delete this paper?`,
-      );
-      if (isSure) await change(() => [remove(paper.record)]);
-      return isSure;
-    },
+    delete: (paper) =>
+      askAndDelete({
+        question: paper.place === "album" ? t`Delete this photo?` : t`Delete this paper?`,
+        rule: () => [remove(paper.record)],
+      }),
   };
 }

@@ -8,20 +8,19 @@ import { IconButton } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
-import { askToDelete, showMenu } from "../../hooks/prompts";
+import { showMenu } from "../../hooks/prompts";
+import { useDelete } from "../../hooks/useDelete";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useChange } from "../../hooks/useWorkspace";
 
 export function ProjectScreen({ file, children }: { file: ProjectFile; children: ReactNode }): ReactElement {
   const { id: projectId, name, record } = file.project;
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const change = useChange();
+  const askAndDelete = useDelete();
   const deleteIt = async (): Promise<void> => {
-    const message = t`Its budget, tasks, time, parts, invoices, photos and notes go with it, for contributors too. This cannot be undone.`;
-    if (!(await askToDelete(t`Delete ${name}?`, message))) return;
-    await change(() => [remove(record)]);
-    goBack();
+    const consequence = t`It goes from contributors' phones too.`;
+    if (await askAndDelete({ question: t`Delete ${name}?`, consequence, rule: () => [remove(record)] }))
+      goBack();
   };
   const menu = (): void =>
     showMenu(name, [

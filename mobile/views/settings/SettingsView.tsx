@@ -108,6 +108,11 @@ export function SettingsView(): ReactElement {
               onPress={() => navigation.navigate("Export")}
             />
             <ListRow
+              label={t`Recently deleted`}
+              icon="trash-bin"
+              onPress={() => navigation.navigate("RecentlyDeleted")}
+            />
+            <ListRow
               label={t`Not saved`}
               icon="cloud-offline"
               value={notSaved ? String(notSaved) : t`None`}

@@ -10,23 +10,25 @@ import { ListRow } from "../../components/ListRow";
 import { Pills } from "../../components/Pills";
 import { Body, Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { ask } from "../../hooks/prompts";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
-import { useChange } from "../../hooks/useWorkspace";
+import { useDelete } from "../../hooks/useDelete";
 import { typePluralLabel } from "../../utils/assetWords";
 import { dotted } from "../../utils/format";
 import { scheduleWords } from "../../utils/jobWords";
 
 export function StandardListsView({ type: opened = "car" }: { type?: AssetType }): ReactElement {
   const navigation = useNavigation();
-  const change = useChange();
+  const askAndDelete = useDelete();
   const { listItems } = useAccountRecords();
   const [type, setType] = useState(opened);
   const resetOps = resetList(type, listItems);
-  const reset = async (): Promise<void> => {
-    const message = t`Your changes to this list are removed. Your assets keep their activities.`;
-    if (await ask({ title: t`Reset this list?`, message, action: t`Reset` })) await change(() => resetOps);
-  };
+  const reset = (): Promise<boolean> =>
+    askAndDelete({
+      question: t`Reset this list?`,
+      consequence: t`Your changes to this list are removed. Your assets keep their activities.`,
+      words: { action: t`Reset`, done: t`The list has been reset.` },
+      rule: () => resetOps,
+    });
   return (
     <Screen
       title={t`Standard lists`}

@@ -42,6 +42,7 @@ export function TemplateEditView({
         <DeleteButton
           question={t`Remove this from the list?`}
           consequence={t`Your assets keep their activities.`}
+          words={{ action: t`Remove`, done: t`Removed from the list.` }}
           rule={(context) => removeFromList(context, type, template)}
         />
       )}

@@ -1,7 +1,7 @@
 // Why a change was refused, and what the user had typed into it.
 import { t } from "@lingui/core/macro";
 import { money } from "@restoration/core/money/money";
-import type { Op } from "@restoration/core/records/ops";
+import { fieldsWrittenBy, type Op } from "@restoration/core/records/ops";
 import type { Refusal } from "@restoration/core/sync/contract";
 import { fieldProblemWords } from "../../utils/failureWords";
 import { fieldLabels } from "../../utils/fieldWords";
@@ -41,7 +41,7 @@ export function typedLines(ops: Op[]): string[] {
   const isSeeded = (op: Op): boolean =>
     op.op === "create" && ["asset activity", "project component"].includes(`${ops[0]?.kind} ${op.kind}`);
   return ops
-    .flatMap((op) => (op.op === "delete" || isSeeded(op) ? [] : Object.entries(op.fields)))
+    .flatMap((op) => (isSeeded(op) ? [] : Object.entries(fieldsWrittenBy(op))))
     .filter(([field, value]) => labels[field] && valueWords(value))
     .map(([field, value]) => `${labels[field]}: ${valueWords(value)}`);
 }

@@ -1,0 +1,82 @@
+// What to call a record of any kind, and a count of several.
+import { plural, t } from "@lingui/core/macro";
+import { attachmentKind } from "@restoration/core/attachments/attachment";
+import { entryKind } from "@restoration/core/logbook/entry";
+import { groupBy } from "@restoration/core/records/groupBy";
+import { itemOf } from "@restoration/core/records/kind";
+import type { StoredRecord } from "@restoration/core/records/record";
+import { entryTypeLabel, entryWords } from "./entryWords";
+import { dotted, formatDay } from "./format";
+
+/** Owners tell photos from papers, though both are attachments. */
+const sortOf = ({ kind, fields }: StoredRecord): string =>
+  kind === attachmentKind.name ? (fields.place === "album" ? "photo" : "paper") : kind;
+
+export function kindLabel(record: StoredRecord): string {
+  if (record.kind === entryKind.name) return entryTypeLabel(itemOf(entryKind, record).type);
+  const labels: Record<string, string> = {
+    asset: t`Asset`,
+    fact: t`Fact`,
+    activity: t`Activity`,
+    listItem: t`Standard list activity`,
+    photo: t`Photo`,
+    paper: t`Paper`,
+    photoLink: t`Link to a photo`,
+    project: t`Project`,
+    component: t`Component`,
+    task: t`Task`,
+    timeEntry: t`Time`,
+    note: t`Note`,
+    vendor: t`Vendor`,
+    part: t`Part`,
+    invoice: t`Invoice`,
+    invoiceLine: t`Invoice line`,
+    preferences: t`Settings`,
+  };
+  return labels[sortOf(record)] ?? t`Record`;
+}
+
+/** The words by which its owner knows it. Empty if it has none. */
+export function recordTitle(record: StoredRecord): string {
+  if (record.kind === entryKind.name) {
+    const entry = itemOf(entryKind, record);
+    const { headline, details } = entryWords(entry, null);
+    return dotted(headline || entry.note, details, formatDay(entry.date));
+  }
+  const { caption, name, title, label, value, number, body, note, date } = record.fields as Record<
+    string,
+    string | undefined
+  >;
+  const minutes = Number(record.fields.minutes ?? 0);
+  return dotted(
+    minutes && plural(minutes, { one: "# minute", other: "# minutes" }),
+    caption || name || title || label || number || body || note,
+    value,
+    date && formatDay(date),
+  );
+}
+
+/** "2 projects, 30 logbook entries, 1 paper". Empty if there is nothing to name. */
+export function countWords(records: StoredRecord[]): string {
+  const counts: Record<string, (count: number) => string> = {
+    project: (count) => plural(count, { one: "# project", other: "# projects" }),
+    entry: (count) => plural(count, { one: "# logbook entry", other: "# logbook entries" }),
+    photo: (count) => plural(count, { one: "# photo", other: "# photos" }),
+    paper: (count) => plural(count, { one: "# paper", other: "# papers" }),
+    photoLink: (count) => plural(count, { one: "# link in an album", other: "# links in albums" }),
+    activity: (count) => plural(count, { one: "# activity", other: "# activities" }),
+    fact: (count) => plural(count, { one: "# fact", other: "# facts" }),
+    task: (count) => plural(count, { one: "# task", other: "# tasks" }),
+    timeEntry: (count) => plural(count, { one: "# time entry", other: "# time entries" }),
+    note: (count) => plural(count, { one: "# note", other: "# notes" }),
+    part: (count) => plural(count, { one: "# part", other: "# parts" }),
+    invoice: (count) => plural(count, { one: "# invoice", other: "# invoices" }),
+  };
+  const bySort = groupBy(records, sortOf);
+  return Object.entries(counts)
+    .flatMap(([sort, words]) => {
+      const count = bySort.get(sort)?.length;
+      return count ? [words(count)] : [];
+    })
+    .join(", ");
+}

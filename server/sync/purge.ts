@@ -1,0 +1,61 @@
+// Deleting for good: when a user asks, and when a record's days under Recently deleted are over.
+import { groupBy } from "@restoration/core/records/groupBy";
+import { isPurged } from "@restoration/core/records/record";
+import { canPurge } from "@restoration/core/sync/access";
+import type { PurgeRequest } from "@restoration/core/sync/contract";
+import { ApiError } from "../http/errors";
+import type { Services } from "../services";
+import { Ledger, OwnerGoneError, rowsHeldBy } from "./ledger";
+import { ownerOfScope } from "./scopes";
+
+const RECORDS_PER_PASS = 200;
+
+const noSuchRecord = (): ApiError => new ApiError(404, "not_found", "This account has no such record.");
+
+export async function purgeNow(
+  services: Services,
+  userId: string,
+  { scope, id, cursor }: PurgeRequest,
+): Promise<void> {
+  const ownerId = await ownerOfScope(services.db, userId, scope);
+  if (!ownerId) throw noSuchRecord();
+  await Ledger.use(services, ownerId, async (ledger) => {
+    await ledger.load([id]);
+    const record = ledger.own(id);
+    if (record && isPurged(record)) return;
+    if (!record || !canPurge({ userId, guestOf: ownerId === userId ? null : scope }, record))
+      throw noSuchRecord();
+    const own = ledger.trx.selectFrom("records").select("seq").where("id", "=", id);
+    const unseen =
+      (await own.where("seq", ">", cursor).executeTakeFirst()) ??
+      (await rowsHeldBy(ledger.trx, [id]).where("seq", ">", cursor).limit(1).executeTakeFirst());
+    if (!record.deleted || unseen)
+      throw new ApiError(409, "changed_meanwhile", "Another phone has just changed it.");
+    await ledger.purge([record]);
+  });
+}
+
+/** Safe to run at any time, and by several processes at once. */
+export async function purgeExpired(services: Services): Promise<void> {
+  const now = services.now();
+  const expired = services.db
+    .selectFrom("records")
+    .select(["id", "owner_id"])
+    .where("purge_at", "<=", now)
+    .limit(RECORDS_PER_PASS);
+  for (let rows = await expired.execute(); rows.length; rows = await expired.execute()) {
+    for (const [ownerId, owned] of groupBy(rows, (row) => row.owner_id)) {
+      const ids = owned.map(({ id }) => id);
+      await Ledger.use(services, ownerId, async (ledger) => {
+        await ledger.load(ids);
+        // It may have been restored while this waited for the lock.
+        const records = ids.flatMap((id) => ledger.own(id) ?? []);
+        await ledger.purge(
+          records.filter(({ deleted, deletion }) => deleted && (deletion?.purgeAt ?? Infinity) <= now),
+        );
+      }).catch((error: unknown) => {
+        if (!(error instanceof OwnerGoneError)) throw error;
+      });
+    }
+  }
+}
