@@ -1,5 +1,4 @@
 // Toasts, menus and questions, which any code can raise. The hosts in components/ show them.
-import { t } from "@lingui/core/macro";
 import { create } from "zustand";
 import type { IconName } from "../constants/icons";
 import { failureWords } from "../utils/failureWords";

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 import { readLostTexts } from "../data/queries/lostTexts";
-import { refusedGroups } from "../data/store/outbox";
+import { refusedGroups } from "../data/store/parking";
 import { useRead } from "./useRecords";
 import { useWorkspace } from "./useWorkspace";
 

@@ -54,6 +54,10 @@ export const MIGRATIONS: Record<string, Migration> = {
     [
       `alter table records add column purge_at bigint`,
       `create index records_by_purge on records (purge_at) where purge_at is not null`,
+      `create table stored_files (id text primary key, owner_id ${OWNED_BY_USER}, bytes bigint not null)`,
+      `create index stored_files_by_owner on stored_files (owner_id, bytes)`,
+      `alter table sessions add column used_at bigint`,
+      `create table deleted_accounts (id text primary key)`,
     ],
     upgradeRecords,
   ),

@@ -47,7 +47,8 @@ export interface SubscriptionRow {
 export interface Tables {
   meta: { key: string; value: string };
   users: UserRow;
-  sessions: { token_hash: string; user_id: string; created_at: number };
+  /** `used_at` is null for a session that has not been used since the column was added. */
+  sessions: { token_hash: string; user_id: string; created_at: number; used_at: number | null };
   codes: { user_id: string; purpose: "verify" | "reset"; code_hash: string; sent_at: number; tries: number };
   throttles: { key: string; tries: number; resets_at: number };
   subscriptions: SubscriptionRow;
@@ -63,6 +64,10 @@ export interface Tables {
   };
   /** Deleted accounts whose files, and work in other people's projects, are still to be removed. */
   departures: Pick<UserRow, "id" | "email">;
+  /** Only the random id stays, so that the account's other phones can learn to wipe themselves. */
+  deleted_accounts: Pick<UserRow, "id">;
+  /** The room that each attachment takes on the disk, with its thumbnail. */
+  stored_files: { id: string; owner_id: string; bytes: number };
   complaints: { key: string; expires_at: number; body: string };
   /** What became of each change, so that a resend has no second effect. */
   outcomes: { user_id: string; change_id: string; refusal: string | null };

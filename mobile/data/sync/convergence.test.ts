@@ -17,7 +17,7 @@ import { useTestServer } from "../../../server/testing/testServer";
 import { ApiFailure } from "../../services/api/client";
 import { Phone } from "../../testing/phone";
 import { discardRefused, retryRefused } from "../store/changes";
-import { refusedGroups } from "../store/outbox";
+import { refusedGroups } from "../store/parking";
 
 const server = useTestServer();
 const HOUR = 3_600_000;

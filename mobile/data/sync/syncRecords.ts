@@ -2,7 +2,8 @@
 import { BYTES_PER_PUSH, CHANGES_PER_PUSH } from "@restoration/core/sync/contract";
 import { ApiFailure, type Api } from "../../services/api/client";
 import { noticeDeletions } from "../deletions";
-import { afterPush, nextBatch, type OutboxItem } from "../store/outbox";
+import { nextBatch, type OutboxItem } from "../store/outbox";
+import { afterPush } from "../store/parking";
 import type { RecordStore } from "../store/recordStore";
 import { startEpoch, storePullReply, storePushReply } from "./replies";
 
