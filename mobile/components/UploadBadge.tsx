@@ -11,15 +11,16 @@ import { Chip } from "./Chip";
 import { Touchable } from "./Touchable";
 
 export function UploadBadge({ id }: { id: string }): ReactElement | null {
-  const { cabinet, transfers } = useWorkspace();
-  const upload = useStore(cabinet.uploads, (uploads) => uploads.find((waiting) => waiting.id === id));
+  const workspace = useWorkspace();
+  const upload = useStore(workspace.cabinet.uploads, (uploads) =>
+    uploads.find((waiting) => waiting.id === id),
+  );
   if (!upload) return null;
   if (!hasFailed(upload)) return <Chip label={t`Pending`} tone="due" />;
   const retry = async (): Promise<void> => {
     const cause = codeWords(upload.fault ?? "") ?? "";
     showToast(t`Trying again. Last time: ${cause}`);
-    await cabinet.retryUpload(id);
-    void transfers.run();
+    await workspace.retryUploads();
   };
   return (
     <Touchable

@@ -6,7 +6,8 @@ import { ApiFailure, type Api } from "../services/api/client";
 import type { LocalFiles } from "../services/files/localFiles";
 import type { ReminderScheduler } from "../services/reminders/reminderScheduler";
 import { FileCabinet } from "./files/fileCabinet";
-import { sendUploads } from "./files/uploads";
+import { Transfers } from "./files/transfers";
+import { forgetFailures } from "./files/uploadQueue";
 import type { DeletedRecord } from "./queries/deleted";
 import { reconcileReminders, type ReminderStatus, type WordNotice } from "./reminders/reconcile";
 import { backoffAfter, Repeater } from "./repeater";
@@ -46,8 +47,8 @@ export class Workspace {
   readonly transfers: Repeater;
   readonly reminders: Repeater;
   private readonly rebuild: Repeater;
+  private readonly fileTransfers: Transfers;
   private failures = 0;
-  private mayHaveStaleFiles = true;
   private isBusy = false;
   private isClosing = false;
 
@@ -56,14 +57,15 @@ export class Workspace {
     this.store = store;
     this.cabinet = new FileCabinet(store, api, files);
     this.sync = new Repeater(() => this.syncOnce(), onError);
+    this.fileTransfers = new Transfers(options, this.cabinet, this.sync);
     this.transfers = new Repeater(() => this.transferFiles(), onError);
     this.reminders = new Repeater(() => this.planReminders(), onError);
     this.rebuild = new Repeater(() => store.rebuildSummaries(() => this.isClosing), onError);
   }
 
   start(): void {
-    this.store.onChange(({ hasDeletions }) => {
-      this.mayHaveStaleFiles ||= hasDeletions;
+    this.store.onChange((changed) => {
+      this.fileTransfers.noteChange(changed);
       if (!this.isBusy) this.followUp();
     });
     void this.rebuild.run();
@@ -80,6 +82,18 @@ export class Workspace {
     await Promise.all([this.reminders.run(), this.sync.run()]);
     stop();
     if (hasChanged) await this.reminders.run();
+  }
+
+  /** Looks for other phones' changes. After a failure, the sync keeps to its own backoff. */
+  async poll(): Promise<void> {
+    if (!this.syncStatus.getState().failure) await this.sync.run();
+  }
+
+  /** Gives every waiting file its five attempts again, starting now. */
+  async retryUploads(): Promise<void> {
+    await this.store.use(forgetFailures);
+    await this.cabinet.refreshUploads();
+    void this.sync.run();
   }
 
   /** Stores many changes a few at a time, so that progress can be drawn. Syncing and planning wait for the end. */
@@ -148,21 +162,8 @@ export class Workspace {
     }
   }
 
-  private async transferFiles(): Promise<number | void> {
-    const { cabinet } = this;
-    const waiting = cabinet.uploads.getState().length;
-    const wait = await sendUploads({ ...this.options, onProgress: cabinet.refreshUploads });
-    // The server has given those records their storage keys.
-    if (cabinet.uploads.getState().length < waiting) this.sync.runIn(0);
-    if (this.mayHaveStaleFiles) {
-      this.mayHaveStaleFiles = false;
-      await cabinet.sweep();
-    }
-    await cabinet.keepOffline().catch((error: unknown) => {
-      // What is still missing is fetched after the next sync.
-      if (!(error instanceof ApiFailure)) throw error;
-    });
-    return wait;
+  private async transferFiles(): Promise<void> {
+    if (this.options.isOnline() && !this.syncStatus.getState().failure) await this.fileTransfers.run();
   }
 
   private async planReminders(): Promise<void> {

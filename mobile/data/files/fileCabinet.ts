@@ -3,17 +3,17 @@ import { attachmentKind, type Attachment } from "@restoration/core/attachments/a
 import { itemsOf } from "@restoration/core/records/kind";
 import type { Op } from "@restoration/core/records/ops";
 import type { StoredRecord } from "@restoration/core/records/record";
+import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import { createStore } from "zustand/vanilla";
 import { ApiFailure, type Api } from "../../services/api/client";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { FileSize, LocalFiles } from "../../services/files/localFiles";
 import { readSharedLinkedPhotos } from "../queries/albums";
-import { readDeletedRecords } from "../queries/deleted";
 import { withChanges } from "../store/changes";
 import type { RecordStore } from "../store/recordStore";
-import { deleteRows, selectJson } from "../store/sql";
+import { selectJson } from "../store/sql";
 import type { FileRef } from "../store/summaries";
-import { queueUpload, readUploads, type Upload } from "./uploads";
+import { dropFinishedUploads, IS_UNPURGED, queueUploads, readUploads, type Upload } from "./uploadQueue";
 
 export interface NewFile {
   id: string;
@@ -21,13 +21,14 @@ export interface NewFile {
   thumbnail?: Uint8Array;
 }
 
-async function readAttachments(sql: SqlDriver): Promise<Attachment[]> {
-  const query = "select shown as json from records where kind = 'attachment' and live";
-  return itemsOf(attachmentKind, await selectJson<StoredRecord>(sql, query));
+async function readOwnPapers(sql: SqlDriver): Promise<Attachment[]> {
+  const query = `select shown as json from records
+    where kind = 'attachment' and live and scope = ? and shown ->> '$.fields.place' != 'album'`;
+  return itemsOf(attachmentKind, await selectJson<StoredRecord>(sql, query, [ACCOUNT_SCOPE]));
 }
 
 export class FileCabinet {
-  /** The files whose bytes only this phone has. */
+  /** The files that this phone holds and the server lacks. */
   readonly uploads = createStore<Upload[]>(() => []);
   private readonly arriving = new Set<string>();
   private readonly fetching = new Map<string, Promise<void>>();
@@ -51,18 +52,16 @@ export class FileCabinet {
         if (thumbnail) await this.files.write(id, "thumbnail", thumbnail);
       }
       await this.store.transact(async (state, sql) => {
-        for (const { id } of added) await queueUpload(sql, id);
+        await queueUploads(
+          sql,
+          added.map(({ id }) => id),
+        );
         return { outbox: await withChanges(this.store, sql, state, [ops]) };
       });
     } finally {
       for (const { id } of added) this.arriving.delete(id);
     }
     if (added.length) await this.refreshUploads();
-  }
-
-  async retryUpload(id: string): Promise<void> {
-    await this.store.use((sql) => queueUpload(sql, id));
-    await this.refreshUploads();
   }
 
   /** Downloads the file unless the phone has it. */
@@ -89,46 +88,43 @@ export class FileCabinet {
       : this.download(file, "full");
   }
 
-  /** Papers and covers must open in a barn, so they are fetched ahead. Albums are fetched as they are viewed. */
+  /** Papers and covers must open in a barn, so they are fetched ahead. Albums and shared projects wait to be viewed. */
   async keepOffline(): Promise<void> {
     const covers = await this.store.use((sql) =>
       selectJson<FileRef>(sql, "select body -> 'cover' as json from cards where json is not null"),
     );
-    const papers = (await this.store.use(readAttachments)).filter(({ place }) => place !== "album");
+    const papers = await this.store.use(readOwnPapers);
     const photos = papers.filter(({ mediaType }) => mediaType === "image/jpeg");
     for (const [size, wanted] of [
       ["thumbnail", [...covers, ...photos]],
       ["full", [...papers, ...covers]],
     ] as const) {
       for (const file of wanted.filter(({ id, storageKey }) => storageKey && !this.kept.has(id + size))) {
-        await this.fetch(file, size).catch((error: unknown) => {
+        try {
+          await this.fetch(file, size);
+          this.kept.add(file.id + size);
+        } catch (error) {
           if (!(error instanceof ApiFailure) || error.isPassing) throw error;
-        });
-        this.kept.add(file.id + size);
+        }
       }
     }
   }
 
-  /** Bytes that belong to a refused change or to something recently deleted stay. */
+  /** A file stays while it is unsent, or its record is live, under Recently deleted or under Not saved. */
   async sweep(): Promise<void> {
     const held = (await this.files.listIds()).filter((id) => !this.arriving.has(id));
     if (!held.length) return;
+    await dropFinishedUploads(this.store);
     // Read in one turn, so that a record cannot slip between the reads as it is deleted or accepted.
     const needed = await this.store.use(async (sql) => {
-      const deleted = (await readDeletedRecords(sql)).map(({ record }) => record);
-      const unsent = this.store.state.getState().outbox.flatMap(({ change }) => change.ops);
-      const all = [
-        ...(await readAttachments(sql)),
-        ...(await readSharedLinkedPhotos(sql)),
-        ...deleted,
-        ...unsent,
-      ];
-      return new Set(all.map(({ id }) => id));
+      const recorded = await sql.all<{ id: string }>(
+        `select id from records where kind = 'attachment' and ${IS_UNPURGED} union all select id from uploads`,
+        [],
+      );
+      const inOutbox = this.store.state.getState().outbox.flatMap(({ change }) => change.ops);
+      return new Set([...recorded, ...inOutbox, ...(await readSharedLinkedPhotos(sql))].map(({ id }) => id));
     });
-    const stale = held.filter((id) => !needed.has(id));
-    await this.store.use((sql) => deleteRows(sql, "uploads", "id", stale));
-    for (const id of stale) await this.files.remove(id);
-    await this.refreshUploads();
+    for (const id of held) if (!needed.has(id)) await this.files.remove(id);
   }
 
   private async download({ storageKey }: FileRef, size: FileSize): Promise<Uint8Array> {

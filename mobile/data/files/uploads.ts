@@ -1,74 +1,72 @@
 // Sends up the bytes of photos and papers, once the server has accepted their records.
 import { ApiFailure, type Api } from "../../services/api/client";
-import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { LocalFiles } from "../../services/files/localFiles";
-import { backoffAfter } from "../repeater";
 import type { RecordStore } from "../store/recordStore";
+import { deleteRows } from "../store/sql";
+import { countFailure, updateUploads, type Upload } from "./uploadQueue";
 
-const UPLOAD_ATTEMPTS = 5;
+const MINUTE_MS = 60_000;
+/** How long a file waits before each of its five attempts. Together they span over an hour. */
+const WAITS_MS = [0, 0.5, 5, 15, 40].map((minutes) => minutes * MINUTE_MS);
+const PAUSE_PER_FAILING_FILE_MS = 0.5 * MINUTE_MS;
+const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
+/** Too large, of the wrong type, or damaged: the same bytes would be refused again. */
+const BAD_FILE_STATUSES = [413, 415, 422];
 
-export interface Upload {
-  id: string;
-  attempts: number;
-  retry_at: number;
-  /** The code of the last failure. */
-  fault: string | null;
+export const hasFailed = ({ attempts }: Upload): boolean => attempts >= WAITS_MS.length;
+
+/** A failure pauses the other files too, and the more of them fail, the likelier it is that the server is at fault. */
+export function dueUploads(uploads: Upload[], now: number): Upload[] {
+  // A clock that was put back must not postpone a file until it has caught up.
+  const sinceTried = ({ triedAt }: Upload): number => Math.abs(now - triedAt);
+  const pending = uploads.filter((upload) => upload.isAccepted && !hasFailed(upload));
+  const failing = pending.filter(({ fault }) => fault);
+  const pause = Math.min(failing.length * PAUSE_PER_FAILING_FILE_MS, LONGEST_PAUSE_MS);
+  const justFailed = failing.filter((upload) => sinceTried(upload) < pause);
+  // A shared project's files count against its owner's storage, and no other's.
+  const isPaused = (upload: Upload): boolean =>
+    justFailed.some(({ fault, scope }) => fault !== "storage_limit" || scope === upload.scope);
+  return pending.filter(
+    (upload) => !isPaused(upload) && sinceTried(upload) >= (WAITS_MS[upload.attempts] ?? 0),
+  );
 }
-
-export const hasFailed = ({ attempts }: Upload): boolean => attempts >= UPLOAD_ATTEMPTS;
-export const readUploads = (sql: SqlDriver): Promise<Upload[]> =>
-  sql.all("select * from uploads order by rowid", []);
-
-export const queueUpload = (sql: SqlDriver, id: string): Promise<void> =>
-  sql.run("insert or replace into uploads values (?, 0, 0, null)", [id]);
 
 export interface Uploader {
   store: RecordStore;
   api: Pick<Api, "upload">;
   files: LocalFiles;
   isOnline: () => boolean;
-  onProgress: () => Promise<void>;
+  onProgress: (sentId: string) => void;
 }
 
-async function tryUpload(
-  { store, api, files, isOnline }: Uploader,
-  upload: Upload,
-  isStored: boolean,
-): Promise<void> {
-  const { id } = upload;
+/** Answers the failure, if there was one. */
+async function tryUpload({ store, api, files }: Uploader, id: string): Promise<ApiFailure | null> {
   try {
-    if (!isStored && (await files.has(id, "full"))) await api.upload(id, await files.uploadPartOf(id));
-    await store.use((sql) => sql.run("delete from uploads where id = ?", [id]));
+    if (await files.has(id, "full")) await api.upload(id, await files.uploadPartOf(id));
   } catch (error) {
-    if (!(error instanceof ApiFailure)) throw error;
-    // Losing the signal, or the session, is not the file's fault.
-    if (!isOnline() || error.status === 401) return;
-    const attempts = error.isPassing ? upload.attempts + 1 : UPLOAD_ATTEMPTS;
-    const values = [attempts, store.options.now() + backoffAfter(attempts), error.code, id];
-    await store.use((sql) =>
-      sql.run("update uploads set attempts = ?, retry_at = ?, fault = ? where id = ?", values),
-    );
+    if (error instanceof ApiFailure) return error;
+    throw error;
   }
+  await store.use((sql) => deleteRows(sql, "uploads", "id", [id]));
+  return null;
 }
 
-/** Tries each upload that is due. Answers how long it is until the next one is, if any waits. */
-export async function sendUploads(uploader: Uploader): Promise<number | undefined> {
-  const { store, isOnline, onProgress } = uploader;
+/** Tries the uploads that are due, until the server fails. A pull must follow, to learn their storage keys. */
+export async function sendUploads(uploader: Uploader): Promise<void> {
+  const { store, files, isOnline, onProgress } = uploader;
   const { now } = store.options;
-  const readReady = (): Promise<(Upload & { key: string | null })[]> =>
-    store.use((sql) =>
-      sql.all(
-        `select uploads.*, confirmed ->> '$.fields.storageKey' as key from uploads join records using (id)
-         where (live or shown ->> 'deletion' is not null) and confirmed is not null and attempts < ? order by retry_at, uploads.rowid`,
-        [UPLOAD_ATTEMPTS],
-      ),
-    );
-  const ready = await readReady();
-  for (const upload of ready) {
-    if (!isOnline() || upload.retry_at > now()) break;
-    await tryUpload(uploader, upload, !!upload.key);
-    await onProgress();
+  for (const upload of dueUploads(await updateUploads(store, files), now())) {
+    if (!isOnline()) return;
+    const failure = await tryUpload(uploader, upload.id);
+    if (!failure) {
+      onProgress(upload.id);
+      continue;
+    }
+    // Losing the signal, or the session, is not a real try.
+    if (!isOnline() || failure.status === 401) return;
+    const isBadFile = BAD_FILE_STATUSES.includes(failure.status);
+    const attempts = isBadFile ? WAITS_MS.length : upload.attempts + 1;
+    await store.use((sql) => countFailure(sql, { ...upload, attempts, triedAt: now(), fault: failure.code }));
+    if (!isBadFile) return;
   }
-  const [next] = ready.length ? await readReady() : [];
-  return next && isOnline() ? Math.max(backoffAfter(0), next.retry_at - now()) : undefined;
 }

@@ -37,6 +37,7 @@ const MIGRATIONS: Migration[] = [
     await sql.exec(
       `alter table jobs add column date_reason text;
        alter table jobs add column deadline integer not null default 0;
+       alter table uploads rename column retry_at to tried_at;
        drop index jobs_by_date;
        create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id, date_reason);
        create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;

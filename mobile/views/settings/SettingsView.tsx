@@ -11,7 +11,7 @@ import { Body, Screen } from "../../components/Screen";
 import { Select } from "../../components/Select";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
-import { readUploads } from "../../data/files/uploads";
+import { readUploads } from "../../data/files/uploadQueue";
 import { signOut, useUser } from "../../data/session";
 import { ask, attempt } from "../../hooks/prompts";
 import { useAccountRecords, useDefaultCurrency } from "../../hooks/useAccountRecords";
