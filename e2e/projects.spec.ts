@@ -161,6 +161,36 @@ test("acceptance 9: a contributor finds another contributor's time entry disable
   await guests.sees("This has been deleted");
 });
 
+test("a contributor can leave a project, and their work stays with its owner", async ({
+  app,
+  owner,
+  server,
+}) => {
+  const project = await seedProject(owner);
+  const guest = await Client.verified(server);
+  await owner.invite(project.id, guest);
+  await openProject(app, guest, "Time");
+  await app.tap("Add time");
+  await app.setOffline(true);
+  await app.save({ Hours: "1.5" });
+  const leave = async () => {
+    await app.tap("Project menu");
+    await app.tap("Leave project");
+    await app.tap("Leave", app.sheet);
+  };
+  await leave();
+  await app.sees("The server cannot be reached");
+
+  await app.setOffline(false);
+  await expect.poll(async () => (await owner.live("timeEntry")).length).toBe(1);
+  await leave();
+  await app.sees("You have left");
+  await expect(app.button(new RegExp(project.fields.name))).toHaveCount(0);
+  expect((await owner.live("member"))[0].fields.state).toBe("removed");
+  expect([(await owner.live("timeEntry")).length, (await guest.live("project")).length]).toEqual([1, 0]);
+  expect((await guest.call(`/projects/${project.id}/leave`, {})).status).toBe(200);
+});
+
 test("acceptance 10: a photo added offline is pending, and uploaded after reconnecting", async ({
   app,
   owner,

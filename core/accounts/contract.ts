@@ -22,6 +22,7 @@ export const verifyRequest = z.object({ code });
 export const forgotRequest = z.object({ email });
 export const resetRequest = z.object({ email, code, password: newPassword });
 export const deleteAccountRequest = z.object({ password: givenPassword });
+export const accountStatusRequest = z.object({ id: z.uuid() });
 export type Credentials = z.output<typeof signInRequest>;
 export type ResetRequest = z.output<typeof resetRequest>;
 
@@ -30,7 +31,6 @@ export const account = z.object({
   id: z.string(),
   email: z.string(),
   emailVerified: z.boolean(),
-  epoch: z.string(),
   subscription,
 });
 export type Account = z.infer<typeof account>;

@@ -1,6 +1,6 @@
 // Wires the phone's events to the signed-in user's workspace. It runs before any screen, and without one.
 import { AppState } from "react-native";
-import { resumeSession, useSession } from "../data/session";
+import { checkForDeletedAccounts, resumeSession, useSession } from "../data/session";
 import { refreshToday } from "../hooks/useToday";
 import { forgetAddress } from "../services/browserAddress";
 import { reportError, startCrashReports } from "../services/crashReports";
@@ -13,6 +13,7 @@ async function refresh(): Promise<void> {
   refreshToday();
   const session = useSession.getState();
   if (session.phase === "ready") await session.workspace.refresh();
+  await checkForDeletedAccounts();
 }
 
 /** Notices midnight, and a move to another time zone while the app is open. */
@@ -32,6 +33,7 @@ export function startUp(): void {
     reportError(error);
     useSession.setState({ phase: "signedOut" }, true);
   });
+  void resumed.then(checkForDeletedAccounts);
   // In a browser, the next user must not start at the address where the last one left off.
   useSession.subscribe((_, before) => before.phase === "ready" && forgetAddress());
   watchConnection();

@@ -3,7 +3,7 @@ import type { Account, Credentials, ResetRequest } from "@restoration/core/accou
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { SERVER_URL } from "../services/api/address";
-import { createApi } from "../services/api/client";
+import { ApiFailure, createApi } from "../services/api/client";
 import { reportError, tagReports } from "../services/crashReports";
 import { openUserDatabase } from "../services/database/expoDriver";
 import { deviceStorage } from "../services/deviceStorage";
@@ -13,16 +13,16 @@ import { deviceScheduler } from "../services/reminders/deviceScheduler";
 import { readToken, writeToken } from "../services/tokenVault";
 import { conditionLabel, typeLabel } from "../utils/assetWords";
 import { wordNotice } from "../utils/noticeWords";
-import { RecordStore } from "./store/recordStore";
+import { newDeviceId, RecordStore } from "./store/recordStore";
 import { storeSubscription } from "./sync/replies";
-import { keepForReturn, settleWhatWasKept, storageIdOf, wipeUser } from "./userStorage";
+import { keepForReturn, storageIdOf, takeOverKept, wipeDeletedUsers, wipeUser } from "./userStorage";
 import { Workspace } from "./workspace";
 
 type User = Pick<Account, "id" | "email" | "emailVerified">;
 
 export type Session =
   | { phase: "starting" }
-  | { phase: "signedOut"; /** Whose session the server ended. */ endedFor?: string }
+  | { phase: "signedOut"; /** Whose session the server ended. */ endedFor?: string; wasDeleted?: boolean }
   | { phase: "unverified"; user: User }
   | { phase: "unopened"; user: User; error: unknown }
   | { phase: "ready"; user: User; workspace: Workspace };
@@ -39,14 +39,27 @@ export const useUser = (): User => useSession((session) => ("user" in session ? 
 
 const USER_KEY = "user";
 let token: string | null = null;
+/** The end of a session, and any wiping that follows it. They run one at a time. */
+let cleanUp: Promise<void> = Promise.resolve();
 
 export const api = createApi({
   baseUrl: SERVER_URL,
   token: () => token,
   // Records, unsent work and reminders all stay, for when this user signs in again.
-  onSignedOut: () => void leave({ isEnded: true }).catch(reportError),
+  onSignedOut: () => {
+    cleanUp = leave({ isEnded: true }).catch(reportError);
+    void checkForDeletedAccounts();
+  },
 });
 
+/** A phone that was restored from another's backup has that one's device id, until it signs in. */
+async function storeSignIn(store: RecordStore, subscription: Account["subscription"]): Promise<void> {
+  await store.opened;
+  await store.transact(({ memory }) => ({ memory: { ...memory, device: newDeviceId(randomUUID) } }));
+  await storeSubscription(store, subscription);
+}
+
+/** `subscription` is given at a sign-in, and not when a session is resumed. */
 async function enter(user: User, subscription?: Account["subscription"]): Promise<void> {
   if (!user.emailVerified) return setSession({ phase: "unverified", user });
   tagReports(user.id);
@@ -68,12 +81,11 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
       isOnline: useIsOnline.getState,
       onError: reportError,
     });
-    const opened = store.opened.then(() => subscription && storeSubscription(store, subscription));
     // After a sign-in, its form stays until all is ready. At a start, the collection's frame is drawn meanwhile.
-    if (subscription) await opened;
+    if (subscription) await storeSignIn(store, subscription);
     else useIsOpening.setState(true, true);
     setSession({ phase: "ready", user, workspace });
-    await opened;
+    await store.opened;
     workspace.start();
   } catch (error) {
     setSession({ phase: "unopened", user, error });
@@ -86,12 +98,32 @@ async function leave({ isEnded }: { isEnded: boolean }): Promise<void> {
   token = null;
   deviceStorage.set(USER_KEY, undefined);
   tagReports(null);
-  if (isEnded && session.phase === "ready")
-    keepForReturn(session.user, session.workspace.store.state.getState().memory.epoch);
+  if (isEnded && session.phase === "ready") keepForReturn(session.user);
   if ("user" in session)
     setSession({ phase: "signedOut", endedFor: isEnded ? session.user.email : undefined });
   await writeToken(null);
   if (session.phase === "ready") await session.workspace.close();
+}
+
+async function cancelNotifications(): Promise<void> {
+  for (const notice of await deviceScheduler.pending()) await deviceScheduler.cancel(notice.id);
+}
+
+async function wipeDeletedAccounts(): Promise<void> {
+  const wiped = await wipeDeletedUsers(api);
+  const session = useSession.getState();
+  // Once anyone has signed in, the notifications are theirs.
+  if (!wiped.length || session.phase === "ready") return;
+  await cancelNotifications();
+  if (session.phase === "signedOut") setSession({ phase: "signedOut", wasDeleted: true });
+}
+
+/** With no connection it does nothing, and is tried again at the next chance. */
+export function checkForDeletedAccounts(): Promise<void> {
+  cleanUp = cleanUp.then(wipeDeletedAccounts).catch((error: unknown) => {
+    if (!(error instanceof ApiFailure)) reportError(error);
+  });
+  return cleanUp;
 }
 
 export async function resumeSession(): Promise<void> {
@@ -105,8 +137,12 @@ export async function resumeSession(): Promise<void> {
 /** Nothing is remembered as signed in until the server has said who this is. */
 async function adopt(reply: { token: string | null }): Promise<void> {
   token = reply.token;
-  const { subscription, epoch, ...user } = await api.me();
-  if (user.emailVerified) await settleWhatWasKept(user, epoch);
+  const { subscription, ...user } = await api.me();
+  if (user.emailVerified) {
+    await cleanUp;
+    await wipeDeletedUsers(api);
+    takeOverKept(user);
+  }
   await writeToken(token);
   deviceStorage.set(USER_KEY, user);
   deviceStorage.set("hasSignedIn", true);
@@ -128,13 +164,20 @@ async function clearPhone(): Promise<void> {
   const session = useSession.getState();
   await leave({ isEnded: false });
   if (session.phase !== "ready") return;
-  for (const notice of await deviceScheduler.pending()) await deviceScheduler.cancel(notice.id);
+  await cancelNotifications();
   await wipeUser(session.user.id);
 }
 
 export async function deleteAccount(password: string): Promise<void> {
-  await api.deleteAccount(password);
+  try {
+    await api.deleteAccount(password);
+  } catch (error) {
+    // Perhaps only the reply was lost. Then this finds the session ended, and the phone wipes itself.
+    if (error instanceof ApiFailure && error.isPassing) await api.me().catch(() => undefined);
+    throw error;
+  }
   await clearPhone();
+  setSession({ phase: "signedOut", wasDeleted: true });
 }
 
 export async function signOut(): Promise<void> {

@@ -1,37 +1,45 @@
 // Where each user's database and files are on this phone, and what becomes of them between sessions.
+import type { Api } from "../services/api/client";
 import { deleteUserDatabase } from "../services/database/expoDriver";
 import { deviceStorage } from "../services/deviceStorage";
 import { openUserFiles } from "../services/files/userFiles";
 
 type User = { id: string; email: string };
-type Kept = { id: string; epoch: string | null };
 
+const KEPT_PREFIX = "keptFor.";
 const storageKeyOf = (userId: string): string => `${userId}.storage`;
-const keptKeyOf = (email: string): string => `keptFor.${email}`;
+const keptUserId = (key: string): string | undefined => deviceStorage.get<{ id: string }>(key)?.id;
 
-/** The user's own id, unless they took over the records of an account that a restore lost. */
+/** The user's own id, unless they took over the records of an account that a rollback lost. */
 export const storageIdOf = (userId: string): string =>
   deviceStorage.get<string>(storageKeyOf(userId)) ?? userId;
 
 export async function wipeUser(userId: string): Promise<void> {
   const storageId = storageIdOf(userId);
-  deviceStorage.removeAll(userId);
   await openUserFiles(storageId).removeAll();
   await deleteUserDatabase(storageId);
+  deviceStorage.removeAll(userId);
 }
 
 /** Called when the server ends a session. */
-export const keepForReturn = ({ id, email }: User, epoch: string | null): void =>
-  deviceStorage.set(keptKeyOf(email), { id, epoch } satisfies Kept);
+export const keepForReturn = ({ id, email }: User): void => deviceStorage.set(KEPT_PREFIX + email, { id });
 
-/**
- * A verified address may come back as a new account. If the server was restored meanwhile, the old account was made
- * after the backup, and this phone has its records to offer. If not, the old account was deleted, and so are they.
- */
-export async function settleWhatWasKept({ id, email }: User, epoch: string): Promise<void> {
-  const kept = deviceStorage.get<Kept>(keptKeyOf(email));
-  deviceStorage.set(keptKeyOf(email), undefined);
-  if (!kept || kept.id === id) return;
-  if (kept.epoch === epoch) await wipeUser(kept.id);
-  else deviceStorage.set(storageKeyOf(id), storageIdOf(kept.id));
+/** Wipes what was kept for accounts that the server says were deleted, and answers their addresses. */
+export async function wipeDeletedUsers(api: Pick<Api, "accountStatus">): Promise<string[]> {
+  const wiped: string[] = [];
+  for (const key of deviceStorage.keysWith(KEPT_PREFIX)) {
+    const id = keptUserId(key);
+    if (!id || !(await api.accountStatus(id)).isDeleted) continue;
+    await wipeUser(id);
+    deviceStorage.set(key, undefined);
+    wiped.push(key.slice(KEPT_PREFIX.length));
+  }
+  return wiped;
+}
+
+/** An address whose account was lost in a rollback comes back as a new account, which gets the old one's records. */
+export function takeOverKept({ id, email }: User): void {
+  const keptId = keptUserId(KEPT_PREFIX + email);
+  if (keptId && keptId !== id) deviceStorage.set(storageKeyOf(id), storageIdOf(keptId));
+  deviceStorage.set(KEPT_PREFIX + email, undefined);
 }

@@ -12,7 +12,8 @@ export const deviceStorage = {
     if (value === undefined) storage.remove(key);
     else storage.set(key, JSON.stringify(value));
   },
+  keysWith: (prefix: string): string[] => storage.getAllKeys().filter((key) => key.startsWith(prefix)),
   removeAll(prefix: string): void {
-    for (const key of storage.getAllKeys()) if (key.startsWith(prefix)) storage.remove(key);
+    for (const key of this.keysWith(prefix)) storage.remove(key);
   },
 };

@@ -4,11 +4,12 @@ import type { UserRow } from "../db/schema";
 import { forgetDeleted } from "../db/sqlite";
 import type { Services } from "../services";
 import { Ledger, OwnerGoneError, recordOf } from "../sync/ledger";
+import { digest } from "./secrets";
 
 type User = Pick<UserRow, "id" | "email">;
 
 /** Their time, notes and photos go, and their tasks are unassigned. */
-async function leaveProject(ledger: Ledger, projectId: string, user: User): Promise<void> {
+async function eraseFromProject(ledger: Ledger, projectId: string, user: User): Promise<void> {
   const rows = await ledger.trx
     .selectFrom("records")
     .select("body")
@@ -35,7 +36,7 @@ export async function finishDeletions(services: Services): Promise<void> {
       .where("email", "=", user.email)
       .execute();
     for (const { owner_id, project_id } of joined) {
-      await Ledger.use(services, owner_id, (ledger) => leaveProject(ledger, project_id, user)).catch(
+      await Ledger.use(services, owner_id, (ledger) => eraseFromProject(ledger, project_id, user)).catch(
         (error: unknown) => {
           if (!(error instanceof OwnerGoneError)) throw error;
         },
@@ -55,6 +56,17 @@ export async function deleteAccount({ db }: Services, { id, email }: User): Prom
       .values({ id, email })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await trx
+      .insertInto("deleted_accounts")
+      .values({ id_hash: digest(id) })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
     await trx.deleteFrom("users").where("id", "=", id).execute();
   });
+}
+
+/** False for an account that is merely missing, as after a rollback, when a phone may hold its only copy. */
+export async function wasDeleted({ db }: Services, id: string): Promise<boolean> {
+  const found = db.selectFrom("deleted_accounts").selectAll().where("id_hash", "=", digest(id));
+  return !!(await found.executeTakeFirst());
 }

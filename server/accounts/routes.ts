@@ -1,5 +1,6 @@
 import {
   account,
+  accountStatusRequest,
   deleteAccountRequest,
   forgotRequest,
   RESEND_WAIT_SECONDS,
@@ -16,7 +17,7 @@ import { countTry } from "../http/throttle";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { CODE_LIFE_MS, redeemCode, sendCode } from "./codes";
-import { deleteAccount, finishDeletions } from "./deletion";
+import { deleteAccount, finishDeletions, wasDeleted } from "./deletion";
 import { endSession, signedIn, startSession, verified } from "./sessions";
 import { checkPassword, createUser, finishReset, markVerified, startReset } from "./users";
 
@@ -79,11 +80,15 @@ export function addAccountRoutes(api: Api, services: Services): void {
     },
   );
 
+  // It needs no session: the phones that ask have lost theirs.
+  api.post("/account/status", { schema: { body: accountStatusRequest } }, async ({ body }) => ({
+    isDeleted: await wasDeleted(services, body.id),
+  }));
+
   api.get("/me", { ...withSession, schema: { response: { 200: account } } }, async ({ user }) => ({
     id: user.id,
     email: user.email,
     emailVerified: !!user.verified,
-    epoch: services.epoch,
     subscription: await subscriptionOf(services, user.id),
   }));
 }

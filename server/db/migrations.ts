@@ -57,7 +57,7 @@ export const MIGRATIONS: Record<string, Migration> = {
       `create table stored_files (id text primary key, owner_id ${OWNED_BY_USER}, bytes bigint not null)`,
       `create index stored_files_by_owner on stored_files (owner_id, bytes)`,
       `alter table sessions add column used_at bigint`,
-      `create table deleted_accounts (id text primary key)`,
+      `create table deleted_accounts (id_hash text primary key)`,
     ],
     upgradeRecords,
   ),

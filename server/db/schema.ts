@@ -64,8 +64,8 @@ export interface Tables {
   };
   /** Deleted accounts whose files, and work in other people's projects, are still to be removed. */
   departures: Pick<UserRow, "id" | "email">;
-  /** Only the random id stays, so that the account's other phones can learn to wipe themselves. */
-  deleted_accounts: Pick<UserRow, "id">;
+  /** Only a hash of the random id stays, so that the account's other phones can learn to wipe themselves. */
+  deleted_accounts: { id_hash: string };
   /** The room that each attachment takes on the disk, with its thumbnail. */
   stored_files: { id: string; owner_id: string; bytes: number };
   complaints: { key: string; expires_at: number; body: string };

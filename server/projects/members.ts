@@ -88,6 +88,16 @@ export async function removeMember(services: Services, ownerId: string, id: stri
   if (!(await changeMember(services, ownerId, id, () => ({ state: "removed" })))) throw noSuchProject();
 }
 
+/** Leaving a project that one is not in does nothing, so that it can be tried again. */
+export async function leaveProject(services: Services, userId: string, projectId: string): Promise<void> {
+  const member = await services.db
+    .selectFrom("memberships")
+    .select(["id", "owner_id"])
+    .where((row) => row.and({ user_id: userId, project_id: projectId, state: "active" }))
+    .executeTakeFirst();
+  if (member) await removeMember(services, member.owner_id, member.id);
+}
+
 /** Called once an address is verified. */
 export async function acceptInvitations(services: Services, { id: userId, email }: User): Promise<void> {
   const waiting = await services.db

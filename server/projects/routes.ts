@@ -3,7 +3,7 @@ import * as z from "zod";
 import { verified } from "../accounts/sessions";
 import type { Api } from "../http/api";
 import type { Services } from "../services";
-import { invite, removeMember } from "./members";
+import { invite, leaveProject, removeMember } from "./members";
 
 const params = z.object({ id: z.uuid() });
 
@@ -18,6 +18,11 @@ export function addProjectRoutes(api: Api, services: Services): void {
       return {};
     },
   );
+
+  api.post("/projects/:id/leave", { onRequest, schema: { params } }, async (request) => {
+    await leaveProject(services, request.user.id, request.params.id);
+    return {};
+  });
 
   api.post("/members/:id/remove", { onRequest, schema: { params } }, async (request) => {
     await removeMember(services, request.user.id, request.params.id);

@@ -48,6 +48,8 @@ export interface StoreOptions {
 const touchesOf = ({ change, scope }: OutboxItem): Touch[] =>
   change.ops.map((address) => ({ address, scope }));
 
+export const newDeviceId = (newId: () => string): string => newId().slice(0, 8);
+
 const NEW_MEMORY: SyncMemory = {
   device: "",
   epoch: null,
@@ -142,7 +144,7 @@ export class RecordStore {
       readAccountRecords(sql),
       readNextBatch(sql),
     ]);
-    const started = { ...NEW_MEMORY, ...(memory ?? { device: newId().slice(0, 8) }) };
+    const started = { ...NEW_MEMORY, ...(memory ?? { device: newDeviceId(newId) }) };
     if (!memory) {
       await inTransaction(sql, async () => {
         await writeMeta(sql, "sync", started);

@@ -87,8 +87,10 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
     pull: (request: PullRequest) => sync<PullReply>("/sync/pull", request),
     purge: (request: PurgeRequest) => sync("/sync/purge", request),
     invite: (projectId: string, email: string) => post(`/projects/${projectId}/invite`, { email }),
+    leaveProject: (projectId: string) => post(`/projects/${projectId}/leave`),
     removeMember: (memberId: string) => post(`/members/${memberId}/remove`),
     deleteAccount: (password: string) => post("/account/delete", { password }),
+    accountStatus: (id: string) => post<{ isDeleted: boolean }>("/account/status", { id }),
     complaints: (vehicle: Vehicle) => post<{ complaints: Complaint[] }>("/complaints", vehicle),
     recordPurchase: (receipt: Receipt) => post<Subscription>("/subscription", receipt),
     upload: (id: string, part: UploadPart) => {

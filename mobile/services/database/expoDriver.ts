@@ -35,4 +35,8 @@ export async function openUserDatabase(userId: string): Promise<SqlDriver> {
   };
 }
 
-export const deleteUserDatabase = (userId: string): Promise<void> => deleteDatabaseAsync(nameOf(userId));
+/** Opened first: deleting throws if there is no database, and only closing removes its write-ahead log. */
+export async function deleteUserDatabase(userId: string): Promise<void> {
+  await (await openUserDatabase(userId)).close();
+  await deleteDatabaseAsync(nameOf(userId));
+}

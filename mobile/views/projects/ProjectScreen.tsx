@@ -5,24 +5,34 @@ import type { ProjectFile } from "@restoration/core/projects/projectFile";
 import { remove } from "@restoration/core/records/ops";
 import type { ReactElement, ReactNode } from "react";
 import { IconButton } from "../../components/Button";
-import { Chip } from "../../components/Chip";
 import { Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { showMenu } from "../../hooks/prompts";
 import { useDelete } from "../../hooks/useDelete";
 import { useGoBack } from "../../hooks/useGoBack";
+import { useLeaveProject } from "../../hooks/useLeaveProject";
 
 export function ProjectScreen({ file, children }: { file: ProjectFile; children: ReactNode }): ReactElement {
   const { id: projectId, name, record } = file.project;
   const navigation = useNavigation();
   const goBack = useGoBack();
   const askAndDelete = useDelete();
+  const askAndLeave = useLeaveProject();
   const deleteIt = async (): Promise<void> => {
     const consequence = t`It goes from contributors' phones too.`;
     if (await askAndDelete({ question: t`Delete ${name}?`, consequence, rule: () => [remove(record)] }))
       goBack();
   };
-  const menu = (): void =>
+  const leave = async (): Promise<void> => {
+    if (await askAndLeave(file.project)) goBack();
+  };
+  const contributorMenu = (): void =>
+    showMenu(
+      name,
+      [{ label: t`Leave project`, icon: "exit", tone: "danger", onPress: leave }],
+      t`This project is shared with you.`,
+    );
+  const ownerMenu = (): void =>
     showMenu(name, [
       {
         label: t`Edit project`,
@@ -40,11 +50,11 @@ export function ProjectScreen({ file, children }: { file: ProjectFile; children:
     <Screen
       title={name}
       right={
-        file.outside ? (
-          <Chip label={t`Shared`} />
-        ) : (
-          <IconButton label={t`Project menu`} icon="ellipsis-horizontal" onPress={menu} />
-        )
+        <IconButton
+          label={t`Project menu`}
+          icon="ellipsis-horizontal"
+          onPress={file.outside ? contributorMenu : ownerMenu}
+        />
       }
     >
       {children}

@@ -4,7 +4,7 @@ import { signInRequest, signUpRequest } from "@restoration/core/accounts/contrac
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { EmailField, PasswordField } from "../../components/form/AccountFields";
-import { signIn, signUp, useSession } from "../../data/session";
+import { signIn, signUp, useSession, type Session } from "../../data/session";
 import { useDraft } from "../../hooks/useDraft";
 import { WelcomeForm } from "./WelcomeForm";
 
@@ -32,18 +32,27 @@ export function SignUpView(): ReactElement {
   );
 }
 
+function signInWords(session: Session): { title: string; intro: string } {
+  const isSignedOut = session.phase === "signedOut";
+  if (isSignedOut && session.wasDeleted)
+    return { title: t`Account deleted`, intro: t`Nothing of that account is left on this phone.` };
+  return {
+    title: t`Welcome back`,
+    intro:
+      isSignedOut && session.endedFor
+        ? t`Your session has ended. Any work that has not synced is kept for you.`
+        : t`Your collection is where you left it.`,
+  };
+}
+
 export function SignInView(): ReactElement {
   const navigation = useNavigation();
-  const endedFor = useSession((session) => (session.phase === "signedOut" ? session.endedFor : undefined));
+  const session = useSession();
+  const endedFor = session.phase === "signedOut" ? session.endedFor : undefined;
   const draft = useDraft(signInRequest, { email: endedFor ?? "", password: "" });
   return (
     <WelcomeForm
-      title={t`Welcome back`}
-      intro={
-        endedFor
-          ? t`Your session has ended. Any work that has not synced is kept for you.`
-          : t`Your collection is where you left it.`
-      }
+      {...signInWords(session)}
       progress={2 / 3}
       draft={draft}
       saveLabel={t`Sign in`}

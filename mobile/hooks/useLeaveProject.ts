@@ -1,0 +1,20 @@
+import { t } from "@lingui/core/macro";
+import type { Project } from "@restoration/core/projects/project";
+import { ask, showToast } from "./prompts";
+import { useWorkspace } from "./useWorkspace";
+
+/** Asks, and answers whether the user has left. */
+export function useLeaveProject(): (project: Project) => Promise<boolean> {
+  const workspace = useWorkspace();
+  return async ({ id, name }) => {
+    const message = t`It goes from your phones. Your time, notes and photos stay with its owner.`;
+    if (!(await ask({ title: t`Leave ${name}?`, message, action: t`Leave` }))) return false;
+    // Afterwards the server would refuse whatever is still unsent.
+    await workspace.syncOrFail();
+    await workspace.transfers.run();
+    await workspace.options.api.leaveProject(id);
+    await workspace.sync.run();
+    showToast(t`You have left ${name}.`);
+    return true;
+  };
+}
