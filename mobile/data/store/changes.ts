@@ -12,6 +12,7 @@ import type { SqlDriver } from "../../services/database/sqlDriver";
 import { readWithContents } from "../queries/deleted";
 import { readRecords } from "../queries/records";
 import { waitingIn, type OutboxItem } from "./outbox";
+import { withNewId } from "./parking";
 import type { RecordStore, StoreState } from "./recordStore";
 
 class InvalidChangeError extends Error {
@@ -87,18 +88,17 @@ export async function withChanges(
 export const commit = (store: RecordStore, changes: Op[][]): Promise<void> =>
   store.transact(async (state, sql) => ({ outbox: await withChanges(store, sql, state, changes) }));
 
-/** The server remembers its refusal by the change's id, so a retry has new ids. It keeps its place in time. */
-export const retryRefused = (store: RecordStore, isChosen: (item: OutboxItem) => boolean): Promise<void> =>
+type IsChosen = (item: OutboxItem) => boolean;
+
+/** They go after whatever waits, which may make room for them, and keep their stamps. */
+export const retryRefused = (store: RecordStore, isChosen: IsChosen): Promise<void> =>
   store.transact(({ outbox }) => {
     const chosen = new Set(outbox.filter((item) => item.refusal && isChosen(item)));
-    const again = [...chosen].map(({ scope, change, isOffer }, index) => ({
-      position: nextPosition(outbox) + index,
-      scope,
-      isOffer,
-      change: { ...change, id: store.options.newId() },
-    }));
+    const again = [...chosen].map(({ refusal, ...item }, index) =>
+      withNewId({ ...item, position: nextPosition(outbox) + index }, store.options.newId),
+    );
     return { outbox: [...outbox.filter((item) => !chosen.has(item)), ...again] };
   });
 
-export const discardRefused = (store: RecordStore, group: number): Promise<void> =>
-  store.transact(({ outbox }) => ({ outbox: outbox.filter((item) => item.group !== group) }));
+export const discardRefused = (store: RecordStore, isChosen: IsChosen): Promise<void> =>
+  store.transact(({ outbox }) => ({ outbox: outbox.filter((item) => !(item.refusal && isChosen(item))) }));

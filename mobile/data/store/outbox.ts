@@ -9,8 +9,6 @@ export interface OutboxItem {
   isOffer?: true;
   /** Set once it is parked under "Not saved". */
   refusal?: Refusal;
-  /** The position of the refused change that it is parked with; its own, if it is that change. */
-  group?: number;
 }
 
 // Under the 1 MB that proxies commonly allow.

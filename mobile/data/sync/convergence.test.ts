@@ -77,6 +77,7 @@ function actionsOf(phone, random, witness, step, shared, isGuest) {
     if (file) await phone.do((context) => rule(file, context));
   };
   const editAsset = (patch) => onAsset(({ asset }) => edit(assetKind, asset, patch));
+  const discard = (group) => discardRefused(phone.store, (item) => group.includes(item));
   const sync = (fault?) => () =>
     phone.sync(witness.wire(phone, fault)).catch((error) => expect(error.code).toBe("unreachable"));
   return [
@@ -115,7 +116,7 @@ function actionsOf(phone, random, witness, step, shared, isGuest) {
     [4, sync(random.pick(["push request", "push reply", "push reply", "pull reply"]))],
     [2, () => phone.restart()],
     [1, () => retryRefused(phone.store, () => true)],
-    [1, () => discardRefused(phone.store, random.pick(refusedGroups(phone.outbox))?.[0].group ?? -1)],
+    [1, () => discard(random.pick(refusedGroups(phone.outbox)) ?? [])],
     [1, () => setSkew(phone, random.pick([-3, 0, 3]))],
   ].flatMap(([weight, action]) => Array(weight).fill(action));
 }

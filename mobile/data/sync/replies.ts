@@ -44,7 +44,7 @@ export const storePushReply = (store: RecordStore, scope: string, reply: PushRep
     const touches = confirming(scope, reply.records);
     return {
       touches,
-      outbox: afterPush(outbox, reply.outcomes),
+      outbox: afterPush(outbox, reply.outcomes, store.options.newId),
       memory: learn(store, memory, reply, touches),
     };
   });

@@ -57,7 +57,11 @@ export async function syncRecords(store: RecordStore, api: SyncApi): Promise<voi
     if (batch.length > 1) most = Math.ceil(batch.length / 2);
     else
       await store.transact(({ outbox }) => ({
-        outbox: afterPush(outbox, [{ id: first.change.id, refusal: { code: "too_large" } }]),
+        outbox: afterPush(
+          outbox,
+          [{ id: first.change.id, refusal: { code: "too_large" } }],
+          store.options.newId,
+        ),
       }));
   }
 }

@@ -8,33 +8,30 @@ import { EmptyState } from "../../components/EmptyState";
 import { Body, Screen } from "../../components/Screen";
 import { discardRefused, retryRefused } from "../../data/store/changes";
 import type { OutboxItem } from "../../data/store/outbox";
-import { refusedGroups } from "../../data/store/parking";
+import { canRetry, refusedGroups, type ParkedItem } from "../../data/store/parking";
 import { useLostTexts } from "../../hooks/useNotSaved";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { KeptCard } from "./KeptCard";
 import { LostTextCard } from "./LostTextCard";
 import { refusalWords, typedLines } from "./refusalWords";
 
-function Refused({ items }: { items: OutboxItem[] }): ReactElement | null {
+function Refused({ items }: { items: ParkedItem[] }): ReactElement | null {
   const navigation = useNavigation();
   const { store } = useWorkspace();
-  const { refusal, group } = items[0] ?? {};
-  if (!refusal || group === undefined) return null;
+  const refusal = items[0]?.refusal;
+  if (!refusal) return null;
+  const isInGroup = (item: OutboxItem): boolean => items.some(({ change }) => change.id === item.change.id);
   return (
     <KeptCard
       reason={refusalWords(refusal)}
       text={items.flatMap(({ change }) => typedLines(change.ops)).join("\n")}
-      onDiscard={() => discardRefused(store, group)}
+      onDiscard={() => discardRefused(store, isInGroup)}
     >
       {refusal.code === "asset_limit" && (
         <Button label={t`Plan`} onPress={() => navigation.navigate("Plan")} />
       )}
-      {refusal.code !== "deleted" && (
-        <Button
-          label={t`Retry`}
-          tone="confirm"
-          onPress={() => retryRefused(store, (item) => item.group === group)}
-        />
+      {canRetry(items) && (
+        <Button label={t`Retry`} tone="confirm" onPress={() => retryRefused(store, isInGroup)} />
       )}
     </KeptCard>
   );
