@@ -1,6 +1,7 @@
 // The server's settings, read from the environment and checked before anything starts.
 import path from "node:path";
 import * as z from "zod";
+import { isLoopback, LOOPBACK_RANGES } from "./http/ipAddress";
 
 const urlWith = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
@@ -55,5 +56,7 @@ export function readSettings(env: NodeJS.ProcessEnv, local: boolean): Settings {
     throw new OperatorError(
       error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join("\n"),
     );
-  return { ...data, local };
+  // Others can reach a server on loopback only through a proxy on the same machine.
+  const TRUST_PROXY = data.TRUST_PROXY ?? (isLoopback(data.HOST) ? LOOPBACK_RANGES : undefined);
+  return { ...data, TRUST_PROXY, local };
 }

@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { randomInt } from "node:crypto";
 import type { Tables, UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
-import { countTry, forgiveTry } from "../http/throttle";
+import { countAccountTry } from "../http/throttle";
 import type { Services } from "../services";
 import { digest } from "./secrets";
 
@@ -17,36 +17,53 @@ const SUBJECTS: Record<Purpose, string> = {
   reset: "Reset your Restoration Tracker password",
 };
 
-/** Sends a new code and answers true, unless the last one is younger than `waitMs`. */
-export async function sendCode(
-  services: Services,
-  user: Pick<UserRow, "id" | "email">,
-  purpose: Purpose,
-  waitMs = RESEND_WAIT_SECONDS * 1000,
-): Promise<boolean> {
-  const { db, mailer, now } = services;
-  const last = await db
-    .selectFrom("codes")
-    .select("sent_at")
-    .where("user_id", "=", user.id)
-    .where("purpose", "=", purpose)
-    .executeTakeFirst();
-  if (last && now() - last.sent_at < waitMs) return false;
+export interface CodeRequest {
+  user: Pick<UserRow, "id" | "email">;
+  purpose: Purpose;
+  ip: string;
+}
 
-  const subject = `${purpose} ${user.email}`;
-  await countTry(services, "codesForAccount", subject);
+/** Answers the code, which works once it has been saved. */
+export async function mailCode(services: Services, { user, purpose, ip }: CodeRequest): Promise<string> {
+  const { forgive } = await countAccountTry(services, "codes", `${purpose} ${user.email}`, ip);
   const code = String(randomInt(1_000_000)).padStart(6, "0");
   const text = `Your code is ${code}\nIt works for 15 minutes. If you did not ask for it, ignore this mail.`;
-  await mailer.send({ to: user.email, subject: SUBJECTS[purpose], text }).catch(async (error: unknown) => {
-    await forgiveTry(services, "codesForAccount", subject);
+  try {
+    await services.mailer.send({ to: user.email, subject: SUBJECTS[purpose], text });
+  } catch (error) {
+    await forgive();
     throw error;
-  });
+  }
+  return code;
+}
+
+export async function saveCode(
+  { db, now }: Services,
+  { user, purpose }: CodeRequest,
+  code: string,
+): Promise<void> {
   const fresh = { code_hash: digest(user.id + code), sent_at: now(), tries: 0 };
   await db
     .insertInto("codes")
     .values({ user_id: user.id, purpose, ...fresh })
     .onConflict((conflict) => conflict.columns(["user_id", "purpose"]).doUpdateSet(fresh))
     .execute();
+}
+
+/** Sends a new code and answers true, unless the last one is younger than `waitMs`. */
+export async function sendCode(
+  services: Services,
+  request: CodeRequest,
+  waitMs = RESEND_WAIT_SECONDS * 1000,
+): Promise<boolean> {
+  const last = await services.db
+    .selectFrom("codes")
+    .select("sent_at")
+    .where("user_id", "=", request.user.id)
+    .where("purpose", "=", request.purpose)
+    .executeTakeFirst();
+  if (last && services.now() - last.sent_at < waitMs) return false;
+  await saveCode(services, request, await mailCode(services, request));
   return true;
 }
 
@@ -54,23 +71,26 @@ export const wrongCode = (): ApiError => new ApiError(400, "wrong_code", "That c
 
 /** Uses the code up, or throws. */
 export async function redeemCode(
-  { db, now }: Services,
-  userId: string,
-  purpose: Purpose,
+  services: Services,
+  { user, purpose, ip }: CodeRequest,
   code: string,
 ): Promise<void> {
-  // Counted before it is compared, so that guesses made at once cannot exceed the limit.
+  const { db, now } = services;
+  // Counted before it is compared, so that guesses made at once cannot exceed the limits.
+  const { forgive } = await countAccountTry(services, "wrongCodes", `${purpose} ${user.email}`, ip);
   const row = await db
     .updateTable("codes")
     .set({ tries: sql`tries + 1` })
-    .where("user_id", "=", userId)
+    .where("user_id", "=", user.id)
     .where("purpose", "=", purpose)
     .returningAll()
     .executeTakeFirst();
-  if (!row) throw wrongCode();
-  if (row.tries > TRIES || now() - row.sent_at >= CODE_LIFE_MS) {
-    throw new ApiError(400, "code_expired", "That code has expired. Ask for a new one.");
+  if (!row || row.tries > TRIES || now() - row.sent_at >= CODE_LIFE_MS) {
+    // There was no code to guess.
+    await forgive();
+    throw row ? new ApiError(400, "code_expired", "That code has expired. Ask for a new one.") : wrongCode();
   }
-  if (row.code_hash !== digest(userId + code)) throw wrongCode();
-  await db.deleteFrom("codes").where("user_id", "=", userId).where("purpose", "=", purpose).execute();
+  if (row.code_hash !== digest(user.id + code)) throw wrongCode();
+  await db.deleteFrom("codes").where("user_id", "=", user.id).where("purpose", "=", purpose).execute();
+  await forgive();
 }

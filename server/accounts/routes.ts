@@ -13,53 +13,56 @@ import {
 import type { FastifyRequest } from "fastify";
 import type { Api } from "../http/api";
 import { ApiError, logFault } from "../http/errors";
+import { isLoopback, networkOf } from "../http/ipAddress";
 import { countTry } from "../http/throttle";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { CODE_LIFE_MS, redeemCode, sendCode } from "./codes";
 import { deleteAccount, finishDeletions, wasDeleted } from "./deletion";
 import { endSession, signedIn, startSession, verified } from "./sessions";
-import { checkPassword, createUser, finishReset, markVerified, startReset } from "./users";
+import { checkPassword, finishReset, markVerified, signUp, startReset } from "./users";
 
 export function addAccountRoutes(api: Api, services: Services): void {
   const withSession = { onRequest: signedIn(services) };
+  // In local mode on loopback, every caller is the person who is trying the app out.
+  const limitsCalls = !services.settings.local || !isLoopback(services.settings.HOST);
   const open = {
     onRequest: async (request: FastifyRequest): Promise<void> => {
-      if (!services.settings.local) await countTry(services, "accountCallsFromAddress", request.ip);
+      if (limitsCalls) await countTry(services, "accountCallsFromAddress", networkOf(request.ip));
     },
   };
   const response = { 200: tokenReply };
 
-  api.post("/auth/sign-up", { ...open, schema: { body: signUpRequest, response } }, async ({ body }) => {
-    const user = await createUser(services, body);
-    await sendCode(services, user, "verify");
+  api.post("/auth/sign-up", { ...open, schema: { body: signUpRequest, response } }, async ({ body, ip }) => {
+    const user = await signUp(services, body, ip);
     return startSession(services, user.id);
   });
 
   api.post("/auth/sign-in", { ...open, schema: { body: signInRequest, response } }, async ({ body, ip }) => {
     const user = await checkPassword(services, body, ip);
-    if (!user.verified) await sendCode(services, user, "verify", CODE_LIFE_MS);
+    if (!user.verified) await sendCode(services, { user, purpose: "verify", ip }, CODE_LIFE_MS);
     return startSession(services, user.id);
   });
 
-  api.post("/auth/verify", { ...withSession, schema: { body: verifyRequest } }, async ({ user, body }) => {
-    if (!user.verified) await redeemCode(services, user.id, "verify", body.code);
+  api.post("/auth/verify", { ...withSession, schema: { body: verifyRequest } }, async (request) => {
+    const { user, body, ip } = request;
+    if (!user.verified) await redeemCode(services, { user, purpose: "verify", ip }, body.code);
     await markVerified(services, user);
     return {};
   });
 
-  api.post("/auth/resend", withSession, async ({ user }) => {
-    if (user.verified || (await sendCode(services, user, "verify"))) return {};
+  api.post("/auth/resend", withSession, async ({ user, ip }) => {
+    if (user.verified || (await sendCode(services, { user, purpose: "verify", ip }))) return {};
     throw new ApiError(429, "resend_too_soon", `Wait ${RESEND_WAIT_SECONDS} seconds between codes.`);
   });
 
-  api.post("/auth/forgot", { ...open, schema: { body: forgotRequest } }, async ({ body }) => {
-    await startReset(services, body.email);
+  api.post("/auth/forgot", { ...open, schema: { body: forgotRequest } }, async ({ body, ip }) => {
+    await startReset(services, body.email, ip);
     return {};
   });
 
-  api.post("/auth/reset", { ...open, schema: { body: resetRequest, response } }, async ({ body }) =>
-    startSession(services, (await finishReset(services, body)).id),
+  api.post("/auth/reset", { ...open, schema: { body: resetRequest, response } }, async ({ body, ip }) =>
+    startSession(services, (await finishReset(services, body, ip)).id),
   );
 
   api.post("/auth/sign-out", withSession, async (request) => {

@@ -4,28 +4,50 @@ import type { Credentials, ResetRequest } from "@restoration/core/accounts/contr
 import { randomUUID } from "node:crypto";
 import type { UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
-import { countTry, forgiveTry } from "../http/throttle";
+import { countAccountTry } from "../http/throttle";
 import { acceptInvitations } from "../projects/members";
 import type { Services } from "../services";
-import { redeemCode, sendCode, wrongCode } from "./codes";
+import { mailCode, redeemCode, saveCode, sendCode, wrongCode, type CodeRequest } from "./codes";
 
 const findUser = ({ db }: Services, email: string): Promise<UserRow | undefined> =>
   db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
 
+const emailTaken = (): ApiError =>
+  new ApiError(409, "email_taken", "There is already an account with this e-mail. Sign in instead.");
+
 /** An unverified account proves nothing, so a second sign-up replaces it and ends its sessions. */
-export async function createUser({ db, now }: Services, { email, password }: Credentials): Promise<UserRow> {
-  const password_hash = await hash(password);
-  const user = await db.transaction().execute(async (trx) => {
-    await trx.deleteFrom("users").where("email", "=", email).where("verified", "=", 0).execute();
-    return trx
+async function insertUser({ db }: Services, user: UserRow): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await trx.deleteFrom("users").where("email", "=", user.email).where("verified", "=", 0).execute();
+    await trx
       .insertInto("users")
-      .values({ id: randomUUID(), email, password_hash, verified: 0, counter: 0, created_at: now() })
+      .values(user)
       .onConflict((conflict) => conflict.column("email").doNothing())
-      .returningAll()
-      .executeTakeFirst();
+      .returning("id")
+      .executeTakeFirstOrThrow(emailTaken);
   });
-  if (!user)
-    throw new ApiError(409, "email_taken", "There is already an account with this e-mail. Sign in instead.");
+}
+
+export async function signUp(
+  services: Services,
+  { email, password }: Credentials,
+  ip: string,
+): Promise<UserRow> {
+  if ((await findUser(services, email))?.verified) throw emailTaken();
+  const password_hash = await hash(password);
+  const user = {
+    id: randomUUID(),
+    email,
+    password_hash,
+    verified: 0,
+    counter: 0,
+    created_at: services.now(),
+  };
+  const request: CodeRequest = { user, purpose: "verify", ip };
+  // The mail goes first, so that a sign-up which is over its limit replaces nobody else's.
+  const code = await mailCode(services, request);
+  await insertUser(services, user);
+  await saveCode(services, request, code);
   return user;
 }
 
@@ -34,15 +56,14 @@ export async function checkPassword(
   { email, password }: Credentials,
   ip: string,
 ): Promise<UserRow> {
-  await countTry(services, "passwordFromAddress", `${email} ${ip}`);
-  await countTry(services, "passwordForAccount", email);
   const user = await findUser(services, email);
+  // Tries are counted against the password itself, so a reset clears them for every address.
+  const { forgive } = await countAccountTry(services, "password", user?.password_hash ?? email, ip);
   // An unknown address costs a hash too, so that the wait tells nothing.
   const isRight = user ? await verify(user.password_hash, password) : !(await hash(password));
   if (!user || !isRight)
     throw new ApiError(401, "wrong_password", "The e-mail or the password is not right.");
-  await forgiveTry(services, "passwordFromAddress", `${email} ${ip}`);
-  await forgiveTry(services, "passwordForAccount", email);
+  await forgive();
   return user;
 }
 
@@ -52,23 +73,24 @@ export async function markVerified(services: Services, user: Pick<UserRow, "id" 
 }
 
 /** Answers alike for any address, also when mail is down or too many codes were asked for. */
-export async function startReset(services: Services, email: string): Promise<void> {
+export async function startReset(services: Services, email: string, ip: string): Promise<void> {
   const user = await findUser(services, email);
   const unlessThrottled = (error: unknown): false => {
     if (error instanceof ApiError && error.status === 429) return false;
     throw error;
   };
-  const wasSent = user && (await sendCode(services, user, "reset").catch(unlessThrottled));
+  const wasSent = user && (await sendCode(services, { user, purpose: "reset", ip }).catch(unlessThrottled));
   if (!wasSent) await services.mailer.check();
 }
 
 export async function finishReset(
   services: Services,
   { email, code, password }: ResetRequest,
+  ip: string,
 ): Promise<UserRow> {
   const user = await findUser(services, email);
   if (!user) throw wrongCode();
-  await redeemCode(services, user.id, "reset", code);
+  await redeemCode(services, { user, purpose: "reset", ip }, code);
   const password_hash = await hash(password);
   await services.db.transaction().execute(async (trx) => {
     await trx.updateTable("users").set({ password_hash }).where("id", "=", user.id).execute();

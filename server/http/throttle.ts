@@ -3,14 +3,19 @@ import { sql } from "kysely";
 import { digest } from "../accounts/secrets";
 import type { Services } from "../services";
 import { ApiError } from "./errors";
+import { networkOf } from "./ipAddress";
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 
+// One IP address gets only a share of an account's tries, so that a stranger cannot use up its owner's.
 const LIMITS = {
   passwordFromAddress: { tries: 10, window: 15 * MINUTE },
   passwordForAccount: { tries: 100, window: HOUR },
-  codesForAccount: { tries: 12, window: 24 * HOUR },
+  codesFromAddress: { tries: 12, window: 24 * HOUR },
+  codesForAccount: { tries: 48, window: 24 * HOUR },
+  wrongCodesFromAddress: { tries: 15, window: 24 * HOUR },
+  wrongCodesForAccount: { tries: 60, window: 24 * HOUR },
   invitationsFromAccount: { tries: 30, window: 24 * HOUR },
   receiptsFromAccount: { tries: 30, window: HOUR },
   lookUpsFromAccount: { tries: 60, window: HOUR },
@@ -40,4 +45,23 @@ export async function forgiveTry({ db }: Services, limit: Limit, subject: string
     .set({ tries: sql`tries - 1` })
     .where("key", "=", keyOf(limit, subject))
     .execute();
+}
+
+/** Counts a try for the caller's address and, if that has any left, for the account. */
+export async function countAccountTry(
+  services: Services,
+  what: "password" | "codes" | "wrongCodes",
+  account: string,
+  ip: string,
+): Promise<{ forgive: () => Promise<void> }> {
+  const counters: [Limit, string][] = [
+    [`${what}FromAddress`, `${account} ${networkOf(ip)}`],
+    [`${what}ForAccount`, account],
+  ];
+  for (const counter of counters) await countTry(services, ...counter);
+  return {
+    async forgive() {
+      for (const counter of counters) await forgiveTry(services, ...counter);
+    },
+  };
 }
