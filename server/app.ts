@@ -64,6 +64,7 @@ export async function buildApp(
       api.get("/openapi.json", () => app.swagger());
       api.get("/health", async () => {
         await sql`select 1`.execute(services.db);
+        await services.diskReserve.check();
         return { status: "ok" };
       });
       addAccountRoutes(api, services);

@@ -4,6 +4,7 @@ import { inGroups, oneByOne, type Transact } from "./db/groupCommit";
 import { openDatabase, readEpoch } from "./db/open";
 import type { Database } from "./db/schema";
 import { createMailer, type Mailer } from "./mail/mailer";
+import { DiskReserve } from "./media/diskReserve";
 import { FileStore } from "./media/fileStore";
 import { openAppStore } from "./plans/appStore";
 import { openPlayStore } from "./plans/playStore";
@@ -17,6 +18,7 @@ export interface Services {
   transact: Transact;
   epoch: string;
   files: FileStore;
+  diskReserve: DiskReserve;
   mailer: Mailer;
   /** Those that the operator has given a key for. */
   stores: { apple?: Store; google?: Store };
@@ -30,7 +32,8 @@ export async function openServices(settings: Settings, now = Date.now): Promise<
   await files.check().catch((error: Error) => {
     throw new OperatorError(`DATA_DIR: cannot be written to. ${error.message}`);
   });
+  const diskReserve = new DiskReserve(files.root, settings.DISK_RESERVE_GB);
   const db = await openDatabase(settings);
   const transact = settings.DATABASE_URL ? oneByOne(db) : inGroups(db);
-  return { settings, db, transact, epoch: await readEpoch(db), files, mailer, stores, now };
+  return { settings, db, transact, epoch: await readEpoch(db), files, diskReserve, mailer, stores, now };
 }

@@ -11,6 +11,9 @@ const serviceAt = (usual: string) =>
     .transform((url) => url.replace(/\/+$/, ""))
     .default(usual);
 
+export const BYTES_PER_GB = 1024 ** 3;
+const gigabytes = z.coerce.number({ error: "must be a number of gigabytes" }).min(0);
+
 const environment = z.object({
   PORT: z.coerce.number({ error: "must be a port number" }).int().min(0).max(65_535).default(8080),
   HOST: z.string().default("127.0.0.1"),
@@ -28,6 +31,9 @@ const environment = z.object({
       z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must list IP addresses or CIDR ranges")),
     )
     .optional(),
+  FREE_STORAGE_GB: gigabytes.default(5),
+  PAID_STORAGE_GB: gigabytes.default(100),
+  DISK_RESERVE_GB: gigabytes.optional(),
   APP_ID: z
     .string()
     .regex(/^[\w.-]+$/, "must be the app's bundle identifier")

@@ -3,6 +3,10 @@ import { FILE_BYTES_LIMIT } from "./attachment";
 
 export type FileFault = "file_too_large" | "unsupported_file" | "damaged_file";
 
+// How far from its start and its end a PDF may have its marks.
+export const PDF_HEAD_BYTES = 1024;
+export const PDF_TAIL_BYTES = 65_536;
+
 const hasAt = (bytes: Uint8Array, at: number, mark: string): boolean =>
   [...mark].every((character, index) => bytes[at + index] === character.charCodeAt(0));
 
@@ -14,7 +18,7 @@ function hasAfter(bytes: Uint8Array, from: number, mark: string): boolean {
   return false;
 }
 
-export const isPdf = (bytes: Uint8Array): boolean => hasAfter(bytes.subarray(0, 1024), 0, "%PDF-");
+export const isPdf = (bytes: Uint8Array): boolean => hasAfter(bytes.subarray(0, PDF_HEAD_BYTES), 0, "%PDF-");
 
 /** Where the picture's own data starts, past the headers, which may hold a whole thumbnail. */
 function jpegScanStart(bytes: Uint8Array): number {
@@ -31,6 +35,6 @@ export function faultOf(bytes: Uint8Array): FileFault | null {
   const isCutShort =
     (hasAt(bytes, 0, "\xff\xd8") && !hasAfter(bytes, jpegScanStart(bytes), "\xff\xd9")) ||
     (hasAt(bytes, 0, "\x89PNG") && !hasAfter(bytes, 0, "IEND")) ||
-    (isPdf(bytes) && !hasAfter(bytes, bytes.length - 65_536, "%%EOF"));
+    (isPdf(bytes) && !hasAfter(bytes, bytes.length - PDF_TAIL_BYTES, "%%EOF"));
   return isCutShort ? "damaged_file" : null;
 }

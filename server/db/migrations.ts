@@ -56,6 +56,8 @@ export const MIGRATIONS: Record<string, Migration> = {
       `create index records_by_purge on records (purge_at) where purge_at is not null`,
       `create table stored_files (id text primary key, owner_id ${OWNED_BY_USER}, bytes bigint not null)`,
       `create index stored_files_by_owner on stored_files (owner_id, bytes)`,
+      // The first housekeeping measures them.
+      `insert into stored_files select id, owner_id, 0 from records where kind = 'attachment' and deleted = 0`,
       `alter table sessions add column used_at bigint`,
       `create table deleted_accounts (id_hash text primary key)`,
     ],

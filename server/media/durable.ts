@@ -1,5 +1,5 @@
 // Writes that a power cut does not undo.
-import { copyFile, mkdir, open } from "node:fs/promises";
+import { copyFile, mkdir, open, rename } from "node:fs/promises";
 import path from "node:path";
 import writeFileAtomic from "write-file-atomic";
 
@@ -11,12 +11,14 @@ export async function flush(target: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+export async function makeFolder(folder: string): Promise<void> {
+  if (await mkdir(folder, { recursive: true, mode: 0o700 })) await flush(path.dirname(folder));
+}
+
 async function inFolder(file: string, write: () => Promise<void>): Promise<void> {
-  const folder = path.dirname(file);
-  const made = await mkdir(folder, { recursive: true, mode: 0o700 });
+  await makeFolder(path.dirname(file));
   await write();
-  await flush(folder);
-  if (made) await flush(path.dirname(folder));
+  await flush(path.dirname(file));
 }
 
 /** The file appears whole or not at all, also to another process. */
@@ -25,3 +27,6 @@ export const writeDurably = (file: string, content: Buffer | string): Promise<vo
 
 export const copyDurably = (from: string, to: string): Promise<void> =>
   inFolder(to, () => copyFile(from, to).then(() => flush(to)));
+
+export const moveDurably = (from: string, to: string): Promise<void> =>
+  inFolder(to, () => flush(from).then(() => rename(from, to)));

@@ -1,6 +1,20 @@
 // Checks that an upload is what its record says, and makes a photo's thumbnail.
-import { isPhoto, THUMBNAIL_EDGE, type Attachment } from "@restoration/core/attachments/attachment";
-import { faultOf, isPdf, type FileFault } from "@restoration/core/attachments/fileCheck";
+import {
+  isPhoto,
+  PHOTO_EDGE,
+  THUMBNAIL_EDGE,
+  type Attachment,
+} from "@restoration/core/attachments/attachment";
+import {
+  faultOf,
+  isPdf,
+  PDF_HEAD_BYTES,
+  PDF_TAIL_BYTES,
+  type FileFault,
+} from "@restoration/core/attachments/fileCheck";
+import { createReadStream } from "node:fs";
+import { buffer } from "node:stream/consumers";
+import pLimit from "p-limit";
 import sharp from "sharp";
 import { ApiError } from "../http/errors";
 
@@ -21,21 +35,43 @@ sharp.block({ operation: ["VipsForeignLoad"] });
 sharp.unblock({ operation: ["VipsForeignLoadJpeg"] });
 sharp.cache(false);
 
-/** Returns the thumbnail, or null for a PDF. */
-export async function inspectUpload(attachment: Attachment, bytes: Buffer): Promise<Buffer | null> {
-  const fault = faultOf(bytes);
+// Large photos are decoded one at a time, which bounds memory, and apart from the app's own, which then never wait
+// for them. Together they leave one of Node's four worker threads free for files and passwords.
+const decodingLarge = pLimit(1);
+const decodingUsual = pLimit(2);
+
+export async function thumbnailOf(file: string): Promise<Buffer> {
+  const { width, height } = await sharp(file, { limitInputPixels: false })
+    .metadata()
+    .catch(() => Promise.reject(fileError("unsupported_file")));
+  if (width * height > PIXEL_LIMIT) throw fileError("too_many_pixels");
+  const inTurn = width * height > PHOTO_EDGE ** 2 ? decodingLarge : decodingUsual;
+  return inTurn(() =>
+    sharp(file)
+      .rotate()
+      .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: "inside", withoutEnlargement: true })
+      .jpeg({ quality: 80 })
+      .toBuffer()
+      .catch(() => Promise.reject(fileError("damaged_file"))),
+  );
+}
+
+/** Only its two ends are read, since that is where the marks are. */
+async function checkPdf(file: string, bytes: number): Promise<void> {
+  const head = await buffer(createReadStream(file, { end: PDF_HEAD_BYTES }));
+  if (!isPdf(head)) throw fileError("unsupported_file");
+  const tail = await buffer(createReadStream(file, { start: Math.max(head.length, bytes - PDF_TAIL_BYTES) }));
+  const fault = faultOf(Buffer.concat([head, tail]));
   if (fault) throw fileError(fault);
-  if (!isPhoto(attachment)) {
-    if (!isPdf(bytes)) throw fileError("unsupported_file");
-    return null;
-  }
-  const header = await (async () => sharp(bytes, { limitInputPixels: false }).metadata())().catch(() => null);
-  if (!header) throw fileError("unsupported_file");
-  if (header.width * header.height > PIXEL_LIMIT) throw fileError("too_many_pixels");
-  return sharp(bytes)
-    .rotate()
-    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: "inside", withoutEnlargement: true })
-    .jpeg({ quality: 80 })
-    .toBuffer()
-    .catch(() => Promise.reject(fileError("damaged_file")));
+}
+
+/** Returns the thumbnail, or null for a PDF. */
+export async function inspectUpload(
+  attachment: Attachment,
+  file: string,
+  bytes: number,
+): Promise<Buffer | null> {
+  if (isPhoto(attachment)) return thumbnailOf(file);
+  await checkPdf(file, bytes);
+  return null;
 }

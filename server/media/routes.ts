@@ -1,14 +1,15 @@
 import multipart from "@fastify/multipart";
 import { FILE_BYTES_LIMIT, isPhoto } from "@restoration/core/attachments/attachment";
-import { isPurged } from "@restoration/core/records/record";
+import { finished } from "node:stream/promises";
 import * as z from "zod";
 import { verified } from "../accounts/sessions";
 import type { Api } from "../http/api";
 import { ApiError } from "../http/errors";
 import type { Services } from "../services";
-import { Ledger, OwnerGoneError } from "../sync/ledger";
+import { OwnerGoneError } from "../sync/ledger";
 import { findAttachment, noSuchFile } from "./access";
-import { fileError, inspectUpload } from "./inspect";
+import { reconcileFiles } from "./reconcile";
+import { takeUpload } from "./upload";
 
 const params = z.object({ id: z.uuid() });
 const querystring = z.object({ size: z.enum(["full", "thumbnail"]).default("full") });
@@ -32,26 +33,20 @@ export async function addMediaRoutes(api: Api, services: Services): Promise<void
       if (![ownerId, attachment.authorId].includes(request.user.id)) throw noSuchFile();
       const part = await request.file();
       if (!part) throw new ApiError(400, "invalid", "The request holds no file.");
-      const bytes = await part.toBuffer();
-      if (attachment.storageKey) return { storageKey: attachment.storageKey };
-      if (part.file.truncated) throw fileError("file_too_large");
-
-      const thumbnail = await inspectUpload(attachment, bytes);
-      if (thumbnail) await files.write(ownerId, id, "thumbnail", thumbnail);
-      await files.write(ownerId, id, "full", bytes);
-      const isKept = await Ledger.use(services, ownerId, async (ledger) => {
-        await ledger.load([id]);
-        const record = ledger.own(id);
-        if (!record || isPurged(record)) return false;
-        await ledger.edit(record, { storageKey: id });
-        return true;
-      }).catch(async (error: unknown) => {
+      const mostBytes = Math.min(Number(request.headers["content-length"] ?? Infinity), FILE_BYTES_LIMIT);
+      const upload = { senderId: request.user.id, ownerId, attachment, content: part.file, mostBytes };
+      try {
+        if (!files.has(ownerId, id, "full")) await takeUpload(services, upload);
+        const [storageKey] = await reconcileFiles(services, ownerId, [id]);
+        if (!storageKey) throw noSuchFile();
+        return { storageKey };
+      } catch (error) {
         if (error instanceof OwnerGoneError) await files.removeOwner(ownerId);
         throw error;
-      });
-      if (isKept) return { storageKey: id };
-      await files.remove(ownerId, id);
-      throw noSuchFile();
+      } finally {
+        // A proxy that is answered while it is still sending may report a broken connection instead.
+        await finished(part.file.resume()).catch(() => undefined);
+      }
     },
   );
 
@@ -60,12 +55,11 @@ export async function addMediaRoutes(api: Api, services: Services): Promise<void
     { onRequest, schema: { params, querystring } },
     async ({ user, params, query }, reply) => {
       const { ownerId, attachment } = await findAttachment(db, user.id, params.id);
-      if (!attachment.storageKey) throw noSuchFile();
-      const file = await files
-        .open(ownerId, attachment.id, isPhoto(attachment) ? query.size : "full")
-        .catch((error: NodeJS.ErrnoException) =>
-          Promise.reject(error.code === "ENOENT" ? noSuchFile() : error),
-        );
+      const { id, storageKey } = attachment;
+      const size = isPhoto(attachment) ? query.size : "full";
+      if (files.has(ownerId, id, size) !== !!storageKey) await reconcileFiles(services, ownerId, [id]);
+      const file = await files.open(ownerId, id, size);
+      if (!file) throw noSuchFile();
       return reply
         .type(attachment.mediaType)
         .header("content-disposition", "attachment")
