@@ -116,6 +116,6 @@ test("deleting an account offers the export, asks for the password, and ends eve
   await app.sees("That password is not right.");
   await app.fill({ Password: PASSWORD });
   await app.tap("Delete everything");
-  await app.sees("Account deleted");
+  await app.sees("Your account has been deleted.", "Account deleted");
   expect((await owner.call("/me")).status).toBe(401);
 });

@@ -7,8 +7,9 @@ const project = (platform) => ({
   resolver: "react-native-worklets/jest/resolver",
   moduleNameMapper: { "^axios$": require.resolve("axios").replace(/node([\\/])axios/, "browser$1axios") },
   transformIgnorePatterns: [
-    "/node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@formatjs))",
+    "/node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@formatjs|node-diff3))",
   ],
+  transform: { "\\.mjs$": "babel-jest" },
 });
 
 module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };

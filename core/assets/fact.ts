@@ -6,6 +6,7 @@ import { defineKind, type FieldsOf, type Item } from "../records/kind";
 export const factKind = defineKind({
   name: "fact",
   parents: ["asset"],
+  longTexts: ["value"],
   shape: { label: requiredText(80), value: requiredText(2000), sortOrder: z.int().default(0) },
 });
 export type Fact = Item<typeof factKind>;

@@ -14,6 +14,7 @@ export type PhotoCategory = (typeof PHOTO_CATEGORIES)[number];
 
 export const attachmentKind = defineKind({
   name: "attachment",
+  longTexts: ["caption"],
   parents: ["asset", "project"],
   contributor: "own",
   references: { holderId: ["entry", "invoice"] },

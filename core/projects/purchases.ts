@@ -6,6 +6,7 @@ import { defineKind, type Item } from "../records/kind";
 
 export const vendorKind = defineKind({
   name: "vendor",
+  longTexts: ["contactNote"],
   parents: ["account"],
   shape: { name: requiredText(80), contactNote: z.string().max(2000).default("") },
 });

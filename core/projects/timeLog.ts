@@ -9,6 +9,7 @@ export const MINUTES_IN_DAY = 1440;
 
 export const timeEntryKind = defineKind({
   name: "timeEntry",
+  longTexts: ["note"],
   parents: ["project"],
   contributor: "own",
   references: { taskId: ["task"] },

@@ -14,7 +14,7 @@ interface KindTraits {
   parents: ("account" | "asset" | "project")[];
   /** What a project's contributor may do. "own" is any change to what they wrote themselves. */
   contributor?: "read" | "write" | "own";
-  /** Texts whose losing version is kept when two phones edit them. */
+  /** Texts that are merged by paragraph when two phones edit them. */
   longTexts?: string[];
   /** Fields that hold hundredths of the project's currency. */
   amounts?: string[];

@@ -8,8 +8,8 @@ import {
   addressOf,
   deletion,
   fieldValues,
-  seenStamps,
-  stampOf,
+  textVectors,
+  versionVector,
   type Address,
   type FieldValues,
 } from "./record";
@@ -21,16 +21,17 @@ export const op = z.discriminatedUnion("op", [
     /** Given only when a phone offers an existing record to a restored server. */
     created: stamp.optional(),
     stamps: z.record(z.string(), stamp).optional(),
+    textVectors: textVectors.optional(),
     deleted: z.literal(true).optional(),
     deletion: deletion.optional(),
   }),
   address.extend({
     op: z.literal("edit"),
     fields: fieldValues,
-    /** For each long text, the stamp of the version that the editor started from. */
-    bases: z.record(z.string(), z.string().max(40)).optional(),
+    /** For each long text, the version that the editor started from. */
+    baseTexts: z.record(z.string(), z.string()).optional(),
   }),
-  address.extend({ op: z.literal("delete"), seen: seenStamps.optional() }),
+  address.extend({ op: z.literal("delete"), seen: versionVector.optional() }),
   address.extend({ op: z.literal("restore") }),
 ]);
 export type Op = z.infer<typeof op>;
@@ -73,13 +74,13 @@ export function edit<K extends Kind>(kind: K, item: Item<K>, patch: Partial<Fiel
   );
   if (!changed.length) return [];
   const texts = changed.map(([name]) => name).filter((name) => kind.longTexts?.includes(name));
-  const bases = Object.fromEntries(texts.map((name) => [name, stampOf(item.record, name)]));
+  const baseTexts = Object.fromEntries(texts.map((name) => [name, String((item as FieldValues)[name])]));
   return [
     {
       op: "edit",
       ...addressOf(item.record),
       fields: Object.fromEntries(changed),
-      ...(texts.length && { bases }),
+      ...(texts.length && { baseTexts }),
     },
   ];
 }
@@ -100,8 +101,11 @@ export const restore = (target: Address): Op => ({ op: "restore", ...addressOf(t
 export const undoOf = (ops: Op[], before: FieldValues): Op[] =>
   ops.map((op) => {
     if (op.op !== "edit") return op.op === "delete" ? restore(op) : remove(op);
+    const fields = Object.keys(op.fields).map((field) => [field, before[field]]);
+    const baseTexts = Object.keys(op.baseTexts ?? {}).map((field) => [field, op.fields[field]]);
     return {
       ...op,
-      fields: Object.fromEntries(Object.keys(op.fields).map((field) => [field, before[field]])),
+      fields: Object.fromEntries(fields),
+      ...(op.baseTexts && { baseTexts: Object.fromEntries(baseTexts) }),
     };
   });

@@ -16,13 +16,18 @@ export type Address = z.infer<typeof address>;
 export const fieldValues = z.record(z.string(), z.unknown());
 export type FieldValues = z.infer<typeof fieldValues>;
 
-/** For each other device, the newest of its writes that the deleting phone had, in all that it deleted. */
-export const seenStamps = z.record(z.string().max(12), stamp);
+/** For each device, the newest of its writes that something takes in. */
+export const versionVector = z.record(z.string().max(12), stamp);
+export type VersionVector = z.infer<typeof versionVector>;
+
+/** One for each long text that has been edited. */
+export const textVectors = z.record(z.string().max(40), versionVector);
 
 /** A record's latest deletion or, on a live record, the restoring that undid it. */
 export const deletion = z.object({
   stamp,
-  seen: seenStamps.optional(),
+  /** The writes that the deleting phone had, in all that it deleted. */
+  seen: versionVector.optional(),
   /** The user who deleted it, and when it goes for good. The server adds both. */
   by: id.optional(),
   purgeAt: z.number().optional(),
@@ -34,6 +39,7 @@ export const storedRecord = address.extend({
   created: stamp,
   /** Only the fields edited since creation. */
   stamps: z.record(z.string(), stamp),
+  textVectors: textVectors.optional(),
   /** It keeps its fields and its `deletion` until it is purged, which leaves an empty tombstone. */
   deleted: z.literal(true).optional(),
   deletion: deletion.optional(),

@@ -2,12 +2,12 @@
 import { dayFromNumber } from "../dates/day";
 import type { Kind } from "../records/kind";
 import { kindNamed } from "../records/kinds";
-import { create, isSameValue, type Op } from "../records/ops";
+import { isSameValue, type Op } from "../records/ops";
 import { addressOf, isPurged, parentIdOf, type StoredRecord } from "../records/record";
 import { canRead, canReferTo, canWrite, isWellPlaced, referencesIn, type Writer } from "./access";
 import type { Change, Refusal } from "./contract";
 import { withPurgeTime } from "./deletion";
-import { lostTextKind, textsLostTo } from "./lostText";
+import { lostTextWrites } from "./lostTextWrites";
 import { applyOp, newestStampIn } from "./merge";
 import { opProblem } from "./opProblem";
 import { deviceOf, nextStamp, timeOf, type Stamp } from "./stamp";
@@ -18,6 +18,8 @@ export interface Court {
   newId: () => string;
   /** The owner's record with this id, or "foreign" if another account has the id. */
   find: (id: string) => StoredRecord | "foreign" | undefined;
+  /** The ids of a record's lost texts, which `find` knows. */
+  lostTextIdsOf: (recordId: string) => string[];
 }
 export type Verdict = { refusal: Refusal } | { writes: Map<string, StoredRecord> };
 
@@ -34,17 +36,28 @@ export function judgeChange(change: Change, court: Court): Verdict {
     const refusal = refusalOf(op, existing, stamp, view);
     if (refusal) return { refusal };
 
-    for (const lost of existing ? textsLostTo(existing, op, stamp) : []) {
-      const fields = { ...lost, recordId: op.id, authorId: court.writer.userId };
-      const kept = applyOp(undefined, create(lostTextKind, court.newId(), op, fields), stamp);
-      if (kept) writes.set(kept.id, kept);
+    const clamped = withClampedStamps(op, court.now);
+    if (existing && !isPurged(existing)) {
+      const context = {
+        stamp,
+        userId: court.writer.userId,
+        newId: court.newId,
+        earlier: liveLostTexts(op.id, view),
+      };
+      for (const lost of lostTextWrites(existing, clamped, context)) writes.set(lost.id, lost);
     }
-    const merged = applyOp(existing, withClampedStamps(op, court.now), stamp);
+    const merged = applyOp(existing, clamped, stamp);
     const written = merged && withPurgeTime(merged, existing, court.writer.userId, court.now);
     if (written && !isSameValue(written, existing)) writes.set(op.id, written);
   }
   return { writes };
 }
+
+const liveLostTexts = (recordId: string, court: Court): StoredRecord[] =>
+  court.lostTextIdsOf(recordId).flatMap((id) => {
+    const lost = court.find(id);
+    return lost && lost !== "foreign" && !lost.deleted ? [lost] : [];
+  });
 
 function refusalOf(op: Op, existing: StoredRecord | undefined, stamp: Stamp, court: Court): Refusal | null {
   const kind = kindNamed(op.kind);

@@ -9,6 +9,7 @@ import {
   type StoredRecord,
 } from "../records/record";
 import { newestOf, type Stamp } from "./stamp";
+import { mergeTexts, type MergedText } from "./textMerge";
 
 export const tombstoneOf = (target: Address, created: Stamp): StoredRecord => ({
   ...addressOf(target),
@@ -35,18 +36,28 @@ function withDeletion(
 export function applyOp(record: StoredRecord | undefined, op: Op, stamp: Stamp): StoredRecord | undefined {
   if (record && isPurged(record)) return record;
   if (op.op === "create") {
-    const { fields, created = stamp, stamps = {} } = op;
+    const { fields, created = stamp, stamps = {}, textVectors } = op;
     const merged = record
-      ? withFields(record, fields, created, stamps)
-      : { ...addressOf(op), fields, created, stamps };
+      ? withTexts(withFields(record, fields, created, stamps), mergeTexts(record, op, stamp))
+      : { ...addressOf(op), fields, created, stamps, ...(textVectors && { textVectors }) };
     return withDeletion(merged, op.deletion, !!op.deleted);
   }
   if (!record) return undefined;
-  if (op.op === "edit") return withFields(record, op.fields, stamp);
+  if (op.op === "edit") return withTexts(withFields(record, op.fields, stamp), mergeTexts(record, op, stamp));
   return op.op === "delete"
     ? withDeletion(record, { stamp, seen: op.seen }, true)
     : withDeletion(record, { stamp }, false);
 }
+
+/** Long texts are merged by paragraph, rather than won whole. */
+const withTexts = (record: StoredRecord, texts: MergedText[]): StoredRecord =>
+  texts.reduce<StoredRecord>(
+    (merged, { field, text, stamp, vector }) => ({
+      ...withFields(merged, { [field]: text }, stamp),
+      ...(vector && { textVectors: { ...merged.textVectors, [field]: vector } }),
+    }),
+    record,
+  );
 
 /** Each field was written at `stamp`, unless it has a stamp of its own. */
 function withFields(

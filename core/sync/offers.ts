@@ -15,6 +15,7 @@ function offerOf(record: StoredRecord, takes: (field: string) => boolean): Op & 
     created: record.created,
     fields: only(record.fields),
     stamps: only(record.stamps),
+    textVectors: record.textVectors,
     deleted: record.deleted,
     deletion: record.deletion,
   };

@@ -3,29 +3,30 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { ask } from "./prompts";
 
+export const askToDiscard = (words: { message?: string; cancelLabel?: string } = {}): Promise<boolean> =>
+  ask({ title: t`Discard what you typed?`, action: t`Discard`, cancelLabel: t`Keep editing`, ...words });
+
 /** Asks before typed text is lost to Back, a swipe or the closing of a browser tab. */
-export function useLeaveGuard(hasUnsavedText: () => boolean): void {
+export function useLeaveGuard(hasUnsavedText: () => boolean, onDiscard?: () => void): void {
   const navigation = useNavigation();
-  const check = useRef(hasUnsavedText);
+  const latest = useRef({ hasUnsavedText, onDiscard });
   useEffect(() => {
-    check.current = hasUnsavedText;
+    latest.current = { hasUnsavedText, onDiscard };
   });
 
   useEffect(() => {
     // A tab is never removed by itself: the screen that holds its navigator is.
     const screen =
       navigation.getState()?.type === "tab" ? (navigation.getParent() ?? navigation) : navigation;
-    const onUnload = (event: Event): void => (check.current() ? event.preventDefault() : undefined);
+    const onUnload = (event: Event): void =>
+      latest.current.hasUnsavedText() ? event.preventDefault() : undefined;
     globalThis.addEventListener?.("beforeunload", onUnload);
     const stop = screen.addListener("beforeRemove", async (event) => {
-      if (!check.current()) return;
+      if (!latest.current.hasUnsavedText()) return;
       event.preventDefault();
-      const question = {
-        title: t`Discard what you typed?`,
-        action: t`Discard`,
-        cancelLabel: t`Keep editing`,
-      };
-      if (await ask(question)) screen.dispatch(event.data.action);
+      if (!(await askToDiscard())) return;
+      latest.current.onDiscard?.();
+      screen.dispatch(event.data.action);
     });
     return () => {
       stop();

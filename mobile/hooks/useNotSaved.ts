@@ -1,12 +1,12 @@
 import { useStore } from "zustand";
-import { readLostTexts } from "../data/queries/lostTexts";
+import { readLostWords, type LostWords } from "../data/queries/lostTexts";
 import { refusedGroups } from "../data/store/parking";
 import { useRead } from "./useRecords";
 import { useWorkspace } from "./useWorkspace";
 
-export function useLostTexts(): Awaited<ReturnType<typeof readLostTexts>> {
+export function useLostTexts(): LostWords[] {
   const { userId } = useWorkspace().store.options;
-  return useRead(["lostTexts"], (sql) => readLostTexts(sql, userId)) ?? [];
+  return useRead(["lostTexts"], (sql) => readLostWords(sql, userId)) ?? [];
 }
 
 export const useNotSavedCount = (): number =>

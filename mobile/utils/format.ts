@@ -64,3 +64,6 @@ export function formatMeter(value: number, unit: MeterUnit | null): string {
 
 export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
+
+export const excerptOf = (text: string, length: number): string =>
+  text.length > length ? `${text.slice(0, length)}…` : text;

@@ -12,7 +12,7 @@ import { indexMembers } from "../projects/membershipIndex";
 import type { Services } from "../services";
 
 // Few enough that no statement has more parameters than a database allows.
-const ROWS_PER_STATEMENT = 500;
+export const ROWS_PER_STATEMENT = 500;
 
 export const recordOf = ({ body }: Pick<RecordRow, "body">): StoredRecord => JSON.parse(body) as StoredRecord;
 

@@ -17,6 +17,7 @@ import { problemText } from "../http/problemText";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { Ledger, quotaOf } from "./ledger";
+import { LostTextIndex } from "./lostTextIndex";
 import { ownerOfScope } from "./scopes";
 import { asSentTo } from "./visibility";
 
@@ -103,6 +104,7 @@ export async function push(services: Services, userId: string, request: PushRequ
     const outcomes = await earlierOutcomes(ledger, userId, ids);
     const touched = new Set(ops.map(({ id }) => id));
     await ledger.load(ops.flatMap(idsNamedBy));
+    const lostTexts = await LostTextIndex.load(ledger, ops);
 
     const decide = async (parsed: Change | undefined): Promise<Refusal | null> => {
       if (!parsed) return { code: "invalid" };
@@ -111,14 +113,17 @@ export async function push(services: Services, userId: string, request: PushRequ
         now: services.now(),
         newId: randomUUID,
         find: ledger.find,
+        lostTextIdsOf: lostTexts.idsOf,
       });
       if ("refusal" in verdict) return verdict.refusal;
       const writes = [...verdict.writes.values()];
       const refusal = await quotaRefusal(ledger, writes, assetLimit);
       const archiving = refusal?.code === "asset_limit" && withAssetsArchived(ledger, parsed);
       if (archiving) return decide(archiving);
-      if (!refusal) await ledger.write(writes);
-      return refusal;
+      if (refusal) return refusal;
+      await ledger.write(writes);
+      lostTexts.add(writes);
+      return null;
     };
 
     const decided = [];
@@ -130,6 +135,8 @@ export async function push(services: Services, userId: string, request: PushRequ
     }
     if (decided.length) await ledger.trx.insertInto("outcomes").values(decided).execute();
 
+    // The phone drops its own copy of any words that lost, so it gets their record in the same reply.
+    const replyIds = new Set([...touched].flatMap((id) => [id, ...lostTexts.idsOf(id)]));
     return {
       outcomes: ids.map((id) => {
         const refusal = outcomes.get(id);
@@ -138,7 +145,7 @@ export async function push(services: Services, userId: string, request: PushRequ
       records: await asSentTo(
         ledger.trx,
         writer,
-        [...touched].flatMap((id) => ledger.own(id) ?? []),
+        [...replyIds].flatMap((id) => ledger.own(id) ?? []),
       ),
     };
   });

@@ -172,10 +172,10 @@ test("a purge cascades, leaves no content, and wins over a later edit", async ()
 test.each(["older first", "newer first"])(
   "two edits of one long text keep the loser's words, %s",
   async (order) => {
-    const { client, asset, created } = await withAsset(undefined, { history: "One owner" });
+    const { client, asset } = await withAsset(undefined, { history: "One owner" });
     const editAt = (history, ago, device) =>
       stamped(
-        [editOf(asset, { history }, { bases: { history: created.stamp } })],
+        [editOf(asset, { history }, { baseTexts: { history: "One owner" } })],
         server.now() - ago,
         device,
       );

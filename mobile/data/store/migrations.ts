@@ -2,6 +2,7 @@
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { inTransaction } from "./sql";
 import { upgradeRecords } from "./upgradeRecords";
+import { upgradeTextEdits } from "./upgradeTextEdits";
 
 type Migration = string | ((sql: SqlDriver, newId: () => string) => Promise<void>);
 
@@ -43,6 +44,7 @@ const MIGRATIONS: Migration[] = [
        create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;
        create index recently_deleted on records (live) where not live and shown ->> 'deletion' is not null;`,
     );
+    await upgradeTextEdits(sql);
     await upgradeRecords(sql, newId);
   },
 ];

@@ -1,33 +1,38 @@
 import { t } from "@lingui/core/macro";
-import { itemOf } from "@restoration/core/records/kind";
-import { kindNamed } from "@restoration/core/records/kinds";
-import { edit, remove } from "@restoration/core/records/ops";
-import type { StoredRecord } from "@restoration/core/records/record";
-import type { LostText } from "@restoration/core/sync/lostText";
+import { remove } from "@restoration/core/records/ops";
+import { addBack } from "@restoration/core/sync/lostTextWrites";
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
+import type { LostWords } from "../../data/queries/lostTexts";
+import { showToast } from "../../hooks/prompts";
 import { useChange } from "../../hooks/useWorkspace";
 import { fieldLabel } from "../../utils/fieldWords";
-import { dotted } from "../../utils/format";
+import { dotted, excerptOf } from "../../utils/format";
+import { kindLabel, recordTitle } from "../../utils/recordWords";
 import { KeptCard } from "./KeptCard";
 
-export function LostTextCard({ lost, target }: { lost: LostText; target: StoredRecord }): ReactElement {
+const TITLE_LENGTH = 60;
+
+function placeOf({ target, parent, field }: LostWords): string {
+  const title = recordTitle({ ...target, fields: { ...target.fields, [field]: "" } }) || kindLabel(target);
+  return dotted(parent && recordTitle(parent), excerptOf(title, TITLE_LENGTH), fieldLabel(field));
+}
+
+export function LostTextCard(lost: LostWords): ReactElement {
   const change = useChange();
-  const kind = kindNamed(target.kind);
-  const where = dotted(String(target.fields.name ?? target.fields.title ?? ""), fieldLabel(lost.field));
-  const both = [target.fields[lost.field], lost.text].filter(Boolean).join("\n\n");
-  const addBack = (): Promise<void> =>
-    change(() => [
-      ...(kind ? edit(kind, itemOf(kind, target), { [lost.field]: both }) : []),
-      remove(lost.record),
-    ]);
+  const place = placeOf(lost);
+  const removals = lost.sources.map(remove);
+  const putBack = async (): Promise<void> => {
+    await change(() => [...addBack(lost.target, lost.field, lost.text), ...removals]);
+    showToast(t`Added at the end of ${place}.`);
+  };
   return (
     <KeptCard
-      reason={t`${where}: a newer edit from another phone replaced these words.`}
+      reason={t`${place}: a newer edit replaced these words.`}
       text={lost.text}
-      onDiscard={() => change(() => [remove(lost.record)])}
+      onDiscard={() => change(() => removals)}
     >
-      <Button label={t`Add them back`} tone="confirm" onPress={addBack} />
+      <Button label={t`Add them back`} tone="confirm" onPress={putBack} />
     </KeptCard>
   );
 }

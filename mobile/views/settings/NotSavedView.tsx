@@ -48,7 +48,7 @@ export function NotSavedView(): ReactElement {
             <Refused key={items[0]?.position} items={items} />
           ))}
           {lostTexts.map((found) => (
-            <LostTextCard key={found.lost.id} {...found} />
+            <LostTextCard key={found.target.id + found.field} {...found} />
           ))}
         </Body>
       ) : (
