@@ -53,6 +53,10 @@ export class FileStore {
     return bytesAt("full") + bytesAt("thumbnail");
   }
 
+  ownerIds(): Promise<string[]> {
+    return readdir(this.root);
+  }
+
   async namesOf(ownerId: string): Promise<string[]> {
     return (await readdir(path.join(this.root, ownerId)).catch(nullIfMissing)) ?? [];
   }

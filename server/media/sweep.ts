@@ -5,6 +5,7 @@ import { chunksOf } from "@restoration/core/records/chunks";
 import { itemOf } from "@restoration/core/records/kind";
 import { isPurged, type StoredRecord } from "@restoration/core/records/record";
 import { setImmediate as letRequestsRun } from "node:timers/promises";
+import { wasDeleted } from "../accounts/deletion";
 import type { Services } from "../services";
 import { loadRows, OwnerGoneError, recordOf } from "../sync/ledger";
 import { fileNameOf, keyOfFile } from "./fileStore";
@@ -55,7 +56,7 @@ export async function sweepFiles(services: Services): Promise<void> {
   };
   for (const { id } of await db.selectFrom("users").select("id").execute())
     await sweepOwner(services, id).catch(keepError);
-  for (const { id } of await db.selectFrom("deleted_accounts").select("id").execute())
-    await files.removeOwner(id).catch(keepError);
+  for (const id of await files.ownerIds())
+    if (await wasDeleted(services, id)) await files.removeOwner(id).catch(keepError);
   if (failure) throw failure;
 }
