@@ -19,6 +19,7 @@ test.each([
   [{ SMTP_URL: "" }, "SMTP_URL: is required"],
   [{ SMTP_URL: "https://user:hunter2@mail" }, "SMTP_URL: must be a URL"],
   [{ PORT: "eighty" }, "PORT: must be a port number"],
+  [{ FREE_STORAGE_GB: "5 GB" }, "FREE_STORAGE_GB: must be a number of gigabytes"],
   [{ TRUST_PROXY: "true" }, "TRUST_PROXY: must list IP addresses"],
   [{ DATABASE_URL: "mysql://user:hunter2@host" }, "DATABASE_URL: must be a URL"],
   [{ APPLE_KEY_ID: "key" }, "APPLE_KEY_FILE, APPLE_KEY_ID and APPLE_ISSUER_ID: set all three"],

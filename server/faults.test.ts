@@ -6,11 +6,12 @@ import { once } from "node:events";
 import { rmSync, writeFileSync } from "node:fs";
 import { connect, createServer } from "node:net";
 import { expect, onTestFinished, test } from "vitest";
-import { Client } from "./testing/client";
+import { Client, PASSWORD } from "./testing/client";
 import { killDrill, twoProcessDrill } from "./testing/drills";
 import { freshPostgresUrl } from "./testing/postgres";
-import { jpeg } from "./testing/sampleFiles";
+import { jpeg, pdfOfSize } from "./testing/sampleFiles";
 import { scratchFolder, startServerProcess } from "./testing/serverProcess";
+import { newUploader } from "./testing/uploader";
 
 const hasPostgres = !!process.env.TEST_DATABASE_URL;
 // Linux lets a process have a small disk that nothing else sees.
@@ -24,6 +25,13 @@ const IN_OWN_DISK = [
 ];
 const hasOwnDisk = spawnSync("unshare", ["-rm", "true"]).status === 0;
 
+async function startOnSmallDisk() {
+  const DATA_DIR = scratchFolder();
+  const server = await startServerProcess({ DATA_DIR }, { wrapper: IN_OWN_DISK });
+  onTestFinished(() => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })));
+  return server;
+}
+
 test.skipIf(hasPostgres)(
   "kills lose no acknowledged change or file, and leave no change half applied",
   async () => {
@@ -36,16 +44,14 @@ test.skipIf(hasPostgres)(
 test.runIf(hasOwnDisk && !hasPostgres)(
   "a full disk is named, and the same work goes in once there is room",
   async () => {
-    const DATA_DIR = scratchFolder();
-    const server = await startServerProcess({ DATA_DIR }, { wrapper: IN_OWN_DISK });
-    onTestFinished(() => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })));
+    const server = await startOnSmallDisk();
     const client = await Client.verified(server, "professional");
     const [asset] = assetOps({ name: "Before" });
     const paper = opOf("attachment", asset, { place: "title", mediaType: "image/jpeg", authorId: client.id });
     await client.seed([[asset, paper]]);
     const [change, photo] = [client.changeOf(assetOps({ name: "During" })), await jpeg().toBuffer()];
 
-    const ballast = `/proc/${server.pid}/root${DATA_DIR}/ballast`;
+    const ballast = `/proc/${server.pid}/root${server.dataDir}/ballast`;
     expect(() => writeFileSync(ballast, Buffer.alloc(9e6))).toThrow("ENOSPC");
     for (const reply of [await client.push([change]), await client.upload(paper.id, photo)]) {
       expect(reply).toMatchObject({ status: 507, code: "disk_full" });
@@ -57,6 +63,28 @@ test.runIf(hasOwnDisk && !hasPostgres)(
       (await client.upload(paper.id, photo)).status,
     ]).toEqual([null, 200]);
     expect(await client.live("asset")).toHaveLength(2);
+  },
+);
+
+test.runIf(hasOwnDisk && !hasPostgres)(
+  "uploads stop before the disk is full, health says so, and signing in and deleting still work",
+  async () => {
+    const server = await startOnSmallDisk();
+    const { client, asset, add } = await newUploader(server);
+    const other = await Client.verified(server);
+    for (const size of [1e6, 1e5]) {
+      const replies = await Promise.all(Array.from({ length: 12 }, () => add(pdfOfSize(size))));
+      do replies.push(await add(pdfOfSize(size)));
+      while (replies.at(-1).status === 200);
+      expect(replies.at(-1)).toMatchObject({ status: 507, code: "disk_full" });
+    }
+    expect(await other.call("/health")).toMatchObject({ status: 507, code: "disk_full" });
+    expect(await other.call("/auth/sign-in", { email: other.email, password: PASSWORD })).toHaveProperty(
+      "token",
+    );
+    expect(await other.try(assetOps())).toBe("accepted");
+    await client.purge(asset);
+    expect(await other.call("/health")).toEqual({ status: "ok" });
   },
 );
 

@@ -19,10 +19,12 @@ import sharp from "sharp";
 import { ApiError } from "../http/errors";
 
 const PIXEL_LIMIT = 50_000_000;
+// A progressive JPEG cannot be decoded a strip at a time, and takes up to 8 bytes of memory for each pixel.
+const PROGRESSIVE_PIXEL_LIMIT = 25_000_000;
 
 const FAULTS: Record<FileFault | "too_many_pixels", [status: number, message: string]> = {
   file_too_large: [413, "The file is larger than 25 MB."],
-  too_many_pixels: [413, "The photo has more than 50 million pixels."],
+  too_many_pixels: [413, "The photo has more than 50 million pixels, or 25 million if it is progressive."],
   unsupported_file: [415, "The file is not the JPEG photo or the PDF that its record describes."],
   damaged_file: [422, "The file is damaged or was cut short."],
 };
@@ -41,10 +43,11 @@ const decodingLarge = pLimit(1);
 const decodingUsual = pLimit(2);
 
 export async function thumbnailOf(file: string): Promise<Buffer> {
-  const { width, height } = await sharp(file, { limitInputPixels: false })
+  const { width, height, isProgressive } = await sharp(file, { limitInputPixels: false })
     .metadata()
     .catch(() => Promise.reject(fileError("unsupported_file")));
-  if (width * height > PIXEL_LIMIT) throw fileError("too_many_pixels");
+  if (width * height > (isProgressive ? PROGRESSIVE_PIXEL_LIMIT : PIXEL_LIMIT))
+    throw fileError("too_many_pixels");
   const inTurn = width * height > PHOTO_EDGE ** 2 ? decodingLarge : decodingUsual;
   return inTurn(() =>
     sharp(file)

@@ -40,6 +40,8 @@ test("the server checks what a file really is", async () => {
   const half = photo.subarray(0, photo.length / 2);
   const vast = Buffer.from(photo);
   vast.writeUInt32BE(0x27102710, photo.indexOf(Buffer.from([0xff, 0xc0])) + 5);
+  const progressive = await jpeg().jpeg({ progressive: true }).toBuffer();
+  progressive.writeUInt32BE(0x13891388, progressive.indexOf(Buffer.from([0xff, 0xc2])) + 5);
   const files = [
     [Buffer.from("Only words"), "unsupported_file"],
     [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), "unsupported_file"],
@@ -48,6 +50,7 @@ test("the server checks what a file really is", async () => {
     [half, "damaged_file"],
     [Buffer.concat([half, Buffer.from([0xff, 0xd9])]), "damaged_file"],
     [vast, "too_many_pixels"],
+    [progressive, "too_many_pixels"],
     [Buffer.concat([photo, Buffer.alloc(25 * 1024 * 1024)]), "file_too_large"],
   ];
   for (const [bytes, code] of files) expect((await client.upload(id, bytes)).code).toBe(code);

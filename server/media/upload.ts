@@ -3,6 +3,7 @@ import type { MultipartFile } from "@fastify/multipart";
 import type { Attachment } from "@restoration/core/attachments/attachment";
 import { open, rm, stat } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
+import pLimit from "p-limit";
 import { ApiError } from "../http/errors";
 import type { Services } from "../services";
 import { claimStorage } from "./allowance";
@@ -12,10 +13,13 @@ import { limitPerUser } from "./limitPerUser";
 
 // A phone that loses its signal closes nothing, and must not keep its user's other uploads waiting.
 const SILENCE_LIMIT_MS = 60_000;
+const LARGE_FILE_BYTES = 4 * 1024 * 1024;
 
 const receiving = limitPerUser(4);
 // With one job each in the decoders' queues, users take turns.
 const storing = limitPerUser(1);
+// Each holds one of Node's four worker threads until the disk has all of it.
+const flushingLarge = pLimit(1);
 
 export interface Upload {
   senderId: string;
@@ -48,7 +52,8 @@ async function store(services: Services, { ownerId, attachment }: Upload, tempor
   const thumbnail = await inspectUpload(attachment, temporary, size);
   await claimStorage(services, ownerId, id, size + (thumbnail?.length ?? 0));
   if (thumbnail) await files.write(ownerId, id, "thumbnail", thumbnail);
-  await moveDurably(temporary, files.pathOf(ownerId, id, "full"));
+  const move = (): Promise<void> => moveDurably(temporary, files.pathOf(ownerId, id, "full"));
+  await (size > LARGE_FILE_BYTES ? flushingLarge(move) : move());
 }
 
 export function takeUpload(services: Services, upload: Upload): Promise<void> {

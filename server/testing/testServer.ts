@@ -3,6 +3,7 @@
 import { rmSync } from "node:fs";
 import { afterAll, beforeAll } from "vitest";
 import { buildApp } from "../app";
+import { runHousekeeping } from "../housekeeping";
 import { openServices } from "../services";
 import { readSettings } from "../settings";
 import { freshPostgresUrl } from "./postgres";
@@ -34,6 +35,10 @@ export async function startTestServer({ local = true, env = {}, keepsMailer = fa
     now: () => services.now(),
     pass: (ms) => void (skew += ms),
     codeFor: (email) => /Your code is (\d{6})/.exec(mailsTo(email).at(-1).text)[1],
+    runHousekeeping: () =>
+      runHousekeeping(services, (error) => {
+        throw error;
+      }),
     async stop() {
       app.server.closeAllConnections();
       await app.close();
