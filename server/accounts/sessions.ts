@@ -2,7 +2,7 @@
 import type { FastifyRequest } from "fastify";
 import { randomBytes } from "node:crypto";
 import type { UserRow } from "../db/schema";
-import { ApiError } from "../http/errors";
+import { ApiError, logFault } from "../http/errors";
 import type { Services } from "../services";
 import { digest } from "./secrets";
 
@@ -15,6 +15,8 @@ declare module "fastify" {
 
 type Hook = (request: FastifyRequest) => Promise<void>;
 
+const RECORD_USE_EVERY_MS = 86_400_000;
+
 const tokenHashOf = (request: FastifyRequest): string =>
   digest(request.headers.authorization?.replace(/^Bearer /i, "") ?? "");
 
@@ -24,7 +26,7 @@ export async function startSession({ db, now }: Services, userId: string): Promi
   const token = randomBytes(32).toString("base64url");
   await db
     .insertInto("sessions")
-    .values({ token_hash: digest(token), user_id: userId, created_at: now() })
+    .values({ token_hash: digest(token), user_id: userId, created_at: now(), used_at: now() })
     .execute();
   return { token };
 }
@@ -33,18 +35,30 @@ export async function endSession({ db }: Services, request: FastifyRequest): Pro
   await db.deleteFrom("sessions").where("token_hash", "=", tokenHashOf(request)).execute();
 }
 
+/** A full disk must not stop a request that only reads. */
+async function recordUse({ db, now }: Services, request: FastifyRequest): Promise<void> {
+  await db
+    .updateTable("sessions")
+    .set({ used_at: now() })
+    .where("token_hash", "=", tokenHashOf(request))
+    .execute()
+    .catch((error: unknown) => logFault(request.log, error));
+}
+
 /** Runs before the body is read, so that a stranger cannot make the server take in a large one. */
 export const signedIn =
-  ({ db }: Services): Hook =>
+  (services: Services): Hook =>
   async (request) => {
-    const user = await db
+    const session = await services.db
       .selectFrom("sessions")
       .innerJoin("users", "users.id", "sessions.user_id")
-      .select(["users.id", "users.email", "users.verified"])
+      .select(["users.id", "users.email", "users.verified", "sessions.used_at"])
       .where("token_hash", "=", tokenHashOf(request))
       .executeTakeFirst();
-    if (!user) throw signedOut();
+    if (!session) throw signedOut();
+    const { used_at, ...user } = session;
     request.user = user;
+    if (services.now() - (used_at ?? 0) >= RECORD_USE_EVERY_MS) await recordUse(services, request);
   };
 
 export const verified =
