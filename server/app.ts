@@ -10,6 +10,7 @@ import { addAccountRoutes } from "./accounts/routes";
 import { addComplaintRoutes } from "./complaints/routes";
 import { handleError } from "./http/errors";
 import { serveWebApp } from "./http/webApp";
+import { addLegalRoutes } from "./legal/routes";
 import { addMediaRoutes } from "./media/routes";
 import { addPlanRoutes } from "./plans/routes";
 import { addProjectRoutes } from "./projects/routes";
@@ -76,6 +77,7 @@ export async function buildApp(
     },
     { prefix: "/api" },
   );
+  addLegalRoutes(app, services.settings);
   await serveWebApp(app, webRoot);
   return app;
 }

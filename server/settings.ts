@@ -42,9 +42,12 @@ const environment = z.object({
   APPLE_KEY_ID: z.string().optional(),
   APPLE_ISSUER_ID: z.string().optional(),
   APPLE_API_URL: serviceAt("https://api.storekit.apple.com"),
+  APPLE_SANDBOX_URL: serviceAt("https://api.storekit-sandbox.apple.com"),
   GOOGLE_KEY_FILE: z.string().optional(),
   GOOGLE_API_URL: serviceAt("https://androidpublisher.googleapis.com"),
   COMPLAINTS_URL: serviceAt("https://api.nhtsa.gov"),
+  PRIVACY_URL: urlWith(/^https$/, "https://example.com/privacy").optional(),
+  TERMS_URL: urlWith(/^https$/, "https://example.com/terms").optional(),
 });
 
 export type Settings = z.output<typeof environment> & {

@@ -58,6 +58,7 @@ export const MIGRATIONS: Record<string, Migration> = {
       `create index stored_files_by_owner on stored_files (owner_id, bytes)`,
       // The first housekeeping measures them.
       `insert into stored_files select id, owner_id, 0 from records where kind = 'attachment' and deleted = 0`,
+      `alter table subscriptions add column environment text`,
       `alter table sessions add column used_at bigint`,
       `create table deleted_accounts (id_hash text primary key)`,
     ],

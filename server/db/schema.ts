@@ -36,6 +36,8 @@ export interface SubscriptionRow {
   user_id: string;
   store: string;
   purchase_id: string;
+  /** A sandbox purchase is a test, which nobody paid for. Null until a store has said which it is. */
+  environment: "production" | "sandbox" | null;
   plan: Entitlement["plan"];
   period: Entitlement["period"];
   state: Entitlement["state"];

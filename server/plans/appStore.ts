@@ -3,7 +3,14 @@ import { decodeJwt, SignJWT } from "jose";
 import { createPrivateKey } from "node:crypto";
 import * as z from "zod";
 import { OperatorError, type Settings } from "../settings";
-import { askStore, readKeyFile, type Store, type StorePurchase } from "./store";
+import {
+  askStore,
+  readKeyFile,
+  StoreStatusError,
+  type Store,
+  type StoreEnvironment,
+  type StorePurchase,
+} from "./store";
 
 const reply = z.object({
   data: z.array(
@@ -22,21 +29,22 @@ const transaction = z.object({
 const ENTITLED: Record<number, StorePurchase["state"]> = { 1: "active", 4: "grace" };
 
 export function openAppStore(settings: Settings): Store | undefined {
-  const { APPLE_KEY_FILE, APPLE_KEY_ID, APPLE_ISSUER_ID, APPLE_API_URL, APP_ID } = settings;
+  const { APPLE_KEY_FILE, APPLE_KEY_ID, APPLE_ISSUER_ID, APP_ID } = settings;
   if (!APPLE_KEY_FILE && !APPLE_KEY_ID && !APPLE_ISSUER_ID) return undefined;
   if (!APPLE_KEY_FILE || !APPLE_KEY_ID || !APPLE_ISSUER_ID) {
     throw new OperatorError("APPLE_KEY_FILE, APPLE_KEY_ID and APPLE_ISSUER_ID: set all three, or none.");
   }
   const key = readKeyFile("APPLE_KEY_FILE", APPLE_KEY_FILE, createPrivateKey);
+  const hosts = { production: settings.APPLE_API_URL, sandbox: settings.APPLE_SANDBOX_URL };
 
-  return async (transactionId) => {
+  async function find(transactionId: string, environment: StoreEnvironment): Promise<StorePurchase | null> {
     const token = await new SignJWT({ bid: APP_ID, iss: APPLE_ISSUER_ID, aud: "appstoreconnect-v1" })
       .setProtectedHeader({ alg: "ES256", kid: APPLE_KEY_ID, typ: "JWT" })
       .setIssuedAt()
       .setExpirationTime("5m")
       .sign(key);
     const found = await askStore(
-      `${APPLE_API_URL}/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`,
+      `${hosts[environment]}/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`,
       {
         headers: { authorization: `Bearer ${token}` },
       },
@@ -55,8 +63,21 @@ export function openAppStore(settings: Settings): Store | undefined {
           state: ENTITLED[status] ?? "expired",
           expiresAt: info.expiresDate,
           isTrial: info.offerDiscountType === "FREE_TRIAL",
+          environment,
         };
       });
     return purchases.find(({ state }) => state !== "expired") ?? purchases[0] ?? null;
+  }
+
+  // App Review and TestFlight buy in the sandbox. Production answers 404 for those, or 401 until the first release.
+  return async (transactionId, environment) => {
+    if (environment) return find(transactionId, environment);
+    const found = await find(transactionId, "production").catch(async (error: unknown) => {
+      const mayBeUnreleased = error instanceof StoreStatusError && error.status === 401;
+      const inSandbox = mayBeUnreleased && (await find(transactionId, "sandbox"));
+      if (!inSandbox) throw error;
+      return inSandbox;
+    });
+    return found ?? find(transactionId, "sandbox");
   };
 }

@@ -18,6 +18,8 @@ const lineItem = z.object({
 });
 const reply = z.object({
   subscriptionState: z.string(),
+  acknowledgementState: z.string().optional(),
+  testPurchase: z.unknown().optional(),
   linkedPurchaseToken: z.string().optional(),
   externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional(),
   lineItems: z.tuple([lineItem], lineItem),
@@ -61,24 +63,32 @@ export function openPlayStore(
     return access.token;
   }
 
-  return async (purchaseToken) => {
-    const path = `applications/${APP_ID}/purchases/subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`;
-    const found = await askStore(`${GOOGLE_API_URL}/androidpublisher/v3/${path}`, {
+  async function ask(method: "GET" | "POST", path: string): Promise<unknown> {
+    return askStore(`${GOOGLE_API_URL}/androidpublisher/v3/applications/${APP_ID}/purchases/${path}`, {
+      method,
       headers: { authorization: `Bearer ${await accessToken()}` },
     });
+  }
+
+  return async (purchaseToken) => {
+    const token = encodeURIComponent(purchaseToken);
+    const found = await ask("GET", `subscriptionsv2/tokens/${token}`);
     if (!found) return null;
-    const { subscriptionState, linkedPurchaseToken, externalAccountIdentifiers, lineItems } =
-      reply.parse(found);
-    const [{ productId, expiryTime, offerPhase }] = lineItems;
+    const purchase = reply.parse(found);
+    const [{ productId, expiryTime, offerPhase }] = purchase.lineItems;
     const expiresAt = expiryTime ? Date.parse(expiryTime) : null;
     return {
       purchaseId: purchaseToken,
-      replaces: linkedPurchaseToken,
-      accountId: externalAccountIdentifiers?.obfuscatedExternalAccountId,
+      replaces: purchase.linkedPurchaseToken,
+      accountId: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,
       productId,
-      state: stateOf(subscriptionState, (expiresAt ?? 0) > now()),
+      state: stateOf(purchase.subscriptionState, (expiresAt ?? 0) > now()),
       expiresAt,
       isTrial: !!offerPhase?.freeTrial,
+      environment: purchase.testPurchase ? "sandbox" : "production",
+      ...(purchase.acknowledgementState === "ACKNOWLEDGEMENT_STATE_PENDING" && {
+        acknowledge: () => ask("POST", `subscriptions/${productId}/tokens/${token}:acknowledge`),
+      }),
     };
   };
 }

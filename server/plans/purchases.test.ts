@@ -1,13 +1,15 @@
 import { assetOps } from "@restoration/core/testing/builders";
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, afterEach, describe, expect, test } from "vitest";
 import { Client } from "../testing/client";
 import { startStores } from "../testing/standIns";
 import { useTestServer } from "../testing/testServer";
+import { findSubscription } from "./subscriptions";
 
 const DAY = 86_400_000;
 const stores = await startStores();
 const server = useTestServer({ local: false, env: stores.env });
 afterAll(stores.stop);
+afterEach(() => Object.assign(stores, { isReleased: true, mayAcknowledge: true }));
 
 let lastId = 1000;
 const planOf = async (client) => (await client.call("/me")).subscription;
@@ -130,6 +132,56 @@ describe.each(["apple", "google"])("with %s", (store) => {
     purchase.accountId = after.id;
     await claim(after, purchase);
     expect([(await planOf(before)).assetLimit, (await planOf(after)).assetLimit]).toEqual([1, 3]);
+  });
+
+  test.each([
+    { isTest: false, isReleased: true, environment: "production" },
+    { isTest: true, isReleased: true, environment: "sandbox" },
+    { isTest: true, isReleased: false, environment: "sandbox" },
+  ])(
+    "a $environment purchase counts until it lapses (released: $isReleased)",
+    async ({ isTest, isReleased, environment }) => {
+      stores.isReleased = isReleased;
+      const client = await Client.verified(server);
+      const purchase = inStore(client, { isTest });
+      expect(await claim(client, purchase)).toMatchObject({ assetLimit: 3 });
+      expect(await findSubscription(server.services.db, client.id)).toMatchObject({ environment });
+      server.pass(15 * DAY);
+      purchase.state = "expired";
+      expect((await planOf(client)).assetLimit).toBe(1);
+    },
+  );
+
+  test.runIf(store === "apple")(
+    "production's 401 takes no plan away, though the sandbox knows no such purchase",
+    async () => {
+      const [holder, buyer] = [await Client.verified(server), await Client.verified(server)];
+      await claim(holder, inStore(holder));
+      server.pass(20 * DAY);
+      stores.isReleased = false;
+      expect((await planOf(holder)).assetLimit).toBe(3);
+      expect((await claim(buyer, inStore(buyer))).code).toBe("store_unavailable");
+    },
+  );
+
+  test.runIf(store === "google")("a purchase is acknowledged if it is recorded, and only then", async () => {
+    const [payer, other] = [await Client.verified(server), await Client.verified(server)];
+    const purchase = inStore(payer, { isAcknowledged: false });
+    await claim(other, purchase);
+    expect(purchase.isAcknowledged).toBe(false);
+    await claim(payer, purchase);
+    expect(purchase.isAcknowledged).toBe(true);
+  });
+
+  test.runIf(store === "google")("an acknowledgement that fails is tried again the next day", async () => {
+    const client = await Client.verified(server);
+    const purchase = inStore(client);
+    stores.mayAcknowledge = false;
+    expect((await claim(client, purchase)).assetLimit).toBe(3);
+    stores.mayAcknowledge = true;
+    server.pass(DAY);
+    await planOf(client);
+    expect(purchase.isAcknowledged).toBe(true);
   });
 
   test.runIf(store === "google")(

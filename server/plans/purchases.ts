@@ -1,13 +1,14 @@
 // Records a purchase. The server believes the store, never the phone.
 import { productNamed, TRIAL_MS, type Receipt } from "@restoration/core/plans/entitlement";
+import type { FastifyBaseLogger } from "fastify";
 import type { SubscriptionRow } from "../db/schema";
-import { ApiError } from "../http/errors";
+import { ApiError, logFault } from "../http/errors";
 import { countTry } from "../http/throttle";
 import type { Services } from "../services";
-import { storeUnavailable } from "./store";
+import { storeUnavailable, type StorePurchase } from "./store";
 import { findSubscription, isSomeoneElses } from "./subscriptions";
 
-type Terms = Omit<SubscriptionRow, "user_id" | "store" | "checked_at">;
+type Terms = Omit<SubscriptionRow, "user_id" | "store" | "checked_at"> & Pick<StorePurchase, "acknowledge">;
 
 const anotherAccounts = (): ApiError =>
   new ApiError(409, "purchase_taken", "That purchase belongs to another account.");
@@ -24,6 +25,7 @@ function simulatedTerms(
   const trial_ends_at = held?.trial_ends_at ?? now() + TRIAL_MS;
   return {
     purchase_id: userId,
+    environment: null,
     plan,
     period,
     state: expired ? "expired" : "active",
@@ -48,7 +50,7 @@ async function storeTerms(
   );
   const product = purchase && productNamed(purchase.productId);
   if (!purchase || !product) throw new ApiError(400, "purchase_unknown", "The store knows no such purchase.");
-  const { purchaseId, replaces, state, isTrial, expiresAt } = purchase;
+  const { purchaseId, replaces, state, isTrial, expiresAt, environment, acknowledge } = purchase;
   if (state === "pending")
     throw new ApiError(409, "purchase_pending", "The purchase has not been paid for yet.");
   if (await isSomeoneElses(db, userId, purchase)) throw anotherAccounts();
@@ -69,18 +71,32 @@ async function storeTerms(
   }
   const firstTrialEnd = isTrial ? Math.min(expiresAt ?? Infinity, now() + TRIAL_MS) : now();
   const trial_ends_at = (held?.store !== "simulated" && held?.trial_ends_at) || firstTrialEnd;
-  return { purchase_id: purchaseId, ...product, state, renews_at: expiresAt, trial_ends_at };
+  return {
+    purchase_id: purchaseId,
+    ...product,
+    state,
+    renews_at: expiresAt,
+    trial_ends_at,
+    environment,
+    acknowledge,
+  };
 }
 
-export async function recordPurchase(services: Services, userId: string, receipt: Receipt): Promise<void> {
+export async function recordPurchase(
+  services: Services,
+  userId: string,
+  receipt: Receipt,
+  log: FastifyBaseLogger,
+): Promise<void> {
   const held = await findSubscription(services.db, userId);
   const terms =
     receipt.store === "simulated"
       ? simulatedTerms(services, userId, receipt, held)
       : await storeTerms(services, userId, receipt, held);
   if (!terms) return;
+  const { acknowledge, ...columns } = terms;
   const row: SubscriptionRow = {
-    ...terms,
+    ...columns,
     user_id: userId,
     store: receipt.store,
     checked_at: services.now(),
@@ -94,4 +110,7 @@ export async function recordPurchase(services: Services, userId: string, receipt
     .catch((error: { code?: string }) =>
       Promise.reject(/^(SQLITE_CONSTRAINT_UNIQUE|23505)$/.test(error.code ?? "") ? anotherAccounts() : error),
     );
+  // The plan is paid for either way. The phone acknowledges it too, and so does the next check.
+  if (row.state !== "expired")
+    await acknowledge?.().catch((error: unknown) => logFault(log, error, "not_acknowledged"));
 }

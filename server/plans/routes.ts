@@ -10,8 +10,8 @@ export function addPlanRoutes(api: Api, services: Services): void {
   api.post(
     "/subscription",
     { onRequest: verified(services), schema: { body: receipt, response: { 200: subscription } } },
-    async ({ user, body }) => {
-      await recordPurchase(services, user.id, body);
+    async ({ user, body, log }) => {
+      await recordPurchase(services, user.id, body, log);
       return subscriptionOf(services, user.id);
     },
   );

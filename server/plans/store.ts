@@ -1,8 +1,11 @@
 // What the server needs of an app store: its own word on one purchase.
 import type { Entitlement } from "@restoration/core/plans/entitlement";
 import { readFileSync } from "node:fs";
+import type { SubscriptionRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { OperatorError } from "../settings";
+
+export type StoreEnvironment = NonNullable<SubscriptionRow["environment"]>;
 
 export interface StorePurchase {
   /** Stays the same through renewals. */
@@ -15,10 +18,16 @@ export interface StorePurchase {
   state: Entitlement["state"] | "pending";
   expiresAt: number | null;
   isTrial: boolean;
+  environment: StoreEnvironment;
+  /** Given while Play waits for it. Play refunds a purchase that is not acknowledged within three days. */
+  acknowledge?: () => Promise<unknown>;
 }
 
 /** Null if the store knows no such purchase. Anything else that goes wrong is thrown. */
-export type Store = (purchaseId: string) => Promise<StorePurchase | null>;
+export type Store = (
+  purchaseId: string,
+  environment?: StoreEnvironment | null,
+) => Promise<StorePurchase | null>;
 
 // A sync may be waiting for the answer.
 const TIMEOUT_MS = 5000;
@@ -26,13 +35,19 @@ const TIMEOUT_MS = 5000;
 export const storeUnavailable = (cause?: unknown): ApiError =>
   new ApiError(503, "store_unavailable", "The server cannot ask the store just now.", cause);
 
+export class StoreStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`The store answered ${status}.`);
+  }
+}
+
 /** The reply's JSON, or null for the statuses with which a store says that it knows no such thing. */
 export async function askStore(url: string, request: RequestInit): Promise<unknown> {
   const response = await fetch(url, { ...request, signal: AbortSignal.timeout(TIMEOUT_MS) });
-  if (response.ok) return response.json();
+  if (response.ok) return JSON.parse((await response.text()) || "{}");
   await response.body?.cancel();
   if ([400, 404, 410].includes(response.status)) return null;
-  throw new Error(`The store answered ${response.status}.`);
+  throw new StoreStatusError(response.status);
 }
 
 export function readKeyFile<Key>(setting: string, file: string, parse: (text: string) => Key): Key {

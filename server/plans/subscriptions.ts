@@ -42,14 +42,21 @@ async function withStoreCheck({ db, stores, now }: Services, row: SubscriptionRo
   await update({ checked_at: now() });
 
   // A store that cannot be reached takes no plan away.
-  const purchase = await store(row.purchase_id).catch(() => undefined);
+  const purchase = await store(row.purchase_id, row.environment).catch(() => undefined);
   if (purchase === undefined || purchase?.state === "pending") return row;
   if (!purchase && (row.renews_at ?? 0) > now()) return row;
   const patch: Partial<SubscriptionRow> =
     !purchase || (await isSomeoneElses(db, row.user_id, purchase))
       ? { state: "expired" }
-      : { ...productNamed(purchase.productId), state: purchase.state, renews_at: purchase.expiresAt };
+      : {
+          ...productNamed(purchase.productId),
+          state: purchase.state,
+          renews_at: purchase.expiresAt,
+          environment: purchase.environment,
+        };
   await update(patch);
+  // If this fails, the next check tries again.
+  if (patch.state !== "expired") await purchase?.acknowledge?.().catch(() => undefined);
   return { ...row, ...patch };
 }
 

@@ -23,69 +23,86 @@ async function startStandIn(answer) {
   return { url: `http://127.0.0.1:${server.address().port}`, stop };
 }
 
-/** Both stores. They check the server's signatures, and answer from `purchases`. */
+/**
+ * Both stores. They check the server's signatures, and answer from `purchases`. Apple keeps test purchases on a second
+ * host, and its first host refuses every call until the app has been released.
+ */
 export async function startStores() {
   const [apple, google] = [
     generateKeyPairSync("ec", { namedCurve: "P-256" }),
     generateKeyPairSync("rsa", { modulusLength: 2048 }),
   ];
-  const stores = { purchases: new Map(), isDown: false, asked: 0 };
-  const { url, stop } = await startStandIn(async ({ pathname }, request) => {
-    const bearer = request.headers.authorization?.slice("Bearer ".length);
-    if (stores.isDown) return [500, "Down"];
-    if (pathname === "/token") {
-      await jwtVerify(new URLSearchParams(await text(request)).get("assertion"), google.publicKey, {
-        audience: `${url}/token`,
-      });
-      return [200, { access_token: "granted", expires_in: 3600 }];
-    }
-    stores.asked++;
-    const held = stores.purchases.get(pathname.split("/").at(-1));
-    if (pathname.startsWith("/inApps/v1/subscriptions/")) {
-      const { payload, protectedHeader } = await jwtVerify(bearer, apple.publicKey, {
-        issuer: "issuer",
-        audience: "appstoreconnect-v1",
-      });
-      if (payload.bid !== "app.restorationtracker" || protectedHeader.kid !== "key") return [401, {}];
-      if (!held) return [404, { errorCode: 4040010 }];
-      const signedTransactionInfo = new UnsecuredJWT({
+  const stores = { purchases: new Map(), isDown: false, isReleased: true, mayAcknowledge: true, asked: 0 };
+  const answerFrom =
+    (environment) =>
+    async ({ pathname }, request) => {
+      const bearer = request.headers.authorization?.slice("Bearer ".length);
+      if (stores.isDown) return [500, "Down"];
+      if (pathname === "/token") {
+        await jwtVerify(new URLSearchParams(await text(request)).get("assertion"), google.publicKey, {
+          audience: `${url}/token`,
+        });
+        return [200, { access_token: "granted", expires_in: 3600 }];
+      }
+      stores.asked++;
+      const held = stores.purchases.get(pathname.split("/").at(-1).replace(":acknowledge", ""));
+      if (pathname.startsWith("/inApps/v1/subscriptions/")) {
+        const { payload, protectedHeader } = await jwtVerify(bearer, apple.publicKey, {
+          issuer: "issuer",
+          audience: "appstoreconnect-v1",
+        });
+        if (payload.bid !== "app.restorationtracker" || protectedHeader.kid !== "key") return [401, {}];
+        if (environment === "production" && !stores.isReleased) return [401, ""];
+        if (!held || environment !== (held.isTest ? "sandbox" : "production"))
+          return [404, { errorCode: 4040010 }];
+        const signedTransactionInfo = new UnsecuredJWT({
+          productId: held.productId,
+          originalTransactionId: held.id,
+          expiresDate: held.expiresAt,
+          appAccountToken: held.accountId?.toUpperCase(),
+          offerDiscountType: held.isTrial ? "FREE_TRIAL" : undefined,
+        }).encode();
+        const status = { active: 1, expired: 2, onHold: 3, grace: 4 }[held.state];
+        return [200, { data: [{ lastTransactions: [{ status, signedTransactionInfo }] }] }];
+      }
+      const [, call] = pathname.split("/androidpublisher/v3/applications/app.restorationtracker/purchases/");
+      if (bearer !== "granted" || !call) return [401, {}];
+      if (!held) return [400, { error: { message: "Invalid Value" } }];
+      if (
+        request.method === "POST" &&
+        call === `subscriptions/${held.productId}/tokens/${held.id}:acknowledge`
+      ) {
+        held.isAcknowledged ||= stores.mayAcknowledge;
+        return [stores.mayAcknowledge ? 204 : 403, ""];
+      }
+      if (call !== `subscriptionsv2/tokens/${held.id}`) return [404, {}];
+      const state = { onHold: "ON_HOLD", grace: "IN_GRACE_PERIOD" }[held.state] ?? held.state.toUpperCase();
+      const line = {
         productId: held.productId,
-        originalTransactionId: held.id,
-        expiresDate: held.expiresAt,
-        appAccountToken: held.accountId?.toUpperCase(),
-        offerDiscountType: held.isTrial ? "FREE_TRIAL" : undefined,
-      }).encode();
-      const status = { active: 1, expired: 2, onHold: 3, grace: 4 }[held.state];
-      return [200, { data: [{ lastTransactions: [{ status, signedTransactionInfo }] }] }];
-    }
-    if (
-      bearer !== "granted" ||
-      !pathname.includes("/app.restorationtracker/purchases/subscriptionsv2/tokens/")
-    )
-      return [401, {}];
-    if (!held) return [400, { error: { message: "Invalid Value" } }];
-    const state = { onHold: "ON_HOLD", grace: "IN_GRACE_PERIOD" }[held.state] ?? held.state.toUpperCase();
-    const line = {
-      productId: held.productId,
-      expiryTime: new Date(held.expiresAt).toISOString(),
-      offerPhase: held.isTrial ? { freeTrial: {} } : { basePrice: {} },
+        expiryTime: new Date(held.expiresAt).toISOString(),
+        offerPhase: held.isTrial ? { freeTrial: {} } : { basePrice: {} },
+      };
+      return [
+        200,
+        {
+          subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+          acknowledgementState: `ACKNOWLEDGEMENT_STATE_${held.isAcknowledged ? "ACKNOWLEDGED" : "PENDING"}`,
+          testPurchase: held.isTest ? {} : undefined,
+          linkedPurchaseToken: held.replaces,
+          externalAccountIdentifiers: { obfuscatedExternalAccountId: held.accountId },
+          lineItems: [line],
+        },
+      ];
     };
-    return [
-      200,
-      {
-        subscriptionState: `SUBSCRIPTION_STATE_${state}`,
-        linkedPurchaseToken: held.replaces,
-        externalAccountIdentifiers: { obfuscatedExternalAccountId: held.accountId },
-        lineItems: [line],
-      },
-    ];
-  });
+  const { url, stop } = await startStandIn(answerFrom("production"));
+  const sandbox = await startStandIn(answerFrom("sandbox"));
 
   const folder = scratchFolder();
   const pemOf = ({ privateKey }) => privateKey.export({ type: "pkcs8", format: "pem" });
   const env = {
     ...{
       APPLE_API_URL: url,
+      APPLE_SANDBOX_URL: sandbox.url,
       APPLE_KEY_ID: "key",
       APPLE_ISSUER_ID: "issuer",
       APPLE_KEY_FILE: path.join(folder, "apple.p8"),
@@ -101,7 +118,10 @@ export async function startStores() {
       token_uri: `${url}/token`,
     }),
   );
-  return Object.assign(stores, { env, stop: () => (stop(), rmSync(folder, { recursive: true })) });
+  return Object.assign(stores, {
+    env,
+    stop: () => (stop(), sandbox.stop(), rmSync(folder, { recursive: true })),
+  });
 }
 
 const complaint = (odiNumber, dateComplaintFiled, summary = "The pedal sinks to the floor.") => ({
