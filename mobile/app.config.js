@@ -3,6 +3,8 @@ const { version } = require("./package.json");
 
 const APP_ID = process.env.APP_ID || "app.restorationtracker";
 const PEACH = "#FFDBB2";
+// Both stores refuse an upload whose number is not higher than the last. Version 1.2.3 is 1002003.
+const BUILD_NUMBER = version.split(".").reduce((number, part) => number * 1000 + Number(part), 0);
 
 module.exports = {
   name: "Restoration Tracker",
@@ -12,9 +14,14 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    infoPlist: { NSPhotoLibraryAddUsageDescription: "Save a photo from your collection to your library." },
+  },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: PEACH },
     blockedPermissions: ["android.permission.RECORD_AUDIO", "android.permission.SYSTEM_ALERT_WINDOW"],
   },
@@ -26,6 +33,9 @@ module.exports = {
   plugins: [
     // Plugins act in reverse order, so this one has the last word.
     "./plugins/withoutPushEntitlement",
+    "./plugins/withReleaseSigning",
+    // Built with Xcode 27, an app without the scene life cycle is ended at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: PEACH }],
     ["expo-notifications", { icon: "./assets/mark.png", color: "#F76808" }],
     ["expo-secure-store", { faceIDPermission: false }],

@@ -5,4 +5,6 @@ import { compileWords, installPackages } from "./lib/setUp.mjs";
 const [platform, ...options] = process.argv.slice(2);
 await installPackages();
 await compileWords();
+// `expo run` alone would keep the version and settings of the first build.
+run("expo", ["prebuild", "--no-clean", "--platform", platform], { cwd: "mobile" });
 run("expo", [`run:${platform}`, ...options], { cwd: "mobile" });

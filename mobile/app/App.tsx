@@ -1,11 +1,11 @@
-import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { useColorScheme, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ThemeProvider } from "styled-components/native";
+import Inter_500Medium from "../assets/fonts/Inter_500Medium.ttf";
+import Inter_700Bold from "../assets/fonts/Inter_700Bold.ttf";
 import { DoubleTapGuard } from "../components/DoubleTapGuard";
 import { ICON_FONTS } from "../components/Icon";
 import { KeyboardProvider } from "../components/keyboard";

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import styled, { useTheme } from "styled-components/native";
-import { AS_TYPED, FONT, RADIUS, SPACE, TAP_SIZE } from "../constants/theme";
+import { FONT, RADIUS, SPACE, TAP_SIZE } from "../constants/theme";
 
 export interface InputProps extends TextInputProps {
   isInvalid?: boolean;
@@ -30,7 +30,7 @@ export function Input({ isInvalid = false, multiline, style, ...rest }: InputPro
       placeholderTextColor={meta}
       selectionColor={accent}
       multiline={multiline}
-      style={[{ fontVariant: AS_TYPED }, multiline && { minHeight: 110, textAlignVertical: "top" }, style]}
+      style={[multiline && { minHeight: 110, textAlignVertical: "top" }, style]}
       {...rest}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text as Words, type TextProps } from "react-native";
 import { useTheme } from "styled-components/native";
-import { AS_TYPED, TYPE, type Colour } from "../constants/theme";
+import { TYPE, type Colour } from "../constants/theme";
 import { sharedStyle } from "../utils/sharedStyle";
 
 type Variant = keyof typeof TYPE;
@@ -20,7 +20,6 @@ export function Text({ variant = "body", colour, align, fills, style, ...rest }:
   const look = {
     ...TYPE[variant],
     color,
-    fontVariant: AS_TYPED,
     // Without this, a browser lets a long word push its row apart.
     minWidth: 0,
     textAlign: align,

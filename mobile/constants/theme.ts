@@ -75,9 +75,6 @@ export const COLUMN_WIDTH = 480;
 
 export const FONT = { medium: "Inter_500Medium", bold: "Inter_700Bold" };
 
-/** Inter would draw the x in a serial number such as 19x4 as a multiplication sign. */
-export const AS_TYPED = ["no-contextual" as const];
-
 export const TYPE = {
   body: { fontFamily: FONT.medium, fontSize: 15, lineHeight: 21 },
   strong: { fontFamily: FONT.bold, fontSize: 15, lineHeight: 21 },

@@ -1,8 +1,13 @@
 import Constants from "expo-constants";
 
 const LOCAL_PORT = 8080;
-// A development build finds the server on the computer that serves its JavaScript.
-const developmentHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "127.0.0.1";
 
-export const SERVER_URL: string =
-  Constants.expoConfig?.extra?.apiUrl ?? `http://${developmentHost}:${LOCAL_PORT}`;
+function findServerUrl(): string {
+  const apiUrl: string | undefined = Constants.expoConfig?.extra?.apiUrl;
+  if (apiUrl) return apiUrl.replace(/\/+$/, "");
+  if (!__DEV__) throw new Error("This release was built without API_URL.");
+  // A development build finds the server on the computer that serves its JavaScript.
+  return `http://${new URL(import.meta.url).hostname}:${LOCAL_PORT}`;
+}
+
+export const SERVER_URL = findServerUrl();
