@@ -91,7 +91,7 @@ test("imports and documents wait until a new phone has fetched every record", as
   const id = await seedAsset(owner, { name: "Roadster" });
   await app.rememberSession(owner);
   await app.page.route("**/api/sync/pull", async (route) => {
-    if (route.request().postDataJSON().epoch) return route.abort();
+    if (route.request().postDataJSON().revisions.account) return route.abort();
     await route.fulfill({ json: { ...(await (await route.fetch()).json()), more: true } });
   });
   await app.goto("/");

@@ -28,7 +28,7 @@ async function main(): Promise<void> {
   if (command === "restore") {
     const takenAt = await restore(path.resolve(folder), settings.DATA_DIR);
     return console.log(
-      `Restored the backup of ${takenAt}. Phones send their later changes when they next sync.`,
+      `Restored the backup of ${takenAt}. Everyone signs in again, and their phones then send their later changes.`,
     );
   }
   const { copied, missing } = await backUp(settings.DATA_DIR, path.resolve(folder));

@@ -1,7 +1,7 @@
 // What the routes work with. Tests put in their own clock and mailer.
 
 import { inGroups, oneByOne, type Transact } from "./db/groupCommit";
-import { openDatabase, readEpoch } from "./db/open";
+import { openDatabase } from "./db/open";
 import type { Database } from "./db/schema";
 import { createMailer, type Mailer } from "./mail/mailer";
 import { DiskReserve } from "./media/diskReserve";
@@ -16,7 +16,6 @@ export interface Services {
   db: Database;
   /** For the writes that come by the hundred. Its work may be run twice, so it must touch only the database. */
   transact: Transact;
-  epoch: string;
   files: FileStore;
   diskReserve: DiskReserve;
   mailer: Mailer;
@@ -35,5 +34,5 @@ export async function openServices(settings: Settings, now = Date.now): Promise<
   const diskReserve = new DiskReserve(files.root, settings.DISK_RESERVE_GB);
   const db = await openDatabase(settings);
   const transact = settings.DATABASE_URL ? oneByOne(db) : inGroups(db);
-  return { settings, db, transact, epoch: await readEpoch(db), files, diskReserve, mailer, stores, now };
+  return { settings, db, transact, files, diskReserve, mailer, stores, now };
 }

@@ -23,7 +23,12 @@ export const ACCOUNT_SCOPE = "account";
 export const CHANGES_PER_PUSH = 200;
 const OPS_PER_CHANGE = 2000;
 export const BYTES_PER_PUSH = 8 * 1024 * 1024;
+export const RECORDS_PER_RESEND = 1000;
 export const RECORDS_PER_PULL = 2000;
+/** A page ends with the record that passes this. */
+export const BYTES_PER_PULL = 1024 * 1024;
+/** A phone's idea of the server's time is off by more than this only if its clock has been changed. */
+export const CLOCK_JUMP_MS = 60_000;
 
 /** One user action, accepted or refused whole. */
 export const change = z.object({ id: z.uuid(), stamp, ops: z.array(op).min(1).max(OPS_PER_CHANGE) });
@@ -37,26 +42,62 @@ export const refusal = z.object({
 export type Refusal = z.infer<typeof refusal>;
 
 const scope = z.string().regex(/^[\w-]{1,36}$/);
-/** Changes when the server is restored from a backup. Null on a phone that has never synced. */
-const epoch = z.string().max(36).nullable();
+
+/** A point in an owner's history. Every write makes a new one with a random id, which a rollback then forgets. */
+const revision = z.object({ ownerId: z.uuid(), id: z.string().regex(/^[\w-]{0,36}$/), madeAt: z.int() });
+export type Revision = z.infer<typeof revision>;
+
+/** Where a phone stands in a scope, given the newest revision that it knows. Only "current" does any work. */
+const standing = z.discriminatedUnion("status", [
+  z.object({ status: z.literal("current"), revision }),
+  // The server has lost that revision. The phone resends all that it has, and then pulls from zero.
+  z.object({ status: z.literal("rolled_back"), revision }),
+  // A shared project is not back yet after a rollback. The phone keeps its records and its queue.
+  z.object({ status: z.literal("paused") }),
+  // The user was removed, or the project is gone for good.
+  z.object({ status: z.literal("removed"), mayLackWork: z.boolean() }),
+]);
+export type Standing = z.infer<typeof standing>;
 
 export const pushRequest = z.object({
-  epoch,
   scope,
+  revision: revision.optional(),
+  /** The server's time as the phone reckons it. If that is wrong, no change is decided, so that it can restamp them. */
+  sentAt: z.number().optional(),
   // Each is checked on its own, so that one bad change cannot hold up the rest.
   changes: z.array(z.looseObject({ id: z.uuid() })).max(CHANGES_PER_PUSH),
 });
 export type PushRequest = z.infer<typeof pushRequest>;
 
 export const pushReply = z.object({
-  epoch: z.string(),
+  standing,
   now: z.number(),
+  /** A change that has none stays in the queue. */
   outcomes: z.array(z.object({ id: z.string(), refusal: refusal.nullable() })),
   records: z.array(storedRecord),
 });
 export type PushReply = z.infer<typeof pushReply>;
 
-export const pullRequest = z.object({ epoch, cursors: z.record(scope, z.int().min(0)) });
+export const resendRequest = z.object({
+  scope,
+  revision: revision.optional(),
+  records: z.array(storedRecord).max(RECORDS_PER_RESEND),
+});
+export type ResendRequest = z.infer<typeof resendRequest>;
+
+export const resendReply = z.object({
+  standing,
+  /** The ids of those records that the server still lacks. */
+  missing: z.array(z.string()),
+  /** What it could not take, for the phone to keep under Not saved. */
+  refused: z.array(z.object({ op, refusal })),
+});
+export type ResendReply = z.infer<typeof resendReply>;
+
+export const pullRequest = z.object({
+  cursors: z.record(scope, z.int().min(0)),
+  revisions: z.record(scope, revision).optional(),
+});
 export type PullRequest = z.infer<typeof pullRequest>;
 
 /** "Delete now". `cursor` shows how much of the scope the user had seen when they agreed. */
@@ -64,9 +105,8 @@ export const purgeRequest = z.object({ scope, id: z.uuid(), cursor: z.int().min(
 export type PurgeRequest = z.infer<typeof purgeRequest>;
 
 export const pullReply = z.object({
-  epoch: z.string(),
   now: z.number(),
-  scopes: z.array(z.object({ id: scope, cursor: z.int(), records: z.array(storedRecord) })),
+  scopes: z.array(z.object({ id: scope, standing, cursor: z.int(), records: z.array(storedRecord) })),
   more: z.boolean(),
   subscription,
 });

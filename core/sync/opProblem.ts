@@ -18,9 +18,9 @@ interface Occasion {
 export function opProblem(kind: Kind, op: Op, { held, stamp, today }: Occasion): FieldProblem | null {
   if (!("fields" in op)) return null;
   const problem = shapeProblem(kind, op.fields, op.op === "create" && !held);
-  // What is offered to a restored server was accepted once, perhaps before there was a rule against it.
-  const isOffer = op.op === "create" && !!op.created;
-  if (problem || isOffer) return problem;
+  // What is resent after a rollback was accepted once, perhaps before there was a rule against it.
+  const isResent = op.op === "create" && !!op.created;
+  if (problem || isResent) return problem;
   const merged = applyOp(held, op, stamp);
   if (!merged) return null;
   return brokenRules(kind, merged.fields, today, held?.fields)[0] ?? null;

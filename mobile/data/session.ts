@@ -13,7 +13,7 @@ import { deviceScheduler } from "../services/reminders/deviceScheduler";
 import { readToken, writeToken } from "../services/tokenVault";
 import { conditionLabel, typeLabel } from "../utils/assetWords";
 import { wordNotice } from "../utils/noticeWords";
-import { newDeviceId, RecordStore } from "./store/recordStore";
+import { RecordStore } from "./store/recordStore";
 import { storeSubscription } from "./sync/replies";
 import { keepForReturn, storageIdOf, takeOverKept, wipeDeletedUsers, wipeUser } from "./userStorage";
 import { Workspace } from "./workspace";
@@ -55,7 +55,7 @@ export const api = createApi({
 /** A phone that was restored from another's backup has that one's device id, until it signs in. */
 async function storeSignIn(store: RecordStore, subscription: Account["subscription"]): Promise<void> {
   await store.opened;
-  await store.transact(({ memory }) => ({ memory: { ...memory, device: newDeviceId(randomUUID) } }));
+  await store.renewDeviceId();
   await storeSubscription(store, subscription);
 }
 

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { Project } from "@restoration/core/projects/project";
+import { dropIfPaused } from "../data/sync/standing";
 import { ask, showToast } from "./prompts";
 import { useWorkspace } from "./useWorkspace";
 
@@ -14,6 +15,7 @@ export function useLeaveProject(): (project: Project) => Promise<boolean> {
     await workspace.transfers.run();
     await workspace.options.api.leaveProject(id);
     await workspace.sync.run();
+    await dropIfPaused(workspace.store, id);
     showToast(t`You have left ${name}.`);
     return true;
   };

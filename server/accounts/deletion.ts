@@ -66,7 +66,7 @@ export async function deleteAccount({ db }: Services, { id, email }: User): Prom
 }
 
 /** False for an account that is merely missing, as after a rollback, when a phone may hold its only copy. */
-export async function wasDeleted({ db }: Services, id: string): Promise<boolean> {
+export async function wasDeleted({ db }: Pick<Services, "db">, id: string): Promise<boolean> {
   const found = db.selectFrom("deleted_accounts").selectAll().where("id_hash", "=", digest(id));
   return !!(await found.executeTakeFirst());
 }

@@ -1,12 +1,34 @@
 // Checks a backup, and makes a data folder of it.
 import Sqlite from "better-sqlite3";
 import { existsSync } from "node:fs";
-import { rename } from "node:fs/promises";
+import { rename, rm } from "node:fs/promises";
 import path from "node:path";
+import { openDatabase } from "../db/open";
 import { databaseFileOf } from "../db/sqlite";
 import { copyDurably, flush } from "../media/durable";
 import { OperatorError } from "../settings";
 import { checksumOf, readManifest } from "./manifest";
+
+function checkIntegrity(file: string): void {
+  const db = new Sqlite(file);
+  try {
+    const verdict = db.pragma("integrity_check", { simple: true });
+    if (verdict !== "ok") throw new OperatorError(`The backup's database is damaged: ${String(verdict)}`);
+  } finally {
+    db.close();
+  }
+}
+
+/** The backup cannot know which sessions have ended since, or which contributors were removed. */
+async function suspendAccess(dataDir: string): Promise<void> {
+  const db = await openDatabase({ DATA_DIR: dataDir });
+  try {
+    await db.deleteFrom("sessions").execute();
+    await db.updateTable("users").set({ is_healing: 1 }).execute();
+  } finally {
+    await db.destroy();
+  }
+}
 
 /** Answers when the backup was taken. */
 export async function restore(folder: string, dataDir: string): Promise<string> {
@@ -28,18 +50,14 @@ export async function restore(folder: string, dataDir: string): Promise<string> 
   for (const name of Object.keys(checksums).filter((each) => each !== databaseFileOf(""))) {
     await copyDurably(path.join(folder, name), path.join(dataDir, name));
   }
-  // The database takes its name last, so that a restore which is cut short can simply be run again.
-  const unfinished = `${database}.restoring`;
-  await copyDurably(databaseFileOf(folder), unfinished);
-  const db = new Sqlite(unfinished);
-  try {
-    const verdict = db.pragma("integrity_check", { simple: true });
-    if (verdict !== "ok") throw new OperatorError(`The backup's database is damaged: ${String(verdict)}`);
-    db.exec("delete from meta where key = 'epoch'");
-  } finally {
-    db.close();
-  }
-  await rename(unfinished, database);
+  // The database takes its place last, so that a restore which is cut short can simply be run again.
+  const unfinished = path.join(dataDir, "restoring");
+  await rm(unfinished, { recursive: true, force: true });
+  await copyDurably(databaseFileOf(folder), databaseFileOf(unfinished));
+  checkIntegrity(databaseFileOf(unfinished));
+  await suspendAccess(unfinished);
+  await rename(databaseFileOf(unfinished), database);
+  await rm(unfinished, { recursive: true });
   await flush(dataDir);
   return takenAt;
 }

@@ -1,5 +1,6 @@
 // Numbered migrations. A released one is never edited: a change to the tables is a new entry.
 import { sql, type Migration } from "kysely";
+import { randomUUID } from "node:crypto";
 import { upgradeRecords } from "./upgradeRecords";
 
 const OWNED_BY_USER = "text not null references users (id) on delete cascade";
@@ -61,7 +62,22 @@ export const MIGRATIONS: Record<string, Migration> = {
       `alter table subscriptions add column environment text`,
       `alter table sessions add column used_at bigint`,
       `create table deleted_accounts (id_hash text primary key)`,
+      `drop table meta`,
+      `alter table users add column revision text not null default ''`,
+      `alter table users add column revised_at bigint not null default 0`,
+      `alter table users add column is_healing integer not null default 0`,
+      `alter table users add column healed_at bigint not null default 0`,
+      `create table past_revisions (
+        owner_id ${OWNED_BY_USER}, id text not null, replaced_at bigint not null, primary key (owner_id, id))`,
+      `create index past_revisions_by_age on past_revisions (replaced_at)`,
+      `alter table outcomes add column decided_at bigint not null default 0`,
+      `create index outcomes_by_age on outcomes (decided_at)`,
     ],
-    upgradeRecords,
+    async (db) => {
+      // Random, so that an older backup which is migrated later does not pass for this data.
+      await sql`update users set revision = ${randomUUID()}`.execute(db);
+      await sql`update outcomes set decided_at = ${Date.now()}`.execute(db);
+      await upgradeRecords(db);
+    },
   ),
 };

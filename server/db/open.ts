@@ -1,5 +1,4 @@
 import { Kysely, Migrator } from "kysely";
-import { randomUUID } from "node:crypto";
 import { OperatorError, type Settings } from "../settings";
 import { MIGRATIONS } from "./migrations";
 import { postgresDialect } from "./postgres";
@@ -24,15 +23,4 @@ export async function openDatabase(settings: Pick<Settings, "DATABASE_URL" | "DA
       `${DATABASE_URL ? "DATABASE_URL" : "DATA_DIR"}: cannot open the database. ${String(error)}`,
     );
   }
-}
-
-/** The epoch names this history of the data. Removing it, as a restore does, starts a new one. */
-export async function readEpoch(db: Database): Promise<string> {
-  const { value } = await db
-    .insertInto("meta")
-    .values({ key: "epoch", value: randomUUID() })
-    .onConflict((conflict) => conflict.column("key").doUpdateSet({ key: "epoch" }))
-    .returning("value")
-    .executeTakeFirstOrThrow();
-  return value;
 }

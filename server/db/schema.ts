@@ -1,7 +1,7 @@
 // The tables. Times are milliseconds and flags are 0 or 1, so that SQLite and PostgreSQL run the same queries.
 import type { Entitlement } from "@restoration/core/plans/entitlement";
 import type { Member } from "@restoration/core/projects/sharing";
-import type { Kysely } from "kysely";
+import type { Generated, Kysely } from "kysely";
 
 export interface UserRow {
   id: string;
@@ -11,6 +11,15 @@ export interface UserRow {
   /** The last number given to any of this owner's records. Writers lock this row. */
   counter: number;
   created_at: number;
+}
+
+/** Where an owner's history stands. */
+interface HistoryColumns {
+  revision: Generated<string>;
+  revised_at: Generated<number>;
+  /** 1 from a rollback until one of the owner's phones has synced, which sets `healed_at`. */
+  is_healing: Generated<number>;
+  healed_at: Generated<number>;
 }
 
 export interface RecordRow {
@@ -47,8 +56,7 @@ export interface SubscriptionRow {
 }
 
 export interface Tables {
-  meta: { key: string; value: string };
-  users: UserRow;
+  users: UserRow & HistoryColumns;
   /** `used_at` is null for a session that has not been used since the column was added. */
   sessions: { token_hash: string; user_id: string; created_at: number; used_at: number | null };
   codes: { user_id: string; purpose: "verify" | "reset"; code_hash: string; sent_at: number; tries: number };
@@ -72,7 +80,9 @@ export interface Tables {
   stored_files: { id: string; owner_id: string; bytes: number };
   complaints: { key: string; expires_at: number; body: string };
   /** What became of each change, so that a resend has no second effect. */
-  outcomes: { user_id: string; change_id: string; refusal: string | null };
+  outcomes: { user_id: string; change_id: string; refusal: string | null; decided_at: number };
+  /** The revisions that led to each owner's present one. */
+  past_revisions: { owner_id: string; id: string; replaced_at: number };
 }
 
 export type Database = Kysely<Tables>;

@@ -13,9 +13,10 @@ async function isSharedWith(db: Database, userId: string, { id, authorId }: Atta
   const rows = await db
     .selectFrom("records")
     .innerJoin("memberships", "memberships.project_id", "records.project_id")
+    .innerJoin("users", "users.id", "memberships.owner_id")
     .select("records.body")
     .where((row) => row.or([row("records.id", "=", id), row("holder_id", "=", id)]))
-    .where((row) => row.and({ user_id: userId, state: "active", deleted: 0 }))
+    .where((row) => row.and({ user_id: userId, state: "active", deleted: 0, is_healing: 0 }))
     .execute();
   const shared = rows.map(recordOf);
   return (authorId === userId ? shared : await onlyLive(db, shared)).length > 0;

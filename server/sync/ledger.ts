@@ -4,9 +4,10 @@ import { chunksOf } from "@restoration/core/records/chunks";
 import { kindNamed } from "@restoration/core/records/kinds";
 import type { Op } from "@restoration/core/records/ops";
 import { addressOf, isPurged, type FieldValues, type StoredRecord } from "@restoration/core/records/record";
+import type { Revision } from "@restoration/core/sync/contract";
 import { applyOp, newestStampIn, tombstoneOf } from "@restoration/core/sync/merge";
 import { nextStamp, type Stamp } from "@restoration/core/sync/stamp";
-
+import { randomUUID } from "node:crypto";
 import type { Database, RecordRow } from "../db/schema";
 import { indexMembers } from "../projects/membershipIndex";
 import type { Services } from "../services";
@@ -49,6 +50,13 @@ function holderOf({ kind, fields }: StoredRecord): string | null {
   return typeof holder === "string" ? holder : null;
 }
 
+/** The stamps stay, so that after a rollback the tombstone tells which writes went with it. */
+const tombstoneWithStamps = (record: StoredRecord, purged: Stamp): StoredRecord => ({
+  ...tombstoneOf(record, record.created),
+  stamps: { purged, ...record.stamps },
+  textVectors: record.textVectors,
+});
+
 /** The account was deleted while a request was under way. Its retry is refused in the usual way. */
 export class OwnerGoneError extends Error {}
 
@@ -57,11 +65,13 @@ export class Ledger {
   private readonly unsaved = new Map<string, StoredRecord>();
   private readonly counts = new Map<string, number>();
   private readonly deletedFiles: string[] = [];
+  private newRevision?: Revision;
 
   private constructor(
     readonly trx: Database,
     readonly ownerId: string,
     private counter: number,
+    private readonly revisionBefore: Revision,
     private readonly now: () => number,
   ) {}
 
@@ -72,10 +82,11 @@ export class Ledger {
         .updateTable("users")
         .set((row) => ({ counter: row.ref("counter") }))
         .where("id", "=", ownerId)
-        .returning("counter")
+        .returning(["counter", "revision", "revised_at"])
         .executeTakeFirst();
       if (!owner) throw new OwnerGoneError();
-      const ledger = new Ledger(trx, ownerId, owner.counter, services.now);
+      const revision = { ownerId, id: owner.revision, madeAt: owner.revised_at };
+      const ledger = new Ledger(trx, ownerId, owner.counter, revision, services.now);
       const result = await work(ledger);
       await ledger.save();
       return { result, deletedFiles: ledger.deletedFiles };
@@ -114,6 +125,11 @@ export class Ledger {
     return total;
   }
 
+  async holdsAnything(id: string): Promise<boolean> {
+    await this.save();
+    return !!(await rowsHeldBy(this.trx, [id]).where("id", "!=", id).limit(1).executeTakeFirst());
+  }
+
   async write(records: StoredRecord[]): Promise<void> {
     const toggled = records.filter((record) => {
       const before = this.own(record.id);
@@ -138,7 +154,7 @@ export class Ledger {
         this.known.set(record.id, record);
         if (record.kind === attachmentKind.name) this.deletedFiles.push(record.id);
       }
-      await this.write(chunk.map((record) => tombstoneOf(record, this.stampAfter())));
+      await this.write(chunk.map((record) => tombstoneWithStamps(record, this.stampAfter(record))));
       await this.save();
       const held = await rowsHeldBy(this.trx, idsOf(chunk)).execute();
       await this.purge(held.filter((row) => row.owner_id === this.ownerId).map(recordOf));
@@ -159,6 +175,11 @@ export class Ledger {
 
   edit(record: StoredRecord, fields: FieldValues): Promise<void> {
     return this.apply({ ...addressOf(record), op: "edit", fields });
+  }
+
+  async revisionAfterWrites(): Promise<Revision> {
+    await this.save();
+    return this.newRevision ?? this.revisionBefore;
   }
 
   private recount(quota: string | null, by: number): void {
@@ -216,10 +237,21 @@ export class Ledger {
       if (Number(numInsertedOrUpdatedRows) !== chunk.length)
         throw new Error("Another account took a record's id.");
     }
+    this.newRevision ??= await this.replaceRevision();
     await this.trx
       .updateTable("users")
-      .set({ counter: this.counter })
+      .set({ counter: this.counter, revision: this.newRevision.id, revised_at: this.newRevision.madeAt })
       .where("id", "=", this.ownerId)
       .execute();
+  }
+
+  private async replaceRevision(): Promise<Revision> {
+    const { ownerId, id } = this.revisionBefore;
+    const madeAt = this.now();
+    await this.trx
+      .insertInto("past_revisions")
+      .values({ owner_id: ownerId, id, replaced_at: madeAt })
+      .execute();
+    return { ownerId, id: randomUUID(), madeAt };
   }
 }

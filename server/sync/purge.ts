@@ -6,7 +6,7 @@ import type { PurgeRequest } from "@restoration/core/sync/contract";
 import { ApiError } from "../http/errors";
 import type { Services } from "../services";
 import { Ledger, OwnerGoneError, rowsHeldBy } from "./ledger";
-import { ownerOfScope } from "./scopes";
+import { writeToScope } from "./standing";
 
 const RECORDS_PER_PASS = 200;
 
@@ -17,14 +17,11 @@ export async function purgeNow(
   userId: string,
   { scope, id, cursor }: PurgeRequest,
 ): Promise<void> {
-  const ownerId = await ownerOfScope(services.db, userId, scope);
-  if (!ownerId) throw noSuchRecord();
-  await Ledger.use(services, ownerId, async (ledger) => {
+  const { standing } = await writeToScope(services, userId, { scope }, async (ledger, writer) => {
     await ledger.load([id]);
     const record = ledger.own(id);
     if (record && isPurged(record)) return;
-    if (!record || !canPurge({ userId, guestOf: ownerId === userId ? null : scope }, record))
-      throw noSuchRecord();
+    if (!record || !canPurge(writer, record)) throw noSuchRecord();
     const own = ledger.trx.selectFrom("records").select("seq").where("id", "=", id);
     const unseen =
       (await own.where("seq", ">", cursor).executeTakeFirst()) ??
@@ -33,6 +30,7 @@ export async function purgeNow(
       throw new ApiError(409, "changed_meanwhile", "Another phone has just changed it.");
     await ledger.purge([record]);
   });
+  if (standing.status !== "current") throw noSuchRecord();
 }
 
 /** Safe to run at any time, and by several processes at once. */

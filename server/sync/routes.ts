@@ -5,6 +5,8 @@ import {
   purgeRequest,
   pushReply,
   pushRequest,
+  resendReply,
+  resendRequest,
   SYNC_FORMAT,
   syncFormatOf,
   syncMediaType,
@@ -18,6 +20,7 @@ import type { Services } from "../services";
 import { pull } from "./pull";
 import { purgeNow } from "./purge";
 import { push } from "./push";
+import { resend } from "./resend";
 
 // Version 0.2.0 shows this after its own guess that the phone's storage may be full.
 const UPDATE_THE_APP =
@@ -30,13 +33,9 @@ async function requireSameFormat({ headers }: FastifyRequest): Promise<void> {
 }
 
 export function addSyncRoutes(api: Api, services: Services): void {
-  const { epoch } = services;
   const onRequest = [verified(services), requireSameFormat];
   const consumes = [syncMediaType()];
   api.addContentTypeParser(consumes, { parseAs: "string" }, api.getDefaultJsonParser("error", "error"));
-  // A phone from before a restore is told only the new epoch. It offers its records again, and then comes back.
-  const isStale = (request: { epoch: string | null }): boolean =>
-    request.epoch !== null && request.epoch !== epoch;
 
   api.post(
     "/sync/push",
@@ -45,19 +44,26 @@ export function addSyncRoutes(api: Api, services: Services): void {
       bodyLimit: BYTES_PER_PUSH,
       schema: { consumes, body: pushRequest, response: { 200: pushReply } },
     },
-    async ({ user, body }) => {
-      const result = isStale(body) ? { outcomes: [], records: [] } : await push(services, user.id, body);
-      return { epoch, now: services.now(), ...result };
+    async ({ user, body }) => ({ ...(await push(services, user.id, body)), now: services.now() }),
+  );
+
+  api.post(
+    "/sync/resend",
+    {
+      onRequest,
+      bodyLimit: BYTES_PER_PUSH,
+      schema: { consumes, body: resendRequest, response: { 200: resendReply } },
     },
+    ({ user, body }) => resend(services, user.id, body),
   );
 
   api.post(
     "/sync/pull",
     { onRequest, schema: { consumes, body: pullRequest, response: { 200: pullReply } } },
     async ({ user, body }) => {
-      const page = isStale(body) ? { scopes: [], more: true } : await pull(services.db, user.id, body);
+      const page = await pull(services, user.id, body);
       const subscription = await subscriptionOf(services, user.id);
-      return { epoch, now: services.now(), ...page, subscription };
+      return { now: services.now(), ...page, subscription };
     },
   );
 

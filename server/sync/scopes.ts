@@ -1,34 +1,55 @@
 // A scope is a set of records that a user may sync: their account, or a project shared with them.
-import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
+import { ACCOUNT_SCOPE, type Revision } from "@restoration/core/sync/contract";
 import type { Database } from "../db/schema";
 
 export interface Scope {
   id: string;
   ownerId: string;
   projectId: string | null;
-  /** The owner's counter. Every record up to this number has been committed. */
+  /** The owner's counter at `revision`. Every record up to this number has been committed. */
   counter: number;
+  revision: Revision;
+  /** The server was rolled back, and no phone of the owner's has synced since. */
+  isHealing: boolean;
 }
 
-function sharedScopesOf(db: Database, userId: string): Promise<Scope[]> {
-  return db
+const OWNER_COLUMNS = ["users.id", "counter", "revision", "revised_at", "is_healing"] as const;
+type Owner = { id: string; counter: number; revision: string; revised_at: number; is_healing: number };
+
+const scopeOf = (owner: Owner, projectId: string | null): Scope => ({
+  id: projectId ?? ACCOUNT_SCOPE,
+  ownerId: owner.id,
+  projectId,
+  counter: owner.counter,
+  revision: { ownerId: owner.id, id: owner.revision, madeAt: owner.revised_at },
+  isHealing: !!owner.is_healing,
+});
+
+async function accountScopesOf(db: Database, userId: string): Promise<Scope[]> {
+  const rows = await db.selectFrom("users").select(OWNER_COLUMNS).where("id", "=", userId).execute();
+  return rows.map((row) => scopeOf(row, null));
+}
+
+async function sharedScopesOf(db: Database, userId: string): Promise<Scope[]> {
+  const rows = await db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.owner_id")
-    .select(["project_id as id", "owner_id as ownerId", "project_id as projectId", "counter"])
+    .select([...OWNER_COLUMNS, "project_id"])
     .where((row) => row.and({ user_id: userId, state: "active" }))
     .execute();
+  return rows.map((row) => scopeOf(row, row.project_id));
 }
 
-export async function scopesOf(db: Database, userId: string): Promise<Scope[]> {
-  const own = await db.selectFrom("users").select("counter").where("id", "=", userId).execute();
-  return [
-    ...own.map(({ counter }) => ({ id: ACCOUNT_SCOPE, ownerId: userId, projectId: null, counter })),
-    ...(await sharedScopesOf(db, userId)),
-  ];
+export const scopesOf = async (db: Database, userId: string): Promise<Scope[]> => [
+  ...(await accountScopesOf(db, userId)),
+  ...(await sharedScopesOf(db, userId)),
+];
+
+export async function findScope(db: Database, userId: string, id: string): Promise<Scope | undefined> {
+  const scopes = await (id === ACCOUNT_SCOPE ? accountScopesOf : sharedScopesOf)(db, userId);
+  return scopes.find((scope) => scope.id === id);
 }
 
 /** Whose records a push to this scope writes, if the user may make one. */
-export async function ownerOfScope(db: Database, userId: string, id: string): Promise<string | undefined> {
-  if (id === ACCOUNT_SCOPE) return userId;
-  return (await sharedScopesOf(db, userId)).find((scope) => scope.id === id)?.ownerId;
-}
+export const ownerOfScope = async (db: Database, userId: string, id: string): Promise<string | undefined> =>
+  id === ACCOUNT_SCOPE ? userId : (await findScope(db, userId, id))?.ownerId;

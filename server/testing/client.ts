@@ -40,6 +40,10 @@ export class Client {
     return this.server.codeFor(this.email, seen);
   }
 
+  async signIn() {
+    this.token = (await this.call("/auth/sign-in", { email: this.email, password: PASSWORD })).token;
+  }
+
   static async verified(server, plan?, email?) {
     const client = new Client(server, email);
     await client.call("/auth/verify", { code: await client.signUp() });
@@ -68,7 +72,7 @@ export class Client {
   }
 
   push(changes, scope = "account") {
-    return this.call("/sync/push", { epoch: null, scope, changes });
+    return this.call("/sync/push", { scope, changes });
   }
 
   /** Pushes one change, and answers "accepted" or the refusal's code. */
@@ -100,7 +104,7 @@ export class Client {
     const records = new Map();
     const cursors = {};
     for (let more = true; more;) {
-      const reply = await this.call("/sync/pull", { epoch: null, cursors });
+      const reply = await this.call("/sync/pull", { cursors });
       for (const scope of reply.scopes) {
         cursors[scope.id] = scope.cursor;
         for (const record of scope.records) records.set(record.id, record);

@@ -79,7 +79,7 @@ export async function twoProcessDrill(DATABASE_URL, writesEach) {
   const reading = (async () => {
     for (let cursors = {}, turn = 0, isLast = false; !isLast; turn++) {
       const wasWriting = isWriting;
-      const { scopes, more } = await writers[turn % 2].call("/sync/pull", { epoch: null, cursors });
+      const { scopes, more } = await writers[turn % 2].call("/sync/pull", { cursors });
       for (const { id } of scopes[0].records) seen.add(id);
       cursors = { account: scopes[0].cursor };
       isLast = !wasWriting && !more;

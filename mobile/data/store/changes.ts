@@ -11,7 +11,7 @@ import { newestOf, nextStamp } from "@restoration/core/sync/stamp";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { readWithContents } from "../queries/deleted";
 import { readRecords } from "../queries/records";
-import { waitingIn, type OutboxItem } from "./outbox";
+import { nextPosition, waitingIn, type OutboxItem } from "./outbox";
 import { withNewId } from "./parking";
 import type { RecordStore, StoreState } from "./recordStore";
 
@@ -24,8 +24,6 @@ class InvalidChangeError extends Error {
 export function ruleContextOf({ options }: RecordStore): RuleContext {
   return { today: localDay(options.now()), userId: options.userId, newId: options.newId };
 }
-
-const nextPosition = (outbox: OutboxItem[]): number => (outbox.at(-1)?.position ?? 0) + 1;
 
 async function check(sql: SqlDriver, changes: Change[], today: Day): Promise<void> {
   const editedIds = changes
@@ -67,13 +65,14 @@ export async function withChanges(
   const { now, newId } = store.options;
   const first = nextPosition(outbox);
   let stamp = newestOf([memory.newestSeen, ...waitingIn(outbox).map(({ change }) => change.stamp)]);
+  const made = { at: now(), after: memory.heardAt };
   const added = changes
     .filter((ops) => ops.length)
     .map((ops, index): OutboxItem => {
       stamp = nextStamp(stamp, now() + memory.clockOffset, memory.device);
       const projectId = ops.find((op) => op.projectId)?.projectId;
       const scope = projectId && projectId in memory.cursors ? projectId : ACCOUNT_SCOPE;
-      return { position: first + index, scope, change: { id: newId(), stamp, ops } };
+      return { position: first + index, scope, made, change: { id: newId(), stamp, ops } };
     });
   for (const { change } of added) change.ops = await withSeenStamps(sql, change.ops);
   await check(
@@ -94,7 +93,7 @@ type IsChosen = (item: OutboxItem) => boolean;
 export const retryRefused = (store: RecordStore, isChosen: IsChosen): Promise<void> =>
   store.transact(({ outbox }) => {
     const chosen = new Set(outbox.filter((item) => item.refusal && isChosen(item)));
-    const again = [...chosen].map(({ refusal, ...item }, index) =>
+    const again = [...chosen].map(({ refusal, made, ...item }, index) =>
       withNewId({ ...item, position: nextPosition(outbox) + index }, store.options.newId),
     );
     return { outbox: [...outbox.filter((item) => !chosen.has(item)), ...again] };

@@ -1,10 +1,23 @@
 // Numbered migrations of the phone's database. A released one is never edited: a change is a new entry.
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { inTransaction } from "./sql";
+import { queueResend } from "./resends";
+import { inTransaction, readMeta, writeMeta } from "./sql";
 import { upgradeRecords } from "./upgradeRecords";
 import { upgradeTextEdits } from "./upgradeTextEdits";
 
 type Migration = string | ((sql: SqlDriver, newId: () => string) => Promise<void>);
+
+/** A cursor without a revision cannot show that the server still has all that this phone had from it. */
+async function resendEveryScope(sql: SqlDriver): Promise<void> {
+  const stored = await readMeta<{ epoch: unknown }>(sql, "sync");
+  if (!stored) return;
+  const { epoch, ...memory } = stored;
+  const rows = await sql.all<{ scope: string }>("select distinct scope from records", []);
+  const resending = rows.map(({ scope }) => scope);
+  for (const scope of resending) await queueResend(sql, scope);
+  const cursors = Object.fromEntries(resending.map((scope) => [scope, 0]));
+  await writeMeta(sql, "sync", { ...memory, cursors, resending });
+}
 
 const MIGRATIONS: Migration[] = [
   `create table meta (key text primary key, value text not null);
@@ -39,6 +52,7 @@ const MIGRATIONS: Migration[] = [
       `alter table jobs add column date_reason text;
        alter table jobs add column deadline integer not null default 0;
        alter table uploads rename column retry_at to tried_at;
+       create table resends (position integer primary key, scope text not null, id text not null, phase text not null);
        drop index jobs_by_date;
        create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id, date_reason);
        create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;
@@ -46,6 +60,7 @@ const MIGRATIONS: Migration[] = [
     );
     await upgradeTextEdits(sql);
     await upgradeRecords(sql, newId);
+    await resendEveryScope(sql);
   },
 ];
 

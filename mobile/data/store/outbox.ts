@@ -5,16 +5,20 @@ export interface OutboxItem {
   position: number;
   scope: string;
   change: Change;
-  /** A record offered again to a restored server, not something that the user did. */
+  /** When it was made, by the phone's own clock, and the server's time that it is known to follow. */
+  made?: { at: number; after: number };
+  /** Queued by the upgrade to format 3, or by version 0.2.0 after a restore. It is nothing that the user did. */
   isOffer?: true;
   /** Set once it is parked under "Not saved". */
   refusal?: Refusal;
 }
 
-// Under the 1 MB that proxies commonly allow.
-const BATCH_CHARACTERS = 700_000;
+// About 15 seconds at 128 kbit/s, so that a link which often drops still makes progress.
+export const BATCH_CHARACTERS = 240_000;
 
 export const waitingIn = (outbox: OutboxItem[]): OutboxItem[] => outbox.filter(({ refusal }) => !refusal);
+
+export const nextPosition = (outbox: OutboxItem[]): number => (outbox.at(-1)?.position ?? 0) + 1;
 
 /** The oldest waiting changes that can go in one request. */
 export function nextBatch(outbox: OutboxItem[], most = CHANGES_PER_PUSH): OutboxItem[] {

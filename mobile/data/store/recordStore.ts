@@ -1,5 +1,6 @@
 // The phone's records and outbox. Every write is one transaction, and they run one at a time.
 import { FREE_SUBSCRIPTION, type Subscription } from "@restoration/core/plans/plan";
+import type { Revision } from "@restoration/core/sync/contract";
 import type { Stamp } from "@restoration/core/sync/stamp";
 import { createStore } from "zustand/vanilla";
 import type { SqlDriver } from "../../services/database/sqlDriver";
@@ -14,10 +15,19 @@ import type { LabelsOf } from "./summaries";
 /** What the phone knows of the server. */
 export interface SyncMemory {
   device: string;
-  epoch: string | null;
+  /** Its ids before each sign-in, which its earlier work still bears. */
+  formerDevices: string[];
   cursors: Record<string, number>;
+  /** The newest revision that any reply has named, by scope. */
+  revisions: Record<string, Revision>;
+  /** The scopes whose records are queued to be sent again, after a rollback. */
+  resending: string[];
+  /** The shared projects that the server holds back, after a rollback. */
+  paused: string[];
   /** The server's clock less this phone's. */
   clockOffset: number;
+  /** The server's time at a recent reply. */
+  heardAt: number;
   newestSeen: Stamp;
   subscription: Subscription;
   /** A pull has once run to its end. */
@@ -48,13 +58,20 @@ export interface StoreOptions {
 const touchesOf = ({ change, scope }: OutboxItem): Touch[] =>
   change.ops.map((address) => ({ address, scope }));
 
-export const newDeviceId = (newId: () => string): string => newId().slice(0, 8);
+const newDeviceId = (newId: () => string): string => newId().slice(0, 8);
+
+export const isOwnDevice = (memory: SyncMemory, device: string): boolean =>
+  device === memory.device || memory.formerDevices.includes(device);
 
 const NEW_MEMORY: SyncMemory = {
   device: "",
-  epoch: null,
+  formerDevices: [],
   cursors: {},
+  revisions: {},
+  resending: [],
+  paused: [],
   clockOffset: 0,
+  heardAt: 0,
   newestSeen: "",
   subscription: FREE_SUBSCRIPTION,
   isFilled: false,
@@ -119,6 +136,13 @@ export class RecordStore {
       if (!this.hasStaleSummaries || batches % BATCHES_PER_REDRAW === 0) this.announce(ONLY_LISTS);
       await new Promise((resume) => setTimeout(resume));
     }
+  }
+
+  renewDeviceId(): Promise<void> {
+    const device = newDeviceId(this.options.newId);
+    return this.transact(({ memory }) => ({
+      memory: { ...memory, device, formerDevices: [...memory.formerDevices, memory.device] },
+    }));
   }
 
   onChange(listener: (changed: Changed) => void): () => void {

@@ -10,11 +10,11 @@ import { writeProjectCards } from "./projectCards";
 import { deleteRows, LIST, replaceRows, selectJson } from "./sql";
 import { writeSummaries, type LabelsOf } from "./summaries";
 
-/** A record to work out afresh, with the server's new copy if there is one. */
+/** A record to work out afresh, with the server's new copy if there is one. Null means that the server has none. */
 export interface Touch {
   address: Address;
   scope: string;
-  confirmed?: StoredRecord;
+  confirmed?: StoredRecord | null;
 }
 
 interface Row {
@@ -71,10 +71,8 @@ export async function rewriteRows(
 
   const fresh = new Map<string, Row & { scope: string }>();
   for (const { address, scope, confirmed } of touches) {
-    fresh.set(address.id, {
-      scope,
-      confirmed: confirmed ?? (fresh.get(address.id) ?? rows.get(address.id))?.confirmed,
-    });
+    const before = fresh.get(address.id) ?? rows.get(address.id);
+    fresh.set(address.id, { scope, confirmed: confirmed === undefined ? before?.confirmed : confirmed });
   }
   for (const { change, refusal } of outbox) {
     for (const op of refusal ? [] : change.ops) {

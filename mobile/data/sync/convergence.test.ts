@@ -41,8 +41,9 @@ class Witness {
   }
 
   private note({ changes }, { outcomes, now }) {
-    for (const [index, change] of changes.entries()) {
-      if (outcomes[index].refusal) this.seen.refusals++;
+    for (const { id, refusal } of outcomes) {
+      const change = changes.find((each) => each.id === id);
+      if (refusal) this.seen.refusals++;
       else if (!this.accepted.has(change.id)) {
         const isClamped = timeOf(change.stamp) > now;
         this.seen.clamped += Number(isClamped);
@@ -146,6 +147,7 @@ test.each([1938, 1946, 1952, 1967, 1972, 2027])(
       records.filter((record) => record.projectId && kindNamed(record.kind)?.contributor);
     // One more than the plan allows, and one of them from the future, so that every run meets both.
     for (const phone of phones) await phone.do(() => assetOps({}, { templates: listFor("other") }));
+    setSkew(phones[1], 0);
     await phones[1].sync(witness.wire(phones[1]));
 
     for (let step = 0; step < 320; step++) {

@@ -21,8 +21,8 @@ test.each([
     const client = await Client.verified(server);
     const change = client.changeOf(assetOps());
     const bodies = {
-      push: { epoch: null, scope: "account", changes: [change] },
-      pull: { epoch: null, cursors: {} },
+      push: { scope: "account", changes: [change] },
+      pull: { cursors: {} },
     };
     for (const [name, body] of Object.entries(bodies)) {
       const request = { method: "POST", headers: { "content-type": type }, body: JSON.stringify(body) };

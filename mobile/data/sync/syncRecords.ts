@@ -1,67 +1,112 @@
-// One whole sync: push until the outbox is empty, then pull until nothing is new.
-import { BYTES_PER_PUSH, CHANGES_PER_PUSH } from "@restoration/core/sync/contract";
+// One whole sync: resend what a rollback may have lost, push until the outbox is empty, then pull until nothing is new.
+import type { StoredRecord } from "@restoration/core/records/record";
+import { BYTES_PER_PUSH, CHANGES_PER_PUSH, RECORDS_PER_RESEND } from "@restoration/core/sync/contract";
+import { partSentIn } from "@restoration/core/sync/resend";
+import { deviceOf } from "@restoration/core/sync/stamp";
 import { ApiFailure, type Api } from "../../services/api/client";
 import { noticeDeletions } from "../deletions";
 import { nextBatch, type OutboxItem } from "../store/outbox";
 import { afterPush } from "../store/parking";
-import type { RecordStore } from "../store/recordStore";
-import { startEpoch, storePullReply, storePushReply } from "./replies";
+import { isOwnDevice, type RecordStore, type SyncMemory } from "../store/recordStore";
+import { nextResends } from "../store/resends";
+import { storePullReply, storePushReply, storeResendReply } from "./replies";
 
-type SyncApi = Pick<Api, "push" | "pull">;
+type SyncApi = Pick<Api, "push" | "pull" | "resendRecords">;
 
-/** Answers false if the batch is too large for the server, or for a proxy in front of it. */
-async function pushBatch(
-  store: RecordStore,
-  api: SyncApi,
-  scope: string,
-  batch: OutboxItem[],
-): Promise<boolean> {
-  const { epoch } = store.state.getState().memory;
-  const request = { epoch, scope, changes: batch.map(({ change }) => change) };
-  // A server hangs up on a body that is far too large, which would look like a bad connection for ever.
-  if (batch.length === 1 && new TextEncoder().encode(JSON.stringify(request)).length > BYTES_PER_PUSH)
-    return false;
-  try {
-    const reply = await api.push(request);
-    await (epoch && reply.epoch !== epoch
-      ? startEpoch(store, reply.epoch)
-      : storePushReply(store, scope, reply));
-    return true;
-  } catch (error) {
-    if (error instanceof ApiFailure && error.status === 413) return false;
-    throw error;
+/** For the server, or for a proxy in front of it. */
+const isTooLarge = (error: unknown): boolean => error instanceof ApiFailure && error.status === 413;
+
+class Sync {
+  private mostChanges = CHANGES_PER_PUSH;
+  private mostResends = RECORDS_PER_RESEND;
+  private hasCheckedClock = false;
+
+  constructor(
+    private readonly store: RecordStore,
+    private readonly api: SyncApi,
+  ) {}
+
+  private get memory(): SyncMemory {
+    return this.store.state.getState().memory;
   }
-}
 
-/** Answers whether there is more to pull. */
-async function pullPage(store: RecordStore, api: SyncApi): Promise<boolean> {
-  const { epoch, cursors } = store.state.getState().memory;
-  const reply = await api.pull({ epoch, cursors });
-  await (epoch && reply.epoch !== epoch ? startEpoch(store, reply.epoch) : storePullReply(store, reply));
-  return reply.more;
+  async run(): Promise<void> {
+    let mustPull = true;
+    for (;;) {
+      if (await this.sendNext()) mustPull = true;
+      else if (mustPull) mustPull = await this.pullPage();
+      else return;
+    }
+  }
+
+  /** Answers false if there is nothing to send. A paused scope waits until a pull says that it may go on. */
+  private async sendNext(): Promise<boolean> {
+    const { outbox, memory } = this.store.state.getState();
+    const isOpen = (scope: string): boolean => !memory.paused.includes(scope);
+    const resending = memory.resending.find(isOpen);
+    if (resending) {
+      await this.resendPage(resending);
+      return true;
+    }
+    const batch = nextBatch(
+      outbox.filter(({ scope }) => isOpen(scope)),
+      this.mostChanges,
+    );
+    if (batch[0]) await this.pushBatch(batch[0].scope, batch);
+    return batch.length > 0;
+  }
+
+  private async resendPage(scope: string): Promise<void> {
+    const page = await this.store.use((sql) => nextResends(sql, scope, this.mostResends));
+    const records = page.map(({ phase, record }) => this.withPresentAuthor(partSentIn(phase, record)));
+    try {
+      const reply = await this.api.resendRecords({ scope, revision: this.memory.revisions[scope], records });
+      await storeResendReply(this.store, scope, page, reply);
+    } catch (error) {
+      if (!isTooLarge(error) || page.length <= 1) throw error;
+      this.mostResends = Math.ceil(page.length / 2);
+    }
+  }
+
+  /** What this phone wrote is its user's, whose id is new if the rollback lost their account. */
+  private withPresentAuthor(record: StoredRecord): StoredRecord {
+    if (!record.fields.authorId || !isOwnDevice(this.memory, deviceOf(record.created))) return record;
+    return { ...record, fields: { ...record.fields, authorId: this.store.options.userId } };
+  }
+
+  private async pushBatch(scope: string, batch: OutboxItem[]): Promise<void> {
+    const { revisions, clockOffset } = this.memory;
+    const changes = batch.map(({ change }) => change);
+    // Only once, since a request that is slow to arrive looks just like a wrong clock.
+    const sentAt = this.hasCheckedClock ? undefined : this.store.options.now() + clockOffset;
+    const request = { scope, revision: revisions[scope], sentAt, changes };
+    try {
+      // A server hangs up on a body that is far too large, which would look like a bad connection for ever.
+      if (batch.length === 1 && new TextEncoder().encode(JSON.stringify(request)).length > BYTES_PER_PUSH)
+        throw new ApiFailure("too_large", 413);
+      await storePushReply(this.store, scope, await this.api.push(request));
+      this.hasCheckedClock = true;
+    } catch (error) {
+      if (!isTooLarge(error)) throw error;
+      const outcomes = changes.map(({ id }) => ({ id, refusal: { code: "too_large" as const } }));
+      if (batch.length > 1) this.mostChanges = Math.ceil(batch.length / 2);
+      else
+        await this.store.transact(({ outbox }) => ({
+          outbox: afterPush(outbox, outcomes, this.store.options.newId),
+        }));
+    }
+  }
+
+  /** Answers whether there is more to pull. */
+  private async pullPage(): Promise<boolean> {
+    const { cursors, revisions } = this.memory;
+    const reply = await this.api.pull({ cursors, revisions });
+    await storePullReply(this.store, reply);
+    return reply.more;
+  }
 }
 
 export async function syncRecords(store: RecordStore, api: SyncApi): Promise<void> {
-  let most = CHANGES_PER_PUSH;
-  let mustPull = true;
-  for (;;) {
-    const batch = nextBatch(store.state.getState().outbox, most);
-    const [first] = batch;
-    if (!first && !mustPull) return noticeDeletions(store);
-    if (!first) {
-      mustPull = await pullPage(store, api);
-      continue;
-    }
-    mustPull = true;
-    if (await pushBatch(store, api, first.scope, batch)) continue;
-    if (batch.length > 1) most = Math.ceil(batch.length / 2);
-    else
-      await store.transact(({ outbox }) => ({
-        outbox: afterPush(
-          outbox,
-          [{ id: first.change.id, refusal: { code: "too_large" } }],
-          store.options.newId,
-        ),
-      }));
-  }
+  await new Sync(store, api).run();
+  await noticeDeletions(store);
 }

@@ -10,6 +10,8 @@ import {
   type PurgeRequest,
   type PushReply,
   type PushRequest,
+  type ResendReply,
+  type ResendRequest,
 } from "@restoration/core/sync/contract";
 import axios, { type AxiosError, type AxiosRequestConfig } from "axios";
 import type { FileSize, UploadPart } from "../files/localFiles";
@@ -39,6 +41,8 @@ export interface ApiOptions {
 
 const TIMEOUT_MS = 30_000;
 const TRANSFER_TIMEOUT_MS = 300_000;
+// 32 kbit/s.
+const SLOWEST_BYTES_PER_MS = 4;
 
 export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
   const http = axios.create({ baseURL: `${baseUrl}/api`, timeout: TIMEOUT_MS });
@@ -66,13 +70,33 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
   const post = <Reply = unknown>(url: string, data: unknown = {}): Promise<Reply> =>
     call({ method: "post", url, data });
 
-  const sync = <Reply>(url: string, data: unknown): Promise<Reply> =>
-    call<Reply>({ method: "post", url, data, headers: { "Content-Type": syncMediaType() } }).catch(
-      (failure: ApiFailure) => {
-        // A server from before formats had numbers says only that it does not know the media type.
-        throw failure.status === 415 ? new ApiFailure("server_outdated", failure.status) : failure;
-      },
-    );
+  /** A request has time to go up over a slow link, and its reply may take as long as it keeps arriving. */
+  async function sync<Reply>(url: string, request: unknown): Promise<Reply> {
+    const data = JSON.stringify(request);
+    const stalled = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const giveUpIn = (delayMs: number): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => stalled.abort(), delayMs);
+    };
+    giveUpIn(TIMEOUT_MS + new TextEncoder().encode(data).length / SLOWEST_BYTES_PER_MS);
+    try {
+      return await call<Reply>({
+        method: "post",
+        url,
+        data,
+        headers: { "Content-Type": syncMediaType() },
+        timeout: 0,
+        signal: stalled.signal,
+        onDownloadProgress: () => giveUpIn(TIMEOUT_MS),
+      });
+    } catch (failure) {
+      // A server from before formats had numbers says only that it does not know the media type.
+      throw (failure as ApiFailure).status === 415 ? new ApiFailure("server_outdated", 415) : failure;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
 
   return {
     signUp: (credentials: Credentials) => post<{ token: string }>("/auth/sign-up", credentials),
@@ -85,6 +109,7 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
     me: () => call<Account>({ url: "/me" }, 1),
     push: (request: PushRequest) => sync<PushReply>("/sync/push", request),
     pull: (request: PullRequest) => sync<PullReply>("/sync/pull", request),
+    resendRecords: (request: ResendRequest) => sync<ResendReply>("/sync/resend", request),
     purge: (request: PurgeRequest) => sync("/sync/purge", request),
     invite: (projectId: string, email: string) => post(`/projects/${projectId}/invite`, { email }),
     leaveProject: (projectId: string) => post(`/projects/${projectId}/leave`),
