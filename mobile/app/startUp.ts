@@ -8,12 +8,18 @@ import { useIsOnline, watchConnection } from "../services/network";
 import { refillInBackground } from "../services/reminders/backgroundRefill";
 
 const CLOCK_CHECK_MS = 15_000;
+const POLL_MS = 30_000;
 
 async function refresh(): Promise<void> {
   refreshToday();
   const session = useSession.getState();
   if (session.phase === "ready") await session.workspace.refresh();
   await checkForDeletedAccounts();
+}
+
+function pollIfInFront(): void {
+  const session = useSession.getState();
+  if (AppState.currentState === "active" && session.phase === "ready") void session.workspace.poll();
 }
 
 /** Notices midnight, and a move to another time zone while the app is open. */
@@ -38,6 +44,7 @@ export function startUp(): void {
   useSession.subscribe((_, before) => before.phase === "ready" && forgetAddress());
   watchConnection();
   watchClock();
+  setInterval(pollIfInFront, POLL_MS);
   useIsOnline.subscribe((isOnline) => isOnline && void refresh());
   AppState.addEventListener("change", (state) => state === "active" && void refresh());
   refillInBackground(() => resumed.then(refresh));

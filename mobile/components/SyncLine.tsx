@@ -11,10 +11,12 @@ import { ApiFailure } from "../services/api/client";
 import { useIsOnline } from "../services/network";
 import { failureWords } from "../utils/failureWords";
 import { dotted } from "../utils/format";
+import { BelowToast } from "./BelowToast";
 import { ListRow } from "./ListRow";
 import { Text } from "./Text";
+import { UploadFailureRow } from "./UploadFailureRow";
 
-export function SyncLine(): ReactElement | null {
+function RecordsLine(): ReactElement | null {
   const navigation = useNavigation();
   const { store, syncStatus, cabinet } = useWorkspace();
   const isOnline = useIsOnline();
@@ -65,3 +67,10 @@ export function SyncLine(): ReactElement | null {
     </Text>
   );
 }
+
+export const SyncLine = (): ReactElement => (
+  <BelowToast>
+    <UploadFailureRow />
+    <RecordsLine />
+  </BelowToast>
+);

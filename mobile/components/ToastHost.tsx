@@ -1,4 +1,4 @@
-// Shows the current toast, just above the tab bar.
+// Shows the current toast, just above the tab bar and the sync line.
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,6 +27,7 @@ const dismiss = (): void => usePrompts.setState({ toast: null });
 
 export function ToastHost(): ReactElement | null {
   const toast = usePrompts((state) => state.toast);
+  const lift = usePrompts((state) => state.toastLift);
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
@@ -41,7 +42,7 @@ export function ToastHost(): ReactElement | null {
       gap="gutter"
       role={toast.isFailure ? "alert" : "status"}
       pointerEvents={toast.actions ? "auto" : "none"}
-      style={{ bottom: bottom + ABOVE_BARS }}
+      style={{ bottom: bottom + ABOVE_BARS + lift }}
     >
       <Text variant="meta" colour="toastText" fills style={{ paddingVertical: SPACE.medium }}>
         {toast.message}

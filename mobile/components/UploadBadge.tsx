@@ -1,14 +1,17 @@
-// Says that a file's bytes are not on the server yet, and retries a failed one when tapped.
+// Says that a file's bytes are not on the server yet, and after a failure retries all uploads when tapped.
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
+import { View, type ViewStyle } from "react-native";
 import { useStore } from "zustand";
 import { TAP_SIZE } from "../constants/theme";
 import { hasFailed } from "../data/files/uploads";
 import { showToast } from "../hooks/prompts";
 import { useWorkspace } from "../hooks/useWorkspace";
-import { codeWords } from "../utils/failureWords";
+import { uploadFaultWords } from "../utils/failureWords";
 import { Chip } from "./Chip";
 import { Touchable } from "./Touchable";
+
+const FRAME: ViewStyle = { minHeight: TAP_SIZE, justifyContent: "center" };
 
 export function UploadBadge({ id }: { id: string }): ReactElement | null {
   const workspace = useWorkspace();
@@ -16,18 +19,20 @@ export function UploadBadge({ id }: { id: string }): ReactElement | null {
     uploads.find((waiting) => waiting.id === id),
   );
   if (!upload) return null;
-  if (!hasFailed(upload)) return <Chip label={t`Pending`} tone="due" />;
+  if (!hasFailed(upload)) {
+    return (
+      <View pointerEvents="none" style={FRAME}>
+        <Chip label={t`Pending`} tone="due" />
+      </View>
+    );
+  }
   const retry = async (): Promise<void> => {
-    const cause = codeWords(upload.fault ?? "") ?? "";
+    const cause = uploadFaultWords(upload);
     showToast(t`Trying again. Last time: ${cause}`);
     await workspace.retryUploads();
   };
   return (
-    <Touchable
-      aria-label={t`Failed. Tap to retry`}
-      onPress={retry}
-      style={{ minHeight: TAP_SIZE, justifyContent: "center" }}
-    >
+    <Touchable aria-label={t`Failed. Tap to retry`} onPress={retry} style={FRAME}>
       <Chip label={t`Failed`} tone="overdue" />
     </Touchable>
   );

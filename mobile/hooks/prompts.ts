@@ -26,8 +26,9 @@ export interface Prompt {
   onCancel?: () => void;
 }
 
-export const usePrompts = create<{ toast: Toast | null; prompt: Prompt | null }>(() => ({
+export const usePrompts = create<{ toast: Toast | null; toastLift: number; prompt: Prompt | null }>(() => ({
   toast: null,
+  toastLift: 0,
   prompt: null,
 }));
 

@@ -1,6 +1,7 @@
 // What to tell the user when something they asked for has failed.
 import { t } from "@lingui/core/macro";
 import type { FieldProblem } from "@restoration/core/records/problem";
+import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import { fieldLabel } from "./fieldWords";
 import { problemWords } from "./problemWords";
 
@@ -19,7 +20,8 @@ export function codeWords(code: string): string | undefined {
     too_many_tries: t`Too many tries. Wait a while and try again.`,
     signed_out: t`Sign in again.`,
     mail_unavailable: t`The server cannot send mail just now. Try again shortly.`,
-    disk_full: t`The server's disk is full. Your work is safe on this phone.`,
+    disk_full: t`The server's disk is full. Ask whoever runs it to make room. Your work is safe on this phone.`,
+    storage_limit: t`Your account's storage is full. Delete photos or papers, empty Recently deleted, or upgrade from Free. New files are safe on this phone.`,
     database_unavailable: t`The server cannot reach its database. Your work is safe on this phone.`,
     server_error: t`Something went wrong on the server. Try again shortly.`,
     app_outdated: t`Update this app to sync again. Your work is safe on this phone.`,
@@ -46,6 +48,12 @@ export function codeWords(code: string): string | undefined {
     not_uploaded: t`This file has not been uploaded yet from the phone that added it.`,
   };
   return words[code];
+}
+
+export function uploadFaultWords({ fault, scope }: { fault: string | null; scope: string }): string {
+  if (fault === "storage_limit" && scope !== ACCOUNT_SCOPE)
+    return t`The project owner's storage is full. Ask them to make room. Your photos are safe on this phone.`;
+  return codeWords(fault ?? "") ?? t`The server did not take the file. It is safe on this phone.`;
 }
 
 export function failureWords(error: unknown): string {

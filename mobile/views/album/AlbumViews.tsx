@@ -15,6 +15,7 @@ import { Footer, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
 import { withAssetFile, withProjectFile } from "../../components/withFile";
+import { hasFailed } from "../../data/files/uploads";
 import { showMenu } from "../../hooks/prompts";
 import { sourceActions, useSaveFiles } from "../../hooks/useAttach";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -31,8 +32,10 @@ function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElemen
   const [filter, setFilter] = useState<PhotoCategory>();
   const album = useAlbum(home);
   const own = album?.filter(({ isLink }) => !isLink) ?? [];
-  const unsent = new Set(uploads.map(({ id }) => id));
-  const waiting = own.filter(({ id, photo }) => unsent.has(id) || !photo.storageKey).length;
+  const unsent = own.filter(({ photo }) => !photo.storageKey);
+  const failedIds = new Set(uploads.filter(hasFailed).map(({ id }) => id));
+  const failed = unsent.filter(({ id }) => failedIds.has(id)).length;
+  const pending = unsent.length - failed;
 
   const add = (): void => {
     const category = filter ?? (home.projectId ? "before" : "final");
@@ -76,7 +79,9 @@ function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElemen
             {own.length > 0 &&
               dotted(
                 plural(own.length, { one: "# photo", other: "# photos" }),
-                waiting ? t`${waiting} pending` : t`all uploaded`,
+                pending && t`${pending} pending`,
+                failed && t`${failed} failed`,
+                !unsent.length && t`all uploaded`,
               )}
           </Text>
           <Button label={t`Add photos`} icon="add" onPress={add} />

@@ -1,0 +1,67 @@
+import { jpeg } from "../server/testing/sampleFiles";
+import { expect, test } from "./support/app";
+import { fileOf, seedAsset } from "./support/samples";
+
+const UPLOADS = "**/api/files/*";
+
+async function addPhotos(app, names) {
+  await app.tap("Add photos");
+  const photos = names.map(async (name) => fileOf(name, await jpeg(300, 200).toBuffer()));
+  await app.chooseFile("Choose from library", await Promise.all(photos));
+}
+
+test("the sync line and the album say what is waiting and what failed, and one tap retries all", async ({
+  app,
+  owner,
+}) => {
+  await seedAsset(owner, { name: "Roadster" });
+  let refusal = { status: 403, json: { code: "storage_limit" } };
+  await app.page.route(UPLOADS, (route) => route.fulfill(refusal));
+  await app.signIn(owner);
+  await app.open("Roadster");
+  await app.tab("Photos");
+  await addPhotos(app, ["a.jpg", "b.jpg"]);
+  await app.sees("2 photos · 2 pending", "2 files waiting to upload", "Your account's storage is full.");
+
+  refusal = { status: 507, json: { code: "disk_full" } };
+  await expect(async () => {
+    await app.page.clock.fastForward("45:00");
+    await expect(app.text("2 files failed to upload")).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await addPhotos(app, ["c.jpg"]);
+  await app.sees("3 photos · 1 pending · 2 failed", "The server's disk is full.");
+
+  await app.goto("/");
+  await app.sees("2 files failed to upload");
+  await app.page.unroute(UPLOADS);
+  await app.open("2 files failed to upload");
+  await app.open("Roadster");
+  await app.tab("Photos");
+  await app.sees("3 photos · all uploaded");
+  await app.lacks(/to upload|Pending|Failed/);
+});
+
+test("an open screen shows another phone's change within 30 seconds", async ({ app, owner }) => {
+  await seedAsset(owner, { name: "Roadster" });
+  await app.signIn(owner);
+  await app.sees("Roadster");
+  await seedAsset(owner, { name: "Miss Adeline" });
+  await app.page.clock.fastForward(30_000);
+  await app.sees("Miss Adeline");
+});
+
+test("a toast stands clear of the sync line, also of one that appears after it", async ({ app, owner }) => {
+  await seedAsset(owner, { type: "boat", name: "Miss Adeline" });
+  await app.signIn(owner);
+  await app.open("Miss Adeline");
+  await app.tab("Maintenance");
+  await app.page.route("**/api/sync/*", (route) =>
+    route.fulfill({ status: 507, json: { code: "disk_full" } }),
+  );
+  await app.tap(/^Mark done/, app.job("Run engine"));
+  const line = await app.text(/waiting to sync/).boundingBox();
+  const toast = app.page.getByRole("status").filter({ hasText: "Undo" });
+  await expect
+    .poll(() => toast.evaluate((bar) => bar.getBoundingClientRect().bottom))
+    .toBeLessThanOrEqual(line.y);
+});
