@@ -1,4 +1,4 @@
-// Plans differ only in how many assets they allow.
+// Plans differ in how many assets they allow. The server also gives Free less storage.
 import * as z from "zod";
 
 export const PAID_PLANS = ["rat", "double_rat", "rat_fink", "professional"] as const;
