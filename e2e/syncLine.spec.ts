@@ -1,3 +1,5 @@
+import { projectOps } from "../core/testing/projects";
+import { Client } from "../server/testing/client";
 import { jpeg } from "../server/testing/sampleFiles";
 import { expect, test } from "./support/app";
 import { fileOf, seedAsset } from "./support/samples";
@@ -39,6 +41,31 @@ test("the sync line and the album say what is waiting and what failed, and one t
   await app.tab("Photos");
   await app.sees("3 photos · all uploaded");
   await app.lacks(/to upload|Pending|Failed/);
+});
+
+test("a contributor is told that the owner's storage is full, and is asked before leaving a photo unsent", async ({
+  app,
+  owner,
+  server,
+}) => {
+  const [project] = projectOps(await seedAsset(owner, { name: "Roadster" }));
+  await owner.seed([[project]]);
+  const guest = await Client.verified(server);
+  await owner.invite(project.id, guest);
+  await app.page.route(UPLOADS, (route) => route.fulfill({ status: 403, json: { code: "storage_limit" } }));
+  await app.signIn(guest);
+  await app.tab("Projects");
+  await app.open("Rebuild");
+  await app.tab("Photos");
+  await addPhotos(app, ["a.jpg"]);
+  await app.sees("The project owner's storage is full.");
+  await app.tap("Project menu");
+  await app.tap("Leave project");
+  await app.tap("Leave", app.sheet);
+  await app.sees("1 photo has not been uploaded");
+  expect(await guest.live("project")).toHaveLength(1);
+  await app.tap("Leave anyway");
+  await app.sees("You have left");
 });
 
 test("an open screen shows another phone's change within 30 seconds", async ({ app, owner }) => {

@@ -1,8 +1,15 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import type { Project } from "@restoration/core/projects/project";
 import { dropIfPaused } from "../data/sync/standing";
 import { ask, showToast } from "./prompts";
 import { useWorkspace } from "./useWorkspace";
+
+const askToLeaveUnsent = (count: number): Promise<boolean> =>
+  ask({
+    title: plural(count, { one: "# photo has not been uploaded", other: "# photos have not been uploaded" }),
+    message: t`The owner gets only the photos that are uploaded before you leave.`,
+    action: t`Leave anyway`,
+  });
 
 /** Asks, and answers whether the user has left. */
 export function useLeaveProject(): (project: Project) => Promise<boolean> {
@@ -13,6 +20,10 @@ export function useLeaveProject(): (project: Project) => Promise<boolean> {
     // Afterwards the server would refuse whatever is still unsent.
     await workspace.syncOrFail();
     await workspace.transfers.run();
+    const unsent = workspace.cabinet.uploads
+      .getState()
+      .filter(({ scope, isDeleted }) => scope === id && !isDeleted);
+    if (unsent.length && !(await askToLeaveUnsent(unsent.length))) return false;
     await workspace.options.api.leaveProject(id);
     await workspace.sync.run();
     await dropIfPaused(workspace.store, id);
