@@ -23,11 +23,21 @@ export async function openUserDatabase(userId: string): Promise<SqlDriver> {
     statements.set(sql, statement);
     return statement.executeAsync<Row>(params);
   };
+  // A prepared statement has one cursor, so reads that share it take turns.
+  const lastReads = new Map<string, Promise<unknown>>();
+  const all = <Row>(sql: string, params: Parameters<SqlDriver["run"]>[1]): Promise<Row[]> => {
+    const read = async (): Promise<Row[]> => (await execute<Row>(sql, params)).getAllAsync();
+    const rows = lastReads.get(sql)?.then(read) ?? read();
+    lastReads.set(
+      sql,
+      Promise.allSettled([rows]).then(() => undefined),
+    );
+    return rows;
+  };
   return {
     exec: async (sql) => (await connection).execAsync(sql),
     run: async (sql, params) => void (await execute(sql, params)),
-    all: async <Row>(sql: string, params: Parameters<SqlDriver["run"]>[1]) =>
-      (await execute<Row>(sql, params)).getAllAsync(),
+    all,
     close: async () => {
       await Promise.allSettled([...statements.values()].map((statement) => statement.finalizeAsync()));
       await (await connection).closeAsync();
