@@ -73,7 +73,7 @@ test("an asset made offline past the limit waits under Not saved, and comes back
   await seedAsset(owner, { name: "Roadster" });
   await app.setOffline(false);
 
-  await app.tap("1 change was not saved");
+  await app.tap("2 changes were not saved");
   await app.sees("Your plan has no room", "Name: Miss Adeline", "History: Rebottomed in 2009");
   await app.tap("Plan");
   await app.tap("Choose Enthusiast: Rat");

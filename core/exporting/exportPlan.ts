@@ -1,7 +1,7 @@
 // What an export holds: a CSV and a JSON file for each kind of record, and a readable path for each photo and paper.
 import Papa from "papaparse";
 import { assetFileOf } from "../assets/assetFile";
-import { attachmentKind, isPhoto, type Attachment } from "../attachments/attachment";
+import { attachmentKind } from "../attachments/attachment";
 import { conditionOf, newestValuation } from "../logbook/timeline";
 import { money } from "../money/money";
 import { groupBy } from "../records/groupBy";
@@ -12,11 +12,12 @@ import type { FieldValues, StoredRecord } from "../records/record";
 import { fileNameFrom, uniqueNames } from "../text/fileName";
 import { compareText } from "../text/fold";
 import { STARTS_LIKE_FORMULA } from "../text/formula";
+import { withPaths, type ExportedFile } from "./filePaths";
 
 export interface ExportPlan {
   /** Each is written only when its turn comes. */
   tables: { path: string; text: () => string }[];
-  files: { path: string; attachment: Attachment }[];
+  files: ExportedFile[];
 }
 
 const BYTE_ORDER_MARK = "\ufeff";
@@ -88,16 +89,9 @@ export function planExport(live: StoredRecord[]): ExportPlan {
     }
   }
 
-  const pathOf = uniqueNames();
-  const files = itemsOf(attachmentKind, records).map((attachment) => {
-    const { record, place, category, caption, name } = attachment;
-    const words = fileNameFrom(
-      `${place === "album" ? category : place} ${caption || name.replace(/\.\w{2,4}$/, "")}`,
-      place,
-    );
-    const path = pathOf(`${folders.get(record.projectId ?? record.assetId)}/${words}`);
-    return { attachment, path: path + (isPhoto(attachment) ? ".jpg" : ".pdf") };
-  });
+  const files = withPaths(itemsOf(attachmentKind, records), ({ assetId, projectId }) =>
+    folders.get(projectId ?? assetId),
+  );
   const paths = new Map(files.map(({ attachment, path }) => [attachment.id, path]));
 
   const rowOf = ({ id, kind, assetId, projectId, fields }: StoredRecord): FieldValues => ({

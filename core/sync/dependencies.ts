@@ -35,3 +35,9 @@ export const editOfField = (op: Op, field: string): Op => ({
   ...addressOf(op),
   fields: { [field]: fieldsWrittenBy(op)[field] },
 });
+
+/** The records whose edits may be sent again if this change is refused. */
+export function idsEditedIfSplit(ops: Op[]): string[] {
+  const canBeSplit = ops.length > 1 || ops.some((op) => optionalReferencesOf(op).length);
+  return canBeSplit ? ops.filter(({ op }) => op === "edit").map(({ id }) => id) : [];
+}

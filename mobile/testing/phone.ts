@@ -88,15 +88,16 @@ export class Phone {
 }
 
 /** The phone's export, unpacked. */
-export async function exportOf({ store, cabinet }) {
+export async function exportOf({ store, cabinet }, sync = async () => undefined) {
   await store.transact(({ memory }) => ({ memory: { ...memory, isFilled: true } }));
   const chunks = [];
   const open = async () => ({
     write: async (bytes) => void chunks.push(bytes),
     finish: async () => undefined,
   });
-  const missing = await exportEverything({ store, cabinet, open, onProgress: () => undefined });
-  return { missing, zip: unzipSync(Buffer.concat(chunks)) };
+  const words = { notSynced: "Not synced", refusedWork: ({ refusal }) => refusal.code };
+  const result = await exportEverything({ store, cabinet, sync, open, words, onProgress: () => undefined });
+  return { ...result, zip: unzipSync(Buffer.concat(chunks)) };
 }
 
 /** Every row that the phone derives from its records, by table. */

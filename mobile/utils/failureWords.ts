@@ -44,6 +44,7 @@ export function codeWords(code: string): string | undefined {
     too_many_rows: t`That sheet has more than 20,000 rows. Split it, and import each part.`,
     not_a_sheet: t`That file is not CSV, TSV or xlsx. Save it as one of those.`,
     no_rows: t`That file has no rows below a header.`,
+    project_paused: t`The server was restored, and a shared project waits for its owner's phone to sync.`,
     not_filled: t`This phone has not fetched all your records yet. Connect, and try again.`,
     not_uploaded: t`This file has not been uploaded yet from the phone that added it.`,
   };

@@ -4,7 +4,7 @@ import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
 import { groupBy } from "@restoration/core/records/groupBy";
 import { itemOf } from "@restoration/core/records/kind";
-import type { StoredRecord } from "@restoration/core/records/record";
+import type { FieldValues, StoredRecord } from "@restoration/core/records/record";
 import { entryTypeLabel, entryWords } from "./entryWords";
 import { dotted, formatDay } from "./format";
 
@@ -13,16 +13,19 @@ const sortOf = ({ kind, fields }: StoredRecord): string =>
   kind === attachmentKind.name ? (fields.place === "album" ? "photo" : "paper") : kind;
 
 export function kindLabel(record: StoredRecord): string {
-  if (record.kind === entryKind.name) return entryTypeLabel(itemOf(entryKind, record).type);
+  if (record.kind === entryKind.name && record.fields.type)
+    return entryTypeLabel(itemOf(entryKind, record).type);
   const labels: Record<string, string> = {
     asset: t`Asset`,
     fact: t`Fact`,
+    entry: t`Logbook entry`,
     activity: t`Activity`,
     listItem: t`Standard list activity`,
     photo: t`Photo`,
     paper: t`Paper`,
     photoLink: t`Link to a photo`,
     project: t`Project`,
+    member: t`Contributor`,
     component: t`Component`,
     task: t`Task`,
     timeEntry: t`Time`,
@@ -36,24 +39,27 @@ export function kindLabel(record: StoredRecord): string {
   return labels[sortOf(record)] ?? t`Record`;
 }
 
-/** The words by which its owner knows it. Empty if it has none. */
-export function recordTitle(record: StoredRecord): string {
-  if (record.kind === entryKind.name) {
-    const entry = itemOf(entryKind, record);
-    const { headline, details } = entryWords(entry, null);
-    return dotted(headline || entry.note, details, formatDay(entry.date));
-  }
-  const { caption, name, title, label, value, number, body, note, date } = record.fields as Record<
+/** The title that these fields give, however few of them are known. */
+export function titleIn(fields: FieldValues): string {
+  const { caption, name, title, label, value, number, body, note, date } = fields as Record<
     string,
     string | undefined
   >;
-  const minutes = Number(record.fields.minutes ?? 0);
+  const minutes = Number(fields.minutes ?? 0);
   return dotted(
     minutes && plural(minutes, { one: "# minute", other: "# minutes" }),
     caption || name || title || label || number || body || note,
     value,
     date && formatDay(date),
   );
+}
+
+/** The words by which its owner knows it. Empty if it has none. */
+export function recordTitle(record: StoredRecord): string {
+  if (record.kind !== entryKind.name) return titleIn(record.fields);
+  const entry = itemOf(entryKind, record);
+  const { headline, details } = entryWords(entry, null);
+  return dotted(headline || entry.note, details, formatDay(entry.date));
 }
 
 /** "2 projects, 30 logbook entries, 1 paper". Empty if there is nothing to name. */

@@ -8,11 +8,17 @@ import { newestValuation } from "@restoration/core/logbook/timeline";
 import { KINDS } from "@restoration/core/records/kinds";
 import { create, inAsset, remove } from "@restoration/core/records/ops";
 import { assetOps, newId } from "@restoration/core/testing/builders";
+import { everyKind, opOf } from "@restoration/core/testing/projects";
 import { previewAssets, previewHistory } from "@restoration/core/testing/sheets";
 import fc from "fast-check";
 import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
+import { Client } from "../../../server/testing/client";
+import { useTestServer } from "../../../server/testing/testServer";
+import { ApiFailure } from "../../services/api/client";
 import { exportOf, Phone } from "../../testing/phone";
+
+const server = useTestServer();
 
 const PIECES = [
   "=1+1",
@@ -145,6 +151,76 @@ test("the zip has every kind, readable paths, no formula, nothing deleted, and n
     { id, history: "-2+3", condition: null },
   ]);
   expect(strFromU8(zip["json/fact.json"])).toBe("[]");
+});
+
+test("refused work is in a folder of its own with its photos, under the names of what was deleted for good", async () => {
+  const client = await Client.verified(server);
+  const made = everyKind(client.id);
+  await client.seed([Object.values(made)]);
+  const phone = await Phone.of(client);
+  await phone.sync();
+  const fields = { place: "album", mediaType: "image/jpeg", authorId: client.id };
+  const photo = opOf("attachment", made.project, fields);
+  await phone.cabinet.add([{ id: photo.id, bytes: Buffer.from("jpeg") }], [photo]);
+  await phone.do(() => ({ ...photo, op: "edit", fields: { caption: "Cracked head" } }));
+  await phone.do(() => ({ ...made.invoice, op: "edit", fields: { tax: 2159 } }));
+  await client.purge(made.asset);
+
+  const { zip, missing, syncFailure } = await exportOf(phone, () => phone.sync());
+  const file = "not-saved/files/Roadster/Rebuild/final Cracked head.jpg";
+  expect([missing, syncFailure, strFromU8(zip[file])]).toEqual([[], undefined, "jpeg"]);
+  expect(JSON.parse(strFromU8(zip["not-saved/changes.json"]))).toMatchObject([
+    { op: "create", asset: "Roadster", project: "Rebuild", refusal: "deleted", file },
+    { op: "edit", kind: "invoice", fields: { tax: 2159 } },
+  ]);
+  expect(strFromU8(zip["json/attachment.json"])).toBe("[]");
+});
+
+test("nothing that is under Recently deleted is in the zip, nor anything that went with it", async () => {
+  const phone = await Phone.of();
+  const made = everyKind(phone.client.id);
+  await phone.do(() => Object.values(made));
+  await phone.do(() => [made.invoice, made.assetPhoto, made.otherProject].map(remove));
+  const { zip } = await exportOf(phone);
+  const text = Object.values(zip)
+    .map((bytes) => strFromU8(bytes))
+    .join();
+  expect(
+    Object.keys(made)
+      .filter((name) => !text.includes(made[name].id))
+      .sort(),
+  ).toEqual([
+    "assetPhoto",
+    "invoice",
+    "invoiceLine",
+    "invoicePaper",
+    "otherProject",
+    "otherTask",
+    "photoLink",
+  ]);
+});
+
+test("an export whose sync failed says so, in its result and in the zip", async () => {
+  const client = await Client.verified(server, "professional");
+  const phone = await Phone.of(client);
+  await phone.do(() => assetOps());
+  await phone.sync();
+  await client.seed([assetOps()]);
+  const outcomeOf = async (api) => {
+    const { zip, syncFailure } = await exportOf(phone, () => phone.sync(api));
+    const assets = JSON.parse(strFromU8(zip["json/asset.json"]));
+    return [assets.length, syncFailure?.code, "may-be-incomplete.txt" in zip];
+  };
+  const pull = () => Promise.reject(new ApiFailure("server_error", 500));
+  expect(await outcomeOf({ ...phone.api, pull })).toEqual([1, "server_error", true]);
+  expect(await outcomeOf(phone.api)).toEqual([2, undefined, false]);
+
+  const pullWithPausedProject = async (request) => {
+    const reply = await phone.api.pull(request);
+    const paused = { id: newId(), standing: { status: "paused" }, cursor: 0, records: [] };
+    return { ...reply, scopes: [...reply.scopes, paused] };
+  };
+  expect(await outcomeOf({ ...phone.api, pull: pullWithPausedProject })).toEqual([2, "project_paused", true]);
 });
 
 test("what does not fit in one zip goes into the next", async () => {

@@ -1,9 +1,12 @@
-// Writes every record, photo and paper into a zip.
-import { planExport } from "@restoration/core/exporting/exportPlan";
+// Writes every record, photo and paper into a zip, with those that the server refused.
+import { planExport, type ExportPlan } from "@restoration/core/exporting/exportPlan";
+import { planRefusedExport } from "@restoration/core/exporting/refusedExport";
 import { ZipWriter, type ByteSink } from "@restoration/core/exporting/zipWriter";
+import type { RefusedWork } from "@restoration/core/sync/refusedWork";
 import { ApiFailure } from "../../services/api/client";
 import type { FileCabinet } from "../files/fileCabinet";
 import { readAllRecords } from "../queries/records";
+import { readRefusedGroups } from "../queries/refused";
 import type { RecordStore } from "../store/recordStore";
 
 export interface MissingFile {
@@ -11,22 +14,42 @@ export interface MissingFile {
   error: unknown;
 }
 
+/** What the zip lacks, or may lack. It says so itself too. */
+export interface ExportResult {
+  missing: MissingFile[];
+  /** Why the phone could not catch up with the server first, if it could not. */
+  syncFailure: unknown;
+}
+
 interface ExportOptions {
   store: RecordStore;
   cabinet: FileCabinet;
+  /** Rejects if the phone is offline or the sync fails. */
+  sync: () => Promise<void>;
   open: (part: number) => Promise<ByteSink>;
   onProgress: (share: number) => void;
+  words: { notSynced: string; refusedWork: (work: RefusedWork) => string };
 }
 
-/** Answers which files could not be had. The zip names them too. */
-export async function exportEverything({
-  store,
-  cabinet,
-  open,
-  onProgress,
-}: ExportOptions): Promise<MissingFile[]> {
+async function catchUp({ store, sync }: ExportOptions): Promise<void> {
+  await sync();
+  if (store.state.getState().memory.paused.length) throw new ApiFailure("project_paused", 0);
+}
+
+async function readPlan({ store, words }: ExportOptions): Promise<ExportPlan> {
+  // Read in one turn, so that a record cannot slip between the two as it is refused or retried.
+  const [live, refused] = await store.use(async (sql) => [
+    planExport(await readAllRecords(sql)),
+    planRefusedExport(await readRefusedGroups(sql, store), words.refusedWork),
+  ]);
+  return { tables: [...live.tables, ...refused.tables], files: [...live.files, ...refused.files] };
+}
+
+export async function exportEverything(options: ExportOptions): Promise<ExportResult> {
+  const { store, cabinet, open, onProgress, words } = options;
+  const syncFailure = await catchUp(options).catch((failure: unknown) => failure);
   if (!store.state.getState().memory.isFilled) throw new ApiFailure("not_filled", 0);
-  const { tables, files } = planExport(await store.use(readAllRecords));
+  const { tables, files } = await readPlan(options);
   const zip = new ZipWriter(open);
   const addText = (path: string, text: string): Promise<void> =>
     zip.add(path, new TextEncoder().encode(text), { compresses: true });
@@ -48,6 +71,7 @@ export async function exportEverything({
     step();
   }
   if (missing.length) await addText("missing-files.txt", missing.map(({ path }) => path).join("\r\n"));
+  if (syncFailure) await addText("may-be-incomplete.txt", words.notSynced);
   await zip.finish();
-  return missing;
+  return { missing, syncFailure };
 }

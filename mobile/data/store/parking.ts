@@ -135,3 +135,7 @@ export function refusedGroups(outbox: OutboxItem[]): ParkedItem[][] {
 /** Nothing brings back what was deleted for good. But 0.2.0 parked changes whole, and a retry saves their other parts. */
 export const canRetry = (group: ParkedItem[]): boolean =>
   group.some(({ refusal, change }) => refusal.code !== "deleted" || change.ops.length > 1);
+
+/** The parts of one change share its stamp, and count once. */
+export const countRefused = (outbox: OutboxItem[]): number =>
+  new Set(outbox.filter(isParked).map(({ change }) => change.stamp)).size;

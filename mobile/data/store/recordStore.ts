@@ -5,6 +5,7 @@ import type { Stamp } from "@restoration/core/sync/stamp";
 import { createStore } from "zustand/vanilla";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { accountRecordsOf, readAccountRecords, type AccountRecords } from "../queries/account";
+import { withDescriptions } from "../queries/descriptions";
 import { migrate } from "./migrations";
 import type { OutboxItem } from "./outbox";
 import { markRebuilt, readNextBatch, rebuildBatch } from "./rebuild";
@@ -118,6 +119,7 @@ export class RecordStore {
       const { after, changed } = await inTransaction(sql, async () => {
         const { touches = [], ...next } = await decide(before, sql);
         const after = { ...before, ...next };
+        after.outbox = await withDescriptions(sql, after.outbox, before.outbox);
         const changed = await this.save(sql, before, after, touches);
         if (changed?.hasAccountRecords) after.account = await readAccountRecords(sql);
         return { after, changed };

@@ -1,4 +1,4 @@
-// A photographed paper, full screen.
+// A photographed paper, or any photo under Not saved, full screen.
 import { t } from "@lingui/core/macro";
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { itemsOf } from "@restoration/core/records/kind";
@@ -8,6 +8,7 @@ import { FullPhoto } from "../../components/FullPhoto";
 import { Screen } from "../../components/Screen";
 import { Gone } from "../../components/withFile";
 import { readRecords } from "../../data/queries/records";
+import { useRefusedAttachments } from "../../hooks/useNotSaved";
 import { useRead } from "../../hooks/useRecords";
 import { placeLabel } from "./paperWords";
 import { usePaperActions } from "./usePaperActions";
@@ -15,8 +16,9 @@ import { usePaperActions } from "./usePaperActions";
 export function PaperView({ paperId }: { paperId: string }): ReactElement | null {
   const actions = usePaperActions();
   const found = useRead(["paper", paperId], (sql) => readRecords(sql, [paperId]));
-  if (!found) return null;
-  const [paper] = itemsOf(attachmentKind, found);
+  const refused = useRefusedAttachments();
+  if (!found || !refused) return null;
+  const paper = itemsOf(attachmentKind, found)[0] ?? refused.find(({ id }) => id === paperId);
   if (!paper) return <Gone />;
   return (
     <Screen

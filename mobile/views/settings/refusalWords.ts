@@ -1,11 +1,16 @@
 // Why a change was refused, and what the user had typed into it.
 import { t } from "@lingui/core/macro";
-import { money } from "@restoration/core/money/money";
+import type { MeterUnit } from "@restoration/core/assets/asset";
+import { kindNamed } from "@restoration/core/records/kinds";
 import { fieldsWrittenBy, type Op } from "@restoration/core/records/ops";
+import type { FieldValues } from "@restoration/core/records/record";
 import type { Refusal } from "@restoration/core/sync/contract";
+import { nameIn, recordAfter, type Descriptions, type RefusedWork } from "@restoration/core/sync/refusedWork";
 import { fieldProblemWords } from "../../utils/failureWords";
-import { fieldLabels } from "../../utils/fieldWords";
-import { formatMoney } from "../../utils/format";
+import { fieldLabel, fieldLabels } from "../../utils/fieldWords";
+import { dotted, formatMoney } from "../../utils/format";
+import { countWords, kindLabel, titleIn } from "../../utils/recordWords";
+import { WORDING_BY_KIND, type WordingContext } from "./fieldWording";
 
 export function refusalWords({ code, problem }: Refusal): string {
   switch (code) {
@@ -14,7 +19,7 @@ export function refusalWords({ code, problem }: Refusal): string {
     case "photo_limit":
       return t`That album already holds 500 photos.`;
     case "deleted":
-      return t`What you were editing has been deleted on another phone.`;
+      return t`What you were working on has been deleted for good.`;
     case "not_found":
       return t`It belongs to something that the server does not have.`;
     case "forbidden":
@@ -26,22 +31,69 @@ export function refusalWords({ code, problem }: Refusal): string {
   }
 }
 
-function valueWords(value: unknown): string {
-  const amount = money.safeParse(value).data;
-  return amount
-    ? formatMoney(amount)
-    : typeof value === "string" || typeof value === "number"
-      ? String(value)
-      : "";
+function referenceWords(description: FieldValues | undefined): string {
+  if (!description) return t`No longer known`;
+  return description.isUser ? t`You` : titleIn(description) || t`Untitled`;
 }
 
-/** One line for each field that has a name and a value. Seeded activities and components were not typed, and are left out. */
-export function typedLines(ops: Op[]): string[] {
-  const labels: Record<string, string | undefined> = fieldLabels();
-  const isSeeded = (op: Op): boolean =>
-    op.op === "create" && ["asset activity", "project component"].includes(`${ops[0]?.kind} ${op.kind}`);
-  return ops
-    .flatMap((op) => (isSeeded(op) ? [] : Object.entries(fieldsWrittenBy(op))))
-    .filter(([field, value]) => labels[field] && valueWords(value))
-    .map(([field, value]) => `${labels[field]}: ${valueWords(value)}`);
+function contextOf(op: Op, descriptions: Descriptions): WordingContext {
+  const currency = descriptions[op.projectId ?? ""]?.currency as string | undefined;
+  return {
+    labels: fieldLabels(),
+    fields: recordAfter(op, descriptions).fields,
+    meterUnit: (descriptions[op.assetId ?? ""]?.meterUnit ?? null) as MeterUnit | null,
+    amountOf: (hundredths) =>
+      currency ? formatMoney({ hundredths, currency }) : (hundredths / 100).toFixed(2),
+    titleOf: (id) => referenceWords(descriptions[id]),
+  };
+}
+
+const isBlank = (value: unknown): boolean =>
+  value === null || value === "" || (Array.isArray(value) && !value.length);
+
+/** One line for each field that `op` writes, in the order of its form. */
+export function fieldLines(op: Op, descriptions: Descriptions, omitted: string[] = []): string[] {
+  const written = fieldsWrittenBy(op);
+  const wording = WORDING_BY_KIND[op.kind]?.(contextOf(op, descriptions)) ?? {};
+  const shown = Object.keys({ ...wording, ...written }).filter(
+    (field) => field in written && wording[field] !== null && !omitted.includes(field),
+  );
+  return shown.flatMap((field) => {
+    const value = written[field];
+    const [label = fieldLabel(field), format] = wording[field] ?? [];
+    if (isBlank(value)) return op.op === "edit" ? t`${label}: (cleared)` : [];
+    // It may have been refused because this value is not valid.
+    const isValid = kindNamed(op.kind)?.shape[field]?.safeParse(value).success;
+    return `${label}: ${format && isValid ? format(value as never) : JSON.stringify(value)}`;
+  });
+}
+
+/** "Rebuild · Part" for a new record, and "Rebuild · Part changed · Piston" for an edit. */
+export function opHeading(op: Op, descriptions: Descriptions): string {
+  const project = op.projectId !== op.id && nameIn(descriptions, op.projectId);
+  const kind = kindLabel(recordAfter(op, descriptions));
+  if (op.op === "create") return dotted(project, kind);
+  const action = { edit: t`${kind} changed`, delete: t`${kind} deleted`, restore: t`${kind} restored` };
+  return dotted(project, action[op.op], titleIn(descriptions[op.id] ?? {}));
+}
+
+export function assetNames({ ops, descriptions }: RefusedWork): string {
+  const assetIds = new Set(ops.flatMap(({ assetId }) => assetId ?? []));
+  const names = [...assetIds].map(
+    (id) => nameIn(descriptions, id) || t`An asset that is no longer on this phone`,
+  );
+  return names.join(", ") || t`Your account`;
+}
+
+/** "30 logbook entries, 30 photos". Empty if nothing was added. */
+export const addedWords = ({ ops, descriptions }: RefusedWork): string =>
+  countWords(ops.filter(({ op }) => op === "create").map((op) => recordAfter(op, descriptions)));
+
+/** All that its card says, to copy or to export. */
+export function refusedWorkText(work: RefusedWork): string {
+  const { refusal, ops, descriptions } = work;
+  const records = ops.map((op) => [opHeading(op, descriptions), ...fieldLines(op, descriptions)]);
+  return [[assetNames(work), refusalWords(refusal)], ...records]
+    .map((lines) => lines.join("\n"))
+    .join("\n\n");
 }
