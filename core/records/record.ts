@@ -43,6 +43,8 @@ export const storedRecord = address.extend({
   /** It keeps its fields and its `deletion` until it is purged, which leaves an empty tombstone. */
   deleted: z.literal(true).optional(),
   deletion: deletion.optional(),
+  /** On a tombstone: the deletion that led to the purge, of this record or of one that held it. */
+  purgeCause: z.object({ id, stamp }).optional(),
 });
 export type StoredRecord = z.infer<typeof storedRecord>;
 

@@ -4,13 +4,14 @@ import { itemOf } from "../records/kind";
 import { kindNamed } from "../records/kinds";
 import { edit, restore, type Op } from "../records/ops";
 import { holderIdsOf } from "../records/orphans";
-import type { Deletion, StoredRecord } from "../records/record";
+import { isPurged, type Deletion, type StoredRecord } from "../records/record";
 import { isOwnDeletion, referencesIn } from "./access";
 import { tombstoneOf } from "./merge";
 import { deviceOf, type Stamp } from "./stamp";
 
 export const DAYS_KEPT = 30;
 const MS_PER_DAY = 86_400_000;
+export const MS_KEPT = DAYS_KEPT * MS_PER_DAY;
 
 /** The server's part of a deletion. Deleting again what is deleted already does not change it. */
 export function withPurgeTime(
@@ -24,7 +25,7 @@ export function withPurgeTime(
   const by = earlier?.by ?? merged.deletion.by ?? userId;
   return {
     ...merged,
-    deletion: { ...merged.deletion, by, purgeAt: earlier?.purgeAt ?? now + DAYS_KEPT * MS_PER_DAY },
+    deletion: { ...merged.deletion, by, purgeAt: earlier?.purgeAt ?? now + MS_KEPT },
   };
 }
 
@@ -57,7 +58,7 @@ export function asSeenByContributor(
     : holderIdsOf(record)
         .map((id) => deleted.get(id))
         .find(Boolean);
-  if (!cause || isOwnDeletion(record, userId)) return record;
+  if (!cause || isPurged(record) || isOwnDeletion(record, userId)) return record;
   // The project stands for its asset, of which a contributor knows nothing.
   const showsCause = cause === record || record.id === record.projectId;
   return { ...tombstoneOf(record, record.created), deletion: showsCause ? cause.deletion : undefined };

@@ -3,6 +3,7 @@ import type { Kind } from "../records/kind";
 import { kindNamed, KINDS } from "../records/kinds";
 import type { Op } from "../records/ops";
 import { addressOf, isPurged, stampOf, type StoredRecord } from "../records/record";
+import { tombstoneOf } from "./merge";
 
 export interface ResendPhase {
   name: "members" | "purges" | "records" | "forwardReferences";
@@ -73,3 +74,15 @@ export function catchUpOp(resent: StoredRecord, held: StoredRecord | undefined):
   if (deletion && deletion.stamp > (held?.deletion?.stamp ?? "")) return { ...op, deleted, deletion };
   return hasFields ? op : null;
 }
+
+/** The stamps stay, so that after a rollback the tombstone tells which writes went with it. */
+export const tombstoneWithStamps = (record: StoredRecord): StoredRecord => ({
+  ...tombstoneOf(record, record.created),
+  stamps: record.stamps,
+  textVectors: record.textVectors,
+  purgeCause: record.purgeCause,
+});
+
+/** Whether the deletion that led to a purge had been undone, unknown to a server that was rolled back. */
+export const isPurgeOutdated = ({ purgeCause }: StoredRecord, deleted: StoredRecord | undefined): boolean =>
+  !!purgeCause && deleted?.id === purgeCause.id && (deleted.deletion?.stamp ?? "") > purgeCause.stamp;

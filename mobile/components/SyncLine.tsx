@@ -16,12 +16,20 @@ import { ListRow } from "./ListRow";
 import { Text } from "./Text";
 import { UploadFailureRow } from "./UploadFailureRow";
 
+function causeWords(isOnline: boolean, failure: unknown): string {
+  if (!isOnline) return t`Offline`;
+  if (!failure) return t`The server was restored, and a shared project is waiting for its owner`;
+  const isUnreachable = failure instanceof ApiFailure && failure.code === "unreachable";
+  return isUnreachable ? t`The server cannot be reached` : failureWords(failure);
+}
+
 function RecordsLine(): ReactElement | null {
   const navigation = useNavigation();
   const { store, syncStatus, cabinet } = useWorkspace();
   const isOnline = useIsOnline();
   const failure = useStore(syncStatus, (status) => status.failure);
-  const isStalled = !isOnline || !!failure;
+  const hasPausedProject = useStore(store.state, ({ memory }) => memory.paused.length > 0);
+  const isStalled = !isOnline || !!failure || hasPausedProject;
   const changes = useStore(store.state, ({ outbox }) => (isStalled ? waitingIn(outbox).length : 0));
   const waiting =
     changes + useStore(cabinet.uploads, (uploads) => (isStalled && !changes ? uploads.length : 0));
@@ -52,16 +60,10 @@ function RecordsLine(): ReactElement | null {
     );
   }
   if (!isStalled) return null;
-  const isUnreachable = failure instanceof ApiFailure && failure.code === "unreachable";
-  const cause = !isOnline
-    ? t`Offline`
-    : isUnreachable
-      ? t`The server cannot be reached`
-      : failureWords(failure);
   return (
     <Text variant="small" align="center" role="status" style={{ padding: SPACE.small }}>
       {dotted(
-        cause,
+        causeWords(isOnline, failure),
         waiting && plural(waiting, { one: "# change waiting to sync", other: "# changes waiting to sync" }),
       )}
     </Text>

@@ -1,4 +1,5 @@
 // Checks a backup, and makes a data folder of it.
+import { MS_KEPT } from "@restoration/core/sync/deletion";
 import Sqlite from "better-sqlite3";
 import { existsSync } from "node:fs";
 import { rename, rm } from "node:fs/promises";
@@ -19,12 +20,17 @@ function checkIntegrity(file: string): void {
   }
 }
 
-/** The backup cannot know which sessions have ended since, or which contributors were removed. */
-async function suspendAccess(dataDir: string): Promise<void> {
+/** The backup cannot know which sessions have ended since, who was removed, or which deletions were undone. */
+async function distrustOldState(dataDir: string): Promise<void> {
   const db = await openDatabase({ DATA_DIR: dataDir });
   try {
     await db.deleteFrom("sessions").execute();
     await db.updateTable("users").set({ is_healing: 1 }).execute();
+    await db
+      .updateTable("records")
+      .set({ purge_at: Date.now() + MS_KEPT })
+      .where("purge_at", "is not", null)
+      .execute();
   } finally {
     await db.destroy();
   }
@@ -55,7 +61,7 @@ export async function restore(folder: string, dataDir: string): Promise<string> 
   await rm(unfinished, { recursive: true, force: true });
   await copyDurably(databaseFileOf(folder), databaseFileOf(unfinished));
   checkIntegrity(databaseFileOf(unfinished));
-  await suspendAccess(unfinished);
+  await distrustOldState(unfinished);
   await rename(databaseFileOf(unfinished), database);
   await rm(unfinished, { recursive: true });
   await flush(dataDir);

@@ -27,7 +27,7 @@ export async function startHealing(db: Database, ownerId: string, lost: Revision
     .updateTable("users")
     .set({ is_healing: 1 })
     .where("id", "=", ownerId)
-    .where("healed_at", "<=", lost.madeAt)
+    .where("healed_at", "<", lost.madeAt)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }

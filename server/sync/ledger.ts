@@ -3,9 +3,11 @@ import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { chunksOf } from "@restoration/core/records/chunks";
 import { kindNamed } from "@restoration/core/records/kinds";
 import type { Op } from "@restoration/core/records/ops";
+import { holderIdsOf } from "@restoration/core/records/orphans";
 import { addressOf, isPurged, type FieldValues, type StoredRecord } from "@restoration/core/records/record";
 import type { Revision } from "@restoration/core/sync/contract";
-import { applyOp, newestStampIn, tombstoneOf } from "@restoration/core/sync/merge";
+import { applyOp, newestStampIn } from "@restoration/core/sync/merge";
+import { tombstoneWithStamps } from "@restoration/core/sync/resend";
 import { nextStamp, type Stamp } from "@restoration/core/sync/stamp";
 import { randomUUID } from "node:crypto";
 import type { Database, RecordRow } from "../db/schema";
@@ -50,12 +52,10 @@ function holderOf({ kind, fields }: StoredRecord): string | null {
   return typeof holder === "string" ? holder : null;
 }
 
-/** The stamps stay, so that after a rollback the tombstone tells which writes went with it. */
-const tombstoneWithStamps = (record: StoredRecord, purged: Stamp): StoredRecord => ({
-  ...tombstoneOf(record, record.created),
-  stamps: { purged, ...record.stamps },
-  textVectors: record.textVectors,
-});
+const withOwnPurgeCause = (record: StoredRecord): StoredRecord =>
+  !record.purgeCause && record.deleted && record.deletion
+    ? { ...record, purgeCause: { id: record.id, stamp: record.deletion.stamp } }
+    : record;
 
 /** The account was deleted while a request was under way. Its retry is refused in the usual way. */
 export class OwnerGoneError extends Error {}
@@ -149,16 +149,33 @@ export class Ledger {
 
   /** Leaves only tombstones of these records and of all that they hold, and removes their files. */
   async purge(records: StoredRecord[]): Promise<void> {
-    for (const chunk of chunksOf(records, ROWS_PER_STATEMENT)) {
+    for (const chunk of chunksOf(records.map(withOwnPurgeCause), ROWS_PER_STATEMENT)) {
       for (const record of chunk) {
         this.known.set(record.id, record);
         if (record.kind === attachmentKind.name) this.deletedFiles.push(record.id);
       }
-      await this.write(chunk.map((record) => tombstoneWithStamps(record, this.stampAfter(record))));
+      await this.write(chunk.map(tombstoneWithStamps));
       await this.save();
+      const causes = new Map(chunk.map(({ id, purgeCause }) => [id, purgeCause]));
+      const withHoldersCause = (record: StoredRecord): StoredRecord => ({
+        ...record,
+        purgeCause: holderIdsOf(record)
+          .map((id) => causes.get(id))
+          .find(Boolean),
+      });
       const held = await rowsHeldBy(this.trx, idsOf(chunk)).execute();
-      await this.purge(held.filter((row) => row.owner_id === this.ownerId).map(recordOf));
+      await this.purge(
+        held
+          .filter((row) => row.owner_id === this.ownerId)
+          .map(recordOf)
+          .map(withHoldersCause),
+      );
     }
+  }
+
+  /** Lets a purged record be created again. */
+  ignoreTombstone(id: string): void {
+    this.known.set(id, undefined);
   }
 
   /** A stamp for the server's own write, later than all that `record` has. */

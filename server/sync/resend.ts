@@ -2,17 +2,17 @@
 import { preferencesIdOf, preferencesKind } from "@restoration/core/accounts/preferences";
 import { ALBUM_LIMIT } from "@restoration/core/attachments/attachment";
 import { kindNamed } from "@restoration/core/records/kinds";
-import { fieldsWrittenBy, type Op } from "@restoration/core/records/ops";
-import { holderIdsOf } from "@restoration/core/records/orphans";
+import { fieldsWrittenBy, isSameValue, type Op } from "@restoration/core/records/ops";
 import { addressOf, isPurged, type StoredRecord } from "@restoration/core/records/record";
-import { canPurge, canRead, idsNamedBy, isWellPlaced, type Writer } from "@restoration/core/sync/access";
+import { canPurge, canRead, idsNamedBy, isWellPlaced } from "@restoration/core/sync/access";
 import type { Refusal, ResendReply, ResendRequest } from "@restoration/core/sync/contract";
-import { newestStampIn, tombstoneOf } from "@restoration/core/sync/merge";
-import { catchUpOp, newerPartOf } from "@restoration/core/sync/resend";
+import { newestStampIn } from "@restoration/core/sync/merge";
+import { catchUpOp, isPurgeOutdated, newerPartOf, tombstoneWithStamps } from "@restoration/core/sync/resend";
 import { timeOf, type Stamp } from "@restoration/core/sync/stamp";
 import { randomUUID } from "node:crypto";
 import type { Services } from "../services";
 import { applyChange, worded, type WriteContext } from "./applyChange";
+import type { Ledger } from "./ledger";
 import { LostTextIndex } from "./lostTextIndex";
 import { writeToScope } from "./standing";
 
@@ -43,7 +43,25 @@ async function reclaimAuthorship(
   if (!author) await ledger.write([{ ...held, fields: { ...held.fields, authorId: writer.userId } }]);
 }
 
+async function loadPurgeCause(
+  ledger: Ledger,
+  { purgeCause }: StoredRecord,
+): Promise<StoredRecord | undefined> {
+  if (!purgeCause) return undefined;
+  await ledger.load([purgeCause.id]);
+  return ledger.own(purgeCause.id);
+}
+
+/** A server that was rolled back may have purged something that its user had restored. */
+async function undoOutdatedPurge(context: WriteContext, resent: StoredRecord): Promise<void> {
+  const held = serversCopy(context, resent.id);
+  if (!held?.purgeCause || !isSameValue(addressOf(held), addressOf(resent))) return;
+  if (isPurgeOutdated(held, resent) || isPurgeOutdated(held, await loadPurgeCause(context.ledger, held)))
+    context.ledger.ignoreTombstone(held.id);
+}
+
 async function takeRecord(context: WriteContext, resent: StoredRecord): Promise<Refused[]> {
+  await undoOutdatedPurge(context, resent);
   const held = serversCopy(context, resent.id);
   if (held) await reclaimAuthorship(context, resent, held);
   const op = catchUpOp(resent, held);
@@ -54,34 +72,31 @@ async function takeRecord(context: WriteContext, resent: StoredRecord): Promise<
   return [{ op: held ? { op: "edit", ...addressOf(op), fields } : op, refusal: worded(refusal) }];
 }
 
+/** It stops another phone from bringing the record back. A contributor's may be only a blank for a hidden record. */
+function mayAddTombstone({ writer, now }: WriteContext, tombstone: StoredRecord): boolean {
+  const kind = kindNamed(tombstone.kind);
+  const isFromFuture = timeOf(newestStampIn(tombstone)) > now();
+  return !writer.guestOf && !isFromFuture && !!kind && isWellPlaced(writer, kind, tombstone);
+}
+
 /** Purges again just what was purged. With any work that the purge never saw, it goes under Recently deleted. */
 async function takeTombstone(context: WriteContext, tombstone: StoredRecord): Promise<void> {
-  const { ledger, writer, now } = context;
-  const purgedAt = newestStampIn(tombstone);
-  const { created, stamps, textVectors } = tombstone;
-  // Phones would make their own stamps later than one from the future.
-  if (timeOf(purgedAt) > now()) return;
+  const { ledger, writer } = context;
+  const { created, stamps, textVectors, purgeCause } = tombstone;
+  const deletedAt = purgeCause?.stamp ?? newestStampIn(tombstone);
+  if (isPurgeOutdated(tombstone, await loadPurgeCause(ledger, tombstone))) return;
 
   if (!ledger.find(tombstone.id)) {
-    // It is kept so that another phone cannot bring the record back. A contributor's may only hide a live one.
-    const kind = kindNamed(tombstone.kind);
-    if (!writer.guestOf && kind && isWellPlaced(writer, kind, tombstone))
-      await ledger.write([{ ...tombstoneOf(tombstone, created), stamps, textVectors }]);
+    if (mayAddTombstone(context, tombstone)) await ledger.write([tombstoneWithStamps(tombstone)]);
     return;
   }
   const held = serversCopy(context, tombstone.id);
   if (!held || isPurged(held) || !canPurge(writer, held)) return;
 
-  await ledger.load(holderIdsOf(held));
-  const wasRestoredSince = [held.id, ...holderIdsOf(held)]
-    .flatMap((id) => ledger.own(id) ?? [])
-    .some(({ deleted, deletion }) => !deleted && !!deletion && deletion.stamp > purgedAt);
-  if (wasRestoredSince) return;
-
   const wasEditedSince = Object.keys(newerPartOf(held, tombstone).fields).length > 0;
   if (wasEditedSince || (await ledger.holdsAnything(held.id)))
-    await tryOp(context, { op: "delete", ...addressOf(held), seen: {} }, purgedAt);
-  else await ledger.purge([{ ...held, created, stamps, textVectors }]);
+    await tryOp(context, { op: "delete", ...addressOf(held), seen: {} }, deletedAt);
+  else await ledger.purge([{ ...held, created, stamps, textVectors, purgeCause }]);
 }
 
 export async function resend(

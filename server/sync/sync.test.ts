@@ -197,3 +197,14 @@ test("a pull is paged, and misses nothing", async () => {
   ]);
   expect(await client.pullAll()).toHaveLength(2400);
 });
+
+test("a page of large records ends after a megabyte", async () => {
+  const client = await Client.verified(server);
+  const text = "é".repeat(100_000);
+  await client.seed(
+    Array.from({ length: 10 }, () => assetOps({ archived: true, history: text, awards: text })),
+  );
+  const { more, scopes } = await client.call("/sync/pull", { cursors: { account: 0 } });
+  expect([more, scopes[0].records.length]).toEqual([true, 3]);
+  expect(await client.pullAll()).toHaveLength(10);
+});

@@ -57,6 +57,7 @@ export async function sendUploads(uploader: Uploader): Promise<void> {
   const { now } = store.options;
   for (const upload of dueUploads(await updateUploads(store, files), now())) {
     if (!isOnline()) return;
+    if (store.state.getState().memory.paused.includes(upload.scope)) continue;
     const failure = await tryUpload(uploader, upload.id);
     if (!failure) {
       onProgress(upload.id);

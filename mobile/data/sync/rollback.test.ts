@@ -3,13 +3,17 @@ import { setPreferences } from "@restoration/core/accounts/preferences";
 import { assetKind } from "@restoration/core/assets/asset";
 import { edit, remove, restore } from "@restoration/core/records/ops";
 import { isPurged } from "@restoration/core/records/record";
+import { MS_KEPT } from "@restoration/core/sync/deletion";
 import { assetOps, listFor } from "@restoration/core/testing/builders";
 import { everyKind, opOf } from "@restoration/core/testing/projects";
 import { describe, expect, test } from "vitest";
+import { purgeExpired } from "../../../server/sync/purge";
 import { Client } from "../../../server/testing/client";
 import { takeSnapshot } from "../../../server/testing/rollbacks";
 import { useTestServer } from "../../../server/testing/testServer";
 import { ApiFailure } from "../../services/api/client";
+import { addPaper, storedIds } from "../../testing/attachments";
+import { copyOfFormat, ownerAt, phoneIn } from "../../testing/formats/open";
 import { Phone, summariesIn } from "../../testing/phone";
 import { readRecentlyDeleted } from "../queries/deleted";
 
@@ -250,4 +254,34 @@ test("a purge is not repeated on what was restored after the rollback", async ()
   await b.do(() => restore(asset));
   await syncInTurn(b, a);
   expect((await a.file(asset.id)).entries).toMatchObject([{ note: "Wanted after all" }]);
+});
+
+test("what was restored comes back, though the rolled-back server purged it when its days ran out", async () => {
+  const { client, a, b, asset } = await twoPhones();
+  const [kept, unwanted] = await a.do(() => [noteOn(asset, "Kept"), noteOn(asset, "Unwanted")]);
+  const paper = await addPaper(a, asset);
+  await a.syncWithFiles();
+  await client.purge(unwanted);
+  await client.seed([[remove(asset)]]);
+  const rollBack = await takeSnapshot(server);
+  await client.seed([[restore(asset)]]);
+  await a.sync();
+
+  await rollBack();
+  await purgeExpired({ ...server.services, now: () => server.now() + MS_KEPT });
+  await b.sync();
+  expect(await b.shown()).toEqual([]);
+  for (const phone of [a, b]) await phone.syncWithFiles();
+  expect((await b.file(asset.id)).entries).toMatchObject([{ id: kept.id }]);
+  expect([await storedIds(client), a.outbox, b.outbox]).toEqual([[paper.id], [], []]);
+});
+
+test("a phone from 0.2.0, which knows no revision, gives the server what it lacks", async () => {
+  const folder = copyOfFormat("2");
+  const client = await ownerAt(`${folder}/server`);
+  const facts = await client.live("fact");
+  await client.server.services.db.deleteFrom("records").where("kind", "=", "fact").execute();
+  await (await phoneIn(folder, client)).sync();
+  expect(facts).not.toEqual([]);
+  expect(byId(await client.live("fact"))).toEqual(byId(facts));
 });

@@ -100,7 +100,7 @@ test.each(["invitation", "account"])(
     const { owner, project, join } = await ownerOfProject();
     const early = lost === "invitation" && (await Client.verified(server));
     const rollBack = await takeSnapshot(server);
-    let guest = await join(early || (await Client.verified(server)));
+    const guest = await join(early || (await Client.verified(server)));
     const photo = await addPhoto(guest, project);
     for (const phone of [guest, owner]) await phone.syncWithFiles();
     await writeNote(guest, project, "Sent");

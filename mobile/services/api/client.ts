@@ -73,11 +73,12 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
   /** A request has time to go up over a slow link, and its reply may take as long as it keeps arriving. */
   async function sync<Reply>(url: string, request: unknown): Promise<Reply> {
     const data = JSON.stringify(request);
-    const stalled = new AbortController();
+    const ended = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     const giveUpIn = (delayMs: number): void => {
       clearTimeout(timer);
-      timer = setTimeout(() => stalled.abort(), delayMs);
+      // A last progress event may follow the reply.
+      if (!ended.signal.aborted) timer = setTimeout(() => ended.abort(), delayMs);
     };
     giveUpIn(TIMEOUT_MS + new TextEncoder().encode(data).length / SLOWEST_BYTES_PER_MS);
     try {
@@ -87,13 +88,14 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
         data,
         headers: { "Content-Type": syncMediaType() },
         timeout: 0,
-        signal: stalled.signal,
+        signal: ended.signal,
         onDownloadProgress: () => giveUpIn(TIMEOUT_MS),
       });
     } catch (failure) {
       // A server from before formats had numbers says only that it does not know the media type.
       throw (failure as ApiFailure).status === 415 ? new ApiFailure("server_outdated", 415) : failure;
     } finally {
+      ended.abort();
       clearTimeout(timer);
     }
   }
