@@ -18,24 +18,26 @@ export async function openUserDatabase(userId: string): Promise<SqlDriver> {
   await giveHeadStart();
   // Preparing is a round trip to another thread, so each statement is prepared once.
   const statements = new Map<string, SQLiteStatement>();
-  // A statement has one cursor, so a caller that finds it in use prepares another.
-  async function withStatement<T>(sql: string, work: (statement: SQLiteStatement) => Promise<T>): Promise<T> {
-    const idle = statements.get(sql);
-    statements.delete(sql);
-    const statement = idle ?? (await (await connection).prepareAsync(sql));
-    try {
-      return await work(statement);
-    } finally {
-      if (statements.has(sql)) await statement.finalizeAsync();
-      else statements.set(sql, statement);
-    }
-  }
+  const execute = async <Row>(sql: string, params: Parameters<SqlDriver["run"]>[1]) => {
+    const statement = statements.get(sql) ?? (await (await connection).prepareAsync(sql));
+    statements.set(sql, statement);
+    return statement.executeAsync<Row>(params);
+  };
+  // A prepared statement has one cursor, so reads that share it take turns.
+  const lastReads = new Map<string, Promise<unknown>>();
+  const all = <Row>(sql: string, params: Parameters<SqlDriver["run"]>[1]): Promise<Row[]> => {
+    const read = async (): Promise<Row[]> => (await execute<Row>(sql, params)).getAllAsync();
+    const rows = lastReads.get(sql)?.then(read) ?? read();
+    lastReads.set(
+      sql,
+      Promise.allSettled([rows]).then(() => undefined),
+    );
+    return rows;
+  };
   return {
     exec: async (sql) => (await connection).execAsync(sql),
-    run: (sql, params) =>
-      withStatement(sql, async (statement) => void (await statement.executeAsync(params))),
-    all: <Row>(sql: string, params: Parameters<SqlDriver["run"]>[1]) =>
-      withStatement(sql, async (statement) => (await statement.executeAsync<Row>(params)).getAllAsync()),
+    run: async (sql, params) => void (await execute(sql, params)),
+    all,
     close: async () => {
       await Promise.allSettled([...statements.values()].map((statement) => statement.finalizeAsync()));
       await (await connection).closeAsync();
