@@ -30,8 +30,12 @@ function withEditsApplied(ops: Op[]): Op[] {
   });
 }
 
+const isStandardActivity = (op: Op): boolean => !!fieldsWrittenBy(op).standardKey;
+
+/** What the user typed comes before what the app added. */
 export function refusedWorkOf(refusal: Refusal, refusedOps: Op[], known: Descriptions): RefusedWork {
-  const ops = withEditsApplied(refusedOps);
+  const all = withEditsApplied(refusedOps);
+  const ops = [...all.filter((op) => !isStandardActivity(op)), ...all.filter(isStandardActivity)];
   const descriptions = { ...known };
   for (const op of ops) if (op.op === "create") descriptions[op.id] = { ...known[op.id], ...op.fields };
   return { refusal, ops, descriptions };

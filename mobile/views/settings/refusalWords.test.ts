@@ -3,7 +3,7 @@ import { KINDS } from "@restoration/core/records/kinds";
 import { remove } from "@restoration/core/records/ops";
 import { addressOf } from "@restoration/core/records/record";
 import { refusedWorkOf } from "@restoration/core/sync/refusedWork";
-import { newId, usd } from "@restoration/core/testing/builders";
+import { assetOps, listFor, newId, usd } from "@restoration/core/testing/builders";
 import { everyKind, opOf } from "@restoration/core/testing/projects";
 import { fieldLabels } from "../../utils/fieldWords";
 import { WORDING_BY_KIND } from "./fieldWording";
@@ -22,7 +22,9 @@ test.each(KINDS)("every field of $name has its wording, or is marked as not type
 });
 
 test("a new record of any kind shows something, and no id, code or stored date", () => {
-  for (const op of Object.values(made)) {
+  // Nothing was typed about that photo.
+  const { projectPhoto, ...typed } = made;
+  for (const op of Object.values(typed)) {
     expect(fieldLines(op, descriptions)).not.toEqual([]);
     expect(wordsOf(op)).not.toMatch(/[\da-f]{4}-[\da-f]{2}|[{"]|undefined|object|No longer known/);
   }
@@ -67,4 +69,11 @@ test("the copied text names the asset, and has each new record as it was last ed
   expect(refusedWorkText(refusedWorkOf({ code: "deleted" }, ops, descriptions))).toBe(
     "Roadster\nWhat you were working on has been deleted for good.\n\nFact\nLabel: Stored at\nValue: Hangar 2",
   );
+});
+
+test("a refused asset's standard activities come after all that its owner typed", () => {
+  const [asset, ...activities] = assetOps({}, { templates: listFor("car") });
+  const note = opOf("entry", asset, { type: "note", date: "2020", note: "Runs" });
+  const { ops } = refusedWorkOf({ code: "asset_limit" }, [asset, ...activities, note], {});
+  expect(ops).toEqual([asset, note, ...activities]);
 });
