@@ -1,6 +1,6 @@
-import { LINKING } from "../mobile/app/linking";
 import { expect, test } from "./support/app";
 import { awkwardRecords } from "./support/awkwardRecords";
+import { PATHS } from "./support/screens";
 
 const forEvery = (kind, idParam) => (ops) =>
   ops
@@ -39,7 +39,7 @@ const FORMS = {
 
 function addressOf(screen, params) {
   const query = new URLSearchParams(params);
-  const path = LINKING.config.screens[screen].replace(/:(\w+)/g, (_, param) => {
+  const path = PATHS[screen].replace(/:(\w+)/g, (_, param) => {
     query.delete(param);
     return params[param];
   });
@@ -72,7 +72,7 @@ async function expectNoWritesFrom(app, owner, useForms) {
 }
 
 test("every screen that edits a record is tried here", () => {
-  const editors = Object.keys(LINKING.config.screens).filter((screen) => screen.endsWith("Edit"));
+  const editors = Object.keys(PATHS).filter((screen) => screen.endsWith("Edit"));
   expect(Object.keys(FORMS)).toEqual(expect.arrayContaining(editors));
 });
 

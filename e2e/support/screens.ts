@@ -1,4 +1,20 @@
-import { LINKING } from "../../mobile/app/linking";
+import { transformSync } from "esbuild";
+import { readFileSync } from "node:fs";
+import { runInNewContext } from "node:vm";
+import { linkingFor } from "../../mobile/app/linking";
+
+/** The table names its views only inside functions, so it runs here without them. */
+function readRouteTable() {
+  const { code } = transformSync(readFileSync("mobile/app/routes.ts", "utf8"), {
+    loader: "ts",
+    format: "cjs",
+  });
+  const module = {};
+  runInNewContext(code, { module, require: () => ({}) });
+  return module.exports.ROUTES;
+}
+
+export const PATHS = linkingFor(readRouteTable()).config.screens;
 
 /** Each screen's name and address, with its parameters filled from `ops`. A new screen joins by itself. */
 export function screensOf(ops) {
@@ -24,7 +40,7 @@ export function screensOf(ops) {
         ? addresses(route.screens, route.path ? `${base}/${route.path}` : base)
         : [[name, `${base}/${route}`]],
     );
-  return addresses(LINKING.config.screens, "")
+  return addresses(PATHS, "")
     .map(([name, path]) => [name, path.replace(/:(\w+)/g, (_, param) => params[param])])
     .filter(([, path]) => !path.includes("undefined"));
 }

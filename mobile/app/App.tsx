@@ -13,15 +13,20 @@ import { PromptHost } from "../components/PromptHost";
 import { Page } from "../components/Screen";
 import { ToastHost } from "../components/ToastHost";
 import { COLUMN_WIDTH, PALETTES } from "../constants/theme";
-import { useSession } from "../data/session";
+import { useSession, type Session } from "../data/session";
 import { usePrompts } from "../hooks/prompts";
 import { useSplashUntil } from "../services/splash";
 import { CrashBoundary } from "../views/trouble/CrashBoundary";
 import { UnopenedView } from "../views/trouble/UnopenedView";
 import { SignedInNavigator } from "./SignedInNavigator";
-import { WelcomeNavigator } from "./WelcomeNavigator";
+import { useScreens } from "./useScreens";
 
 const FONTS = { Inter_500Medium, Inter_700Bold, ...ICON_FONTS };
+
+function Welcome({ session }: { session: Session }): ReactElement | null {
+  const screens = useScreens({ isUrgent: true });
+  return screens ? <screens.WelcomeNavigator session={session} /> : null;
+}
 
 function SessionScreens(): ReactElement | null {
   const session = useSession();
@@ -30,7 +35,7 @@ function SessionScreens(): ReactElement | null {
       return null;
     case "signedOut":
     case "unverified":
-      return <WelcomeNavigator key={session.phase} session={session} />;
+      return <Welcome key={session.phase} session={session} />;
     case "unopened":
       return <UnopenedView error={session.error} />;
     case "ready":

@@ -1,27 +1,36 @@
 import { t } from "@lingui/core/macro";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import type { HomeTabs as Tabs } from "../constants/routes";
 import { readDueCount } from "../data/queries/due";
+import { useIsOpening } from "../data/session";
 import { useRead } from "../hooks/useRecords";
-
 import { useStoreWatch } from "../hooks/useStoreBilling";
 import { useToday } from "../hooks/useToday";
 import { CollectionView } from "../views/collection/CollectionView";
-import { later } from "./laterScreens";
 import { tab, useTabOptions } from "./navigationLook";
 import { useNotifications } from "./useNotifications";
+import { useScreens } from "./useScreens";
 
-const Tab = createBottomTabNavigator<Tabs>();
-const Due = later("DueView");
-const DueAhead = later("DueAhead", { isUrgent: false });
-const Projects = later("ProjectsView");
-const Settings = later("SettingsView");
+export type HomeParams = Record<"Collection" | "Due" | "Projects" | "Settings", undefined>;
+
+/** A tab that draws nothing until its code has loaded and the database is open. */
+const tabViewNamed = (name: "DueView" | "ProjectsView" | "SettingsView") =>
+  function TabView(): ReactElement | null {
+    const View = useScreens({ isUrgent: true })?.[name];
+    return !useIsOpening() && View ? <View /> : null;
+  };
+
+const Tab = createBottomTabNavigator<HomeParams>();
+const Due = tabViewNamed("DueView");
+const Projects = tabViewNamed("ProjectsView");
+const Settings = tabViewNamed("SettingsView");
 const LARGEST_BADGE = 99;
 
 export function HomeTabs(): ReactElement {
   useNotifications();
   useStoreWatch();
+  const loaded = useScreens({ isUrgent: false });
+  const screens = useIsOpening() ? undefined : loaded;
   const today = useToday();
   const due = useRead(["dueCount", today], (sql) => readDueCount(sql, today)) ?? 0;
 
@@ -31,10 +40,10 @@ export function HomeTabs(): ReactElement {
   };
   return (
     <>
-      <DueAhead />
+      {screens && <screens.DueAhead />}
       <Tab.Navigator screenOptions={useTabOptions()}>
         <Tab.Screen name="Collection" component={CollectionView} options={tab(t`Collection`, "albums")} />
-        <Tab.Screen name="Due" component={Due} options={{ ...tab(t`Due`, "alarm"), ...badge }} />
+        <Tab.Screen name="Due" options={{ ...tab(t`Due`, "alarm"), ...badge }} component={Due} />
         <Tab.Screen name="Projects" component={Projects} options={tab(t`Projects`, "hammer")} />
         <Tab.Screen name="Settings" component={Settings} options={tab(t`Settings`, "person-circle")} />
       </Tab.Navigator>

@@ -1,79 +1,32 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useRef, useState, type ReactElement } from "react";
-import type { Routes } from "../constants/routes";
+import { useMemo, useRef, useState, type ReactElement } from "react";
 import type { Workspace } from "../data/workspace";
 import { usePrompts } from "../hooks/prompts";
 import { queryClientFor } from "../hooks/useRecords";
 import { WorkspaceContext } from "../hooks/useWorkspace";
-import { AssetTabs } from "./AssetTabs";
 import { HomeTabs } from "./HomeTabs";
-import { later, loadLaterScreens, route, type Route } from "./laterScreens";
-import { DOCUMENT_TITLE, LINKING } from "./linking";
-import { CARD, SHEET, useNavigationTheme } from "./navigationLook";
-import { ProjectTabs } from "./ProjectTabs";
+import { DOCUMENT_TITLE, linkingFor } from "./linking";
+import { CARD, DIALOG, useNavigationTheme } from "./navigationLook";
+import { RouteScreen } from "./RouteScreen";
+import type { Route } from "./routeTypes";
+import { useScreenLoading, useScreens } from "./useScreens";
 
-type Screens = Partial<Record<keyof Routes, Route>>;
+const Stack = createStackNavigator();
 
-const CARDS: Screens = {
-  Home: HomeTabs,
-  Asset: route(AssetTabs),
-  AssetNew: route(later("AssetNewView")),
-  AssetEdit: route(later("AssetEditView")),
-  Logbook: route(later("LogbookView")),
-  Paper: route(later("PaperView")),
-  Dossier: route(later("DossierView")),
-  Complaints: route(later("ComplaintsView")),
-  InsuranceSchedule: route(later("InsuranceScheduleView")),
-  ImportAssets: route(later("ImportAssetsView")),
-  ImportHistory: route(later("ImportHistoryView")),
-  Export: route(later("ExportView")),
-  Job: route(later("JobView")),
-  FirstDates: route(later("FirstDatesView")),
-  Photo: route(later("PhotoView")),
-  LinkReference: route(later("LinkReferenceView")),
-  Project: route(ProjectTabs),
-  Contributors: route(later("ContributorsView")),
-  InvoiceEdit: route(later("InvoiceEditView")),
-  Plan: route(later("PlanView")),
-  DeleteAccount: route(later("DeleteAccountView")),
-  NotSaved: route(later("NotSavedView")),
-  RecentlyDeleted: route(later("RecentlyDeletedView")),
-  Reminders: route(later("RemindersView")),
-  StandardLists: route(later("StandardListsView")),
-};
-
-const SHEETS: Screens = {
-  FactEdit: route(later("FactEditView")),
-  EntryEdit: route(later("EntryEditView")),
-  ActivityEdit: route(later("ActivityEditView")),
-  Postpone: route(later("PostponeView")),
-  Renew: route(later("RenewView")),
-  ExpiryEdit: route(later("ExpiryEditView")),
-  LayUp: route(later("LayUpView")),
-  Meter: route(later("MeterView")),
-  TemplateEdit: route(later("TemplateEditView")),
-  ProjectNew: route(later("ProjectNewView")),
-  ProjectEdit: route(later("ProjectEditView")),
-  ComponentEdit: route(later("ComponentEditView")),
-  TaskEdit: route(later("TaskEditView")),
-  TimeEdit: route(later("TimeEditView")),
-  NoteEdit: route(later("NoteEditView")),
-  PartEdit: route(later("PartEditView")),
-  VendorEdit: route(later("VendorEditView")),
-};
-
-// Long enough for the collection to be drawn first.
-const LOAD_DELAY_MS = 250;
-const Stack = createStackNavigator<Routes>();
-
-const screensOf = (screens: Screens): ReactElement[] =>
-  Object.entries(screens).map(([name, component]) => (
-    <Stack.Screen key={name} name={name as keyof Routes} component={component} />
+const stackScreensOf = (routes: Record<string, Route>): ReactElement[] =>
+  Object.entries(routes).map(([name, route]) => (
+    <Stack.Screen key={name} name={name} options={"isDialog" in route ? DIALOG : undefined}>
+      {({ route: { params } }) => <RouteScreen route={route} params={params} />}
+    </Stack.Screen>
   ));
 
-export function SignedInNavigator({ workspace }: { workspace: Workspace }): ReactElement {
+export function SignedInNavigator({ workspace }: { workspace: Workspace }): ReactElement | null {
+  const { canNavigate, containerProps } = useScreenLoading(workspace);
+  const routes = useScreens({ isUrgent: false })?.ROUTES;
+  const linking = useMemo(() => linkingFor(routes ?? {}), [routes]);
+  const stackScreens = useMemo(() => stackScreensOf(routes ?? {}), [routes]);
   const [queryClient] = useState(() => queryClientFor(workspace.store));
   const theme = useNavigationTheme();
   const depth = useRef(Infinity);
@@ -83,23 +36,20 @@ export function SignedInNavigator({ workspace }: { workspace: Workspace }): Reac
     if (toast?.actions && (state?.index ?? 0) > depth.current) usePrompts.setState({ toast: null });
     depth.current = state?.index ?? 0;
   };
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    void workspace.store.use(async () => (timer = setTimeout(loadLaterScreens, LOAD_DELAY_MS)));
-    return () => clearTimeout(timer);
-  }, [workspace]);
+  if (!canNavigate) return null;
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queryClient}>
         <NavigationContainer
           theme={theme}
-          linking={LINKING}
+          linking={linking}
           documentTitle={DOCUMENT_TITLE}
           onStateChange={clearWay}
+          {...containerProps}
         >
           <Stack.Navigator screenOptions={CARD}>
-            {screensOf(CARDS)}
-            <Stack.Group screenOptions={SHEET}>{screensOf(SHEETS)}</Stack.Group>
+            <Stack.Screen name="Home" component={HomeTabs} />
+            {stackScreens}
           </Stack.Navigator>
         </NavigationContainer>
       </QueryClientProvider>

@@ -4,18 +4,22 @@ import { createStackNavigator } from "@react-navigation/stack";
 import type { ReactElement } from "react";
 import { useColorScheme } from "react-native";
 import { ThemeProvider } from "styled-components/native";
-import type { Routes } from "../constants/routes";
 import { WELCOME_PALETTES } from "../constants/theme";
 import { hasSignedInBefore, type Session } from "../data/session";
-import { later, route } from "./laterScreens";
+import { SignInView, SignUpView } from "../views/welcome/CredentialsView";
+import { ForgotPasswordView } from "../views/welcome/ForgotPasswordView";
+import { VerifyView } from "../views/welcome/VerifyView";
 import { DOCUMENT_TITLE } from "./linking";
 import { CARD, useNavigationTheme } from "./navigationLook";
 
-const Stack = createStackNavigator<Routes>();
-const SignUp = later("SignUpView");
-const SignIn = later("SignInView");
-const Verify = later("VerifyView");
-const ForgotPassword = route(later("ForgotPasswordView"));
+export type WelcomeParams = {
+  SignUp: undefined;
+  SignIn: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  Verify: undefined;
+};
+
+const Stack = createStackNavigator<WelcomeParams>();
 
 export function WelcomeNavigator({ session }: { session: Session }): ReactElement {
   const theme = useNavigationTheme();
@@ -24,13 +28,15 @@ export function WelcomeNavigator({ session }: { session: Session }): ReactElemen
       <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
         {session.phase === "unverified" ? (
           <Stack.Navigator screenOptions={CARD}>
-            <Stack.Screen name="Verify" component={Verify} />
+            <Stack.Screen name="Verify" component={VerifyView} />
           </Stack.Navigator>
         ) : (
           <Stack.Navigator screenOptions={CARD} initialRouteName={hasSignedInBefore() ? "SignIn" : "SignUp"}>
-            <Stack.Screen name="SignUp" component={SignUp} />
-            <Stack.Screen name="SignIn" component={SignIn} />
-            <Stack.Screen name="ForgotPassword" component={ForgotPassword} />
+            <Stack.Screen name="SignUp" component={SignUpView} />
+            <Stack.Screen name="SignIn" component={SignInView} />
+            <Stack.Screen name="ForgotPassword">
+              {({ route }) => <ForgotPasswordView {...route.params} />}
+            </Stack.Screen>
           </Stack.Navigator>
         )}
       </NavigationContainer>

@@ -13,7 +13,7 @@ const TAB_BAR_HEIGHT = 58;
 
 // Without a height, a card in a browser grows with its content and never scrolls.
 export const CARD: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
-export const SHEET: StackNavigationOptions = { presentation: "transparentModal", animation: "none" };
+export const DIALOG: StackNavigationOptions = { presentation: "transparentModal", animation: "none" };
 
 export function useNavigationTheme(): Theme {
   const { link, page, bar, text, hairline, dangerText } = useTheme();

@@ -1,2 +1,4 @@
-// The libraries for sheets and zips are large and seldom needed, so they are loaded last.
-export const loadSheetTools = (): Promise<typeof import("./sheetTools")> => import("./sheetTools");
+import * as sheetTools from "./sheetTools";
+
+/** Only a browser has to wait for them. */
+export const loadSheetTools = async (): Promise<typeof sheetTools> => sheetTools;

@@ -10,7 +10,7 @@ import type { CarouselRef } from "react-native-reanimated-carousel";
 import { Row } from "../../components/Box";
 import { IconButton } from "../../components/Button";
 import { FullPhoto } from "../../components/FullPhoto";
-import { gestureKit } from "../../components/gestureKit";
+import { useGestureKit } from "../../components/useGestureKit";
 import { AboveKeyboard } from "../../components/keyboard";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
@@ -32,7 +32,7 @@ interface Props extends AlbumParams {
 }
 
 function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: AlbumItem[] }): ReactElement {
-  const kit = gestureKit.useExports();
+  const kit = useGestureKit();
   const goBack = useGoBack();
   const change = useChange();
   const askAndDelete = useDelete();

@@ -11,7 +11,7 @@ import { Card } from "../../components/Card";
 import { Tick } from "../../components/CheckRow";
 import { Composer } from "../../components/Composer";
 import { EmptyState } from "../../components/EmptyState";
-import { gestureKit } from "../../components/gestureKit";
+import { useGestureKit } from "../../components/useGestureKit";
 import { Icon } from "../../components/Icon";
 import { AboveKeyboard } from "../../components/keyboard";
 import { Text } from "../../components/Text";
@@ -95,7 +95,7 @@ function TaskRow({ task, assignee, onDrag, onMove }: RowProps): ReactElement {
 
 function Tasks({ file }: { file: ProjectFile }): ReactElement {
   const { project, tasks } = file;
-  const kit = gestureKit.useExports();
+  const kit = useGestureKit();
   const change = useChange();
   const { personOf } = useProjectNames(file);
   // A dropped row stays where it fell for the moment that storing it takes.

@@ -9,7 +9,7 @@ export interface LateModule<Exports> {
   /** Keeps trying until it is there. */
   load(): Promise<void>;
   /** Undefined until it is there. An urgent need does not wait for its turn. */
-  useExports(need?: { isUrgent: boolean }): Exports | undefined;
+  useExports(need: { isUrgent: boolean }): Exports | undefined;
 }
 
 export function lateModule<Exports>(fetchCode: () => Promise<Exports>): LateModule<Exports> {
@@ -26,7 +26,7 @@ export function lateModule<Exports>(fetchCode: () => Promise<Exports>): LateModu
   const load = (): Promise<void> => (loading ??= tryToLoad());
   return {
     load,
-    useExports({ isUrgent } = { isUrgent: true }) {
+    useExports({ isUrgent }) {
       useEffect(() => void (isUrgent && load()), [isUrgent]);
       return useLoaded().loaded;
     },
