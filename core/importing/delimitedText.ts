@@ -1,53 +1,17 @@
 // Reads a CSV or TSV file.
 import { Buffer } from "buffer";
-import { analyse } from "chardet";
 import iconv from "iconv-lite";
+import { detect } from "jschardet";
 import Papa from "papaparse";
 import type { Layout } from "./layout";
 import { SheetError } from "./limits";
-import { HEADER_SEARCH_ROWS, headerOf, tableOf, type Spelling, type Table } from "./table";
+import { HEADER_SEARCH_ROWS, headerOf, tableOf, type Table } from "./table";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const MOST_MISQUOTED = 200;
-const MOST_WORDS_COMPARED = 2000;
 // A PDF, or the control codes of an old .xls or a photo. NULs alone are padding.
 const BINARY = /^%PDF-|[^\P{Cc}\0\s\x7f-\x9f]/u;
-// What spreadsheet programs save CSV in, besides Unicode. Nothing in such a file says which it is.
-const CODE_PAGES = [
-  "windows-1252",
-  "macintosh",
-  "cp850",
-  "windows-1250",
-  "windows-1251",
-  "windows-1254",
-  "shift_jis",
-];
-
-/** The detector scores English prose above valid Unicode that has few accents. */
-const likeliestEncoding = (bytes: Uint8Array): string => {
-  const matches = analyse(bytes);
-  return (
-    (matches.find(({ name, confidence }) => name.startsWith("UTF") && confidence >= 80) ?? matches[0])
-      ?.name ?? ""
-  );
-};
-
-/** The words on which the code pages differ most, as each spells them, for the user to confirm. */
-function spellingsOf(bytes: Buffer, used: string): Spelling[] {
-  if (used.startsWith("UTF")) return [];
-  const encodings = [...new Set([used, ...CODE_PAGES])];
-  const accented = bytes.toString("latin1").match(/\w{0,10}[\x80-\xff][^,;"\t\r\n]{0,20}/g) ?? [];
-  const [mostTelling = []] = [...new Set(accented)]
-    .sort((a, b) => b.length - a.length)
-    .slice(0, MOST_WORDS_COMPARED)
-    .map((words) =>
-      encodings
-        .map((encoding) => ({ encoding, sample: iconv.decode(Buffer.from(words, "latin1"), encoding) }))
-        .filter(({ sample }, index, all) => all.findIndex((other) => other.sample === sample) === index),
-    )
-    .sort((a, b) => b.length - a.length);
-  return mostTelling.sort((a, b) => CODE_PAGES.indexOf(a.encoding) - CODE_PAGES.indexOf(b.encoding));
-}
+const detectEncodings = ["UTF-8", "UTF-16LE", "UTF-16BE", "windows-1252", "windows-1250", "windows-1251"];
 
 /** A stray quotation mark would swallow the rows after it, so reading starts again at the next line. */
 function rowsOf(text: string, delimiter: string): { rows: string[][]; misquoted: Set<number> } {
@@ -74,11 +38,10 @@ function rowsOf(text: string, delimiter: string): { rows: string[][]; misquoted:
 export function readDelimitedText(
   bytes: Uint8Array,
   layout: Layout,
-  encoding = likeliestEncoding(bytes),
+  // Plain ASCII has no encoding to detect.
+  encoding: string = detect(Buffer.from(bytes), { detectEncodings }).encoding ?? "windows-1252",
 ): Table {
-  if (!iconv.encodingExists(encoding)) throw new SheetError("not_a_sheet");
-  const buffer = Buffer.from(bytes);
-  const decoded = iconv.decode(buffer, encoding);
+  const decoded = iconv.decode(Buffer.from(bytes), encoding);
   if (BINARY.test(decoded.slice(0, 1000))) throw new SheetError("not_a_sheet");
   const text = decoded.replace(/\r\n?/g, "\n").replaceAll("\0", "");
 
@@ -91,5 +54,5 @@ export function readDelimitedText(
     ),
   })).sort((a, b) => b.known - a.known || b.width - a.width);
   const { rows, misquoted } = rowsOf(text, best?.delimiter ?? ",");
-  return { ...tableOf(rows, layout, misquoted), encoding, spellings: spellingsOf(buffer, encoding) };
+  return { ...tableOf(rows, layout, misquoted), encoding };
 }

@@ -13,17 +13,11 @@ export interface Row {
   fault?: "open_quote" | "extra_cells" | "taken_as_header";
 }
 
-export interface Spelling {
-  encoding: string;
-  sample: string;
-}
-
 export interface Table {
   /** A workbook's name for the sheet. */
   name?: string;
-  /** How a text file was decoded, and the ways in which it could be. */
+  /** How a text file was decoded. */
   encoding?: string;
-  spellings?: Spelling[];
   headers: string[];
   /** How many headers are names that the layout knows. */
   known: number;

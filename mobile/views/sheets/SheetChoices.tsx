@@ -10,7 +10,7 @@ import { Pills, type Choice } from "../../components/Pills";
 import { Select, type SelectProps } from "../../components/Select";
 import { Text } from "../../components/Text";
 import { fieldLabel } from "../../utils/fieldWords";
-import { questionWords } from "./importWords";
+import { encodingChoices, questionWords } from "./importWords";
 import type { OpenSheet, SheetControls } from "./useSheet";
 
 const MOST_PILLS = 8;
@@ -34,7 +34,6 @@ interface Props {
 
 export function SheetChoices({ controls, sheet, keepLabel }: Props): ReactElement {
   const { tables, table, targets, answers } = sheet;
-  const { spellings = [] } = table;
   const { fields } = controls.layout;
   const destinations = (held: string): Choice<string>[] => [
     { value: KEEP, label: keepLabel },
@@ -55,10 +54,10 @@ export function SheetChoices({ controls, sheet, keepLabel }: Props): ReactElemen
           onChange={controls.chooseTable}
         />
       )}
-      {spellings.length > 1 && (
+      {!!table.encoding && (
         <Ask
-          label={t`Which is spelled as in your sheet?`}
-          choices={spellings.map(({ encoding, sample }) => ({ value: encoding, label: sample }))}
+          label={t`If letters look wrong, choose another encoding`}
+          choices={encodingChoices()}
           value={table.encoding}
           onChange={controls.chooseEncoding}
         />

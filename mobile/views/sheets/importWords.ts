@@ -86,3 +86,17 @@ export const problemLines = (problems: RowProblem[]): PreviewLine[] =>
     const label = column ? t`Line ${line}, column ${column}` : t`Line ${line}`;
     return { id: `problem ${index}`, label, detail: causeOf(problem) };
   });
+
+/** What spreadsheet programs save CSV in. */
+export const encodingChoices = (): { value: string; label: string }[] => [
+  { value: "UTF-8", label: t`Unicode (UTF-8)` },
+  { value: "UTF-16LE", label: t`Unicode (UTF-16)` },
+  { value: "UTF-16BE", label: t`Unicode (UTF-16, big-endian)` },
+  { value: "windows-1252", label: t`Western (Windows)` },
+  { value: "macintosh", label: t`Western (Mac)` },
+  { value: "cp850", label: t`Western (DOS)` },
+  { value: "windows-1250", label: t`Central European` },
+  { value: "windows-1251", label: t`Cyrillic` },
+  { value: "windows-1254", label: t`Turkish` },
+  { value: "shift_jis", label: t`Japanese` },
+];
