@@ -1,34 +1,105 @@
-// All the words of an asset's file, folded for search.
+// All the words of an asset's file, folded for search. A field that is not searched says so with null.
+import type { AttachmentFields } from "../attachments/attachment";
+import type { EntryFields } from "../logbook/entry";
 import { toTypedHundredths } from "../money/hundredths";
+import type { Money } from "../money/money";
+import type { FieldsOf } from "../records/kind";
 import { fold } from "../text/fold";
+import { describeAsset, type AssetFields } from "./asset";
 import type { AssetFile } from "./assetFile";
+import type { factKind } from "./fact";
 
-export function searchTextOf({ asset, facts, entries, attachments }: AssetFile, labels: string[]): string {
-  const { name, year, make, model, vin, titleNo, registrationNo, insurer, policyNo, insurerContact } = asset;
-  return [
+type SearchedFields<Fields> = {
+  [Field in keyof Fields]: ((value: NonNullable<Fields[Field]>) => string) | null;
+};
+
+const amountText = ({ hundredths }: Money): string => toTypedHundredths(hundredths, ".");
+
+function wordsBy<Fields>(table: SearchedFields<Fields>): (item: Fields) => string[] {
+  const searched = (Object.keys(table) as (keyof Fields)[]).filter((field) => table[field]);
+  return (item) =>
+    searched.map((field) => {
+      const value = item[field];
+      return (value && table[field]?.(value)) || "";
+    });
+}
+
+const assetWords = wordsBy<AssetFields>({
+  name: String,
+  // These five are searched as the card shows them: "1967 Ford Mustang", "Car", "2 Excellent".
+  year: null,
+  make: null,
+  model: null,
+  type: null,
+  condition: null,
+  vin: String,
+  titleNo: String,
+  registrationNo: String,
+  registrationExpiry: String,
+  registrationLead: null,
+  registrationNotRenewed: null,
+  insurer: String,
+  policyNo: String,
+  insuranceExpiry: String,
+  insuranceLead: null,
+  insuranceNotRenewed: null,
+  agreedValue: amountText,
+  premium: amountText,
+  insurerContact: String,
+  history: String,
+  awards: String,
+  archiveNotes: String,
+  meterUnit: null,
+  laidUpUntil: null,
+  coverPhotoId: null,
+  archived: null,
+});
+
+const factWords = wordsBy<FieldsOf<typeof factKind>>({ label: String, value: String, sortOrder: null });
+
+const entryWords = wordsBy<EntryFields>({
+  date: String,
+  title: String,
+  note: String,
+  amount: amountText,
+  by: String,
+  awardClass: String,
+  result: String,
+  type: null,
+  writtenOn: null,
+  meter: null,
+  activityIds: null,
+  renewal: null,
+  renewedUntil: null,
+  expiryBefore: null,
+  event: null,
+  condition: null,
+  conditionBefore: null,
+});
+
+const attachmentWords = wordsBy<AttachmentFields>({
+  name: String,
+  caption: String,
+  place: null,
+  holderId: null,
+  mediaType: null,
+  category: null,
+  width: null,
+  height: null,
+  takenAt: null,
+  authorId: null,
+  storageKey: null,
+});
+
+export const searchTextOf = ({ asset, facts, entries, attachments }: AssetFile, labels: string[]): string =>
+  [
     ...labels,
-    ...[
-      name,
-      `${year ?? ""}${make}${model}`,
-      vin,
-      titleNo,
-      registrationNo,
-      insurer,
-      policyNo,
-      insurerContact,
-    ],
-    ...[asset.history, asset.awards, asset.archiveNotes],
-    ...[asset.registrationExpiry, asset.insuranceExpiry, ...entries.map(({ date }) => date)].map(
-      (day) => day ?? "",
-    ),
-    ...[asset.agreedValue, asset.premium, ...entries.map(({ amount }) => amount)].map((amount) =>
-      amount ? toTypedHundredths(amount.hundredths, ".") : "",
-    ),
-    ...facts.flatMap((fact) => [fact.label, fact.value]),
-    ...entries.flatMap((entry) => [entry.title, entry.note, entry.by, entry.awardClass, entry.result]),
-    ...attachments.flatMap((attachment) => [attachment.name, attachment.caption]),
+    describeAsset(asset),
+    ...assetWords(asset),
+    ...facts.flatMap(factWords),
+    ...entries.flatMap(entryWords),
+    ...attachments.flatMap(attachmentWords),
   ]
     .filter(Boolean)
     .map(fold)
     .join(" ");
-}

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { addEntry } from "../logbook/entryChanges";
 import { newestValuation, valuationsOf } from "../logbook/timeline";
 import { assetOps, Desk, usd } from "../testing/builders";
-import { isBackdated, saveValuation } from "./valuation";
+import { isBackdated, saveValuation, underinsuredBy } from "./valuation";
 
 const TODAY = "2027-01-06";
 
@@ -86,4 +86,15 @@ test.each([
   expect(isBackdated(desk.file, { amount: usd(1), date }, intent, TODAY)).toBe(expected);
   const [{ id }] = save(desk, usd(1), date, intent);
   expect(newestValuation(desk.file.entries).id !== id).toBe(expected);
+});
+
+test.each([
+  [usd(40_000), usd(5000)],
+  [usd(45_000), null],
+  [{ hundredths: 100, currency: "GBP" }, null],
+  [null, null],
+])("valued at $45,000 and agreed at %o, it is underinsured by %o", (agreedValue, gap) => {
+  const desk = new Desk();
+  desk.do(() => assetOps({ agreedValue }, { valuation: { amount: usd(45_000), date: null } }));
+  expect(underinsuredBy(desk.file)).toEqual(gap);
 });

@@ -37,6 +37,14 @@ export function saveValuation(
   return [addEntry(context, file.asset.id, { type: "valuation", ...valuation })];
 }
 
+/** How far the valuation is above the agreed value, if it is. Two currencies cannot be compared. */
+export function underinsuredBy({ asset: { agreedValue }, entries }: AssetFile): Money | null {
+  const value = newestValuation(entries)?.amount;
+  if (!value || value.currency !== agreedValue?.currency) return null;
+  const hundredths = value.hundredths - agreedValue.hundredths;
+  return hundredths > 0 ? { ...value, hundredths } : null;
+}
+
 /** Whether the date that the owner gave puts it behind another valuation, which would be the current value. */
 export function isBackdated(file: AssetFile, typed: Valuation, intent: ValuationIntent, today: Day): boolean {
   const last = newestValuation(file.entries);

@@ -1,5 +1,5 @@
 // The columns of a sheet of assets, as people and other apps name them.
-import type { AssetType, Condition } from "../assets/asset";
+import type { AssetFields, AssetType, Condition } from "../assets/asset";
 import { defineLayout, type SheetField } from "./layout";
 
 const TYPE_WORDS: Record<AssetType, string> = {
@@ -112,6 +112,6 @@ export const ASSET_LAYOUT = defineLayout(
     insuranceNotRenewed: internal("day"),
     laidUpUntil: internal("day"),
     meterUnit: internal("text"),
-  },
+  } satisfies Record<Exclude<keyof AssetFields, "coverPhotoId">, SheetField> & Record<string, SheetField>,
   "uuid, coverPhotoId, firstDatesAsked, HB import ref, import ref",
 );

@@ -1,7 +1,7 @@
 // Dates as sheets spell them.
 import { addDays, isLooseDay, yearOf, type Day, type LooseDay } from "../dates/day";
 import { fold } from "../text/fold";
-import type { Cell } from "./table";
+import type { Cell } from "./cell";
 
 export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];

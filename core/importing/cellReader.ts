@@ -4,12 +4,13 @@ import { CURRENCIES } from "../money/currencies";
 import type { DecimalMark } from "../money/hundredths";
 import type { Problem } from "../records/problem";
 import { fold } from "../text/fold";
+import type { Cell } from "./cell";
 import { isDotted, isSerial, orderCluesOf, readingsOf, type DateOrder, type OrderClues } from "./cellDates";
 import { bareNumber, markShownBy, readNumber } from "./cellNumbers";
 import { currencyIn } from "./currencySigns";
 import { qualifierOf, type SheetField } from "./layout";
 import type { Questions } from "./questions";
-import type { Cell, Table } from "./table";
+import type { Table } from "./table";
 
 /** A value of null means that the cell is empty, or waits for an answer. */
 export type Reading = { value: unknown } | { problem: CellProblem };

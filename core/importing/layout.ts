@@ -1,8 +1,8 @@
 // What an import looks for in a sheet: its fields, the names that people give them, and how each is read.
 import { fold } from "../text/fold";
+import type { Cell } from "./cell";
 import { isWrittenDate } from "./cellDates";
 import { currencyIn } from "./currencySigns";
-import type { Table } from "./table";
 
 export interface SheetField {
   /** Its usual headers, the most telling first. The field's own name is always one. */
@@ -68,7 +68,10 @@ export function labelOf(headers: string[], column: number): string {
 }
 
 /** Where each column goes. Of two columns for one field, the one with the more telling name has it. */
-export function matchColumns({ headers, rows }: Table, layout: Layout): string[] {
+export function matchColumns(
+  { headers, rows }: { headers: string[]; rows: { cells: Cell[] }[] },
+  layout: Layout,
+): string[] {
   const named = headers.map((header) => lookUp(header, layout));
   const found = named.map((match, column) => {
     const field = match && layout.fields[match.field]?.withDates;

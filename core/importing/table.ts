@@ -1,9 +1,7 @@
 // Finds the header among a sheet's rows, and the rows of data below it.
 import { fold } from "../text/fold";
-import { withoutFormulaGuard } from "../text/formula";
+import { cellOf, type Cell } from "./cell";
 import { fieldNamed, type Layout } from "./layout";
-
-export type Cell = string | number;
 
 export interface Row {
   /** Its number, as a spreadsheet shows it. */
@@ -25,18 +23,6 @@ export interface Table {
 }
 
 export const HEADER_SEARCH_ROWS = 50;
-
-/** Cells are read as text. A workbook's numbers and dates are already past any locale, and are kept so. */
-function cellOf(value: unknown): Cell {
-  if (typeof value === "number") return value;
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
-  // ="00123" is how other programs keep a spreadsheet from dropping the zeros.
-  return withoutFormulaGuard(
-    String(value ?? "")
-      .trim()
-      .replace(/^="([^"]*)"$/, "$1"),
-  ).normalize("NFC");
-}
 
 const isRuledLine = (cells: Cell[]): boolean =>
   cells.every((cell) => /^[\s\-–—=_*|+:`]*$/.test(String(cell)));

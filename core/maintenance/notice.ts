@@ -1,6 +1,5 @@
 // How long before its day a job counts as due.
 import { addDays, type Day } from "../dates/day";
-import type { Routine } from "./activity";
 import { DAYS_IN_YEAR, intervalDays, type Schedule } from "./schedule";
 
 const WEEK = 7;
@@ -19,7 +18,10 @@ export const longestLead = (schedule: Schedule): number => (intervalDays(schedul
 export const leadOf = ({
   schedule,
   notifyDaysBefore,
-}: Pick<Routine, "schedule" | "notifyDaysBefore">): number =>
+}: {
+  schedule: Schedule;
+  notifyDaysBefore: number | null;
+}): number =>
   notifyDaysBefore !== null && notifyDaysBefore <= longestLead(schedule)
     ? notifyDaysBefore
     : defaultLead(schedule);

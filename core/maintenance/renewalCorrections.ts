@@ -1,10 +1,10 @@
 // Correcting or deleting a renewal in the logbook, and what that means for the asset's expiry.
+import { assetKind } from "../assets/asset";
 import type { AssetFile } from "../assets/assetFile";
 import { isDay, type LooseDay } from "../dates/day";
 import { entryKind, type Entry } from "../logbook/entry";
 import { byCreation } from "../records/kind";
 import { edit, type Op } from "../records/ops";
-import { setExpiry } from "./renewals";
 
 const otherRenewals = ({ entries }: AssetFile, entry: Entry): Entry[] =>
   entries.filter(({ id, renewal }) => !!renewal && renewal === entry.renewal && id !== entry.id);
@@ -33,7 +33,7 @@ export function correctRenewal({ asset }: AssetFile, entry: Entry, renewedUntil:
   const isCurrent = !!renewal && asset[`${renewal}Expiry`] === entry.renewedUntil && isDay(renewedUntil);
   return [
     ...edit(entryKind, entry, { renewedUntil }),
-    ...(isCurrent ? setExpiry(asset, renewal, renewedUntil) : []),
+    ...(isCurrent ? edit(assetKind, asset, { [`${renewal}Expiry`]: renewedUntil }) : []),
   ];
 }
 

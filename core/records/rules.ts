@@ -1,6 +1,5 @@
 // What a record must keep to besides its schema: rules that read today's date, or more than one field.
 import type { Day } from "../dates/day";
-import type { Kind } from "./kind";
 import { isSameValue } from "./ops";
 import type { FieldProblem, Problem } from "./problem";
 import type { FieldValues } from "./record";
@@ -24,7 +23,7 @@ export const notInFuture = (field: string): RecordRule => ({
  * asked, so a record that is older than the rule, or was dated in a zone a day ahead, stays editable.
  */
 export function brokenRules(
-  kind: Kind,
+  kind: { defaults: FieldValues; rules?: RecordRule[] },
   written: FieldValues,
   today: Day,
   held?: FieldValues,

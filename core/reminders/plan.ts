@@ -34,8 +34,15 @@ export interface ReminderPlan<J> {
 // New dates make it a new job to remind of.
 const keyOf = (job: Remindable): string => job.id + job.remindFrom + job.overdueFrom;
 
+interface Progress {
+  firedThrough: Day;
+  /** The number of the first day on which a notification can still fire. */
+  firstOpen: number;
+  toldThrough: (key: string) => Day;
+}
+
 /** Reads the memory as of `now`, when some of what was handed to the phone has fired. */
-function recall(memory: ReminderMemory, hour: number, now: number) {
+function progressAt(memory: ReminderMemory, hour: number, now: number): Progress {
   const justFired = memory.handed.filter(({ fireAt }) => fireAt <= now).at(-1)?.day;
   const firedThrough = justFired ?? memory.firedThrough;
   const today = localDay(now);
@@ -59,7 +66,7 @@ function eachReminderDay(
 ): void {
   const toldDay = told ? Math.min(dayNumber(told), firstOpen - 1) : -Infinity;
   let previous = -Infinity;
-  const offer = (day: number): boolean => {
+  const remindOn = (day: number): boolean => {
     // Whatever has passed untold is given once, at the first chance.
     const chance = Math.max(day, firstOpen);
     if (day <= toldDay || chance <= previous) return true;
@@ -68,14 +75,50 @@ function eachReminderDay(
   };
   const from = dayNumber(job.remindFrom);
   const due = dayNumber(job.overdueFrom) - 1;
-  if (!offer(from)) return;
+  if (!remindOn(from)) return;
   if (!job.critical) {
-    if (job.dateReason === "postponed") offer(due);
+    if (job.dateReason === "postponed") remindOn(due);
     return;
   }
   let day = due + Math.max(0, Math.floor((firstOpen - 1 - due) / WEEK)) * WEEK;
-  while (day < from || offer(day)) day += WEEK;
+  while (day < from || remindOn(day)) day += WEEK;
 }
+
+/** The jobs of the first days that have any. One day more than the limit is kept, to learn whether anything follows. */
+function gatherByDay<J extends Remindable>(jobs: J[], { firstOpen, toldThrough }: Progress) {
+  const jobsByDay = new Map<number, J[]>();
+  const told: ReminderMemory["told"] = {};
+  let horizon = Infinity;
+
+  const add = (job: J, day: number): void => {
+    const sameDay = jobsByDay.get(day);
+    if (sameDay) return void sameDay.push(job);
+    jobsByDay.delete(horizon);
+    jobsByDay.set(day, [job]);
+    if (jobsByDay.size > NOTIFICATION_LIMIT) horizon = Math.max(...jobsByDay.keys());
+  };
+  for (const job of jobs) {
+    const key = keyOf(job);
+    const through = toldThrough(key);
+    if (through) told[key] = through;
+    eachReminderDay(job, through, firstOpen, (day) => {
+      if (day > horizon) return false;
+      told[key] = through;
+      add(job, day);
+      return true;
+    });
+  }
+  return { jobsByDay, told };
+}
+
+const earliestDays = <J>(jobsByDay: Map<number, J[]>, hour: number): PlannedDay<J>[] =>
+  [...jobsByDay]
+    .sort(([a], [b]) => a - b)
+    .slice(0, NOTIFICATION_LIMIT)
+    .map(([number, jobs]) => {
+      const day = dayFromNumber(number);
+      return { day, fireAt: localInstant(day, hour), jobs };
+    });
 
 export function planReminders<J extends Remindable>(
   jobs: J[],
@@ -83,40 +126,15 @@ export function planReminders<J extends Remindable>(
   hour: number,
   now: number,
 ): ReminderPlan<J> {
-  const { firedThrough, firstOpen, toldThrough } = recall(memory, hour, now);
-  const byDay = new Map<number, J[]>();
-  const told: ReminderMemory["told"] = {};
-  // One day more than the limit is gathered, to learn whether anything follows.
-  let horizon = Infinity;
-
-  for (const job of jobs) {
-    const key = keyOf(job);
-    const through = toldThrough(key);
-    let isCovered = through !== "";
-    eachReminderDay(job, through, firstOpen, (day) => {
-      if (day > horizon) return false;
-      isCovered = true;
-      const sameDay = byDay.get(day);
-      if (sameDay) sameDay.push(job);
-      else byDay.set(day, [job]);
-      if (!sameDay && byDay.size > NOTIFICATION_LIMIT) {
-        if (byDay.size > NOTIFICATION_LIMIT + 1) byDay.delete(horizon);
-        horizon = Math.max(...byDay.keys());
-      }
-      return true;
-    });
-    if (isCovered) told[key] = through;
-  }
-
-  const days = [...byDay]
-    .sort(([a], [b]) => a - b)
-    .slice(0, NOTIFICATION_LIMIT)
-    .map(([number, jobs]) => {
-      const day = dayFromNumber(number);
-      return { day, fireAt: localInstant(day, hour), jobs };
-    });
+  const progress = progressAt(memory, hour, now);
+  const { jobsByDay, told } = gatherByDay(jobs, progress);
+  const days = earliestDays(jobsByDay, hour);
   const handed = days.map(({ day, fireAt }) => ({ day, fireAt }));
-  return { days, hasMore: byDay.size > NOTIFICATION_LIMIT, memory: { handed, firedThrough, told } };
+  return {
+    days,
+    hasMore: jobsByDay.size > NOTIFICATION_LIMIT,
+    memory: { handed, firedThrough: progress.firedThrough, told },
+  };
 }
 
 /** Gives each job's next reminder day, or null once it has had its only one. */
@@ -125,7 +143,7 @@ export function nextReminders(
   hour: number,
   now: number,
 ): (job: Remindable) => Day | null {
-  const { firstOpen, toldThrough } = recall(memory, hour, now);
+  const { firstOpen, toldThrough } = progressAt(memory, hour, now);
   return (job) => {
     let next: Day | null = null;
     eachReminderDay(job, toldThrough(keyOf(job)), firstOpen, (day) => {

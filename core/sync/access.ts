@@ -4,7 +4,14 @@ import { recordId } from "../records/fields";
 import type { Kind } from "../records/kind";
 import { kindNamed } from "../records/kinds";
 import { fieldsWrittenBy, isSameValue, type Op } from "../records/ops";
-import { isPurged, parentIdOf, type Address, type FieldValues, type StoredRecord } from "../records/record";
+import {
+  addressOf,
+  isPurged,
+  parentIdOf,
+  type Address,
+  type FieldValues,
+  type StoredRecord,
+} from "../records/record";
 
 export interface Writer {
   userId: string;
@@ -35,6 +42,15 @@ export function canWrite(writer: Writer, kind: Kind, op: Op, existing: StoredRec
 
   return authorId === writer.userId || (!exists && op.op !== "create");
 }
+
+/** Whether a screen should offer to edit or delete it. */
+export function canEdit(writer: Writer, record: StoredRecord): boolean {
+  const kind = kindNamed(record.kind);
+  return !!kind && canWrite(writer, kind, { ...addressOf(record), op: "edit", fields: {} }, record);
+}
+
+export const canCreate = (writer: Writer, kind: Kind): boolean =>
+  !writer.guestOf || kind.contributor === "write" || kind.contributor === "own";
 
 export const canPurge = (writer: Writer, record: StoredRecord): boolean =>
   !writer.guestOf || (canRead(writer, record) && record.fields.authorId === writer.userId);

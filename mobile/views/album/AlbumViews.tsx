@@ -2,6 +2,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { photoLinkKind } from "@restoration/core/attachments/album";
 import { ALBUM_LIMIT, PHOTO_CATEGORIES, type PhotoCategory } from "@restoration/core/attachments/attachment";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
 import type { Home } from "@restoration/core/records/ops";
@@ -18,6 +19,7 @@ import { withAssetFile, withProjectFile } from "../../components/withFile";
 import { hasFailed } from "../../data/files/uploads";
 import { showMenu } from "../../hooks/prompts";
 import { sourceActions, useSaveFiles } from "../../hooks/useAttach";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { dotted } from "../../utils/format";
 import { categoryLabel } from "../../utils/projectWords";
@@ -98,8 +100,10 @@ export const AssetAlbumView = withAssetFile(({ file: { asset } }: { file: AssetF
   </Screen>
 ));
 
-export const ProjectAlbumView = withProjectFile(({ file }: { file: ProjectFile }) => (
+const ProjectAlbum = ({ file }: { file: ProjectFile }): ReactElement => (
   <ProjectScreen file={file}>
-    <Album home={file.project.record} mayLink={!file.outside} />
+    <Album home={file.project.record} mayLink={usePermissions(file).canCreate(photoLinkKind)} />
   </ProjectScreen>
-));
+);
+
+export const ProjectAlbumView = withProjectFile(ProjectAlbum);

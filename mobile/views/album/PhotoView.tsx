@@ -19,8 +19,9 @@ import { Gone } from "../../components/withFile";
 import { showMenu, showToast } from "../../hooks/prompts";
 import { useDelete } from "../../hooks/useDelete";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useAssetFile } from "../../hooks/useRecords";
-import { useChange, useWorkspace } from "../../hooks/useWorkspace";
+import { usePermissions } from "../../hooks/usePermissions";
+import { useAssetFile, useProjectFile } from "../../hooks/useRecords";
+import { useChange } from "../../hooks/useWorkspace";
 import { dotted, formatDay } from "../../utils/format";
 import { usePaperActions } from "../papers/usePaperActions";
 import { PhotoDetails } from "./PhotoDetails";
@@ -37,7 +38,8 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
   const change = useChange();
   const askAndDelete = useDelete();
   const papers = usePaperActions();
-  const { userId } = useWorkspace().store.options;
+  const project = useProjectFile(projectId ?? "");
+  const { canEdit } = usePermissions(project ?? null);
   // A contributor's phone does not hold the asset.
   const asset = useAssetFile(assetId)?.asset;
   const carousel = useRef<CarouselRef>(null);
@@ -55,7 +57,7 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
   if (!item) return <Gone />;
 
   const { photo, isLink } = item;
-  const mayChange = !!asset || (!isLink && photo.authorId === userId);
+  const mayChange = project !== undefined && canEdit(item);
   const removeLink = (): Promise<boolean> =>
     askAndDelete({
       question: t`Remove this link?`,

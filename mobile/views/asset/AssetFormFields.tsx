@@ -4,6 +4,7 @@ import { looksMistyped } from "@restoration/core/assets/vin";
 import type { ReactElement, ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Column, Row } from "../../components/Box";
+import { SectionFields } from "../../components/SectionFields";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
 import { MoneyField, PillField, SelectField } from "../../components/form/ChoiceFields";
@@ -13,6 +14,7 @@ import { IDENTIFIER, TextField, WholeNumberField } from "../../components/form/T
 import { readInsurers } from "../../data/queries/assets";
 import { useRead } from "../../hooks/useRecords";
 import { conditionChoices, identityHints, typeChoices } from "../../utils/assetWords";
+import type { FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
 import { yearInput } from "./assetForm";
 
@@ -41,6 +43,23 @@ function VinField({ hint }: { hint?: string }): ReactElement {
   );
 }
 
+const MakeAndModelFields = (): ReactElement => (
+  <Row align="flex-start">
+    <TextField {...named("make")} fills autoCapitalize="words" autoCorrect={false} />
+    <TextField {...named("model")} fills autoCapitalize="words" autoCorrect={false} />
+  </Row>
+);
+
+function InsurerField(): ReactElement {
+  const insurers = useRead(["insurers"], readInsurers) ?? [];
+  return (
+    <Column>
+      <TextField {...named("insurer")} autoCapitalize="words" />
+      <Suggestions name="insurer" options={insurers} />
+    </Column>
+  );
+}
+
 function ValuationDateField({ hint }: { hint?: string }): ReactElement {
   const year = yearInput.safeParse(useWatch({ name: "year" })).data;
   return <LooseDateField {...named("valuationDate")} builtIn={year} hint={hint} />;
@@ -48,21 +67,54 @@ function ValuationDateField({ hint }: { hint?: string }): ReactElement {
 
 export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): ReactElement {
   const hints = identityHints(useWatch({ name: "type" }) as AssetType | "");
-  const insurers = useRead(["insurers"], readInsurers) ?? [];
+  const inputs: FieldSections<"identity" | "value" | "title" | "insurance" | "provenance", ReactElement> = {
+    type: ["identity", <SelectField {...named("type")} choices={typeChoices()} />],
+    name: ["identity", <TextField {...named("name")} autoCapitalize="words" submits />],
+    make: ["identity", <MakeAndModelFields />],
+    model: null,
+    year: ["identity", <WholeNumberField {...named("year")} />],
+    vin: ["identity", <VinField hint={hints.vin} />],
+    condition: ["value", <PillField {...named("condition")} choices={conditionChoices()} />],
+    titleNo: ["title", <TextField {...named("titleNo")} {...IDENTIFIER} hint={hints.titleNo} />],
+    registrationNo: [
+      "title",
+      <TextField {...named("registrationNo")} {...IDENTIFIER} hint={hints.registrationNo} />,
+    ],
+    registrationExpiry: ["title", <ExpiryField {...named("registrationExpiry")} />],
+    insurer: ["insurance", <InsurerField />],
+    policyNo: ["insurance", <TextField {...named("policyNo")} {...IDENTIFIER} />],
+    insuranceExpiry: ["insurance", <ExpiryField {...named("insuranceExpiry")} />],
+    agreedValue: [
+      "insurance",
+      <MoneyField {...named("agreedValue")} currencyName="agreedCurrency" currencyLabel={t`Agreed in`} />,
+    ],
+    premium: [
+      "insurance",
+      <MoneyField {...named("premium")} currencyName="premiumCurrency" currencyLabel={t`Paid in`} />,
+    ],
+    insurerContact: [
+      "insurance",
+      <TextField {...named("insurerContact")} hint={t`An agent, a phone number or an e-mail`} />,
+    ],
+    history: ["provenance", <TextField {...named("history")} multiline />],
+    awards: ["provenance", <TextField {...named("awards")} multiline />],
+    archiveNotes: ["provenance", <TextField {...named("archiveNotes")} multiline />],
+    meterUnit: null,
+    registrationLead: null,
+    registrationNotRenewed: null,
+    insuranceLead: null,
+    insuranceNotRenewed: null,
+    laidUpUntil: null,
+    coverPhotoId: null,
+    archived: null,
+  };
   return (
     <>
       <Part title={t`Identity`}>
-        <SelectField {...named("type")} choices={typeChoices()} />
-        <TextField {...named("name")} autoCapitalize="words" submits />
-        <Row align="flex-start">
-          <TextField {...named("make")} fills autoCapitalize="words" autoCorrect={false} />
-          <TextField {...named("model")} fills autoCapitalize="words" autoCorrect={false} />
-        </Row>
-        <WholeNumberField {...named("year")} />
-        <VinField hint={hints.vin} />
+        <SectionFields table={inputs} section="identity" />
       </Part>
       <Part title={t`Condition and value`}>
-        <PillField {...named("condition")} choices={conditionChoices()} />
+        <SectionFields table={inputs} section="value" />
         <MoneyField
           {...named("valuation")}
           currencyName="currency"
@@ -75,25 +127,13 @@ export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): Re
         <ValuationDateField hint={hasValuation ? undefined : t`Today, if it is left empty`} />
       </Part>
       <Part title={t`Title and registration`}>
-        <TextField {...named("titleNo")} {...IDENTIFIER} hint={hints.titleNo} />
-        <TextField {...named("registrationNo")} {...IDENTIFIER} hint={hints.registrationNo} />
-        <ExpiryField {...named("registrationExpiry")} />
+        <SectionFields table={inputs} section="title" />
       </Part>
       <Part title={t`Insurance`}>
-        <Column>
-          <TextField {...named("insurer")} autoCapitalize="words" />
-          <Suggestions name="insurer" options={insurers} />
-        </Column>
-        <TextField {...named("policyNo")} {...IDENTIFIER} />
-        <ExpiryField {...named("insuranceExpiry")} />
-        <MoneyField {...named("agreedValue")} currencyName="agreedCurrency" currencyLabel={t`Agreed in`} />
-        <MoneyField {...named("premium")} currencyName="premiumCurrency" currencyLabel={t`Paid in`} />
-        <TextField {...named("insurerContact")} hint={t`An agent, a phone number or an e-mail`} />
+        <SectionFields table={inputs} section="insurance" />
       </Part>
       <Part title={t`Provenance`}>
-        <TextField {...named("history")} multiline />
-        <TextField {...named("awards")} multiline />
-        <TextField {...named("archiveNotes")} multiline />
+        <SectionFields table={inputs} section="provenance" />
       </Part>
     </>
   );

@@ -5,12 +5,15 @@ import type { Asset } from "@restoration/core/assets/asset";
 import type { Renewal } from "@restoration/core/logbook/entry";
 import { renewalJob, statusOf } from "@restoration/core/maintenance/job";
 import { setStringAsync } from "expo-clipboard";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Chip } from "../../components/Chip";
 import { ListRow } from "../../components/ListRow";
 import { showToast } from "../../hooks/prompts";
 import { useToday } from "../../hooks/useToday";
-import { dotted, formatDay } from "../../utils/format";
+import { identityHints } from "../../utils/assetWords";
+import { inSection, type FieldSections } from "../../utils/fieldSections";
+import { fieldLabels } from "../../utils/fieldWords";
+import { dotted, formatDay, formatMoney } from "../../utils/format";
 import { distanceWords } from "../../utils/jobWords";
 
 export async function copy(label: string, value: string): Promise<void> {
@@ -18,7 +21,7 @@ export async function copy(label: string, value: string): Promise<void> {
   showToast(t`${label} copied.`);
 }
 
-export const CopyRow = ({
+const CopyRow = ({
   label,
   detail,
   value,
@@ -42,7 +45,7 @@ export const InviteRow = ({ label, onPress }: { label: string; onPress: () => un
   <ListRow label={label} icon="add" colour="link" mark={null} onPress={onPress} />
 );
 
-export function ExpiryRow({ asset, renewal }: { asset: Asset; renewal: Renewal }): ReactElement | null {
+function ExpiryRow({ asset, renewal }: { asset: Asset; renewal: Renewal }): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
   const job = renewalJob(asset, renewal);
@@ -62,4 +65,47 @@ export function ExpiryRow({ asset, renewal }: { asset: Asset; renewal: Renewal }
       <Chip label={words} tone={isQuiet ? "plain" : statusOf(job, today)} />
     </ListRow>
   );
+}
+
+type InfoSection = "identity" | "title" | "insurance";
+
+export function fieldRowsIn(section: InfoSection, asset: Asset): ReactNode[] {
+  const { vin, titleNo, registrationNo, insurer, policyNo, agreedValue, premium, insurerContact } = asset;
+  const [labels, hints] = [fieldLabels(), identityHints(asset.type)];
+  const plain = (label: string, value: string | null): ReactNode =>
+    !!value && <ListRow key={label} label={label} colour="meta" value={value} />;
+  const copyable = (label: string, value: string, detail?: string): ReactNode =>
+    !!value && <CopyRow key={label} label={label} detail={detail} value={value} />;
+  const expiry = (renewal: Renewal): ReactNode =>
+    !!asset[`${renewal}Expiry`] && <ExpiryRow key={renewal} asset={asset} renewal={renewal} />;
+  const rows: FieldSections<InfoSection, ReactNode> = {
+    vin: ["identity", copyable(labels.vin, vin, hints.vin)],
+    titleNo: ["title", copyable(labels.titleNo, titleNo, hints.titleNo)],
+    registrationNo: ["title", copyable(t`Registration`, registrationNo, hints.registrationNo)],
+    registrationExpiry: ["title", expiry("registration")],
+    insurer: ["insurance", plain(labels.insurer, insurer)],
+    policyNo: ["insurance", copyable(labels.policyNo, policyNo)],
+    insuranceExpiry: ["insurance", expiry("insurance")],
+    agreedValue: ["insurance", plain(labels.agreedValue, agreedValue && formatMoney(agreedValue))],
+    premium: ["insurance", plain(labels.premium, premium && formatMoney(premium))],
+    insurerContact: ["insurance", copyable(t`Contact`, insurerContact)],
+    type: null,
+    name: null,
+    make: null,
+    model: null,
+    year: null,
+    condition: null,
+    history: null,
+    awards: null,
+    archiveNotes: null,
+    meterUnit: null,
+    registrationLead: null,
+    registrationNotRenewed: null,
+    insuranceLead: null,
+    insuranceNotRenewed: null,
+    laidUpUntil: null,
+    coverPhotoId: null,
+    archived: null,
+  };
+  return inSection(rows, section);
 }

@@ -2,8 +2,9 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { assetKind } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
+import { underinsuredBy } from "@restoration/core/assets/valuation";
 import type { EntryType } from "@restoration/core/logbook/entry";
-import { currentReading, newestValuation } from "@restoration/core/logbook/timeline";
+import { currentReading } from "@restoration/core/logbook/timeline";
 import { edit, inAsset } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { Banner } from "../../components/Banner";
@@ -15,13 +16,12 @@ import { ENTRY_ICONS } from "../../constants/icons";
 import { showMenu } from "../../hooks/prompts";
 import { useAttach } from "../../hooks/useAttach";
 import { useChange } from "../../hooks/useWorkspace";
-import { identityHints } from "../../utils/assetWords";
 import { entryWords } from "../../utils/entryWords";
 import { fieldLabels } from "../../utils/fieldWords";
 import { dotted, formatDay, formatMeter, formatMoney } from "../../utils/format";
 import { textInput } from "../../utils/inputs";
 import { PaperRow } from "../papers/PaperRow";
-import { copy, CopyRow, ExpiryRow, InviteRow } from "./InfoRows";
+import { copy, fieldRowsIn, InviteRow } from "./InfoRows";
 
 interface Props {
   file: AssetFile;
@@ -34,9 +34,7 @@ export function IdentitySection({ file: { asset, facts, entries } }: Props): Rea
   return (
     <Section title={t`Identity`}>
       <Rows>
-        {!!asset.vin && (
-          <CopyRow label={fieldLabels().vin} detail={identityHints(asset.type).vin} value={asset.vin} />
-        )}
+        {fieldRowsIn("identity", asset)}
         {reading !== null && (
           <ListRow
             label={t`Meter`}
@@ -73,7 +71,7 @@ export function IdentitySection({ file: { asset, facts, entries } }: Props): Rea
 export function TitleSection({ file: { asset, attachments } }: Props): ReactElement {
   const navigation = useNavigation();
   const attach = useAttach();
-  const [labels, hints, home] = [fieldLabels(), identityHints(asset.type), inAsset(asset.id)];
+  const home = inAsset(asset.id);
   const isEmpty = !asset.titleNo && !asset.registrationNo && !asset.registrationExpiry;
   const choosePaper = (): void =>
     showMenu(t`Which paper?`, [
@@ -97,11 +95,7 @@ export function TitleSection({ file: { asset, attachments } }: Props): ReactElem
             onPress={() => navigation.navigate("AssetEdit", { assetId: asset.id })}
           />
         )}
-        {!!asset.titleNo && <CopyRow label={labels.titleNo} detail={hints.titleNo} value={asset.titleNo} />}
-        {!!asset.registrationNo && (
-          <CopyRow label={t`Registration`} detail={hints.registrationNo} value={asset.registrationNo} />
-        )}
-        {!!asset.registrationExpiry && <ExpiryRow asset={asset} renewal="registration" />}
+        {fieldRowsIn("title", asset)}
         {attachments
           .filter(({ place }) => place === "title" || place === "registration")
           .map((paper) => (
@@ -113,16 +107,13 @@ export function TitleSection({ file: { asset, attachments } }: Props): ReactElem
   );
 }
 
-export function InsuranceSection({ file: { asset, attachments, entries } }: Props): ReactElement {
+export function InsuranceSection({ file }: Props): ReactElement {
   const navigation = useNavigation();
   const attach = useAttach();
-  const labels = fieldLabels();
-  const { insurer, policyNo, insuranceExpiry, agreedValue, premium, insurerContact } = asset;
-  const value = newestValuation(entries)?.amount;
-  const isUnderinsured =
-    value && value.currency === agreedValue?.currency && value.hundredths > agreedValue.hundredths;
-  const gap =
-    isUnderinsured && formatMoney({ ...value, hundredths: value.hundredths - agreedValue.hundredths });
+  const { asset, attachments } = file;
+  const { insurer, policyNo, insuranceExpiry } = asset;
+  const shortfall = underinsuredBy(file);
+  const gap = shortfall && formatMoney(shortfall);
   return (
     <Section title={t`Insurance`}>
       <Rows>
@@ -132,12 +123,7 @@ export function InsuranceSection({ file: { asset, attachments, entries } }: Prop
             onPress={() => navigation.navigate("AssetEdit", { assetId: asset.id })}
           />
         )}
-        {!!insurer && <ListRow label={labels.insurer} colour="meta" value={insurer} />}
-        {!!policyNo && <CopyRow label={labels.policyNo} value={policyNo} />}
-        {!!insuranceExpiry && <ExpiryRow asset={asset} renewal="insurance" />}
-        {agreedValue && <ListRow label={labels.agreedValue} colour="meta" value={formatMoney(agreedValue)} />}
-        {premium && <ListRow label={labels.premium} colour="meta" value={formatMoney(premium)} />}
-        {!!insurerContact && <CopyRow label={t`Contact`} value={insurerContact} />}
+        {fieldRowsIn("insurance", asset)}
         {attachments
           .filter(({ place }) => place === "policy")
           .map((paper) => (

@@ -9,7 +9,7 @@ import {
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Valuation } from "@restoration/core/assets/valuation";
 import type { Day, LooseDay } from "@restoration/core/dates/day";
-import { entryKind } from "@restoration/core/logbook/entry";
+import { entryKind, type Renewal } from "@restoration/core/logbook/entry";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import { findProblem } from "@restoration/core/records/kind";
 import { failsAs, type Problem } from "@restoration/core/records/problem";
@@ -96,8 +96,11 @@ export function assetFormSchema(today: Day, file?: AssetFile) {
     );
 }
 
+type SetElsewhere =
+  `${Renewal}${"Lead" | "NotRenewed"}` | "meterUnit" | "laidUpUntil" | "coverPhotoId" | "archived";
+
 export interface AssetFormValues {
-  fields: Partial<AssetFields> & Pick<AssetFields, "type" | "name">;
+  fields: Omit<AssetFields, SetElsewhere>;
   valuation: Valuation | null;
 }
 export type AssetFormText = z.input<ReturnType<typeof assetFormSchema>>;

@@ -7,6 +7,7 @@ import type { EntryType } from "@restoration/core/logbook/entry";
 import { conditionOf, currentReading, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
 import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
 import { entryWords } from "../../utils/entryWords";
+import { inSection, type FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
 import { formatDay, formatMeter, formatMoney, formatTotals } from "../../utils/format";
 import { markup, type Html } from "./html";
@@ -44,15 +45,56 @@ export const sectionLabels = (): Record<keyof DossierSections, string> => ({
 
 const paragraph = (text: string): Html | false => !!text && markup`<p>${text}</p>`;
 
+type FactRow = Parameters<typeof factTable>[0][number];
+
+function fieldRowsOf(file: AssetFile): FieldSections<keyof DossierSections, FactRow> {
+  const { asset } = file;
+  const labels = fieldLabels();
+  const reading = currentReading(file.entries);
+  const condition = conditionOf(file);
+  return {
+    type: ["identity", [labels.type, typeLabel(asset.type)]],
+    make: ["identity", [labels.make, asset.make]],
+    model: ["identity", [labels.model, asset.model]],
+    year: ["identity", [labels.year, asset.year]],
+    vin: ["identity", [identityHints(asset.type).vin ?? labels.vin, asset.vin]],
+    registrationNo: ["identity", [labels.registrationNo, asset.registrationNo]],
+    registrationExpiry: [
+      "identity",
+      [labels.registrationExpiry, asset.registrationExpiry && formatDay(asset.registrationExpiry)],
+    ],
+    condition: ["identity", [labels.condition, condition && conditionLabel(condition)]],
+    meterUnit: ["identity", [labels.meter, reading !== null && formatMeter(reading, asset.meterUnit)]],
+    titleNo: ["titleNo", [labels.titleNo, asset.titleNo]],
+    insurer: ["policy", [labels.insurer, asset.insurer]],
+    policyNo: ["policy", [labels.policyNo, asset.policyNo]],
+    insuranceExpiry: [
+      "policy",
+      [labels.insuranceExpiry, asset.insuranceExpiry && formatDay(asset.insuranceExpiry)],
+    ],
+    agreedValue: ["policy", [labels.agreedValue, asset.agreedValue && formatMoney(asset.agreedValue)]],
+    premium: ["policy", [labels.premium, asset.premium && formatMoney(asset.premium)]],
+    insurerContact: ["policy", [labels.insurerContact, asset.insurerContact]],
+    name: null,
+    history: null,
+    awards: null,
+    archiveNotes: null,
+    registrationLead: null,
+    registrationNotRenewed: null,
+    insuranceLead: null,
+    insuranceNotRenewed: null,
+    laidUpUntil: null,
+    coverPhotoId: null,
+    archived: null,
+  };
+}
+
 export function dossierHtml(whole: AssetFile, on: DossierSections, today: Day, coverUri?: string): string {
   // Before prices are taken out, when two bills would look like two bare ticks.
   const drawn = { ...whole, entries: timelineOf(whole) };
   const file = on.prices ? drawn : withoutPrices(drawn);
   const { asset, facts, entries } = file;
   const labels = fieldLabels();
-  const hints = identityHints(asset.type);
-  const reading = currentReading(entries);
-  const condition = conditionOf(file);
 
   const entryTable = (type: EntryType): Html | false => {
     const rows = entries
@@ -64,25 +106,7 @@ export function dossierHtml(whole: AssetFile, on: DossierSections, today: Day, c
     return rows.length > 0 && markup`<table>${rows}</table>`;
   };
 
-  const identity = factTable([
-    [labels.type, typeLabel(asset.type)],
-    [labels.make, asset.make],
-    [labels.model, asset.model],
-    [labels.year, asset.year],
-    [hints.vin ?? labels.vin, asset.vin],
-    [labels.registrationNo, asset.registrationNo],
-    [labels.registrationExpiry, asset.registrationExpiry && formatDay(asset.registrationExpiry)],
-    [labels.condition, condition && conditionLabel(condition)],
-    [labels.meter, reading !== null && formatMeter(reading, asset.meterUnit)],
-  ]);
-  const policy = factTable([
-    [labels.insurer, asset.insurer],
-    [labels.policyNo, asset.policyNo],
-    [labels.insuranceExpiry, asset.insuranceExpiry && formatDay(asset.insuranceExpiry)],
-    [labels.agreedValue, asset.agreedValue && formatMoney(asset.agreedValue)],
-    [labels.premium, asset.premium && formatMoney(asset.premium)],
-    [labels.insurerContact, asset.insurerContact],
-  ]);
+  const rows = fieldRowsOf(file);
   const upkeep = on.prices && formatTotals(upkeepCost(entries.filter(({ type }) => type === "service")));
 
   return pageOf(
@@ -92,8 +116,8 @@ export function dossierHtml(whole: AssetFile, on: DossierSections, today: Day, c
       on.cover && !!coverUri && markup`<img class="cover" alt="" src="${coverUri}">`,
       section(
         t`Identity`,
-        on.identity && identity,
-        on.titleNo && factTable([[labels.titleNo, asset.titleNo]]),
+        on.identity && factTable(inSection(rows, "identity")),
+        on.titleNo && factTable(inSection(rows, "titleNo")),
         on.facts && factTable(facts.map(({ label, value }) => [label, value])),
       ),
       on.history && section(labels.history, paragraph(asset.history), entryTable("history")),
@@ -101,7 +125,7 @@ export function dossierHtml(whole: AssetFile, on: DossierSections, today: Day, c
       on.service &&
         section(t`Service record`, entryTable("service"), paragraph(upkeep ? t`In all: ${upkeep}` : "")),
       on.prices && section(t`Valuations`, entryTable("valuation")),
-      on.policy && section(t`Insurance`, policy),
+      on.policy && section(t`Insurance`, factTable(inSection(rows, "policy"))),
       on.archiveNotes && section(labels.archiveNotes, paragraph(asset.archiveNotes)),
     ]}`,
   );

@@ -3,11 +3,13 @@ import { t } from "@lingui/core/macro";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Day } from "@restoration/core/dates/day";
 import { entryKind } from "@restoration/core/logbook/entry";
-import { markDone } from "@restoration/core/maintenance/activityChanges";
-import { chooseDue } from "@restoration/core/maintenance/dueChanges";
-import { jobsOf, type Job } from "@restoration/core/maintenance/job";
+import {
+  answerLastDone,
+  estimatedJobsOf,
+  type LastDoneAnswer,
+} from "@restoration/core/maintenance/firstDates";
+import type { Job } from "@restoration/core/maintenance/job";
 import { findProblem } from "@restoration/core/records/kind";
-import { remove, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import * as z from "zod";
@@ -34,24 +36,6 @@ const schemaOn = (today: Day) =>
       ]),
     ),
   });
-type Answer = z.output<ReturnType<typeof schemaOn>>["answers"][number];
-
-function opsFor(context: RuleContext, file: AssetFile, job: Job, { answer, date }: Answer): Op[] {
-  const activity = file.activities.find(({ id }) => id === job.id);
-  if (!activity) return [];
-  switch (answer) {
-    case "unsure":
-      return [];
-    case "today":
-      return [markDone(context, job)];
-    case "date":
-      return [markDone(context, job, { date })];
-    case "due":
-      return chooseDue(context, file, activity, context.today);
-    case "drop":
-      return [remove(activity.record)];
-  }
-}
 
 function Question({ job, name, builtIn }: { job: Job; name: string; builtIn: number | null }): ReactElement {
   const choices = [
@@ -73,15 +57,15 @@ function Question({ job, name, builtIn }: { job: Job; name: string; builtIn: num
 
 function FirstDates({ file }: { file: AssetFile }): ReactElement {
   const change = useChange();
-  const jobs = jobsOf(file)
-    .filter(({ dateReason }) => dateReason === "estimated")
-    .sort((a, b) => Number(b.isDeadline) - Number(a.isDeadline));
+  const jobs = estimatedJobsOf(file);
   const draft = useDraft(schemaOn(useToday()), {
     answers: jobs.map(() => ({ answer: "unsure" as const, date: "" })),
   });
-  const save = ({ answers }: { answers: Answer[] }): Promise<void> =>
+  const save = ({ answers }: { answers: LastDoneAnswer[] }): Promise<void> =>
     change((context) =>
-      jobs.flatMap((job, index) => (answers[index] ? opsFor(context, file, job, answers[index]) : [])),
+      jobs.flatMap((job, index) =>
+        answers[index] ? answerLastDone(context, file, job, answers[index]) : [],
+      ),
     );
   return (
     <FormScreen title={t`Last done`} draft={draft} onSave={save}>

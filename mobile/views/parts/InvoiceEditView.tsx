@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { invoiceTotal } from "@restoration/core/projects/budget";
 import { saveInvoice, vendorNamed } from "@restoration/core/projects/projectChanges";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import { invoiceKind } from "@restoration/core/projects/purchases";
 import { remove } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -16,6 +17,7 @@ import { Gone, withProjectFile } from "../../components/withFile";
 import { ruleContextOf } from "../../data/store/changes";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useProjectFile } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -47,6 +49,7 @@ function InvoiceEdit({
   const { store } = useWorkspace();
   const { vendors } = useAccountRecords();
   const names = useProjectNames(file);
+  const isLocked = !usePermissions(file).canCreate(invoiceKind);
   const invoice = file.invoices.find(({ id }) => id === invoiceId);
   const part = file.parts.find(({ id }) => id === partId);
   const openedVendorId = (invoice ?? part)?.vendorId;
@@ -55,7 +58,7 @@ function InvoiceEdit({
     invoiceFormText(openedVendorId ? names.vendorOf(openedVendorId) : "", useToday(), invoice, part),
   );
   const held = useProjectFile(project.id)?.invoices.find(({ id }) => id === invoiceId)?.papers ?? [];
-  const papers = useFormPapers(held, { isLocked: !names.isOwner });
+  const papers = useFormPapers(held, { isLocked });
 
   const save = ({ vendor, ...fields }: z.output<typeof invoiceFormSchema>): Promise<void> => {
     const context = ruleContextOf(store);
@@ -76,21 +79,21 @@ function InvoiceEdit({
       draft={draft}
       onSave={save}
       hasMoreToLose={papers.hasUnsaved}
-      lockedBecause={names.isOwner ? undefined : t`Only the project's owner can change invoices.`}
+      lockedBecause={isLocked ? t`Only the project's owner can change invoices.` : undefined}
     >
       <VendorField />
       <Row align="flex-start">
         <TextField name="number" label={t`Number`} {...IDENTIFIER} fills />
         <DateField name="date" label={t`Date`} fills />
       </Row>
-      <InvoiceLines file={file} isLocked={!names.isOwner} />
+      <InvoiceLines file={file} isLocked={isLocked} />
       <Row align="flex-start">
         <DecimalField name="tax" label={t`Tax`} fills />
         <DecimalField name="shipping" label={t`Shipping`} fills />
       </Row>
       <Total names={names} />
       {papers.list}
-      {invoice && names.isOwner && (
+      {invoice && !isLocked && (
         <DeleteButton
           question={t`Delete this invoice?`}
           consequence={t`Its parts go back to being needed or ordered.`}

@@ -18,6 +18,7 @@ import { ListRow } from "../../components/ListRow";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useChange } from "../../hooks/useWorkspace";
 import { dotted } from "../../utils/format";
 import { partStatusLabel } from "../../utils/projectWords";
@@ -33,6 +34,7 @@ const STATUS_TONES = { needed: "plain", ordered: "active", received: "good" } as
 function PartRow({ file, names, part, status }: Props & { part: Part; status: PartStatus }): ReactElement {
   const navigation = useNavigation();
   const change = useChange();
+  const isEditable = usePermissions(file).canEdit(part);
   const ids = { projectId: file.project.id, partId: part.id };
   const component = file.components.find(({ id }) => id === part.componentId);
   return (
@@ -41,13 +43,13 @@ function PartRow({ file, names, part, status }: Props & { part: Part; status: Pa
         label={part.name}
         detail={dotted(component?.name, `${part.qty} × ${names.moneyOf(part.estUnitPrice)}`)}
         mark={null}
-        onPress={names.isOwner ? () => navigation.navigate("PartEdit", ids) : undefined}
+        onPress={isEditable ? () => navigation.navigate("PartEdit", ids) : undefined}
       >
         <Row>
           <Chip label={partStatusLabel(status)} tone={STATUS_TONES[status]} />
         </Row>
       </ListRow>
-      {names.isOwner && status !== "received" && (
+      {isEditable && status !== "received" && (
         <Row gap="hair" wraps style={{ justifyContent: "flex-end", marginTop: -SPACE.small }}>
           {status === "needed" && (
             <Button

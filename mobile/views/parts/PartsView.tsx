@@ -2,11 +2,13 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import { partKind, vendorKind } from "@restoration/core/projects/purchases";
 import { useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { Pills } from "../../components/Pills";
 import { Footer } from "../../components/Screen";
 import { withProjectFile } from "../../components/withFile";
+import { usePermissions } from "../../hooks/usePermissions";
 import { ProjectScreen } from "../projects/ProjectScreen";
 import { useProjectNames } from "../projects/useProjectNames";
 import { InvoiceList } from "./InvoiceList";
@@ -16,6 +18,7 @@ import { VendorList } from "./VendorList";
 function Parts({ file }: { file: ProjectFile }): ReactElement {
   const navigation = useNavigation();
   const names = useProjectNames(file);
+  const { canCreate } = usePermissions(file);
   const projectId = file.project.id;
   const lists = [
     {
@@ -36,7 +39,7 @@ function Parts({ file }: { file: ProjectFile }): ReactElement {
       add: t`Add a vendor`,
       onAdd: () => navigation.navigate("VendorEdit"),
     },
-  ].filter(({ List }) => names.isOwner || List !== VendorList);
+  ].filter(({ List }) => canCreate(vendorKind) || List !== VendorList);
   const [index, setIndex] = useState(0);
   const shown = lists[index];
   return (
@@ -49,7 +52,7 @@ function Parts({ file }: { file: ProjectFile }): ReactElement {
         onChange={setIndex}
       />
       {shown && <shown.List file={file} names={names} />}
-      {shown && names.isOwner && (
+      {shown && canCreate(partKind) && (
         <Footer>
           <Button label={shown.add} icon="add" onPress={shown.onAdd} />
         </Footer>

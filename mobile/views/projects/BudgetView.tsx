@@ -20,6 +20,7 @@ import { ListRow } from "../../components/ListRow";
 import { Body } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
+import { usePermissions, type Permissions } from "../../hooks/usePermissions";
 import { useChange } from "../../hooks/useWorkspace";
 import { dotted, formatDay } from "../../utils/format";
 import { amountOrZero, amountText } from "../../utils/inputs";
@@ -51,7 +52,15 @@ function FigureLine({ figures, names }: { figures: Figures; names: ProjectNames 
   );
 }
 
-function ComponentRow({ line, names }: { line: BudgetLine; names: ProjectNames }): ReactElement {
+function ComponentRow({
+  line,
+  names,
+  permissions,
+}: {
+  line: BudgetLine;
+  names: ProjectNames;
+  permissions: Permissions;
+}): ReactElement {
   const navigation = useNavigation();
   const change = useChange();
   const { component } = line;
@@ -73,7 +82,7 @@ function ComponentRow({ line, names }: { line: BudgetLine; names: ProjectNames }
       <FigureLine figures={line} names={names} />
     </Column>
   );
-  if (!component || !names.isOwner) {
+  if (!component || !permissions.canEdit(component)) {
     return (
       <Column role="group" aria-label={name} pad="gutter">
         {summary}
@@ -106,6 +115,7 @@ function ComponentRow({ line, names }: { line: BudgetLine; names: ProjectNames }
 function Budget({ file }: { file: ProjectFile }): ReactElement {
   const navigation = useNavigation();
   const names = useProjectNames(file);
+  const permissions = usePermissions(file);
   const { id: projectId, status, startDate, endDate } = file.project;
   const { lines, total } = budgetOf(file);
   const [spent, budget, start, end] = [
@@ -135,9 +145,14 @@ function Budget({ file }: { file: ProjectFile }): ReactElement {
         </Card>
         <Rows>
           {lines.map((line) => (
-            <ComponentRow key={line.component?.id ?? ""} line={line} names={names} />
+            <ComponentRow
+              key={line.component?.id ?? ""}
+              line={line}
+              names={names}
+              permissions={permissions}
+            />
           ))}
-          {names.isOwner && (
+          {permissions.canCreate(componentKind) && (
             <ListRow
               label={t`Add a component`}
               icon="add"

@@ -11,6 +11,7 @@ import { AboveKeyboard } from "../../components/keyboard";
 import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
 import { ENTRY_ICONS } from "../../constants/icons";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useChange } from "../../hooks/useWorkspace";
 import { dotted, formatDay } from "../../utils/format";
 import { ProjectScreen } from "./ProjectScreen";
@@ -20,7 +21,8 @@ function Notes({ file }: { file: ProjectFile }): ReactElement {
   const { project, notes } = file;
   const navigation = useNavigation();
   const change = useChange();
-  const { people, personOf, mayChange } = useProjectNames(file);
+  const { people, personOf } = useProjectNames(file);
+  const { canEdit } = usePermissions(file);
   const hasOthers = Object.keys(people).length > 1;
   const add = (body: string): Promise<void> =>
     change(({ newId, userId, today }) => [
@@ -37,7 +39,7 @@ function Notes({ file }: { file: ProjectFile }): ReactElement {
               icon={ENTRY_ICONS.note}
               caption={dotted(hasOthers && personOf(item.authorId), formatDay(item.date))}
               onPress={
-                mayChange(item)
+                canEdit(item)
                   ? () => navigation.navigate("NoteEdit", { projectId: project.id, noteId: item.id })
                   : undefined
               }

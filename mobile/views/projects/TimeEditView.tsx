@@ -15,6 +15,7 @@ import { FormSheet } from "../../components/form/Form";
 import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
 import { Gone, withProjectFile } from "../../components/withFile";
 import { useDraft } from "../../hooks/useDraft";
+import { usePermissions } from "../../hooks/usePermissions";
 import { useToday } from "../../hooks/useToday";
 import { useChange } from "../../hooks/useWorkspace";
 import { withRules } from "../../utils/formRules";
@@ -49,7 +50,8 @@ function TimeEdit({
 }): ReactElement {
   const change = useChange();
   const today = useToday();
-  const { personOf, mayChange } = useProjectNames(file);
+  const { personOf } = useProjectNames(file);
+  const { canEdit } = usePermissions(file);
   const entry = file.time.find(({ id }) => id === entryId);
   const draft = useDraft(schemaOn(today, entry), {
     date: dayText(entry?.date ?? date ?? today),
@@ -60,7 +62,7 @@ function TimeEdit({
   });
   if (entryId && !entry) return <Gone />;
   const person = entry ? personOf(entry.authorId) : "";
-  const isLocked = !!entry && !mayChange(entry);
+  const isLocked = !!entry && !canEdit(entry);
   return (
     <FormSheet
       title={person || t`Add time`}

@@ -7,14 +7,11 @@ import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { formatMoney } from "../../utils/format";
 
 export interface ProjectNames {
-  isOwner: boolean;
   /** E-mail addresses by user id, the user's own first. */
   people: Record<string, string>;
   personOf(userId: string): string;
   vendorOf(vendorId: string): string;
   moneyOf(hundredths: number): string;
-  /** A contributor changes only what they wrote. */
-  mayChange(item: { authorId: string }): boolean;
 }
 
 export function useProjectNames({ project: { currency }, members, outside }: ProjectFile): ProjectNames {
@@ -27,12 +24,10 @@ export function useProjectNames({ project: { currency }, members, outside }: Pro
     const people: Record<string, string> = { [user.id]: user.email, ...(outside?.people ?? joined) };
     const vendorNames = outside?.vendorNames ?? Object.fromEntries(vendors.map(({ id, name }) => [id, name]));
     return {
-      isOwner: !outside,
       people,
       personOf: (userId) => people[userId] ?? t`Former contributor`,
       vendorOf: (vendorId) => vendorNames[vendorId] ?? t`Deleted vendor`,
       moneyOf: (hundredths) => formatMoney({ hundredths, currency }),
-      mayChange: ({ authorId }) => !outside || authorId === user.id,
     };
   }, [currency, members, outside, user, vendors]);
 }
