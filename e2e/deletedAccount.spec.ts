@@ -2,7 +2,7 @@ import { Client, PASSWORD } from "../server/testing/client";
 import { expect, test, TODAY } from "./support/app";
 import { seedAsset } from "./support/samples";
 
-/** What the browser stores for the app: the bytes of its database, and its notifications among its settings. */
+/** The bytes of every file that the browser stores for the app. */
 const storedBy = ({ page }) =>
   page.evaluate(async () => {
     const textIn = async (folder) => {
@@ -11,19 +11,33 @@ const storedBy = ({ page }) =>
         text += entry.kind === "file" ? await (await entry.getFile()).text() : await textIn(entry);
       return text;
     };
-    const [database, settings] = [await textIn(await navigator.storage.getDirectory()), { ...localStorage }];
-    return {
-      records: database.includes("Roadster"),
-      reminders: JSON.stringify(settings).includes("Roadster"),
-    };
+    return textIn(await navigator.storage.getDirectory());
   });
-const keeps = (app, isKept) =>
-  expect.poll(() => storedBy(app)).toEqual({ records: isKept, reminders: isKept });
+
+/** Whether the phone has the records, and reminds of the policy when its day comes. */
+async function keeps(app, isKept) {
+  await expect(async () => expect((await storedBy(app)).includes("Roadster")).toBe(isKept)).toPass();
+  await app.page.clock.fastForward(24 * 60 * 60 * 1000);
+  await app.page.clock.runFor(2000);
+  expect(await app.page.evaluate(() => window.notified.length)).toBe(isKept ? 1 : 0);
+}
 
 async function signInWithRoadster(app, owner) {
-  await seedAsset(owner, { name: "Roadster", insuranceExpiry: "2027-06-30" });
+  await app.page.context().addInitScript(() => {
+    window.notified = [];
+    window.Notification = class {
+      static permission = "granted";
+      constructor(title) {
+        window.notified.push(title);
+      }
+    };
+  });
+  await seedAsset(owner, { type: "other", name: "Roadster", insuranceExpiry: "2027-01-30" });
   await app.signIn(owner);
-  await keeps(app, true);
+  await app.tab("Settings");
+  await app.open("Reminders");
+  await app.sees("Roadster");
+  await app.tap("Back");
 }
 
 test("another phone wipes itself when it learns that the account was deleted", async ({ app, owner }) => {
@@ -37,7 +51,6 @@ test("another phone wipes itself when it learns that the account was deleted", a
 test("the deleting phone wipes itself although the reply was lost", async ({ app, owner }) => {
   await signInWithRoadster(app, owner);
   await app.page.route("**/account/delete", (route) => route.fetch().then(() => route.abort()));
-  await app.tab("Settings");
   await app.tap("Delete account");
   await app.fill({ Password: PASSWORD });
   await app.tap("Delete everything");
