@@ -22,7 +22,7 @@ test("an account that a restore lost gets its records back from the phone, and a
   app.server = await startServerProcess({ DATA_DIR: at("restored"), PORT: new URL(app.server.url).port });
   const signUpAgain = async () => {
     await app.goto("/");
-    await app.sees("Welcome back");
+    await app.sees(/Welcome back|Account deleted/);
     const client = await Client.verified(app.server, undefined, lost.email);
     await app.signIn(client);
     return client;

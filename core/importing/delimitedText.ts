@@ -38,8 +38,9 @@ function rowsOf(text: string, delimiter: string): { rows: string[][]; misquoted:
 export function readDelimitedText(
   bytes: Uint8Array,
   layout: Layout,
-  // Plain ASCII has no encoding to detect.
-  encoding: string = detect(Buffer.from(bytes), { detectEncodings }).encoding ?? "windows-1252",
+  // Outside Node the detector takes only a string. Plain ASCII has no encoding to detect.
+  encoding: string = detect(Buffer.from(bytes).toString("latin1"), { detectEncodings }).encoding ??
+    "windows-1252",
 ): Table {
   const decoded = iconv.decode(Buffer.from(bytes), encoding);
   if (BINARY.test(decoded.slice(0, 1000))) throw new SheetError("not_a_sheet");
