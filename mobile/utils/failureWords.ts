@@ -9,7 +9,7 @@ export const fieldProblemWords = (problem: FieldProblem): string =>
   `${fieldLabel(problem.field)}: ${problemWords(problem)}`;
 
 /** For the codes of the server and of the phone's own services. */
-export function codeWords(code: string): string | undefined {
+function codeWords(code: string): string | undefined {
   const words: Record<string, string> = {
     unreachable: t`The server cannot be reached. Check your connection and try again.`,
     wrong_password: t`The e-mail or the password is not right.`,
