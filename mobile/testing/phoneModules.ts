@@ -12,7 +12,11 @@ jest.mock("@bugsnag/expo", () => ({ isStarted: () => false }));
 jest.mock("react-native-mmkv", () => {
   const held = new Map();
   return {
-    createMMKV: () => ({ getString: (key) => held.get(key), set: (key, value) => held.set(key, value) }),
+    createMMKV: () => ({
+      getAllKeys: () => [...held.keys()],
+      getString: (key) => held.get(key),
+      set: (key, value) => held.set(key, value),
+    }),
   };
 });
 jest.mock("expo-iap", () => require("./fakeIap"));
