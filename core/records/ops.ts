@@ -18,7 +18,7 @@ export const op = z.discriminatedUnion("op", [
   address.extend({
     op: z.literal("create"),
     fields: fieldValues,
-    /** Given only when a phone offers an existing record to a restored server. */
+    /** Given only when a phone resends a record after a rollback. */
     created: stamp.optional(),
     stamps: z.record(z.string(), stamp).optional(),
     textVectors: textVectors.optional(),
