@@ -7,11 +7,21 @@ const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**", "bench/**", "dem
 
 // Imports run one way: a layer may import only those after it, and constants, utils and locales.
 const LAYERS = ["app", "views", "components", "hooks", "data", "services", "utils", "constants"];
-const forbid = (files, regex, message) => ({
+const forbid = (files, ...patterns) => ({
   files,
   ignores: TESTS,
-  rules: { "no-restricted-imports": ["error", { patterns: [{ regex, message }] }] },
+  rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] },
 });
+const layersBefore = (layer) => ({
+  regex: `^(\\.\\./)+(${LAYERS.slice(0, LAYERS.indexOf(layer)).join("|")}|server)/`,
+  message: `Imports run one way: ${LAYERS.join(" > ")}.`,
+});
+
+const USE_A_HOOK = "Screens reach the database only through a named hook in hooks/.";
+const THE_DATABASE = [
+  { regex: "/data/store/|/useWorkspace$|/liveQuery$", message: USE_A_HOOK },
+  { regex: "/data/(?!session$|sheets/loadSheetTools$)", allowTypeImports: true, message: USE_A_HOOK },
+];
 
 export default typescript.config(
   {
@@ -52,17 +62,20 @@ export default typescript.config(
       ],
     },
   },
-  forbid(
-    ["core/**"],
-    "^(node:|react|expo|@lingui)|/(mobile|server)/",
-    "Core does no I/O and knows neither the app nor the server.",
+  forbid(["core/**"], {
+    regex: "^(node:|react|expo|@lingui)|/(mobile|server)/",
+    message: "Core does no I/O and knows neither the app nor the server.",
+  }),
+  forbid(["server/**"], {
+    regex: "/mobile/",
+    message: "The server shares code with the app only through core.",
+  }),
+  LAYERS.slice(1).map((layer) => forbid([`mobile/${layer}/**`], layersBefore(layer))),
+  ["views", "components"].map((layer) =>
+    forbid([`mobile/${layer}/**`], layersBefore(layer), ...THE_DATABASE),
   ),
-  forbid(["server/**"], "/mobile/", "The server shares code with the app only through core."),
-  LAYERS.slice(1).map((layer, index) =>
-    forbid(
-      [`mobile/${layer}/**`],
-      `^(\\.\\./)+(${LAYERS.slice(0, index + 1).join("|")}|server)/`,
-      `Imports run one way: ${LAYERS.join(" > ")}.`,
-    ),
-  ),
+  forbid(["mobile/data/store/**"], layersBefore("data"), {
+    regex: "^\\.\\./\\w",
+    message: "The rest of data/ is built on the store, which imports none of it.",
+  }),
 );

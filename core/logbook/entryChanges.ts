@@ -5,8 +5,8 @@ import { create, inAsset, remove, type Op, type RuleContext } from "../records/o
 import { entryKind, type Entry, type NewEntry } from "./entry";
 import { linesOf } from "./timeline";
 
-export const addEntry = (context: RuleContext, assetId: string, fields: NewEntry): Op =>
-  create(entryKind, context.newId(), inAsset(assetId), { ...fields, writtenOn: context.today });
+export const addEntry = (context: RuleContext, assetId: string, fields: NewEntry, id = context.newId()): Op =>
+  create(entryKind, id, inAsset(assetId), { ...fields, writtenOn: context.today });
 
 /** Deletes the line that the owner sees, which may stand for several bare ticks. */
 export function deleteEntry(file: AssetFile, entry: Entry): Op[] {

@@ -50,7 +50,8 @@ export const IN_ACCOUNT: Home = { assetId: null, projectId: null };
 export const inAsset = (assetId: string): Home => ({ assetId, projectId: null });
 
 export const isSameValue = (a: unknown, b: unknown): boolean => {
-  if (typeof a !== "object" || typeof b !== "object" || !a || !b) return a === b;
+  if (a === b) return true;
+  if (typeof a !== "object" || typeof b !== "object" || !a || !b) return false;
   const keys = new Set([...Object.keys(a), ...Object.keys(b)]);
   return [...keys].every((key) => isSameValue((a as FieldValues)[key], (b as FieldValues)[key]));
 };

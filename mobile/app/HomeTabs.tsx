@@ -1,11 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { readDueCount } from "../data/queries/due";
 import { useIsOpening } from "../data/session";
-import { useRead } from "../hooks/useRecords";
+import { useDueCount } from "../hooks/queries/jobs";
 import { useStoreWatch } from "../hooks/useStoreBilling";
-import { useToday } from "../hooks/useToday";
 import { CollectionView } from "../views/collection/CollectionView";
 import { tab, useTabOptions } from "./navigationLook";
 import { useNotifications } from "./useNotifications";
@@ -31,8 +29,7 @@ export function HomeTabs(): ReactElement {
   useStoreWatch();
   const loaded = useScreens({ isUrgent: false });
   const screens = useIsOpening() ? undefined : loaded;
-  const today = useToday();
-  const due = useRead(["dueCount", today], (sql) => readDueCount(sql, today)) ?? 0;
+  const due = useDueCount();
 
   const badge = due > 0 && {
     tabBarBadge: due > LARGEST_BADGE ? `${LARGEST_BADGE}+` : due,

@@ -4,7 +4,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useMemo, useRef, useState, type ReactElement } from "react";
 import type { Workspace } from "../data/workspace";
 import { usePrompts } from "../hooks/prompts";
-import { queryClientFor } from "../hooks/useRecords";
+import { queryClientFor } from "../hooks/queries/liveQuery";
 import { WorkspaceContext } from "../hooks/useWorkspace";
 import { HomeTabs } from "./HomeTabs";
 import { DOCUMENT_TITLE, linkingFor } from "./linking";

@@ -16,7 +16,7 @@ interface Props {
   draftName: string;
   placeholder: string;
   sendLabel?: string;
-  onSend: (text: string) => Promise<void>;
+  onSend: (text: string) => Promise<unknown>;
   /** A button before the box. */
   leading?: ReactNode;
 }

@@ -19,7 +19,7 @@ interface Props<T> extends Pick<InputProps, "multiline" | "inputMode"> {
   label: string;
   text: string;
   schema: z.ZodType<T, string>;
-  onSave: (value: T) => Promise<void>;
+  onSave: (value: T) => Promise<unknown>;
   /** What shows until it is tapped. */
   children: ReactNode;
 }

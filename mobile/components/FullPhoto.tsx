@@ -1,8 +1,8 @@
 // A whole photo, as large as there is room for. It says why if it cannot be shown.
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import type { FileRef } from "../data/store/summaries";
-import { useFileUri } from "../hooks/useFileUri";
+import { useFileUri } from "../hooks/queries/files";
+import type { FileRef } from "../services/files/localFiles";
 import { failureWords } from "../utils/failureWords";
 import { EmptyState } from "./EmptyState";
 import { Photo } from "./Photo";

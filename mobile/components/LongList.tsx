@@ -2,7 +2,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { SPACE } from "../constants/theme";
-import { useWorkspace } from "../hooks/useWorkspace";
+import { useSyncNow } from "../hooks/useSync";
 
 const PADDING = { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.tiny, paddingBottom: SPACE.huge * 2 };
 const CENTRED = { ...PADDING, flexGrow: 1 };
@@ -11,11 +11,11 @@ const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const STAYS_AT_TOP = { disabled: true };
 
 export function LongList<T>(props: FlashListProps<T>): ReactElement {
-  const workspace = useWorkspace();
+  const syncNow = useSyncNow();
   const [isRefreshing, setRefreshing] = useState(false);
   const refresh = async (): Promise<void> => {
     setRefreshing(true);
-    await workspace.sync.run();
+    await syncNow();
     setRefreshing(false);
   };
   return (

@@ -1,8 +1,7 @@
 // A stored photo. It comes from the phone's own files, and is fetched first if it is not there.
 import type { ReactElement } from "react";
-import type { FileRef } from "../data/store/summaries";
-import { useFileUri } from "../hooks/useFileUri";
-import type { FileSize } from "../services/files/localFiles";
+import { useFileUri } from "../hooks/queries/files";
+import type { FileRef, FileSize } from "../services/files/localFiles";
 import { Picture } from "./Picture";
 
 interface Props {

@@ -2,11 +2,10 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 import { SPACE } from "../constants/theme";
-import { waitingIn } from "../data/store/outbox";
-import { useNotSavedCount } from "../hooks/useNotSaved";
-import { useWorkspace } from "../hooks/useWorkspace";
+import { useNotSavedCount } from "../hooks/queries/notSaved";
+import { useHasUnreadDeletion } from "../hooks/useRecentlyDeleted";
+import { useSyncFailure, useHasPausedProject, useWaitingCount } from "../hooks/useSync";
 import { ApiFailure } from "../services/api/client";
 import { useIsOnline } from "../services/network";
 import { failureWords } from "../utils/failureWords";
@@ -25,18 +24,12 @@ function causeWords(isOnline: boolean, failure: unknown): string {
 
 function RecordsLine(): ReactElement | null {
   const navigation = useNavigation();
-  const { store, syncStatus, cabinet } = useWorkspace();
   const isOnline = useIsOnline();
-  const failure = useStore(syncStatus, (status) => status.failure);
-  const hasPausedProject = useStore(store.state, ({ memory }) => memory.paused.length > 0);
-  const isStalled = !isOnline || !!failure || hasPausedProject;
-  const changes = useStore(store.state, ({ outbox }) => (isStalled ? waitingIn(outbox).length : 0));
-  const waiting =
-    changes + useStore(cabinet.uploads, (uploads) => (isStalled && !changes ? uploads.length : 0));
+  const failure = useSyncFailure();
+  const isStalled = useHasPausedProject() || !isOnline || !!failure;
+  const waiting = useWaitingCount(isStalled);
   const notSaved = useNotSavedCount();
-  const hasWorkDeleted = useStore(store.state, ({ memory }) =>
-    Object.values(memory.deletions).some(({ isUnread }) => isUnread),
-  );
+  const hasWorkDeleted = useHasUnreadDeletion();
 
   if (hasWorkDeleted) {
     return (

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { type ViewStyle } from "react-native";
 import styled from "styled-components/native";
 import { RADIUS } from "../constants/theme";
-import type { FileRef } from "../data/store/summaries";
+import type { FileRef } from "../services/files/localFiles";
 import { Column } from "./Box";
 import { TypeIcon } from "./Icon";
 import { Photo } from "./Photo";

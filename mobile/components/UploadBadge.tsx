@@ -2,11 +2,9 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { View, type ViewStyle } from "react-native";
-import { useStore } from "zustand";
 import { TAP_SIZE } from "../constants/theme";
-import { hasFailed } from "../data/files/uploads";
 import { showToast } from "../hooks/prompts";
-import { useWorkspace } from "../hooks/useWorkspace";
+import { hasFailed, useRetryUploads, useUpload } from "../hooks/useUploads";
 import { uploadFaultWords } from "../utils/failureWords";
 import { Chip } from "./Chip";
 import { Touchable } from "./Touchable";
@@ -14,10 +12,8 @@ import { Touchable } from "./Touchable";
 const FRAME: ViewStyle = { minHeight: TAP_SIZE, justifyContent: "center" };
 
 export function UploadBadge({ id }: { id: string }): ReactElement | null {
-  const workspace = useWorkspace();
-  const upload = useStore(workspace.cabinet.uploads, (uploads) =>
-    uploads.find((waiting) => waiting.id === id),
-  );
+  const upload = useUpload(id);
+  const retryUploads = useRetryUploads();
   if (!upload) return null;
   if (!hasFailed(upload)) {
     return (
@@ -29,7 +25,7 @@ export function UploadBadge({ id }: { id: string }): ReactElement | null {
   const retry = async (): Promise<void> => {
     const cause = uploadFaultWords(upload);
     showToast(t`Trying again. Last time: ${cause}`);
-    await workspace.retryUploads();
+    await retryUploads();
   };
   return (
     <Touchable aria-label={t`Failed. Tap to retry`} onPress={retry} style={FRAME}>

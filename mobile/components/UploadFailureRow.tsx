@@ -1,17 +1,15 @@
 // Says why files are not reaching the server, and retries them all when tapped.
 import { plural, t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
-import { hasFailed } from "../data/files/uploads";
-import { useWorkspace } from "../hooks/useWorkspace";
+import { hasFailed, useRetryUploads, useUploads } from "../hooks/useUploads";
 import { uploadFaultWords } from "../utils/failureWords";
 import { ListRow } from "./ListRow";
 import { Text } from "./Text";
 
 export function UploadFailureRow(): ReactElement | null {
-  const workspace = useWorkspace();
+  const retryUploads = useRetryUploads();
   // Deleting a file is how its user puts an end to its failure.
-  const uploads = useStore(workspace.cabinet.uploads).filter(({ isDeleted }) => !isDeleted);
+  const uploads = useUploads().filter(({ isDeleted }) => !isDeleted);
   const failed = uploads.filter(hasFailed);
   const counted = failed.length ? failed : uploads;
   const [latest] = counted.filter(({ fault }) => fault).sort((a, b) => b.triedAt - a.triedAt);
@@ -26,7 +24,7 @@ export function UploadFailureRow(): ReactElement | null {
       icon="alert-circle"
       colour={failed.length ? "dangerText" : "dueText"}
       mark={null}
-      onPress={() => workspace.retryUploads()}
+      onPress={retryUploads}
     >
       <Text colour="link" style={{ flexShrink: 0 }}>{t`Retry`}</Text>
     </ListRow>

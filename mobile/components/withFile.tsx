@@ -2,7 +2,8 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ComponentType, type ReactElement } from "react";
-import { useAssetFile, useProjectFile } from "../hooks/useRecords";
+import { useAssetFile } from "../hooks/queries/assets";
+import { useProjectFile } from "../hooks/queries/projects";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { Screen } from "./Screen";

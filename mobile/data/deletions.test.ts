@@ -10,7 +10,8 @@ import { Client } from "../../server/testing/client";
 import { PDF } from "../../server/testing/sampleFiles";
 import { useTestServer } from "../../server/testing/testServer";
 import { Phone } from "../testing/phone";
-import { commitDeletion, markDeletionsRead, restoreRecord } from "./deletions";
+import { commit } from "./commit";
+import { markDeletionsRead, restoreRecord } from "./deletions";
 import { readActiveCount, readCollection } from "./queries/collection";
 import { readContents, readRecentlyDeleted } from "./queries/deleted";
 import { readRemindables } from "./queries/due";
@@ -30,7 +31,7 @@ const purge = ({ api, store }, { id }, scope = "account") =>
 
 async function addPaper(phone, home, place = "title") {
   const paper = opOf("attachment", home, { place, mediaType: "application/pdf", authorId: phone.client.id });
-  await phone.cabinet.add([{ id: paper.id, bytes: PDF }], [paper]);
+  await phone.attach([{ id: paper.id, bytes: PDF }], [paper]);
   return paper;
 }
 
@@ -67,7 +68,7 @@ test("a deleted asset counts for no limit, reminder, search or list, and Undo ne
     (await readCollection(sql, filter, "2027-01-06", 9)).length,
     (await readProjectCards(sql, null)).length,
   ];
-  const undo = await commitDeletion(phone.store, [remove(made.asset)]);
+  const { undo } = await commit(phone.store, [[remove(made.asset)]]);
   expect(await counts(phone)).toEqual([0, 0, 0, 0]);
   await undo();
   expect(await counts(phone)).toEqual([1, 1, 1, 2]);

@@ -1,16 +1,15 @@
-// Deleting with a way back: undoing, restoring, purging, and noticing what other phones have deleted.
+// Deleting with a way back: restoring, and noticing what other phones have deleted.
 import { ASSET_QUOTA, assetKind } from "@restoration/core/assets/asset";
 import { hasRoom } from "@restoration/core/plans/plan";
-import { kindNamed } from "@restoration/core/records/kinds";
-import { isSameValue, restore, undoOf, type Op } from "@restoration/core/records/ops";
+import { restore } from "@restoration/core/records/ops";
 import type { Address } from "@restoration/core/records/record";
 import { requiredIdsOf, restoreArchived, tookUnseenWork } from "@restoration/core/sync/deletion";
 import { lostTextKind } from "@restoration/core/sync/lostText";
 import { deviceOf } from "@restoration/core/sync/stamp";
 import { readActiveCount } from "./queries/collection";
-import { readDeletedRecords, readWithContents } from "./queries/deleted";
-import { readRecords } from "./queries/records";
-import { commit } from "./store/changes";
+import { readDeletedRecords } from "./queries/deleted";
+import { enqueue } from "./store/changes";
+import { readWithContents } from "./store/records";
 import type { RecordStore, SyncMemory } from "./store/recordStore";
 
 /** Brings a record back, with any vendor or component that it needs. Answers whether it had to be archived. */
@@ -26,28 +25,11 @@ export async function restoreRecord(store: RecordStore, address: Address): Promi
   const takesRoom =
     record?.kind === assetKind.name && !!record.deleted && assetKind.quota?.(record) === ASSET_QUOTA;
   const isArchived = takesRoom && !hasRoom(assetLimit, await store.use(readActiveCount));
-  await commit(store, [
+  await enqueue(store, [
     ...required.map((deleted) => [restore(deleted.record)]),
     isArchived ? restoreArchived(record) : [restore(address)],
   ]);
   return { isArchived };
-}
-
-/** Commits a change that deletes something, and answers the way to take it back. */
-export async function commitDeletion(store: RecordStore, ops: Op[]): Promise<() => Promise<void>> {
-  const before = await store.use((sql) =>
-    readRecords(
-      sql,
-      ops.map(({ id }) => id),
-    ),
-  );
-  await commit(store, [ops]);
-  return async () => {
-    for (const op of ops) {
-      const fields = { ...kindNamed(op.kind)?.defaults, ...before.find(({ id }) => id === op.id)?.fields };
-      await (op.op === "delete" ? restoreRecord(store, op) : commit(store, [undoOf([op], fields)]));
-    }
-  };
 }
 
 /** Looks once at each deletion from another phone, for work of this phone's that it took along unseen. */
@@ -64,7 +46,7 @@ export const noticeDeletions = (store: RecordStore): Promise<void> =>
         deletions[record.id] = { stamp, tookWork, isUnread: tookWork };
       }
     }
-    return isSameValue(deletions, memory.deletions) ? {} : { memory: { ...memory, deletions } };
+    return { memory: { ...memory, deletions } };
   });
 
 export const markDeletionsRead = (store: RecordStore): Promise<void> =>

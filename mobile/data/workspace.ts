@@ -1,17 +1,18 @@
 // All that one signed-in user has on this phone, and the background work that keeps it current.
 import type { Receipt } from "@restoration/core/plans/entitlement";
-import type { Op } from "@restoration/core/records/ops";
+import type { Op, RuleContext } from "@restoration/core/records/ops";
 import { createStore } from "zustand/vanilla";
 import { ApiFailure, type Api } from "../services/api/client";
 import type { LocalFiles } from "../services/files/localFiles";
 import type { ReminderScheduler } from "../services/reminders/reminderScheduler";
-import { FileCabinet } from "./files/fileCabinet";
+import { commit, type CommitOptions, type Committed } from "./commit";
+import { FileCabinet, type NewFile } from "./files/fileCabinet";
 import { Transfers } from "./files/transfers";
 import { forgetFailures } from "./files/uploadQueue";
 import type { DeletedRecord } from "./queries/deleted";
 import { reconcileReminders, type ReminderStatus, type WordNotice } from "./reminders/reconcile";
 import { backoffAfter, Repeater } from "./repeater";
-import { commit } from "./store/changes";
+import { ruleContextOf } from "./store/changes";
 import { waitingIn } from "./store/outbox";
 import type { RecordStore } from "./store/recordStore";
 import { storeSubscription } from "./sync/replies";
@@ -27,6 +28,12 @@ export interface WorkspaceOptions {
   onError: (error: unknown) => void;
 }
 
+/** Commits what a rule of core returns: one change, or with a list of lists, several. */
+export type Commit = (
+  rule: (context: RuleContext) => Op[] | Op[][],
+  options?: { files?: NewFile[] } & Pick<CommitOptions, "onProgress">,
+) => Promise<Committed>;
+
 export interface SyncStatus {
   /** Why the last sync failed, if it did. */
   failure: unknown;
@@ -35,8 +42,6 @@ export interface SyncStatus {
 // Long enough for the screen to show an edit before any further work starts.
 const SYNC_DELAY_MS = 250;
 const PLAN_DELAY_MS = 400;
-const LEAST_BATCH = 100;
-const MOST_BATCHES = 10;
 
 export class Workspace {
   readonly store: RecordStore;
@@ -49,7 +54,7 @@ export class Workspace {
   private readonly rebuild: Repeater;
   private readonly fileTransfers: Transfers;
   private failures = 0;
-  private isBusy = false;
+  private openCommits = 0;
   private isClosing = false;
 
   constructor(readonly options: WorkspaceOptions) {
@@ -66,7 +71,7 @@ export class Workspace {
   start(): void {
     this.store.onChange((changed) => {
       this.fileTransfers.noteChange(changed);
-      if (!this.isBusy) this.followUp();
+      if (!this.openCommits) this.followUp();
     });
     void this.rebuild.run();
     this.cabinet.refreshUploads().catch(this.options.onError);
@@ -96,20 +101,19 @@ export class Workspace {
     void this.sync.run();
   }
 
-  /** Stores many changes a few at a time, so that progress can be drawn. Syncing and planning wait for the end. */
-  async commitMany(changes: Op[][], onProgress: (share: number) => void): Promise<void> {
-    const size = Math.max(LEAST_BATCH, Math.ceil(changes.length / MOST_BATCHES));
-    this.isBusy = true;
+  /** Syncing and planning wait for its end. */
+  readonly commit: Commit = async (rule, { files = [], onProgress } = {}) => {
+    const made = rule(ruleContextOf(this.store));
+    const changes = (Array.isArray(made[0]) ? made : [made]) as Op[][];
+    const uploadIds = files.map(({ id }) => id);
+    this.openCommits++;
     try {
-      for (let done = 0; done < changes.length; done += size) {
-        onProgress(done / changes.length);
-        await commit(this.store, changes.slice(done, done + size));
-      }
+      return await this.cabinet.add(files, () => commit(this.store, changes, { uploadIds, onProgress }));
     } finally {
-      this.isBusy = false;
+      this.openCommits--;
       this.followUp();
     }
-  }
+  };
 
   readonly recordReceipt = async (receipt: Receipt): Promise<void> =>
     storeSubscription(this.store, await this.options.api.recordPurchase(receipt));

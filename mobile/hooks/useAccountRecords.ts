@@ -2,7 +2,7 @@
 import type { AssetType } from "@restoration/core/assets/asset";
 import { standardList, type ListItem, type Template } from "@restoration/core/maintenance/ownLists";
 import { useStore } from "zustand";
-import type { AccountRecords } from "../data/queries/account";
+import type { AccountRecords } from "../data/store/accountRecords";
 import { PHONE_CURRENCY } from "../utils/locale";
 import { standardTitles } from "../utils/standardTitles";
 import { useWorkspace } from "./useWorkspace";

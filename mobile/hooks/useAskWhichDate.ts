@@ -6,11 +6,9 @@ import {
   type DateConflict,
 } from "@restoration/core/maintenance/dueChanges";
 import { useCallback } from "react";
-import { readAssetFile } from "../data/queries/assets";
-import { commit } from "../data/store/changes";
 import { formatDay } from "../utils/format";
 import { ask } from "./prompts";
-import { useWorkspace } from "./useWorkspace";
+import { useCommit } from "./useCommit";
 
 function prefersLogbook({ activity: { title }, ownersDue, logbookDue }: DateConflict): Promise<boolean> {
   const [yours, counted] = [formatDay(ownersDue), formatDay(logbookDue)];
@@ -24,18 +22,18 @@ function prefersLogbook({ activity: { title }, ownersDue, logbookDue }: DateConf
 }
 
 /** Asks about each date of the owner's that a saved entry disagrees with. Resolves to the asset as it then is. */
-export function useAskWhichDate(): (assetId: string, entryId: string) => Promise<AssetFile | null> {
-  const { store } = useWorkspace();
+export function useAskWhichDate(): (file: AssetFile, entryId: string) => Promise<AssetFile> {
+  const commit = useCommit();
   return useCallback(
-    async (assetId, entryId) => {
-      const readFile = (): Promise<AssetFile | null> => store.use((sql) => readAssetFile(sql, assetId));
-      const file = await readFile();
-      const conflicts = file ? dateConflictsFrom(file, entryId) : [];
-      for (const conflict of conflicts) {
-        if (await prefersLogbook(conflict)) await commit(store, [followLogbook(conflict.activity)]);
+    async (file, entryId) => {
+      let current = file;
+      for (const conflict of dateConflictsFrom(file, entryId)) {
+        if (!(await prefersLogbook(conflict))) continue;
+        const { assets } = await commit(() => followLogbook(conflict.activity));
+        current = assets.get(file.asset.id) ?? current;
       }
-      return conflicts.length ? readFile() : file;
+      return current;
     },
-    [store],
+    [commit],
   );
 }

@@ -7,7 +7,6 @@ import { edit, inAsset, remove } from "@restoration/core/records/ops";
 import { useMemo } from "react";
 import { readAssetFile } from "../data/queries/assets";
 import { readActiveCount } from "../data/queries/collection";
-import { commit } from "../data/store/changes";
 import { ask, showToast } from "./prompts";
 import { useDelete } from "./useDelete";
 import { useWorkspace } from "./useWorkspace";
@@ -24,7 +23,7 @@ export interface AssetActions {
 }
 
 export function useAssetActions(): AssetActions {
-  const { store } = useWorkspace();
+  const { store, commit } = useWorkspace();
   const navigation = useNavigation();
   const askAndDelete = useDelete();
   return useMemo(() => {
@@ -32,7 +31,7 @@ export function useAssetActions(): AssetActions {
       hasRoom(store.state.getState().memory.subscription.assetLimit, await store.use(readActiveCount));
     const setArchived = async (id: string, archived: boolean): Promise<void> => {
       const file = await store.use((sql) => readAssetFile(sql, id));
-      if (file) await commit(store, [edit(assetKind, file.asset, { archived })]);
+      if (file) await commit(() => edit(assetKind, file.asset, { archived }));
     };
     return {
       add: async () => navigation.navigate((await isRoom()) ? "AssetNew" : "Plan"),
@@ -52,5 +51,5 @@ export function useAssetActions(): AssetActions {
           rule: () => [remove({ id, kind: assetKind.name, ...inAsset(id) })],
         }),
     };
-  }, [askAndDelete, navigation, store]);
+  }, [askAndDelete, commit, navigation, store]);
 }

@@ -1,7 +1,7 @@
 // Adds photos and PDFs from the camera, the library or the phone's files.
 import { t } from "@lingui/core/macro";
 import { ALBUM_LIMIT, attachmentKind, type AttachmentFields } from "@restoration/core/attachments/attachment";
-import { create, type Home, type Op } from "@restoration/core/records/ops";
+import { create, type Home, type Op, type RuleContext } from "@restoration/core/records/ops";
 import { Linking } from "react-native";
 import { readPhotoCount } from "../data/queries/albums";
 import { FileFaultError, pickFiles, type PickedFile, type Source } from "../services/files/pickers";
@@ -38,31 +38,35 @@ export function sourceActions(
   ];
 }
 
-/** Stores files in one change, after any `ops` that make what holds them. */
-export function useSaveFiles(): (files: PickedFile[], destination: Destination, ops?: Op[]) => Promise<void> {
-  const { cabinet, store } = useWorkspace();
-  return async (files, { home, fields, alongWith }, ops = []) => {
-    const held = fields.place === "album" ? await store.use((sql) => readPhotoCount(sql, home)) : 0;
-    if (held + files.length > ALBUM_LIMIT) throw new FileFaultError("photo_limit");
-    const added = files.map(({ bytes, thumbnail, ...found }) => ({
-      id: store.options.newId(),
-      bytes,
-      thumbnail,
-      found,
-    }));
-    const records = added.flatMap(({ id, found }) => [
-      create(attachmentKind, id, home, { ...found, ...fields, authorId: store.options.userId }),
-      ...(alongWith?.(id) ?? []),
-    ]);
-    return cabinet.add(added, [...ops, ...records]);
+export type NewAttachment = PickedFile & { id: string };
+
+/** The ops that make these files' records. The commit must be given the files too. */
+export const attachFiles = (
+  { userId }: RuleContext,
+  files: NewAttachment[],
+  { home, fields, alongWith }: Destination,
+): Op[] =>
+  files.flatMap(({ id, bytes, thumbnail, ...found }) => [
+    create(attachmentKind, id, home, { ...found, ...fields, authorId: userId }),
+    ...(alongWith?.(id) ?? []),
+  ]);
+
+export function useAddFile(): (file: PickedFile, destination: Destination) => Promise<void> {
+  const { store, commit } = useWorkspace();
+  return async (file, destination) => {
+    const isPhoto = destination.fields.place === "album";
+    if (isPhoto && (await store.use((sql) => readPhotoCount(sql, destination.home))) >= ALBUM_LIMIT)
+      throw new FileFaultError("photo_limit");
+    const files = [{ ...file, id: store.options.newId() }];
+    await commit((context) => attachFiles(context, files, destination), { files });
   };
 }
 
 export function useAttach(): (title: string, destination: Destination) => void {
-  const save = useSaveFiles();
+  const addFile = useAddFile();
   return (title, destination) =>
     showMenu(
       title,
-      sourceActions((file) => save([file], destination), { papers: destination.fields.place !== "album" }),
+      sourceActions((file) => addFile(file, destination), { papers: destination.fields.place !== "album" }),
     );
 }

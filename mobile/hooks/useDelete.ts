@@ -4,7 +4,6 @@ import type { Op, RuleContext } from "@restoration/core/records/ops";
 import type { Address } from "@restoration/core/records/record";
 import { DAYS_KEPT } from "@restoration/core/sync/deletion";
 import { useCallback } from "react";
-import { commitDeletion } from "../data/deletions";
 import { readContents } from "../data/queries/deleted";
 import { ruleContextOf } from "../data/store/changes";
 import type { RecordStore } from "../data/store/recordStore";
@@ -30,7 +29,7 @@ export async function describeContents(store: RecordStore, records: Address[]): 
 
 /** Answers whether it was deleted. */
 export function useDelete(): (request: DeleteRequest) => Promise<boolean> {
-  const { store } = useWorkspace();
+  const { store, commit } = useWorkspace();
   return useCallback(
     async ({
       question,
@@ -49,10 +48,10 @@ export function useDelete(): (request: DeleteRequest) => Promise<boolean> {
         !(await ask({ title: question, message: sentences.filter(Boolean).join(" "), action: words.action }))
       )
         return false;
-      const undo = await commitDeletion(store, ops);
+      const { undo } = await commit(() => ops);
       showToast(words.done, [{ label: t`Undo`, onPress: undo }]);
       return true;
     },
-    [store],
+    [commit, store],
   );
 }

@@ -4,14 +4,13 @@ import type { AssetFile } from "@restoration/core/assets/assetFile";
 import type { Day } from "@restoration/core/dates/day";
 import { markDone } from "@restoration/core/maintenance/activityChanges";
 import { jobOf, type Job } from "@restoration/core/maintenance/job";
-import { remove } from "@restoration/core/records/ops";
 import * as Haptics from "expo-haptics";
 import { useCallback } from "react";
-import { commit, ruleContextOf } from "../data/store/changes";
 import { formatNearDay } from "../utils/format";
 import { showToast } from "./prompts";
 import { useAskWhichDate } from "./useAskWhichDate";
-import { useWorkspace } from "./useWorkspace";
+import { useCommit } from "./useCommit";
+import { useToday } from "./useToday";
 
 function doneWords(file: AssetFile, { id, title }: Job, today: Day): string {
   const { name } = file.asset;
@@ -23,7 +22,7 @@ function doneWords(file: AssetFile, { id, title }: Job, today: Day): string {
 
 /** Logs jobs as done today, and offers to take it back. A renewal first asks for its new expiry. */
 export function useMarkDone(): (jobs: Job[]) => Promise<void> {
-  const { store } = useWorkspace();
+  const commit = useCommit();
   const navigation = useNavigation();
   const askWhichDate = useAskWhichDate();
   return useCallback(
@@ -31,27 +30,22 @@ export function useMarkDone(): (jobs: Job[]) => Promise<void> {
       const only = jobs.length === 1 ? jobs[0] : undefined;
       if (only?.renewal)
         return navigation.navigate("Renew", { assetId: only.assetId, renewal: only.renewal });
-      const context = ruleContextOf(store);
-      const entries = jobs.map((job) => markDone(context, job));
-      await commit(
-        store,
-        entries.map((entry) => [entry]),
-      );
+      const committed = await commit((context) => jobs.map((job) => [markDone(context, job)]));
       Haptics.notificationAsync().catch(() => undefined);
 
-      const removals = entries.map((entry) => [remove(entry)]);
-      const undo = { label: t`Undo`, onPress: () => commit(store, removals) };
-      const entryId = entries[0]?.id;
-      if (!only || !entryId)
+      const undo = { label: t`Undo`, onPress: committed.undo };
+      const [entryId] = committed.createdIds;
+      const saved = only && committed.assets.get(only.assetId);
+      if (!saved || !entryId)
         return showToast(plural(jobs.length, { one: "# job done.", other: "# jobs done." }), [undo]);
       const { assetId } = only;
-      const file = await askWhichDate(assetId, entryId);
+      const file = await askWhichDate(saved, entryId);
       const addDetails = {
         label: t`Add details`,
         onPress: () => navigation.navigate("EntryEdit", { assetId, entryId }),
       };
-      if (file) showToast(doneWords(file, only, context.today), [addDetails, undo]);
+      showToast(doneWords(file, only, useToday.getState()), [addDetails, undo]);
     },
-    [askWhichDate, navigation, store],
+    [askWhichDate, commit, navigation],
   );
 }

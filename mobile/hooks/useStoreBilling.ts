@@ -2,7 +2,8 @@
 import { useEffect } from "react";
 import type { Workspace } from "../data/workspace";
 import { openStoreBilling } from "../services/billing/storeBilling";
-import { useSubscription, useWorkspace } from "./useWorkspace";
+import { useSubscription } from "./useSubscription";
+import { useWorkspace } from "./useWorkspace";
 
 type StoreBilling = ReturnType<typeof openStoreBilling>;
 

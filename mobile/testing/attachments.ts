@@ -1,9 +1,9 @@
 import { opOf } from "@restoration/core/testing/projects";
 import { jpeg, PDF } from "../../server/testing/sampleFiles";
 
-async function attach({ cabinet, client }, home, fields, bytes) {
-  const op = opOf("attachment", home, { ...fields, authorId: client.id });
-  await cabinet.add([{ id: op.id, bytes }], [op]);
+async function attach(phone, home, fields, bytes) {
+  const op = opOf("attachment", home, { ...fields, authorId: phone.client.id });
+  await phone.attach([{ id: op.id, bytes }], [op]);
   return op;
 }
 

@@ -1,12 +1,13 @@
 // The app's real data layer on real SQLite, without its screens or timers.
 import { newId } from "@restoration/core/testing/builders";
 import { unzipSync } from "fflate";
+import { commit } from "../data/commit";
 import { FileCabinet } from "../data/files/fileCabinet";
 import { sendUploads } from "../data/files/uploads";
 import { readAssetFile } from "../data/queries/assets";
 import { readProjectFile } from "../data/queries/projects";
 import { exportEverything } from "../data/sheets/exportEverything";
-import { commit, ruleContextOf } from "../data/store/changes";
+import { ruleContextOf } from "../data/store/changes";
 import { RecordStore } from "../data/store/recordStore";
 import { selectJson } from "../data/store/sql";
 import { syncRecords } from "../data/sync/syncRecords";
@@ -56,6 +57,10 @@ export class Phone {
     const ops = [rule(ruleContextOf(this.store))].flat();
     await commit(this.store, [ops]);
     return ops;
+  }
+
+  attach(files, ops) {
+    return this.cabinet.add(files, () => commit(this.store, [ops], { uploadIds: files.map(({ id }) => id) }));
   }
 
   sync(api = this.api) {

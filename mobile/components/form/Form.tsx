@@ -2,6 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
+import type { Committed } from "../../data/commit";
 import type { Draft } from "../../hooks/useDraft";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
@@ -21,7 +22,7 @@ export interface FormProps<Typed extends FieldValues, Checked> {
   title: string;
   draft: Draft<Typed, Checked>;
   /** May return where to go next; otherwise the form closes. */
-  onSave: (values: Checked) => Promise<void | (() => void) | typeof KEEP_EDITING>;
+  onSave: (values: Checked) => Promise<void | Committed | (() => void) | typeof KEEP_EDITING>;
   /** The form holds something unsaved besides its fields, such as a photo. */
   hasMoreToLose?: boolean;
   saveLabel?: string;
@@ -61,7 +62,8 @@ export function useSubmission<Typed extends FieldValues, Checked>(
       const leave = await onSave(values);
       if (leave === KEEP_EDITING) return;
       isSaved.current = true;
-      (leave ?? goBack)();
+      if (typeof leave === "function") leave();
+      else goBack();
     } catch (error) {
       setFailure(failureWords(error));
     }

@@ -1,19 +1,16 @@
 // The bytes behind attachment records: adding them, fetching them, and clearing away what nothing needs.
 import { attachmentKind, type Attachment } from "@restoration/core/attachments/attachment";
 import { itemsOf } from "@restoration/core/records/kind";
-import type { Op } from "@restoration/core/records/ops";
 import type { StoredRecord } from "@restoration/core/records/record";
 import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import { createStore } from "zustand/vanilla";
 import { ApiFailure, type Api } from "../../services/api/client";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import type { FileSize, LocalFiles } from "../../services/files/localFiles";
+import type { FileRef, FileSize, LocalFiles } from "../../services/files/localFiles";
 import { readSharedLinkedPhotos } from "../queries/albums";
-import { withChanges } from "../store/changes";
 import type { RecordStore } from "../store/recordStore";
 import { selectJson } from "../store/sql";
-import type { FileRef } from "../store/summaries";
-import { dropFinishedUploads, IS_UNPURGED, queueUploads, readUploads, type Upload } from "./uploadQueue";
+import { dropFinishedUploads, IS_UNPURGED, readUploads, type Upload } from "./uploadQueue";
 
 export interface NewFile {
   id: string;
@@ -43,25 +40,20 @@ export class FileCabinet {
   readonly refreshUploads = async (): Promise<void> =>
     this.uploads.setState(await this.store.use(readUploads), true);
 
-  /** The bytes are stored first, so that no record is ever without them. `ops` creates their records. */
-  async add(added: NewFile[], ops: Op[]): Promise<void> {
+  /** The bytes are stored first, so that no record is ever without them. */
+  async add<T>(added: NewFile[], createRecords: () => Promise<T>): Promise<T> {
     try {
       for (const { id, bytes, thumbnail } of added) {
         this.arriving.add(id);
         await this.files.write(id, "full", bytes);
         if (thumbnail) await this.files.write(id, "thumbnail", thumbnail);
       }
-      await this.store.transact(async (state, sql) => {
-        await queueUploads(
-          sql,
-          added.map(({ id }) => id),
-        );
-        return { outbox: await withChanges(this.store, sql, state, [ops]) };
-      });
+      const result = await createRecords();
+      if (added.length) await this.refreshUploads();
+      return result;
     } finally {
       for (const { id } of added) this.arriving.delete(id);
     }
-    if (added.length) await this.refreshUploads();
   }
 
   /** Downloads the file unless the phone has it. */

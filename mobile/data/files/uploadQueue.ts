@@ -29,8 +29,12 @@ export const readUploads = (sql: SqlDriver): Promise<Upload[]> =>
     [],
   );
 
-export const queueUploads = (sql: SqlDriver, ids: string[]): Promise<void> =>
-  sql.run("insert or ignore into uploads select value, 0, 0, null from json_each(?)", [JSON.stringify(ids)]);
+export async function queueUploads(sql: SqlDriver, ids: string[]): Promise<void> {
+  if (!ids.length) return;
+  await sql.run("insert or ignore into uploads select value, 0, 0, null from json_each(?)", [
+    JSON.stringify(ids),
+  ]);
+}
 
 /**
  * A file leaves the queue when the server has it, its record is purged, or it is under Not saved. It stays when

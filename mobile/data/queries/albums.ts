@@ -6,7 +6,7 @@ import type { StoredRecord } from "@restoration/core/records/record";
 import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { selectJson } from "../store/sql";
-import { readRecords } from "./records";
+import { readRecords } from "../store/records";
 
 // Spelled as the index of albums is, so that it is used.
 const IN_ALBUMS = "kind in ('attachment', 'photoLink') and live";

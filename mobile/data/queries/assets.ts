@@ -41,7 +41,7 @@ export const readInsurers = (sql: SqlDriver): Promise<string[]> =>
 export async function readValuedAssets(sql: SqlDriver): Promise<AssetFile[]> {
   const groups = await selectJson<StoredRecord[]>(
     sql,
-    `select (select '[' || group_concat(shown) || ']' from records where project_id is null and asset_id = cards.id and live
+    `select (select json_group_array(json(shown)) from records where project_id is null and asset_id = cards.id and live
                and (kind in ('asset', 'attachment') or (kind = 'entry' and shown ->> '$.fields.type' in ('valuation', 'condition')))) as json
      from cards where archived = 0 order by sort_name`,
   );

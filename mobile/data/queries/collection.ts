@@ -4,7 +4,7 @@ import type { Day } from "@restoration/core/dates/day";
 import type { Job } from "@restoration/core/maintenance/job";
 import { totalsByCurrency, type Money } from "@restoration/core/money/money";
 import { foldedWords } from "@restoration/core/text/fold";
-import type { SqlDriver, SqlValue } from "../../services/database/sqlDriver";
+import type { SqlDriver } from "../../services/database/sqlDriver";
 import { selectJson } from "../store/sql";
 import type { AssetCard } from "../store/summaries";
 
@@ -13,10 +13,9 @@ const ORDERS = {
   nextDue: "next_due nulls last, sort_name",
   year: "year nulls last, sort_name",
   // Amounts in different currencies cannot be compared, so each currency is kept together.
-  value: "currency is not :currency, currency nulls last, value desc, sort_name",
+  value: "currency is not $currency, currency nulls last, value desc, sort_name",
 };
 export type CollectionSort = keyof typeof ORDERS;
-export const COLLECTION_SORTS = Object.keys(ORDERS) as CollectionSort[];
 
 export interface CollectionFilter {
   search: string;
@@ -32,6 +31,11 @@ export interface CollectionRow {
   next: Job | null;
 }
 
+const HAS_EVERY_WORD = `id in (select asset_id from search
+  where not exists (select 1 from json_each($words) where not instr(words, value)))`;
+const MOST_URGENT_JOB = `select body from jobs where asset_id = page.id
+  order by overdue_from > $today, remind_from > $today, overdue_from, critical desc limit 1`;
+
 export function readCollection(
   sql: SqlDriver,
   filter: CollectionFilter,
@@ -41,28 +45,16 @@ export function readCollection(
   const { show, sort, currency } = filter;
   const words = foldedWords(filter.search);
   // A search looks in the archive too: whoever types a chassis number wants it found.
-  const conditions = [
-    show === "archived" ? "archived = 1" : words.length ? "1" : "archived = 0",
-    "?3 in ('all', 'archived', type)",
-    words.length
-      ? `id in (select asset_id from search where not exists (select 1 from json_each(?4) where not instr(words, value)))`
-      : "?4 is not null",
-  ];
-  const params: SqlValue[] = [
-    today,
-    limit,
-    show,
-    JSON.stringify(words),
-    ...(sort === "value" ? [currency] : []),
-  ];
+  const byArchive = show === "archived" ? "archived = 1" : !words.length && "archived = 0";
+  const conditions = [byArchive, "$show in ('all', 'archived', type)", words.length && HAS_EVERY_WORD].filter(
+    Boolean,
+  );
   return selectJson(
     sql,
-    `select '{"card":' || body || ',"next":' || coalesce((
-       select body from jobs where asset_id = page.id
-       order by overdue_from > ?1, remind_from > ?1, overdue_from, critical desc limit 1), 'null') || '}' as json
+    `select json_object('card', json(body), 'next', json((${MOST_URGENT_JOB}))) as json
      from (select id, body from cards where ${conditions.join(" and ")}
-           order by archived, ${ORDERS[sort].replace(":currency", "?5")} limit ?2) as page`,
-    params,
+           order by archived, ${ORDERS[sort]} limit $limit) as page`,
+    { today, limit, show, currency, words: JSON.stringify(words) },
   );
 }
 

@@ -1,13 +1,13 @@
 // What is under Recently deleted, and what goes with a record when it is deleted.
 import { holderIdsOf } from "@restoration/core/records/orphans";
-import { isPurged, type Address, type Deletion, type StoredRecord } from "@restoration/core/records/record";
+import type { Address, Deletion, StoredRecord } from "@restoration/core/records/record";
 import { isOwnDeletion } from "@restoration/core/sync/access";
 import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import { lostTextKind } from "@restoration/core/sync/lostText";
 import { compareText } from "@restoration/core/text/fold";
 import type { SqlDriver } from "../../services/database/sqlDriver";
+import { readRecords, readWithContents } from "../store/records";
 import { LIST, selectJson } from "../store/sql";
-import { readRecords } from "./records";
 
 export interface DeletedRecord {
   record: StoredRecord & { deletion: Deletion };
@@ -45,23 +45,6 @@ export async function readRecentlyDeleted(sql: SqlDriver, userId: string): Promi
     return [{ record, scope, places: homeIds.map((id) => String(live.get(id)?.fields.name)) }];
   });
   return items.sort((a, b) => compareText(b.record.deletion.stamp, a.record.deletion.stamp));
-}
-
-/** The record, and all that it holds in its own asset, whether or not they are under Recently deleted. */
-export async function readWithContents(
-  sql: SqlDriver,
-  { id, assetId, projectId }: Address,
-): Promise<StoredRecord[]> {
-  const naming = await selectJson<StoredRecord>(
-    sql,
-    `select shown as json from records where project_id is ?1 and asset_id is ?2 and instr(shown, ?3)
-     union all select shown from records
-     where project_id in (select id from records where kind = 'project' and asset_id = ?3)`,
-    [projectId, assetId, id],
-  );
-  return naming.filter(
-    (record) => !isPurged(record) && (record.id === id || holderIdsOf(record).includes(id)),
-  );
 }
 
 /** What disappears with this record and comes back with it, links to its photos too. */

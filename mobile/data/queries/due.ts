@@ -14,9 +14,9 @@ const withAssets = (jobs: string): string =>
 
 // `statusOf`, as conditions that the index can answer.
 const BY_URGENCY = [
-  "overdue_from <= ?1",
-  "overdue_from > ?1 and remind_from <= ?1",
-  "overdue_from > ?1 and remind_from > ?1",
+  "overdue_from <= $today",
+  "overdue_from > $today and remind_from <= $today",
+  "overdue_from > $today and remind_from > $today",
 ];
 
 /** Overdue jobs, then due ones, then the rest by date. */
@@ -27,14 +27,16 @@ export function readDueJobs(
   limit: number,
 ): Promise<DueJob[]> {
   const pages = BY_URGENCY.map(
-    (condition) => `select * from (select asset_id, body from jobs where ${condition} and critical >= ?2
-                                   order by overdue_from, critical desc limit ?3)`,
+    (
+      condition,
+    ) => `select * from (select asset_id, body from jobs where ${condition} and critical >= $critical
+                                   order by overdue_from, critical desc limit $limit)`,
   );
-  return selectJson(sql, withAssets(`${pages.join(" union all ")} limit ?3`), [
+  return selectJson(sql, withAssets(`${pages.join(" union all ")} limit $limit`), {
     today,
-    Number(criticalOnly),
+    critical: Number(criticalOnly),
     limit,
-  ]);
+  });
 }
 
 export async function readDueCount(sql: SqlDriver, today: Day): Promise<number> {

@@ -6,7 +6,7 @@ import { lostTextKind } from "@restoration/core/sync/lostText";
 import { paragraphsOnlyIn } from "@restoration/core/text/paragraphs";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { selectJson } from "../store/sql";
-import { readRecords } from "./records";
+import { readRecords } from "../store/records";
 
 /** All that one field has lost to other phones' edits. */
 export interface LostWords {

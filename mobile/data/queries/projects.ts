@@ -14,9 +14,9 @@ export const readProjectCards = (sql: SqlDriver, assetId: string | null): Promis
     sql,
     `select json_insert(project.body, '$.assetName', cards.body ->> 'name') as json
      from project_cards as project left join cards on cards.id = project.asset_id
-     where (cards.id is not null or project.body ->> 'isShared') and (?1 is null or project.asset_id = ?1)
+     where (cards.id is not null or project.body ->> 'isShared') and ($assetId is null or project.asset_id = $assetId)
      order by project.body ->> 'status' = 'done', project.body ->> 'name' collate nocase`,
-    [assetId],
+    { assetId },
   );
 
 /** Whether any project's part or invoice names this vendor. */

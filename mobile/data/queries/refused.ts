@@ -3,7 +3,7 @@ import { refusedWorkOf, type Descriptions, type RefusedWork } from "@restoration
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { canRetry, refusedGroups } from "../store/parking";
 import type { RecordStore } from "../store/recordStore";
-import { readDescriptions } from "./descriptions";
+import { readDescriptions } from "../store/descriptions";
 
 export interface RefusedGroup extends RefusedWork {
   changeIds: string[];

@@ -10,7 +10,8 @@ import { expect, test, vi } from "vitest";
 import { MemoryScheduler } from "../../services/reminders/memoryScheduler";
 import { Phone } from "../../testing/phone";
 import { Judge, plusDays, wallClock } from "../../testing/reminderJudge";
-import { commit, ruleContextOf } from "../store/changes";
+import { commit } from "../commit";
+import { ruleContextOf } from "../store/changes";
 import { reconcileReminders } from "./reconcile";
 
 // A notification names three jobs and counts the rest, so the whole of each day is read from the plan behind it.

@@ -135,7 +135,7 @@ test("the zip has every kind, readable paths, no formula, nothing deleted, and n
       authorId: phone.client.id,
     });
   const held = newId();
-  await phone.cabinet.add([{ id: held, bytes: Buffer.from("pdf") }], [paper(held)]);
+  await phone.attach([{ id: held, bytes: Buffer.from("pdf") }], [paper(held)]);
   await phone.do(() => paper(newId()));
 
   const { zip, missing } = await exportOf(phone);
@@ -161,7 +161,7 @@ test("refused work is in a folder of its own with its photos, under the names of
   await phone.sync();
   const fields = { place: "album", mediaType: "image/jpeg", authorId: client.id };
   const photo = opOf("attachment", made.project, fields);
-  await phone.cabinet.add([{ id: photo.id, bytes: Buffer.from("jpeg") }], [photo]);
+  await phone.attach([{ id: photo.id, bytes: Buffer.from("jpeg") }], [photo]);
   await phone.do(() => ({ ...photo, op: "edit", fields: { caption: "Cracked head" } }));
   await phone.do(() => ({ ...made.invoice, op: "edit", fields: { tax: 2159 } }));
   await client.purge(made.asset);

@@ -5,7 +5,7 @@ import { ZipWriter, type ByteSink } from "@restoration/core/exporting/zipWriter"
 import type { RefusedWork } from "@restoration/core/sync/refusedWork";
 import { ApiFailure } from "../../services/api/client";
 import type { FileCabinet } from "../files/fileCabinet";
-import { readAllRecords } from "../queries/records";
+import { readAllRecords } from "../store/records";
 import { readRefusedGroups } from "../queries/refused";
 import type { RecordStore } from "../store/recordStore";
 

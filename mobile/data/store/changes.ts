@@ -3,17 +3,18 @@ import { localDay, type Day } from "@restoration/core/dates/day";
 import { kindNamed } from "@restoration/core/records/kinds";
 import type { Op, RuleContext } from "@restoration/core/records/ops";
 import type { FieldProblem } from "@restoration/core/records/problem";
+import type { StoredRecord } from "@restoration/core/records/record";
 import { ACCOUNT_SCOPE, type Change } from "@restoration/core/sync/contract";
 import { newestStampByDevice } from "@restoration/core/sync/deletion";
 import { applyOp } from "@restoration/core/sync/merge";
 import { opProblem } from "@restoration/core/sync/opProblem";
 import { newestOf, nextStamp } from "@restoration/core/sync/stamp";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { readWithContents } from "../queries/deleted";
-import { readRecords } from "../queries/records";
 import { nextPosition, waitingIn, type OutboxItem } from "./outbox";
 import { withNewId } from "./parking";
+import { readRecords, readWithContents } from "./records";
 import type { RecordStore, StoreState } from "./recordStore";
+import type { Changed } from "./rows";
 
 class InvalidChangeError extends Error {
   constructor(readonly problem: FieldProblem) {
@@ -25,13 +26,15 @@ export function ruleContextOf({ options }: RecordStore): RuleContext {
   return { today: localDay(options.now()), userId: options.userId, newId: options.newId };
 }
 
-async function check(sql: SqlDriver, changes: Change[], today: Day): Promise<void> {
-  const editedIds = changes
-    .flatMap(({ ops }) => ops)
-    .filter(({ op, kind }) => op === "edit" && kindNamed(kind)?.rules)
-    .map(({ id }) => id);
-  const edited = editedIds.length ? await readRecords(sql, editedIds) : [];
-  const records = new Map(edited.map((record) => [record.id, record]));
+/** The records that these ops edit, as they are beforehand. */
+async function readEdited(sql: SqlDriver, ops: Op[]): Promise<Map<string, StoredRecord>> {
+  const ids = ops.filter(({ op }) => op === "edit").map(({ id }) => id);
+  const records = ids.length ? await readRecords(sql, ids) : [];
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+function check(changes: Change[], edited: Map<string, StoredRecord>, today: Day): void {
+  const records = new Map(edited);
   for (const { ops, stamp } of changes) {
     for (const op of ops) {
       const kind = kindNamed(op.kind);
@@ -55,8 +58,8 @@ async function withSeenStamps(sql: SqlDriver, ops: Op[]): Promise<Op[]> {
   return noted;
 }
 
-/** The outbox with each list of ops added as one change. */
-export async function withChanges(
+/** Each list of ops becomes one change. */
+async function outboxItemsFor(
   store: RecordStore,
   sql: SqlDriver,
   { outbox, memory }: StoreState,
@@ -75,17 +78,29 @@ export async function withChanges(
       return { position: first + index, scope, made, change: { id: newId(), stamp, ops } };
     });
   for (const { change } of added) change.ops = await withSeenStamps(sql, change.ops);
-  await check(
-    sql,
-    added.map(({ change }) => change),
-    localDay(now()),
-  );
-  return outbox.concat(added);
+  return added;
 }
 
-/** Stores the changes together, and shows them at once. */
-export const commit = (store: RecordStore, changes: Op[][]): Promise<void> =>
-  store.transact(async (state, sql) => ({ outbox: await withChanges(store, sql, state, changes) }));
+/** Stores the changes in one transaction, with anything that `alsoWrite` adds to it. */
+export async function enqueue(
+  store: RecordStore,
+  changes: Op[][],
+  alsoWrite?: (sql: SqlDriver) => Promise<void>,
+): Promise<{ changed: Changed; edited: Map<string, StoredRecord> }> {
+  let edited = new Map<string, StoredRecord>();
+  const changed = await store.transactAndReport(async (state, sql) => {
+    const added = await outboxItemsFor(store, sql, state, changes);
+    edited = await readEdited(sql, changes.flat());
+    check(
+      added.map(({ change }) => change),
+      edited,
+      localDay(store.options.now()),
+    );
+    await alsoWrite?.(sql);
+    return { outbox: state.outbox.concat(added) };
+  });
+  return { changed, edited };
+}
 
 type IsChosen = (item: OutboxItem) => boolean;
 

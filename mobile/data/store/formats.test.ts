@@ -2,12 +2,12 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
+import { NewerDatabaseError } from "../../services/database/sqlDriver";
 import { copyOfFormat, ownerAt, phoneIn } from "../../testing/formats/open";
 import { nodeSqlite } from "../../testing/nodeSqlite";
 import { Phone } from "../../testing/phone";
 import { readAssets } from "../queries/assets";
 import { readProjectCards } from "../queries/projects";
-import { NewerDatabaseError } from "./migrations";
 
 // Format 3 rewrites these, and upgradeRecords.test.ts tests what it makes of them.
 const withoutUpgraded = (records) =>

@@ -1,5 +1,5 @@
 // Numbered migrations of the phone's database. A released one is never edited: a change is a new entry.
-import type { SqlDriver } from "../../services/database/sqlDriver";
+import { NewerDatabaseError, type SqlDriver } from "../../services/database/sqlDriver";
 import { queueResend } from "./resends";
 import { inTransaction, readMeta, writeMeta } from "./sql";
 import { upgradeRecords } from "./upgradeRecords";
@@ -63,9 +63,6 @@ const MIGRATIONS: Migration[] = [
     await resendEveryScope(sql);
   },
 ];
-
-/** The database was written by a later version of the app. */
-export class NewerDatabaseError extends Error {}
 
 /** What lists derive from the records is not migrated: it is rebuilt afterwards, in rebuild.ts. */
 export async function migrate(sql: SqlDriver, newId: () => string): Promise<void> {

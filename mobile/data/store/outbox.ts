@@ -1,4 +1,5 @@
 // The changes that the server has not accepted: those waiting to go, and those that it refused.
+import { isSameValue } from "@restoration/core/records/ops";
 import { CHANGES_PER_PUSH, type Change, type Refusal } from "@restoration/core/sync/contract";
 import { idsEditedIfSplit } from "@restoration/core/sync/dependencies";
 import type { Descriptions } from "@restoration/core/sync/refusedWork";
@@ -38,4 +39,10 @@ export function nextBatch(outbox: OutboxItem[], most = CHANGES_PER_PUSH): Outbox
     batch.push(item);
   }
   return batch;
+}
+
+/** The items of `outbox` that `other` lacks, or has in another form. */
+export function itemsOnlyIn(outbox: OutboxItem[], other: OutboxItem[]): OutboxItem[] {
+  const byPosition = new Map(other.map((item) => [item.position, item]));
+  return outbox.filter((item) => !isSameValue(item, byPosition.get(item.position)));
 }

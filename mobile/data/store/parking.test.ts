@@ -61,7 +61,7 @@ describe("a vendor made in the form of a car's part, and then used for the boat"
     const paper = opOf("attachment", hull, scan);
     await phone.do(() => [vendor, piston]);
     await phone.do(() => cleat);
-    await phone.cabinet.add([{ id: paper.id, bytes: PDF }], [invoice, line, paper]);
+    await phone.attach([{ id: paper.id, bytes: PDF }], [invoice, line, paper]);
 
     const expectBoatSaved = async () => {
       for (const { kind, id, fields } of [vendor, cleat, invoice, line, paper])

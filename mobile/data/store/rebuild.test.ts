@@ -5,8 +5,8 @@ import { projectOps } from "@restoration/core/testing/projects";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { MemoryScheduler } from "../../services/reminders/memoryScheduler";
 import { Phone, summariesIn } from "../../testing/phone";
+import { commit } from "../commit";
 import { Workspace } from "../workspace";
-import { commit } from "./changes";
 import { writeMeta } from "./sql";
 
 /** A phone with several batches of assets, whose lists were made by other rules. */

@@ -1,15 +1,18 @@
 // The phone's records and outbox. Every write is one transaction, and they run one at a time.
+import { assetKind } from "@restoration/core/assets/asset";
 import { FREE_SUBSCRIPTION, type Subscription } from "@restoration/core/plans/plan";
+import { projectKind } from "@restoration/core/projects/project";
+import { isSameValue } from "@restoration/core/records/ops";
 import type { Revision } from "@restoration/core/sync/contract";
 import type { Stamp } from "@restoration/core/sync/stamp";
 import { createStore } from "zustand/vanilla";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { accountRecordsOf, readAccountRecords, type AccountRecords } from "../queries/account";
-import { withDescriptions } from "../queries/descriptions";
+import { accountRecordsOf, readAccountRecords, type AccountRecords } from "./accountRecords";
+import { withDescriptions } from "./descriptions";
 import { migrate } from "./migrations";
-import type { OutboxItem } from "./outbox";
+import { itemsOnlyIn, type OutboxItem } from "./outbox";
 import { markRebuilt, readNextBatch, rebuildBatch } from "./rebuild";
-import { rewriteRows, type Changed, type Touch } from "./rows";
+import { NO_RECORDS_CHANGED, rewriteRows, type Changed, type Touch } from "./rows";
 import { deleteRows, inTransaction, readMeta, replaceRows, selectJson, writeMeta } from "./sql";
 import type { LabelsOf } from "./summaries";
 
@@ -48,6 +51,8 @@ export interface Outcome extends Partial<StoreState> {
   touches?: Touch[];
 }
 
+type Decide = (state: StoreState, sql: SqlDriver) => Outcome | Promise<Outcome>;
+
 export interface StoreOptions {
   sql: SqlDriver;
   userId: string;
@@ -79,11 +84,9 @@ const NEW_MEMORY: SyncMemory = {
   deletions: {},
 };
 
-const ONLY_LISTS: Changed = {
-  assets: new Map(),
-  projects: new Map(),
-  hasAccountRecords: false,
-  hasDeletions: false,
+const REBUILT_SUMMARIES: Changed = {
+  ...NO_RECORDS_CHANGED,
+  kinds: new Set([assetKind.name, projectKind.name]),
 };
 const BATCHES_PER_REDRAW = 25;
 
@@ -113,12 +116,19 @@ export class RecordStore {
     return result;
   }
 
-  transact(decide: (state: StoreState, sql: SqlDriver) => Outcome | Promise<Outcome>): Promise<void> {
+  async transact(decide: Decide): Promise<void> {
+    await this.transactAndReport(decide);
+  }
+
+  transactAndReport(decide: Decide): Promise<Changed> {
     return this.use(async (sql) => {
       const before = this.state.getState();
       const { after, changed } = await inTransaction(sql, async () => {
         const { touches = [], ...next } = await decide(before, sql);
         const after = { ...before, ...next };
+        // Screens draw again for any new object, so an equal one is not taken.
+        if (isSameValue(after.memory, before.memory)) after.memory = before.memory;
+        else await writeMeta(sql, "sync", after.memory);
         after.outbox = await withDescriptions(sql, after.outbox, before.outbox);
         const changed = await this.save(sql, before, after, touches);
         if (changed?.hasAccountRecords) after.account = await readAccountRecords(sql);
@@ -126,6 +136,7 @@ export class RecordStore {
       });
       this.state.setState(after);
       if (changed) this.announce(changed);
+      return changed ?? NO_RECORDS_CHANGED;
     });
   }
 
@@ -135,7 +146,7 @@ export class RecordStore {
     const { labelsOf } = this.options;
     for (let batches = 1; this.hasStaleSummaries && !isStopped(); batches++) {
       this.hasStaleSummaries = await this.use((sql) => inTransaction(sql, () => rebuildBatch(sql, labelsOf)));
-      if (!this.hasStaleSummaries || batches % BATCHES_PER_REDRAW === 0) this.announce(ONLY_LISTS);
+      if (!this.hasStaleSummaries || batches % BATCHES_PER_REDRAW === 0) this.announce(REBUILT_SUMMARIES);
       await new Promise((resume) => setTimeout(resume));
     }
   }
@@ -187,9 +198,8 @@ export class RecordStore {
     after: StoreState,
     touches: Touch[],
   ): Promise<Changed | null> {
-    const [had, has] = [new Set(before.outbox), new Set(after.outbox)];
-    const left = before.outbox.filter((item) => !has.has(item));
-    const joined = after.outbox.filter((item) => !had.has(item));
+    const left = itemsOnlyIn(before.outbox, after.outbox);
+    const joined = itemsOnlyIn(after.outbox, before.outbox);
     await deleteRows(
       sql,
       "outbox",
@@ -201,7 +211,6 @@ export class RecordStore {
       "outbox",
       joined.map((item) => ({ position: item.position, item: JSON.stringify(item) })),
     );
-    if (after.memory !== before.memory) await writeMeta(sql, "sync", after.memory);
     const all = [...left, ...joined].flatMap(touchesOf).concat(touches);
     return all.length ? rewriteRows(sql, all, after.outbox, this.options.labelsOf) : null;
   }

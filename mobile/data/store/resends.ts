@@ -23,10 +23,10 @@ export async function queueResend(sql: SqlDriver, scope: string): Promise<void> 
   for (const { name, kinds } of RESEND_PHASES) {
     const rankByKind = Object.fromEntries(kinds.map((kind, rank) => [kind.name, rank]));
     await sql.run(
-      `insert into resends (scope, id, phase) select scope, id, ?1 from records
-       where scope = ?2 and ?3 ->> kind is not null and confirmed is not null and ${IS_PURGED} = (?1 = 'purges')
-       order by ?3 ->> kind, rowid`,
-      [name, scope, JSON.stringify(rankByKind)],
+      `insert into resends (scope, id, phase) select scope, id, $phase from records
+       where scope = $scope and $ranks ->> kind is not null and confirmed is not null and ${IS_PURGED} = ($phase = 'purges')
+       order by $ranks ->> kind, rowid`,
+      { phase: name, scope, ranks: JSON.stringify(rankByKind) },
     );
   }
 }

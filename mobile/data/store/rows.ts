@@ -2,10 +2,11 @@
 import { assetFileOf, type AssetFile } from "@restoration/core/assets/assetFile";
 import { projectFileOf, type ProjectFile } from "@restoration/core/projects/projectFile";
 import { groupBy } from "@restoration/core/records/groupBy";
+import { isSameValue } from "@restoration/core/records/ops";
 import type { Address, StoredRecord } from "@restoration/core/records/record";
 import { applyOp } from "@restoration/core/sync/merge";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import type { OutboxItem } from "./outbox";
+import { waitingIn, type OutboxItem } from "./outbox";
 import { writeProjectCards } from "./projectCards";
 import { deleteRows, LIST, replaceRows, selectJson } from "./sql";
 import { writeSummaries, type LabelsOf } from "./summaries";
@@ -22,40 +23,102 @@ interface Row {
   edited?: StoredRecord | null;
 }
 
-/** The new state of all that a write changed. Null means gone. */
+/** What a write changed on the screens. It can be empty: the server's copy may be just what the phone showed. */
 export interface Changed {
+  kinds: Set<string>;
+  /** The new state of each asset and project. Null means gone. */
   assets: Map<string, AssetFile | null>;
   projects: Map<string, ProjectFile | null>;
   hasAccountRecords: boolean;
   hasDeletions: boolean;
 }
 
-const ROW = `select '{"confirmed":' || coalesce(confirmed, 'null') || ',"edited":' || coalesce(edited, 'null') || '}' as json from records`;
-const shownOf = (row: Row): StoredRecord | undefined => row.edited ?? row.confirmed ?? undefined;
+export const NO_RECORDS_CHANGED: Changed = {
+  kinds: new Set(),
+  assets: new Map(),
+  projects: new Map(),
+  hasAccountRecords: false,
+  hasDeletions: false,
+};
+
+type NewRow = Row & Pick<Touch, "address" | "scope">;
+
+const shownOf = (row: Row | undefined): StoredRecord | undefined =>
+  row?.edited ?? row?.confirmed ?? undefined;
+const isLive = (record: StoredRecord | undefined): record is StoredRecord => !!record && !record.deleted;
 const distinct = (ids: (string | null)[]): string[] => [...new Set(ids)].filter((id) => id !== null);
 
-/** Loads the touched records with all that shares an asset or a project with them, which the summaries need. */
-async function loadRows(
-  sql: SqlDriver,
-  addresses: Address[],
-  assetIds: string[],
-  projectIds: string[],
-): Promise<Map<string, Row>> {
-  const rows = await selectJson<Row>(
+async function readRows(sql: SqlDriver, ids: string[]): Promise<Map<string, Row>> {
+  const rows = await selectJson<Row & { id: string }>(
     sql,
-    `${ROW} where project_id is null and asset_id in ${LIST}
-     union all ${ROW} where project_id in ${LIST}
-     union all ${ROW} where id in ${LIST}`,
-    [assetIds, projectIds, addresses.filter(({ assetId }) => !assetId).map(({ id }) => id)].map((ids) =>
-      JSON.stringify(ids),
-    ),
+    `select json_object('id', id, 'confirmed', json(confirmed), 'edited', json(edited)) as json
+     from records where id in ${LIST}`,
+    [JSON.stringify(ids)],
   );
-  return new Map(rows.map((row) => [shownOf(row)?.id ?? "", row]));
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
-function liveByHome(rows: Iterable<Row>): Map<string | null, StoredRecord[]> {
-  const live = [...rows].flatMap((row) => shownOf(row) ?? []).filter(({ deleted }) => !deleted);
-  return groupBy(live, ({ projectId, assetId }) => projectId ?? assetId);
+/** Each touched record's server copy, with the waiting changes applied to it again. */
+function replayOutbox(oldRows: Map<string, Row>, touches: Touch[], outbox: OutboxItem[]): NewRow[] {
+  const rows = new Map<string, NewRow>();
+  for (const { address, scope, confirmed } of touches) {
+    const before = rows.get(address.id) ?? oldRows.get(address.id);
+    rows.set(address.id, {
+      address,
+      scope,
+      confirmed: confirmed === undefined ? before?.confirmed : confirmed,
+    });
+  }
+  for (const { change } of waitingIn(outbox)) {
+    for (const op of change.ops) {
+      const row = rows.get(op.id);
+      if (row) row.edited = applyOp(shownOf(row), op, change.stamp);
+    }
+  }
+  return [...rows.values()];
+}
+
+async function writeRows(sql: SqlDriver, rows: NewRow[]): Promise<void> {
+  const goneIds = rows.filter((row) => !shownOf(row)).map(({ address }) => address.id);
+  const kept = rows.filter(shownOf).map((row) => ({
+    id: row.address.id,
+    kind: row.address.kind,
+    scope: row.scope,
+    asset_id: row.address.assetId,
+    project_id: row.address.projectId,
+    live: Number(isLive(shownOf(row))),
+    confirmed: row.confirmed ? JSON.stringify(row.confirmed) : null,
+    edited: row.edited ? JSON.stringify(row.edited) : null,
+  }));
+  await deleteRows(sql, "records", "id", goneIds);
+  await replaceRows(sql, "records", kept);
+}
+
+/** The assets and projects as they are once `rows` are written. Read beforehand, so that new rows are not read back. */
+async function readOutcome(sql: SqlDriver, rows: NewRow[]): Promise<Changed> {
+  const addresses = rows.map(({ address }) => address);
+  const assetIds = distinct(addresses.map(({ assetId, projectId }) => (projectId ? null : assetId)));
+  const projectIds = distinct(addresses.map(({ projectId }) => projectId));
+  const stored = await selectJson<StoredRecord>(
+    sql,
+    `select shown as json from records where project_id is null and asset_id in ${LIST} and live
+     union all select shown from records where project_id in ${LIST} and live`,
+    [JSON.stringify(assetIds), JSON.stringify(projectIds)],
+  );
+  const records = new Map<string, StoredRecord | undefined>(stored.map((record) => [record.id, record]));
+  for (const row of rows) records.set(row.address.id, shownOf(row));
+
+  const homes = groupBy(
+    [...records.values()].filter(isLive),
+    ({ projectId, assetId }) => projectId ?? assetId,
+  );
+  return {
+    ...NO_RECORDS_CHANGED,
+    kinds: new Set(addresses.map(({ kind }) => kind)),
+    assets: new Map(assetIds.map((id) => [id, assetFileOf(homes.get(id) ?? [])])),
+    projects: new Map(projectIds.map((id) => [id, projectFileOf(homes.get(id) ?? [])])),
+    hasAccountRecords: addresses.some(({ assetId }) => !assetId),
+  };
 }
 
 export async function rewriteRows(
@@ -64,54 +127,13 @@ export async function rewriteRows(
   outbox: OutboxItem[],
   labelsOf: LabelsOf,
 ): Promise<Changed> {
-  const addresses = touches.map(({ address }) => address);
-  const assetIds = distinct(addresses.map(({ assetId, projectId }) => (projectId ? null : assetId)));
-  const projectIds = distinct(addresses.map(({ projectId }) => projectId));
-  const rows = await loadRows(sql, addresses, assetIds, projectIds);
+  const oldRows = await readRows(sql, distinct(touches.map(({ address }) => address.id)));
+  const rows = replayOutbox(oldRows, touches, outbox);
+  const different = rows.filter((row) => !isSameValue(shownOf(row), shownOf(oldRows.get(row.address.id))));
+  const changed = different.length ? await readOutcome(sql, different) : NO_RECORDS_CHANGED;
 
-  const fresh = new Map<string, Row & { scope: string }>();
-  for (const { address, scope, confirmed } of touches) {
-    const before = fresh.get(address.id) ?? rows.get(address.id);
-    fresh.set(address.id, { scope, confirmed: confirmed === undefined ? before?.confirmed : confirmed });
-  }
-  for (const { change, refusal } of outbox) {
-    for (const op of refusal ? [] : change.ops) {
-      const row = fresh.get(op.id);
-      if (row) row.edited = applyOp(shownOf(row), op, change.stamp);
-    }
-  }
-
-  const written = [];
-  const dropped = [];
-  for (const [id, row] of fresh) {
-    rows.set(id, row);
-    const shown = shownOf(row);
-    if (!shown) dropped.push(id);
-    else {
-      written.push({
-        id,
-        kind: shown.kind,
-        scope: row.scope,
-        asset_id: shown.assetId,
-        project_id: shown.projectId,
-        live: shown.deleted ? 0 : 1,
-        confirmed: row.confirmed ? JSON.stringify(row.confirmed) : null,
-        edited: row.edited ? JSON.stringify(row.edited) : null,
-      });
-    }
-  }
-  await deleteRows(sql, "records", "id", dropped);
-  await replaceRows(sql, "records", written);
-
-  const homes = liveByHome(rows.values());
-  const assets = new Map(assetIds.map((id) => [id, assetFileOf(homes.get(id) ?? [])]));
-  await writeSummaries(sql, assets, labelsOf);
-  const projects = new Map(projectIds.map((id) => [id, projectFileOf(homes.get(id) ?? [])]));
-  await writeProjectCards(sql, projects);
-  return {
-    assets,
-    projects,
-    hasAccountRecords: addresses.some(({ assetId }) => !assetId),
-    hasDeletions: dropped.length > 0 || written.some(({ live }) => !live),
-  };
+  await writeRows(sql, rows);
+  await writeSummaries(sql, changed.assets, labelsOf);
+  await writeProjectCards(sql, changed.projects);
+  return { ...changed, hasDeletions: rows.some((row) => !isLive(shownOf(row))) };
 }

@@ -5,7 +5,7 @@ import { usd } from "@restoration/core/testing/builders";
 import { createHash } from "node:crypto";
 import { expect, test } from "vitest";
 import { Phone, summariesIn } from "../../testing/phone";
-import { commit } from "./changes";
+import { commit } from "../commit";
 import { RULES_VERSION } from "./rebuild";
 
 const SCHEDULES = [

@@ -1,5 +1,5 @@
 // Helpers that move many rows in one statement, because each statement is a round trip to another thread.
-import type { SqlDriver, SqlValue } from "../../services/database/sqlDriver";
+import type { SqlDriver, SqlParams, SqlValue } from "../../services/database/sqlDriver";
 
 /** A list parameter: `id in ${LIST}` with `JSON.stringify(ids)`. */
 export const LIST = "(select value from json_each(?))";
@@ -42,12 +42,12 @@ export async function deleteRows(
 }
 
 /** Runs a query with one column of JSON, named `json`, and parses all of its rows at once. */
-export async function selectJson<T>(sql: SqlDriver, query: string, params: SqlValue[] = []): Promise<T[]> {
-  const [row] = await sql.all<{ rows: string | null }>(
-    `select group_concat(json) as rows from (${query})`,
+export async function selectJson<T>(sql: SqlDriver, query: string, params: SqlParams = []): Promise<T[]> {
+  const [row] = await sql.all<{ rows: string }>(
+    `select json_group_array(json(json)) filter (where json is not null) as rows from (${query})`,
     params,
   );
-  return JSON.parse(`[${row?.rows ?? ""}]`) as T[];
+  return JSON.parse(row?.rows ?? "[]") as T[];
 }
 
 export const readMeta = async <T>(sql: SqlDriver, key: string): Promise<T | undefined> =>

@@ -6,12 +6,8 @@ import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline
 import { openJobsOf } from "@restoration/core/maintenance/job";
 import type { Money } from "@restoration/core/money/money";
 import type { SqlDriver } from "../../services/database/sqlDriver";
+import type { FileRef } from "../../services/files/localFiles";
 import { deleteRows, LIST, replaceRows } from "./sql";
-
-export interface FileRef {
-  id: string;
-  storageKey: string | null;
-}
 
 export interface AssetCard extends Pick<
   AssetFields,

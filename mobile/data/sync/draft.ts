@@ -1,5 +1,4 @@
 // One transaction that stores a reply. Its steps each change the draft, which is then saved whole.
-import { isSameValue } from "@restoration/core/records/ops";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { OutboxItem } from "../store/outbox";
 import type { RecordStore, StoreOptions, SyncMemory } from "../store/recordStore";
@@ -21,6 +20,6 @@ export const withDraft = (store: RecordStore, change: (draft: Draft) => Promise<
     return {
       outbox: draft.outbox,
       touches: draft.touches,
-      memory: isSameValue(draft.memory, memory) ? memory : draft.memory,
+      memory: draft.memory,
     };
   });

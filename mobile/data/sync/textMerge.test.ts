@@ -11,7 +11,7 @@ import { Client } from "../../../server/testing/client";
 import { useTestServer } from "../../../server/testing/testServer";
 import { Phone } from "../../testing/phone";
 import { readLostWords } from "../queries/lostTexts";
-import { readRecords } from "../queries/records";
+import { readRecords } from "../store/records";
 import { upgradeTextEdits } from "../store/upgradeTextEdits";
 
 const server = useTestServer();

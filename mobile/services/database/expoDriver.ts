@@ -1,10 +1,15 @@
 // expo-sqlite, through its async API only: the sync one truncates results in a browser.
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import { claimDatabase, giveHeadStart, PRAGMAS } from "./platform";
-import type { SqlDriver } from "./sqlDriver";
+import type { SqlDriver, SqlParams } from "./sqlDriver";
 
 // Each user has a database of their own, so another who signs in sees none of it.
 const nameOf = (userId: string): string => `${userId}.db`;
+
+const withPrefixes = (params: SqlParams): SqlParams =>
+  Array.isArray(params)
+    ? params
+    : Object.fromEntries(Object.entries(params).map(([name, value]) => [`$${name}`, value]));
 
 /** Answers before the database has opened. If it cannot be, the first statement fails. */
 export async function openUserDatabase(userId: string): Promise<SqlDriver> {
@@ -18,14 +23,14 @@ export async function openUserDatabase(userId: string): Promise<SqlDriver> {
   await giveHeadStart();
   // Preparing is a round trip to another thread, so each statement is prepared once.
   const statements = new Map<string, SQLiteStatement>();
-  const execute = async <Row>(sql: string, params: Parameters<SqlDriver["run"]>[1]) => {
+  const execute = async <Row>(sql: string, params: SqlParams) => {
     const statement = statements.get(sql) ?? (await (await connection).prepareAsync(sql));
     statements.set(sql, statement);
-    return statement.executeAsync<Row>(params);
+    return statement.executeAsync<Row>(withPrefixes(params));
   };
   // A prepared statement has one cursor, so reads that share it take turns.
   const lastReads = new Map<string, Promise<unknown>>();
-  const all = <Row>(sql: string, params: Parameters<SqlDriver["run"]>[1]): Promise<Row[]> => {
+  const all = <Row>(sql: string, params: SqlParams): Promise<Row[]> => {
     const read = async (): Promise<Row[]> => (await execute<Row>(sql, params)).getAllAsync();
     const rows = lastReads.get(sql)?.then(read) ?? read();
     lastReads.set(

@@ -20,3 +20,8 @@ export const fileNameOf = (id: string, size: FileSize): string => `${id}.${size}
 export const idsIn = (fileNames: string[]): string[] => [
   ...new Set(fileNames.map((name) => name.split(".")[0] ?? name)),
 ];
+
+export interface FileRef {
+  id: string;
+  storageKey: string | null;
+}

@@ -1,8 +1,8 @@
 import "../../locales/activate";
 import { addDays, localDay } from "@restoration/core/dates/day";
 import { assetOps } from "@restoration/core/testing/builders";
+import { commit } from "../../data/commit";
 import { reconcileReminders } from "../../data/reminders/reconcile";
-import { commit } from "../../data/store/changes";
 import { system } from "../../testing/fakeNotifications";
 import { Phone } from "../../testing/phone";
 import { wordNotice } from "../../utils/noticeWords";

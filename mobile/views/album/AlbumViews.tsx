@@ -7,7 +7,6 @@ import { ALBUM_LIMIT, PHOTO_CATEGORIES, type PhotoCategory } from "@restoration/
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
 import type { Home } from "@restoration/core/records/ops";
 import { useState, type ReactElement } from "react";
-import { useStore } from "zustand";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -16,21 +15,21 @@ import { Footer, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
 import { withAssetFile, withProjectFile } from "../../components/withFile";
-import { hasFailed } from "../../data/files/uploads";
 import { showMenu } from "../../hooks/prompts";
-import { sourceActions, useSaveFiles } from "../../hooks/useAttach";
+import { useAlbum } from "../../hooks/queries/attachments";
+import { sourceActions, useAddFile } from "../../hooks/useAttach";
 import { usePermissions } from "../../hooks/usePermissions";
-import { useWorkspace } from "../../hooks/useWorkspace";
+import { hasFailed, useUploads } from "../../hooks/useUploads";
 import { dotted } from "../../utils/format";
 import { categoryLabel } from "../../utils/projectWords";
 import { ProjectScreen } from "../projects/ProjectScreen";
 import { PhotoGrid } from "./PhotoGrid";
-import { paramsOf, useAlbum } from "./useAlbum";
+import { paramsOf } from "./albumParams";
 
 function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElement {
   const navigation = useNavigation();
-  const saveFiles = useSaveFiles();
-  const uploads = useStore(useWorkspace().cabinet.uploads);
+  const addFile = useAddFile();
+  const uploads = useUploads();
   const [filter, setFilter] = useState<PhotoCategory>();
   const album = useAlbum(home);
   const own = album?.filter(({ isLink }) => !isLink) ?? [];
@@ -42,12 +41,9 @@ function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElemen
   const add = (): void => {
     const category = filter ?? (home.projectId ? "before" : "final");
     const label = categoryLabel(category);
-    const sources = sourceActions(
-      (file) => saveFiles([file], { home, fields: { place: "album", category } }),
-      {
-        most: Math.max(1, ALBUM_LIMIT - own.length),
-      },
-    );
+    const sources = sourceActions((file) => addFile(file, { home, fields: { place: "album", category } }), {
+      most: Math.max(1, ALBUM_LIMIT - own.length),
+    });
     showMenu(t`Add to ${label}`, [
       ...sources,
       mayLink && {

@@ -8,21 +8,21 @@ import { EmptyState } from "../../components/EmptyState";
 import { GroupedList } from "../../components/GroupedList";
 import { ListRow } from "../../components/ListRow";
 import { Screen } from "../../components/Screen";
-import { readAlbumSummaries, type AlbumSummary } from "../../data/queries/albums";
+import type { AlbumSummary } from "../../data/queries/albums";
+import { useAlbum, useAlbumSummaries } from "../../hooks/queries/attachments";
+import { useCommit } from "../../hooks/useCommit";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useRead } from "../../hooks/useRecords";
-import { useChange } from "../../hooks/useWorkspace";
 import { PhotoGrid } from "./PhotoGrid";
-import { homeOf, useAlbum, type AlbumParams } from "./useAlbum";
+import { homeOf, type AlbumParams } from "./albumParams";
 
 function Choices({ home, source }: { home: Home; source: Home }): ReactElement | null {
-  const change = useChange();
+  const commit = useCommit();
   const goBack = useGoBack();
   const [here, there] = [useAlbum(home), useAlbum(source)];
   if (!here || !there) return null;
   const linked = new Set(here.map(({ photo }) => photo.id));
   const link = async ({ photo }: AlbumItem): Promise<void> => {
-    await change(({ newId }) => [create(photoLinkKind, newId(), home, { photoId: photo.id })]);
+    await commit(({ newId }) => [create(photoLinkKind, newId(), home, { photoId: photo.id })]);
     goBack();
   };
   return (
@@ -36,9 +36,7 @@ function Choices({ home, source }: { home: Home; source: Home }): ReactElement |
 
 export function LinkReferenceView(params: AlbumParams): ReactElement {
   const [source, setSource] = useState<AlbumSummary>();
-  const albums = useRead(["albums"], readAlbumSummaries)?.filter(
-    ({ id }) => id !== (params.projectId ?? params.assetId),
-  );
+  const albums = useAlbumSummaries()?.filter(({ id }) => id !== (params.projectId ?? params.assetId));
   return (
     <Screen title={t`Link reference`}>
       {source ? (

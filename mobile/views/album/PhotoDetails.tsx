@@ -12,16 +12,17 @@ import { Column } from "../../components/Box";
 import { EditInPlace } from "../../components/EditInPlace";
 import { Pills } from "../../components/Pills";
 import { Text } from "../../components/Text";
-import { useChange } from "../../hooks/useWorkspace";
+import type { Committed } from "../../data/commit";
+import { useCommit } from "../../hooks/useCommit";
 import { dotted } from "../../utils/format";
 import { textInput } from "../../utils/inputs";
 import { categoryLabel } from "../../utils/projectWords";
 
 export function PhotoDetails({ item, mayChange }: { item: AlbumItem; mayChange: boolean }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const { photo, category, isLink } = item;
-  const set = (patch: Partial<AttachmentFields>): Promise<void> =>
-    change(() => edit(attachmentKind, photo, patch));
+  const set = (patch: Partial<AttachmentFields>): Promise<Committed> =>
+    commit(() => edit(attachmentKind, photo, patch));
   if (isLink || !mayChange) {
     return (
       <Column pad="gutter">

@@ -17,15 +17,17 @@ import { Text } from "../../components/Text";
 import { UploadBadge } from "../../components/UploadBadge";
 import { Gone } from "../../components/withFile";
 import { showMenu, showToast } from "../../hooks/prompts";
+import { useAssetFile } from "../../hooks/queries/assets";
+import { useAlbum } from "../../hooks/queries/attachments";
+import { useProjectFile } from "../../hooks/queries/projects";
+import { useCommit } from "../../hooks/useCommit";
 import { useDelete } from "../../hooks/useDelete";
 import { useGoBack } from "../../hooks/useGoBack";
 import { usePermissions } from "../../hooks/usePermissions";
-import { useAssetFile, useProjectFile } from "../../hooks/useRecords";
-import { useChange } from "../../hooks/useWorkspace";
 import { dotted, formatDay } from "../../utils/format";
 import { usePaperActions } from "../papers/usePaperActions";
 import { PhotoDetails } from "./PhotoDetails";
-import { homeOf, useAlbum, type AlbumParams } from "./useAlbum";
+import { homeOf, type AlbumParams } from "./albumParams";
 
 interface Props extends AlbumParams {
   itemId: string;
@@ -35,7 +37,7 @@ interface Props extends AlbumParams {
 function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: AlbumItem[] }): ReactElement {
   const kit = useGestureKit();
   const goBack = useGoBack();
-  const change = useChange();
+  const commit = useCommit();
   const askAndDelete = useDelete();
   const papers = usePaperActions();
   const project = useProjectFile(projectId ?? "");
@@ -80,7 +82,7 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
           label: t`Set as cover`,
           icon: "star",
           onPress: () =>
-            change(() => edit(assetKind, asset, { coverPhotoId: photo.id })).then(() =>
+            commit(() => edit(assetKind, asset, { coverPhotoId: photo.id })).then(() =>
               showToast(t`It is the cover now.`),
             ),
         },

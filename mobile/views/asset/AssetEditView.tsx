@@ -11,9 +11,9 @@ import { FormScreen, KEEP_EDITING } from "../../components/form/Form";
 import { withAssetFile } from "../../components/withFile";
 import { ask } from "../../hooks/prompts";
 import { standardListOf, useAccountRecords, useDefaultCurrency } from "../../hooks/useAccountRecords";
+import { useCommit, useNewId } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
-import { useChange, useWorkspace } from "../../hooks/useWorkspace";
 import { askValuationIntent } from "./askValuationIntent";
 import { assetFormSchema, assetFormText, type AssetFormValues } from "./assetForm";
 import { AssetFormFields } from "./AssetFormFields";
@@ -23,14 +23,14 @@ const useAssetDraft = (file?: AssetFile) =>
 
 export function AssetNewView(): ReactElement {
   const navigation = useNavigation();
-  const { newId } = useWorkspace().store.options;
+  const newId = useNewId();
   const { listItems } = useAccountRecords();
-  const change = useChange();
+  const commit = useCommit();
   const today = useToday();
   const save = async ({ fields, valuation }: AssetFormValues): Promise<() => void> => {
     const assetId = newId();
     const asset = { fields, valuation: valuation && asNewValuation(valuation, today) };
-    await change((context) => addAsset(context, assetId, asset, standardListOf(fields.type, listItems)));
+    await commit((context) => addAsset(context, assetId, asset, standardListOf(fields.type, listItems)));
     return () => navigation.dispatch(StackActions.replace("Asset", { assetId }));
   };
   return (
@@ -42,7 +42,7 @@ export function AssetNewView(): ReactElement {
 
 function AssetEdit({ file }: { file: AssetFile }): ReactElement {
   const { listItems } = useAccountRecords();
-  const change = useChange();
+  const commit = useCommit();
   const today = useToday();
   const save = async ({ fields, valuation }: AssetFormValues): Promise<void | typeof KEEP_EDITING> => {
     const intent = valuation ? await askValuationIntent(file, valuation, today) : "new";
@@ -63,7 +63,7 @@ function AssetEdit({ file }: { file: AssetFile }): ReactElement {
         tone: "confirm",
         cancelLabel: t`Keep the list as it is`,
       }));
-    await change((context) => [
+    await commit((context) => [
       ...editAsset(context, file, fields),
       ...(valuation ? saveValuation(context, file, valuation, intent) : []),
       ...seedActivities(context, file.asset.id, takesThem ? offered : []),

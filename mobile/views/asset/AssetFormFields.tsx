@@ -11,8 +11,7 @@ import { MoneyField, PillField, SelectField } from "../../components/form/Choice
 import { ExpiryField, LooseDateField } from "../../components/form/DateField";
 import { Suggestions } from "../../components/form/Suggestions";
 import { IDENTIFIER, TextField, WholeNumberField } from "../../components/form/TextField";
-import { readInsurers } from "../../data/queries/assets";
-import { useRead } from "../../hooks/useRecords";
+import { useInsurers } from "../../hooks/queries/assets";
 import { conditionChoices, identityHints, typeChoices } from "../../utils/assetWords";
 import type { FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
@@ -51,7 +50,7 @@ const MakeAndModelFields = (): ReactElement => (
 );
 
 function InsurerField(): ReactElement {
-  const insurers = useRead(["insurers"], readInsurers) ?? [];
+  const insurers = useInsurers();
   return (
     <Column>
       <TextField {...named("insurer")} autoCapitalize="words" />

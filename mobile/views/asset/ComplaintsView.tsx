@@ -4,7 +4,6 @@ import { useNavigation } from "@react-navigation/native";
 import { describeAsset } from "@restoration/core/assets/asset";
 import type { AssetFile } from "@restoration/core/assets/assetFile";
 import { vehicle, type Complaint, type Vehicle } from "@restoration/core/complaints/contract";
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { useTheme } from "styled-components/native";
@@ -18,9 +17,8 @@ import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { withAssetFile } from "../../components/withFile";
 import { SPACE } from "../../constants/theme";
-import { fetchComplaints, readSavedComplaints } from "../../data/complaints";
 
-import { useWorkspace } from "../../hooks/useWorkspace";
+import { useSavedComplaints, useFreshComplaints } from "../../hooks/queries/complaints";
 import { useIsOnline } from "../../services/network";
 import { dotted, formatDay } from "../../utils/format";
 
@@ -35,20 +33,10 @@ const ComplaintCard = ({ odiNumber, components, summary, dateFiled }: Complaint)
 );
 
 function ComplaintList({ asked }: { asked: Vehicle }): ReactElement {
-  const workspace = useWorkspace();
   const isOnline = useIsOnline();
   const { accent } = useTheme();
-  const saved = useQuery({
-    queryKey: ["savedComplaints", asked],
-    queryFn: () => workspace.store.use((sql) => readSavedComplaints(sql, asked)),
-    gcTime: 0,
-  }).data;
-  const fresh = useQuery({
-    queryKey: ["complaints", asked],
-    queryFn: () => fetchComplaints(workspace, asked),
-    enabled: isOnline,
-    gcTime: 0,
-  });
+  const saved = useSavedComplaints(asked);
+  const fresh = useFreshComplaints(asked);
   const complaints = fresh.data ?? saved;
   const isCutOff = !isOnline || (fresh.isError && !fresh.isFetching);
   const name = describeAsset(asked);

@@ -11,15 +11,15 @@ import { FormSheet } from "../../components/form/Form";
 import { Suggestions } from "../../components/form/Suggestions";
 import { TextField } from "../../components/form/TextField";
 import { withAssetFile } from "../../components/withFile";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { useChange } from "../../hooks/useWorkspace";
 import { suggestedFacts } from "../../utils/assetWords";
 import { textInput } from "../../utils/inputs";
 
 const schema = z.object({ label: textInput(factKind.shape.label), value: textInput(factKind.shape.value) });
 
 function FactEdit({ file: { asset, facts }, factId }: { file: AssetFile; factId?: string }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const fact = facts.find(({ id }) => id === factId);
   const sortOrder = fact?.sortOrder ?? nextSortOrder(facts);
   return (
@@ -27,7 +27,7 @@ function FactEdit({ file: { asset, facts }, factId }: { file: AssetFile; factId?
       title={fact ? t`Edit fact` : t`Add a fact`}
       draft={useDraft(schema, { label: fact?.label ?? "", value: fact?.value ?? "" })}
       onSave={(fields) =>
-        change((context) => save(context, factKind, fact, inAsset(asset.id), { ...fields, sortOrder }))
+        commit((context) => save(context, factKind, fact, inAsset(asset.id), { ...fields, sortOrder }))
       }
     >
       <Column>

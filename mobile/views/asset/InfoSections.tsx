@@ -15,7 +15,7 @@ import { Text } from "../../components/Text";
 import { ENTRY_ICONS } from "../../constants/icons";
 import { showMenu } from "../../hooks/prompts";
 import { useAttach } from "../../hooks/useAttach";
-import { useChange } from "../../hooks/useWorkspace";
+import { useCommit } from "../../hooks/useCommit";
 import { entryWords } from "../../utils/entryWords";
 import { fieldLabels } from "../../utils/fieldWords";
 import { dotted, formatDay, formatMeter, formatMoney } from "../../utils/format";
@@ -156,7 +156,7 @@ export function StorySection(
   const { file, field, invitation, entryType } = props;
   const { asset } = file;
   const navigation = useNavigation();
-  const change = useChange();
+  const commit = useCommit();
   const label = fieldLabels()[field];
   const entries = file.entries.filter(({ type }) => type === entryType);
   const count = entries.length;
@@ -168,7 +168,7 @@ export function StorySection(
           text={asset[field]}
           multiline
           schema={textInput(assetKind.shape[field])}
-          onSave={(text) => change(() => edit(assetKind, asset, { [field]: text }))}
+          onSave={(text) => commit(() => edit(assetKind, asset, { [field]: text }))}
         >
           <Text colour={asset[field] ? "text" : "link"}>{asset[field] || invitation}</Text>
         </EditInPlace>

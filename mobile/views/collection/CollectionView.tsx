@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { useTheme } from "styled-components/native";
-import { useStore } from "zustand";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -14,27 +13,23 @@ import { SearchBox } from "../../components/SearchBox";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
-import {
-  COLLECTION_SORTS,
-  readCollection,
-  readShelves,
-  type CollectionSort,
-  type Shelf,
-} from "../../data/queries/collection";
+import type { CollectionSort, Shelf } from "../../data/queries/collection";
 import { showMenu } from "../../hooks/prompts";
+import { useCollection, useShelves } from "../../hooks/queries/collection";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { usePaging } from "../../hooks/usePaging";
-import { useRead } from "../../hooks/useRecords";
 import { useRemembered } from "../../hooks/useRemembered";
+import { useSubscription } from "../../hooks/useSubscription";
+import { useSyncFailure, useHasFirstSync } from "../../hooks/useSync";
 import { useToday } from "../../hooks/useToday";
-import { useSubscription, useWorkspace } from "../../hooks/useWorkspace";
 import { useIsOnline } from "../../services/network";
 import { typePluralLabel } from "../../utils/assetWords";
 import { formatTotals } from "../../utils/format";
 import { usageWords } from "../../utils/planWords";
 import { AssetCardRow } from "./AssetCardRow";
 
+const COLLECTION_SORTS: CollectionSort[] = ["name", "nextDue", "year", "value"];
 const sortLabel = (sort: CollectionSort): string =>
   ({ name: t`Name`, nextDue: t`Next due`, year: t`Year`, value: t`Value` })[sort];
 const shelfLabel = (show: Shelf["show"]): string =>
@@ -42,11 +37,10 @@ const shelfLabel = (show: Shelf["show"]): string =>
 
 function NoAssets(): ReactElement {
   const navigation = useNavigation();
-  const { store, syncStatus } = useWorkspace();
   const { add } = useAssetActions();
   const { accent } = useTheme();
-  const isFilled = useStore(store.state, ({ memory }) => memory.isFilled);
-  const isStuck = useStore(syncStatus, ({ failure }) => !!failure);
+  const isFilled = useHasFirstSync();
+  const isStuck = !!useSyncFailure();
   // A new phone must not call a collection empty before it has asked the server.
   if (useIsOnline() && !isFilled && !isStuck) {
     return (
@@ -79,14 +73,12 @@ export function CollectionView(): ReactElement {
   const [chosen, setChosen] = useState<Shelf["show"]>("all");
   const [sort, setSort] = useRemembered<CollectionSort>("collectionSort", "name");
 
-  const shelves = useRead(["shelves"], readShelves);
+  const shelves = useShelves();
   const stocked = shelves?.filter(({ show, count }) => count || show === "all") ?? [];
   const shelf = stocked.find(({ show }) => show === chosen) ?? stocked[0];
   const filter = { search, sort, currency, show: shelf?.show ?? "all" };
   const { limit, readMore } = usePaging(JSON.stringify(filter));
-  const rows = useRead(["collection", filter, today, limit], (sql) =>
-    readCollection(sql, filter, today, limit),
-  );
+  const rows = useCollection(filter, limit);
 
   const total = shelf?.totals.length && !search ? formatTotals(shelf.totals) : null;
   const chooseSort = (): void =>

@@ -6,8 +6,9 @@ import { Text } from "../../components/Text";
 import { withAssetFile } from "../../components/withFile";
 import { withWholeCollection } from "../../components/withWholeCollection";
 import { SPACE } from "../../constants/theme";
+import { useEmbeddedCovers } from "../../hooks/queries/files";
 import { useToday } from "../../hooks/useToday";
-import { DocumentScreen, useEmbeddedCovers } from "./DocumentScreen";
+import { DocumentScreen } from "./DocumentScreen";
 import { DEFAULT_SECTIONS, dossierHtml, sectionLabels, type DossierSections } from "./dossier";
 
 function Dossier({ file }: { file: AssetFile }): ReactElement {

@@ -4,18 +4,18 @@ import { useMemo, type ReactElement } from "react";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
 import { withWholeCollection } from "../../components/withWholeCollection";
-import { readValuedAssets } from "../../data/queries/assets";
 import { useUser } from "../../data/session";
-import type { FileRef } from "../../data/store/summaries";
-import { useRead } from "../../hooks/useRecords";
+import { useValuedAssets } from "../../hooks/queries/assets";
+import { useEmbeddedCovers } from "../../hooks/queries/files";
 import { useToday } from "../../hooks/useToday";
-import { DocumentScreen, useEmbeddedCovers } from "./DocumentScreen";
+import type { FileRef } from "../../services/files/localFiles";
+import { DocumentScreen } from "./DocumentScreen";
 import { insuranceScheduleHtml } from "./insuranceSchedule";
 
 function InsuranceSchedule(): ReactElement {
   const today = useToday();
   const { email } = useUser();
-  const files = useRead(["valuedAssets"], readValuedAssets);
+  const files = useValuedAssets();
   const covers = files?.flatMap((file): [string, FileRef][] => {
     const cover = coverOf(file);
     return cover ? [[file.asset.id, cover]] : [];

@@ -11,26 +11,20 @@ import { GroupedList } from "../../components/GroupedList";
 import { Pills } from "../../components/Pills";
 import { Footer, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
-import { readDueJobs, type DueJob } from "../../data/queries/due";
+import { useDueJobs, useEstimatedDeadlines } from "../../hooks/queries/jobs";
 import { useMarkDone } from "../../hooks/useMarkDone";
 import { FIRST_PAGE, usePaging } from "../../hooks/usePaging";
-import { useRead } from "../../hooks/useRecords";
 
 import { useToday } from "../../hooks/useToday";
 import { dotted, formatDay } from "../../utils/format";
 import { dateReasonWords, statusLabel } from "../../utils/jobWords";
 import { JobRow } from "../maintenance/JobRow";
 import { PermissionBanner } from "../maintenance/PermissionBanner";
-import { EstimatedDeadlinesRow, useEstimatedDeadlines } from "./EstimatedDeadlinesRow";
+import { EstimatedDeadlinesRow } from "./EstimatedDeadlinesRow";
 
 function headingOf(job: Job, today: Day): string {
   const status = statusOf(job, today);
   return status === "upcoming" ? formatDay(job.due.slice(0, 7)) : statusLabel(status);
-}
-
-function useDueJobs(criticalOnly: boolean, limit: number): DueJob[] | undefined {
-  const today = useToday();
-  return useRead(["due", today, criticalOnly, limit], (sql) => readDueJobs(sql, today, criticalOnly, limit));
 }
 
 /** Reads the first page before its tab is tapped, so that the tab is drawn once, and with its rows. */

@@ -3,15 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Rows } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
-import { readEstimatedDeadlines, type EstimatedDeadlines } from "../../data/queries/due";
 import { showMenu } from "../../hooks/prompts";
-import { useRead } from "../../hooks/useRecords";
+import { useEstimatedDeadlines } from "../../hooks/queries/jobs";
 
 // Each asset that is answered for makes room for another.
 const MOST_ASSETS_OFFERED = 30;
-
-export const useEstimatedDeadlines = (): EstimatedDeadlines[] =>
-  useRead(["estimatedDeadlines"], readEstimatedDeadlines) ?? [];
 
 /** An estimated deadline looks far off, though it may have passed already. */
 export function EstimatedDeadlinesRow(): ReactElement | null {

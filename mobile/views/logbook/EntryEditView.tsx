@@ -8,19 +8,19 @@ import { newestValuation } from "@restoration/core/logbook/timeline";
 import { openJobsOf } from "@restoration/core/maintenance/job";
 import { jobsNamedIn } from "@restoration/core/maintenance/likelyJobs";
 import { correctRenewal } from "@restoration/core/maintenance/renewalCorrections";
-import { edit, inAsset, isSameValue } from "@restoration/core/records/ops";
+import { edit, inAsset, isSameValue, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { FormSheet, KEEP_EDITING } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { Gone, withAssetFile } from "../../components/withFile";
-import { ruleContextOf } from "../../data/store/changes";
 import { askToChoose } from "../../hooks/prompts";
+import { useAssetFile } from "../../hooks/queries/assets";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAskWhichDate } from "../../hooks/useAskWhichDate";
+import { attachFiles } from "../../hooks/useAttach";
+import { useCommit, useNewId } from "../../hooks/useCommit";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
-import { useAssetFile } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
-import { useWorkspace } from "../../hooks/useWorkspace";
 import { entryTypeLabel } from "../../utils/entryWords";
 import { useFormPapers } from "../papers/useFormPapers";
 import { DeleteEntryButton } from "./DeleteEntryButton";
@@ -61,7 +61,8 @@ function usualCurrency({ asset, entries }: AssetFile, type: EntryType): string |
 
 function EntryEdit({ file, entryId, type: newType = "service", activityId }: Props): ReactElement {
   const { asset } = file;
-  const { store } = useWorkspace();
+  const commit = useCommit();
+  const newId = useNewId();
   const today = useToday();
   const defaultCurrency = useDefaultCurrency();
   const askWhichDate = useAskWhichDate();
@@ -90,19 +91,27 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
     const isUnticked = !entry && type === "service" && !fields.activityIds.length;
     const activityIds = isUnticked ? await askForUntickedJobs(file, fields.title) : fields.activityIds;
     if (!activityIds) return KEEP_EDITING;
-    const written = entry
-      ? edit(entryKind, entry, { ...fields, meter: isUntouched(draft, "meter") ? entry.meter : fields.meter })
-      : [addEntry(ruleContextOf(store), asset.id, { ...start, ...fields, activityIds })];
-    const savedId = entry?.id ?? written[0]?.id;
-    const unit = fields.meter === null || !written.length ? [] : edit(assetKind, asset, { meterUnit });
+    const savedId = entry?.id ?? newId();
     const renewal = entry && renewedUntil ? correctRenewal(file, entry, renewedUntil) : [];
-    await papers.commitWith([...written, ...unit, ...renewal], {
-      home: inAsset(asset.id),
-      fields: { place: "entry", holderId: savedId },
-    });
+    const rule = (context: RuleContext): Op[] => {
+      const written = entry
+        ? edit(entryKind, entry, {
+            ...fields,
+            meter: isUntouched(draft, "meter") ? entry.meter : fields.meter,
+          })
+        : [addEntry(context, asset.id, { ...start, ...fields, activityIds }, savedId)];
+      const unit = fields.meter === null || !written.length ? [] : edit(assetKind, asset, { meterUnit });
+      const attached = attachFiles(context, papers.files, {
+        home: inAsset(asset.id),
+        fields: { place: "entry", holderId: savedId },
+      });
+      return [...written, ...unit, ...renewal, ...attached];
+    };
+    const { assets } = await commit(rule, { files: papers.files });
     if (entry && renewedUntil && renewal.length) await afterCorrecting(entry, renewedUntil);
     const movesJobs = fields.date !== entry?.date || !isSameValue(activityIds, entry.activityIds);
-    if (savedId && activityIds.length && movesJobs) await askWhichDate(asset.id, savedId);
+    const saved = assets.get(asset.id);
+    if (saved && activityIds.length && movesJobs) await askWhichDate(saved, savedId);
   };
 
   if (entryId && !entry) return <Gone />;

@@ -15,7 +15,7 @@ import { Screen } from "../../components/Screen";
 import { withAssetFile } from "../../components/withFile";
 import { ENTRY_ICONS } from "../../constants/icons";
 import { showMenu } from "../../hooks/prompts";
-import { useChange } from "../../hooks/useWorkspace";
+import { useCommit } from "../../hooks/useCommit";
 import { entryTypeLabel } from "../../utils/entryWords";
 import { EntryBubble } from "./EntryBubble";
 
@@ -35,7 +35,7 @@ function Logbook({ file, filter: opened = "all" }: { file: AssetFile; filter?: s
   const { asset, attachments } = file;
   const assetId = asset.id;
   const navigation = useNavigation();
-  const change = useChange();
+  const commit = useCommit();
   const [filter, setFilter] = useState(opened);
   const entries = useMemo(
     () => timelineOf(file).filter(({ type }) => filter === "all" || FILTER_OF[type] === filter),
@@ -63,7 +63,7 @@ function Logbook({ file, filter: opened = "all" }: { file: AssetFile; filter?: s
       },
     ]);
   const addNote = async (note: string): Promise<void> => {
-    await change((context) => [addEntry(context, assetId, { type: "note", date: context.today, note })]);
+    await commit((context) => [addEntry(context, assetId, { type: "note", date: context.today, note })]);
     if (filter !== "notes") setFilter("all");
   };
 

@@ -12,23 +12,26 @@ import {
 import { onSamePolicy, setExpiry } from "@restoration/core/maintenance/renewals";
 import type { Op } from "@restoration/core/records/ops";
 import { useNavigation } from "@react-navigation/native";
-import { readAssetFile, readAssets } from "../../data/queries/assets";
 import { ask, showToast } from "../../hooks/prompts";
-import { useChange, useWorkspace } from "../../hooks/useWorkspace";
-import type { SqlDriver } from "../../services/database/sqlDriver";
+import { useReadAssets, useReadAssetFile } from "../../hooks/queries/assets";
+import { useCommit } from "../../hooks/useCommit";
 import { formatDay } from "../../utils/format";
 
 type Renewed = { file: AssetFile; entry: Entry };
 
-async function readRenewedWith(sql: SqlDriver, renewed: Renewed): Promise<Renewed[]> {
-  if (renewed.entry.renewal !== "insurance") return [];
-  const found: Renewed[] = [];
-  for (const { id } of onSamePolicy(renewed.file.asset, await readAssets(sql))) {
-    const file = await readAssetFile(sql, id);
-    const entry = file && sameRenewalIn(file, renewed.entry);
-    if (entry) found.push({ file, entry });
-  }
-  return found;
+function useReadRenewedWith(): (renewed: Renewed) => Promise<Renewed[]> {
+  const readAssets = useReadAssets();
+  const readAssetFile = useReadAssetFile();
+  return async (renewed) => {
+    if (renewed.entry.renewal !== "insurance") return [];
+    const found: Renewed[] = [];
+    for (const { id } of onSamePolicy(renewed.file.asset, await readAssets())) {
+      const file = await readAssetFile(id);
+      const entry = file && sameRenewalIn(file, renewed.entry);
+      if (entry) found.push({ file, entry });
+    }
+    return found;
+  };
 }
 
 interface RenewalFollowUps {
@@ -38,16 +41,16 @@ interface RenewalFollowUps {
 
 export function useRenewalFollowUps(file: AssetFile): RenewalFollowUps {
   const { asset } = file;
-  const { store } = useWorkspace();
+  const readRenewedWith = useReadRenewedWith();
   const navigation = useNavigation();
-  const change = useChange();
+  const commit = useCommit();
 
   const offerForOthers = async (
     entry: Entry,
     action: string,
     rule: (other: Renewed) => Op[],
   ): Promise<void> => {
-    const others = await store.use((sql) => readRenewedWith(sql, { file, entry }));
+    const others = await readRenewedWith({ file, entry });
     if (!others.length) return;
     const [names, until] = [
       others.map((other) => other.file.asset.name).join(", "),
@@ -60,7 +63,7 @@ export function useRenewalFollowUps(file: AssetFile): RenewalFollowUps {
       tone: "confirm",
       cancelLabel: t`Leave them`,
     });
-    if (isWanted) await change(() => others.map(rule));
+    if (isWanted) await commit(() => others.map(rule));
   };
 
   return {
@@ -82,7 +85,7 @@ export function useRenewalFollowUps(file: AssetFile): RenewalFollowUps {
       });
       if (!wantsItBack) return;
       if (!expiryBefore) return navigation.navigate("ExpiryEdit", { assetId: asset.id, renewal });
-      await change(() => setExpiry(asset, renewal, expiryBefore));
+      await commit(() => setExpiry(asset, renewal, expiryBefore));
       showToast(t`The expiry is ${earlier} again.`);
       await offerForOthers(entry, t`Put them back too`, (other) => [
         ...deleteEntry(other.file, other.entry),

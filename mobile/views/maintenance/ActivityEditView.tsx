@@ -15,10 +15,11 @@ import { useWatch } from "react-hook-form";
 import { Banner } from "../../components/Banner";
 import { FormSheet } from "../../components/form/Form";
 import { withAssetFile } from "../../components/withFile";
+import type { Committed } from "../../data/commit";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
+import { useCommit } from "../../hooks/useCommit";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
-import { useChange } from "../../hooks/useWorkspace";
 import { formatDay, formatHour } from "../../utils/format";
 import { dayText } from "../../utils/inputs";
 import { scheduleWords } from "../../utils/jobWords";
@@ -57,7 +58,7 @@ function Preview({ file, activity }: { file: AssetFile; activity?: Activity }): 
 }
 
 function ActivityEdit({ file, activityId }: { file: AssetFile; activityId?: string }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const today = useToday();
   const activity = file.activities.find(({ id }) => id === activityId);
   const opened = routineText(activity, activity && unpausedJobOf(file, activity).due);
@@ -74,8 +75,8 @@ function ActivityEdit({ file, activityId }: { file: AssetFile; activityId?: stri
     draft.setValue("due", filledIn.current, { shouldValidate: draft.formState.isSubmitted });
   };
 
-  const save = ({ routine, due }: RoutineValues): Promise<void> =>
-    change((context) => {
+  const save = ({ routine, due }: RoutineValues): Promise<Committed> =>
+    commit((context) => {
       if (!activity) return addActivity(context, file, routine, due ?? today);
       // The form rounds a meter interval to two decimals.
       const { schedule } = isUntouched(draft, "kind", "every", "due", "meter") ? activity : routine;

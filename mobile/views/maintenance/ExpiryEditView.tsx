@@ -11,8 +11,8 @@ import { ExpiryField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
 import { WholeNumberField } from "../../components/form/TextField";
 import { withAssetFile } from "../../components/withFile";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { useChange } from "../../hooks/useWorkspace";
 import { fieldLabels } from "../../utils/fieldWords";
 import { dayInput, dayText, numberInput, numberText, required } from "../../utils/inputs";
 import { renewalTitle } from "../../utils/jobWords";
@@ -20,7 +20,7 @@ import { renewalTitle } from "../../utils/jobWords";
 const expirySchema = z.object({ expiry: required(dayInput), lead: required(numberInput(leadDays)) });
 
 function ExpiryEdit({ file: { asset }, renewal }: { file: AssetFile; renewal: Renewal }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const [expiryField, leadField] = [`${renewal}Expiry`, `${renewal}Lead`] as const;
   return (
     <FormSheet
@@ -30,7 +30,7 @@ function ExpiryEdit({ file: { asset }, renewal }: { file: AssetFile; renewal: Re
         lead: numberText(asset[leadField]),
       })}
       onSave={({ expiry, lead }) =>
-        change(() => edit(assetKind, asset, { [expiryField]: expiry, [leadField]: lead }))
+        commit(() => edit(assetKind, asset, { [expiryField]: expiry, [leadField]: lead }))
       }
     >
       <ExpiryField name="expiry" label={fieldLabels()[expiryField]} />

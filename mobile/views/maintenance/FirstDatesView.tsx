@@ -19,9 +19,10 @@ import { LooseDateField } from "../../components/form/DateField";
 import { FormScreen } from "../../components/form/Form";
 import { Text } from "../../components/Text";
 import { withAssetFile } from "../../components/withFile";
+import type { Committed } from "../../data/commit";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
-import { useChange } from "../../hooks/useWorkspace";
 import { keeping, looseDayInput, required } from "../../utils/inputs";
 
 const lastDoneInput = (today: Day) =>
@@ -56,13 +57,13 @@ function Question({ job, name, builtIn }: { job: Job; name: string; builtIn: num
 }
 
 function FirstDates({ file }: { file: AssetFile }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const jobs = estimatedJobsOf(file);
   const draft = useDraft(schemaOn(useToday()), {
     answers: jobs.map(() => ({ answer: "unsure" as const, date: "" })),
   });
-  const save = ({ answers }: { answers: LastDoneAnswer[] }): Promise<void> =>
-    change((context) =>
+  const save = ({ answers }: { answers: LastDoneAnswer[] }): Promise<Committed> =>
+    commit((context) =>
       jobs.flatMap((job, index) =>
         answers[index] ? answerLastDone(context, file, job, answers[index]) : [],
       ),

@@ -12,19 +12,20 @@ import { FormSheet } from "../../components/form/Form";
 import { QuickDates } from "../../components/form/QuickDates";
 import { Text } from "../../components/Text";
 import { withAssetFile } from "../../components/withFile";
+import type { Committed } from "../../data/commit";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
-import { useChange } from "../../hooks/useWorkspace";
 import { dayText, laterThan } from "../../utils/inputs";
 
 function LayUp({ file: { asset, activities } }: { file: AssetFile }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const goBack = useGoBack();
   const today = useToday();
   const isResting = isLaidUp(asset, today);
-  const layUpUntil = (laidUpUntil: Day): Promise<void> =>
-    change(() => edit(assetKind, asset, { laidUpUntil }));
+  const layUpUntil = (laidUpUntil: Day): Promise<Committed> =>
+    commit(() => edit(assetKind, asset, { laidUpUntil }));
   const paused = activities
     .filter(({ pausesInLayUp }) => pausesInLayUp)
     .map(({ title }) => title)

@@ -9,8 +9,9 @@ import type { ReactElement } from "react";
 import * as z from "zod";
 import { FormSheet } from "../../components/form/Form";
 import { withAssetFile } from "../../components/withFile";
+import type { Committed } from "../../data/commit";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { useChange } from "../../hooks/useWorkspace";
 import { usualMeterUnit } from "../../utils/assetWords";
 import { numberInput, required } from "../../utils/inputs";
 import { MeterFields } from "./MeterFields";
@@ -19,9 +20,9 @@ const schema = z.object({ meterUnit: z.enum(METER_UNITS), meter: required(number
 
 function Meter({ file }: { file: AssetFile }): ReactElement {
   const { asset } = file;
-  const change = useChange();
-  const save = ({ meterUnit, meter }: z.output<typeof schema>): Promise<void> =>
-    change((context) => [
+  const commit = useCommit();
+  const save = ({ meterUnit, meter }: z.output<typeof schema>): Promise<Committed> =>
+    commit((context) => [
       ...edit(assetKind, asset, { meterUnit }),
       ...(meter === currentReading(file.entries)
         ? []

@@ -1,15 +1,13 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Linking, Platform } from "react-native";
-import { useStore } from "zustand";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
-import { useWorkspace } from "../../hooks/useWorkspace";
+import { useNotificationPermission } from "../../hooks/useReminderStatus";
 
 /** Shown while reminders cannot arrive. */
 export function PermissionBanner(): ReactElement | null {
-  const workspace = useWorkspace();
-  const permission = useStore(workspace.reminderStatus, (status) => status?.permission ?? "granted");
+  const [permission, requestPermission] = useNotificationPermission();
   if (permission === "granted") return null;
   const isBlockedInBrowser = permission === "denied" && Platform.OS === "web";
   const message = isBlockedInBrowser
@@ -18,7 +16,7 @@ export function PermissionBanner(): ReactElement | null {
   return (
     <Banner tone="warning" icon="notifications-off" message={message}>
       {permission === "undetermined" ? (
-        <Button label={t`Allow notifications`} tone="link" onPress={() => workspace.askToNotify()} />
+        <Button label={t`Allow notifications`} tone="link" onPress={requestPermission} />
       ) : (
         !isBlockedInBrowser && (
           <Button label={t`Open Settings`} tone="link" onPress={() => Linking.openSettings()} />

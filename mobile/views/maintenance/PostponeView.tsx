@@ -30,11 +30,7 @@ function PostponeForm({ file, activity }: { file: AssetFile; activity: Activity 
   const earliest = formatDay(from);
   const save = ({ due }: { due: string }): Promise<void> => {
     const date = formatDay(due);
-    return moveDue(
-      activity,
-      (context) => postpone(context, file, activity, due),
-      t`${title} postponed to ${date}`,
-    );
+    return moveDue((context) => postpone(context, file, activity, due), t`${title} postponed to ${date}`);
   };
   return (
     <FormSheet

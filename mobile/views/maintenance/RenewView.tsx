@@ -9,7 +9,6 @@ import {
   proposedExpiry,
   renew,
 } from "@restoration/core/maintenance/renewals";
-import { undoOf } from "@restoration/core/records/ops";
 import { useState, type ReactElement } from "react";
 import * as z from "zod";
 import { Rows, Section } from "../../components/Card";
@@ -19,14 +18,12 @@ import { ExpiryField } from "../../components/form/DateField";
 import { FormSheet } from "../../components/form/Form";
 import { Text } from "../../components/Text";
 import { withAssetFile } from "../../components/withFile";
-import { readAssets } from "../../data/queries/assets";
-import { ruleContextOf } from "../../data/store/changes";
 import { showToast } from "../../hooks/prompts";
+import { useAssets } from "../../hooks/queries/assets";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { useRead } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
-import { useChange, useWorkspace } from "../../hooks/useWorkspace";
 import { dotted, formatDay } from "../../utils/format";
 import { amountInput, dayText, laterThan, moneyOf } from "../../utils/inputs";
 import { renewalTitle } from "../../utils/jobWords";
@@ -37,12 +34,11 @@ interface Props {
 }
 
 function Renew({ file: { asset }, renewal }: Props): ReactElement {
-  const { store } = useWorkspace();
-  const change = useChange();
+  const commit = useCommit();
   const today = useToday();
   const defaultCurrency = useDefaultCurrency();
   const expiry = asset[`${renewal}Expiry`] ?? today;
-  const collection = useRead(["assets"], readAssets) ?? [];
+  const collection = useAssets() ?? [];
   const others = renewal === "insurance" ? onSamePolicy(asset, collection) : [];
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const isChosen = (other: typeof asset): boolean => choices[other.id] ?? isRenewedWith(asset, other);
@@ -54,13 +50,11 @@ function Renew({ file: { asset }, renewal }: Props): ReactElement {
     currency: asset.premium?.currency ?? defaultCurrency,
   });
   const save = async ({ until, cost, currency }: z.output<typeof schema>): Promise<void> => {
-    const renewed = [asset, ...others.filter(isChosen)].map((each) => ({
-      each,
-      ops: renew(ruleContextOf(store), each, renewal, until, each === asset ? moneyOf(cost, currency) : null),
-    }));
-    await change(() => renewed.map(({ ops }) => ops));
+    const { undo } = await commit((context) => [
+      renew(context, asset, renewal, until, moneyOf(cost, currency)),
+      ...others.filter(isChosen).map((other) => renew(context, other, renewal, until)),
+    ]);
     const date = formatDay(until);
-    const undo = (): Promise<void> => change(() => renewed.map(({ each, ops }) => undoOf(ops, each)));
     showToast(t`Renewed until ${date}`, [{ label: t`Undo`, onPress: undo }]);
   };
 

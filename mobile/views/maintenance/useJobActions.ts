@@ -14,12 +14,13 @@ import type { Job } from "@restoration/core/maintenance/job";
 import { isSameRoutine, saveToList } from "@restoration/core/maintenance/ownLists";
 import { setNotRenewing } from "@restoration/core/maintenance/renewals";
 import { remove } from "@restoration/core/records/ops";
-import { readAssetFile } from "../../data/queries/assets";
+import type { Committed } from "../../data/commit";
 import { showMenu, showToast, type Action } from "../../hooks/prompts";
-import { standardListOf } from "../../hooks/useAccountRecords";
+import { useReadAssetFile } from "../../hooks/queries/assets";
+import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
+import { useCommit } from "../../hooks/useCommit";
 import { useDelete } from "../../hooks/useDelete";
 import { useToday } from "../../hooks/useToday";
-import { useChange, useWorkspace } from "../../hooks/useWorkspace";
 import { typePluralLabel } from "../../utils/assetWords";
 import { formatNearDay } from "../../utils/format";
 import { jobTitle } from "../../utils/jobWords";
@@ -27,14 +28,14 @@ import { useMoveDue } from "./useMoveDue";
 
 export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => void) => Action[] {
   const navigation = useNavigation();
-  const { store } = useWorkspace();
-  const change = useChange();
+  const { listItems } = useAccountRecords();
+  const commit = useCommit();
   const askAndDelete = useDelete();
   const moveDue = useMoveDue();
 
   const addToList = async ({ asset }: AssetFile, activity: Activity): Promise<void> => {
-    const list = standardListOf(asset.type, store.state.getState().account.listItems);
-    await change((context) =>
+    const list = standardListOf(asset.type, listItems);
+    await commit((context) =>
       saveToList(
         context,
         asset.type,
@@ -57,7 +58,7 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
         {
           label: closed ? t`Remind me after all` : t`Not renewing`,
           icon: closed ? "notifications" : "notifications-off",
-          onPress: () => change(() => setNotRenewing(file.asset, renewal, !closed)),
+          onPress: () => commit(() => setNotRenewing(file.asset, renewal, !closed)),
         },
       ];
     }
@@ -70,8 +71,8 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
     const conflict = dateConflictOf(file, activity);
     const counted = conflict && formatNearDay(conflict.logbookDue, today);
     const skip = (date: string): Promise<void> =>
-      moveDue(activity, (context) => skipOnce(context, file, activity), t`${title} skipped. Next on ${date}`);
-    const reopen = (): Promise<void> => change((context) => chooseDue(context, file, activity, today));
+      moveDue((context) => skipOnce(context, file, activity), t`${title} skipped. Next on ${date}`);
+    const reopen = (): Promise<Committed> => commit((context) => chooseDue(context, file, activity, today));
     const deleteIt = async (): Promise<void> => {
       const isDeleted = await askAndDelete({
         question: t`Delete “${title}”?`,
@@ -89,12 +90,12 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
       job.dateReason === "estimated" && {
         label: t`Confirm this date`,
         icon: "checkmark",
-        onPress: () => change(() => followLogbook(activity)),
+        onPress: () => commit(() => followLogbook(activity)),
       },
       !!counted && {
         label: t`Go back to its usual date, ${counted}`,
         icon: "return-up-back",
-        onPress: () => moveDue(activity, () => followLogbook(activity), t`${title} is due on ${counted}`),
+        onPress: () => moveDue(() => followLogbook(activity), t`${title} is due on ${counted}`),
       },
       closed
         ? { label: t`Reopen`, icon: "refresh", onPress: reopen }
@@ -127,10 +128,10 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
 }
 
 export function useJobMenu(): (job: Job) => Promise<void> {
-  const { store } = useWorkspace();
+  const readAssetFile = useReadAssetFile();
   const actionsOf = useJobActions();
   return async (job) => {
-    const file = await store.use((sql) => readAssetFile(sql, job.assetId));
+    const file = await readAssetFile(job.assetId);
     if (file) showMenu(jobTitle(job), actionsOf(file, job));
   };
 }

@@ -1,8 +1,8 @@
 import { t } from "@lingui/core/macro";
 import type { Attachment } from "@restoration/core/attachments/attachment";
 import { remove } from "@restoration/core/records/ops";
+import { useReadFile } from "../../hooks/queries/files";
 import { useDelete } from "../../hooks/useDelete";
-import { useWorkspace } from "../../hooks/useWorkspace";
 import { openPdf, startSharedFile } from "../../services/files/sharing";
 import { outgoingNameOf } from "./paperWords";
 
@@ -14,12 +14,12 @@ export interface PaperActions {
 }
 
 export function usePaperActions(): PaperActions {
-  const { cabinet } = useWorkspace();
+  const readFile = useReadFile();
   const askAndDelete = useDelete();
   return {
-    openPdf: async (paper) => openPdf(outgoingNameOf(paper), await cabinet.read(paper, "full")),
+    openPdf: async (paper) => openPdf(outgoingNameOf(paper), await readFile(paper)),
     share: async (paper) => {
-      const bytes = await cabinet.read(paper, "full");
+      const bytes = await readFile(paper);
       const sink = await startSharedFile(outgoingNameOf(paper), paper.mediaType);
       await sink.write(bytes);
       await sink.finish();

@@ -3,7 +3,7 @@ import { invoiceTotal } from "@restoration/core/projects/budget";
 import { saveInvoice, vendorNamed } from "@restoration/core/projects/projectChanges";
 import type { ProjectFile } from "@restoration/core/projects/projectFile";
 import { invoiceKind } from "@restoration/core/projects/purchases";
-import { remove } from "@restoration/core/records/ops";
+import { remove, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import type * as z from "zod";
@@ -14,13 +14,13 @@ import { FormScreen } from "../../components/form/Form";
 import { DecimalField, IDENTIFIER, TextField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
 import { Gone, withProjectFile } from "../../components/withFile";
-import { ruleContextOf } from "../../data/store/changes";
+import { useProjectFile } from "../../hooks/queries/projects";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
+import { attachFiles } from "../../hooks/useAttach";
+import { useCommit } from "../../hooks/useCommit";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { usePermissions } from "../../hooks/usePermissions";
-import { useProjectFile } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
-import { useWorkspace } from "../../hooks/useWorkspace";
 import { amountOrZero } from "../../utils/inputs";
 import { useFormPapers } from "../papers/useFormPapers";
 import { useProjectNames, type ProjectNames } from "../projects/useProjectNames";
@@ -46,7 +46,7 @@ function InvoiceEdit({
   partId?: string;
 }): ReactElement {
   const { project } = file;
-  const { store } = useWorkspace();
+  const commit = useCommit();
   const { vendors } = useAccountRecords();
   const names = useProjectNames(file);
   const isLocked = !usePermissions(file).canCreate(invoiceKind);
@@ -60,16 +60,19 @@ function InvoiceEdit({
   const held = useProjectFile(project.id)?.invoices.find(({ id }) => id === invoiceId)?.papers ?? [];
   const papers = useFormPapers(held, { isLocked });
 
-  const save = ({ vendor, ...fields }: z.output<typeof invoiceFormSchema>): Promise<void> => {
-    const context = ruleContextOf(store);
-    const id = invoice?.id ?? context.newId();
-    const keptId = isUntouched(draft, "vendor") && openedVendorId;
-    const [vendorId, vendorOps] = keptId ? [keptId, []] : vendorNamed(context, vendors, vendor);
-    const ops = saveInvoice(context, project, { ...fields, id, vendorId }, invoice);
-    return papers.commitWith([...vendorOps, ...ops], {
-      home: project.record,
-      fields: { place: "invoice", holderId: id },
-    });
+  const save = async ({ vendor, ...fields }: z.output<typeof invoiceFormSchema>): Promise<void> => {
+    const rule = (context: RuleContext): Op[] => {
+      const id = invoice?.id ?? context.newId();
+      const keptId = isUntouched(draft, "vendor") && openedVendorId;
+      const [vendorId, vendorOps] = keptId ? [keptId, []] : vendorNamed(context, vendors, vendor);
+      const ops = saveInvoice(context, project, { ...fields, id, vendorId }, invoice);
+      const attached = attachFiles(context, papers.files, {
+        home: project.record,
+        fields: { place: "invoice", holderId: id },
+      });
+      return [...vendorOps, ...ops, ...attached];
+    };
+    await commit(rule, { files: papers.files });
   };
 
   if (invoiceId && !invoice) return <Gone />;

@@ -13,9 +13,10 @@ import { FormSheet } from "../../components/form/Form";
 import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
+import type { Committed } from "../../data/commit";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
+import { useCommit } from "../../hooks/useCommit";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
-import { useChange } from "../../hooks/useWorkspace";
 import {
   amountOrZero,
   amountText,
@@ -40,7 +41,7 @@ const schema = z.object({
 });
 
 function PartEdit({ file, partId }: { file: ProjectFile; partId?: string }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const { vendors } = useAccountRecords();
   const part = file.parts.find(({ id }) => id === partId);
   const isReceived = !!part && receivedParts(file).has(part.id);
@@ -52,8 +53,8 @@ function PartEdit({ file, partId }: { file: ProjectFile; partId?: string }): Rea
     estUnitPrice: amountText(part?.estUnitPrice),
     status: part?.status ?? "needed",
   });
-  const onSave = ({ vendor, ...fields }: z.output<typeof schema>): Promise<void> =>
-    change((context) => {
+  const onSave = ({ vendor, ...fields }: z.output<typeof schema>): Promise<Committed> =>
+    commit((context) => {
       const keptId = isUntouched(draft, "vendor") && part?.vendorId;
       const [vendorId, vendorOps] = keptId ? [keptId, []] : vendorNamed(context, vendors, vendor);
       return [...vendorOps, ...save(context, partKind, part, file.project.record, { ...fields, vendorId })];

@@ -18,8 +18,8 @@ import { ListRow } from "../../components/ListRow";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
+import { useCommit } from "../../hooks/useCommit";
 import { usePermissions } from "../../hooks/usePermissions";
-import { useChange } from "../../hooks/useWorkspace";
 import { dotted } from "../../utils/format";
 import { partStatusLabel } from "../../utils/projectWords";
 import { type ProjectNames } from "../projects/useProjectNames";
@@ -33,7 +33,7 @@ const STATUS_TONES = { needed: "plain", ordered: "active", received: "good" } as
 
 function PartRow({ file, names, part, status }: Props & { part: Part; status: PartStatus }): ReactElement {
   const navigation = useNavigation();
-  const change = useChange();
+  const commit = useCommit();
   const isEditable = usePermissions(file).canEdit(part);
   const ids = { projectId: file.project.id, partId: part.id };
   const component = file.components.find(({ id }) => id === part.componentId);
@@ -55,7 +55,7 @@ function PartRow({ file, names, part, status }: Props & { part: Part; status: Pa
             <Button
               label={t`Mark ordered`}
               tone="link"
-              onPress={() => change(() => edit(partKind, part, { status: "ordered" }))}
+              onPress={() => commit(() => edit(partKind, part, { status: "ordered" }))}
             />
           )}
           <Button label={t`Receive`} tone="link" onPress={() => navigation.navigate("InvoiceEdit", ids)} />

@@ -7,26 +7,25 @@ import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormSheet } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
-import { readIsVendorInUse } from "../../data/queries/projects";
+import { useIsVendorInUse } from "../../hooks/queries/projects";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { useRead } from "../../hooks/useRecords";
-import { useChange } from "../../hooks/useWorkspace";
 import { textInput } from "../../utils/inputs";
 import { vendorInput } from "./purchaseFields";
 
 const schema = z.object({ name: vendorInput, contactNote: textInput(vendorKind.shape.contactNote) });
 
 export function VendorEditView({ vendorId = "" }: { vendorId?: string }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const { vendors } = useAccountRecords();
   const [vendor] = useState(vendors.find(({ id }) => id === vendorId));
-  const isInUse = useRead(["vendorInUse", vendorId], (sql) => readIsVendorInUse(sql, vendorId));
+  const isInUse = useIsVendorInUse(vendorId);
   return (
     <FormSheet
       title={vendor ? t`Edit vendor` : t`New vendor`}
       draft={useDraft(schema, { name: vendor?.name ?? "", contactNote: vendor?.contactNote ?? "" })}
-      onSave={(fields) => change((context) => save(context, vendorKind, vendor, IN_ACCOUNT, fields))}
+      onSave={(fields) => commit((context) => save(context, vendorKind, vendor, IN_ACCOUNT, fields))}
     >
       <TextField name="name" label={t`Name`} autoCapitalize="words" />
       <TextField

@@ -13,14 +13,14 @@ import { ListRow } from "../../components/ListRow";
 import { Pills } from "../../components/Pills";
 import { Body, Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { readActiveCount } from "../../data/queries/collection";
 import { showToast } from "../../hooks/prompts";
-import { useRead } from "../../hooks/useRecords";
-import { useSubscription, useWorkspace } from "../../hooks/useWorkspace";
+import { useActiveAssetCount } from "../../hooks/queries/collection";
+import { useSubscription } from "../../hooks/useSubscription";
+import { useServerTime } from "../../hooks/useSync";
 import type { BillingService, PlanOffer, PurchaseOutcome } from "../../services/billing/billingService";
 import { dotted, formatDay } from "../../utils/format";
 import { allowanceWords, planName, usageWords } from "../../utils/planWords";
-import { useBilling } from "./useBilling";
+import { useBilling } from "../../hooks/useBilling";
 
 const outcomeWords = (outcome: PurchaseOutcome): string =>
   ({
@@ -100,9 +100,9 @@ function Offers({
 export function PlanView(): ReactElement {
   const subscription = useSubscription();
   // The server holds the trial, so its clock counts the days.
-  const serverNow = Date.now() + useWorkspace().store.state.getState().memory.clockOffset;
+  const serverNow = useServerTime();
   const billing = useBilling();
-  const count = useRead(["activeCount"], readActiveCount);
+  const count = useActiveAssetCount();
   return (
     <Screen title={t`Plan`}>
       <Body>

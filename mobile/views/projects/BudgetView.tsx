@@ -20,8 +20,8 @@ import { ListRow } from "../../components/ListRow";
 import { Body } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
+import { useCommit } from "../../hooks/useCommit";
 import { usePermissions, type Permissions } from "../../hooks/usePermissions";
-import { useChange } from "../../hooks/useWorkspace";
 import { dotted, formatDay } from "../../utils/format";
 import { amountOrZero, amountText } from "../../utils/inputs";
 import { projectStatusLabel } from "../../utils/projectWords";
@@ -62,7 +62,7 @@ function ComponentRow({
   permissions: Permissions;
 }): ReactElement {
   const navigation = useNavigation();
-  const change = useChange();
+  const commit = useCommit();
   const { component } = line;
   const name = component?.name ?? t`No component`;
   const budgeted = names.moneyOf(line.budgeted);
@@ -102,7 +102,7 @@ function ComponentRow({
           text={line.budgeted ? amountText(line.budgeted) : ""}
           inputMode="decimal"
           schema={amountOrZero}
-          onSave={(amount) => change(() => edit(componentKind, component, { budgeted: amount }))}
+          onSave={(amount) => commit(() => edit(componentKind, component, { budgeted: amount }))}
         >
           {summary}
         </EditInPlace>

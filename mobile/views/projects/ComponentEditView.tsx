@@ -11,14 +11,14 @@ import { FormSheet } from "../../components/form/Form";
 import { DecimalField, TextField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { useChange } from "../../hooks/useWorkspace";
 import { amountOrZero, amountText, textInput } from "../../utils/inputs";
 
 const schema = z.object({ name: textInput(componentKind.shape.name), budgeted: amountOrZero });
 
 function ComponentEdit({ file, componentId }: { file: ProjectFile; componentId?: string }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const { project, components } = file;
   const component = components.find(({ id }) => id === componentId);
   const sortOrder = component?.sortOrder ?? nextSortOrder(components);
@@ -27,7 +27,7 @@ function ComponentEdit({ file, componentId }: { file: ProjectFile; componentId?:
       title={component ? t`Edit component` : t`New component`}
       draft={useDraft(schema, { name: component?.name ?? "", budgeted: amountText(component?.budgeted) })}
       onSave={(fields) =>
-        change((context) => save(context, componentKind, component, project.record, { ...fields, sortOrder }))
+        commit((context) => save(context, componentKind, component, project.record, { ...fields, sortOrder }))
       }
     >
       <TextField name="name" label={t`Name`} />

@@ -11,29 +11,25 @@ import { ListRow } from "../../components/ListRow";
 import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
 import { ask, showToast } from "../../hooks/prompts";
+import { useContributorActions } from "../../hooks/useContributorActions";
 import { useDraft } from "../../hooks/useDraft";
-import { useWorkspace } from "../../hooks/useWorkspace";
 import { useIsOnline } from "../../services/network";
 
 function Contributors({ file: { project, members } }: { file: ProjectFile }): ReactElement {
-  const { sync, options } = useWorkspace();
+  const contributors = useContributorActions(project.id);
   const isOnline = useIsOnline();
   const draft = useDraft(inviteRequest, { email: "" });
   const states = { invited: t`Invited`, active: t`Active`, removed: t`Removed` };
 
   const invite = async ({ email }: { email: string }): Promise<() => void> => {
-    // The server must have the project before it can share it.
-    await sync.run();
-    await options.api.invite(project.id, email);
-    await sync.run();
+    await contributors.invite(email);
     showToast(t`An invitation is on its way to ${email}.`);
     return () => draft.reset();
   };
   const removeMember = async ({ id, email }: Member): Promise<void> => {
     const message = t`The project leaves their phone. Their time, notes and photos stay with you.`;
     if (!(await ask({ title: t`Remove ${email}?`, message, action: t`Remove` }))) return;
-    await options.api.removeMember(id);
-    await sync.run();
+    await contributors.remove(id);
   };
 
   return (

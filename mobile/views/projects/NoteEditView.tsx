@@ -8,15 +8,15 @@ import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormSheet } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { Gone, withProjectFile } from "../../components/withFile";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { useChange } from "../../hooks/useWorkspace";
 import { formatDay } from "../../utils/format";
 import { textInput } from "../../utils/inputs";
 
 const schema = z.object({ body: textInput(noteKind.shape.body) });
 
 function NoteEdit({ file, noteId }: { file: ProjectFile; noteId: string }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const note = file.notes.find(({ id }) => id === noteId);
   const draft = useDraft(schema, { body: note?.body ?? "" });
   if (!note) return <Gone />;
@@ -24,7 +24,7 @@ function NoteEdit({ file, noteId }: { file: ProjectFile; noteId: string }): Reac
     <FormSheet
       title={formatDay(note.date)}
       draft={draft}
-      onSave={(fields) => change(() => edit(noteKind, note, fields))}
+      onSave={(fields) => commit(() => edit(noteKind, note, fields))}
     >
       <TextField name="body" label={t`Note`} multiline />
       <DeleteButton question={t`Delete this note?`} rule={() => [remove(note.record)]} />

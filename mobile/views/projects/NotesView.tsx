@@ -11,8 +11,9 @@ import { AboveKeyboard } from "../../components/keyboard";
 import { Text } from "../../components/Text";
 import { withProjectFile } from "../../components/withFile";
 import { ENTRY_ICONS } from "../../constants/icons";
+import type { Committed } from "../../data/commit";
+import { useCommit } from "../../hooks/useCommit";
 import { usePermissions } from "../../hooks/usePermissions";
-import { useChange } from "../../hooks/useWorkspace";
 import { dotted, formatDay } from "../../utils/format";
 import { ProjectScreen } from "./ProjectScreen";
 import { useProjectNames } from "./useProjectNames";
@@ -20,12 +21,12 @@ import { useProjectNames } from "./useProjectNames";
 function Notes({ file }: { file: ProjectFile }): ReactElement {
   const { project, notes } = file;
   const navigation = useNavigation();
-  const change = useChange();
+  const commit = useCommit();
   const { people, personOf } = useProjectNames(file);
   const { canEdit } = usePermissions(file);
   const hasOthers = Object.keys(people).length > 1;
-  const add = (body: string): Promise<void> =>
-    change(({ newId, userId, today }) => [
+  const add = (body: string): Promise<Committed> =>
+    commit(({ newId, userId, today }) => [
       create(noteKind, newId(), project.record, { authorId: userId, date: today, body }),
     ]);
   return (

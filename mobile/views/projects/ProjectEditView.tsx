@@ -17,13 +17,12 @@ import { FormSheet } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { Sheet } from "../../components/Sheet";
 import { withProjectFile } from "../../components/withFile";
-import { readAssetNames } from "../../data/queries/assets";
+import { useAssetNames } from "../../hooks/queries/assets";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
+import { useCommit, useNewId } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useRead } from "../../hooks/useRecords";
 import { useToday } from "../../hooks/useToday";
-import { useChange, useWorkspace } from "../../hooks/useWorkspace";
 import { withRules } from "../../utils/formRules";
 import { dayInput, dayText, idInput, textInput } from "../../utils/inputs";
 import { componentNames, projectStatusLabel } from "../../utils/projectWords";
@@ -74,9 +73,9 @@ const ProjectFields = ({ currencyHint }: { currencyHint?: string }): ReactElemen
 export function ProjectNewView({ assetId }: { assetId?: string }): ReactElement | null {
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const { newId } = useWorkspace().store.options;
-  const change = useChange();
-  const assets = useRead(["assetNames"], readAssetNames);
+  const newId = useNewId();
+  const commit = useCommit();
+  const assets = useAssetNames();
   const draft = useProjectDraft(assetId);
   const save = async ({ assetId, ...fields }: Values): Promise<() => void> => {
     const projectId = newId();
@@ -84,7 +83,7 @@ export function ProjectNewView({ assetId }: { assetId?: string }): ReactElement 
     const components = budgetTemplate(assets?.find(({ id }) => id === assetId)?.type ?? "other").map(
       (key) => names[key],
     );
-    await change((context) => addProject(context, { assetId, projectId }, fields, components));
+    await commit((context) => addProject(context, { assetId, projectId }, fields, components));
     return () => navigation.dispatch(StackActions.replace("Project", { projectId }));
   };
   if (!assets) return null;
@@ -116,12 +115,12 @@ export function ProjectNewView({ assetId }: { assetId?: string }): ReactElement 
 }
 
 function ProjectEdit({ file: { project } }: { file: ProjectFile }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   return (
     <FormSheet
       title={t`Edit project`}
       draft={useProjectDraft(project.record.assetId, project)}
-      onSave={({ assetId, ...fields }) => change(() => edit(projectKind, project, fields))}
+      onSave={({ assetId, ...fields }) => commit(() => edit(projectKind, project, fields))}
     >
       <ProjectFields currencyHint={t`Amounts are not converted`} />
     </FormSheet>

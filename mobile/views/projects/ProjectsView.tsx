@@ -16,9 +16,7 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { withAssetFile } from "../../components/withFile";
 import { SPACE } from "../../constants/theme";
-import { readProjectCards } from "../../data/queries/projects";
-import type { ProjectCard } from "../../data/store/projectCards";
-import { useRead } from "../../hooks/useRecords";
+import { useProjectCards, type ProjectCard } from "../../hooks/queries/projects";
 import { dotted, formatMeter, formatMoney } from "../../utils/format";
 import { projectStatusLabel } from "../../utils/projectWords";
 import { BudgetBar } from "./BudgetBar";
@@ -53,7 +51,7 @@ function ProjectRow({ card }: { card: ProjectCard }): ReactElement {
 export function ProjectsView({ file }: { file?: AssetFile }): ReactElement {
   const navigation = useNavigation();
   const assetId = file?.asset.id;
-  const cards = useRead(["projects", assetId], (sql) => readProjectCards(sql, assetId ?? null));
+  const cards = useProjectCards(assetId ?? null);
   const add = (): void => navigation.navigate("ProjectNew", assetId ? { assetId } : undefined);
   return (
     <Screen

@@ -10,8 +10,8 @@ import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormSheet } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { Gone, withProjectFile } from "../../components/withFile";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { useChange } from "../../hooks/useWorkspace";
 import { dayInput, dayText, textInput } from "../../utils/inputs";
 import { taskStatusLabel } from "../../utils/projectWords";
 import { useProjectNames } from "./useProjectNames";
@@ -24,7 +24,7 @@ const schema = z.object({
 });
 
 function TaskEdit({ file, taskId }: { file: ProjectFile; taskId: string }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const { people } = useProjectNames(file);
   const task = file.tasks.find(({ id }) => id === taskId);
   const { title = "", assigneeId = null, dueDate, status = "todo" } = task ?? {};
@@ -37,7 +37,7 @@ function TaskEdit({ file, taskId }: { file: ProjectFile; taskId: string }): Reac
     <FormSheet
       title={t`Edit task`}
       draft={draft}
-      onSave={(fields) => change(() => edit(taskKind, task, fields))}
+      onSave={(fields) => commit(() => edit(taskKind, task, fields))}
     >
       <TextField name="title" label={t`Title`} />
       <PillField

@@ -18,9 +18,10 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { withProjectFile } from "../../components/withFile";
 import { SPACE, TAP_SIZE } from "../../constants/theme";
+import type { Committed } from "../../data/commit";
 import { attempt, showMenu } from "../../hooks/prompts";
+import { useCommit } from "../../hooks/useCommit";
 import { useToday } from "../../hooks/useToday";
-import { useChange } from "../../hooks/useWorkspace";
 import { dotted, formatNearDay } from "../../utils/format";
 import { taskStatusLabel } from "../../utils/projectWords";
 import { ProjectScreen } from "./ProjectScreen";
@@ -44,7 +45,7 @@ interface RowProps {
 
 function TaskRow({ task, assignee, onDrag, onMove }: RowProps): ReactElement {
   const navigation = useNavigation();
-  const change = useChange();
+  const commit = useCommit();
   const today = useToday();
   const { title, status, dueDate } = task;
   const isDone = status === "done";
@@ -62,7 +63,7 @@ function TaskRow({ task, assignee, onDrag, onMove }: RowProps): ReactElement {
         aria-label={t`${title} is done`}
         aria-checked={isDone}
         style={SQUARE}
-        onPress={() => change(() => edit(taskKind, task, { status: isDone ? "todo" : "done" }))}
+        onPress={() => commit(() => edit(taskKind, task, { status: isDone ? "todo" : "done" }))}
       >
         <Tick isChecked={isDone} />
       </Touchable>
@@ -96,13 +97,13 @@ function TaskRow({ task, assignee, onDrag, onMove }: RowProps): ReactElement {
 function Tasks({ file }: { file: ProjectFile }): ReactElement {
   const { project, tasks } = file;
   const kit = useGestureKit();
-  const change = useChange();
+  const commit = useCommit();
   const { personOf } = useProjectNames(file);
   // A dropped row stays where it fell for the moment that storing it takes.
   const [dropped, setDropped] = useState<Task[]>();
-  const move = (from: number, to: number): Promise<void> => change(() => moveTask(tasks, from, to));
-  const add = (title: string): Promise<void> =>
-    change(({ newId }) => [
+  const move = (from: number, to: number): Promise<Committed> => commit(() => moveTask(tasks, from, to));
+  const add = (title: string): Promise<Committed> =>
+    commit(({ newId }) => [
       create(taskKind, newId(), project.record, { title, sortOrder: nextSortOrder(tasks) }),
     ]);
   return (

@@ -14,10 +14,10 @@ import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormSheet } from "../../components/form/Form";
 import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
 import { Gone, withProjectFile } from "../../components/withFile";
+import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { usePermissions } from "../../hooks/usePermissions";
 import { useToday } from "../../hooks/useToday";
-import { useChange } from "../../hooks/useWorkspace";
 import { withRules } from "../../utils/formRules";
 import { dayInput, dayText, numberInput, numberText, required, textInput } from "../../utils/inputs";
 import { useProjectNames } from "./useProjectNames";
@@ -48,7 +48,7 @@ function TimeEdit({
   entryId?: string;
   date?: Day;
 }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const today = useToday();
   const { personOf } = useProjectNames(file);
   const { canEdit } = usePermissions(file);
@@ -69,7 +69,7 @@ function TimeEdit({
       draft={draft}
       lockedBecause={isLocked ? t`Only ${person} and the project's owner can change this entry.` : undefined}
       onSave={(fields) =>
-        change((context) =>
+        commit((context) =>
           save(context, timeEntryKind, entry, file.project.record, {
             ...fields,
             authorId: entry?.authorId ?? context.userId,

@@ -8,8 +8,8 @@ import { create } from "@restoration/core/records/ops";
 import { useEffect, useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { showMenu, showToast } from "../../hooks/prompts";
+import { useCommit, useNewId } from "../../hooks/useCommit";
 import { useRemembered } from "../../hooks/useRemembered";
-import { useChange, useWorkspace } from "../../hooks/useWorkspace";
 import { formatDay, formatMeter } from "../../utils/format";
 
 function clockOf(elapsedMs: number): string {
@@ -20,8 +20,8 @@ function clockOf(elapsedMs: number): string {
 
 export function TimerButton({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
-  const change = useChange();
-  const { newId } = useWorkspace().store.options;
+  const commit = useCommit();
+  const newId = useNewId();
   const projectId = project.id;
   const [startedAt, setStartedAt] = useRemembered<number | null>(`timer.${projectId}`, null);
   const [now, setNow] = useState(Date.now);
@@ -59,7 +59,7 @@ export function TimerButton({ project }: { project: Project }): ReactElement {
     const minutes = timedMinutes(startedAt, Date.now());
     if (!minutes) return askWhatToRecord();
     const entryId = newId();
-    await change(({ userId }) => [
+    await commit(({ userId }) => [
       create(timeEntryKind, entryId, project.record, { authorId: userId, date, minutes }),
     ]);
     setStartedAt(null);

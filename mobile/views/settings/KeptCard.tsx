@@ -16,7 +16,7 @@ interface Props {
   text: string;
   /** Shown in place of the text. */
   body?: ReactNode;
-  onDiscard: () => Promise<void>;
+  onDiscard: () => Promise<unknown>;
   children: ReactNode;
 }
 

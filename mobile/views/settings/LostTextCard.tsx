@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
 import type { LostWords } from "../../data/queries/lostTexts";
 import { showToast } from "../../hooks/prompts";
-import { useChange } from "../../hooks/useWorkspace";
+import { useCommit } from "../../hooks/useCommit";
 import { fieldLabel } from "../../utils/fieldWords";
 import { dotted, excerptOf } from "../../utils/format";
 import { kindLabel, recordTitle } from "../../utils/recordWords";
@@ -19,18 +19,18 @@ function placeOf({ target, parent, field }: LostWords): string {
 }
 
 export function LostTextCard(lost: LostWords): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const place = placeOf(lost);
   const removals = lost.sources.map(remove);
   const putBack = async (): Promise<void> => {
-    await change(() => [...addBack(lost.target, lost.field, lost.text), ...removals]);
+    await commit(() => [...addBack(lost.target, lost.field, lost.text), ...removals]);
     showToast(t`Added at the end of ${place}.`);
   };
   return (
     <KeptCard
       reason={t`${place}: a newer edit replaced these words.`}
       text={lost.text}
-      onDiscard={() => change(() => removals)}
+      onDiscard={() => commit(() => removals)}
     >
       <Button label={t`Add them back`} tone="confirm" onPress={putBack} />
     </KeptCard>

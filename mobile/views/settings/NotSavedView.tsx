@@ -3,7 +3,7 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { EmptyState } from "../../components/EmptyState";
 import { Body, Screen } from "../../components/Screen";
-import { useLostTexts, useRefusedGroups } from "../../hooks/useNotSaved";
+import { useLostTexts, useRefusedGroups } from "../../hooks/queries/notSaved";
 import { LostTextCard } from "./LostTextCard";
 import { RefusedCard } from "./RefusedCard";
 

@@ -7,8 +7,7 @@ import { canPurge } from "@restoration/core/sync/access";
 import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import { DAYS_KEPT, daysLeft } from "@restoration/core/sync/deletion";
 import { timeOf } from "@restoration/core/sync/stamp";
-import { useEffect, useState, type ReactElement } from "react";
-import { useStore } from "zustand";
+import type { ReactElement } from "react";
 import { Banner } from "../../components/Banner";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
@@ -20,12 +19,17 @@ import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { Tile } from "../../components/Tile";
 import { SPACE } from "../../constants/theme";
-import { markDeletionsRead, restoreRecord } from "../../data/deletions";
-import { readContents, readRecentlyDeleted, type DeletedItem } from "../../data/queries/deleted";
-import { ask, attempt, showToast } from "../../hooks/prompts";
-import { describeContents } from "../../hooks/useDelete";
-import { useRead } from "../../hooks/useRecords";
-import { useWorkspace } from "../../hooks/useWorkspace";
+import type { DeletedItem } from "../../data/queries/deleted";
+import { useUser } from "../../data/session";
+import { showToast } from "../../hooks/prompts";
+import {
+  useRecentlyDeleted,
+  useContents,
+  useDeletedWithWork,
+  useRestore,
+  usePurge,
+} from "../../hooks/useRecentlyDeleted";
+import { useServerTime } from "../../hooks/useSync";
 import { dotted, formatDay } from "../../utils/format";
 import { countWords, kindLabel, recordTitle } from "../../utils/recordWords";
 
@@ -33,10 +37,10 @@ const THUMBNAIL = { width: 64, height: 64 };
 
 function DeletedCard({ item, tookWork }: { item: DeletedItem; tookWork: boolean }): ReactElement {
   const { record, scope, places } = item;
-  const workspace = useWorkspace();
-  const { store } = workspace;
-  const [now] = useState(() => store.options.now() + store.state.getState().memory.clockOffset);
-  const contents = countWords(useRead(["contents", record.id], (sql) => readContents(sql, record)) ?? []);
+  const now = useServerTime();
+  const restoreRecord = useRestore();
+  const purge = usePurge();
+  const contents = countWords(useContents(record));
   const photo = itemsOf(attachmentKind, [record]).find(isPhoto);
   const date = formatDay(localDay(timeOf(record.deletion.stamp)));
   const left = plural(daysLeft(record.deletion, now), {
@@ -45,20 +49,14 @@ function DeletedCard({ item, tookWork }: { item: DeletedItem; tookWork: boolean 
     other: "# days left",
   });
   const mayPurge = canPurge(
-    { userId: store.options.userId, guestOf: scope === ACCOUNT_SCOPE ? null : scope },
+    { userId: useUser().id, guestOf: scope === ACCOUNT_SCOPE ? null : scope },
     record,
   );
 
   const restore = async (): Promise<void> => {
-    const { isArchived } = await restoreRecord(store, record);
+    const { isArchived } = await restoreRecord(record);
     showToast(isArchived ? t`Restored to the archive, because your plan has no room for it.` : t`Restored.`);
   };
-  const isSure = async (): Promise<boolean> =>
-    ask({
-      title: t`Delete it for good?`,
-      message: `${await describeContents(store, [record])} ${t`This cannot be undone.`}`.trim(),
-      action: t`Delete for good`,
-    });
 
   return (
     <Card
@@ -91,35 +89,25 @@ function DeletedCard({ item, tookWork }: { item: DeletedItem; tookWork: boolean 
       )}
       <Row gap="small" wraps>
         <Button label={t`Restore`} tone="confirm" onPress={restore} />
-        {mayPurge && (
-          <Button label={t`Delete now`} tone="danger" onPress={() => workspace.purge(item, isSure)} />
-        )}
+        {mayPurge && <Button label={t`Delete now`} tone="danger" onPress={() => purge(item)} />}
       </Row>
     </Card>
   );
 }
 
 export function RecentlyDeletedView(): ReactElement {
-  const { store } = useWorkspace();
-  const items = useRead(["recentlyDeleted"], (sql) => readRecentlyDeleted(sql, store.options.userId));
-  const noticed = useStore(store.state, ({ memory }) => memory.deletions);
-  const hasUnread = Object.values(noticed).some(({ isUnread }) => isUnread);
-  useEffect(() => {
-    if (hasUnread) void attempt(() => markDeletionsRead(store));
-  }, [hasUnread, store]);
-  const tookWork = (id: string): boolean => !!noticed[id]?.tookWork;
-  const isSomeUnlisted =
-    !!items &&
-    Object.keys(noticed).some((id) => tookWork(id) && !items.some(({ record }) => record.id === id));
+  const items = useRecentlyDeleted();
+  const withWork = useDeletedWithWork();
+  const isSomeUnlisted = !!items && withWork.some((id) => !items.some(({ record }) => record.id === id));
 
   return (
     <Screen title={t`Recently deleted`}>
       <LongList
         data={items}
-        extraData={noticed}
+        extraData={withWork}
         keyExtractor={({ record }) => record.id}
         renderItem={({ item }) => (
-          <DeletedCard key={item.record.id} item={item} tookWork={tookWork(item.record.id)} />
+          <DeletedCard key={item.record.id} item={item} tookWork={withWork.includes(item.record.id)} />
         )}
         ListHeaderComponent={
           <Column gap="medium" style={{ paddingVertical: SPACE.medium }}>

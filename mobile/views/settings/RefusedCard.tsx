@@ -11,9 +11,7 @@ import { ListRow } from "../../components/ListRow";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
 import type { RefusedGroup } from "../../data/queries/refused";
-import { discardRefused, retryRefused } from "../../data/store/changes";
-import type { OutboxItem } from "../../data/store/outbox";
-import { useWorkspace } from "../../hooks/useWorkspace";
+import { useRefusedActions } from "../../hooks/queries/notSaved";
 import { PaperRow } from "../papers/PaperRow";
 import { KeptCard } from "./KeptCard";
 import { addedWords, assetNames, fieldLines, opHeading, refusalWords, refusedWorkText } from "./refusalWords";
@@ -67,23 +65,19 @@ function RefusedRecords({ ops, descriptions }: RefusedGroup): ReactElement {
 
 export function RefusedCard({ group }: { group: RefusedGroup }): ReactElement {
   const navigation = useNavigation();
-  const { store } = useWorkspace();
-  const changeIds = new Set(group.changeIds);
-  const isInGroup = ({ change }: OutboxItem): boolean => changeIds.has(change.id);
+  const { retry, discard } = useRefusedActions(group);
   return (
     <KeptCard
       heading={{ title: assetNames(group), contents: addedWords(group) }}
       reason={refusalWords(group.refusal)}
       text={useMemo(() => refusedWorkText(group), [group])}
       body={<RefusedRecords {...group} />}
-      onDiscard={() => discardRefused(store, isInGroup)}
+      onDiscard={discard}
     >
       {group.refusal.code === "asset_limit" && (
         <Button label={t`Plan`} onPress={() => navigation.navigate("Plan")} />
       )}
-      {group.canRetry && (
-        <Button label={t`Retry`} tone="confirm" onPress={() => retryRefused(store, isInGroup)} />
-      )}
+      {group.canRetry && <Button label={t`Retry`} tone="confirm" onPress={retry} />}
     </KeptCard>
   );
 }

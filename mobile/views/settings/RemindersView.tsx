@@ -3,14 +3,13 @@ import { t } from "@lingui/core/macro";
 import { localDay } from "@restoration/core/dates/day";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
-import { useStore } from "zustand";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { Rows, Section } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
 import { Body, Screen } from "../../components/Screen";
 import { showToast } from "../../hooks/prompts";
-import { useWorkspace } from "../../hooks/useWorkspace";
+import { useReminderStatus, useScheduler } from "../../hooks/useReminderStatus";
 import { dotted, formatDay, formatHour } from "../../utils/format";
 import { PermissionBanner } from "../maintenance/PermissionBanner";
 
@@ -18,11 +17,11 @@ const TEST_DELAY_MS = 5000;
 const MOST_LISTED = 10;
 
 export function RemindersView(): ReactElement {
-  const workspace = useWorkspace();
-  const { permission, notices = [], coveredUntil } = useStore(workspace.reminderStatus) ?? {};
+  const scheduler = useScheduler();
+  const { permission, notices = [], coveredUntil } = useReminderStatus() ?? {};
   const isAllowed = permission === "granted";
   const sendTest = async (): Promise<void> => {
-    await workspace.options.scheduler.schedule("test", Date.now() + TEST_DELAY_MS, t`Test reminder`, {
+    await scheduler.schedule("test", Date.now() + TEST_DELAY_MS, t`Test reminder`, {
       body: t`Reminders reach this phone.`,
       job: null,
     });

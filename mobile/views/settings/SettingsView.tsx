@@ -11,12 +11,13 @@ import { Body, Screen } from "../../components/Screen";
 import { Select } from "../../components/Select";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
-import { readUploads } from "../../data/files/uploadQueue";
 import { signOut, useUser } from "../../data/session";
 import { ask, attempt } from "../../hooks/prompts";
 import { useAccountRecords, useDefaultCurrency } from "../../hooks/useAccountRecords";
-import { useNotSavedCount } from "../../hooks/useNotSaved";
-import { useChange, useSubscription, useWorkspace } from "../../hooks/useWorkspace";
+import { useNotSavedCount } from "../../hooks/queries/notSaved";
+import { useCommit } from "../../hooks/useCommit";
+import { useSubscription } from "../../hooks/useSubscription";
+import { useReadUnsentCount } from "../../hooks/useSync";
 import { formatHour } from "../../utils/format";
 import { planName } from "../../utils/planWords";
 
@@ -25,20 +26,17 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 export function SettingsView(): ReactElement {
   const navigation = useNavigation();
-  const { store } = useWorkspace();
-  const change = useChange();
+  const readUnsentCount = useReadUnsentCount();
+  const commit = useCommit();
   const { email } = useUser();
   const { preferences } = useAccountRecords();
   const notSaved = useNotSavedCount();
   const version = Constants.expoConfig?.version ?? "";
   const prefer = (patch: Partial<Preferences>): Promise<void> =>
-    attempt(() => change(({ userId }) => setPreferences(userId, patch)));
+    attempt(() => commit(({ userId }) => setPreferences(userId, patch)));
 
   const confirmSignOut = async (): Promise<void> => {
-    // Counted in turn, after any write that is still under way.
-    const unsent = await store.use(
-      async (sql) => store.state.getState().outbox.length + (await readUploads(sql)).length,
-    );
+    const unsent = await readUnsentCount();
     const message = unsent
       ? plural(unsent, {
           one: "# change has not reached the server, and will be lost.",

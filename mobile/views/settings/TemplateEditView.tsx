@@ -5,10 +5,11 @@ import { turnAfter } from "@restoration/core/maintenance/schedule";
 import { useState, type ReactElement } from "react";
 import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormSheet } from "../../components/form/Form";
+import type { Committed } from "../../data/commit";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
+import { useCommit } from "../../hooks/useCommit";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
-import { useChange } from "../../hooks/useWorkspace";
 import { typePluralLabel } from "../../utils/assetWords";
 import { RoutineFields } from "../maintenance/RoutineFields";
 import { routineFormSchema, routineText, type RoutineValues } from "../maintenance/routineForm";
@@ -22,7 +23,7 @@ export function TemplateEditView({
   type: AssetType;
   template?: string;
 }): ReactElement {
-  const change = useChange();
+  const commit = useCommit();
   const today = useToday();
   const { listItems } = useAccountRecords();
   const [template] = useState(() =>
@@ -30,10 +31,10 @@ export function TemplateEditView({
   );
   const due = template?.schedule.kind === "yearly" ? turnAfter(template.schedule, today) : null;
   const draft = useDraft(schema, routineText(template, due));
-  const save = ({ routine }: RoutineValues): Promise<void> => {
+  const save = ({ routine }: RoutineValues): Promise<Committed> => {
     // In most years, 29 February is shown as the 28th.
     const { schedule } = template && isUntouched(draft, "kind", "every", "due", "meter") ? template : routine;
-    return change((context) => saveToList(context, type, { ...routine, schedule }, template));
+    return commit((context) => saveToList(context, type, { ...routine, schedule }, template));
   };
   return (
     <FormSheet title={typePluralLabel(type)} draft={draft} onSave={save}>

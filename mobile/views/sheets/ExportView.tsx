@@ -10,9 +10,8 @@ import { Footer, Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
 import type { ExportResult } from "../../data/sheets/exportEverything";
-import { loadSheetTools } from "../../data/sheets/loadSheetTools";
+import { useExport } from "../../hooks/useExport";
 import { useToday } from "../../hooks/useToday";
-import { useWorkspace } from "../../hooks/useWorkspace";
 import { startSharedFile } from "../../services/files/sharing";
 import { failureWords } from "../../utils/failureWords";
 import { refusedWorkText } from "../settings/refusalWords";
@@ -47,7 +46,7 @@ function ResultBanners({ missing, syncFailure }: ExportResult): ReactElement {
 }
 
 export function ExportView(): ReactElement {
-  const workspace = useWorkspace();
+  const exportEverything = useExport();
   const today = useToday();
   const [progress, setProgress] = useState<number | null>(null);
   const [result, setResult] = useState<ExportResult>();
@@ -56,13 +55,10 @@ export function ExportView(): ReactElement {
     setResult(undefined);
     setProgress(0);
     try {
-      const { exportEverything } = await loadSheetTools();
       const open = (part: number): ReturnType<typeof startSharedFile> =>
         startSharedFile(`restoration-tracker-${today}${part > 1 ? `-${part}` : ""}.zip`, "application/zip");
-      const { store, cabinet } = workspace;
-      const sync = (): Promise<void> => workspace.syncOrFail();
       const words = { notSynced: notSyncedWords(), refusedWork: refusedWorkText };
-      setResult(await exportEverything({ store, cabinet, sync, open, words, onProgress: setProgress }));
+      setResult(await exportEverything({ open, words, onProgress: setProgress }));
     } finally {
       setProgress(null);
     }

@@ -14,11 +14,10 @@ import { useMemo, type ReactElement } from "react";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { withWholeCollection } from "../../components/withWholeCollection";
-import { readAssets } from "../../data/queries/assets";
 import { showToast } from "../../hooks/prompts";
+import { useAssets } from "../../hooks/queries/assets";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
-import { useRead } from "../../hooks/useRecords";
-import { useSubscription } from "../../hooks/useWorkspace";
+import { useSubscription } from "../../hooks/useSubscription";
 import { conditionLabel, typeLabel } from "../../utils/assetWords";
 import { dotted, formatDay, formatMoney } from "../../utils/format";
 import { ImportScreen } from "./ImportScreen";
@@ -54,7 +53,7 @@ function ImportAssets(): ReactElement {
   const { listItems } = useAccountRecords();
   const { assetLimit } = useSubscription();
   const [controls, read] = useSheet(ASSET_LAYOUT, readAssetSheet);
-  const collection = useRead(["assets"], readAssets);
+  const collection = useAssets();
 
   const { fitting, over, groups } = useMemo(() => {
     const { assets = [], problems = [] } = (collection && read) ?? {};

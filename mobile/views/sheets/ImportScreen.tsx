@@ -11,8 +11,7 @@ import { ListRow } from "../../components/ListRow";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Footer, Screen } from "../../components/Screen";
 import { SPACE } from "../../constants/theme";
-import { ruleContextOf } from "../../data/store/changes";
-import { useWorkspace } from "../../hooks/useWorkspace";
+import { useCommit } from "../../hooks/useCommit";
 import { failureWords } from "../../utils/failureWords";
 import type { PreviewLine } from "./importWords";
 import { SheetChoices } from "./SheetChoices";
@@ -35,11 +34,11 @@ interface Props {
 export function ImportScreen(props: Props): ReactElement {
   const { title, controls, saveLabel } = props;
   const { sheet, failure, hasOpenQuestions } = controls;
-  const workspace = useWorkspace();
+  const commit = useCommit();
   const [progress, setProgress] = useState<number | null>(null);
   const save = async (): Promise<void> => {
     try {
-      await workspace.commitMany(props.changesOf(ruleContextOf(workspace.store)), setProgress);
+      await commit(props.changesOf, { onProgress: setProgress });
       props.onSaved();
     } finally {
       setProgress(null);

@@ -2,8 +2,7 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { resumeSession } from "../../data/session";
-import { NewerDatabaseError } from "../../data/store/migrations";
-import { DatabaseInUseError } from "../../services/database/sqlDriver";
+import { DatabaseInUseError, NewerDatabaseError } from "../../services/database/sqlDriver";
 import { TroubleScreen } from "./TroubleScreen";
 
 function causeOf(error: unknown): string {

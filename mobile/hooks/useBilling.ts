@@ -2,11 +2,12 @@
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
 
-import { showMenu, showToast } from "../../hooks/prompts";
-import { useStoreBilling } from "../../hooks/useStoreBilling";
-import { useSubscription, useWorkspace } from "../../hooks/useWorkspace";
-import type { BillingService, PurchaseOutcome } from "../../services/billing/billingService";
-import { LocalBilling } from "../../services/billing/localBilling";
+import { showMenu, showToast } from "./prompts";
+import { useStoreBilling } from "./useStoreBilling";
+import { useSubscription } from "./useSubscription";
+import { useWorkspace } from "./useWorkspace";
+import type { BillingService, PurchaseOutcome } from "../services/billing/billingService";
+import { LocalBilling } from "../services/billing/localBilling";
 
 function manageSimulation(billing: LocalBilling): void {
   const next = (label: string, outcome: PurchaseOutcome) => ({

@@ -6,7 +6,7 @@ import { itemsOf } from "@restoration/core/records/kind";
 import type { StoredRecord } from "@restoration/core/records/record";
 import { compareText, fold } from "@restoration/core/text/fold";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { selectJson } from "../store/sql";
+import { selectJson } from "./sql";
 
 export interface AccountRecords {
   preferences: Preferences;

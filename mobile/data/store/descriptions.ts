@@ -11,8 +11,8 @@ import type { FieldValues, StoredRecord } from "@restoration/core/records/record
 import { idsNamedBy } from "@restoration/core/sync/access";
 import type { Descriptions } from "@restoration/core/sync/refusedWork";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import type { OutboxItem } from "../store/outbox";
-import { LIST, selectJson } from "../store/sql";
+import { itemsOnlyIn, type OutboxItem } from "./outbox";
+import { LIST, selectJson } from "./sql";
 
 const TITLE_FIELDS = ["name", "title", "label", "number", "caption", "body", "note", "date"];
 // These decide how the other fields are labelled and formatted.
@@ -64,16 +64,16 @@ export async function withDescriptions(
   outbox: OutboxItem[],
   before: OutboxItem[],
 ): Promise<OutboxItem[]> {
-  const joined = new Set(outbox.filter(({ descriptions }) => !descriptions));
-  for (const item of before) joined.delete(item);
-  if (!joined.size) return outbox;
+  const joined = itemsOnlyIn(outbox, before).filter(({ descriptions }) => !descriptions);
+  if (!joined.length) return outbox;
 
   const all = await readDescriptions(
     sql,
-    [...joined].flatMap(({ change }) => change.ops),
+    joined.flatMap(({ change }) => change.ops),
   );
+  const positions = new Set(joined.map(({ position }) => position));
   return outbox.map((item) => {
-    if (!joined.has(item)) return item;
+    if (!positions.has(item.position)) return item;
     const ids = item.change.ops.flatMap((op) => [...idsNamedBy(op), ...assigneeIdsOf(op)]);
     return {
       ...item,

@@ -1,0 +1,30 @@
+import { assetKind } from "@restoration/core/assets/asset";
+import { photoLinkKind, type AlbumItem } from "@restoration/core/attachments/album";
+import { attachmentKind, type Attachment } from "@restoration/core/attachments/attachment";
+import { projectKind } from "@restoration/core/projects/project";
+import { OUTSIDE_FACTS } from "@restoration/core/projects/sharing";
+import { itemsOf } from "@restoration/core/records/kind";
+import type { Home } from "@restoration/core/records/ops";
+import { readAlbum, readAlbumSummaries, type AlbumSummary } from "../../data/queries/albums";
+import { readRecords } from "../../data/store/records";
+import { useLiveQuery } from "./liveQuery";
+
+const dependsOn = [attachmentKind, photoLinkKind, assetKind, projectKind, { name: OUTSIDE_FACTS }];
+
+export const useAlbum = (home: Home): AlbumItem[] | undefined =>
+  useLiveQuery({
+    key: ["album", home.assetId, home.projectId],
+    dependsOn,
+    read: (sql) => readAlbum(sql, home),
+  });
+
+export const useAlbumSummaries = (): AlbumSummary[] | undefined =>
+  useLiveQuery({ key: ["albums"], dependsOn, read: readAlbumSummaries });
+
+/** Null if there is no such live attachment. */
+export const useAttachment = (id: string): Attachment | null | undefined =>
+  useLiveQuery({
+    key: ["attachment", id],
+    dependsOn: [attachmentKind],
+    read: async (sql) => itemsOf(attachmentKind, await readRecords(sql, [id]))[0] ?? null,
+  });

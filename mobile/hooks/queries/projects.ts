@@ -1,0 +1,30 @@
+import { assetKind } from "@restoration/core/assets/asset";
+import { projectKind } from "@restoration/core/projects/project";
+import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import { OUTSIDE_FACTS } from "@restoration/core/projects/sharing";
+import { KINDS } from "@restoration/core/records/kinds";
+import { readProjectFile, readProjectCards, readIsVendorInUse } from "../../data/queries/projects";
+import type { ProjectCard } from "../../data/store/projectCards";
+import { useDetailsQuery, useLiveQuery } from "./liveQuery";
+
+export type { ProjectCard };
+
+const dependsOn = [
+  assetKind,
+  projectKind,
+  { name: OUTSIDE_FACTS },
+  ...KINDS.filter(({ parents }) => parents.includes("project")),
+];
+
+export const useProjectFile = (id: string): ProjectFile | null | undefined =>
+  useDetailsQuery(id, readProjectFile);
+
+export const useProjectCards = (assetId: string | null): ProjectCard[] | undefined =>
+  useLiveQuery({ key: ["projects", assetId], dependsOn, read: (sql) => readProjectCards(sql, assetId) });
+
+export const useIsVendorInUse = (vendorId: string): boolean | undefined =>
+  useLiveQuery({
+    key: ["vendorInUse", vendorId],
+    dependsOn,
+    read: (sql) => readIsVendorInUse(sql, vendorId),
+  });

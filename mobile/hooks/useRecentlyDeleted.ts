@@ -1,0 +1,62 @@
+import { t } from "@lingui/core/macro";
+import { KINDS } from "@restoration/core/records/kinds";
+import type { Address, StoredRecord } from "@restoration/core/records/record";
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { markDeletionsRead, restoreRecord } from "../data/deletions";
+import { readRecentlyDeleted, readContents, type DeletedItem } from "../data/queries/deleted";
+import { ask, attempt } from "./prompts";
+import { useLiveQuery } from "./queries/liveQuery";
+import { describeContents } from "./useDelete";
+import { useWorkspace } from "./useWorkspace";
+
+export function useRecentlyDeleted(): DeletedItem[] | undefined {
+  const { userId } = useWorkspace().store.options;
+  return useLiveQuery({
+    key: ["recentlyDeleted"],
+    dependsOn: KINDS,
+    read: (sql) => readRecentlyDeleted(sql, userId),
+  });
+}
+
+export const useContents = (record: Address): StoredRecord[] =>
+  useLiveQuery({
+    key: ["contents", record.id],
+    dependsOn: KINDS,
+    read: (sql) => readContents(sql, record),
+  }) ?? [];
+
+export const useHasUnreadDeletion = (): boolean =>
+  useStore(useWorkspace().store.state, ({ memory }) =>
+    Object.values(memory.deletions).some(({ isUnread }) => isUnread),
+  );
+
+/** The records whose deletion on another phone took work of this phone's. They count as read once this is drawn. */
+export function useDeletedWithWork(): string[] {
+  const { store } = useWorkspace();
+  const hasUnread = useHasUnreadDeletion();
+  useEffect(() => {
+    if (hasUnread) void attempt(() => markDeletionsRead(store));
+  }, [hasUnread, store]);
+  const deletions = useStore(store.state, ({ memory }) => memory.deletions);
+  return Object.keys(deletions).filter((id) => deletions[id]?.tookWork);
+}
+
+export function useRestore(): (record: Address) => ReturnType<typeof restoreRecord> {
+  const { store } = useWorkspace();
+  return (record) => restoreRecord(store, record);
+}
+
+/** Asks, and then deletes for good. */
+export function usePurge(): (item: DeletedItem) => Promise<void> {
+  const workspace = useWorkspace();
+  return (item) =>
+    workspace.purge(item, async () =>
+      ask({
+        title: t`Delete it for good?`,
+        message:
+          `${await describeContents(workspace.store, [item.record])} ${t`This cannot be undone.`}`.trim(),
+        action: t`Delete for good`,
+      }),
+    );
+}

@@ -1,0 +1,6 @@
+import type { Subscription } from "@restoration/core/plans/plan";
+import { useStore } from "zustand";
+import { useWorkspace } from "./useWorkspace";
+
+export const useSubscription = (): Subscription =>
+  useStore(useWorkspace().store.state, ({ memory }) => memory.subscription);
