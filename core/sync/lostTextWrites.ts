@@ -37,15 +37,12 @@ export function lostTextWrites(record: StoredRecord, op: Op, context: Context): 
     // Words that the op's author saw and replaced are not lost, even if an earlier save of them was.
     const replaced =
       op.op === "edit" ? paragraphsOnlyIn(op.baseTexts?.[field] ?? "", [String(op.fields[field])]) : "";
-    const writes = earlier.map((lost) => withoutParagraphs(lost, [replaced, text], stamp));
+    // Words that lose again move to the new record, since a removal of the earlier one may be on its way.
+    const writes = earlier.map((lost) => withoutParagraphs(lost, [replaced, text, lostWords], stamp));
 
-    const newWords = paragraphsOnlyIn(
-      lostWords,
-      earlier.map((lost) => lost.text),
-    );
     const authorId = isOpNewer ? String(record.fields.authorId ?? userId) : userId;
-    const fields = { recordId: record.id, field, text: newWords, authorId };
-    if (newWords) writes.push(applyOp(undefined, create(lostTextKind, newId(), record, fields), stamp));
+    const fields = { recordId: record.id, field, text: lostWords, authorId };
+    if (lostWords) writes.push(applyOp(undefined, create(lostTextKind, newId(), record, fields), stamp));
     return writes.filter((write) => !!write);
   });
 }

@@ -27,15 +27,15 @@ test("Windows line ends in the base are no edit", () => {
   expect(mergeParagraphs({ base: "a\r\nb\r\n", older: "A\nb", newer: "a\nB" })).toBe("A\nB");
 });
 
-test("a merge has all that the newer edit added, and invents nothing", () => {
+test("a merge has all that the newer edit added or that both kept, and invents nothing", () => {
   const text = fc
     .array(fc.constantFrom("", ..."abcdefgh"), { maxLength: 8 })
     .map((lines) => lines.join("\n"));
   const property = fc.property(text, text, text, (base, older, newer) => {
     const merged = mergeParagraphs({ base, older, newer });
-    expect([paragraphsOnlyIn(newer, [base, merged]), paragraphsOnlyIn(merged, [base, older, newer])]).toEqual(
-      ["", ""],
-    );
+    const removedByOlder = paragraphsOnlyIn(base, [older]);
+    expect(paragraphsOnlyIn(newer, [removedByOlder, merged])).toBe("");
+    expect(paragraphsOnlyIn(merged, [base, older, newer])).toBe("");
   });
   fc.assert(property, { seed: 14, numRuns: 1000 });
 });

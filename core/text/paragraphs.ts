@@ -27,7 +27,10 @@ export function mergeParagraphs(texts: { base: string; older: string; newer: str
   if (!olderHunks.length) return texts.newer;
   const hunks = [...olderHunks, ...newerHunks];
   hunks.sort((a, b) => a.buffer1.offset - b.buffer1.offset || a.buffer1.length - b.buffer1.length);
-  return patch(base, hunks).join("\n").trim();
+  const merged = patch(base, hunks).join("\n").trim();
+  // A diff can show a paragraph as moved, and taking only half of the move would drop it.
+  const removedByOlder = paragraphsOnlyIn(texts.base, [texts.older]);
+  return paragraphsOnlyIn(texts.newer, [merged, removedByOlder]) ? texts.newer : merged;
 }
 
 /** `text` without the paragraphs that any of `others` has. */

@@ -1,4 +1,4 @@
-// Finds the lost texts of the records whose long texts a push writes, and those that the push itself makes.
+// Finds the lost texts of the records that a push touches, and those that the push itself makes.
 import { chunksOf } from "@restoration/core/records/chunks";
 import { kindNamed } from "@restoration/core/records/kinds";
 import { fieldsWrittenBy, type Op } from "@restoration/core/records/ops";
@@ -9,13 +9,16 @@ import { recordOf, ROWS_PER_STATEMENT, type Ledger } from "./ledger";
 const writesLongText = (op: Op): boolean =>
   !!kindNamed(op.kind)?.longTexts?.some((field) => field in fieldsWrittenBy(op));
 
+const mayHaveLostTexts = (record: StoredRecord | undefined, op: Op): boolean =>
+  !!record && (!!record.textVectors || writesLongText(op));
+
 export class LostTextIndex {
   private readonly idsByRecord = new Map<unknown, Set<string>>();
 
   /** The ops' own records must have been loaded. */
   static async load(ledger: Ledger, ops: Op[]): Promise<LostTextIndex> {
     const index = new LostTextIndex();
-    const recordIds = ops.filter((op) => ledger.own(op.id) && writesLongText(op)).map(({ id }) => id);
+    const recordIds = ops.filter((op) => mayHaveLostTexts(ledger.own(op.id), op)).map(({ id }) => id);
     for (const chunk of chunksOf(recordIds, ROWS_PER_STATEMENT)) {
       const rows = await ledger.trx
         .selectFrom("records")

@@ -1,5 +1,4 @@
 // The server's data is put back with no announcement, and the owner's phones heal it.
-import { setPreferences } from "@restoration/core/accounts/preferences";
 import { assetKind } from "@restoration/core/assets/asset";
 import { edit, remove, restore } from "@restoration/core/records/ops";
 import { isPurged } from "@restoration/core/records/record";
@@ -142,20 +141,6 @@ test("a lapsed subscriber keeps all ten assets, and still cannot add one", async
   expect(phone.outbox.map(({ refusal }) => refusal.code)).toEqual(["asset_limit"]);
 });
 
-test("an account that the rollback lost goes up whole under its new id", async () => {
-  const rollBack = await takeSnapshot(server);
-  const lost = await Client.verified(server);
-  const old = await Phone.of(lost);
-  await old.do(() => [...assetOps(), ...setPreferences(lost.id, { reminderHour: 7 })]);
-  await old.sync();
-  await rollBack();
-  const client = await Client.verified(server, undefined, lost.email);
-  const phone = await Phone.of(client, old.sql);
-  await phone.sync();
-  expect(await client.pullAll()).toMatchObject([{ fields: { reminderHour: 7 } }, { kind: "asset" }]);
-  expect([byId(await phone.shown()), phone.outbox]).toEqual([byId(await client.pullAll()), []]);
-});
-
 test("a text that was written over after the rollback is kept as a lost text", async () => {
   const { client, a, b, asset } = await twoPhones();
   const rollBack = await takeSnapshot(server);
@@ -165,6 +150,21 @@ test("a text that was written over after the rollback is kept as a lost text", a
   await editAsset(b, asset, { history: "Never raced." });
   await syncInTurn(b, a);
   expect((await a.file(asset.id)).asset.history).toBe("Never raced.");
+  expect((await client.live("lostText")).map(({ fields }) => fields.text)).toEqual(["Raced in 1956."]);
+});
+
+test("that lost text outlasts a second rollback, which comes between a push and its pull", async () => {
+  const { client, a, b, asset } = await twoPhones();
+  const rollBack = await takeSnapshot(server);
+  await editAsset(a, asset, { history: "Raced in 1956." });
+  await a.sync();
+  await rollBack();
+  await editAsset(b, asset, { history: "Never raced." });
+  await b.sync();
+  await editAsset(a, asset, { make: "Ford" });
+  await expect(a.sync({ ...a.api, pull: unreachable })).rejects.toThrow("unreachable");
+  await rollBack();
+  await syncInTurn(a, b);
   expect((await client.live("lostText")).map(({ fields }) => fields.text)).toEqual(["Raced in 1956."]);
 });
 

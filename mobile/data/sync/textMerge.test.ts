@@ -19,6 +19,11 @@ const textOf = (...paragraphs) => paragraphs.join("\n\n");
 const recordOn = async (phone, id) => (await readRecords(phone.sql, [id]))[0];
 const lostOn = (phone) => readLostWords(phone.sql, phone.client.id);
 
+async function addBackOn(phone) {
+  const [{ target, field, text, sources }] = await lostOn(phone);
+  await phone.do(() => [...addBack(target, field, text), ...sources.map(remove)]);
+}
+
 /** Two phones with the same records. Each write is later than the last, on whichever phone. */
 async function twoPhones(opsFor) {
   const client = await Client.verified(server, "professional");
@@ -72,10 +77,7 @@ describe.each([
     await expectBoth(["Built in 1931", "Sold at auction", "Found"], ["Sold to a vicar in Kent"]);
 
     // Both phones add them back before either hears of the other.
-    for (const phone of phones) {
-      const [{ target, field, text, sources }] = await lostOn(phone);
-      await phone.do(() => [...addBack(target, field, text), ...sources.map(remove)]);
-    }
+    for (const phone of phones) await addBackOn(phone);
     await sync(order);
     await expectBoth(["Built in 1931", "Sold at auction", "Found", "Sold to a vicar in Kent"], []);
   });
@@ -116,6 +118,17 @@ test("a merge that would be too long keeps the older words apart", async () => {
   await save(1, "Built", "Sold", found);
   await sync();
   await expectBoth(["Built", "Sold", found], [built]);
+});
+
+test("words that were added back, and lose again on their way, are kept again", async () => {
+  const { phones, save, sync, expectBoth } = await history();
+  await save(0, "Built", "Sold to a vicar", "Found");
+  await save(1);
+  await sync();
+  await addBackOn(phones[0]);
+  await save(1, "Unknown");
+  await sync([1, 0]);
+  await expectBoth(["Unknown"], ["Sold to a vicar"]);
 });
 
 test("one phone shows the merge of two editors at once, with no signal", async () => {
