@@ -1,7 +1,7 @@
 // Refused ops as their user reads them: under Not saved, and in an export.
 import { attachmentKind, type Attachment } from "../attachments/attachment";
 import { itemsOf } from "../records/kind";
-import { fieldsWrittenBy, type Op } from "../records/ops";
+import { fieldsWrittenBy, isSameValue, type Op } from "../records/ops";
 import { addressOf, type FieldValues, type StoredRecord } from "../records/record";
 import type { Refusal } from "./contract";
 
@@ -14,18 +14,24 @@ export interface RefusedWork {
   descriptions: Descriptions;
 }
 
-/** Each new record as it stood after its last edit. */
+/** An edit that began from another version of a text would hide words that its author never saw. */
+const isEditOf = (op: Op, fields: FieldValues): boolean =>
+  op.op === "edit" &&
+  Object.entries(op.baseTexts ?? {}).every(([field, base]) => base === (fields[field] ?? ""));
+
+/** Each new record as it stood after its last edit, and only once if it was parked twice. */
 function withEditsApplied(ops: Op[]): Op[] {
-  const newFields = new Map<string, FieldValues>();
+  const created = new Map<string, { first: FieldValues; last: FieldValues }>();
   return ops.flatMap((op) => {
-    const earlier = newFields.get(op.id);
-    if (earlier && "fields" in op) {
-      Object.assign(earlier, op.fields);
+    const earlier = created.get(op.id);
+    if (earlier && isEditOf(op, earlier.last)) {
+      Object.assign(earlier.last, fieldsWrittenBy(op));
       return [];
     }
     if (op.op !== "create") return op;
+    if (isSameValue(op.fields, earlier?.first)) return [];
     const fields = { ...op.fields };
-    newFields.set(op.id, fields);
+    created.set(op.id, { first: op.fields, last: fields });
     return { ...op, fields };
   });
 }

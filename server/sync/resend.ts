@@ -1,5 +1,4 @@
 // Takes back what a rollback lost, from a phone's copies. Each record stands alone, and may be sent any number of times.
-import { preferencesIdOf, preferencesKind } from "@restoration/core/accounts/preferences";
 import { ALBUM_LIMIT } from "@restoration/core/attachments/attachment";
 import { kindNamed } from "@restoration/core/records/kinds";
 import { fieldsWrittenBy, isSameValue, type Op } from "@restoration/core/records/ops";
@@ -104,10 +103,7 @@ export async function resend(
   userId: string,
   request: ResendRequest,
 ): Promise<ResendReply> {
-  // The id of the preferences holds the user's, which is new if the rollback lost their account.
-  const records = request.records.map((record) =>
-    record.kind === preferencesKind.name ? { ...record, id: preferencesIdOf(userId) } : record,
-  );
+  const { records } = request;
   const { standing, result } = await writeToScope(services, userId, request, async (ledger, writer) => {
     const ops = records.map((record): Op => ({ op: "create", ...record }));
     await ledger.load(ops.flatMap(idsNamedBy));
@@ -121,7 +117,7 @@ export async function resend(
       if (isPurged(record)) await takeTombstone(context, record);
       else refused.push(...(await takeRecord(context, record)));
     }
-    const missing = request.records.map(({ id }) => id).filter((id) => !serversCopy(context, id));
+    const missing = records.map(({ id }) => id).filter((id) => !serversCopy(context, id));
     return { missing, refused };
   });
   return { standing, missing: [], refused: [], ...result };

@@ -3,6 +3,7 @@ import { everyKind, opOf } from "@restoration/core/testing/projects";
 import { expect, test } from "vitest";
 import { Client } from "../../../server/testing/client";
 import { useTestServer } from "../../../server/testing/testServer";
+import { addPhoto } from "../../testing/attachments";
 import { Phone } from "../../testing/phone";
 import { readRefusedGroups } from "./refused";
 
@@ -61,4 +62,19 @@ test("a removed contributor's work names the asset and the project that have lef
       [owner.id]: { name: owner.email },
     },
   ]);
+});
+
+test("a record that is parked a second time does not hide the edits parked in between", async () => {
+  const { owner, helper, made, helpersPhone: phone } = await sharedProject();
+  const photo = await addPhoto(phone, made.project);
+  await phone.do(() => editOf(photo, { caption: "Sent" }));
+  for (const caption of ["First", "Second"]) {
+    await owner.invite(made.project.id, helper);
+    await phone.sync();
+    await phone.do(() => ({ ...editOf(photo, { caption }), baseTexts: { caption: "Sent" } }));
+    await owner.dismiss(made.project.id, helper);
+    await phone.sync();
+  }
+  const [{ ops }] = await readRefusedGroups(phone.sql, phone.store);
+  expect(ops.map(({ fields }) => fields.caption)).toEqual(["First", "Second"]);
 });

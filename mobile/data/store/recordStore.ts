@@ -9,6 +9,7 @@ import { createStore } from "zustand/vanilla";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { accountRecordsOf, readAccountRecords, type AccountRecords } from "./accountRecords";
 import { withDescriptions } from "./descriptions";
+import { replaceFormerUserId } from "./formerUser";
 import { migrate } from "./migrations";
 import { itemsOnlyIn, type OutboxItem } from "./outbox";
 import { markRebuilt, readNextBatch, rebuildBatch } from "./rebuild";
@@ -173,8 +174,9 @@ export class RecordStore {
   }
 
   private async open(): Promise<void> {
-    const { sql, newId } = this.options;
+    const { sql, newId, userId } = this.options;
     await migrate(sql, newId);
+    await replaceFormerUserId(sql, userId);
     const [outbox, memory, account, staleBatch] = await Promise.all([
       selectJson<OutboxItem>(sql, "select item as json from outbox order by position"),
       readMeta<SyncMemory>(sql, "sync"),

@@ -2,11 +2,11 @@
 import { assetOps } from "@restoration/core/testing/builders";
 import { opOf, projectOps } from "@restoration/core/testing/projects";
 import { rmSync } from "node:fs";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { backUp } from "../../../server/backup/backUp";
 import { restore } from "../../../server/backup/restore";
 import { Client, PASSWORD } from "../../../server/testing/client";
-import { takeSnapshot } from "../../../server/testing/rollbacks";
+import { takeFileSnapshot, takeSnapshot } from "../../../server/testing/rollbacks";
 import { scratchFolder } from "../../../server/testing/serverProcess";
 import { startTestServer, useTestServer } from "../../../server/testing/testServer";
 import { addPhoto, storedIds } from "../../testing/attachments";
@@ -105,6 +105,7 @@ test.each(["invitation", "account"])(
     for (const phone of [guest, owner]) await phone.syncWithFiles();
     await writeNote(guest, project, "Sent");
     await guest.sync();
+    await writeNote(guest, project, "Unsent");
 
     await rollBack();
     if (!early) Object.assign(guest.client, await Client.verified(server, undefined, guest.client.email));
@@ -114,12 +115,12 @@ test.each(["invitation", "account"])(
     for (const phone of [owner, guest]) await phone.syncWithFiles();
     await guest.cabinet.sweep();
     expect(await guest.files.listIds()).toEqual([photo.id]);
-    expect(bodiesOf(await guest.shown("note"))).toEqual(["Sent", "Waiting"]);
+    expect(bodiesOf(await guest.shown("note"))).toEqual(["Sent", "Unsent", "Waiting"]);
     expect([await owner.shown("member"), owner.outbox]).toEqual([[], []]);
 
     await owner.client.invite(project.id, guest.client);
     await guest.syncWithFiles();
-    expect(bodiesOf(await owner.client.live("note"))).toEqual(["Sent", "Waiting"]);
+    expect(bodiesOf(await owner.client.live("note"))).toEqual(["Sent", "Unsent", "Waiting"]);
     expect([await storedIds(owner.client), guest.outbox]).toEqual([[photo.id], []]);
   },
 );
@@ -140,6 +141,34 @@ test("a contributor who is removed before they can resend keeps their own work u
   await retryRefused(guest.store, () => true);
   await guest.syncWithFiles();
   expect(await storedIds(owner.client)).toEqual([photo.id]);
+});
+
+test.each([
+  ["was never uploaded", (guest) => guest.sync()],
+  [
+    "went with a rollback, of which only its record is healed",
+    async (guest, owner) => {
+      const rollBacks = [await takeSnapshot(server), takeFileSnapshot(server)];
+      await guest.syncWithFiles();
+      await owner.sync();
+      for (const rollBack of rollBacks) await rollBack();
+      await owner.sync();
+      const pull = vi.fn().mockImplementationOnce(guest.api.pull).mockRejectedValue(new Error("No signal"));
+      await expect(guest.sync({ ...guest.api, pull })).rejects.toThrow("No signal");
+    },
+  ],
+])("a removed contributor's photo is under Not saved if its file %s", async (_, leaveWithoutFile) => {
+  const { owner, project, join } = await ownerOfProject();
+  const guest = await join(await Client.verified(server));
+  const photo = await addPhoto(guest, project);
+  await leaveWithoutFile(guest, owner);
+  await owner.client.dismiss(project.id, guest.client);
+  await guest.syncWithFiles();
+  await guest.cabinet.sweep();
+  expect(guest.outbox).toMatchObject([
+    { refusal: { code: "forbidden" }, change: { ops: [{ id: photo.id }] } },
+  ]);
+  expect(await guest.files.listIds()).toEqual([photo.id]);
 });
 
 test("what a contributor sees blanked is not purged by their resend", async () => {

@@ -1,4 +1,5 @@
 // What a phone does about its standing in a scope: go on, resend, wait, or let the scope go.
+import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { kindNamed, KINDS } from "@restoration/core/records/kinds";
 import type { Op } from "@restoration/core/records/ops";
 import { isPurged, type StoredRecord } from "@restoration/core/records/record";
@@ -6,9 +7,10 @@ import { ACCOUNT_SCOPE, type Refusal, type Standing } from "@restoration/core/sy
 import { newestStampByDevice } from "@restoration/core/sync/deletion";
 import { newestStampIn } from "@restoration/core/sync/merge";
 import { catchUpOp } from "@restoration/core/sync/resend";
+import { deviceOf } from "@restoration/core/sync/stamp";
 import { nextPosition } from "../store/outbox";
 import { afterPush } from "../store/parking";
-import { isOwnDevice, type RecordStore } from "../store/recordStore";
+import { isOwnDevice, type RecordStore, type SyncMemory } from "../store/recordStore";
 import { clearResends, queueResend } from "../store/resends";
 import { selectJson } from "../store/sql";
 import { withDraft, type Draft } from "./draft";
@@ -48,15 +50,27 @@ function asForbidden(record: StoredRecord): Unsaved[] {
   return op ? [{ record, op, refusal: { code: "forbidden" } }] : [];
 }
 
+/** Whether the file was added on this phone, and the server may lack it. */
+function mayHoldOnlyFile(
+  memory: SyncMemory,
+  scope: string,
+  { kind, created, fields }: StoredRecord,
+): boolean {
+  if (kind !== attachmentKind.name || !isOwnDevice(memory, deviceOf(created))) return false;
+  // A storage key from before a rollback proves nothing.
+  const hasPulledSinceRollback = memory.cursors[scope] !== 0;
+  return !fields.storageKey || !hasPulledSinceRollback;
+}
+
 async function dropScope(draft: Draft, scope: string, mayLackWork: boolean): Promise<void> {
   const { sql, memory } = draft;
   const query = "select confirmed as json from records where scope = ?";
   const records = await selectJson<StoredRecord>(sql, query, [scope]);
   for (const address of records) draft.touches.push({ address, scope, confirmed: null });
-  if (mayLackWork || memory.resending.includes(scope)) {
-    const inOrder = KINDS.flatMap((kind) => records.filter((record) => kindNamed(record.kind) === kind));
-    parkOwnWork(draft, scope, inOrder.flatMap(asForbidden));
-  }
+  const inOrder = KINDS.flatMap((kind) => records.filter((record) => kindNamed(record.kind) === kind));
+  const mayLackRecords = mayLackWork || memory.resending.includes(scope);
+  const unsaved = inOrder.filter((record) => mayLackRecords || mayHoldOnlyFile(memory, scope, record));
+  parkOwnWork(draft, scope, unsaved.flatMap(asForbidden));
   await clearResends(sql, scope);
   memory.resending = without(memory.resending, scope);
   memory.cursors = withoutKey(memory.cursors, scope);

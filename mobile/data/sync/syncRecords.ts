@@ -1,13 +1,11 @@
 // One whole sync: resend what a rollback may have lost, push until the outbox is empty, then pull until nothing is new.
-import type { StoredRecord } from "@restoration/core/records/record";
 import { BYTES_PER_PUSH, CHANGES_PER_PUSH, RECORDS_PER_RESEND } from "@restoration/core/sync/contract";
 import { partSentIn } from "@restoration/core/sync/resend";
-import { deviceOf } from "@restoration/core/sync/stamp";
 import { ApiFailure, type Api } from "../../services/api/client";
 import { noticeDeletions } from "../deletions";
 import { nextBatch, type OutboxItem } from "../store/outbox";
 import { afterPush } from "../store/parking";
-import { isOwnDevice, type RecordStore, type SyncMemory } from "../store/recordStore";
+import type { RecordStore, SyncMemory } from "../store/recordStore";
 import { nextResends } from "../store/resends";
 import { storePullReply, storePushReply, storeResendReply } from "./replies";
 
@@ -58,7 +56,7 @@ class Sync {
 
   private async resendPage(scope: string): Promise<void> {
     const page = await this.store.use((sql) => nextResends(sql, scope, this.mostResends));
-    const records = page.map(({ phase, record }) => this.withPresentAuthor(partSentIn(phase, record)));
+    const records = page.map(({ phase, record }) => partSentIn(phase, record));
     try {
       const reply = await this.api.resendRecords({ scope, revision: this.memory.revisions[scope], records });
       await storeResendReply(this.store, scope, page, reply);
@@ -66,12 +64,6 @@ class Sync {
       if (!isTooLarge(error) || page.length <= 1) throw error;
       this.mostResends = Math.ceil(page.length / 2);
     }
-  }
-
-  /** What this phone wrote is its user's, whose id is new if the rollback lost their account. */
-  private withPresentAuthor(record: StoredRecord): StoredRecord {
-    if (!record.fields.authorId || !isOwnDevice(this.memory, deviceOf(record.created))) return record;
-    return { ...record, fields: { ...record.fields, authorId: this.store.options.userId } };
   }
 
   private async pushBatch(scope: string, batch: OutboxItem[]): Promise<void> {
