@@ -1,5 +1,5 @@
-import { assetOps } from "@restoration/core/testing/builders";
-import { projectOps } from "@restoration/core/testing/projects";
+import { assetOps } from "../core/testing/builders";
+import { projectOps } from "../core/testing/projects";
 import { rmSync } from "node:fs";
 import { Client } from "../server/testing/client";
 import { runCommand, scratchFolder, startServerProcess } from "../server/testing/serverProcess";
