@@ -112,3 +112,23 @@ test("archiving frees a place and stops reminders, and un-archiving is checked l
     .poll(async () => (await owner.live("asset")).map(({ fields }) => fields.name))
     .toEqual(["Randonneur"]);
 });
+
+test("Sign up and Plan both open the privacy policy and the terms", async ({ app, owner, server }) => {
+  const { page } = app;
+  const opensBothPages = async () => {
+    for (const name of ["Privacy policy", "Terms of use"]) {
+      const [opened] = await Promise.all([
+        page.context().waitForEvent("page"),
+        app.role("link", name).click(),
+      ]);
+      await expect(opened.getByRole("heading", { name, level: 1 })).toBeVisible();
+      await opened.close();
+    }
+  };
+  await page.goto(server.url);
+  await opensBothPages();
+  await app.signIn(owner);
+  await app.tab("Settings");
+  await app.open("Plan");
+  await opensBothPages();
+});

@@ -3,11 +3,16 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/data/"],
-  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/testing/phoneModules.ts"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/testing/phoneModules.ts"],
   resolver: "react-native-worklets/jest/resolver",
-  moduleNameMapper: { "^axios$": require.resolve("axios").replace(/node([\\/])axios/, "browser$1axios") },
+  moduleNameMapper: {
+    "^axios$": require.resolve("axios").replace(/node([\\/])axios/, "browser$1axios"),
+    // As Metro does. The package's compiled copy is for an older Reanimated.
+    "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
+  },
   transformIgnorePatterns: [
-    "/node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@formatjs|node-diff3))",
+    "/node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@formatjs|jose|node-diff3))",
   ],
   transform: { "\\.mjs$": "babel-jest" },
 });

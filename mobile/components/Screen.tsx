@@ -2,13 +2,14 @@
 import { t } from "@lingui/core/macro";
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactElement, type ReactNode } from "react";
-import { ScrollView, type ViewStyle } from "react-native";
+import type { ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styled from "styled-components/native";
 import { SPACE, TAP_SIZE } from "../constants/theme";
 import { useGoBack } from "../hooks/useGoBack";
 import { Row } from "./Box";
 import { IconButton } from "./Button";
+import { FieldScroll } from "./keyboard";
 import { Text } from "./Text";
 
 export const Page = styled.View`
@@ -79,7 +80,7 @@ export function Screen({ title, left = <BackButton />, right, children }: Props)
 }
 
 export const Body = ({ children }: { children: ReactNode }): ReactElement => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={BODY_PADDING} tabIndex={0}>
+  <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={BODY_PADDING} tabIndex={0}>
     {children}
-  </ScrollView>
+  </FieldScroll>
 );

@@ -1,13 +1,13 @@
 // A bottom sheet with a handle. It closes on a tap outside or a pull on its top.
 import { t } from "@lingui/core/macro";
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { Animated, PanResponder, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, PanResponder, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styled, { useTheme } from "styled-components/native";
 import { RADIUS, SPACE } from "../constants/theme";
 import { Row } from "./Box";
 import { IconButton } from "./Button";
-import { AboveKeyboard } from "./keyboard";
+import { AboveKeyboard, ShrinkingScroll } from "./keyboard";
 import { Text } from "./Text";
 
 const RISE = 80;
@@ -89,13 +89,13 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
               <IconButton label={t`Close`} icon="close" colour="meta" onPress={onClose} />
             </Row>
           </View>
-          <ScrollView
+          <ShrinkingScroll
             keyboardShouldPersistTaps="handled"
             style={{ flexGrow: 0 }}
             contentContainerStyle={{ padding: SPACE.gutter, paddingTop: SPACE.tiny, gap: SPACE.gutter }}
           >
             {children}
-          </ScrollView>
+          </ShrinkingScroll>
           {footer}
         </Panel>
       </AboveKeyboard>

@@ -1,6 +1,6 @@
 // Keeps the focused field and a form's button above the keyboard.
-import type { ReactElement, ReactNode } from "react";
-import type { ScrollViewProps } from "react-native";
+import { useRef, type ReactElement, type ReactNode, type RefObject } from "react";
+import { ScrollView, TextInput, type LayoutChangeEvent, type ScrollViewProps, type View } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -29,3 +29,17 @@ export const FieldScroll = (props: ScrollViewProps): ReactElement => (
     {...props}
   />
 );
+
+/** For use inside `AboveKeyboard`. When it shrinks, iOS would leave the focused field below its lower edge. */
+export function ShrinkingScroll(props: ScrollViewProps): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null) as RefObject<View>;
+  const showFocusedField = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, height) =>
+      scroll.current?.scrollTo({
+        y: Math.max(0, top + height + SPACE.gutter - layout.height),
+        animated: false,
+      }),
+    );
+  return <ScrollView ref={scroll} innerViewRef={content} onLayout={showFocusedField} {...props} />;
+}

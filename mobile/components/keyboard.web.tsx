@@ -6,3 +6,4 @@ export const KeyboardProvider = Fragment;
 export const AboveKeyboard = Fragment;
 export const RidesKeyboard = Fragment;
 export const FieldScroll = ScrollView;
+export const ShrinkingScroll = ScrollView;

@@ -105,16 +105,12 @@ async function leave({ isEnded }: { isEnded: boolean }): Promise<void> {
   if (session.phase === "ready") await session.workspace.close();
 }
 
-async function cancelNotifications(): Promise<void> {
-  for (const notice of await deviceScheduler.pending()) await deviceScheduler.cancel(notice.id);
-}
-
 async function wipeDeletedAccounts(): Promise<void> {
   const wiped = await wipeDeletedUsers(api);
   const session = useSession.getState();
   // Once anyone has signed in, the notifications are theirs.
   if (!wiped.length || session.phase === "ready") return;
-  await cancelNotifications();
+  await deviceScheduler.removeAll();
   if (session.phase === "signedOut") setSession({ phase: "signedOut", wasDeleted: true });
 }
 
@@ -164,7 +160,7 @@ async function clearPhone(): Promise<void> {
   const session = useSession.getState();
   await leave({ isEnded: false });
   if (session.phase !== "ready") return;
-  await cancelNotifications();
+  await deviceScheduler.removeAll();
   await wipeUser(session.user.id);
 }
 

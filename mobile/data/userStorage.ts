@@ -2,6 +2,7 @@
 import type { Api } from "../services/api/client";
 import { deleteUserDatabase } from "../services/database/expoDriver";
 import { deviceStorage } from "../services/deviceStorage";
+import { clearCaches } from "../services/files/cache";
 import { openUserFiles } from "../services/files/userFiles";
 
 type User = { id: string; email: string };
@@ -18,6 +19,7 @@ export async function wipeUser(userId: string): Promise<void> {
   const storageId = storageIdOf(userId);
   await openUserFiles(storageId).removeAll();
   await deleteUserDatabase(storageId);
+  await clearCaches();
   deviceStorage.removeAll(userId);
 }
 

@@ -1,7 +1,11 @@
 // The phone's local day, which screens follow past midnight and across time zones.
 import { localDay, type Day } from "@restoration/core/dates/day";
 import { create } from "zustand";
+import { refreshTimeZone } from "../services/timeZone";
 
 export const useToday = create<Day>(() => localDay(Date.now()));
 
-export const refreshToday = (): void => useToday.setState(localDay(Date.now()), true);
+export function refreshToday(): void {
+  refreshTimeZone();
+  useToday.setState(localDay(Date.now()), true);
+}

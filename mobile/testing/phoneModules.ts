@@ -1,28 +1,55 @@
-// Stand-ins for the modules that exist only on a phone.
+// Stand-ins for the modules that exist only on a phone. They outlive a restart of the app, and each test gets a new phone.
+import * as mockFileSystem from "./fakeFileSystem";
+import * as mockIap from "./fakeIap";
+import * as mockMedia from "./fakeMedia";
+import * as mockNetwork from "./fakeNetwork";
+import * as mockNotifications from "./fakeNotifications";
+import * as mockStorage from "./fakeStorage";
+import * as mockViews from "./fakeViews";
+
+jest.mock("@bugsnag/expo", () => ({ isStarted: () => false }));
+jest.mock("@react-native-community/netinfo", () => mockNetwork.netInfo);
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { expoConfig: { extra: { apiUrl: mockNetwork.network.serverUrl } } },
+}));
+jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock("expo-document-picker", () => mockMedia.documentPicker);
+jest.mock("expo-file-system", () => mockFileSystem);
+jest.mock("expo-font", () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock("expo-iap", () => mockIap);
+jest.mock("expo-image", () => ({ Image: mockViews.Image }));
+jest.mock("expo-image-manipulator", () => mockMedia.imageManipulator);
+jest.mock("expo-image-picker", () => mockMedia.imagePicker);
+jest.mock("expo-intent-launcher", () => mockMedia.intentLauncher);
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-US", currencyCode: "USD", regionCode: "US" }],
+}));
+jest.mock("expo-notifications", () => mockNotifications);
+jest.mock("expo-print", () => mockMedia.print);
+jest.mock("expo-secure-store", () => mockStorage.secureStore);
+jest.mock("expo-sharing", () => mockMedia.sharing);
+jest.mock("expo-sqlite", () => mockStorage.sqlite);
+jest.mock("react-native-keyboard-controller", () => ({
+  ...require("react-native-keyboard-controller/jest"),
+  ...mockViews.keyboardViews,
+}));
+jest.mock("react-native-mmkv", () => mockStorage.mmkv);
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
-jest.mock("@react-native-community/netinfo", () =>
-  require("@react-native-community/netinfo/jest/netinfo-mock"),
-);
-jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
-jest.mock("@bugsnag/expo", () => ({ isStarted: () => false }));
-jest.mock("react-native-mmkv", () => {
-  const held = new Map();
-  return {
-    createMMKV: () => ({
-      getAllKeys: () => [...held.keys()],
-      getString: (key) => held.get(key),
-      set: (key, value) => held.set(key, value),
-    }),
-  };
-});
-jest.mock("expo-iap", () => require("./fakeIap"));
-jest.mock("expo-notifications", () => require("./fakeNotifications"));
-jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageTag: "en-US", currencyCode: "USD", regionCode: "US" }],
-}));
-jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
-jest.mock("expo-intent-launcher", () => ({}));
+jest.mock("react-native-webview", () => ({ WebView: mockViews.WebView }));
+
+function resetPhone() {
+  mockFileSystem.disk.erase();
+  mockNetwork.network.isConnected = true;
+  for (const part of [mockIap.shop, mockMedia.media, mockNotifications.system, mockStorage.storage])
+    part.reset();
+}
+
+resetPhone();
+afterEach(resetPhone);
+afterAll(mockFileSystem.disk.erase);

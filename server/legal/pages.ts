@@ -43,7 +43,7 @@ export const PRIVACY_PAGE = page(
 <ul>
   <li>A deleted record is kept for 30 days under Settings, Recently deleted. There you can restore it or erase it sooner.
   <li>Settings, Delete account is final at once. It erases your address, records and files, and your time, notes and
-    photos in other people's projects. Only the account's random id is kept, so that your other phones learn to erase
+    photos in other people's projects. Only a hash of the account's random id is kept, so that your other phones learn to erase
     their copies.
   <li>A backup of this server holds what was there when it was made, until that backup is deleted.
   <li>Settings, Export everything gives you all your records and files.

@@ -5,7 +5,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-const CLI = path.resolve("dist/cli.mjs");
+const CLI = path.join(__dirname, "../../dist/cli.mjs");
 export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), "tracker-"));
 
 export const runCommand = (args, env) =>

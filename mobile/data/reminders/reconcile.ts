@@ -6,7 +6,7 @@ import {
   type Remindable,
   type ReminderMemory,
 } from "@restoration/core/reminders/plan";
-import type { Day } from "@restoration/core/dates/day";
+import { localDay, type Day } from "@restoration/core/dates/day";
 import type { Notice, Permission, ReminderScheduler } from "../../services/reminders/reminderScheduler";
 import type { NoticeFacts } from "../../utils/noticeWords";
 import { readDueJobsById, readRemindables } from "../queries/due";
@@ -29,6 +29,30 @@ export interface ReminderStatus {
 
 const mostPressing = (jobs: Remindable[]): Remindable[] =>
   [...jobs.filter((job) => job.critical), ...jobs.filter((job) => !job.critical)].slice(0, JOBS_NAMED);
+
+// A store is opened once in each process.
+const withAlarmsRestored = new WeakSet<RecordStore>();
+
+/**
+ * A force-stop on Android clears the alarms and keeps their list, so each is set again. One of an earlier day never
+ * fired: the answer counts it as not told, and the plan gives it a new day.
+ */
+async function restoreAlarms(
+  scheduler: ReminderScheduler,
+  memory: ReminderMemory,
+  now: number,
+): Promise<ReminderMemory> {
+  let firstMissedAt = Infinity;
+  for (const { id, fireAt, title, ...details } of await scheduler.pending()) {
+    if (localDay(fireAt) >= localDay(now)) {
+      await scheduler.schedule(id, fireAt, title, details);
+    } else {
+      await scheduler.cancel(id);
+      if (id.startsWith(ID_PREFIX)) firstMissedAt = Math.min(firstMissedAt, fireAt);
+    }
+  }
+  return { ...memory, handed: memory.handed.filter(({ fireAt }) => fireAt < firstMissedAt) };
+}
 
 async function handOver(scheduler: ReminderScheduler, wanted: Notice[], now: number): Promise<void> {
   const pending = (await scheduler.pending()).filter(({ id }) => id.startsWith(ID_PREFIX));
@@ -53,7 +77,9 @@ export async function reconcileReminders(
   const jobs = await store.use(readRemindables);
   const before = (await store.use((sql) => readMeta<ReminderMemory>(sql, "reminders"))) ?? EMPTY_MEMORY;
   const now = store.options.now();
-  const plan = planReminders(jobs, before, preferences.reminderHour, now);
+  const restored = withAlarmsRestored.has(store) ? before : await restoreAlarms(scheduler, before, now);
+  withAlarmsRestored.add(store);
+  const plan = planReminders(jobs, restored, preferences.reminderHour, now);
 
   const days = plan.days.map((planned) => ({
     ...planned,

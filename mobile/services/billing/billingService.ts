@@ -5,9 +5,12 @@ import type { PaidPlan, Period } from "@restoration/core/plans/plan";
 export interface PlanOffer extends Product {
   /** As the store writes it. Null when nothing is charged. */
   price: string | null;
+  /** Whether buying it now starts a free trial. */
+  hasTrial: boolean;
 }
 
-export type PurchaseOutcome = "purchased" | "cancelled" | "failed" | "pending";
+/** A deferred change of plan starts at the next renewal. */
+export type PurchaseOutcome = "purchased" | "deferred" | "cancelled" | "failed" | "pending";
 
 /** Hands a receipt to the server. A purchase counts only once this has succeeded. */
 export type RecordReceipt = (receipt: Receipt) => Promise<void>;

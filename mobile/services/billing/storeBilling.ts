@@ -3,7 +3,7 @@ import { productIdOf, productNamed, PRODUCTS, type Receipt } from "@restoration/
 import type { PaidPlan, Period } from "@restoration/core/plans/plan";
 import Constants from "expo-constants";
 import * as Iap from "expo-iap";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import type { BillingService, PlanOffer, PurchaseOutcome, StoreAccount } from "./billingService";
 
 const ENDINGS: Record<string, PurchaseOutcome> = {
@@ -23,53 +23,72 @@ const phasesOf = (offer?: Iap.SubscriptionOffer): Iap.PricingPhaseAndroid[] =>
   offer?.pricingPhasesAndroid?.pricingPhaseList ?? [];
 const isTrial = (offer: Iap.SubscriptionOffer): boolean => phasesOf(offer)[0]?.priceAmountMicros === "0";
 
+/** On Android the product's own price can be the trial's. The last phase is the one that recurs. */
+const priceOf = (product: Iap.ProductSubscription): string =>
+  phasesOf(product.subscriptionOffers?.[0]).at(-1)?.formattedPrice ?? product.displayPrice;
+
+/** Play lists only the offers that this user can have. The App Store lists all, and must be asked. */
+async function offersTrial(product: Iap.ProductSubscription): Promise<boolean> {
+  if (product.platform !== "ios") return product.subscriptionOffers.some(isTrial);
+  const { introductoryPricePaymentModeIOS: offer, subscriptionGroupIdIOS: groupId } = product;
+  return offer === "free-trial" && !!groupId && Iap.isEligibleForIntroOfferIOS(groupId);
+}
+
+interface OpenRequest {
+  sku: string;
+  resolve: (purchase: Iap.Purchase) => void;
+  reject: (error: unknown) => void;
+}
+
 class StoreBilling implements BillingService {
   private connection: Promise<unknown> | undefined;
-  private buying:
-    { productId: string; end: (outcome: PurchaseOutcome | Promise<PurchaseOutcome>) => void } | undefined;
+  private openRequest: OpenRequest | undefined;
 
   constructor(private readonly account: StoreAccount) {}
 
-  /** Results come through listeners, also for a purchase that was approved, or left unfinished, while the app was closed. */
+  /** Also hears of a purchase that was approved, or left unfinished, while the app was closed. */
   watch(): () => void {
+    // A purchase that cannot be settled now stays unfinished, and the store offers it again.
+    const ignore = (): undefined => undefined;
     const listeners = [
       Iap.purchaseUpdatedListener((purchase) => {
-        const outcome = this.settle(purchase);
-        if (purchase.productId === this.buying?.productId) this.buying.end(outcome);
-        // It stays unfinished, so the store offers it again at the next start.
-        else outcome.catch(() => undefined);
+        if (purchase.productId === this.openRequest?.sku) this.openRequest.resolve(purchase);
+        else this.settle(purchase).catch(ignore);
       }),
-      Iap.purchaseErrorListener((error) => this.buying?.end(outcomeOf(error))),
+      Iap.purchaseErrorListener((error) => this.openRequest?.reject(error)),
+      AppState.addEventListener("change", (state) => {
+        if (state === "active") this.settleUnacknowledged().catch(ignore);
+      }),
     ];
-    void this.settleUnacknowledged().catch(() => undefined);
+    this.settleUnacknowledged().catch(ignore);
     return () => listeners.forEach((listener) => listener.remove());
   }
 
   async listPlans(): Promise<PlanOffer[]> {
     const products = await this.products(PRODUCTS.map(productIdOf));
-    return PRODUCTS.flatMap((product) => {
+    const offers: PlanOffer[] = [];
+    for (const product of PRODUCTS) {
       const found = products.find(({ id }) => id === productIdOf(product));
-      // On Android the product's own price can be the trial's. The last phase is the one that recurs.
-      const recurring = phasesOf(found?.subscriptionOffers?.[0]).at(-1)?.formattedPrice;
-      return found ? [{ ...product, price: recurring ?? found.displayPrice }] : [];
-    });
+      if (!found) continue;
+      const hasTrial = !this.account.hasHadTrial() && (await offersTrial(found));
+      offers.push({ ...product, price: priceOf(found), hasTrial });
+    }
+    return offers;
   }
 
   async purchase(plan: PaidPlan, period: Period): Promise<PurchaseOutcome> {
     const sku = productIdOf({ plan, period });
-    const { userId } = this.account;
-    const request = async (): Promise<unknown> => {
+    let purchase: Iap.Purchase | undefined;
+    try {
       await this.connect();
-      const google = Platform.OS === "android" ? await this.playRequest(sku) : undefined;
-      return Iap.requestPurchase({
-        type: "subs",
-        request: { apple: { sku, appAccountToken: userId }, google },
-      });
-    };
-    return new Promise<PurchaseOutcome>((end) => {
-      this.buying = { productId: sku, end };
-      request().catch((error: unknown) => end(outcomeOf(error)));
-    }).finally(() => (this.buying = undefined));
+      purchase = await this.request(sku, Platform.OS === "android" ? await this.playRequest(sku) : undefined);
+    } catch (error) {
+      return outcomeOf(error);
+    }
+    if (!purchase) return "failed";
+    const outcome = await this.settle(purchase);
+    // The App Store answers a downgrade with the purchase that runs on until the renewal.
+    return purchase.productId === sku ? outcome : "deferred";
   }
 
   async restore(): Promise<boolean> {
@@ -109,6 +128,20 @@ class StoreBilling implements BillingService {
     return (await Iap.getAvailablePurchases())
       .filter(({ productId, purchaseState }) => productNamed(productId) && purchaseState === "purchased")
       .sort((a, b) => b.transactionDate - a.transactionDate)[0];
+  }
+
+  /** Play answers through the listeners. The App Store answers the call itself, and may send no event. */
+  private request(
+    sku: string,
+    google?: Iap.RequestSubscriptionAndroidProps,
+  ): Promise<Iap.Purchase | undefined> {
+    const apple = { sku, appAccountToken: this.account.userId };
+    return new Promise<Iap.Purchase | undefined>((resolve, reject) => {
+      this.openRequest = { sku, resolve, reject };
+      Iap.requestPurchase({ type: "subs", request: { apple, google } }).then((answer) => {
+        if (Platform.OS === "ios") resolve([answer ?? []].flat()[0]);
+      }, reject);
+    }).finally(() => (this.openRequest = undefined));
   }
 
   /** Play wants to be told which offer is taken, and which purchase it replaces. */

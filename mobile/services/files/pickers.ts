@@ -4,8 +4,11 @@ import { faultOf, isPdf, type FileFault } from "@restoration/core/attachments/fi
 import { LINE_LIMIT } from "@restoration/core/records/fields";
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
-import { readUri } from "./readUri";
+import { readCachedFile, removeCachedFile } from "./cache";
 import { shrinkPhoto } from "./shrinkPhoto";
+
+// Android's photo picker throws above this.
+const SELECTION_LIMIT = 100;
 
 export type Source = "camera" | "library" | "files";
 
@@ -40,7 +43,7 @@ async function choose(source: Source, most: number): Promise<Chosen[] | "denied"
       mediaTypes: "images",
       exif: true,
       allowsMultipleSelection: most > 1,
-      selectionLimit: most,
+      selectionLimit: Math.min(most, SELECTION_LIMIT),
     });
     return (assets ?? []).map(({ uri, fileName, fileSize, exif }) => ({
       uri,
@@ -49,8 +52,10 @@ async function choose(source: Source, most: number): Promise<Chosen[] | "denied"
       exifTime: exif?.DateTimeOriginal,
     }));
   } catch (error) {
-    if (/permission/i.test(String((error as { code?: string }).code))) return "denied";
-    throw new FileFaultError("unsupported_file");
+    const { code } = error as { code?: string };
+    if (/permission/i.test(code ?? "")) return "denied";
+    // A phone's errors have a code. The browser's picker throws without one, and only for a file that is no picture.
+    throw code ? error : new FileFaultError("unsupported_file");
   }
 }
 
@@ -63,7 +68,7 @@ function takenAtOf(exifTime: unknown): string | null {
 
 async function prepare({ uri, name: given, size = 0, exifTime }: Chosen): Promise<PickedFile> {
   if (size > FILE_BYTES_LIMIT) throw new FileFaultError("file_too_large");
-  const bytes = await readUri(uri);
+  const bytes = await readCachedFile(uri);
   const fault = faultOf(bytes);
   if (fault) throw new FileFaultError(fault);
   const name = (given ?? "").slice(0, LINE_LIMIT);
@@ -81,6 +86,11 @@ export async function pickFiles(
   const chosen = await choose(source, most);
   if (chosen === "denied") return chosen;
   let fault: unknown;
-  for (const file of chosen) await prepare(file).then(take, (error: unknown) => (fault = error));
+  try {
+    for (const file of chosen) await prepare(file).then(take, (error: unknown) => (fault = error));
+  } finally {
+    // An original still holds the place where it was taken.
+    for (const { uri } of chosen) removeCachedFile(uri);
+  }
   if (fault) throw fault;
 }

@@ -5,16 +5,21 @@ import { startActivityAsync } from "expo-intent-launcher";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+import { OUTGOING_FOLDER } from "./cache";
 
 const GRANT_READ_PERMISSION = 1;
 const PAGE_MARGIN = 45;
 
+/** Android reads a file's address with java.net.URI, which throws on these four, and the library leaves them unescaped. */
+const withoutUriSigns = (name: string): string =>
+  name.replaceAll("[", "(").replaceAll("]", ")").replace(/[|^]/g, "_");
+
 /** Only the latest shared file is kept, since it may hold the whole collection. */
 function outgoing(name: string): File {
-  const folder = new Directory(Paths.cache, "outgoing");
+  const folder = new Directory(Paths.cache, OUTGOING_FOLDER);
   if (folder.exists) folder.delete();
   folder.create();
-  return new File(folder, name);
+  return new File(folder, withoutUriSigns(name));
 }
 
 /** Writes a file piece by piece, then offers it in the share sheet. */

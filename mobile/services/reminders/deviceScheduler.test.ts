@@ -1,14 +1,57 @@
 import "../../locales/activate";
-import { addDays, localDay } from "@restoration/core/dates/day";
+import { addDays, localDay, localInstant } from "@restoration/core/dates/day";
 import { assetOps } from "@restoration/core/testing/builders";
+import { Platform } from "react-native";
 import { commit } from "../../data/commit";
 import { reconcileReminders } from "../../data/reminders/reconcile";
 import { system } from "../../testing/fakeNotifications";
 import { Phone } from "../../testing/phone";
 import { wordNotice } from "../../utils/noticeWords";
-import { deviceScheduler } from "./deviceScheduler";
 
 const today = localDay(Date.now());
+const noonIn = (days) => localInstant(addDays(today, days), 12);
+let deviceScheduler;
+
+beforeEach(() =>
+  jest.isolateModules(() => {
+    require("../../locales/activate");
+    ({ deviceScheduler } = require("./deviceScheduler"));
+  }),
+);
+afterEach(() => jest.useRealTimers());
+
+/** Its first reminder is in 10 days. The answer force-stops the app, and opens it again at the given time. */
+async function withRenewalIn40Days() {
+  const phone = await Phone.of();
+  await phone.do(() => assetOps({ insuranceExpiry: addDays(today, 40) }));
+  await deviceScheduler.requestPermission();
+  await reconcileReminders(phone.store, deviceScheduler, wordNotice);
+  return async (now) => {
+    system.forceStop();
+    jest.useFakeTimers({ now, advanceTimers: true });
+    system.deliverUntil(now);
+    await phone.restart();
+    await reconcileReminders(phone.store, deviceScheduler, wordNotice);
+  };
+}
+
+test.each([
+  { opened: "before it is due", day: 5, toldOnAndroid: 10 },
+  { opened: "later on its day", day: 10, toldOnAndroid: 10 },
+  { opened: "days after", day: 15, toldOnAndroid: 16 },
+])(
+  "after a force-stop, a reminder comes once if the app is opened $opened",
+  async ({ day, toldOnAndroid }) => {
+    const reopenAt = await withRenewalIn40Days();
+    await reopenAt(noonIn(day));
+    system.deliverUntil(noonIn(20));
+    await reopenAt(noonIn(21));
+    system.deliverUntil(noonIn(30));
+    expect([...system.shown.values()].map(({ trigger }) => localDay(trigger.date))).toEqual([
+      addDays(today, Platform.OS === "android" ? toldOnAndroid : 10),
+    ]);
+  },
+);
 
 test("hands the phone at most 60 future dates, once permission is given, and takes back what is no longer due", async () => {
   const phone = await Phone.of();

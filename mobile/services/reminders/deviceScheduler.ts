@@ -60,6 +60,11 @@ export const deviceScheduler: ReminderScheduler = {
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
+  async removeAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
   pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).flatMap(noticeOf),
 
   async permissionState() {

@@ -24,6 +24,10 @@ export class MemoryScheduler implements ReminderScheduler {
     this.notices.delete(id);
   }
 
+  async removeAll(): Promise<void> {
+    this.notices.clear();
+  }
+
   async pending(): Promise<Notice[]> {
     return [...this.notices.values()];
   }

@@ -30,6 +30,8 @@ export interface ReminderScheduler {
   /** Replaces any pending notification with the same id. A time that has passed fires at once. */
   schedule(id: string, fireAt: number, title: string, details: NoticeDetails): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Cancels all that are pending, and takes back those that the phone still shows. */
+  removeAll(): Promise<void>;
   pending(): Promise<Notice[]>;
   permissionState(): Promise<Permission>;
   requestPermission(): Promise<void>;

@@ -6,7 +6,8 @@ export const PagePreview = ({ html, label }: { html: string; label: string }): R
     aria-label={label}
     source={{ html }}
     javaScriptEnabled={false}
-    dataDetectorTypes="none"
+    // A lone string, which the types allow, crashes on Android.
+    dataDetectorTypes={["none"]}
     style={{ flex: 1 }}
   />
 );

@@ -2,29 +2,32 @@ import { plural, t } from "@lingui/core/macro";
 import { localDay } from "@restoration/core/dates/day";
 import { trialDaysLeft } from "@restoration/core/plans/entitlement";
 import { hasRoom, type Period, type Subscription } from "@restoration/core/plans/plan";
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { Banner } from "../../components/Banner";
 import { Row } from "../../components/Box";
 import { Button } from "../../components/Button";
 import { Card, Rows } from "../../components/Card";
 import { Chip } from "../../components/Chip";
+import { LegalLinks } from "../../components/LegalLinks";
 import { ListRow } from "../../components/ListRow";
 import { Pills } from "../../components/Pills";
 import { Body, Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { showToast } from "../../hooks/prompts";
 import { useActiveAssetCount } from "../../hooks/queries/collection";
+import { useBilling } from "../../hooks/useBilling";
 import { useSubscription } from "../../hooks/useSubscription";
 import { useServerTime } from "../../hooks/useSync";
 import type { BillingService, PlanOffer, PurchaseOutcome } from "../../services/billing/billingService";
 import { dotted, formatDay } from "../../utils/format";
-import { allowanceWords, planName, usageWords } from "../../utils/planWords";
-import { useBilling } from "../../hooks/useBilling";
+import { planName, usageWords } from "../../utils/planWords";
+import { OfferRow } from "./OfferRow";
 
 const outcomeWords = (outcome: PurchaseOutcome): string =>
   ({
     purchased: t`Your plan has changed.`,
+    deferred: t`Your plan changes at its next renewal. Until then it stays as it is.`,
     cancelled: t`The purchase was cancelled. Nothing has changed.`,
     failed: t`The purchase failed. Nothing has changed.`,
     pending: t`The purchase is waiting for approval. Your plan changes once it is paid.`,
@@ -51,7 +54,13 @@ function Offers({
   subscription: Subscription;
 }): ReactElement {
   const [period, setPeriod] = useState<Period>(subscription.period === "year" ? "year" : "month");
-  const offers = useQuery({ queryKey: ["offers"], queryFn: () => billing.listPlans(), gcTime: 0 });
+  const offers = useQuery({
+    // The first purchase uses up the trial.
+    queryKey: ["offers", subscription.trialEndsAt],
+    queryFn: () => billing.listPlans(),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
   const buy = async ({ plan }: PlanOffer): Promise<void> =>
     showToast(outcomeWords(await billing.purchase(plan, period)));
   const restore = async (): Promise<void> =>
@@ -73,22 +82,16 @@ function Offers({
       <Rows>
         {offers.data
           ?.filter((offer) => offer.period === period)
-          .map((offer) => {
-            const name = planName(offer.plan);
-            return (
-              <ListRow key={offer.plan} label={name} detail={dotted(allowanceWords(offer.plan), offer.price)}>
-                {offer.plan === subscription.plan && period === subscription.period ? (
-                  <Chip label={t`Current`} tone="good" />
-                ) : (
-                  <Button label={t`Choose`} aria-label={t`Choose ${name}`} onPress={() => buy(offer)} />
-                )}
-              </ListRow>
-            );
-          })}
+          .map((offer) => (
+            <OfferRow
+              key={offer.plan}
+              offer={offer}
+              isCurrent={offer.plan === subscription.plan && period === subscription.period}
+              onChoose={() => buy(offer)}
+            />
+          ))}
       </Rows>
-      {subscription.trialEndsAt === null && (
-        <Text variant="meta">{t`Your first paid plan starts with a 14-day free trial. It then renews until you cancel.`}</Text>
-      )}
+      <Text variant="meta">{t`A plan renews automatically at its price until you cancel it in the store.`}</Text>
       <Rows>
         <ListRow label={t`Restore purchases`} icon="refresh" mark={null} onPress={restore} />
         <ListRow label={t`Manage subscription`} icon="card" onPress={() => billing.openManage()} />
@@ -127,6 +130,7 @@ export function PlanView(): ReactElement {
         ) : (
           <Banner message={t`Plans are bought and managed in the phone app.`} />
         )}
+        <LegalLinks />
       </Body>
     </Screen>
   );

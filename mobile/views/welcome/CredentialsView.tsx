@@ -4,6 +4,7 @@ import { signInRequest, signUpRequest } from "@restoration/core/accounts/contrac
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { EmailField, PasswordField } from "../../components/form/AccountFields";
+import { LegalLinks } from "../../components/LegalLinks";
 import { signIn, signUp, useSession, type Session } from "../../data/session";
 import { useDraft } from "../../hooks/useDraft";
 import { WelcomeForm } from "./WelcomeForm";
@@ -19,11 +20,14 @@ export function SignUpView(): ReactElement {
       saveLabel={t`Sign up`}
       onSubmit={signUp}
       links={
-        <Button
-          label={t`Sign in`}
-          tone="link"
-          onPress={() => navigation.dispatch(StackActions.replace("SignIn"))}
-        />
+        <>
+          <Button
+            label={t`Sign in`}
+            tone="link"
+            onPress={() => navigation.dispatch(StackActions.replace("SignIn"))}
+          />
+          <LegalLinks />
+        </>
       }
     >
       <EmailField />

@@ -1,0 +1,206 @@
+// The phone's own files, from the screens down to real SQLite, against the built server outside local mode.
+import { assetOps, listFor } from "@restoration/core/testing/builders";
+import { rmSync } from "node:fs";
+import { Platform } from "react-native";
+import sharp from "sharp";
+import { Client, PASSWORD } from "../../server/testing/client";
+import { jpeg } from "../../server/testing/sampleFiles";
+import { scratchFolder, startServerProcess } from "../../server/testing/serverProcess";
+import { startSmtp, startStores } from "../../server/testing/standIns";
+import { disk } from "../testing/fakeFileSystem";
+import { shop } from "../testing/fakeIap";
+import { media } from "../testing/fakeMedia";
+import { network, nodeFetch } from "../testing/fakeNetwork";
+import { system } from "../testing/fakeNotifications";
+import { storage } from "../testing/fakeStorage";
+import { closeApp, eventually, launchApp } from "../testing/wholeApp";
+
+jest.setTimeout(300_000);
+
+const DAY = 86_400_000;
+const dataDir = scratchFolder();
+let server, smtp, stores, owner;
+
+async function startServer({ port = "0", startsAt = "" } = {}) {
+  const env = { ...stores.env, DATA_DIR: dataDir, PORT: port, SMTP_URL: `smtp://127.0.0.1:${smtp.port}` };
+  server = await startServerProcess(env, { args: ["serve"], startsAt });
+  network.serverUrl = server.url;
+}
+
+async function skipServerDays(days) {
+  await server.stop();
+  await startServer({
+    port: new URL(server.url).port,
+    startsAt: new Date(server.now() + days * DAY).toISOString(),
+  });
+}
+
+beforeAll(async () => {
+  global.fetch = nodeFetch;
+  // Two libraries warn each time that they are loaded.
+  jest.spyOn(console, "warn").mockImplementation(() => undefined);
+  [smtp, stores] = await Promise.all([startSmtp(), startStores()]);
+  await startServer();
+});
+afterAll(async () => {
+  await Promise.all([server.stop(), smtp.stop(), stores.stop()]);
+  rmSync(dataDir, { recursive: true });
+});
+
+beforeEach(async () => {
+  const codeFor = () => /Your code is (\d{6})/.exec(smtp.received.at(-1))[1];
+  owner = await Client.verified({ ...server, codeFor });
+  await owner.seed([assetOps({ name: "Roadster" }, { templates: listFor("car").slice(0, 1) })]);
+  jest.spyOn(console, "error").mockClear();
+});
+afterEach(() => {
+  closeApp();
+  expect(console.error).not.toHaveBeenCalled();
+});
+
+const hasAlarms = () => eventually(() => expect(system.alarms.size).toBeGreaterThan(0));
+const nextDelivered = () =>
+  system.deliverUntil(Math.min(...[...system.scheduled.values()].map(({ trigger }) => trigger.date)))[0];
+
+async function takePhoto(app) {
+  const exif = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 0/1" } };
+  media.picks = [{ name: "IMG_1.jpg", bytes: await jpeg(2400, 300).withExif(exif).toBuffer() }];
+  await app.tap("Roadster", "Photos", "Add photos", "Take a photo");
+  return eventually(async () => {
+    const [{ fields }] = await owner.live("attachment");
+    expect(fields.storageKey).toBeTruthy();
+    return fields.storageKey;
+  });
+}
+
+test("a cold start with no network shows the collection, and an edit made then syncs later", async () => {
+  await (await launchApp().signIn(owner)).sees("Roadster");
+  network.setConnected(false);
+
+  let app = launchApp();
+  await app.tap("Roadster", "Edit");
+  await app.type("Make", "Jaguar");
+  await app.tap("Save");
+  await app.sees("Offline · 1 change waiting to sync");
+
+  app = launchApp();
+  await app.sees(/Jaguar/);
+  network.setConnected(true);
+  await eventually(async () =>
+    expect(await owner.live("asset")).toMatchObject([{ fields: { make: "Jaguar" } }]),
+  );
+});
+
+test("from a cold start, a notification opens its job, and its Mark done button logs it", async () => {
+  await launchApp().signIn(owner);
+  await hasAlarms();
+  closeApp();
+
+  const notification = nextDelivered();
+  system.tap(notification);
+  await launchApp().sees("Mark done");
+  expect([system.shown.size, await owner.live("entry")]).toEqual([0, []]);
+
+  system.tap(notification, "Mark done");
+  await launchApp().sees(/^Roadster: .+ done\. Next on/);
+  await eventually(async () => expect(await owner.live("entry")).toHaveLength(1));
+});
+
+test("with notifications denied the app says so, and schedules them once they are allowed in Settings", async () => {
+  system.userAllows = false;
+  const app = await launchApp().signIn(owner);
+  await app.tap("Due", "Open Settings");
+  expect([app.Linking.openSettings.mock.calls.length, system.scheduled.size]).toEqual([1, 0]);
+
+  system.granted = true;
+  app.comeToFront();
+  await hasAlarms();
+  await app.seesNo(/^Notifications are off/);
+});
+
+test("with the camera denied and then allowed, a photo reaches the server shrunk and without its location", async () => {
+  media.mayUseCamera = false;
+  const app = await launchApp().signIn(owner);
+  await app.tap("Roadster", "Photos", "Add photos", "Take a photo");
+  await app.sees("The camera is not allowed");
+
+  // iOS ends an app when this permission changes.
+  media.mayUseCamera = true;
+  const download = await owner.request(`/files/${await takePhoto(launchApp())}?size=full`);
+  const { width, height, exif } = await sharp(Buffer.from(await download.arrayBuffer())).metadata();
+  expect([width, height, exif]).toEqual([2048, 256, undefined]);
+});
+
+test.each([
+  ["signing out", (app) => app.tap("Sign out", "Sign out?", "Sign out")],
+  [
+    "deleting the account",
+    async (app) => {
+      await app.tap("Delete account");
+      await app.type("Password", PASSWORD);
+      await app.tap("Delete everything");
+    },
+  ],
+])("%s leaves no file, no token and no notification", async (_name, leave) => {
+  const app = await launchApp().signIn(owner);
+  await takePhoto(app);
+  await app.tap("Back", "Settings", "Export everything", "Export");
+  await app.sees("Everything was exported.");
+  await hasAlarms();
+  nextDelivered();
+  // What an app that was ended in the middle of its work leaves behind.
+  for (const folder of ["ImagePicker", "ImageManipulator", "DocumentPicker", "Print"])
+    disk.write(`cache/${folder}/left-over`, "private");
+
+  await app.tap("Back");
+  await leave(app);
+  await app.sees("Sign in");
+  await eventually(() => expect(disk.files()).toEqual([]));
+  expect([system.scheduled.size, system.shown.size, storage.keychain.size]).toEqual([0, 0, 0]);
+  expect(String([...storage.values])).not.toMatch(new RegExp(`${owner.id}|${owner.email}`));
+});
+
+test("a plan is bought in the store's sandbox, lapses, and is restored", async () => {
+  const sell = ({ id, purchaseToken, productId }, accountId) => {
+    const storeId = Platform.OS === "ios" ? id : purchaseToken;
+    const terms = {
+      state: "active",
+      isTest: true,
+      isTrial: shop.offersTrial,
+      expiresAt: server.now() + 14 * DAY,
+    };
+    stores.purchases.set(storeId, { id: storeId, productId, accountId, ...terms });
+  };
+  shop.onSale = sell;
+  let app = launchApp();
+  await app.tap("Privacy policy");
+  await app.signIn(owner);
+  await app.tap("Settings", "Plan", "Terms of use");
+  expect(app.Linking.openURL.mock.calls).toEqual([[`${server.url}/privacy`], [`${server.url}/terms`]]);
+  await app.sees("$3 a month");
+  await app.sees("3 assets · first 14 days free");
+  await app.tap("Choose Enthusiast: Double Rat");
+  await app.sees("1 of 3");
+  await app.sees("Your plan has changed.");
+  expect(shop.finished).toEqual(["double_rat_month"]);
+
+  closeApp();
+  shop.held = [];
+  stores.purchases.forEach((purchase) => (purchase.state = "expired"));
+  await skipServerDays(15);
+  app = launchApp();
+  await app.tap("Settings", "Plan");
+  await app.sees("Your subscription has expired.");
+  await app.sees("3 assets");
+  await app.tap("Restore purchases");
+  await app.sees("There is no purchase to restore.");
+
+  // The user subscribes again in the store's own app.
+  shop.held = [
+    { id: "3000", purchaseToken: "token-3000", productId: "rat_year", purchaseState: "purchased" },
+  ];
+  sell(shop.held[0], owner.id);
+  await app.tap("Restore purchases");
+  await app.sees("1 of 2");
+  expect((await owner.call("/me")).subscription).toMatchObject({ plan: "rat", status: "active" });
+});

@@ -1,3 +1,0 @@
-import { File } from "expo-file-system";
-
-export const readUri = (uri: string): Promise<Uint8Array> => new File(uri).bytes();

@@ -1,2 +1,0 @@
-export const readUri = async (uri: string): Promise<Uint8Array> =>
-  new Uint8Array(await (await fetch(uri)).arrayBuffer());

@@ -1,0 +1,75 @@
+// Stand-ins for the modules that pick, resize, print and share. Each leaves its copy in the cache, as the real one does.
+import { Platform } from "react-native";
+import sharp from "sharp";
+import { disk, File } from "./fakeFileSystem";
+
+const ANDROID_PICKER_LIMIT = 100;
+
+export const media = {
+  reset: () =>
+    Object.assign(media, {
+      /** The `{ name, bytes }` of each file that the user picks next. */
+      picks: [],
+      pickerFailure: null,
+      mayUseCamera: true,
+      shared: [],
+      decodes: 0,
+      unreleased: new Set(),
+    }),
+};
+
+const inCache = (folder, bytes) => disk.write(`cache/${folder}/${crypto.randomUUID()}`, bytes);
+const pickInto = (folder) => ({
+  assets: media.picks.map(({ name, bytes }) => ({ uri: inCache(folder, bytes), name, fileName: name })),
+});
+
+export const imagePicker = {
+  requestCameraPermissionsAsync: async () => ({ granted: media.mayUseCamera }),
+  launchCameraAsync: async () => pickInto("ImagePicker"),
+  async launchImageLibraryAsync({ selectionLimit }) {
+    if (media.pickerFailure) throw media.pickerFailure;
+    if (Platform.OS === "android" && selectionLimit > ANDROID_PICKER_LIMIT) {
+      const message = "Max items must be less or equals MediaStore.getPickImagesMaxLimit()";
+      throw Object.assign(new Error(message), { code: "ERR_UNEXPECTED" });
+    }
+    return pickInto("ImagePicker");
+  },
+};
+
+export const documentPicker = { getDocumentAsync: async () => pickInto("DocumentPicker") };
+
+/** A context and an image each hold a whole bitmap until they are released. */
+function holdingBitmap(holder) {
+  media.unreleased.add(holder);
+  return Object.assign(holder, { release: () => media.unreleased.delete(holder) });
+}
+
+function manipulate(uri) {
+  media.decodes++;
+  let bitmap = sharp(new File(uri).path).rotate();
+  const context = holdingBitmap({
+    resize: (size) => ((bitmap = bitmap.clone().resize(size)), context),
+    async renderAsync() {
+      if (!media.unreleased.has(context)) throw new Error("The context has been released");
+      const { data, info } = await bitmap.jpeg().toBuffer({ resolveWithObject: true });
+      const size = { width: info.width, height: info.height };
+      return holdingBitmap({
+        ...size,
+        saveAsync: async () => ({ ...size, uri: inCache("ImageManipulator", data) }),
+      });
+    },
+  });
+  return context;
+}
+
+export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg" } };
+
+export const print = { printToFileAsync: async ({ html }) => ({ uri: inCache("Print", html) }) };
+
+async function shareAsync(uri) {
+  const file = new File(uri);
+  media.shared.push({ name: file.name, bytes: await file.bytes() });
+}
+
+export const sharing = { shareAsync };
+export const intentLauncher = { startActivityAsync: (_action, { data }) => shareAsync(data) };

@@ -1,0 +1,29 @@
+// Stand-ins for native views.
+import { rmSync } from "node:fs";
+import { createElement } from "react";
+import { Platform } from "react-native";
+import { disk } from "./fakeFileSystem";
+
+/** Only on iOS does the library turn one detector type into the array that the native view needs. */
+export function WebView(props) {
+  if (Platform.OS === "android" && typeof props.dataDetectorTypes === "string")
+    throw new Error("dataDetectorTypes: a string cannot be cast to an array");
+  return createElement("WebView", props);
+}
+
+/** expo-image keeps a copy on the disk of each picture that it has shown. */
+export function Image(props) {
+  disk.write(`cache/images/${props.source.uri.split("/").at(-1)}`, "");
+  return createElement("ExpoImage", props);
+}
+Image.clearDiskCache = async () => rmSync(disk.pathOf("cache/images"), { recursive: true, force: true });
+Image.clearMemoryCache = async () => true;
+
+/** No phone resizes a plain view for the keyboard, so an input needs one of these around it. */
+export const keyboardViews = {
+  KeyboardAwareScrollView: "KeyboardAwareScrollView",
+  KeyboardAvoidingView: "KeyboardAvoidingView",
+};
+
+export const staysAboveKeyboard = (element) =>
+  !!element && (Object.values(keyboardViews).includes(element.type) || staysAboveKeyboard(element.parent));
