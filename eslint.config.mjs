@@ -19,7 +19,7 @@ const layersBefore = (layer) => ({
 
 const USE_A_HOOK = "Screens reach the database only through a named hook in hooks/.";
 const THE_DATABASE = [
-  { regex: "/data/store/|/useWorkspace$|/liveQuery$", message: USE_A_HOOK },
+  { regex: "/data/database/|/useWorkspace$|/liveQuery$", message: USE_A_HOOK },
   { regex: "/data/(?!session$|sheets/loadSheetTools$)", allowTypeImports: true, message: USE_A_HOOK },
 ];
 
@@ -74,8 +74,8 @@ export default typescript.config(
   ["views", "components"].map((layer) =>
     forbid([`mobile/${layer}/**`], layersBefore(layer), ...THE_DATABASE),
   ),
-  forbid(["mobile/data/store/**"], layersBefore("data"), {
+  forbid(["mobile/data/database/**"], layersBefore("data"), {
     regex: "^\\.\\./\\w",
-    message: "The rest of data/ is built on the store, which imports none of it.",
+    message: "The rest of data/ is built on the database, which imports none of it.",
   }),
 );

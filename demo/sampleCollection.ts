@@ -223,8 +223,8 @@ export async function fillWithSamples(owner, today) {
   const on = (days) => addDays(today, days);
   const assets = ASSETS.map((sample, index) => assetWithStory(sample, index, on));
   const project = projectOn(assets[4][0], owner.id, on);
-  const photo = (home, category, caption = "") =>
-    opOf("attachment", home, {
+  const photo = (parent, category, caption = "") =>
+    opOf("attachment", parent, {
       place: "album",
       mediaType: "image/jpeg",
       authorId: owner.id,

@@ -72,7 +72,7 @@ test("a password reset ends other sessions, whose unsent work waits for its own 
   await expect(app.button("Add your first asset")).toBeVisible();
   await app.tab("Settings");
   await app.open("Sign out");
-  await app.tap("Sign out", app.sheet);
+  await app.tap("Sign out", app.dialog);
 
   await app.fill({ "E-mail": owner.email, Password: PASSWORD });
   await app.tap("Sign in");

@@ -9,7 +9,7 @@ async function openMaintenance(app, owner, name) {
 }
 
 async function deleteOpenEntry(app) {
-  await app.tap("Delete", app.sheet);
+  await app.tap("Delete", app.dialog);
   await app.tap("Delete", app.role("dialog", "Delete this entry?"));
 }
 
@@ -54,7 +54,7 @@ test("Log work offers the likely jobs first, completes those that are ticked, an
   await app.tab("Maintenance");
   await app.tap("Log work");
   await app.fill({ "Work done": "Annual inspection", Date: "06/15/2026", Cost: "2400" });
-  await expect(app.sheet.getByRole("checkbox").first()).toHaveAccessibleName("Annual inspection");
+  await expect(app.dialog.getByRole("checkbox").first()).toHaveAccessibleName("Annual inspection");
   await app.role("checkbox", "Annual inspection").click();
   await app.tap("Show all 8 jobs");
   await app.role("checkbox", "Change oil").click();

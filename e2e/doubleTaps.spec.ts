@@ -47,7 +47,7 @@ for (const gap of [50, 250, 400]) {
       await test.step("a sheet's scrim", async () => {
         await app.goto(`/asset/${id}/maintenance`);
         await doubleTap(app, app.button(/^Lay up/), gap);
-        await expect(app.sheet).toBeVisible();
+        await expect(app.dialog).toBeVisible();
         await app.tap("Close");
       });
       await test.step("the tab beneath Save", async () => {

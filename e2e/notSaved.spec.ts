@@ -65,7 +65,7 @@ test("an invoice for a car that was deleted for good can be read, shared and exp
   await app.goto("/not-saved");
   await app.tap("Discard");
   await app.sees("It holds 1 paper, 1 invoice.");
-  await app.tap("Discard", app.sheet);
+  await app.tap("Discard", app.dialog);
   await app.sees("Nothing has been refused");
 });
 

@@ -93,7 +93,7 @@ test("archiving frees a place and stops reminders, and un-archiving is checked l
   await app.open("Roadster");
   await app.open("Archive");
   await app.sees("All its reminders stop");
-  await app.tap("Archive", app.sheet);
+  await app.tap("Archive", app.dialog);
   await app.tap("Back");
   await app.sees("0 of 1");
   await app.tab("Due");
@@ -107,7 +107,7 @@ test("archiving frees a place and stops reminders, and un-archiving is checked l
   await expect(app.role("heading", "Plan")).toBeVisible();
   await app.tap("Back");
   await app.tap("Delete");
-  await app.tap("Delete", app.sheet);
+  await app.tap("Delete", app.dialog);
   await expect
     .poll(async () => (await owner.live("asset")).map(({ fields }) => fields.name))
     .toEqual(["Randonneur"]);

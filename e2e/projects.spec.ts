@@ -96,7 +96,7 @@ test("acceptance 7: an invoice line makes an ordered part received, and committe
   await app.open("Moss");
   await app.sees("Total $64.77");
   await app.tap("Delete");
-  await app.tap("Delete", app.sheet);
+  await app.tap("Delete", app.dialog);
   await app.pick("Parts");
   await expect(valve).toContainText("Ordered");
 });
@@ -155,7 +155,7 @@ test("acceptance 9: a contributor finds another contributor's time entry disable
     .toEqual([45, 90]);
 
   await owners.tap(`Remove ${guest.email}`);
-  await owners.tap("Remove", owners.sheet);
+  await owners.tap("Remove", owners.dialog);
   await owners.sees("Removed");
   await guests.travelTo(TODAY, "16:00");
   await guests.sees("This has been deleted");
@@ -176,7 +176,7 @@ test("a contributor can leave a project, and their work stays with its owner", a
   const leave = async () => {
     await app.tap("Project menu");
     await app.tap("Leave project");
-    await app.tap("Leave", app.sheet);
+    await app.tap("Leave", app.dialog);
   };
   await leave();
   await app.sees("The server cannot be reached");

@@ -5,14 +5,14 @@ import { expect, test } from "./support/app";
 import { seedAsset } from "./support/samples";
 
 async function seedBill(owner) {
-  const home = { assetId: await seedAsset(owner, { name: "Mustang" }), projectId: null };
-  const bill = opOf("entry", home, {
+  const parent = { assetId: await seedAsset(owner, { name: "Mustang" }), projectId: null };
+  const bill = opOf("entry", parent, {
     type: "service",
     date: "2026-05-01",
     title: "New clutch",
     amount: usd(950),
   });
-  const receipt = opOf("attachment", home, {
+  const receipt = opOf("attachment", parent, {
     place: "entry",
     holderId: bill.id,
     mediaType: "image/jpeg",
@@ -34,7 +34,7 @@ test("deleting an entry names its paper, can be undone, restored on another phon
   await app.open("Logbook");
   const deleteBill = async () => {
     await app.tap(/New clutch/);
-    await app.tap("Delete", app.sheet);
+    await app.tap("Delete", app.dialog);
     await app.sees("This also deletes 1 paper. For 30 days you can restore it");
     await app.tap("Delete", app.role("dialog", "Delete this entry?"));
     await expect.poll(() => owner.live("attachment")).toEqual([]);
@@ -75,7 +75,7 @@ test("a phone is told once that its work went with what a stale tablet deleted",
   }
   await tablet.setOffline(true);
   await tablet.tap("Delete");
-  await tablet.tap("Delete", tablet.sheet);
+  await tablet.tap("Delete", tablet.dialog);
   await app.tab("Maintenance");
   await app.tap("Mark done", app.job("Start and run"));
   await expect.poll(() => owner.live("entry")).toHaveLength(1);

@@ -137,7 +137,7 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
     "Next due": ["Göttin", "Cub", "Miss Adeline"],
   })) {
     await app.tap(/^Sort by/);
-    await app.tap(sort, app.sheet);
+    await app.tap(sort, app.dialog);
     await expect.poll(order).toEqual(names);
   }
   await app.pick("Boats");

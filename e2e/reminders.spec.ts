@@ -49,7 +49,7 @@ test("a year: lay up a boat, renew a shared policy, sign off an annual, undo a t
   await app.tab("Due");
   await app.button("Renewed").first().click();
   await expect(app.field("New expiry")).toHaveValue("03/01/2028");
-  await expect(app.sheet.getByRole("checkbox")).toBeChecked();
+  await expect(app.dialog.getByRole("checkbox")).toBeChecked();
   await app.save();
   await expect
     .poll(async () => (await owner.live("asset")).map(({ fields }) => fields.insuranceExpiry).filter(Boolean))
@@ -129,7 +129,7 @@ test("schedules, a meter, postponing, skipping and correcting an entry all move 
   await app.sees("Mar 14 ·", "· skipped", "Not logged yet");
   await app.tap("Mark done");
   await app.open("Jan 6, 2027");
-  await app.tap("Delete", app.sheet);
+  await app.tap("Delete", app.dialog);
   await app.tap("Delete", app.role("dialog", "Delete this entry?"));
   await app.sees("Mar 14 ·", "Not logged yet");
   await app.tap("Back");

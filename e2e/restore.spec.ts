@@ -35,7 +35,7 @@ test("after a restore a user signs in again, loses nothing, and is told that a s
     await app.open("Rebuild");
     await app.tap("Project menu");
     await app.tap("Leave project");
-    await app.tap("Leave", app.sheet);
+    await app.tap("Leave", app.dialog);
     await app.sees("You have left Rebuild.");
     await app.lacks("waiting for its owner");
   } finally {

@@ -6,6 +6,7 @@ import { Client } from "../server/testing/client";
 import { expect, test } from "./support/app";
 import { fileOf, seedAsset } from "./support/samples";
 
+const ENCODING = "If letters look wrong, choose another encoding";
 const SHEET = [
   "Unsere Fahrzeuge;;;;;",
   "NAME;Year;Make;Value;Insurance expires;Garage",
@@ -26,9 +27,9 @@ test("a spreadsheet is previewed, asked about, held to the plan, and imported on
   await app.sees("That file is not CSV, TSV or xlsx.");
   await app.chooseFile("Choose a file", file);
   await app.sees("Line 4, column Year", "“19x9” is not a number", "Your plan has no room for 1 of these.");
-  await app.pick("CitroÎn");
+  await app.choose(ENCODING, "Western (Mac)");
   await app.sees("“48.000,00 Ä” is not a number");
-  await app.pick("Citroën");
+  await app.choose(ENCODING, "Western (Windows)");
   await expect(app.button("Answer the questions first")).toBeDisabled();
   await app.pick("The day");
   await app.pick("Car");

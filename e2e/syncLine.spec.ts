@@ -61,7 +61,7 @@ test("a contributor is told that the owner's storage is full, and is asked befor
   await app.sees("The project owner's storage is full.");
   await app.tap("Project menu");
   await app.tap("Leave project");
-  await app.tap("Leave", app.sheet);
+  await app.tap("Leave", app.dialog);
   await app.sees("1 photo has not been uploaded");
   expect(await guest.live("project")).toHaveLength(1);
   await app.tap("Leave anyway");

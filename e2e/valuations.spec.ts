@@ -27,7 +27,7 @@ async function type(app, name, keys) {
 
 async function answer(app, question, choice) {
   await app.sees(question);
-  await app.tap(choice, app.sheet);
+  await app.tap(choice, app.dialog);
 }
 
 test("an edited valuation is new or a correction, as its owner says", async ({ app, owner }) => {
@@ -197,7 +197,7 @@ test("a past event takes a year, a month or a short year, and is asked about if 
     await app.goto(`/asset/${id}/entry?type=history`);
     await type(app, "Date", keys);
     await expect(app.field("Date")).toHaveValue(keys);
-    await expect(app.sheet.getByText(hint)).toBeVisible();
+    await expect(app.dialog.getByText(hint)).toBeVisible();
     await app.save();
   }
   await app.goto(`/asset/${id}/entry?type=history`);

@@ -5,7 +5,7 @@ import { openDatabase } from "./db/open";
 import type { Database } from "./db/schema";
 import { createMailer, type Mailer } from "./mail/mailer";
 import { DiskReserve } from "./media/diskReserve";
-import { FileStore } from "./media/fileStore";
+import { FileStorage } from "./media/fileStorage";
 import { openAppStore } from "./plans/appStore";
 import { openPlayStore } from "./plans/playStore";
 import type { Store } from "./plans/store";
@@ -16,7 +16,7 @@ export interface Services {
   db: Database;
   /** For the writes that come by the hundred. Its work may be run twice, so it must touch only the database. */
   transact: Transact;
-  files: FileStore;
+  files: FileStorage;
   diskReserve: DiskReserve;
   mailer: Mailer;
   /** Those that the operator has given a key for. */
@@ -27,7 +27,7 @@ export interface Services {
 export async function openServices(settings: Settings, now = Date.now): Promise<Services> {
   const mailer = createMailer(settings);
   const stores = { apple: openAppStore(settings), google: openPlayStore(settings, now) };
-  const files = new FileStore(settings.DATA_DIR);
+  const files = new FileStorage(settings.DATA_DIR);
   await files.check().catch((error: Error) => {
     throw new OperatorError(`DATA_DIR: cannot be written to. ${error.message}`);
   });

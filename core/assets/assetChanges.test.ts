@@ -16,7 +16,7 @@ test("a type and a name are enough, and identifiers are kept as typed", () => {
   expect(
     findProblem(assetKind, { type: "car", name: "Tin Lizzie", ...typed }, true, "2027-01-06"),
   ).toBeNull();
-  expect(deskWith(typed).file.asset).toMatchObject({ ...typed, condition: null });
+  expect(deskWith(typed).details.asset).toMatchObject({ ...typed, condition: null });
 });
 
 test.each([
@@ -45,7 +45,9 @@ test("only a 17-character VIN with a wrong check digit looks odd", () => {
 
 test("a form sends only what was edited, and a new condition keeps the old one", () => {
   const desk = deskWith({ make: "Ford", condition: 3 });
-  const ops = desk.do((context) => editAsset(context, desk.file, { make: "Ford", model: "", condition: 2 }));
+  const ops = desk.do((context) =>
+    editAsset(context, desk.details, { make: "Ford", model: "", condition: 2 }),
+  );
   expect(ops.map(({ fields }) => fields)).toEqual([
     { type: "condition", date: "2027-01-06", writtenOn: "2027-01-06", condition: 2, conditionBefore: 3 },
   ]);

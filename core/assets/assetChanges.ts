@@ -6,7 +6,7 @@ import type { Template } from "../maintenance/ownLists";
 import type { NewFieldsOf } from "../records/kind";
 import { create, edit, inAsset, type Op, type RuleContext } from "../records/ops";
 import { assetKind, type AssetFields } from "./asset";
-import type { AssetFile } from "./assetFile";
+import type { AssetDetails } from "./assetDetails";
 import { factKind, type FactFields } from "./fact";
 import type { Valuation } from "./valuation";
 
@@ -29,12 +29,12 @@ export function addAsset(context: RuleContext, id: string, given: NewAsset, temp
 /** A new condition goes into the logbook, so that the earlier ones are kept. */
 export function editAsset(
   context: RuleContext,
-  file: AssetFile,
+  details: AssetDetails,
   { condition, ...patch }: Partial<AssetFields>,
 ): Op[] {
-  const { asset } = file;
+  const { asset } = details;
   const ops = edit(assetKind, asset, patch);
-  const conditionBefore = conditionOf(file);
+  const conditionBefore = conditionOf(details);
   if (condition !== undefined && condition !== conditionBefore) {
     ops.push(
       addEntry(context, asset.id, { type: "condition", date: context.today, condition, conditionBefore }),

@@ -1,4 +1,4 @@
-// All the words of an asset's file, folded for search. A field that is not searched says so with null.
+// All the words of an asset, folded for search. A field that is not searched says so with null.
 import type { AttachmentFields } from "../attachments/attachment";
 import type { EntryFields } from "../logbook/entry";
 import { toTypedHundredths } from "../money/hundredths";
@@ -6,7 +6,7 @@ import type { Money } from "../money/money";
 import type { FieldsOf } from "../records/kind";
 import { fold } from "../text/fold";
 import { describeAsset, type AssetFields } from "./asset";
-import type { AssetFile } from "./assetFile";
+import type { AssetDetails } from "./assetDetails";
 import type { factKind } from "./fact";
 
 type SearchedFields<Fields> = {
@@ -91,7 +91,10 @@ const attachmentWords = wordsBy<AttachmentFields>({
   storageKey: null,
 });
 
-export const searchTextOf = ({ asset, facts, entries, attachments }: AssetFile, labels: string[]): string =>
+export const searchTextOf = (
+  { asset, facts, entries, attachments }: AssetDetails,
+  labels: string[],
+): string =>
   [
     ...labels,
     describeAsset(asset),

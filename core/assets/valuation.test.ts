@@ -11,14 +11,15 @@ function appraised(...valuations) {
   desk.do(() => assetOps());
   for (const [dollars, date] of valuations) {
     const fields = { type: "valuation", amount: usd(dollars), date, by: "Appraiser" };
-    desk.do((context) => addEntry(context, desk.file.asset.id, fields));
+    desk.do((context) => addEntry(context, desk.details.asset.id, fields));
   }
   return desk;
 }
 
 const save = (desk, amount, date, intent) =>
-  desk.do((context) => saveValuation(context, desk.file, { amount, date }, intent));
-const history = (desk) => valuationsOf(desk.file.entries).map(({ amount, date, by }) => [amount, date, by]);
+  desk.do((context) => saveValuation(context, desk.details, { amount, date }, intent));
+const history = (desk) =>
+  valuationsOf(desk.details.entries).map(({ amount, date, by }) => [amount, date, by]);
 
 test.each([TODAY, "2027-01-07", "2019-06-01", "2019-06", "2019", null])(
   "a valuation dated %s and left as it was writes nothing",
@@ -83,9 +84,9 @@ test.each([
   ["2024-06-01", "correction", null, true],
 ])("after 2019 and %s, a %s one whose form says %s is backdated: %s", (last, intent, date, expected) => {
   const desk = appraised([50_000, "2019"], [60_000, last]);
-  expect(isBackdated(desk.file, { amount: usd(1), date }, intent, TODAY)).toBe(expected);
+  expect(isBackdated(desk.details, { amount: usd(1), date }, intent, TODAY)).toBe(expected);
   const [{ id }] = save(desk, usd(1), date, intent);
-  expect(newestValuation(desk.file.entries).id !== id).toBe(expected);
+  expect(newestValuation(desk.details.entries).id !== id).toBe(expected);
 });
 
 test.each([
@@ -96,5 +97,5 @@ test.each([
 ])("valued at $45,000 and agreed at %o, it is underinsured by %o", (agreedValue, gap) => {
   const desk = new Desk();
   desk.do(() => assetOps({ agreedValue }, { valuation: { amount: usd(45_000), date: null } }));
-  expect(underinsuredBy(desk.file)).toEqual(gap);
+  expect(underinsuredBy(desk.details)).toEqual(gap);
 });

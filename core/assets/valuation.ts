@@ -5,7 +5,7 @@ import { addEntry } from "../logbook/entryChanges";
 import { newestValuation, valuationsOf } from "../logbook/timeline";
 import type { Money } from "../money/money";
 import { edit, isSameValue, type Op, type RuleContext } from "../records/ops";
-import type { AssetFile } from "./assetFile";
+import type { AssetDetails } from "./assetDetails";
 
 export interface Valuation {
   amount: Money;
@@ -26,19 +26,19 @@ export function asNewValuation({ amount, date }: Valuation, today: Day, last?: V
 /** `typed` is what the form holds. A first valuation is always new, and an unchanged one writes nothing. */
 export function saveValuation(
   context: RuleContext,
-  file: AssetFile,
+  details: AssetDetails,
   typed: Valuation,
   intent: ValuationIntent,
 ): Op[] {
-  const last = newestValuation(file.entries);
+  const last = newestValuation(details.entries);
   if (last && isSameValuation(last, typed)) return [];
   if (last && intent === "correction") return edit(entryKind, last, typed);
   const valuation = asNewValuation(typed, context.today, last);
-  return [addEntry(context, file.asset.id, { type: "valuation", ...valuation })];
+  return [addEntry(context, details.asset.id, { type: "valuation", ...valuation })];
 }
 
 /** How far the valuation is above the agreed value, if it is. Two currencies cannot be compared. */
-export function underinsuredBy({ asset: { agreedValue }, entries }: AssetFile): Money | null {
+export function underinsuredBy({ asset: { agreedValue }, entries }: AssetDetails): Money | null {
   const value = newestValuation(entries)?.amount;
   if (!value || value.currency !== agreedValue?.currency) return null;
   const hundredths = value.hundredths - agreedValue.hundredths;
@@ -46,10 +46,15 @@ export function underinsuredBy({ asset: { agreedValue }, entries }: AssetFile): 
 }
 
 /** Whether the date that the owner gave puts it behind another valuation, which would be the current value. */
-export function isBackdated(file: AssetFile, typed: Valuation, intent: ValuationIntent, today: Day): boolean {
-  const last = newestValuation(file.entries);
+export function isBackdated(
+  details: AssetDetails,
+  typed: Valuation,
+  intent: ValuationIntent,
+  today: Day,
+): boolean {
+  const last = newestValuation(details.entries);
   const { date } = intent === "new" ? asNewValuation(typed, today, last) : typed;
   if (date === today || date === last?.date) return false;
-  const others = valuationsOf(file.entries).filter(({ id }) => intent === "new" || id !== last?.id);
+  const others = valuationsOf(details.entries).filter(({ id }) => intent === "new" || id !== last?.id);
   return others.some((other) => (other.date ?? "") > (date ?? ""));
 }

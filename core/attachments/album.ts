@@ -10,7 +10,7 @@ export const photoLinkKind = defineKind({
   contributor: "read",
   references: { photoId: ["attachment"] },
   farReferences: ["photoId"],
-  heldBy: "photoId",
+  belongsTo: "photoId",
   shape: { photoId: recordId },
 });
 

@@ -18,7 +18,7 @@ export const attachmentKind = defineKind({
   parents: ["asset", "project"],
   contributor: "own",
   references: { holderId: ["entry", "invoice"] },
-  heldBy: "holderId",
+  belongsTo: "holderId",
   serverFields: ["storageKey"],
   // A project has no papers of its own, so a contributor cannot pass the cap by calling a photo one.
   quota: ({ fields, assetId, projectId }) =>

@@ -1,6 +1,6 @@
 // What an export holds: a CSV and a JSON file for each kind of record, and a readable path for each photo and paper.
 import Papa from "papaparse";
-import { assetFileOf } from "../assets/assetFile";
+import { assetDetailsOf } from "../assets/assetDetails";
 import { attachmentKind } from "../attachments/attachment";
 import { conditionOf, newestValuation } from "../logbook/timeline";
 import { money } from "../money/money";
@@ -56,7 +56,7 @@ function csvOf(kind: string, rows: FieldValues[]): string {
 
 /** An asset's row also shows today's condition and value, and its facts, so that the one file can be imported again. */
 function assetSummary(records: StoredRecord[]): FieldValues {
-  const file = assetFileOf(records);
+  const file = assetDetailsOf(records);
   if (!file) return {};
   const { entries, facts } = file;
   const valuation = newestValuation(entries);
@@ -113,10 +113,10 @@ export function planExport(live: StoredRecord[]): ExportPlan {
 
   // A kind from a later version of the app is exported too.
   const tables = [...new Set([...KINDS.map(({ name }) => name), ...byKind.keys()])].flatMap((kind) => {
-    const held = byKind.get(kind) ?? [];
+    const ofKind = byKind.get(kind) ?? [];
     return [
-      { path: `csv/${kind}.csv`, text: () => csvOf(kind, held.map(rowOf)) },
-      { path: `json/${kind}.json`, text: () => JSON.stringify(held.map(jsonOf), null, 1) },
+      { path: `csv/${kind}.csv`, text: () => csvOf(kind, ofKind.map(rowOf)) },
+      { path: `json/${kind}.json`, text: () => JSON.stringify(ofKind.map(jsonOf), null, 1) },
     ];
   });
   return { tables, files };

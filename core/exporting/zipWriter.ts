@@ -28,8 +28,9 @@ export class ZipWriter {
   ) {}
 
   async add(path: string, bytes: Uint8Array, { compresses = false } = {}): Promise<void> {
-    const { part: held, limits } = this;
-    if (held && (held.bytes + bytes.length > limits.bytes || held.files >= limits.files)) await this.finish();
+    const { part: current, limits } = this;
+    if (current && (current.bytes + bytes.length > limits.bytes || current.files >= limits.files))
+      await this.finish();
     const part = (this.part ??= await this.start());
     const file = compresses ? new ZipDeflate(path, { level: 3 }) : new ZipPassThrough(path);
     part.zip.add(file);

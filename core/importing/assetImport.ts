@@ -76,20 +76,20 @@ const IDENTITIES: ((asset: Identity, isHeld: boolean) => string | false)[] = [
 ];
 
 /** The rows that the collection already has. Each asset stands for one row, so twins in a sheet both go in. */
-export function alreadyHeld(rows: AssetRow[], collection: Identity[]): Set<AssetRow> {
-  const held = new Set<AssetRow>();
+export function alreadyInCollection(rows: AssetRow[], collection: Identity[]): Set<AssetRow> {
+  const duplicates = new Set<AssetRow>();
   const unmatched = new Set(collection);
   for (const identityOf of IDENTITIES) {
     const candidates = groupBy([...unmatched], (asset) => identityOf(asset, true));
     for (const row of rows) {
-      const identity = !held.has(row) && identityOf(row.fields, false);
+      const identity = !duplicates.has(row) && identityOf(row.fields, false);
       const match = identity && candidates.get(identity)?.pop();
       if (!match) continue;
-      held.add(row);
+      duplicates.add(row);
       unmatched.delete(match);
     }
   }
-  return held;
+  return duplicates;
 }
 
 /** Splits rows at the plan's limit. Archived ones take no room. */

@@ -1,6 +1,6 @@
 // What a sheet of service history would add to one asset's logbook. Nothing is written here.
 import { assetKind, METER_UNITS, type MeterUnit } from "../assets/asset";
-import type { AssetFile } from "../assets/assetFile";
+import type { AssetDetails } from "../assets/assetDetails";
 import { entryKind, type EntryFields, type NewEntry } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
 import { chunksOf } from "../records/chunks";
@@ -63,7 +63,7 @@ interface EntryRow {
 export interface HistoryImport {
   entries: EntryRow[];
   /** How many rows the logbook has already. */
-  held: number;
+  duplicates: number;
   meterUnit: MeterUnit | null;
   problems: RowProblem[];
 }
@@ -123,17 +123,17 @@ function entryProblem(
   return shapeProblem(entryKind, entry, true) ?? broken ?? null;
 }
 
-export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: MeterUnit): HistoryImport {
-  const reader = rowsOfAsset(whole, file.asset.name);
+export function readHistorySheet(whole: Reader, details: AssetDetails, usualUnit: MeterUnit): HistoryImport {
+  const reader = rowsOfAsset(whole, details.asset.name);
   const { table, targets, questions } = reader;
   const { rows, problems } = readRows(reader);
-  const logged = groupBy(file.entries, identityOf);
+  const logged = groupBy(details.entries, identityOf);
   // Old work of the same name must not close a one-off that is still to do.
-  const repeating = file.activities.filter(({ schedule }) => schedule.kind !== "once");
+  const repeating = details.activities.filter(({ schedule }) => schedule.kind !== "once");
   const activityIds = new Map(repeating.map(({ title, id }) => [fold(title), id]));
   const meterColumn = targets.indexOf("meter");
   const meterHeader = table.headers[meterColumn] ?? "";
-  const result: HistoryImport = { entries: [], held: 0, meterUnit: file.asset.meterUnit, problems };
+  const result: HistoryImport = { entries: [], duplicates: 0, meterUnit: details.asset.meterUnit, problems };
 
   const unitProblem = ({ row }: ReadRow): RowProblem | null => {
     const unit = unitIn(String(row.cells[meterColumn])) ?? unitIn(qualifierOf(meterHeader) || meterHeader);
@@ -160,7 +160,7 @@ export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: Mete
     const activityId =
       fields.type === "service" && fields.title ? activityIds.get(fold(fields.title)) : undefined;
     if (fault) problems.push(fault);
-    else if (logged.get(identityOf(fields))?.pop()) result.held++;
+    else if (logged.get(identityOf(fields))?.pop()) result.duplicates++;
     else
       result.entries.push({
         line: row.line,
@@ -172,7 +172,7 @@ export function readHistorySheet(whole: Reader, file: AssetFile, usualUnit: Mete
 }
 
 /** Each change is small enough for one request, even when every note is as long as a note may be. */
-export function historyChanges(context: RuleContext, { asset }: AssetFile, read: HistoryImport): Op[][] {
+export function historyChanges(context: RuleContext, { asset }: AssetDetails, read: HistoryImport): Op[][] {
   const entries = read.entries.map(({ fields }) => addEntry(context, asset.id, fields));
   return chunksOf([...edit(assetKind, asset, { meterUnit: read.meterUnit }), ...entries], ENTRIES_PER_CHANGE);
 }

@@ -5,7 +5,7 @@ import { previewHistory } from "../testing/sheets";
 function preview(text) {
   const desk = new Desk();
   desk.do(() => assetOps({ meterUnit: "mi" }));
-  return previewHistory(text, desk.file);
+  return previewHistory(text, desk.details);
 }
 
 test("a row needs what its type of entry needs in the form", async () => {

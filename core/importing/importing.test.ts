@@ -4,7 +4,7 @@ import writeXlsxFile from "write-excel-file/node";
 import { markDone } from "../maintenance/activityChanges";
 import { assetOps, Desk, listFor } from "../testing/builders";
 import { previewAssets, previewHistory } from "../testing/sheets";
-import { alreadyHeld, splitAtLimit } from "./assetImport";
+import { alreadyInCollection, splitAtLimit } from "./assetImport";
 import { ASSET_LAYOUT } from "./assetLayout";
 import { historyChanges } from "./historyImport";
 import { DROP } from "./layout";
@@ -259,10 +259,13 @@ describe("a sheet of assets", () => {
 
   test("finds what the collection has, even renamed, and lets twins in", async () => {
     const { assets } = await previewAssets("Name,Make,VIN\nOld,Ford,123\nTwin,,\nTwin,,\nOld,Ford,456");
-    const held = alreadyHeld(assets, [{ name: "New", make: "ford", vin: "1-23" }, { name: "twin" }]);
-    expect([...held].map(({ line }) => line).sort()).toEqual([2, 3]);
+    const duplicates = alreadyInCollection(assets, [
+      { name: "New", make: "ford", vin: "1-23" },
+      { name: "twin" },
+    ]);
+    expect([...duplicates].map(({ line }) => line).sort()).toEqual([2, 3]);
     expect(
-      alreadyHeld(
+      alreadyInCollection(
         assets,
         assets.map(({ fields }) => fields),
       ).size,
@@ -286,9 +289,9 @@ describe("a sheet of service history", () => {
 
   test("becomes entries, moves the job that it names, and goes in only once", async () => {
     const desk = deskWithCar();
-    const read = await previewHistory(TEXT, desk.file);
-    desk.do((context) => historyChanges(context, desk.file, read).flat());
-    expect(desk.file.entries).toMatchObject([
+    const read = await previewHistory(TEXT, desk.details);
+    desk.do((context) => historyChanges(context, desk.details, read).flat());
+    expect(desk.details.entries).toMatchObject([
       {
         type: "service",
         date: "2024-03-04",
@@ -298,21 +301,21 @@ describe("a sheet of service history", () => {
       },
       { date: "2026-11-28", title: "coolant", amount: { hundredths: 4810 }, meter: 52300, note: "Blue" },
     ]);
-    expect([desk.job("coolant").due, desk.file.asset.meterUnit]).toEqual(["2028-11-27", "mi"]);
+    expect([desk.job("coolant").due, desk.details.asset.meterUnit]).toEqual(["2028-11-27", "mi"]);
     desk.do((context) => markDone(context, desk.job("battery")));
-    expect(await previewHistory(TEXT, desk.file)).toMatchObject({ entries: [], held: 2 });
+    expect(await previewHistory(TEXT, desk.details)).toMatchObject({ entries: [], duplicates: 2 });
   });
 
   test("reports a missing or future date and another unit, and takes only this asset's rows", async () => {
     const text =
       "Vehicle,Date,Type,Odometer\nRoadster,,Oil,\nRoadster,2030-01-01,Oil,\nRoadster,1998,Oil,5 km\nRoadster,1999,Oil,5 mi\nVan,2001,Oil,\n,2002,Oil,";
-    const { entries, problems, meterUnit } = await previewHistory(text, deskWithCar().file);
+    const { entries, problems, meterUnit } = await previewHistory(text, deskWithCar().details);
     expect([meterUnit, entries]).toMatchObject([
       "km",
       [{ fields: { date: "1998", title: "Oil", meter: 5 } }],
     ]);
     expect(problems.map(({ code }) => code)).toEqual(["required", "future_date", "other_unit"]);
-    const anothers = await previewHistory("Vehicle,Date\nVan,2001", deskWithCar().file);
+    const anothers = await previewHistory("Vehicle,Date\nVan,2001", deskWithCar().details);
     expect(anothers).toMatchObject({ entries: [], questions: [{ id: "asset", options: ["Van"] }] });
   });
 });

@@ -92,4 +92,6 @@ export function matchColumns(
 
 /** Gives a column to `target`. A field has one column, so the one that had it is kept under its own header. */
 export const reassign = (targets: string[], column: number, target: string): string[] =>
-  targets.map((held, index) => (index === column ? target : held === target && held !== DROP ? KEEP : held));
+  targets.map((current, index) =>
+    index === column ? target : current === target && current !== DROP ? KEEP : current,
+  );

@@ -21,11 +21,11 @@ export class Questions {
 
   /** Notes that the row on `line` depends on the question, and gives its answer so far. */
   ask(question: Omit<Question, "lines">, line: number): string | undefined {
-    const held = this.asked.get(question.id) ?? { ...question, lines: [] };
-    if (held.lines.at(-1) !== line) held.lines.push(line);
-    held.options = [...new Set([...held.options, ...question.options])];
-    this.asked.set(held.id, held);
-    return this.answers[held.id] ?? held.assumed;
+    const existing = this.asked.get(question.id) ?? { ...question, lines: [] };
+    if (existing.lines.at(-1) !== line) existing.lines.push(line);
+    existing.options = [...new Set([...existing.options, ...question.options])];
+    this.asked.set(existing.id, existing);
+    return this.answers[existing.id] ?? existing.assumed;
   }
 
   get all(): Question[] {

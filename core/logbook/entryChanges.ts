@@ -1,5 +1,5 @@
 // Writing and deleting logbook entries.
-import type { AssetFile } from "../assets/assetFile";
+import type { AssetDetails } from "../assets/assetDetails";
 import { handOnExpiryBefore } from "../maintenance/renewalCorrections";
 import { create, inAsset, remove, type Op, type RuleContext } from "../records/ops";
 import { entryKind, type Entry, type NewEntry } from "./entry";
@@ -9,7 +9,7 @@ export const addEntry = (context: RuleContext, assetId: string, fields: NewEntry
   create(entryKind, id, inAsset(assetId), { ...fields, writtenOn: context.today });
 
 /** Deletes the line that the owner sees, which may stand for several bare ticks. */
-export function deleteEntry(file: AssetFile, entry: Entry): Op[] {
-  const line = linesOf(file).find((entries) => entries.some(({ id }) => id === entry.id)) ?? [entry];
-  return [...line.map(({ record }) => remove(record)), ...handOnExpiryBefore(file, entry)];
+export function deleteEntry(details: AssetDetails, entry: Entry): Op[] {
+  const line = linesOf(details).find((entries) => entries.some(({ id }) => id === entry.id)) ?? [entry];
+  return [...line.map(({ record }) => remove(record)), ...handOnExpiryBefore(details, entry)];
 }

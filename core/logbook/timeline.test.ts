@@ -15,25 +15,25 @@ test.each([
 ])("bills of %d and %d for one job on one day are both shown, and make %d", (first, second, total) => {
   const garage = new Garage(days(30));
   for (const dollars of [first, second]) garage.done(DAY, { amount: usd(dollars) });
-  expect([timelineOf(garage.file).length, upkeepCost(garage.file.entries)]).toEqual([2, [usd(total)]]);
-  garage.do(() => deleteEntry(garage.file, garage.file.entries[0]));
-  expect(upkeepCost(garage.file.entries)).toEqual([usd(second)]);
+  expect([timelineOf(garage.details).length, upkeepCost(garage.details.entries)]).toEqual([2, [usd(total)]]);
+  garage.do(() => deleteEntry(garage.details, garage.details.entries[0]));
+  expect(upkeepCost(garage.details.entries)).toEqual([usd(second)]);
 });
 
 test("bare ticks for one job and day are one line, which is deleted whole", () => {
   const garage = new Garage(days(30));
-  for (const details of [{}, {}, { note: "20W-50" }]) garage.done(DAY, details);
-  expect(timelineOf(garage.file).map(({ note }) => note)).toEqual(["", "20W-50"]);
-  garage.do(() => deleteEntry(garage.file, garage.file.entries[0]));
-  expect(garage.file.entries.map(({ note }) => note)).toEqual(["20W-50"]);
+  for (const entry of [{}, {}, { note: "20W-50" }]) garage.done(DAY, entry);
+  expect(timelineOf(garage.details).map(({ note }) => note)).toEqual(["", "20W-50"]);
+  garage.do(() => deleteEntry(garage.details, garage.details.entries[0]));
+  expect(garage.details.entries.map(({ note }) => note)).toEqual(["20W-50"]);
 });
 
 test("a tick that has a paper, or is given a cost, is a line of its own", () => {
   const garage = new Garage(days(30));
   const [, second] = [garage.done(DAY), garage.done(DAY)];
-  expect(timelineOf({ ...garage.file, attachments: [{ holderId: second.id }] })).toHaveLength(2);
-  garage.do(() => edit(entryKind, garage.file.entries[0], { amount: usd(80) }));
-  expect(timelineOf(garage.file).map(({ amount }) => amount)).toEqual([usd(80), null]);
+  expect(timelineOf({ ...garage.details, attachments: [{ holderId: second.id }] })).toHaveLength(2);
+  garage.do(() => edit(entryKind, garage.details.entries[0], { amount: usd(80) }));
+  expect(timelineOf(garage.details).map(({ amount }) => amount)).toEqual([usd(80), null]);
 });
 
 test("one entry completes several jobs, and its cost counts once", () => {
@@ -42,9 +42,9 @@ test("one entry completes several jobs, and its cost counts once", () => {
   const titles = ["annualInspection", "eltInspection", "oil"];
   const activityIds = titles.map((title) => desk.activity(title).id);
   const work = { type: "service", date: "2026-06-15", title: "Annual", amount: usd(2400), activityIds };
-  desk.do((context) => addEntry(context, desk.file.asset.id, work));
+  desk.do((context) => addEntry(context, desk.details.asset.id, work));
   expect(titles.map((title) => desk.job(title).due)).toEqual(["2027-06-30", "2027-06-30", "2026-10-13"]);
-  expect(upkeepCost(desk.file.entries)).toEqual([usd(2400)]);
+  expect(upkeepCost(desk.details.entries)).toEqual([usd(2400)]);
 });
 
 test.each([
@@ -55,9 +55,9 @@ test.each([
   desk.do(() => assetOps({}, { valuation: { amount: usd(60_000), date: desk.today }, today: desk.today }));
   desk.today = today;
   desk.do((context) =>
-    addEntry(context, desk.file.asset.id, { type: "valuation", amount: usd(75_000), date: "2027-01-06" }),
+    addEntry(context, desk.details.asset.id, { type: "valuation", amount: usd(75_000), date: "2027-01-06" }),
   );
-  expect(newestValuation(desk.file.entries).amount).toEqual(usd(value));
+  expect(newestValuation(desk.details.entries).amount).toEqual(usd(value));
 });
 
 test.each([
@@ -68,8 +68,8 @@ test.each([
   const desk = new Desk();
   desk.do(() => assetOps());
   const ratings = [2, 5].flatMap((rating) =>
-    desk.do((context) => editAsset(context, desk.file, { condition: rating })),
+    desk.do((context) => editAsset(context, desk.details, { condition: rating })),
   );
   for (const index of deleted) desk.do(() => remove(ratings[index]));
-  expect(conditionOf(desk.file)).toBe(condition);
+  expect(conditionOf(desk.details)).toBe(condition);
 });

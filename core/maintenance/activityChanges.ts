@@ -1,5 +1,5 @@
 // Adding, editing and completing an activity. Each function returns the ops of one change.
-import type { AssetFile } from "../assets/assetFile";
+import type { AssetDetails } from "../assets/assetDetails";
 import type { Day } from "../dates/day";
 import type { NewEntry } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
@@ -30,34 +30,40 @@ const firstTurn = (schedule: Schedule, from: Day): Day | null =>
   "every" in schedule ? turnAfter(schedule, from) : null;
 
 /** Under a new interval a date of the owner's stays, and any other is counted afresh from the day it was set. */
-function setDueUnder(file: AssetFile, activity: Activity, schedule: Schedule): SetDue {
+function setDueUnder(details: AssetDetails, activity: Activity, schedule: Schedule): SetDue {
   const { setDue } = activity;
   const { reason, on, meterFrom } = setDue;
   const date = firstTurn(schedule, on);
-  const staysOwners = isOwnersDate(setDue) && !unpausedJobOf(file, activity).closed;
+  const staysOwners = isOwnersDate(setDue) && !unpausedJobOf(details, activity).closed;
   if (!date || staysOwners || isSameValue(schedule, activity.schedule)) return setDue;
   return { date, reason: reason === "estimated" ? reason : "proposed", on, meterFrom };
 }
 
 /** The date that a form fills in for `schedule`. Saving it as it is chooses nothing. */
 export function proposedDue(
-  file: AssetFile,
+  details: AssetDetails,
   activity: Activity | undefined,
   schedule: Schedule,
   today: Day,
 ): Day | null {
   if (!activity) return firstTurn(schedule, today);
-  return unpausedJobOf(file, { ...activity, schedule, setDue: setDueUnder(file, activity, schedule) }).due;
+  return unpausedJobOf(details, { ...activity, schedule, setDue: setDueUnder(details, activity, schedule) })
+    .due;
 }
 
-export function newActivityFields(file: AssetFile, routine: Routine, due: Day, today: Day): ActivityFields {
+export function newActivityFields(
+  details: AssetDetails,
+  routine: Routine,
+  due: Day,
+  today: Day,
+): ActivityFields {
   const reason = due === firstTurn(routine.schedule, today) ? "proposed" : "chosen";
-  const meterFrom = currentReading(file.entries) ?? undefined;
+  const meterFrom = currentReading(details.entries) ?? undefined;
   return { ...routineOf(routine), setDue: { date: due, reason, on: today, meterFrom } };
 }
 
 export function editedActivityFields(
-  file: AssetFile,
+  details: AssetDetails,
   activity: Activity,
   routine: Routine,
   due: Day,
@@ -65,33 +71,38 @@ export function editedActivityFields(
 ): ActivityFields {
   const before = activity.schedule;
   const fields = routineOf(routine);
-  const isNewDate = due !== unpausedJobOf(file, activity).due;
+  const isNewDate = due !== unpausedJobOf(details, activity).due;
   // A form shows a postponed yearly job's new date. Its own day changes only if that date is edited.
   if (before.kind === "yearly" && fields.schedule.kind === "yearly" && !isNewDate) {
     fields.schedule = { ...fields.schedule, on: before.on };
   }
   const { schedule } = fields;
   const isChosen = firstTurn(schedule, today)
-    ? due !== proposedDue(file, activity, schedule, today)
+    ? due !== proposedDue(details, activity, schedule, today)
     : isNewDate || schedule.kind !== before.kind;
   const setDue = isChosen
-    ? ownersDate(file, { ...activity, ...fields }, { date: due, reason: "chosen", on: today })
-    : setDueUnder(file, activity, schedule);
+    ? ownersDate(details, { ...activity, ...fields }, { date: due, reason: "chosen", on: today })
+    : setDueUnder(details, activity, schedule);
   return { ...fields, setDue };
 }
 
-export const addActivity = (context: RuleContext, file: AssetFile, routine: Routine, due: Day): Op[] => [
+export const addActivity = (
+  context: RuleContext,
+  details: AssetDetails,
+  routine: Routine,
+  due: Day,
+): Op[] => [
   create(
     activityKind,
     context.newId(),
-    inAsset(file.asset.id),
-    newActivityFields(file, routine, due, context.today),
+    inAsset(details.asset.id),
+    newActivityFields(details, routine, due, context.today),
   ),
 ];
 
 export const editActivity = (
   context: RuleContext,
-  file: AssetFile,
+  details: AssetDetails,
   activity: Activity,
   routine: Routine,
   due: Day,
@@ -99,14 +110,14 @@ export const editActivity = (
   edit(
     activityKind,
     { ...activity, ...routineOf(activity) },
-    editedActivityFields(file, activity, routine, due, context.today),
+    editedActivityFields(details, activity, routine, due, context.today),
   );
 
-export const markDone = (context: RuleContext, job: Job, details?: Partial<NewEntry>): Op =>
+export const markDone = (context: RuleContext, job: Job, entry?: Partial<NewEntry>): Op =>
   addEntry(context, job.assetId, {
     type: "service",
     date: context.today,
     title: job.title,
     activityIds: [job.id],
-    ...details,
+    ...entry,
   });

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { localInstant } from "../dates/day";
 import { remove, undoOf } from "../records/ops";
-import { EMPTY_MEMORY, planReminders } from "../reminders/plan";
+import { EMPTY_HISTORY, planReminders } from "../reminders/plan";
 import { days, Garage, yearly } from "../testing/garage";
 import { dateConflictsFrom, followLogbook, postpone, skipOnce } from "./dueChanges";
 
@@ -11,7 +11,7 @@ describe("a date that the app proposed", () => {
   test("is replaced by any completion", () => {
     const garage = new Garage(days(365), "2028-01-06", TODAY);
     const { id } = garage.done("2025-06-01");
-    expect([garage.due, garage.status, dateConflictsFrom(garage.file, id)]).toEqual([
+    expect([garage.due, garage.status, dateConflictsFrom(garage.details, id)]).toEqual([
       "2026-06-01",
       "overdue",
       [],
@@ -40,7 +40,7 @@ describe("a date that the owner set", () => {
     const garage = new Garage(days(30));
     garage.done(TODAY);
     garage.move(postpone, "2027-03-01");
-    expect([garage.due, garage.file.entries.length]).toEqual(["2027-03-01", 1]);
+    expect([garage.due, garage.details.entries.length]).toEqual(["2027-03-01", 1]);
     garage.done(TODAY);
     expect(garage.due).toBe("2027-02-05");
   });
@@ -62,10 +62,10 @@ describe("a date that the owner set", () => {
   test("stands against older work, until the owner says that the logbook's is right", () => {
     const garage = new Garage(days(30), "2027-02-01", TODAY);
     const { id } = garage.done("2026-12-20");
-    const conflicts = dateConflictsFrom(garage.file, id);
+    const conflicts = dateConflictsFrom(garage.details, id);
     expect(conflicts).toMatchObject([{ ownersDue: "2027-02-01", logbookDue: "2027-01-19" }]);
     expect(garage.due).toBe("2027-02-01");
-    expect(dateConflictsFrom(garage.file, garage.done("2019-04-01").id)).toEqual([]);
+    expect(dateConflictsFrom(garage.details, garage.done("2019-04-01").id)).toEqual([]);
     garage.do(() => followLogbook(conflicts[0].activity));
     expect(garage.due).toBe("2027-01-19");
   });
@@ -106,7 +106,7 @@ describe("postponing", () => {
     return garage;
   }
   const remindsOn = (garage) =>
-    planReminders([garage.job("job")], EMPTY_MEMORY, 9, localInstant(TODAY, 10)).days.map(({ day }) => day);
+    planReminders([garage.job("job")], EMPTY_HISTORY, 9, localInstant(TODAY, 10)).days.map(({ day }) => day);
 
   test.each([
     ["2027-01-13", ["2027-01-13"]],

@@ -1,5 +1,5 @@
 // What an owner can do to a due date. None of it claims that any work was done.
-import type { AssetFile } from "../assets/assetFile";
+import type { AssetDetails } from "../assets/assetDetails";
 import { laterOf, type Day } from "../dates/day";
 import { currentReading } from "../logbook/timeline";
 import { edit, type Op, type RuleContext } from "../records/ops";
@@ -9,20 +9,24 @@ import { completionsOf, isPaused, jobOf, unpausedJobOf, type Job } from "./job";
 import { turnAfter } from "./schedule";
 
 /** A date that holds until the work is next done. */
-export function ownersDate(file: AssetFile, activity: Activity, given: SetDue): SetDue {
-  const logged = completionsOf(activity, file.entries)
+export function ownersDate(details: AssetDetails, activity: Activity, given: SetDue): SetDue {
+  const logged = completionsOf(activity, details.entries)
     .filter((entry) => endsDateSetOn(activity.schedule, given.on, entry))
     .map(({ id }) => id);
-  const meterFrom = unpausedJobOf(file, activity).meter?.from;
+  const meterFrom = unpausedJobOf(details, activity).meter?.from;
   return { meterFrom, alreadyLogged: logged.length ? logged : undefined, ...given };
 }
 
-const holdDate = (file: AssetFile, activity: Activity, given: SetDue): Op[] =>
-  edit(activityKind, activity, { setDue: ownersDate(file, activity, given) });
+const holdDate = (details: AssetDetails, activity: Activity, given: SetDue): Op[] =>
+  edit(activityKind, activity, { setDue: ownersDate(details, activity, given) });
 
 /** It also reopens a one-off. */
-export const chooseDue = ({ today }: RuleContext, file: AssetFile, activity: Activity, date: Day): Op[] =>
-  holdDate(file, activity, { date, reason: "chosen", on: today });
+export const chooseDue = (
+  { today }: RuleContext,
+  details: AssetDetails,
+  activity: Activity,
+  date: Day,
+): Op[] => holdDate(details, activity, { date, reason: "chosen", on: today });
 
 /** Confirms an estimate, or lets go of the owner's date. Either way the logbook decides, once it has an entry. */
 export const followLogbook = (activity: Activity): Op[] =>
@@ -32,20 +36,20 @@ export const followLogbook = (activity: Activity): Op[] =>
 
 /** A postponement must go beyond this day. A job that its meter has made due is due today. */
 export const postponesFrom = (job: Job, today: Day): Day =>
-  job.meter?.isCalling && !isPaused(job, today) ? today : laterOf(job.due, today);
+  job.meter?.isDue && !isPaused(job, today) ? today : laterOf(job.due, today);
 
-export function postpone({ today }: RuleContext, file: AssetFile, activity: Activity, date: Day): Op[] {
-  if (date <= postponesFrom(jobOf(file, activity), today)) return [];
-  return holdDate(file, activity, { date, reason: "postponed", on: today });
+export function postpone({ today }: RuleContext, details: AssetDetails, activity: Activity, date: Day): Op[] {
+  if (date <= postponesFrom(jobOf(details, activity), today)) return [];
+  return holdDate(details, activity, { date, reason: "postponed", on: today });
 }
 
 export const dueAfterSkip = (job: Job, today: Day): Day | null =>
   job.schedule ? turnAfter(job.schedule, laterOf(job.due, today)) : null;
 
-export function skipOnce({ today }: RuleContext, file: AssetFile, activity: Activity): Op[] {
-  const date = dueAfterSkip(jobOf(file, activity), today);
-  const meterFrom = currentReading(file.entries) ?? undefined;
-  return date ? holdDate(file, activity, { date, reason: "skipped", on: today, meterFrom }) : [];
+export function skipOnce({ today }: RuleContext, details: AssetDetails, activity: Activity): Op[] {
+  const date = dueAfterSkip(jobOf(details, activity), today);
+  const meterFrom = currentReading(details.entries) ?? undefined;
+  return date ? holdDate(details, activity, { date, reason: "skipped", on: today, meterFrom }) : [];
 }
 
 /** The owner's date stands, and the logbook would give another. */
@@ -57,9 +61,9 @@ export interface DateConflict {
   entryId: string;
 }
 
-export function dateConflictOf(file: AssetFile, activity: Activity): DateConflict | null {
-  const { due, dateReason } = unpausedJobOf(file, activity);
-  const completions = completionsOf(activity, file.entries);
+export function dateConflictOf(details: AssetDetails, activity: Activity): DateConflict | null {
+  const { due, dateReason } = unpausedJobOf(details, activity);
+  const completions = completionsOf(activity, details.entries);
   const last = completions.at(-1);
   const logbookDue = dueByLogbook(activity, completions);
   if (!dateReason || !last || !logbookDue || logbookDue === due) return null;
@@ -67,7 +71,7 @@ export function dateConflictOf(file: AssetFile, activity: Activity): DateConflic
 }
 
 /** What the owner must be asked, having logged this entry. */
-export const dateConflictsFrom = (file: AssetFile, entryId: string): DateConflict[] =>
-  file.activities
-    .flatMap((activity) => dateConflictOf(file, activity) ?? [])
+export const dateConflictsFrom = (details: AssetDetails, entryId: string): DateConflict[] =>
+  details.activities
+    .flatMap((activity) => dateConflictOf(details, activity) ?? [])
     .filter((conflict) => conflict.entryId === entryId);

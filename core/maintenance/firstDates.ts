@@ -1,5 +1,5 @@
 // The owner's answers to "When was this last done?", which turn estimated dates into real ones.
-import type { AssetFile } from "../assets/assetFile";
+import type { AssetDetails } from "../assets/assetDetails";
 import type { LooseDay } from "../dates/day";
 import { remove, type Op, type RuleContext } from "../records/ops";
 import { markDone } from "./activityChanges";
@@ -12,18 +12,18 @@ export interface LastDoneAnswer {
 }
 
 /** Deadlines first. */
-export const estimatedJobsOf = (file: AssetFile): Job[] =>
-  jobsOf(file)
+export const estimatedJobsOf = (details: AssetDetails): Job[] =>
+  jobsOf(details)
     .filter(({ dateReason }) => dateReason === "estimated")
     .sort((a, b) => Number(b.isDeadline) - Number(a.isDeadline));
 
 export function answerLastDone(
   context: RuleContext,
-  file: AssetFile,
+  details: AssetDetails,
   job: Job,
   { answer, date }: LastDoneAnswer,
 ): Op[] {
-  const activity = file.activities.find(({ id }) => id === job.id);
+  const activity = details.activities.find(({ id }) => id === job.id);
   if (!activity) return [];
   switch (answer) {
     case "unsure":
@@ -33,7 +33,7 @@ export function answerLastDone(
     case "date":
       return [markDone(context, job, { date })];
     case "due":
-      return chooseDue(context, file, activity, context.today);
+      return chooseDue(context, details, activity, context.today);
     case "drop":
       return [remove(activity.record)];
   }

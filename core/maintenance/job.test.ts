@@ -47,9 +47,9 @@ inEveryZone("due dates", () => {
   test("a one-off closes, and can be reopened and closed again on the same day", () => {
     const garage = new Garage({ kind: "once" });
     garage.done("2027-01-06");
-    expect(openJobsOf(garage.file)).toEqual([]);
+    expect(openJobsOf(garage.details)).toEqual([]);
     garage.move(chooseDue, "2027-02-01");
-    expect(openJobsOf(garage.file)).toMatchObject([{ due: "2027-02-01" }]);
+    expect(openJobsOf(garage.details)).toMatchObject([{ due: "2027-02-01" }]);
     garage.done("2027-01-06");
     expect(garage.job("job").closed).toBe(true);
   });
@@ -89,7 +89,7 @@ inEveryZone("due dates", () => {
 test("a kind of schedule from a later version stays open when it is done", () => {
   const garage = new Garage({ kind: "fullMoon" }, "2027-02-01");
   garage.done("2027-01-06");
-  expect(openJobsOf(garage.file)).toMatchObject([{ due: "2027-02-01", remindFrom: "2027-01-25" }]);
+  expect(openJobsOf(garage.details)).toMatchObject([{ due: "2027-02-01", remindFrom: "2027-01-25" }]);
 });
 
 test.each([
@@ -121,7 +121,7 @@ describe("an asset's own state", () => {
     desk.do(() => assetOps({ type: "boat", ...fields }, { templates: listFor("boat"), today: desk.today }));
     return desk;
   }
-  const set = (desk, patch) => desk.do(() => edit(assetKind, desk.file.asset, patch));
+  const set = (desk, patch) => desk.do(() => edit(assetKind, desk.details.asset, patch));
 
   test("a seeded date is an estimate until it is confirmed or done", () => {
     const desk = boat();
@@ -137,7 +137,7 @@ describe("an asset's own state", () => {
   });
 
   test("deadlines are the expiries, and the critical jobs that come round at most once a year", () => {
-    const jobs = openJobsOf(boat({ insuranceExpiry: "2027-03-01" }).file).filter((job) => job.isDeadline);
+    const jobs = openJobsOf(boat({ insuranceExpiry: "2027-03-01" }).details).filter((job) => job.isDeadline);
     expect(jobs.map((job) => job.renewal ?? job.title)).toEqual(["insurance", "flares", "winterise"]);
   });
 
@@ -150,7 +150,7 @@ describe("an asset's own state", () => {
   });
 
   test("an archived asset has no reminders", () => {
-    expect(openJobsOf(boat({ archived: true, insuranceExpiry: "2027-03-01" }).file)).toEqual([]);
+    expect(openJobsOf(boat({ archived: true, insuranceExpiry: "2027-03-01" }).details)).toEqual([]);
   });
 
   test("an expiry's job follows the field, and not renewing closes it until the date changes", () => {
@@ -162,11 +162,11 @@ describe("an asset's own state", () => {
       due: "2027-03-01",
       remindFrom: "2027-01-30",
     });
-    desk.do(() => setNotRenewing(desk.file.asset, "registration", true));
+    desk.do(() => setNotRenewing(desk.details.asset, "registration", true));
     expect(desk.job("registration").closed).toBe(true);
-    desk.do((context) => renew(context, desk.file.asset, "registration", "2028-03-01"));
+    desk.do((context) => renew(context, desk.details.asset, "registration", "2028-03-01"));
     expect(desk.job("registration")).toMatchObject({ due: "2028-03-01", closed: undefined });
-    expect(desk.file.entries).toMatchObject([
+    expect(desk.details.entries).toMatchObject([
       { type: "renewal", renewedUntil: "2028-03-01", expiryBefore: "2027-03-01" },
     ]);
   });
@@ -178,7 +178,7 @@ describe("an asset's own state", () => {
       {},
       { insuranceNotRenewed: insuranceExpiry },
       { insuranceExpiry: "2027-05-01" },
-    ].map((fields) => boat({ insuranceExpiry, ...fields }).file.asset);
+    ].map((fields) => boat({ insuranceExpiry, ...fields }).details.asset);
     expect(others.map((other) => isRenewedWith(mine, other))).toEqual([true, false, false]);
   });
 
@@ -189,8 +189,8 @@ describe("an asset's own state", () => {
       { policyNo: "HM-2291", insurer: "Lakeside" },
       { policyNo: "HM-2291", archived: true },
       {},
-    ].map((fields) => boat(fields).file.asset);
+    ].map((fields) => boat(fields).details.asset);
     expect(onSamePolicy(mine, [mine, ...others]).map(({ name }) => name)).toEqual(["same"]);
-    expect(onSamePolicy(others[3], [boat().file.asset])).toEqual([]);
+    expect(onSamePolicy(others[3], [boat().details.asset])).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 // A job is an activity or an expiry with its dates worked out. Nothing here is stored, so phones cannot disagree.
 import type { Asset, MeterUnit } from "../assets/asset";
-import type { AssetFile } from "../assets/assetFile";
+import type { AssetDetails } from "../assets/assetDetails";
 import { addDays, earlierOf, laterOf, type Day, type LooseDay } from "../dates/day";
 import { RENEWALS, type Entry, type Renewal } from "../logbook/entry";
 import { readingsOf, type Reading } from "../logbook/timeline";
@@ -29,8 +29,8 @@ export interface Job {
   lastDone?: LooseDay;
   /** Why the date is not simply the schedule's. */
   dateReason?: SetDue["reason"];
-  /** `isCalling` once the reading is in the last tenth of the interval, or past it. */
-  meter?: { from: number; dueAt: number; unit: MeterUnit; isCalling: boolean };
+  /** `isDue` once the reading is in the last tenth of the interval, or past it. */
+  meter?: { from: number; dueAt: number; unit: MeterUnit; isDue: boolean };
   pausedUntil?: Day;
   closed?: true;
 }
@@ -75,7 +75,7 @@ function activityJob(asset: Asset, activity: ActivityWithId, completions: Entry[
 
   const meter = asset.meterUnit && meterDueOf(activity, isSet, last, readings);
   if (asset.meterUnit && meter) {
-    job.meter = { from: meter.from, dueAt: meter.dueAt, unit: asset.meterUnit, isCalling: !!meter.nearedOn };
+    job.meter = { from: meter.from, dueAt: meter.dueAt, unit: asset.meterUnit, isDue: !!meter.nearedOn };
     job.remindFrom = earlierOf(job.remindFrom, meter.nearedOn ?? job.remindFrom);
     job.overdueFrom = earlierOf(job.overdueFrom, meter.passedOn ?? job.overdueFrom);
   }
@@ -90,12 +90,12 @@ function activityJob(asset: Asset, activity: ActivityWithId, completions: Entry[
   };
 }
 
-export const jobOf = ({ asset, entries }: AssetFile, activity: ActivityWithId): Job =>
+export const jobOf = ({ asset, entries }: AssetDetails, activity: ActivityWithId): Job =>
   activityJob(asset, activity, completionsOf(activity, entries), readingsOf(entries));
 
 /** The job as it would be without a lay-up, which is what an owner edits. */
-export const unpausedJobOf = (file: AssetFile, activity: ActivityWithId): Job =>
-  jobOf({ ...file, asset: { ...file.asset, laidUpUntil: null } }, activity);
+export const unpausedJobOf = (details: AssetDetails, activity: ActivityWithId): Job =>
+  jobOf({ ...details, asset: { ...details.asset, laidUpUntil: null } }, activity);
 
 /** The asset's expiry field is the one source of the date; the job exists while the field is set. */
 export function renewalJob(asset: Asset, renewal: Renewal): Job | null {
@@ -116,7 +116,7 @@ export function renewalJob(asset: Asset, renewal: Renewal): Job | null {
 }
 
 /** Soonest first. */
-export function jobsOf({ asset, activities, entries }: AssetFile): Job[] {
+export function jobsOf({ asset, activities, entries }: AssetDetails): Job[] {
   const readings = readingsOf(entries);
   return [
     ...activities.map((activity) => activityJob(asset, activity, completionsOf(activity, entries), readings)),
@@ -130,5 +130,5 @@ export function jobsOf({ asset, activities, entries }: AssetFile): Job[] {
 }
 
 /** The jobs that can fall due. An archived asset has none. */
-export const openJobsOf = (file: AssetFile): Job[] =>
-  file.asset.archived ? [] : jobsOf(file).filter((job) => !job.closed);
+export const openJobsOf = (details: AssetDetails): Job[] =>
+  details.asset.archived ? [] : jobsOf(details).filter((job) => !job.closed);

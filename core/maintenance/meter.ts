@@ -35,7 +35,7 @@ export function meterDueOf(
     reaches(current.meter) ? readings.find((reading) => reaches(reading.meter)) : undefined;
   const neared = firstSeen((meter) => meter >= nearAt);
   const passed = firstSeen((meter) => meter > dueAt);
-  // Postponing quiets a meter that was already calling, until the new date.
+  // Postponing quiets a job that its meter had already made due, until the new date.
   const isQuieted = isSet && setDue.reason === "postponed" && !!neared && doneOn(neared) <= setDue.on;
   const dayOf = (reading: Reading | undefined): Day | null =>
     reading && !isQuieted ? doneOn(reading) : null;

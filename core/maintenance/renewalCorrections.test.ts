@@ -7,10 +7,10 @@ import { renew, setExpiry } from "./renewals";
 function renewedUntil(...dates) {
   const desk = new Desk();
   desk.do(() => assetOps({ insuranceExpiry: "2027-03-01" }));
-  for (const until of dates) desk.do((context) => renew(context, desk.file.asset, "insurance", until));
+  for (const until of dates) desk.do((context) => renew(context, desk.details.asset, "insurance", until));
   return desk;
 }
-const offersExpiryBack = ({ file }) => file.entries.map((entry) => isExpiryOwedTo(file, entry));
+const offersExpiryBack = ({ details }) => details.entries.map((entry) => isExpiryOwedTo(details, entry));
 
 test("only the latest renewal offers its expiry back, and not while another phone's says the same", () => {
   expect(offersExpiryBack(renewedUntil("2028-03-01", "2029-03-01"))).toEqual([false, true]);
@@ -19,14 +19,14 @@ test("only the latest renewal offers its expiry back, and not while another phon
 
 test("a mistyped renewal offers its expiry back even after the asset's was corrected", () => {
   const desk = renewedUntil("2038-03-01");
-  desk.do(() => setExpiry(desk.file.asset, "insurance", "2028-03-01"));
+  desk.do(() => setExpiry(desk.details.asset, "insurance", "2028-03-01"));
   expect(offersExpiryBack(desk)).toEqual([true]);
 });
 
 test("deleting two renewals, the older first, leads back to the expiry before both", () => {
   const desk = renewedUntil("2028-03-01", "2029-03-01");
-  desk.do(() => deleteEntry(desk.file, desk.file.entries[0]));
-  expect(desk.file.entries).toMatchObject([{ expiryBefore: "2027-03-01" }]);
+  desk.do(() => deleteEntry(desk.details, desk.details.entries[0]));
+  expect(desk.details.entries).toMatchObject([{ expiryBefore: "2027-03-01" }]);
 });
 
 test.each([
@@ -34,8 +34,8 @@ test.each([
   [1, "2028-09-01"],
 ])("correcting renewal %i of two leaves the expiry at %s", (index, expiry) => {
   const desk = renewedUntil("2028-03-01", "2029-03-01");
-  desk.do(() => correctRenewal(desk.file, desk.file.entries[index], "2028-09-01"));
-  expect([desk.file.entries[index].renewedUntil, desk.file.asset.insuranceExpiry]).toEqual([
+  desk.do(() => correctRenewal(desk.details, desk.details.entries[index], "2028-09-01"));
+  expect([desk.details.entries[index].renewedUntil, desk.details.asset.insuranceExpiry]).toEqual([
     "2028-09-01",
     expiry,
   ]);

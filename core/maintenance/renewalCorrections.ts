@@ -1,26 +1,26 @@
 // Correcting or deleting a renewal in the logbook, and what that means for the asset's expiry.
 import { assetKind } from "../assets/asset";
-import type { AssetFile } from "../assets/assetFile";
+import type { AssetDetails } from "../assets/assetDetails";
 import { isDay, type LooseDay } from "../dates/day";
 import { entryKind, type Entry } from "../logbook/entry";
 import { byCreation } from "../records/kind";
 import { edit, type Op } from "../records/ops";
 
-const otherRenewals = ({ entries }: AssetFile, entry: Entry): Entry[] =>
+const otherRenewals = ({ entries }: AssetDetails, entry: Entry): Entry[] =>
   entries.filter(({ id, renewal }) => !!renewal && renewal === entry.renewal && id !== entry.id);
 
 /** Whether, without this entry, no renewal in the logbook would account for the asset's expiry. */
-export function isExpiryOwedTo(file: AssetFile, entry: Entry): boolean {
-  const expiry = entry.renewal && file.asset[`${entry.renewal}Expiry`];
+export function isExpiryOwedTo(details: AssetDetails, entry: Entry): boolean {
+  const expiry = entry.renewal && details.asset[`${entry.renewal}Expiry`];
   if (!expiry || expiry === entry.expiryBefore) return false;
-  return otherRenewals(file, entry).every(
+  return otherRenewals(details, entry).every(
     (other) => other.renewedUntil !== expiry && byCreation(other, entry) < 0,
   );
 }
 
 /** The next renewal started from the date that a deleted one gave. Taking it back must lead to the date before both. */
-export const handOnExpiryBefore = (file: AssetFile, deleted: Entry): Op[] => {
-  const others = otherRenewals(file, deleted);
+export const handOnExpiryBefore = (details: AssetDetails, deleted: Entry): Op[] => {
+  const others = otherRenewals(details, deleted);
   if (others.some(({ renewedUntil }) => renewedUntil === deleted.renewedUntil)) return [];
   return others
     .filter(({ expiryBefore }) => expiryBefore === deleted.renewedUntil)
@@ -28,7 +28,7 @@ export const handOnExpiryBefore = (file: AssetFile, deleted: Entry): Op[] => {
 };
 
 /** The asset's expiry follows, if it is still the one that this renewal gave. */
-export function correctRenewal({ asset }: AssetFile, entry: Entry, renewedUntil: LooseDay): Op[] {
+export function correctRenewal({ asset }: AssetDetails, entry: Entry, renewedUntil: LooseDay): Op[] {
   const { renewal } = entry;
   const isCurrent = !!renewal && asset[`${renewal}Expiry`] === entry.renewedUntil && isDay(renewedUntil);
   return [
@@ -38,7 +38,10 @@ export function correctRenewal({ asset }: AssetFile, entry: Entry, renewedUntil:
 }
 
 /** The entry by which another asset on the policy was renewed to the same day, while that is still its expiry. */
-export const sameRenewalIn = ({ asset, entries }: AssetFile, { renewedUntil }: Entry): Entry | undefined =>
+export const sameRenewalIn = (
+  { asset, entries }: AssetDetails,
+  { renewedUntil }: Entry,
+): Entry | undefined =>
   asset.insuranceExpiry === renewedUntil
     ? entries.find((entry) => entry.renewal === "insurance" && entry.renewedUntil === renewedUntil)
     : undefined;

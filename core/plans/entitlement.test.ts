@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { subscriptionAt, TRIAL_MS, trialDaysLeft } from "./entitlement";
 
-const held = {
+const current = {
   plan: "rat",
   period: "month",
   state: "active",
@@ -11,12 +11,15 @@ const held = {
 
 test("the trial is 14 times 24 hours, and then becomes the plan bought", () => {
   const [last, over] = [Date.parse("2027-03-15T14:59Z"), Date.parse("2027-03-15T15:00Z")];
-  expect([trialDaysLeft(held.trialEndsAt, last), subscriptionAt(held, last).status]).toEqual([1, "trial"]);
-  expect(subscriptionAt(held, over)).toMatchObject({ plan: "rat", status: "active" });
+  expect([trialDaysLeft(current.trialEndsAt, last), subscriptionAt(current, last).status]).toEqual([
+    1,
+    "trial",
+  ]);
+  expect(subscriptionAt(current, over)).toMatchObject({ plan: "rat", status: "active" });
 });
 
 test("limits follow the plan; grace keeps the limit and expiry falls back to free", () => {
-  const limitOf = (patch) => subscriptionAt({ ...held, ...patch }, 0).assetLimit;
+  const limitOf = (patch) => subscriptionAt({ ...current, ...patch }, 0).assetLimit;
   expect(["rat", "double_rat", "rat_fink", "professional"].map((plan) => limitOf({ plan }))).toEqual([
     2,
     3,

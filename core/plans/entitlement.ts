@@ -42,9 +42,9 @@ export interface Entitlement extends Product {
   trialEndsAt: number | null;
 }
 
-export function subscriptionAt(held: Entitlement | null, now: number): Omit<Subscription, "simulated"> {
-  if (!held) return FREE_SUBSCRIPTION;
-  const { plan, period, state, renewsAt, trialEndsAt } = held;
+export function subscriptionAt(current: Entitlement | null, now: number): Omit<Subscription, "simulated"> {
+  if (!current) return FREE_SUBSCRIPTION;
+  const { plan, period, state, renewsAt, trialEndsAt } = current;
   if (state === "expired") return { ...FREE_SUBSCRIPTION, status: "expired", trialEndsAt };
   const status = state === "active" && trialDaysLeft(trialEndsAt, now) > 0 ? "trial" : state;
   return { plan, period, status, trialEndsAt, renewsAt, assetLimit: ASSET_LIMITS[plan] };

@@ -1,6 +1,6 @@
 // What a project has budgeted, committed and spent.
 import type { Component } from "./project";
-import type { FiledInvoice, ProjectFile } from "./projectFile";
+import type { InvoiceDetails, ProjectDetails } from "./projectDetails";
 
 export interface Figures {
   budgeted: number;
@@ -40,26 +40,26 @@ export const invoiceTotal = ({
   lines,
   tax,
   shipping,
-}: Pick<FiledInvoice, "tax" | "shipping"> & { lines: { amount: number }[] }): number =>
+}: Pick<InvoiceDetails, "tax" | "shipping"> & { lines: { amount: number }[] }): number =>
   sum(lines.map(({ amount }) => amount)) + tax + shipping;
 
-export const receivedParts = ({ invoices }: ProjectFile): Set<string | null> =>
+export const receivedParts = ({ invoices }: ProjectDetails): Set<string | null> =>
   new Set(invoices.flatMap(({ lines }) => lines.map(({ partId }) => partId)));
 
-export function budgetOf(file: ProjectFile): { lines: BudgetLine[]; total: Figures } {
+export function budgetOf(details: ProjectDetails): { lines: BudgetLine[]; total: Figures } {
   const byComponent = new Map(
-    file.components.map((component): [string, BudgetLine] => [
+    details.components.map((component): [string, BudgetLine] => [
       component.id,
       { component, budgeted: component.budgeted, committed: 0, actual: 0 },
     ]),
   );
   const stray: BudgetLine = { component: null, budgeted: 0, committed: 0, actual: 0 };
   const lineOf = (componentId = ""): BudgetLine => byComponent.get(componentId) ?? stray;
-  const received = receivedParts(file);
-  for (const part of file.parts) {
+  const received = receivedParts(details);
+  for (const part of details.parts) {
     if (!received.has(part.id)) lineOf(part.componentId).committed += part.qty * part.estUnitPrice;
   }
-  for (const { lines, tax, shipping } of file.invoices) {
+  for (const { lines, tax, shipping } of details.invoices) {
     // Two phones can each delete one of an invoice's last two lines. Its tax is still spent.
     const amounts = lines.length ? lines.map(({ amount }) => amount) : [0];
     withShares(amounts, tax + shipping).forEach(
@@ -75,5 +75,5 @@ export function budgetOf(file: ProjectFile): { lines: BudgetLine[]; total: Figur
 }
 
 /** One that is in use must have its parts and invoice lines reassigned before it can be deleted. */
-export const isComponentInUse = ({ parts, invoices }: ProjectFile, id: string): boolean =>
+export const isComponentInUse = ({ parts, invoices }: ProjectDetails, id: string): boolean =>
   [...parts, ...invoices.flatMap(({ lines }) => lines)].some(({ componentId }) => componentId === id);

@@ -3,19 +3,19 @@ import { nextSortOrder, type FieldsOf, type NewFieldsOf } from "../records/kind"
 import { create, edit, IN_ACCOUNT, remove, save, type Op, type RuleContext } from "../records/ops";
 import { fold } from "../text/fold";
 import { componentKind, projectKind, type Project } from "./project";
-import type { FiledInvoice } from "./projectFile";
+import type { InvoiceDetails } from "./projectDetails";
 import { invoiceKind, invoiceLineKind, vendorKind, type Vendor } from "./purchases";
 
 export function addProject(
   context: RuleContext,
-  home: { assetId: string; projectId: string },
+  parent: { assetId: string; projectId: string },
   fields: NewFieldsOf<typeof projectKind>,
   componentNames: string[],
 ): Op[] {
   return [
-    create(projectKind, home.projectId, home, fields),
+    create(projectKind, parent.projectId, parent, fields),
     ...componentNames.map((name, sortOrder) =>
-      create(componentKind, context.newId(), home, { name, sortOrder }),
+      create(componentKind, context.newId(), parent, { name, sortOrder }),
     ),
   ];
 }
@@ -41,24 +41,24 @@ export interface InvoiceDraft extends FieldsOf<typeof invoiceKind> {
   })[];
 }
 
-/** `held` is the invoice as it was opened, if it is being corrected. */
+/** `existing` is the invoice as it was opened, if it is being corrected. */
 export function saveInvoice(
   context: RuleContext,
   project: Project,
   draft: InvoiceDraft,
-  held?: FiledInvoice,
+  existing?: InvoiceDetails,
 ): Op[] {
   const { id, lines, ...fields } = draft;
-  const home = project.record;
-  const heldLines = held?.lines ?? [];
+  const parent = project.record;
+  const existingLines = existing?.lines ?? [];
   return [
-    ...(held ? edit(invoiceKind, held, fields) : [create(invoiceKind, id, home, fields)]),
+    ...(existing ? edit(invoiceKind, existing, fields) : [create(invoiceKind, id, parent, fields)]),
     ...lines.flatMap(({ lineId, ...line }, place) => {
-      const heldLine = heldLines.find((each) => each.id === lineId);
-      const sortOrder = heldLine?.sortOrder ?? nextSortOrder(heldLines) + place;
-      return save(context, invoiceLineKind, heldLine, home, { ...line, invoiceId: id, sortOrder });
+      const existingLine = existingLines.find((each) => each.id === lineId);
+      const sortOrder = existingLine?.sortOrder ?? nextSortOrder(existingLines) + place;
+      return save(context, invoiceLineKind, existingLine, parent, { ...line, invoiceId: id, sortOrder });
     }),
-    ...heldLines
+    ...existingLines
       .filter((line) => !lines.some(({ lineId }) => lineId === line.id))
       .map(({ record }) => remove(record)),
   ];

@@ -12,15 +12,15 @@ import { sortTime, timedMinutes, totalHours } from "./timeLog";
 
 function deskWithProject() {
   const desk = new Desk();
-  const [home, engine, paint] = desk.do(() => projectOps(newId()));
+  const [parent, engine, paint] = desk.do(() => projectOps(newId()));
   const vendorId = newId();
-  const invoice = (lines, more = {}, held?) =>
+  const invoice = (lines, more = {}, existing?) =>
     desk.do((context) =>
       saveInvoice(
         context,
         desk.project.project,
         {
-          id: held?.id ?? newId(),
+          id: existing?.id ?? newId(),
           vendorId,
           number: "",
           date: desk.today,
@@ -29,12 +29,12 @@ function deskWithProject() {
           ...more,
           lines: lines.map((line) => ({ partId: null, componentId: engine.id, ...line })),
         },
-        held,
+        existing,
       ),
     );
   const part = (fields) =>
-    desk.do(() => opOf("part", home, { name: "Part", vendorId, componentId: engine.id, ...fields }))[0];
-  return { desk, home, engine, paint, invoice, part };
+    desk.do(() => opOf("part", parent, { name: "Part", vendorId, componentId: engine.id, ...fields }))[0];
+  return { desk, parent, engine, paint, invoice, part };
 }
 
 describe("tax and shipping", () => {
@@ -103,14 +103,14 @@ describe("a budget", () => {
   test("follows a corrected invoice, and keeps the costs of a component that another phone deleted", () => {
     const { desk, invoice, paint } = deskWithProject();
     invoice([{ amount: 1000 }, { amount: 500 }], { tax: 300 });
-    const [held] = desk.project.invoices;
+    const [existing] = desk.project.invoices;
     invoice(
       [
-        { lineId: held.lines[1].id, amount: 2000 },
+        { lineId: existing.lines[1].id, amount: 2000 },
         { componentId: paint.id, amount: 1000 },
       ],
       { tax: 300 },
-      held,
+      existing,
     );
     desk.do(() => remove(paint));
     expect(budgetOf(desk.project).lines.map(({ component, actual }) => [component?.name, actual])).toEqual([
@@ -131,14 +131,14 @@ describe("time", () => {
   );
 
   test("sorts with ties by date descending, then by creation", () => {
-    const { desk, home } = deskWithProject();
+    const { desk, parent } = deskWithProject();
     for (const [note, date, minutes, authorId] of [
       ["A", "05-01", 60, "z"],
       ["B", "05-03", 60, "y"],
       ["C", "05-03", 60, "z"],
       ["D", "05-02", 30, "y"],
     ]) {
-      desk.do(() => opOf("timeEntry", home, { note, date: `2027-${date}`, minutes, authorId }));
+      desk.do(() => opOf("timeEntry", parent, { note, date: `2027-${date}`, minutes, authorId }));
     }
     const order = (by, isAscending) =>
       sortTime(desk.project.time, { by, isAscending }, (id) => id)
@@ -163,9 +163,9 @@ describe("time", () => {
 test("a moved task lands where it was dropped, also among tasks with one sort order", () => {
   const place = fc.nat(4);
   const property = fc.property(fc.array(fc.tuple(place, place), { maxLength: 30 }), (moves) => {
-    const { desk, home } = deskWithProject();
+    const { desk, parent } = deskWithProject();
     const titles = [..."abcde"];
-    for (const title of titles) desk.do(() => opOf("task", home, { title }));
+    for (const title of titles) desk.do(() => opOf("task", parent, { title }));
     for (const [from, to] of moves) {
       desk.do(() => moveTask(desk.project.tasks, from, to));
       titles.splice(to, 0, ...titles.splice(from, 1));

@@ -51,7 +51,7 @@ export const invoiceLineKind = defineKind({
   parents: ["project"],
   contributor: "read",
   references: { invoiceId: ["invoice"], partId: ["part"], componentId: ["component"] },
-  heldBy: "invoiceId",
+  belongsTo: "invoiceId",
   amounts: ["amount"],
   shape: {
     invoiceId: recordId,

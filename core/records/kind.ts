@@ -23,7 +23,7 @@ interface KindTraits {
   /** References that may lead to another asset or project. */
   farReferences?: string[];
   /** The reference whose deletion deletes this record too. */
-  heldBy?: string;
+  belongsTo?: string;
   /** Fields that only the server writes. */
   serverFields?: string[];
   /** Only the server writes these records, but for one edit that their owner must be able to repeat after a restore. */
@@ -88,6 +88,6 @@ export function findProblem(
   isWhole: boolean,
   today: Day,
 ): FieldProblem | null {
-  const held = isWhole ? undefined : kind.defaults;
-  return shapeProblem(kind, fields, isWhole) ?? brokenRules(kind, fields, today, held)[0] ?? null;
+  const existing = isWhole ? undefined : kind.defaults;
+  return shapeProblem(kind, fields, isWhole) ?? brokenRules(kind, fields, today, existing)[0] ?? null;
 }

@@ -45,9 +45,9 @@ export interface RuleContext {
   newId: () => string;
 }
 
-export type Home = Pick<Address, "assetId" | "projectId">;
-export const IN_ACCOUNT: Home = { assetId: null, projectId: null };
-export const inAsset = (assetId: string): Home => ({ assetId, projectId: null });
+export type Parent = Pick<Address, "assetId" | "projectId">;
+export const IN_ACCOUNT: Parent = { assetId: null, projectId: null };
+export const inAsset = (assetId: string): Parent => ({ assetId, projectId: null });
 
 export const isSameValue = (a: unknown, b: unknown): boolean => {
   if (a === b) return true;
@@ -56,17 +56,17 @@ export const isSameValue = (a: unknown, b: unknown): boolean => {
   return [...keys].every((key) => isSameValue((a as FieldValues)[key], (b as FieldValues)[key]));
 };
 
-export function create<K extends Kind>(kind: K, id: string, home: Home, fields: NewFieldsOf<K>): Op {
+export function create<K extends Kind>(kind: K, id: string, parent: Parent, fields: NewFieldsOf<K>): Op {
   const given = Object.entries(fields).filter(
     ([name, value]) => value !== undefined && (value || value !== kind.defaults[name]),
   );
-  const { assetId, projectId } = home;
+  const { assetId, projectId } = parent;
   return { op: "create", id, kind: kind.name, assetId, projectId, fields: Object.fromEntries(given) };
 }
 
 /** A form trims every text, touched or not, so outer spaces alone are no edit. */
-const isUnchanged = (value: unknown, held: unknown): boolean =>
-  isSameValue(value, held) || (typeof held === "string" && value === held.trim());
+const isUnchanged = (value: unknown, existing: unknown): boolean =>
+  isSameValue(value, existing) || (typeof existing === "string" && value === existing.trim());
 
 /** Holds only what differs from `item`, which is the record as the user saw it. Empty if nothing does. */
 export function edit<K extends Kind>(kind: K, item: Item<K>, patch: Partial<FieldsOf<K>>): Op[] {
@@ -86,14 +86,14 @@ export function edit<K extends Kind>(kind: K, item: Item<K>, patch: Partial<Fiel
   ];
 }
 
-/** Edits `held`, or creates the record if there is none. */
+/** Edits `existing`, or creates the record if there is none. */
 export const save = <K extends Kind>(
   context: RuleContext,
   kind: K,
-  held: Item<K> | undefined,
-  home: Home,
+  existing: Item<K> | undefined,
+  parent: Parent,
   fields: NewFieldsOf<K> & Partial<FieldsOf<K>>,
-): Op[] => (held ? edit(kind, held, fields) : [create(kind, context.newId(), home, fields)]);
+): Op[] => (existing ? edit(kind, existing, fields) : [create(kind, context.newId(), parent, fields)]);
 
 export const remove = (target: Address): Op => ({ op: "delete", ...addressOf(target) });
 export const restore = (target: Address): Op => ({ op: "restore", ...addressOf(target) });

@@ -5,7 +5,7 @@ import type { StoredRecord } from "./record";
 
 /** Its asset, its project, and the record that it is pinned to. */
 export const holderIdsOf = ({ id, kind, assetId, projectId, fields }: StoredRecord): string[] =>
-  [assetId, projectId, fields[kindNamed(kind)?.heldBy ?? ""]].filter(
+  [assetId, projectId, fields[kindNamed(kind)?.belongsTo ?? ""]].filter(
     (holderId): holderId is string => typeof holderId === "string" && holderId !== id,
   );
 

@@ -19,23 +19,23 @@ export const notInFuture = (field: string): RecordRule => ({
 });
 
 /**
- * The rules that writing `written` would break, to `held` or to a new record. Only a rule whose fields change is
+ * The rules that writing `written` would break, to `existing` or to a new record. Only a rule whose fields change is
  * asked, so a record that is older than the rule, or was dated in a zone a day ahead, stays editable.
  */
 export function brokenRules(
   kind: { defaults: FieldValues; rules?: RecordRule[] },
   written: FieldValues,
   today: Day,
-  held?: FieldValues,
+  existing?: FieldValues,
 ): FieldProblem[] {
-  const before = { ...kind.defaults, ...held };
+  const before = { ...kind.defaults, ...existing };
   const changes = Object.entries(written).filter(
     ([field, value]) => value !== undefined && !isSameValue(value, before[field]),
   );
   const changed = Object.fromEntries(changes);
   const after = { ...before, ...changed };
   return (kind.rules ?? []).flatMap(({ field, alsoGuards = [], problemIn }) => {
-    const isAsked = !held || [field, ...alsoGuards].some((name) => name in changed);
+    const isAsked = !existing || [field, ...alsoGuards].some((name) => name in changed);
     const problem = isAsked && problemIn(after, today);
     return problem ? [{ field, ...problem }] : [];
   });

@@ -1,9 +1,9 @@
 // The rarer things that 0.2.0 stored. Its usual ones are tested on its real files, in mobile/data/store.
 import { expect, test } from "vitest";
-import { assetFileOf } from "../assets/assetFile";
+import { assetDetailsOf } from "../assets/assetDetails";
 import { conditionOf } from "../logbook/timeline";
 import { jobsOf } from "../maintenance/job";
-import { judgeChange } from "../sync/judge";
+import { evaluateChange } from "../sync/evaluateChange";
 import { applyOp } from "../sync/merge";
 import { nextStamp } from "../sync/stamp";
 import { assetOps, newId } from "../testing/builders";
@@ -33,7 +33,7 @@ function filesAfter(ops) {
       records.set(op.id, applyOp(records.get(op.id), op, stamp));
     const { confirmed, edited } = upgradeWithUnsent([...records.values()], log.slice(sent));
     for (const record of [...confirmed, ...edited]) records.set(record.id, record);
-    return assetFileOf([...records.values()]);
+    return assetDetailsOf([...records.values()]);
   });
 }
 
@@ -68,7 +68,7 @@ test.each([
     "2026-06-01",
   ],
 ])("%s gets its right date, however much was sent", (_, ops, due) => {
-  for (const file of filesAfter(ops)) expect(jobsOf(file)[0].due).toBe(due);
+  for (const details of filesAfter(ops)) expect(jobsOf(details)[0].due).toBe(due);
 });
 
 test.each([
@@ -77,11 +77,11 @@ test.each([
   ["the owner's job changed to 90 days", "", { schedule: days(90) }, 30],
   ["the owner's job changed to 21 days", "", { schedule: days(21) }, null],
 ])("30 days of notice on %s", (_, standardKey, edited, notice) => {
-  const file = filesAfter([
+  const details = filesAfter([
     added(days(365), "2027-01-06", "chosen", { standardKey }),
     job("edit", edited),
   ]).at(-1);
-  expect(file.activities[0].notifyDaysBefore).toBe(notice);
+  expect(details.activities[0].notifyDaysBefore).toBe(notice);
 });
 
 test("a rating whose entry is gone, and with it the rating before, is kept", () =>
@@ -90,6 +90,11 @@ test("a rating whose entry is gone, and with it the rating before, is kept", () 
 test("imported work with no title, which was still unsent, is accepted", () => {
   const log = stamped([asset, entry({ type: "service", date: "2019-05-01", meter: 81_200 })]);
   const ops = [...upgradeWithUnsent([], log).ops.values()];
-  const court = { writer: { userId: newId(), guestOf: null }, now: NOW + 1000, newId, find: () => undefined };
-  expect(judgeChange({ id: newId(), stamp: log[1].stamp, ops }, court).writes.size).toBe(2);
+  const context = {
+    writer: { userId: newId(), contributesTo: null },
+    now: NOW + 1000,
+    newId,
+    find: () => undefined,
+  };
+  expect(evaluateChange({ id: newId(), stamp: log[1].stamp, ops }, context).writes.size).toBe(2);
 });

@@ -1,5 +1,5 @@
 // A phone's upgrade of one asset, which must show now what the server will hold once the unsent work is there.
-import { assetFileOf } from "../assets/assetFile";
+import { assetDetailsOf } from "../assets/assetDetails";
 import { entryKind } from "../logbook/entry";
 import { activityKind } from "../maintenance/activity";
 import { unpausedJobOf, type Job } from "../maintenance/job";
@@ -16,7 +16,7 @@ export interface UnsentOp {
   isParked?: boolean;
 }
 
-export interface UpgradedHome {
+export interface UpgradedRecords {
   confirmed: StoredRecord[];
   /** The records that waiting ops touch, with those applied. */
   edited: StoredRecord[];
@@ -47,21 +47,21 @@ function sparedNewRules(op: Op, stamp: Stamp): Op {
 }
 
 function correctionsBetween(reached: StoredRecord[], wanted: StoredRecord[]): UnsentOp[] {
-  const [reachedFile, wantedFile] = [assetFileOf(reached), assetFileOf(wanted)];
-  if (!reachedFile || !wantedFile) return [];
-  return wantedFile.activities.flatMap((activity) => {
-    const held = reachedFile.activities.find(({ id }) => id === activity.id);
-    if (!held || hasSameDate(unpausedJobOf(reachedFile, held), unpausedJobOf(wantedFile, activity)))
+  const [reachedAsset, wantedAsset] = [assetDetailsOf(reached), assetDetailsOf(wanted)];
+  if (!reachedAsset || !wantedAsset) return [];
+  return wantedAsset.activities.flatMap((activity) => {
+    const existing = reachedAsset.activities.find(({ id }) => id === activity.id);
+    if (!existing || hasSameDate(unpausedJobOf(reachedAsset, existing), unpausedJobOf(wantedAsset, activity)))
       return [];
     // Only just newer than the date that it corrects, so that any later edit on another phone wins.
-    const setAt = stampOf(held.record, "setDue");
+    const setAt = stampOf(existing.record, "setDue");
     const stamp = nextStamp(setAt, 0, deviceOf(setAt));
-    return edit(activityKind, held, { setDue: activity.setDue }).map((op) => ({ op, stamp }));
+    return edit(activityKind, existing, { setDue: activity.setDue }).map((op) => ({ op, stamp }));
   });
 }
 
 /** `confirmed` and `unsent` are those of one asset, or of the account itself. */
-export function upgradeWithUnsent(confirmed: StoredRecord[], unsent: UnsentOp[]): UpgradedHome {
+export function upgradeWithUnsent(confirmed: StoredRecord[], unsent: UnsentOp[]): UpgradedRecords {
   const asOnServer = confirmed.map(upgraderAmong(liveIn(confirmed)).record);
   if (!unsent.length) return { confirmed: asOnServer, edited: [], ops: new Map(), corrections: [] };
 

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { addDays } from "../dates/day";
 import { useZone } from "../testing/zones";
-import { EMPTY_MEMORY, nextReminders, planReminders } from "./plan";
+import { EMPTY_HISTORY, nextReminders, planReminders } from "./plan";
 
 useZone("America/New_York");
 const SET_AT = Date.parse("2027-01-06T15:00Z");
@@ -21,20 +21,20 @@ test.each([
   [false, "2027-11-07", 0, 1, ["2027-11-07T05:00"]],
 ])("critical %s, due %s, lead %i, hour %i", (critical, due, lead, hour, times) => {
   expect(
-    timesOf(planReminders([jobOf(critical, due, lead)], EMPTY_MEMORY, hour, SET_AT)).slice(0, 3),
+    timesOf(planReminders([jobOf(critical, due, lead)], EMPTY_HISTORY, hour, SET_AT)).slice(0, 3),
   ).toEqual(times);
 });
 
 test("a lead day that has passed fires once, and not again at each launch", () => {
   const jobs = [jobOf(false, "2027-01-16", 30)];
-  let { memory } = planReminders(jobs, EMPTY_MEMORY, 9, SET_AT);
+  let { history } = planReminders(jobs, EMPTY_HISTORY, 9, SET_AT);
   const plans = ["01-07T13:00", "01-07T15:00", "01-08T15:00", "01-20T15:00"].map((time) => {
-    const plan = planReminders(jobs, memory, 9, Date.parse(`2027-${time}Z`));
-    memory = plan.memory;
+    const plan = planReminders(jobs, history, 9, Date.parse(`2027-${time}Z`));
+    history = plan.history;
     return timesOf(plan);
   });
   expect(plans).toEqual([["2027-01-07T14:00"], [], [], []]);
-  expect(nextReminders(memory, 9, Date.parse("2027-01-21"))(jobs[0])).toBeNull();
+  expect(nextReminders(history, 9, Date.parse("2027-01-21"))(jobs[0])).toBeNull();
 });
 
 test("moving the hour at noon neither doubles a reminder nor loses one", () => {
@@ -43,7 +43,7 @@ test("moving the hour at noon neither doubles a reminder nor loses one", () => {
     timesOf(
       planReminders(
         jobs,
-        planReminders(jobs, EMPTY_MEMORY, from, SET_AT).memory,
+        planReminders(jobs, EMPTY_HISTORY, from, SET_AT).history,
         to,
         Date.parse("2027-01-10T17:00Z"),
       ),
@@ -53,7 +53,7 @@ test("moving the hour at noon neither doubles a reminder nor loses one", () => {
 });
 
 test("a long-overdue critical job is told at once, then weekly on its own weekday", () => {
-  const plan = planReminders([jobOf(true, "2026-10-05", 7)], EMPTY_MEMORY, 9, SET_AT);
+  const plan = planReminders([jobOf(true, "2026-10-05", 7)], EMPTY_HISTORY, 9, SET_AT);
   expect(plan.days.slice(0, 3).map(({ day }) => day)).toEqual(["2027-01-07", "2027-01-11", "2027-01-18"]);
 });
 
@@ -61,11 +61,11 @@ test("a day is one notification, and the soonest 60 are kept", () => {
   const jobs = Array.from({ length: 200 }, (_, index) =>
     jobOf(false, addDays("2027-06-01", -(index % 100)), 0, `job ${index}`),
   );
-  const plan = planReminders(jobs, EMPTY_MEMORY, 9, SET_AT);
+  const plan = planReminders(jobs, EMPTY_HISTORY, 9, SET_AT);
   expect(plan.days.map(({ day, jobs }) => [day, jobs.length])).toEqual(
     Array.from({ length: 60 }, (_, index) => [addDays("2027-02-22", index), 2]),
   );
-  expect([plan.hasMore, planReminders(jobs.slice(0, 60), EMPTY_MEMORY, 9, SET_AT).hasMore]).toEqual([
+  expect([plan.hasMore, planReminders(jobs.slice(0, 60), EMPTY_HISTORY, 9, SET_AT).hasMore]).toEqual([
     true,
     false,
   ]);
@@ -73,7 +73,7 @@ test("a day is one notification, and the soonest 60 are kept", () => {
 
 test("a clock that was a year ahead for a moment does not silence the year", () => {
   const jobs = [jobOf(false, "2027-03-01", 7)];
-  const first = planReminders(jobs, EMPTY_MEMORY, 9, SET_AT);
-  const ahead = planReminders(jobs, first.memory, 9, Date.parse("2028-01-06"));
-  expect(timesOf(planReminders(jobs, ahead.memory, 9, SET_AT))).toEqual(["2027-02-22T14:00"]);
+  const first = planReminders(jobs, EMPTY_HISTORY, 9, SET_AT);
+  const ahead = planReminders(jobs, first.history, 9, Date.parse("2028-01-06"));
+  expect(timesOf(planReminders(jobs, ahead.history, 9, SET_AT))).toEqual(["2027-02-22T14:00"]);
 });

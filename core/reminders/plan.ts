@@ -1,4 +1,4 @@
-// Which notifications a phone should hold: a pure function of the jobs, the time and what it has told already.
+// Which notifications a phone should hold: a pure function of the jobs, the time and what it has notified already.
 import { dayFromNumber, dayNumber, localDay, localInstant, type Day } from "../dates/day";
 import type { Job } from "../maintenance/job";
 
@@ -8,15 +8,15 @@ const WEEK = 7;
 
 export type Remindable = Pick<Job, "id" | "critical" | "remindFrom" | "overdueFrom" | "dateReason">;
 
-export interface ReminderMemory {
-  /** What the last plan handed to the phone. */
-  handed: { day: Day; fireAt: number }[];
+export interface NotificationHistory {
+  /** What the last plan scheduled. */
+  scheduled: { day: Day; fireAt: number }[];
   /** The latest day whose notification has fired. */
   firedThrough: Day;
   /** For each job that the last plan covered, the day through which its reminders have been given. */
-  told: Record<string, Day>;
+  notified: Record<string, Day>;
 }
-export const EMPTY_MEMORY: ReminderMemory = { handed: [], firedThrough: "", told: {} };
+export const EMPTY_HISTORY: NotificationHistory = { scheduled: [], firedThrough: "", notified: {} };
 
 export interface PlannedDay<J> {
   day: Day;
@@ -28,7 +28,7 @@ export interface ReminderPlan<J> {
   days: PlannedDay<J>[];
   /** More reminders follow the last planned day, so the app must be opened by then. */
   hasMore: boolean;
-  memory: ReminderMemory;
+  history: NotificationHistory;
 }
 
 // New dates make it a new job to remind of.
@@ -38,38 +38,38 @@ interface Progress {
   firedThrough: Day;
   /** The number of the first day on which a notification can still fire. */
   firstOpen: number;
-  toldThrough: (key: string) => Day;
+  notifiedThrough: (key: string) => Day;
 }
 
-/** Reads the memory as of `now`, when some of what was handed to the phone has fired. */
-function progressAt(memory: ReminderMemory, hour: number, now: number): Progress {
-  const justFired = memory.handed.filter(({ fireAt }) => fireAt <= now).at(-1)?.day;
-  const firedThrough = justFired ?? memory.firedThrough;
+/** Reads the history as of `now`, when some of what was scheduled has fired. */
+function progressAt(history: NotificationHistory, hour: number, now: number): Progress {
+  const justFired = history.scheduled.filter(({ fireAt }) => fireAt <= now).at(-1)?.day;
+  const firedThrough = justFired ?? history.firedThrough;
   const today = localDay(now);
   const nextHour = dayNumber(today) + (localInstant(today, hour) > now ? 0 : 1);
   // A day that fired under a wrong clock, far ahead, must not silence the days before it.
   const lastFired = firedThrough ? dayNumber(firedThrough) : -Infinity;
   const firstOpen = lastFired >= nextHour && lastFired <= nextHour + 2 ? lastFired + 1 : nextHour;
-  const toldThrough = (key: string): Day => {
-    const told = memory.told[key];
-    return told === undefined ? "" : (justFired ?? told);
+  const notifiedThrough = (key: string): Day => {
+    const notified = history.notified[key];
+    return notified === undefined ? "" : (justFired ?? notified);
   };
-  return { firedThrough, firstOpen, toldThrough };
+  return { firedThrough, firstOpen, notifiedThrough };
 }
 
 /** Calls `visit` with each day on which a job reminds, in order, for as long as it returns true. */
 function eachReminderDay(
   job: Remindable,
-  told: Day,
+  notified: Day,
   firstOpen: number,
   visit: (day: number) => boolean,
 ): void {
-  const toldDay = told ? Math.min(dayNumber(told), firstOpen - 1) : -Infinity;
+  const notifiedDay = notified ? Math.min(dayNumber(notified), firstOpen - 1) : -Infinity;
   let previous = -Infinity;
   const remindOn = (day: number): boolean => {
     // Whatever has passed untold is given once, at the first chance.
     const chance = Math.max(day, firstOpen);
-    if (day <= toldDay || chance <= previous) return true;
+    if (day <= notifiedDay || chance <= previous) return true;
     previous = chance;
     return visit(chance);
   };
@@ -85,9 +85,9 @@ function eachReminderDay(
 }
 
 /** The jobs of the first days that have any. One day more than the limit is kept, to learn whether anything follows. */
-function gatherByDay<J extends Remindable>(jobs: J[], { firstOpen, toldThrough }: Progress) {
+function gatherByDay<J extends Remindable>(jobs: J[], { firstOpen, notifiedThrough }: Progress) {
   const jobsByDay = new Map<number, J[]>();
-  const told: ReminderMemory["told"] = {};
+  const notified: NotificationHistory["notified"] = {};
   let horizon = Infinity;
 
   const add = (job: J, day: number): void => {
@@ -99,16 +99,16 @@ function gatherByDay<J extends Remindable>(jobs: J[], { firstOpen, toldThrough }
   };
   for (const job of jobs) {
     const key = keyOf(job);
-    const through = toldThrough(key);
-    if (through) told[key] = through;
+    const through = notifiedThrough(key);
+    if (through) notified[key] = through;
     eachReminderDay(job, through, firstOpen, (day) => {
       if (day > horizon) return false;
-      told[key] = through;
+      notified[key] = through;
       add(job, day);
       return true;
     });
   }
-  return { jobsByDay, told };
+  return { jobsByDay, notified };
 }
 
 const earliestDays = <J>(jobsByDay: Map<number, J[]>, hour: number): PlannedDay<J>[] =>
@@ -122,31 +122,31 @@ const earliestDays = <J>(jobsByDay: Map<number, J[]>, hour: number): PlannedDay<
 
 export function planReminders<J extends Remindable>(
   jobs: J[],
-  memory: ReminderMemory,
+  history: NotificationHistory,
   hour: number,
   now: number,
 ): ReminderPlan<J> {
-  const progress = progressAt(memory, hour, now);
-  const { jobsByDay, told } = gatherByDay(jobs, progress);
+  const progress = progressAt(history, hour, now);
+  const { jobsByDay, notified } = gatherByDay(jobs, progress);
   const days = earliestDays(jobsByDay, hour);
-  const handed = days.map(({ day, fireAt }) => ({ day, fireAt }));
+  const scheduled = days.map(({ day, fireAt }) => ({ day, fireAt }));
   return {
     days,
     hasMore: jobsByDay.size > NOTIFICATION_LIMIT,
-    memory: { handed, firedThrough: progress.firedThrough, told },
+    history: { scheduled, firedThrough: progress.firedThrough, notified },
   };
 }
 
 /** Gives each job's next reminder day, or null once it has had its only one. */
 export function nextReminders(
-  memory: ReminderMemory,
+  history: NotificationHistory,
   hour: number,
   now: number,
 ): (job: Remindable) => Day | null {
-  const { firstOpen, toldThrough } = progressAt(memory, hour, now);
+  const { firstOpen, notifiedThrough } = progressAt(history, hour, now);
   return (job) => {
     let next: Day | null = null;
-    eachReminderDay(job, toldThrough(keyOf(job)), firstOpen, (day) => {
+    eachReminderDay(job, notifiedThrough(keyOf(job)), firstOpen, (day) => {
       next = dayFromNumber(day);
       return false;
     });

@@ -16,11 +16,12 @@ import {
 export interface Writer {
   userId: string;
   /** The project that they write to as a contributor; null in their own account. */
-  guestOf: string | null;
+  contributesTo: string | null;
 }
 
 export const canRead = (writer: Writer, record: Address): boolean =>
-  !writer.guestOf || (record.projectId === writer.guestOf && !!kindNamed(record.kind)?.contributor);
+  !writer.contributesTo ||
+  (record.projectId === writer.contributesTo && !!kindNamed(record.kind)?.contributor);
 
 /** Of what is deleted, a contributor sees and restores only what they wrote or deleted themselves. */
 export const isOwnDeletion = ({ fields, deleted, deletion }: StoredRecord, userId: string): boolean =>
@@ -31,10 +32,10 @@ export function canWrite(writer: Writer, kind: Kind, op: Op, existing: StoredRec
   const exists = !!existing && !isPurged(existing);
   const authorId = exists ? existing.fields.authorId : fields.authorId;
   if (kind.serverOnly)
-    return !writer.guestOf && exists && op.op === "edit" && isSameValue(fields, kind.serverOnly.but);
+    return !writer.contributesTo && exists && op.op === "edit" && isSameValue(fields, kind.serverOnly.but);
   if (kind.serverFields?.some((field) => field in fields)) return false;
   if ("authorId" in fields && fields.authorId !== authorId) return false;
-  if (!writer.guestOf) return true;
+  if (!writer.contributesTo) return true;
   if (!canRead(writer, op) || kind.contributor === "read") return false;
   const isRestoring = op.op === "restore" || (op.op === "create" && !!op.deletion && !op.deleted);
   if (isRestoring && exists && existing.deleted && !isOwnDeletion(existing, writer.userId)) return false;
@@ -50,10 +51,10 @@ export function canEdit(writer: Writer, record: StoredRecord): boolean {
 }
 
 export const canCreate = (writer: Writer, kind: Kind): boolean =>
-  !writer.guestOf || kind.contributor === "write" || kind.contributor === "own";
+  !writer.contributesTo || kind.contributor === "write" || kind.contributor === "own";
 
 export const canPurge = (writer: Writer, record: StoredRecord): boolean =>
-  !writer.guestOf || (canRead(writer, record) && record.fields.authorId === writer.userId);
+  !writer.contributesTo || (canRead(writer, record) && record.fields.authorId === writer.userId);
 
 export function isWellPlaced(writer: Writer, kind: Kind, target: Address): boolean {
   const { id, assetId, projectId } = target;
@@ -92,7 +93,10 @@ export function canReferTo(
   const isNear = !target.assetId || (target.assetId === from.assetId && target.projectId === from.projectId);
   // A contributor cannot pin things to other people's records, such as a photo to an invoice.
   const mayPin =
-    field !== kind.heldBy || !writer.guestOf || isPurged(target) || target.fields.authorId === writer.userId;
+    field !== kind.belongsTo ||
+    !writer.contributesTo ||
+    isPurged(target) ||
+    target.fields.authorId === writer.userId;
   return (
     mayPin &&
     canRead(writer, target) &&

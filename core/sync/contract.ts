@@ -48,7 +48,7 @@ const revision = z.object({ ownerId: z.uuid(), id: z.string().regex(/^[\w-]{0,36
 export type Revision = z.infer<typeof revision>;
 
 /** Where a phone stands in a scope, given the newest revision that it knows. Only "current" does any work. */
-const standing = z.discriminatedUnion("status", [
+const scopeStatus = z.discriminatedUnion("status", [
   z.object({ status: z.literal("current"), revision }),
   // The server has lost that revision. The phone resends all that it has, and then pulls from zero.
   z.object({ status: z.literal("rolled_back"), revision }),
@@ -57,7 +57,7 @@ const standing = z.discriminatedUnion("status", [
   // The user was removed, or the project is gone for good.
   z.object({ status: z.literal("removed"), mayLackWork: z.boolean() }),
 ]);
-export type Standing = z.infer<typeof standing>;
+export type ScopeStatus = z.infer<typeof scopeStatus>;
 
 export const pushRequest = z.object({
   scope,
@@ -70,7 +70,7 @@ export const pushRequest = z.object({
 export type PushRequest = z.infer<typeof pushRequest>;
 
 export const pushReply = z.object({
-  standing,
+  scopeStatus,
   now: z.number(),
   /** A change that has none stays in the queue. */
   outcomes: z.array(z.object({ id: z.string(), refusal: refusal.nullable() })),
@@ -86,7 +86,7 @@ export const resendRequest = z.object({
 export type ResendRequest = z.infer<typeof resendRequest>;
 
 export const resendReply = z.object({
-  standing,
+  scopeStatus,
   /** The ids of those records that the server still lacks. */
   missing: z.array(z.string()),
   /** What it could not take, for the phone to keep under Not saved. */
@@ -106,7 +106,7 @@ export type PurgeRequest = z.infer<typeof purgeRequest>;
 
 export const pullReply = z.object({
   now: z.number(),
-  scopes: z.array(z.object({ id: scope, standing, cursor: z.int(), records: z.array(storedRecord) })),
+  scopes: z.array(z.object({ id: scope, scopeStatus, cursor: z.int(), records: z.array(storedRecord) })),
   more: z.boolean(),
   subscription,
 });

@@ -69,7 +69,7 @@ export const requiredIdsOf = (records: StoredRecord[]): string[] =>
   records.flatMap((record) => {
     const kind = kindNamed(record.kind);
     const isRequired = (field: string): boolean =>
-      !!kind && !(field in kind.defaults) && field !== kind.heldBy;
+      !!kind && !(field in kind.defaults) && field !== kind.belongsTo;
     return referencesIn(kind, record.fields).flatMap(([field, id]) => (isRequired(field) ? [id] : []));
   });
 

@@ -11,7 +11,7 @@ export const idsCreatedBy = (ops: Op[]): string[] =>
 export function optionalReferencesOf(op: Op): [field: string, id: string][] {
   const kind = kindNamed(op.kind);
   return referencesIn(kind, fieldsWrittenBy(op)).filter(
-    ([field]) => op.op === "edit" || (!!kind && field in kind.defaults && field !== kind.heldBy),
+    ([field]) => op.op === "edit" || (!!kind && field in kind.defaults && field !== kind.belongsTo),
   );
 }
 

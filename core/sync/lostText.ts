@@ -7,7 +7,7 @@ export const lostTextKind = defineKind({
   name: "lostText",
   parents: ["account", "asset", "project"],
   contributor: "own",
-  heldBy: "recordId",
+  belongsTo: "recordId",
   references: { recordId: ["asset", "fact", "entry", "vendor", "timeEntry", "note", "attachment"] },
   shape: { recordId, field: z.string().max(40), text: longText, authorId: recordId },
 });

@@ -10,18 +10,18 @@ import type { Stamp } from "./stamp";
 
 interface Occasion {
   /** The record before the op, if there is one. */
-  held: StoredRecord | undefined;
+  existing: StoredRecord | undefined;
   stamp: Stamp;
   today: Day;
 }
 
-export function opProblem(kind: Kind, op: Op, { held, stamp, today }: Occasion): FieldProblem | null {
+export function opProblem(kind: Kind, op: Op, { existing, stamp, today }: Occasion): FieldProblem | null {
   if (!("fields" in op)) return null;
-  const problem = shapeProblem(kind, op.fields, op.op === "create" && !held);
+  const problem = shapeProblem(kind, op.fields, op.op === "create" && !existing);
   // What is resent after a rollback was accepted once, perhaps before there was a rule against it.
   const isResent = op.op === "create" && !!op.created;
   if (problem || isResent) return problem;
-  const merged = applyOp(held, op, stamp);
+  const merged = applyOp(existing, op, stamp);
   if (!merged) return null;
-  return brokenRules(kind, merged.fields, today, held?.fields)[0] ?? null;
+  return brokenRules(kind, merged.fields, today, existing?.fields)[0] ?? null;
 }

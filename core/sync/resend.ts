@@ -60,18 +60,18 @@ export function newerPartOf(record: StoredRecord, other: StoredRecord | undefine
   });
 }
 
-/** The op that gives the server's copy, `held`, all that it lacks of a phone's. Null if it lacks nothing. */
-export function catchUpOp(resent: StoredRecord, held: StoredRecord | undefined): Op | null {
-  const { fields, stamps, textVectors, created, deleted, deletion } = newerPartOf(resent, held);
+/** The op that gives the server's copy, `existing`, all that it lacks of a phone's. Null if it lacks nothing. */
+export function catchUpOp(resent: StoredRecord, existing: StoredRecord | undefined): Op | null {
+  const { fields, stamps, textVectors, created, deleted, deletion } = newerPartOf(resent, existing);
   const hasFields = Object.keys(fields).length > 0;
   const ownersEdit = kindNamed(resent.kind)?.serverOnly?.but;
   if (ownersEdit) {
     const isLost = Object.entries(ownersEdit).every(([field, value]) => fields[field] === value);
-    return held && isLost ? { op: "edit", ...addressOf(resent), fields: ownersEdit } : null;
+    return existing && isLost ? { op: "edit", ...addressOf(resent), fields: ownersEdit } : null;
   }
   const op: Op = { op: "create", ...addressOf(resent), created, fields, stamps, textVectors };
-  if (held && isPurged(held)) return hasFields ? { op: "edit", ...addressOf(resent), fields } : null;
-  if (deletion && deletion.stamp > (held?.deletion?.stamp ?? "")) return { ...op, deleted, deletion };
+  if (existing && isPurged(existing)) return hasFields ? { op: "edit", ...addressOf(resent), fields } : null;
+  if (deletion && deletion.stamp > (existing?.deletion?.stamp ?? "")) return { ...op, deleted, deletion };
   return hasFields ? op : null;
 }
 

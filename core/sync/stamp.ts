@@ -1,4 +1,4 @@
-// A stamp orders writes across devices: time, a counter and the device, as text that sorts.
+// A stamp is a hybrid logical clock, which orders writes across devices: time, a counter and the device, as text that sorts.
 import * as z from "zod";
 
 export type Stamp = string;

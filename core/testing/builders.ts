@@ -1,10 +1,10 @@
 // Makes records through the real rules, for tests and benchmarks.
 import { addAsset } from "../assets/assetChanges";
-import { assetFileOf } from "../assets/assetFile";
+import { assetDetailsOf } from "../assets/assetDetails";
 import { localDay } from "../dates/day";
 import { jobsOf } from "../maintenance/job";
 import { standardList } from "../maintenance/ownLists";
-import { projectFileOf } from "../projects/projectFile";
+import { projectDetailsOf } from "../projects/projectDetails";
 import { applyOp } from "../sync/merge";
 import { nextStamp } from "../sync/stamp";
 
@@ -41,20 +41,20 @@ export class Desk {
     return [...this.records.values()].filter((record) => record && !record.deleted);
   }
 
-  get file() {
-    return assetFileOf(this.live);
+  get details() {
+    return assetDetailsOf(this.live);
   }
 
   get project() {
-    return projectFileOf(this.live);
+    return projectDetailsOf(this.live);
   }
 
   job(name) {
-    return jobsOf(this.file).find((job) => job.title === name || job.renewal === name);
+    return jobsOf(this.details).find((job) => job.title === name || job.renewal === name);
   }
 
   activity(title) {
-    return this.file.activities.find((activity) => activity.title === title);
+    return this.details.activities.find((activity) => activity.title === title);
   }
 }
 

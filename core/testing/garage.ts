@@ -19,26 +19,28 @@ export class Garage extends Desk {
   constructor(schedule, due = "2027-01-06", today = "2026-01-01") {
     super(today);
     this.do(() => assetOps({ meterUnit: "mi" }));
-    this.do((context) => addActivity(context, this.file, { ...ROUTINE, schedule }, due));
+    this.do((context) => addActivity(context, this.details, { ...ROUTINE, schedule }, due));
   }
-  done(date, details?) {
+  done(date, entry?) {
     if (date > this.today) this.today = date;
-    return this.do((context) => markDone(context, this.job("job"), { date, ...details }))[0];
+    return this.do((context) => markDone(context, this.job("job"), { date, ...entry }))[0];
   }
   read(meter) {
-    this.do((context) => addEntry(context, this.file.asset.id, { type: "reading", date: this.today, meter }));
+    this.do((context) =>
+      addEntry(context, this.details.asset.id, { type: "reading", date: this.today, meter }),
+    );
     return this.status;
   }
   /** Postpones, skips or chooses. */
   move(rule, date?) {
-    return this.do((context) => rule(context, this.file, this.activity("job"), date));
+    return this.do((context) => rule(context, this.details, this.activity("job"), date));
   }
   /** Saves the form, with the date that it fills in unless one is typed. */
   edit(patch, typedDue?) {
     const activity = this.activity("job");
     const routine = { ...activity, ...patch };
-    const due = typedDue ?? proposedDue(this.file, activity, routine.schedule, this.today);
-    return this.do((context) => editActivity(context, this.file, activity, routine, due));
+    const due = typedDue ?? proposedDue(this.details, activity, routine.schedule, this.today);
+    return this.do((context) => editActivity(context, this.details, activity, routine, due));
   }
   get due() {
     return this.job("job").due;

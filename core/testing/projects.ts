@@ -12,7 +12,7 @@ export const projectOps = (assetId, fields = {}, components = ["Engine", "Paint"
     components,
   );
 
-export const opOf = (kind, home, fields) => create(kindNamed(kind), newId(), home, fields);
+export const opOf = (kind, parent, fields) => create(kindNamed(kind), newId(), parent, fields);
 
 const photo = (authorId, more = {}) => ({ place: "album", mediaType: "image/jpeg", authorId, ...more });
 
@@ -22,12 +22,12 @@ export function everyKind(authorId) {
     { name: "Roadster", vin: "SECRET-VIN", policyNo: "SECRET-POLICY" },
     { facts: [{ label: "Stored at", value: "SECRET barn" }], valuation: { amount: usd(987654), date: null } },
   );
-  const home = inAsset(asset.id);
+  const parent = inAsset(asset.id);
   const routine = { title: "SECRET job", schedule: { kind: "once" }, notifyDaysBefore: 1 };
   const [project, component] = projectOps(asset.id, {}, ["Engine"]);
   const [otherProject] = projectOps(asset.id, { name: "SECRET project" }, []);
   const vendor = opOf("vendor", IN_ACCOUNT, { name: "Moss", contactNote: "SECRET discount" });
-  const assetPhoto = opOf("attachment", home, photo(authorId, { name: "SECRET.jpg" }));
+  const assetPhoto = opOf("attachment", parent, photo(authorId, { name: "SECRET.jpg" }));
   const part = opOf("part", project, {
     name: "Piston",
     vendorId: vendor.id,
@@ -40,11 +40,11 @@ export function everyKind(authorId) {
     preferences: create(kindNamed("preferences"), `${authorId}:preferences`, IN_ACCOUNT, { reminderHour: 7 }),
     listItem: opOf("listItem", IN_ACCOUNT, { assetType: "car", ...routine }),
     ...{ asset, fact, entry, vendor, assetPhoto },
-    activity: opOf("activity", home, {
+    activity: opOf("activity", parent, {
       ...routine,
       setDue: { date: "2027-02-01", reason: "chosen", on: "2027-01-01" },
     }),
-    paper: opOf("attachment", home, photo(authorId, { place: "title", name: "SECRET title.jpg" })),
+    paper: opOf("attachment", parent, photo(authorId, { place: "title", name: "SECRET title.jpg" })),
     otherVendor: opOf("vendor", IN_ACCOUNT, { name: "SECRET vendor" }),
     ...{ otherProject, project, component, part, invoice, note },
     otherTask: opOf("task", otherProject, { title: "SECRET task" }),

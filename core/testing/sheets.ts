@@ -17,5 +17,5 @@ async function preview(file, layout, read, answers = {}, assigned = {}) {
 export const previewAssets = (file, answers?, assigned?) =>
   preview(file, ASSET_LAYOUT, readAssetSheet, answers, assigned);
 
-export const previewHistory = (file, assetFile, answers?) =>
-  preview(file, HISTORY_LAYOUT, (reader) => readHistorySheet(reader, assetFile, "mi"), answers);
+export const previewHistory = (file, assetDetails, answers?) =>
+  preview(file, HISTORY_LAYOUT, (reader) => readHistorySheet(reader, assetDetails, "mi"), answers);

@@ -43,7 +43,7 @@ export class App {
   job(title) {
     return this.role("group", title);
   }
-  get sheet() {
+  get dialog() {
     return this.page.getByRole("dialog").last();
   }
 
@@ -124,8 +124,8 @@ export class App {
 
   /** Makes this a phone that is signed in already, but has no records yet. */
   rememberSession({ id, email, token }) {
-    const remember = (held) => {
-      for (const [key, value] of Object.entries(held))
+    const remember = (settings) => {
+      for (const [key, value] of Object.entries(settings))
         localStorage.setItem(`device\\${key}`, JSON.stringify(value));
     };
     return this.page.context().addInitScript(remember, { token, user: { id, email, emailVerified: true } });

@@ -6,7 +6,7 @@ import { opOf, projectOps } from "../../core/testing/projects";
 const DAY_AHEAD = "2027-01-07";
 const LINES = "  First line\r\n\r\nSecond line\r\n";
 const moneyIn = (currency, hundredths = 123_456) => ({ hundredths, currency });
-const eachOf = (kind, home, list) => list.map((fields) => opOf(kind, home, fields));
+const eachOf = (kind, parent, list) => list.map((fields) => opOf(kind, parent, fields));
 
 function awkwardAsset(authorId) {
   const [asset] = assetOps({

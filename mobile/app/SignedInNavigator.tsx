@@ -27,7 +27,7 @@ export function SignedInNavigator({ workspace }: { workspace: Workspace }): Reac
   const routes = useScreens({ isUrgent: false })?.ROUTES;
   const linking = useMemo(() => linkingFor(routes ?? {}), [routes]);
   const stackScreens = useMemo(() => stackScreensOf(routes ?? {}), [routes]);
-  const [queryClient] = useState(() => queryClientFor(workspace.store));
+  const [queryClient] = useState(() => queryClientFor(workspace.db));
   const theme = useNavigationTheme();
   const depth = useRef(Infinity);
   // An Undo belongs to the screen that offered it, and must not cover the controls of one opened over it.

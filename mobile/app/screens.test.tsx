@@ -6,14 +6,14 @@ import { assetOps, listFor } from "@restoration/core/testing/builders";
 import { opOf, projectOps } from "@restoration/core/testing/projects";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useSession } from "../data/session";
-import { storeSubscription } from "../data/sync/replies";
+import { saveSubscription } from "../data/sync/replies";
 import { Workspace } from "../data/workspace";
 import { deviceScheduler } from "../services/reminders/deviceScheduler";
 import { shop } from "../testing/fakeIap";
 import { media } from "../testing/fakeMedia";
 import { staysAboveKeyboard } from "../testing/fakeViews";
 import { Phone } from "../testing/phone";
-import { wordNotice } from "../utils/noticeWords";
+import { wordNotification } from "../utils/notificationWords";
 import { App } from "./App";
 
 const PATIENTLY = { timeout: 30_000 };
@@ -44,7 +44,7 @@ async function withBoat() {
     ...phone,
     api: phone.api,
     scheduler: deviceScheduler,
-    wordNotice,
+    wordNotification,
     isOnline: () => false,
     onError: console.error,
   });
@@ -82,7 +82,7 @@ test("Collection, Due, Settings, Info, Maintenance and the asset form all draw a
   await tap("Maintenance");
   await tap("Mark done");
   await sees(/^Miss Adeline: .+ done\. Next on/);
-  expect(await act(() => phone.file(ops[0].id))).toMatchObject({
+  expect(await act(() => phone.details(ops[0].id))).toMatchObject({
     asset: { make: "Chris-Craft" },
     entries: [{ type: "service" }],
   });
@@ -141,7 +141,7 @@ test.each([
   ["the insurance schedule", ["Insurance schedule"]],
 ])("%s is previewed and shared", async (_name, taps) => {
   const { phone } = await withBoat();
-  await phone.store.transact(({ memory }) => ({ memory: { ...memory, isFilled: true } }));
+  await phone.db.transact(({ syncState }) => ({ syncState: { ...syncState, isInitialSyncDone: true } }));
   render(<App />);
   for (const text of taps) await tap(text);
   const preview = await screen.findByLabelText("Preview", {}, PATIENTLY);
@@ -154,13 +154,13 @@ test("a plan that the server has forgotten is offered to it again from the store
   const { phone } = await withBoat();
   const paid = { ...FREE_SUBSCRIPTION, plan: "rat", assetLimit: 2 };
   useSession.getState().workspace.options.api.recordPurchase = async () => paid;
-  shop.held = [{ id: "1", purchaseToken: "token", productId: "rat_month", purchaseState: "purchased" }];
-  await storeSubscription(phone.store, paid);
+  shop.owned = [{ id: "1", purchaseToken: "token", productId: "rat_month", purchaseState: "purchased" }];
+  await saveSubscription(phone.db, paid);
   render(<App />);
   await sees("1 of 2");
-  await act(() => storeSubscription(phone.store, FREE_SUBSCRIPTION));
+  await act(() => saveSubscription(phone.db, FREE_SUBSCRIPTION));
   await sees("1 of 2");
-  expect(phone.store.state.getState().memory.subscription).toEqual(paid);
+  expect(phone.db.state.getState().syncState.subscription).toEqual(paid);
 });
 
 test("a screen that fails to draw is reported, and the user carries on", async () => {

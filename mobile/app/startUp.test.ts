@@ -36,7 +36,7 @@ beforeAll(async () => {
   const assets = Array.from({ length: 100 }, (_, index) =>
     assetOps({ name: `Car ${index}`, insuranceExpiry: addDays(today, 40 + index) }),
   );
-  await commit(phone.store, assets);
+  await commit(phone.db, assets);
   openUserDatabase.mockResolvedValue(phone.sql);
   deviceStorage.set("user", { id: phone.client.id, email: "owner@example.com", emailVerified: true });
   await deviceScheduler.requestPermission();

@@ -3,12 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import { openJobsOf } from "@restoration/core/maintenance/job";
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { readAssetFile } from "../data/queries/assets";
+import { readAssetDetails } from "../data/queries/assets";
 import { attempt } from "../hooks/prompts";
 import { useMarkDone } from "../hooks/useMarkDone";
 import { useWorkspace } from "../hooks/useWorkspace";
 import { deviceStorage } from "../services/deviceStorage";
-import type { NoticeResponse } from "../services/reminders/reminderScheduler";
+import type { NotificationTap } from "../services/reminders/reminderScheduler";
 
 const ASKED_KEY = "askedToNotify";
 
@@ -28,13 +28,13 @@ export function useNotifications(): void {
   }, [shouldAsk, workspace]);
 
   useEffect(() => {
-    const respond = async ({ job, action }: NoticeResponse): Promise<void> => {
+    const respond = async ({ job, action }: NotificationTap): Promise<void> => {
       if (!job) return navigation.navigate("Home", { screen: "Due" }, { pop: true });
       navigation.navigate("Job", { assetId: job.assetId, jobId: job.id });
       if (action !== "markDone") return;
-      const file = await workspace.store.use((sql) => readAssetFile(sql, job.assetId));
+      const details = await workspace.db.use((sql) => readAssetDetails(sql, job.assetId));
       // If its date has moved since the notification was planned, the job has been dealt with already.
-      const current = file && openJobsOf(file).find(({ id, due }) => id === job.id && due === job.due);
+      const current = details && openJobsOf(details).find(({ id, due }) => id === job.id && due === job.due);
       if (current) await markDone([current]);
     };
     return workspace.options.scheduler.onResponse((response) => void attempt(() => respond(response)));

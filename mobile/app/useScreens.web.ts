@@ -22,7 +22,7 @@ async function loadInTurn(): Promise<void> {
 
 export const useScreens = screens.useExports;
 
-export function useScreenLoading({ store }: Workspace): ScreenLoading {
+export function useScreenLoading({ db }: Workspace): ScreenLoading {
   const ref = useNavigationContainerRef();
   const [startsAtHome] = useState(location.pathname === "/");
   // A tap that comes before its screen is carried out once the screen is there.
@@ -34,9 +34,9 @@ export function useScreenLoading({ store }: Workspace): ScreenLoading {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
-    void store.use(async () => (timer = setTimeout(loadInTurn, LOAD_DELAY_MS)));
+    void db.use(async () => (timer = setTimeout(loadInTurn, LOAD_DELAY_MS)));
     return () => clearTimeout(timer);
-  }, [store]);
+  }, [db]);
 
   const containerProps = { ref, onUnhandledAction: isLoaded ? undefined : setEarlyAction };
   return { canNavigate: isLoaded || startsAtHome, containerProps };

@@ -185,7 +185,7 @@ test("a plan is bought in the store's sandbox, lapses, and is restored", async (
   expect(shop.finished).toEqual(["double_rat_month"]);
 
   closeApp();
-  shop.held = [];
+  shop.owned = [];
   stores.purchases.forEach((purchase) => (purchase.state = "expired"));
   await skipServerDays(15);
   app = launchApp();
@@ -196,10 +196,10 @@ test("a plan is bought in the store's sandbox, lapses, and is restored", async (
   await app.sees("There is no purchase to restore.");
 
   // The user subscribes again in the store's own app.
-  shop.held = [
+  shop.owned = [
     { id: "3000", purchaseToken: "token-3000", productId: "rat_year", purchaseState: "purchased" },
   ];
-  sell(shop.held[0], owner.id);
+  sell(shop.owned[0], owner.id);
   await app.tap("Restore purchases");
   await app.sees("1 of 2");
   expect((await owner.call("/me")).subscription).toMatchObject({ plan: "rat", status: "active" });

@@ -10,7 +10,7 @@ import { Button } from "./Button";
 import { Rows } from "./Card";
 import { ListRow } from "./ListRow";
 import { SearchBox } from "./SearchBox";
-import { Sheet } from "./Sheet";
+import { Dialog } from "./Dialog";
 import { Text } from "./Text";
 
 function cancel(): true {
@@ -62,7 +62,7 @@ export function PromptHost(): ReactElement | null {
 
   const { title, message, actions, cancelLabel = t`Cancel`, onCancel } = prompt;
   return (
-    <Sheet key={title} title={title} onClose={cancel}>
+    <Dialog key={title} title={title} onClose={cancel}>
       {!!message && <Text style={{ paddingHorizontal: SPACE.tiny }}>{message}</Text>}
       {onCancel ? (
         <Column gap="small">
@@ -80,6 +80,6 @@ export function PromptHost(): ReactElement | null {
       ) : (
         <Menu {...prompt} />
       )}
-    </Sheet>
+    </Dialog>
   );
 }

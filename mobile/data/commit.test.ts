@@ -18,13 +18,13 @@ async function phoneWithCar() {
     assetOps({ insuranceExpiry: "2031-03-01", history: "Built" }, { templates: listFor("car") }),
   );
   await phone.sync();
-  return { phone, id, before: await phone.file(id) };
+  return { phone, id, before: await phone.details(id) };
 }
 
 test("one Mark done works its asset out once, and not again for the push's reply or its own pull", async () => {
   const { phone, id, before } = await phoneWithCar();
   const reports = [];
-  phone.store.onChange(
+  phone.db.onChange(
     ({ assets, kinds }) => assets.size + kinds.size && reports.push([[...assets.keys()], [...kinds]]),
   );
   await phone.do((context) => markDone(context, jobsOf(before)[0]));
@@ -35,7 +35,7 @@ test("one Mark done works its asset out once, and not again for the push's reply
 test("a commit's undo takes back what it made, edited and deleted, also after a sync", async () => {
   const { phone, id, before } = await phoneWithCar();
   const { asset, activities } = before;
-  const { undo, assets } = await commit(phone.store, [
+  const { undo, assets } = await commit(phone.db, [
     renew(contextOn(), asset, "insurance", "2032-03-01"),
     [...edit(assetKind, asset, { history: "Rebuilt", make: "Ford" }), remove(activities[0].record)],
   ]);
@@ -47,7 +47,7 @@ test("a commit's undo takes back what it made, edited and deleted, also after a 
   await phone.sync();
   await undo();
   await phone.sync();
-  expect(await phone.file(id)).toMatchObject({
+  expect(await phone.details(id)).toMatchObject({
     asset: { insuranceExpiry: "2031-03-01", history: "Built", make: "" },
     entries: [],
     activities: { length: 10 },

@@ -1,13 +1,13 @@
 // The one way to write: it stores changes, shows them at once, and gives the way to take them back.
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { kindNamed } from "@restoration/core/records/kinds";
 import { undoOf, type Op } from "@restoration/core/records/ops";
 import type { StoredRecord } from "@restoration/core/records/record";
 import { idsCreatedBy } from "@restoration/core/sync/dependencies";
 import { restoreRecord } from "./deletions";
 import { queueUploads } from "./files/uploadQueue";
-import { enqueue } from "./store/changes";
-import type { RecordStore } from "./store/recordStore";
+import { enqueue } from "./database/changes";
+import type { LocalDatabase } from "./database/localDatabase";
 
 export interface CommitOptions {
   /** The attachments among the changes whose bytes are on the phone. */
@@ -20,25 +20,25 @@ export interface Committed {
   undo: () => Promise<void>;
   createdIds: string[];
   /** Each asset that changed, as it now is. Null if it is gone. */
-  assets: Map<string, AssetFile | null>;
+  assets: Map<string, AssetDetails | null>;
 }
 
 const LEAST_BATCH = 100;
 const MOST_BATCHES = 10;
 
-async function undo(store: RecordStore, changes: Op[][], before: Map<string, StoredRecord>): Promise<void> {
+async function undo(db: LocalDatabase, changes: Op[][], before: Map<string, StoredRecord>): Promise<void> {
   const isDeletion = ({ op }: Op): boolean => op === "delete";
   const opposite = (op: Op): Op[] =>
     undoOf([op], { ...kindNamed(op.kind)?.defaults, ...before.get(op.id)?.fields });
-  for (const deletion of changes.flat().filter(isDeletion)) await restoreRecord(store, deletion);
+  for (const deletion of changes.flat().filter(isDeletion)) await restoreRecord(db, deletion);
   await enqueue(
-    store,
+    db,
     changes.map((ops) => ops.filter((op) => !isDeletion(op)).flatMap(opposite)),
   );
 }
 
 export async function commit(
-  store: RecordStore,
+  db: LocalDatabase,
   changes: Op[][],
   options: CommitOptions = {},
 ): Promise<Committed> {
@@ -51,9 +51,9 @@ export async function commit(
   for (let done = 0; done < changes.length; done += batchSize) {
     onProgress?.(done / changes.length);
     const batch = changes.slice(done, done + batchSize);
-    const { changed, edited } = await enqueue(store, batch, (sql) => queueUploads(sql, uploadIds));
+    const { changed, edited } = await enqueue(db, batch, (sql) => queueUploads(sql, uploadIds));
     for (const [id, asset] of changed.assets) assets.set(id, asset);
     for (const [id, record] of edited) before.set(id, before.get(id) ?? record);
   }
-  return { assets, createdIds: idsCreatedBy(changes.flat()), undo: () => undo(store, changes, before) };
+  return { assets, createdIds: idsCreatedBy(changes.flat()), undo: () => undo(db, changes, before) };
 }

@@ -1,7 +1,7 @@
 // Safety complaints, with the last answer kept for when there is no signal.
 import type { Complaint, Vehicle } from "@restoration/core/complaints/contract";
 import type { SqlDriver } from "../services/database/sqlDriver";
-import { readMeta, writeMeta } from "./store/sql";
+import { readMeta, writeMeta } from "./database/sql";
 import type { Workspace } from "./workspace";
 
 const keyOf = ({ year, make, model }: Vehicle): string => `complaints ${year} ${make} ${model}`;
@@ -9,8 +9,8 @@ const keyOf = ({ year, make, model }: Vehicle): string => `complaints ${year} ${
 export const readSavedComplaints = async (sql: SqlDriver, vehicle: Vehicle): Promise<Complaint[]> =>
   (await readMeta<Complaint[]>(sql, keyOf(vehicle))) ?? [];
 
-export async function fetchComplaints({ store, options }: Workspace, vehicle: Vehicle): Promise<Complaint[]> {
+export async function fetchComplaints({ db, options }: Workspace, vehicle: Vehicle): Promise<Complaint[]> {
   const { complaints } = await options.api.complaints(vehicle);
-  await store.use((sql) => writeMeta(sql, keyOf(vehicle), complaints));
+  await db.use((sql) => writeMeta(sql, keyOf(vehicle), complaints));
   return complaints;
 }

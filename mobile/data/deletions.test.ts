@@ -24,13 +24,17 @@ const listed = async ({ sql, client }) =>
   (await readRecentlyDeleted(sql, client.id)).map(({ record }) => record.id);
 const inSight = async (phone) =>
   withoutOrphans(await phone.shown()).map(({ id, fields }) => ({ id, fields }));
-const unread = ({ store }) =>
-  Object.values(store.state.getState().memory.deletions).filter(({ isUnread }) => isUnread).length;
-const purge = ({ api, store }, { id }, scope = "account") =>
-  api.purge({ scope, id, cursor: store.state.getState().memory.cursors[scope] });
+const unread = ({ db }) =>
+  Object.values(db.state.getState().syncState.deletions).filter(({ isUnread }) => isUnread).length;
+const purge = ({ api, db }, { id }, scope = "account") =>
+  api.purge({ scope, id, cursor: db.state.getState().syncState.cursors[scope] });
 
-async function addPaper(phone, home, place = "title") {
-  const paper = opOf("attachment", home, { place, mediaType: "application/pdf", authorId: phone.client.id });
+async function addPaper(phone, parent, place = "title") {
+  const paper = opOf("attachment", parent, {
+    place,
+    mediaType: "application/pdf",
+    authorId: phone.client.id,
+  });
   await phone.attach([{ id: paper.id, bytes: PDF }], [paper]);
   return paper;
 }
@@ -52,7 +56,7 @@ test("each kind is listed on the other phone when it is deleted, and comes back 
     await phone.do(() => remove(record));
     for (const each of [phone, tablet]) await each.sync();
     expect(await listed(tablet)).toEqual([record.id]);
-    await restoreRecord(tablet.store, record);
+    await restoreRecord(tablet.db, record);
     expect(await inSight(tablet)).toEqual(before);
     for (const each of [tablet, phone]) await each.sync();
   }
@@ -68,7 +72,7 @@ test("a deleted asset counts for no limit, reminder, search or list, and Undo ne
     (await readCollection(sql, filter, "2027-01-06", 9)).length,
     (await readProjectCards(sql, null)).length,
   ];
-  const { undo } = await commit(phone.store, [[remove(made.asset)]]);
+  const { undo } = await commit(phone.db, [[remove(made.asset)]]);
   expect(await counts(phone)).toEqual([0, 0, 0, 0]);
   await undo();
   expect(await counts(phone)).toEqual([1, 1, 1, 2]);
@@ -82,7 +86,7 @@ test("a photo's links and an invoice's papers are known to go with them, and a p
     ["attachment", "invoiceLine"],
   ]);
   await phone.do(() => [made.part, made.invoice, made.vendor].map(remove));
-  await restoreRecord(phone.store, made.part);
+  await restoreRecord(phone.db, made.part);
   expect(await listed(phone)).toEqual([made.invoice.id]);
 });
 
@@ -101,7 +105,7 @@ test.each(["tablet", "phone"])(
     if (first === "tablet") await tablet.sync();
     await phone.syncWithFiles();
     for (const each of [tablet, phone]) await each.sync();
-    await phone.cabinet.sweep();
+    await phone.attachmentFiles.sweep();
 
     expect([await listed(phone), phone.outbox, unread(phone), unread(tablet)]).toEqual([
       [made.asset.id],
@@ -110,15 +114,15 @@ test.each(["tablet", "phone"])(
       0,
     ]);
     expect(await phone.files.listIds()).toHaveLength(30);
-    await markDeletionsRead(phone.store);
+    await markDeletionsRead(phone.db);
     await phone.sync();
     expect(unread(phone)).toBe(0);
 
-    await restoreRecord(tablet.store, made.asset);
+    await restoreRecord(tablet.db, made.asset);
     await tablet.sync();
     expect(await owner.live("entry")).toHaveLength(31);
     for (const { id } of papers)
-      expect(Buffer.from(await tablet.cabinet.read({ id, storageKey: id }, "full"))).toEqual(PDF);
+      expect(Buffer.from(await tablet.attachmentFiles.read({ id, storageKey: id }, "full"))).toEqual(PDF);
   },
 );
 
@@ -126,14 +130,17 @@ test("an edit to what another phone has deleted is kept with it, and holds nothi
   const { made, phone, tablet } = await twoPhones();
   await tablet.do(() => remove(made.entry));
   await tablet.sync();
-  const { asset } = await phone.file(made.asset.id);
+  const { asset } = await phone.details(made.asset.id);
   await phone.do(() => [
     ...edit(assetKind, asset, { make: "MG" }),
     { ...made.entry, op: "edit", fields: { by: "Auction" } },
   ]);
   await phone.sync();
-  await restoreRecord(phone.store, made.entry);
-  expect(await phone.file(asset.id)).toMatchObject({ asset: { make: "MG" }, entries: [{ by: "Auction" }] });
+  await restoreRecord(phone.db, made.entry);
+  expect(await phone.details(asset.id)).toMatchObject({
+    asset: { make: "MG" },
+    entries: [{ by: "Auction" }],
+  });
 });
 
 test.each([true, false])(
@@ -145,9 +152,9 @@ test.each([true, false])(
     await tablet.do(() => assetOps({ name: "Its successor" }, { templates: listFor("other") }));
     await tablet.sync();
     if (knew) await phone.sync();
-    expect(await restoreRecord(phone.store, made.asset)).toEqual({ isArchived: knew });
+    expect(await restoreRecord(phone.db, made.asset)).toEqual({ isArchived: knew });
     await phone.sync();
-    expect([(await phone.file(made.asset.id)).asset.archived, phone.outbox]).toEqual([true, []]);
+    expect([(await phone.details(made.asset.id)).asset.archived, phone.outbox]).toEqual([true, []]);
   },
 );
 
@@ -161,7 +168,7 @@ describe("purging", () => {
     const isKept = async () => {
       await purgeExpired(server.services);
       await phone.sync();
-      await phone.cabinet.sweep();
+      await phone.attachmentFiles.sweep();
       return [
         JSON.stringify(await owner.pullAll()).includes("SECRET barn"),
         existsSync(server.services.files.pathOf(owner.id, paper.id, "full")),
@@ -225,7 +232,7 @@ describe("a contributor", () => {
       expect([await readProjectCards(guest.sql, null), guest.outbox, unread(guest)]).toEqual([[], [], 1]);
       expect((await guest.client.request(`/files/${owners.id}`)).status).toBe(404);
 
-      await restoreRecord(phone.store, made[deleted]);
+      await restoreRecord(phone.db, made[deleted]);
       for (const each of [phone, guest]) await each.sync();
       expect((await guest.project(made.project.id)).invoices).toMatchObject([{ lines: [{ amount: 2150 }] }]);
       expect((await owner.request(`/files/${own.id}`)).status).toBe(200);

@@ -8,24 +8,22 @@ import { lostTextKind } from "@restoration/core/sync/lostText";
 import { deviceOf } from "@restoration/core/sync/stamp";
 import { readActiveCount } from "./queries/collection";
 import { readDeletedRecords } from "./queries/deleted";
-import { enqueue } from "./store/changes";
-import { readWithContents } from "./store/records";
-import type { RecordStore, SyncMemory } from "./store/recordStore";
+import { enqueue } from "./database/changes";
+import { readWithContents } from "./database/records";
+import type { LocalDatabase, SyncState } from "./database/localDatabase";
 
 /** Brings a record back, with any vendor or component that it needs. Answers whether it had to be archived. */
-export async function restoreRecord(store: RecordStore, address: Address): Promise<{ isArchived: boolean }> {
-  const records = await store.use((sql) => readWithContents(sql, address));
+export async function restoreRecord(db: LocalDatabase, address: Address): Promise<{ isArchived: boolean }> {
+  const records = await db.use((sql) => readWithContents(sql, address));
   const record = records.find(({ id }) => id === address.id);
   const requiredIds = new Set(requiredIdsOf(records.filter((each) => each === record || !each.deleted)));
-  const required = (await store.use(readDeletedRecords)).filter((deleted) =>
-    requiredIds.has(deleted.record.id),
-  );
+  const required = (await db.use(readDeletedRecords)).filter((deleted) => requiredIds.has(deleted.record.id));
 
-  const { assetLimit } = store.state.getState().memory.subscription;
+  const { assetLimit } = db.state.getState().syncState.subscription;
   const takesRoom =
     record?.kind === assetKind.name && !!record.deleted && assetKind.quota?.(record) === ASSET_QUOTA;
-  const isArchived = takesRoom && !hasRoom(assetLimit, await store.use(readActiveCount));
-  await enqueue(store, [
+  const isArchived = takesRoom && !hasRoom(assetLimit, await db.use(readActiveCount));
+  await enqueue(db, [
     ...required.map((deleted) => [restore(deleted.record)]),
     isArchived ? restoreArchived(record) : [restore(address)],
   ]);
@@ -33,27 +31,31 @@ export async function restoreRecord(store: RecordStore, address: Address): Promi
 }
 
 /** Looks once at each deletion from another phone, for work of this phone's that it took along unseen. */
-export const noticeDeletions = (store: RecordStore): Promise<void> =>
-  store.transact(async ({ memory }, sql) => {
-    const deletions: SyncMemory["deletions"] = {};
+export const noticeDeletions = (db: LocalDatabase): Promise<void> =>
+  db.transact(async ({ syncState }, sql) => {
+    const deletions: SyncState["deletions"] = {};
     for (const { record } of await readDeletedRecords(sql)) {
       const { stamp } = record.deletion;
-      if (deviceOf(stamp) === memory.device || record.kind === lostTextKind.name) continue;
-      const known = memory.deletions[record.id];
+      if (deviceOf(stamp) === syncState.device || record.kind === lostTextKind.name) continue;
+      const known = syncState.deletions[record.id];
       if (known?.stamp === stamp) deletions[record.id] = known;
       else {
-        const tookWork = tookUnseenWork(record.deletion, await readWithContents(sql, record), memory.device);
+        const tookWork = tookUnseenWork(
+          record.deletion,
+          await readWithContents(sql, record),
+          syncState.device,
+        );
         deletions[record.id] = { stamp, tookWork, isUnread: tookWork };
       }
     }
-    return { memory: { ...memory, deletions } };
+    return { syncState: { ...syncState, deletions } };
   });
 
-export const markDeletionsRead = (store: RecordStore): Promise<void> =>
-  store.transact(({ memory }) => {
-    const read = Object.entries(memory.deletions).map(([id, noticed]) => [
+export const markDeletionsRead = (db: LocalDatabase): Promise<void> =>
+  db.transact(({ syncState }) => {
+    const read = Object.entries(syncState.deletions).map(([id, noticed]) => [
       id,
       { ...noticed, isUnread: false },
     ]);
-    return { memory: { ...memory, deletions: Object.fromEntries(read) } };
+    return { syncState: { ...syncState, deletions: Object.fromEntries(read) } };
   });

@@ -12,9 +12,9 @@ import { useIsOnline } from "../services/network";
 import { deviceScheduler } from "../services/reminders/deviceScheduler";
 import { readToken, writeToken } from "../services/tokenVault";
 import { conditionLabel, typeLabel } from "../utils/assetWords";
-import { wordNotice } from "../utils/noticeWords";
-import { RecordStore } from "./store/recordStore";
-import { storeSubscription } from "./sync/replies";
+import { wordNotification } from "../utils/notificationWords";
+import { LocalDatabase } from "./database/localDatabase";
+import { saveSubscription } from "./sync/replies";
 import { keepForReturn, storageIdOf, takeOverKept, wipeDeletedUsers, wipeUser } from "./userStorage";
 import { Workspace } from "./workspace";
 
@@ -53,10 +53,10 @@ export const api = createApi({
 });
 
 /** A phone that was restored from another's backup has that one's device id, until it signs in. */
-async function storeSignIn(store: RecordStore, subscription: Account["subscription"]): Promise<void> {
-  await store.opened;
-  await store.renewDeviceId();
-  await storeSubscription(store, subscription);
+async function saveSignIn(db: LocalDatabase, subscription: Account["subscription"]): Promise<void> {
+  await db.opened;
+  await db.renewDeviceId();
+  await saveSubscription(db, subscription);
 }
 
 /** `subscription` is given at a sign-in, and not when a session is resumed. */
@@ -64,7 +64,7 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
   if (!user.emailVerified) return setSession({ phase: "unverified", user });
   tagReports(user.id);
   try {
-    const store = new RecordStore({
+    const db = new LocalDatabase({
       sql: await openUserDatabase(storageIdOf(user.id)),
       userId: user.id,
       now: () => Date.now(),
@@ -73,19 +73,19 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
     });
 
     const workspace = new Workspace({
-      store,
+      db,
       api,
-      wordNotice,
+      wordNotification,
       files: openUserFiles(storageIdOf(user.id)),
       scheduler: deviceScheduler,
       isOnline: useIsOnline.getState,
       onError: reportError,
     });
     // After a sign-in, its form stays until all is ready. At a start, the collection's frame is drawn meanwhile.
-    if (subscription) await storeSignIn(store, subscription);
+    if (subscription) await saveSignIn(db, subscription);
     else useIsOpening.setState(true, true);
     setSession({ phase: "ready", user, workspace });
-    await store.opened;
+    await db.opened;
     workspace.start();
   } catch (error) {
     setSession({ phase: "unopened", user, error });
@@ -169,7 +169,7 @@ export async function deleteAccount(password: string): Promise<void> {
     await api.deleteAccount(password);
   } catch (error) {
     // Perhaps only the reply was lost. Then this finds the session ended, and the phone wipes itself.
-    if (error instanceof ApiFailure && error.isPassing) await api.me().catch(() => undefined);
+    if (error instanceof ApiFailure && error.isTransient) await api.me().catch(() => undefined);
     throw error;
   }
   await clearPhone();

@@ -1,7 +1,7 @@
 // Whatever an owner does, in whatever order, every screen shows what a second reading of the rules expects.
 import { upkeepCost } from "@restoration/core/logbook/timeline";
 import { jobsOf, statusOf } from "@restoration/core/maintenance/job";
-import { EMPTY_MEMORY, planReminders } from "@restoration/core/reminders/plan";
+import { EMPTY_HISTORY, planReminders } from "@restoration/core/reminders/plan";
 import { contextOn, usd } from "@restoration/core/testing/builders";
 import fc from "fast-check";
 import { setImmediate } from "node:timers/promises";
@@ -65,7 +65,7 @@ async function checkDueAndCard({ phone: { sql }, today }, openJobs) {
 }
 
 async function checkNotifications({ phone }, openJobs) {
-  const plan = planReminders(await readRemindables(phone.sql), EMPTY_MEMORY, REMINDER_HOUR, phone.now());
+  const plan = planReminders(await readRemindables(phone.sql), EMPTY_HISTORY, REMINDER_HOUR, phone.now());
   const isInReach = (day) => !plan.hasMore || day <= plan.days.at(-1).day;
   const planned = plan.days.flatMap(({ day, jobs }) => jobs.map(({ id }) => ({ id, day })));
   // The weekly reminders of an overdue critical job are left to the test of a whole year.
@@ -74,23 +74,23 @@ async function checkNotifications({ phone }, openJobs) {
     ({ remindsOn }) => remindsOn.at(-1),
   );
   const isWeekly = ({ id, day }) => id in weeklyAfter && day > weeklyAfter[id];
-  const told = planned.filter((reminder) => !isWeekly(reminder)).map(({ id, day }) => `${day} ${id}`);
+  const notified = planned.filter((reminder) => !isWeekly(reminder)).map(({ id, day }) => `${day} ${id}`);
   const owed = openJobs.flatMap(({ id, remindsOn }) =>
     remindsOn.filter(isInReach).map((day) => `${day} ${id}`),
   );
-  expect(told.sort(), "the notifications").toEqual(owed.sort());
+  expect(notified.sort(), "the notifications").toEqual(owed.sort());
 }
 
 function checkLogbook({ app, model }) {
   const lineIds = model.lines().map(([first]) => first.id);
   expect(app.logbook.map(({ id }) => id).sort(), "the logbook's lines").toEqual(lineIds.sort());
   const spent = Object.values(model.state.entries).reduce((sum, { dollars = 0 }) => sum + dollars, 0);
-  expect(upkeepCost(app.file.entries), "upkeep").toEqual(spent ? [usd(spent)] : []);
+  expect(upkeepCost(app.details.entries), "upkeep").toEqual(spent ? [usd(spent)] : []);
 }
 
 function checkUntouchedForms(app) {
   const saves = [
-    ...app.file.activities.map(({ id }) => app.jobForm(id)),
+    ...app.details.activities.map(({ id }) => app.jobForm(id)),
     ...app.logbook.map(({ id }) => app.entryForm(id)),
   ];
   const written = saves.flatMap((save) => save(contextOn(app.today)));
@@ -101,7 +101,7 @@ async function checkEverything(owner) {
   const { app } = owner;
   const jobs = expectedJobs(owner);
   const openJobs = jobs.filter(({ status }) => status !== "closed");
-  const rows = byId(jobsOf(app.file), (job) => shownRowOf(job, app.today));
+  const rows = byId(jobsOf(app.details), (job) => shownRowOf(job, app.today));
   expect(rows, "Maintenance").toEqual(byId(jobs, rowOf));
   await checkDueAndCard(app, openJobs);
   await checkNotifications(app, openJobs);

@@ -63,9 +63,9 @@ test("a poll asks nothing offline, and one that finds nothing writes, redraws an
   const writes = await countWrites();
   const fileCalls = Object.keys(phone.files).map((name) => vi.spyOn(phone.files, name));
   const redraw = vi.fn();
-  phone.store.onChange(redraw);
-  workspace.cabinet.uploads.subscribe(redraw);
-  const before = phone.store.state.getState();
+  phone.db.onChange(redraw);
+  workspace.attachmentFiles.uploads.subscribe(redraw);
+  const before = phone.db.state.getState();
   pull.mockClear();
 
   for (isOnline of [false, true]) {
@@ -74,7 +74,7 @@ test("a poll asks nothing offline, and one that finds nothing writes, redraws an
   }
   expect([pull.mock.calls.length, await countWrites()]).toEqual([1, writes]);
   for (const spy of [redraw, ...fileCalls]) expect(spy).not.toHaveBeenCalled();
-  for (const [part, value] of Object.entries(phone.store.state.getState())) expect(value).toBe(before[part]);
+  for (const [part, value] of Object.entries(phone.db.state.getState())) expect(value).toBe(before[part]);
 });
 
 test("a paper that could not be fetched is fetched after the next poll, though nothing has changed", async () => {
@@ -107,7 +107,7 @@ test("Mark done on one phone cancels the other's notifications at its next poll"
     new Set((await workspace.options.scheduler.pending()).map(({ job }) => job.id));
   await expect.poll(notifiedJobs, { timeout: 30_000 }).toEqual(new Set([activity.id]));
 
-  const [job] = openJobsOf(await phone.file(asset.id));
+  const [job] = openJobsOf(await phone.details(asset.id));
   await phone.do((context) => markDone(context, job));
   await phone.sync();
   await workspace.poll();

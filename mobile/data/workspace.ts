@@ -6,24 +6,24 @@ import { ApiFailure, type Api } from "../services/api/client";
 import type { LocalFiles } from "../services/files/localFiles";
 import type { ReminderScheduler } from "../services/reminders/reminderScheduler";
 import { commit, type CommitOptions, type Committed } from "./commit";
-import { FileCabinet, type NewFile } from "./files/fileCabinet";
+import { AttachmentFiles, type NewFile } from "./files/attachmentFiles";
 import { Transfers } from "./files/transfers";
 import { forgetFailures } from "./files/uploadQueue";
 import type { DeletedRecord } from "./queries/deleted";
-import { reconcileReminders, type ReminderStatus, type WordNotice } from "./reminders/reconcile";
+import { reconcileReminders, type ReminderStatus, type WordNotification } from "./reminders/reconcile";
 import { backoffAfter, Repeater } from "./repeater";
-import { ruleContextOf } from "./store/changes";
-import { waitingIn } from "./store/outbox";
-import type { RecordStore } from "./store/recordStore";
-import { storeSubscription } from "./sync/replies";
+import { ruleContextOf } from "./database/changes";
+import { waitingIn } from "./database/outbox";
+import type { LocalDatabase } from "./database/localDatabase";
+import { saveSubscription } from "./sync/replies";
 import { syncRecords } from "./sync/syncRecords";
 
 export interface WorkspaceOptions {
-  store: RecordStore;
+  db: LocalDatabase;
   api: Api;
   files: LocalFiles;
   scheduler: ReminderScheduler;
-  wordNotice: WordNotice;
+  wordNotification: WordNotification;
   isOnline: () => boolean;
   onError: (error: unknown) => void;
 }
@@ -44,8 +44,8 @@ const SYNC_DELAY_MS = 250;
 const PLAN_DELAY_MS = 400;
 
 export class Workspace {
-  readonly store: RecordStore;
-  readonly cabinet: FileCabinet;
+  readonly db: LocalDatabase;
+  readonly attachmentFiles: AttachmentFiles;
   readonly syncStatus = createStore<SyncStatus>(() => ({ failure: null }));
   readonly reminderStatus = createStore<ReminderStatus | null>(() => null);
   readonly sync: Repeater;
@@ -58,24 +58,24 @@ export class Workspace {
   private isClosing = false;
 
   constructor(readonly options: WorkspaceOptions) {
-    const { store, api, files, onError } = options;
-    this.store = store;
-    this.cabinet = new FileCabinet(store, api, files);
+    const { db, api, files, onError } = options;
+    this.db = db;
+    this.attachmentFiles = new AttachmentFiles(db, api, files);
     this.sync = new Repeater(() => this.syncOnce(), onError);
-    this.fileTransfers = new Transfers(options, this.cabinet, this.sync);
+    this.fileTransfers = new Transfers(options, this.attachmentFiles, this.sync);
     this.transfers = new Repeater(() => this.transferFiles(), onError);
     this.reminders = new Repeater(() => this.planReminders(), onError);
-    this.rebuild = new Repeater(() => store.rebuildSummaries(() => this.isClosing), onError);
+    this.rebuild = new Repeater(() => db.rebuildSummaries(() => this.isClosing), onError);
   }
 
   start(): void {
-    this.store.onChange((changed) => {
+    this.db.onChange((changed) => {
       this.fileTransfers.noteChange(changed);
       if (!this.openCommits) this.followUp();
     });
     void this.rebuild.run();
-    this.cabinet.refreshUploads().catch(this.options.onError);
-    if (this.store.state.getState().memory.isFilled) this.sync.runIn(SYNC_DELAY_MS);
+    this.attachmentFiles.refreshUploads().catch(this.options.onError);
+    if (this.db.state.getState().syncState.isInitialSyncDone) this.sync.runIn(SYNC_DELAY_MS);
     else void this.sync.run();
     this.reminders.runIn(PLAN_DELAY_MS);
   }
@@ -83,7 +83,7 @@ export class Workspace {
   /** Reminders come first, so that a slow network never holds them up, and again if the sync changed anything. */
   async refresh(): Promise<void> {
     let hasChanged = false;
-    const stop = this.store.onChange(() => (hasChanged = true));
+    const stop = this.db.onChange(() => (hasChanged = true));
     await Promise.all([this.reminders.run(), this.sync.run()]);
     stop();
     if (hasChanged) await this.reminders.run();
@@ -96,19 +96,19 @@ export class Workspace {
 
   /** Gives every waiting file its five attempts again, starting now. */
   async retryUploads(): Promise<void> {
-    await this.store.use(forgetFailures);
-    await this.cabinet.refreshUploads();
+    await this.db.use(forgetFailures);
+    await this.attachmentFiles.refreshUploads();
     void this.sync.run();
   }
 
   /** Syncing and planning wait for its end. */
   readonly commit: Commit = async (rule, { files = [], onProgress } = {}) => {
-    const made = rule(ruleContextOf(this.store));
+    const made = rule(ruleContextOf(this.db));
     const changes = (Array.isArray(made[0]) ? made : [made]) as Op[][];
     const uploadIds = files.map(({ id }) => id);
     this.openCommits++;
     try {
-      return await this.cabinet.add(files, () => commit(this.store, changes, { uploadIds, onProgress }));
+      return await this.attachmentFiles.add(files, () => commit(this.db, changes, { uploadIds, onProgress }));
     } finally {
       this.openCommits--;
       this.followUp();
@@ -116,12 +116,12 @@ export class Workspace {
   };
 
   readonly recordReceipt = async (receipt: Receipt): Promise<void> =>
-    storeSubscription(this.store, await this.options.api.recordPurchase(receipt));
+    saveSubscription(this.db, await this.options.api.recordPurchase(receipt));
 
   /** Deletes for good. It syncs first, so that `isSure` is asked about all that any phone has added. */
   async purge({ record, scope }: DeletedRecord, isSure: () => Promise<boolean>): Promise<void> {
     await this.syncOrFail();
-    const cursor = this.store.state.getState().memory.cursors[scope] ?? 0;
+    const cursor = this.db.state.getState().syncState.cursors[scope] ?? 0;
     if (!(await isSure())) return;
     await this.options.api.purge({ scope, id: record.id, cursor }).finally(() => this.sync.run());
   }
@@ -144,19 +144,19 @@ export class Workspace {
     void this.sync.stop();
     void this.transfers.stop();
     await this.reminders.stop();
-    await this.store.close();
+    await this.db.close();
   }
 
   private followUp(): void {
     this.reminders.runIn(PLAN_DELAY_MS);
-    if (waitingIn(this.store.state.getState().outbox).length) this.sync.runIn(SYNC_DELAY_MS);
+    if (waitingIn(this.db.state.getState().outbox).length) this.sync.runIn(SYNC_DELAY_MS);
   }
 
   private async syncOnce(): Promise<number | void> {
     if (!this.options.isOnline()) return;
-    await this.store.opened;
+    await this.db.opened;
     try {
-      await syncRecords(this.store, this.options.api);
+      await syncRecords(this.db, this.options.api);
       this.failures = 0;
       this.syncStatus.setState({ failure: null });
       void this.transfers.run();
@@ -171,11 +171,11 @@ export class Workspace {
   }
 
   private async planReminders(): Promise<void> {
-    const { scheduler, wordNotice } = this.options;
-    await this.store.opened;
+    const { scheduler, wordNotification } = this.options;
+    await this.db.opened;
     // If the rebuild fails, the jobs are still all there, and old reminders are better than none.
     await this.rebuild.run();
     if (this.isClosing) return;
-    this.reminderStatus.setState(await reconcileReminders(this.store, scheduler, wordNotice), true);
+    this.reminderStatus.setState(await reconcileReminders(this.db, scheduler, wordNotification), true);
   }
 }

@@ -2,13 +2,13 @@
 import type { AssetType } from "@restoration/core/assets/asset";
 import { standardList, type ListItem, type Template } from "@restoration/core/maintenance/ownLists";
 import { useStore } from "zustand";
-import type { AccountRecords } from "../data/store/accountRecords";
+import type { AccountRecords } from "../data/database/accountRecords";
 import { PHONE_CURRENCY } from "../utils/locale";
 import { standardTitles } from "../utils/standardTitles";
 import { useWorkspace } from "./useWorkspace";
 
 export const useAccountRecords = (): AccountRecords =>
-  useStore(useWorkspace().store.state, ({ account }) => account);
+  useStore(useWorkspace().db.state, ({ account }) => account);
 
 /** The currency that new records start with. */
 export const useDefaultCurrency = (): string => useAccountRecords().preferences.currency ?? PHONE_CURRENCY;

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import {
   dateConflictsFrom,
   followLogbook,
@@ -22,15 +22,15 @@ function prefersLogbook({ activity: { title }, ownersDue, logbookDue }: DateConf
 }
 
 /** Asks about each date of the owner's that a saved entry disagrees with. Resolves to the asset as it then is. */
-export function useAskWhichDate(): (file: AssetFile, entryId: string) => Promise<AssetFile> {
+export function useAskWhichDate(): (details: AssetDetails, entryId: string) => Promise<AssetDetails> {
   const commit = useCommit();
   return useCallback(
-    async (file, entryId) => {
-      let current = file;
-      for (const conflict of dateConflictsFrom(file, entryId)) {
+    async (details, entryId) => {
+      let current = details;
+      for (const conflict of dateConflictsFrom(details, entryId)) {
         if (!(await prefersLogbook(conflict))) continue;
         const { assets } = await commit(() => followLogbook(conflict.activity));
-        current = assets.get(file.asset.id) ?? current;
+        current = assets.get(details.asset.id) ?? current;
       }
       return current;
     },

@@ -5,7 +5,7 @@ import { assetKind } from "@restoration/core/assets/asset";
 import { hasRoom } from "@restoration/core/plans/plan";
 import { edit, inAsset, remove } from "@restoration/core/records/ops";
 import { useMemo } from "react";
-import { readAssetFile } from "../data/queries/assets";
+import { readAssetDetails } from "../data/queries/assets";
 import { readActiveCount } from "../data/queries/collection";
 import { ask, showToast } from "./prompts";
 import { useDelete } from "./useDelete";
@@ -23,15 +23,15 @@ export interface AssetActions {
 }
 
 export function useAssetActions(): AssetActions {
-  const { store, commit } = useWorkspace();
+  const { db, commit } = useWorkspace();
   const navigation = useNavigation();
   const askAndDelete = useDelete();
   return useMemo(() => {
     const isRoom = async (): Promise<boolean> =>
-      hasRoom(store.state.getState().memory.subscription.assetLimit, await store.use(readActiveCount));
+      hasRoom(db.state.getState().syncState.subscription.assetLimit, await db.use(readActiveCount));
     const setArchived = async (id: string, archived: boolean): Promise<void> => {
-      const file = await store.use((sql) => readAssetFile(sql, id));
-      if (file) await commit(() => edit(assetKind, file.asset, { archived }));
+      const details = await db.use((sql) => readAssetDetails(sql, id));
+      if (details) await commit(() => edit(assetKind, details.asset, { archived }));
     };
     return {
       add: async () => navigation.navigate((await isRoom()) ? "AssetNew" : "Plan"),
@@ -51,5 +51,5 @@ export function useAssetActions(): AssetActions {
           rule: () => [remove({ id, kind: assetKind.name, ...inAsset(id) })],
         }),
     };
-  }, [askAndDelete, commit, navigation, store]);
+  }, [askAndDelete, commit, navigation, db]);
 }

@@ -1,7 +1,7 @@
 // Adds photos and PDFs from the camera, the library or the phone's files.
 import { t } from "@lingui/core/macro";
 import { ALBUM_LIMIT, attachmentKind, type AttachmentFields } from "@restoration/core/attachments/attachment";
-import { create, type Home, type Op, type RuleContext } from "@restoration/core/records/ops";
+import { create, type Parent, type Op, type RuleContext } from "@restoration/core/records/ops";
 import { Linking } from "react-native";
 import { readPhotoCount } from "../data/queries/albums";
 import { FileFaultError, pickFiles, type PickedFile, type Source } from "../services/files/pickers";
@@ -9,7 +9,7 @@ import { ask, showMenu, type Action } from "./prompts";
 import { useWorkspace } from "./useWorkspace";
 
 export interface Destination {
-  home: Home;
+  parent: Parent;
   fields: Pick<AttachmentFields, "place"> & Partial<Pick<AttachmentFields, "holderId" | "category">>;
   /** More of the same change, given the new record's id. */
   alongWith?: (id: string) => Op[];
@@ -44,20 +44,20 @@ export type NewAttachment = PickedFile & { id: string };
 export const attachFiles = (
   { userId }: RuleContext,
   files: NewAttachment[],
-  { home, fields, alongWith }: Destination,
+  { parent, fields, alongWith }: Destination,
 ): Op[] =>
   files.flatMap(({ id, bytes, thumbnail, ...found }) => [
-    create(attachmentKind, id, home, { ...found, ...fields, authorId: userId }),
+    create(attachmentKind, id, parent, { ...found, ...fields, authorId: userId }),
     ...(alongWith?.(id) ?? []),
   ]);
 
 export function useAddFile(): (file: PickedFile, destination: Destination) => Promise<void> {
-  const { store, commit } = useWorkspace();
+  const { db, commit } = useWorkspace();
   return async (file, destination) => {
     const isPhoto = destination.fields.place === "album";
-    if (isPhoto && (await store.use((sql) => readPhotoCount(sql, destination.home))) >= ALBUM_LIMIT)
+    if (isPhoto && (await db.use((sql) => readPhotoCount(sql, destination.parent))) >= ALBUM_LIMIT)
       throw new FileFaultError("photo_limit");
-    const files = [{ ...file, id: store.options.newId() }];
+    const files = [{ ...file, id: db.options.newId() }];
     await commit((context) => attachFiles(context, files, destination), { files });
   };
 }

@@ -5,4 +5,4 @@ import { useWorkspace } from "./useWorkspace";
 export const useCommit = (): Commit => useWorkspace().commit;
 
 /** For an id that is needed outside the rule too, as to open the new record. */
-export const useNewId = (): (() => string) => useWorkspace().store.options.newId;
+export const useNewId = (): (() => string) => useWorkspace().db.options.newId;

@@ -5,8 +5,8 @@ import type { Address } from "@restoration/core/records/record";
 import { DAYS_KEPT } from "@restoration/core/sync/deletion";
 import { useCallback } from "react";
 import { readContents } from "../data/queries/deleted";
-import { ruleContextOf } from "../data/store/changes";
-import type { RecordStore } from "../data/store/recordStore";
+import { ruleContextOf } from "../data/database/changes";
+import type { LocalDatabase } from "../data/database/localDatabase";
 import { countWords } from "../utils/recordWords";
 import { ask, showToast } from "./prompts";
 import { useWorkspace } from "./useWorkspace";
@@ -21,15 +21,15 @@ export interface DeleteRequest {
 }
 
 /** A sentence on what these records hold. Empty if they hold nothing. */
-export async function describeContents(store: RecordStore, records: Address[]): Promise<string> {
-  const held = await Promise.all(records.map((record) => store.use((sql) => readContents(sql, record))));
-  const contents = countWords(held.flat());
+export async function describeContents(db: LocalDatabase, records: Address[]): Promise<string> {
+  const children = await Promise.all(records.map((record) => db.use((sql) => readContents(sql, record))));
+  const contents = countWords(children.flat());
   return contents && t`This also deletes ${contents}.`;
 }
 
 /** Answers whether it was deleted. */
 export function useDelete(): (request: DeleteRequest) => Promise<boolean> {
-  const { store, commit } = useWorkspace();
+  const { db, commit } = useWorkspace();
   return useCallback(
     async ({
       question,
@@ -37,10 +37,10 @@ export function useDelete(): (request: DeleteRequest) => Promise<boolean> {
       words = { action: t`Delete`, done: t`Moved to Recently deleted.` },
       rule,
     }) => {
-      const ops = rule(ruleContextOf(store));
+      const ops = rule(ruleContextOf(db));
       const deletions = ops.filter(({ op }) => op === "delete");
       const sentences = [
-        await describeContents(store, deletions),
+        await describeContents(db, deletions),
         consequence,
         deletions.length > 0 && t`For ${DAYS_KEPT} days you can restore it from Settings, Recently deleted.`,
       ];
@@ -52,6 +52,6 @@ export function useDelete(): (request: DeleteRequest) => Promise<boolean> {
       showToast(words.done, [{ label: t`Undo`, onPress: undo }]);
       return true;
     },
-    [commit, store],
+    [commit, db],
   );
 }

@@ -6,7 +6,8 @@ type ExportRequest = Pick<Parameters<typeof exportEverything>[0], "open" | "word
 
 export function useExport(): (request: ExportRequest) => Promise<ExportResult> {
   const workspace = useWorkspace();
-  const { store, cabinet } = workspace;
+  const { db, attachmentFiles } = workspace;
   const sync = (): Promise<void> => workspace.syncOrFail();
-  return async (request) => (await loadSheetTools()).exportEverything({ ...request, store, cabinet, sync });
+  return async (request) =>
+    (await loadSheetTools()).exportEverything({ ...request, db, attachmentFiles, sync });
 }

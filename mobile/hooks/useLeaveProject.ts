@@ -1,6 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 import type { Project } from "@restoration/core/projects/project";
-import { dropIfPaused } from "../data/sync/standing";
+import { dropIfPaused } from "../data/sync/scopeStatus";
 import { ask, showToast } from "./prompts";
 import { useWorkspace } from "./useWorkspace";
 
@@ -20,13 +20,13 @@ export function useLeaveProject(): (project: Project) => Promise<boolean> {
     // Afterwards the server would refuse whatever is still unsent.
     await workspace.syncOrFail();
     await workspace.transfers.run();
-    const unsent = workspace.cabinet.uploads
+    const unsent = workspace.attachmentFiles.uploads
       .getState()
       .filter(({ scope, isDeleted }) => scope === id && !isDeleted);
     if (unsent.length && !(await askToLeaveUnsent(unsent.length))) return false;
     await workspace.options.api.leaveProject(id);
     await workspace.sync.run();
-    await dropIfPaused(workspace.store, id);
+    await dropIfPaused(workspace.db, id);
     showToast(t`You have left ${name}.`);
     return true;
   };

@@ -1,6 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Day } from "@restoration/core/dates/day";
 import { markDone } from "@restoration/core/maintenance/activityChanges";
 import { jobOf, type Job } from "@restoration/core/maintenance/job";
@@ -12,10 +12,10 @@ import { useAskWhichDate } from "./useAskWhichDate";
 import { useCommit } from "./useCommit";
 import { useToday } from "./useToday";
 
-function doneWords(file: AssetFile, { id, title }: Job, today: Day): string {
-  const { name } = file.asset;
-  const activity = file.activities.find((each) => each.id === id);
-  const next = activity && jobOf(file, activity);
+function doneWords(details: AssetDetails, { id, title }: Job, today: Day): string {
+  const { name } = details.asset;
+  const activity = details.activities.find((each) => each.id === id);
+  const next = activity && jobOf(details, activity);
   const date = next && !next.closed && formatNearDay(next.due, today);
   return date ? t`${name}: ${title} done. Next on ${date}` : t`${name}: ${title} done.`;
 }
@@ -39,12 +39,12 @@ export function useMarkDone(): (jobs: Job[]) => Promise<void> {
       if (!saved || !entryId)
         return showToast(plural(jobs.length, { one: "# job done.", other: "# jobs done." }), [undo]);
       const { assetId } = only;
-      const file = await askWhichDate(saved, entryId);
+      const details = await askWhichDate(saved, entryId);
       const addDetails = {
         label: t`Add details`,
         onPress: () => navigation.navigate("EntryEdit", { assetId, entryId }),
       };
-      showToast(doneWords(file, only, useToday.getState()), [addDetails, undo]);
+      showToast(doneWords(details, only, useToday.getState()), [addDetails, undo]);
     },
     [askWhichDate, commit, navigation],
   );

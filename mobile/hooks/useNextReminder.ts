@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { Job } from "@restoration/core/maintenance/job";
-import { EMPTY_MEMORY, nextReminders } from "@restoration/core/reminders/plan";
+import { EMPTY_HISTORY, nextReminders } from "@restoration/core/reminders/plan";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { formatNearDay } from "../utils/format";
@@ -10,16 +10,16 @@ import { useWorkspace } from "./useWorkspace";
 
 /** Says when a job will next remind. */
 export function useNextReminder(): (job: Job) => string {
-  const memory = useStore(useWorkspace().reminderStatus, (status) => status?.memory ?? EMPTY_MEMORY);
+  const history = useStore(useWorkspace().reminderStatus, (status) => status?.history ?? EMPTY_HISTORY);
   const { reminderHour } = useAccountRecords().preferences;
   const today = useToday();
   return useMemo(() => {
-    const nextOf = nextReminders(memory, reminderHour, Date.now());
+    const nextOf = nextReminders(history, reminderHour, Date.now());
     return (job) => {
       if (job.closed) return "";
       const day = nextOf(job);
       const date = day && formatNearDay(day, today);
       return date ? t`Reminds ${date}` : t`Reminder sent`;
     };
-  }, [memory, reminderHour, today]);
+  }, [history, reminderHour, today]);
 }

@@ -1,4 +1,4 @@
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import type { Kind } from "@restoration/core/records/kind";
 import type { StoredRecord } from "@restoration/core/records/record";
 import { canCreate, canEdit } from "@restoration/core/sync/access";
@@ -10,7 +10,7 @@ export interface Permissions {
 }
 
 /** What the server will let this user do in a project, or with null in their own account. */
-export function usePermissions(file: ProjectFile | null): Permissions {
-  const writer = { userId: useUser().id, guestOf: file?.outside ? file.project.id : null };
+export function usePermissions(details: ProjectDetails | null): Permissions {
+  const writer = { userId: useUser().id, contributesTo: details?.outside ? details.project.id : null };
   return { canCreate: (kind) => canCreate(writer, kind), canEdit: ({ record }) => canEdit(writer, record) };
 }

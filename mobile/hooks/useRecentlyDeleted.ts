@@ -11,7 +11,7 @@ import { describeContents } from "./useDelete";
 import { useWorkspace } from "./useWorkspace";
 
 export function useRecentlyDeleted(): DeletedItem[] | undefined {
-  const { userId } = useWorkspace().store.options;
+  const { userId } = useWorkspace().db.options;
   return useLiveQuery({
     key: ["recentlyDeleted"],
     dependsOn: KINDS,
@@ -27,24 +27,24 @@ export const useContents = (record: Address): StoredRecord[] =>
   }) ?? [];
 
 export const useHasUnreadDeletion = (): boolean =>
-  useStore(useWorkspace().store.state, ({ memory }) =>
-    Object.values(memory.deletions).some(({ isUnread }) => isUnread),
+  useStore(useWorkspace().db.state, ({ syncState }) =>
+    Object.values(syncState.deletions).some(({ isUnread }) => isUnread),
   );
 
 /** The records whose deletion on another phone took work of this phone's. They count as read once this is drawn. */
 export function useDeletedWithWork(): string[] {
-  const { store } = useWorkspace();
+  const { db } = useWorkspace();
   const hasUnread = useHasUnreadDeletion();
   useEffect(() => {
-    if (hasUnread) void attempt(() => markDeletionsRead(store));
-  }, [hasUnread, store]);
-  const deletions = useStore(store.state, ({ memory }) => memory.deletions);
+    if (hasUnread) void attempt(() => markDeletionsRead(db));
+  }, [hasUnread, db]);
+  const deletions = useStore(db.state, ({ syncState }) => syncState.deletions);
   return Object.keys(deletions).filter((id) => deletions[id]?.tookWork);
 }
 
 export function useRestore(): (record: Address) => ReturnType<typeof restoreRecord> {
-  const { store } = useWorkspace();
-  return (record) => restoreRecord(store, record);
+  const { db } = useWorkspace();
+  return (record) => restoreRecord(db, record);
 }
 
 /** Asks, and then deletes for good. */
@@ -54,8 +54,7 @@ export function usePurge(): (item: DeletedItem) => Promise<void> {
     workspace.purge(item, async () =>
       ask({
         title: t`Delete it for good?`,
-        message:
-          `${await describeContents(workspace.store, [item.record])} ${t`This cannot be undone.`}`.trim(),
+        message: `${await describeContents(workspace.db, [item.record])} ${t`This cannot be undone.`}`.trim(),
         action: t`Delete for good`,
       }),
     );

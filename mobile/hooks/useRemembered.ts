@@ -4,7 +4,7 @@ import { useWorkspace } from "./useWorkspace";
 
 /** State that this phone keeps for the signed-in user, such as a draft or a sort order. */
 export function useRemembered<T>(name: string, initial: T): [T, (value: T) => void] {
-  const key = `${useWorkspace().store.options.userId}.${name}`;
+  const key = `${useWorkspace().db.options.userId}.${name}`;
   const [value, setValue] = useState<T>(() => deviceStorage.get<T>(key) ?? initial);
   const remember = useCallback(
     (next: T) => {

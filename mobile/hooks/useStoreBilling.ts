@@ -12,32 +12,32 @@ const opened = new WeakMap<Workspace, StoreBilling>();
 
 /** Hears the store for as long as the user is signed in. */
 export function useStoreWatch(): void {
-  const { store, recordReceipt } = useWorkspace();
+  const { db, recordReceipt } = useWorkspace();
   const billing = useStoreBilling();
   useEffect(() => billing?.watch(), [billing]);
   // A server that was restored from a backup may have forgotten a purchase that the store still knows.
   useEffect(
     () =>
-      store.state.subscribe(({ memory }, before) => {
-        if (memory.subscription.plan !== "free" || before.memory.subscription.plan === "free") return;
+      db.state.subscribe(({ syncState }, before) => {
+        if (syncState.subscription.plan !== "free" || before.syncState.subscription.plan === "free") return;
         billing
           ?.currentEntitlement()
           .then((receipt) => receipt && recordReceipt(receipt))
           .catch(() => undefined);
       }),
-    [billing, recordReceipt, store],
+    [billing, recordReceipt, db],
   );
 }
 
 /** Null in a browser, and where the server simulates purchases. */
 export function useStoreBilling(): StoreBilling {
   const workspace = useWorkspace();
-  const { store, recordReceipt } = workspace;
+  const { db, recordReceipt } = workspace;
   if (!opened.has(workspace)) {
-    const hasHadTrial = (): boolean => store.state.getState().memory.subscription.trialEndsAt !== null;
+    const hasHadTrial = (): boolean => db.state.getState().syncState.subscription.trialEndsAt !== null;
     opened.set(
       workspace,
-      openStoreBilling({ userId: store.options.userId, hasHadTrial, record: recordReceipt }),
+      openStoreBilling({ userId: db.options.userId, hasHadTrial, record: recordReceipt }),
     );
   }
   return useSubscription().simulated ? null : (opened.get(workspace) ?? null);

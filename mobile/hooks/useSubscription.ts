@@ -3,4 +3,4 @@ import { useStore } from "zustand";
 import { useWorkspace } from "./useWorkspace";
 
 export const useSubscription = (): Subscription =>
-  useStore(useWorkspace().store.state, ({ memory }) => memory.subscription);
+  useStore(useWorkspace().db.state, ({ syncState }) => syncState.subscription);

@@ -5,10 +5,10 @@ import { useWorkspace } from "./useWorkspace";
 
 export { hasFailed } from "../data/files/uploads";
 
-export const useUploads = (): Upload[] => useStore(useWorkspace().cabinet.uploads);
+export const useUploads = (): Upload[] => useStore(useWorkspace().attachmentFiles.uploads);
 
 export const useUpload = (id: string): Upload | undefined =>
-  useStore(useWorkspace().cabinet.uploads, (uploads) => uploads.find((upload) => upload.id === id));
+  useStore(useWorkspace().attachmentFiles.uploads, (uploads) => uploads.find((upload) => upload.id === id));
 
 export function useRetryUploads(): () => Promise<void> {
   const workspace = useWorkspace();

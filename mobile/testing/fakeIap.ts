@@ -16,7 +16,7 @@ export const shop = {
       next: {},
       offersTrial: true,
       lastId: 1999,
-      held: [],
+      owned: [],
       requests: [],
       finished: [],
       /** Tells the store's own servers. */
@@ -60,7 +60,7 @@ export const purchaseUpdatedListener = listenOn(shop.onPurchase);
 export const purchaseErrorListener = listenOn(shop.onError);
 export const initConnection = async () => true;
 export const restorePurchases = async () => undefined;
-export const getAvailablePurchases = async () => shop.held;
+export const getAvailablePurchases = async () => shop.owned;
 export const isEligibleForIntroOfferIOS = async (groupId) => groupId === "plans" && shop.offersTrial;
 export const fetchProducts = async ({ skus }) => skus.map(Platform.OS === "ios" ? appleProduct : playProduct);
 
@@ -72,7 +72,7 @@ export async function finishTransaction({ purchase }) {
 function sell(productId, accountId, more) {
   const id = String(++shop.lastId);
   const purchase = { id, purchaseToken: `token-${id}`, productId, purchaseState: "purchased", ...more };
-  shop.held = [purchase];
+  shop.owned = [purchase];
   shop.onSale(purchase, accountId);
   shop.offersTrial = false;
   emit(shop.onPurchase, purchase);
@@ -85,7 +85,7 @@ function buyFromApple({ sku, appAccountToken }, { code, ...more }) {
     throw Object.assign(new Error(code), { code });
   }
   // A move to a level that is not higher waits for the renewal: StoreKit answers with the old purchase, and no event.
-  const [old] = shop.held;
+  const [old] = shop.owned;
   return old && levelOf(sku) <= levelOf(old.productId) ? old : sell(sku, appAccountToken, more);
 }
 

@@ -31,7 +31,7 @@ async function keepFormat(folder) {
     onPhone: await phone.shown(),
   };
   writeFileSync(path.join(folder, "expected.json"), JSON.stringify(expected));
-  await phone.store.close();
+  await phone.db.close();
   await server.stop();
 }
 

@@ -2,22 +2,22 @@
 import { newId } from "@restoration/core/testing/builders";
 import { unzipSync } from "fflate";
 import { commit } from "../data/commit";
-import { FileCabinet } from "../data/files/fileCabinet";
+import { AttachmentFiles } from "../data/files/attachmentFiles";
 import { sendUploads } from "../data/files/uploads";
-import { readAssetFile } from "../data/queries/assets";
-import { readProjectFile } from "../data/queries/projects";
+import { readAssetDetails } from "../data/queries/assets";
+import { readProjectDetails } from "../data/queries/projects";
 import { exportEverything } from "../data/sheets/exportEverything";
-import { ruleContextOf } from "../data/store/changes";
-import { RecordStore } from "../data/store/recordStore";
-import { selectJson } from "../data/store/sql";
+import { ruleContextOf } from "../data/database/changes";
+import { LocalDatabase } from "../data/database/localDatabase";
+import { selectJson } from "../data/database/sql";
 import { syncRecords } from "../data/sync/syncRecords";
 import { createApi } from "../services/api/client";
 import { memoryFiles } from "./memoryFiles";
 import { nodeSqlite } from "./nodeSqlite";
 
 export class Phone {
-  store;
-  cabinet;
+  db;
+  attachmentFiles;
   readonly files = memoryFiles();
   now = () => Date.now();
 
@@ -42,29 +42,31 @@ export class Phone {
 
   /** Forgets all that is not in the database. */
   async restart() {
-    this.store = new RecordStore({
+    this.db = new LocalDatabase({
       sql: this.sql,
       userId: this.client.id,
       now: () => this.now(),
       newId,
       labelsOf: () => [],
     });
-    await this.store.opened;
-    this.cabinet = new FileCabinet(this.store, this.api, this.files);
+    await this.db.opened;
+    this.attachmentFiles = new AttachmentFiles(this.db, this.api, this.files);
   }
 
   async do(rule) {
-    const ops = [rule(ruleContextOf(this.store))].flat();
-    await commit(this.store, [ops]);
+    const ops = [rule(ruleContextOf(this.db))].flat();
+    await commit(this.db, [ops]);
     return ops;
   }
 
   attach(files, ops) {
-    return this.cabinet.add(files, () => commit(this.store, [ops], { uploadIds: files.map(({ id }) => id) }));
+    return this.attachmentFiles.add(files, () =>
+      commit(this.db, [ops], { uploadIds: files.map(({ id }) => id) }),
+    );
   }
 
   sync(api = this.api) {
-    return syncRecords(this.store, api);
+    return syncRecords(this.db, api);
   }
 
   async syncWithFiles() {
@@ -73,12 +75,12 @@ export class Phone {
     await this.sync();
   }
 
-  file(assetId) {
-    return this.store.use((sql) => readAssetFile(sql, assetId));
+  details(assetId) {
+    return this.db.use((sql) => readAssetDetails(sql, assetId));
   }
 
   project(projectId) {
-    return this.store.use((sql) => readProjectFile(sql, projectId));
+    return this.db.use((sql) => readProjectDetails(sql, projectId));
   }
 
   /** Every live record, as the screens would see it. */
@@ -88,20 +90,27 @@ export class Phone {
   }
 
   get outbox() {
-    return this.store.state.getState().outbox;
+    return this.db.state.getState().outbox;
   }
 }
 
 /** The phone's export, unpacked. */
-export async function exportOf({ store, cabinet }, sync = async () => undefined) {
-  await store.transact(({ memory }) => ({ memory: { ...memory, isFilled: true } }));
+export async function exportOf({ db, attachmentFiles }, sync = async () => undefined) {
+  await db.transact(({ syncState }) => ({ syncState: { ...syncState, isInitialSyncDone: true } }));
   const chunks = [];
   const open = async () => ({
     write: async (bytes) => void chunks.push(bytes),
     finish: async () => undefined,
   });
   const words = { notSynced: "Not synced", refusedWork: ({ refusal }) => refusal.code };
-  const result = await exportEverything({ store, cabinet, sync, open, words, onProgress: () => undefined });
+  const result = await exportEverything({
+    db,
+    attachmentFiles,
+    sync,
+    open,
+    words,
+    onProgress: () => undefined,
+  });
   return { ...result, zip: unzipSync(Buffer.concat(chunks)) };
 }
 

@@ -3,14 +3,14 @@ import { onTestFinished } from "vitest";
 import { Workspace } from "../data/workspace";
 import { MemoryScheduler } from "../services/reminders/memoryScheduler";
 
-export async function startWorkspace({ store, api, files }, options = {}) {
+export async function startWorkspace({ db, api, files }, options = {}) {
   const errors = [];
   const workspace = new Workspace({
-    store,
+    db,
     api,
     files,
     scheduler: new MemoryScheduler(),
-    wordNotice: () => ({ title: "Due", body: "" }),
+    wordNotification: () => ({ title: "Due", body: "" }),
     isOnline: () => true,
     onError: (error) => errors.push(error),
     ...options,

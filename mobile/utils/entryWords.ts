@@ -24,7 +24,7 @@ export const eventLabel = (event: HistoryEvent): string =>
 
 export interface EntryWords {
   headline: string;
-  details: string;
+  subline: string;
 }
 
 export function entryWords(entry: EntryFields, unit: MeterUnit | null): EntryWords {
@@ -33,29 +33,29 @@ export function entryWords(entry: EntryFields, unit: MeterUnit | null): EntryWor
   const meter = entry.meter === null ? null : formatMeter(entry.meter, unit);
   switch (type) {
     case "service":
-      return { headline: title || t`Service`, details: dotted(meter, amount, by) };
+      return { headline: title || t`Service`, subline: dotted(meter, amount, by) };
     case "renewal": {
       const until = formatDay(entry.renewedUntil);
       const headline = entry.renewal === "insurance" ? t`Insurance renewed` : t`Registration renewed`;
-      return { headline, details: dotted(t`until ${until}`, amount) };
+      return { headline, subline: dotted(t`until ${until}`, amount) };
     }
     case "reading":
-      return { headline: t`Meter at ${meter ?? ""}`, details: "" };
+      return { headline: t`Meter at ${meter ?? ""}`, subline: "" };
     case "valuation":
-      return { headline: amount ? t`Valued at ${amount}` : t`Valuation`, details: by };
+      return { headline: amount ? t`Valued at ${amount}` : t`Valuation`, subline: by };
     case "condition": {
       const now = conditionLabel(condition);
       const before = conditionBefore && conditionLabel(conditionBefore);
-      return { headline: t`Condition ${now}`, details: before ? t`was ${before}` : "" };
+      return { headline: t`Condition ${now}`, subline: before ? t`was ${before}` : "" };
     }
     case "award":
-      return { headline: entry.result || title, details: dotted(entry.result && title, entry.awardClass) };
+      return { headline: entry.result || title, subline: dotted(entry.result && title, entry.awardClass) };
     case "history":
       return {
         headline: dotted(event && event !== "other" && eventLabel(event), title) || t`History`,
-        details: dotted(amount),
+        subline: dotted(amount),
       };
     case "note":
-      return { headline: title, details: "" };
+      return { headline: title, subline: "" };
   }
 }

@@ -60,7 +60,7 @@ export function distanceWords(due: Day, today: Day): string {
 
 /** How pressing a job is, by whichever of date and meter is the more urgent. */
 function urgencyWords(job: Job, today: Day): string {
-  if (job.meter?.isCalling && !isPaused(job, today) && job.due >= today) {
+  if (job.meter?.isDue && !isPaused(job, today) && job.due >= today) {
     const reading = formatMeter(job.meter.dueAt, job.meter.unit);
     return statusOf(job, today) === "overdue" ? t`overdue, past ${reading}` : t`due at ${reading}`;
   }
@@ -77,7 +77,7 @@ export function dueWords(job: Job, today: Day): string {
   if (job.closed) return job.renewal ? t`Not renewing` : t`Done`;
   const date = formatNearDay(job.due, today);
   if (isPaused(job, today)) return t`Laid up · due ${date}`;
-  const reading = job.meter && !job.meter.isCalling && formatMeter(job.meter.dueAt, job.meter.unit);
+  const reading = job.meter && !job.meter.isDue && formatMeter(job.meter.dueAt, job.meter.unit);
   return dotted(reading ? t`${date} or ${reading}` : date, urgencyWords(job, today));
 }
 

@@ -58,8 +58,8 @@ export function titleIn(fields: FieldValues): string {
 export function recordTitle(record: StoredRecord): string {
   if (record.kind !== entryKind.name) return titleIn(record.fields);
   const entry = itemOf(entryKind, record);
-  const { headline, details } = entryWords(entry, null);
-  return dotted(headline || entry.note, details, formatDay(entry.date));
+  const { headline, subline } = entryWords(entry, null);
+  return dotted(headline || entry.note, subline, formatDay(entry.date));
 }
 
 /** "2 projects, 30 logbook entries, 1 paper". Empty if there is nothing to name. */

@@ -3,25 +3,25 @@ import { memberKind } from "@restoration/core/projects/sharing";
 import type { UserRow } from "../db/schema";
 import { forgetDeleted } from "../db/sqlite";
 import type { Services } from "../services";
-import { Ledger, OwnerGoneError, recordOf } from "../sync/ledger";
+import { OwnerTransaction, OwnerGoneError, recordOf } from "../sync/ownerTransaction";
 import { digest } from "./secrets";
 
 type User = Pick<UserRow, "id" | "email">;
 
 /** Their time, notes and photos go, and their tasks are unassigned. */
-async function eraseFromProject(ledger: Ledger, projectId: string, user: User): Promise<void> {
-  const rows = await ledger.trx
+async function eraseFromProject(transaction: OwnerTransaction, projectId: string, user: User): Promise<void> {
+  const rows = await transaction.trx
     .selectFrom("records")
     .select("body")
     .where((row) => row.and({ project_id: projectId, deleted: 0 }))
     .execute();
   const records = rows.map(recordOf);
-  await ledger.load(records.map(({ id }) => id));
+  await transaction.load(records.map(({ id }) => id));
   for (const record of records) {
     const { authorId, assigneeId, email } = record.fields;
     if (authorId === user.id || (record.kind === memberKind.name && email === user.email))
-      await ledger.purge([record]);
-    else if (assigneeId === user.id) await ledger.edit(record, { assigneeId: null });
+      await transaction.purge([record]);
+    else if (assigneeId === user.id) await transaction.edit(record, { assigneeId: null });
   }
 }
 
@@ -36,11 +36,11 @@ export async function finishDeletions(services: Services): Promise<void> {
       .where("email", "=", user.email)
       .execute();
     for (const { owner_id, project_id } of joined) {
-      await Ledger.use(services, owner_id, (ledger) => eraseFromProject(ledger, project_id, user)).catch(
-        (error: unknown) => {
-          if (!(error instanceof OwnerGoneError)) throw error;
-        },
-      );
+      await OwnerTransaction.use(services, owner_id, (transaction) =>
+        eraseFromProject(transaction, project_id, user),
+      ).catch((error: unknown) => {
+        if (!(error instanceof OwnerGoneError)) throw error;
+      });
     }
     await files.removeOwner(user.id);
     await db.deleteFrom("departures").where("id", "=", user.id).execute();

@@ -8,12 +8,15 @@ import path from "node:path";
 import type { RecordRow } from "../db/schema";
 import { databaseFileOf } from "../db/sqlite";
 import { copyDurably, flush, writeDurably } from "../media/durable";
-import { FileStore } from "../media/fileStore";
+import { FileStorage } from "../media/fileStorage";
 import { OperatorError } from "../settings";
-import { recordOf } from "../sync/ledger";
+import { recordOf } from "../sync/ownerTransaction";
 import { checksumOf, MANIFEST_NAME, type Manifest } from "./manifest";
 
-function* storedFiles(snapshot: Sqlite.Database, files: FileStore): Generator<{ id: string; file: string }> {
+function* storedFiles(
+  snapshot: Sqlite.Database,
+  files: FileStorage,
+): Generator<{ id: string; file: string }> {
   const rows = snapshot.prepare<[string], RecordRow>("select * from records where kind = ? and deleted = 0");
   for (const row of rows.iterate(attachmentKind.name)) {
     const attachment = itemOf(attachmentKind, recordOf(row));
@@ -47,7 +50,7 @@ export async function backUp(
   const snapshot = new Sqlite(databaseFileOf(folder), { readonly: true });
   const isStillLive = live.prepare("select 1 from records where id = ? and deleted = 0");
   const missing: string[] = [];
-  for (const { id, file } of storedFiles(snapshot, new FileStore(dataDir))) {
+  for (const { id, file } of storedFiles(snapshot, new FileStorage(dataDir))) {
     const name = path.relative(dataDir, file);
     await copyDurably(file, path.join(folder, name)).then(
       () => list(name),

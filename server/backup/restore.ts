@@ -13,8 +13,9 @@ import { checksumOf, readManifest } from "./manifest";
 function checkIntegrity(file: string): void {
   const db = new Sqlite(file);
   try {
-    const verdict = db.pragma("integrity_check", { simple: true });
-    if (verdict !== "ok") throw new OperatorError(`The backup's database is damaged: ${String(verdict)}`);
+    const evaluation = db.pragma("integrity_check", { simple: true });
+    if (evaluation !== "ok")
+      throw new OperatorError(`The backup's database is damaged: ${String(evaluation)}`);
   } finally {
     db.close();
   }

@@ -19,13 +19,13 @@ async function cachedComplaints(services: Services, userId: string, asked: Vehic
   const { db, now, settings } = services;
   // Hashed, since a make and a model are a user's own words and the cache outlives their account.
   const key = digest([fold(asked.make), fold(asked.model), asked.year].join());
-  const held = await db
+  const cached = await db
     .selectFrom("complaints")
     .select("body")
     .where("key", "=", key)
     .where("expires_at", ">", now())
     .executeTakeFirst();
-  if (held) return JSON.parse(held.body) as Complaint[];
+  if (cached) return JSON.parse(cached.body) as Complaint[];
 
   await countTry(services, "lookUpsFromAccount", userId);
   const complaints = await fetchComplaints(settings.COMPLAINTS_URL, asked).catch((cause: unknown) => {

@@ -34,9 +34,9 @@ async function writeBodies(db: Database, rows: Pick<Row, "id" | "body">[]): Prom
 async function upgradeRows(db: Database, rows: Row[]): Promise<void> {
   const parsed = rows.map((row) => ({ row, record: JSON.parse(row.body) as StoredRecord }));
   const changed = [];
-  for (const home of groupBy(parsed, ({ record }) => record.assetId).values()) {
-    const upgrader = upgraderAmong(home.map(({ record }) => record));
-    for (const { row, record } of home) {
+  for (const parent of groupBy(parsed, ({ record }) => record.assetId).values()) {
+    const upgrader = upgraderAmong(parent.map(({ record }) => record));
+    for (const { row, record } of parent) {
       const body = JSON.stringify(upgrader.record(record));
       if (body !== row.body) changed.push({ id: row.id, body });
       if (dependsOnNeighbours(record)) await renumber(db, row);

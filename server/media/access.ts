@@ -3,7 +3,7 @@ import { attachmentKind, type Attachment } from "@restoration/core/attachments/a
 import { itemOf } from "@restoration/core/records/kind";
 import type { Database } from "../db/schema";
 import { ApiError } from "../http/errors";
-import { recordOf } from "../sync/ledger";
+import { recordOf } from "../sync/ownerTransaction";
 import { onlyLive } from "../sync/visibility";
 
 export const noSuchFile = (): ApiError => new ApiError(404, "not_found", "There is no such file.");

@@ -6,7 +6,7 @@ import { ApiError } from "../http/errors";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { BYTES_PER_GB } from "../settings";
-import { Ledger } from "../sync/ledger";
+import { OwnerTransaction } from "../sync/ownerTransaction";
 
 /** Whether the record called `file`, or anything that holds it, is under Recently deleted. */
 const IS_DELETED = sql<boolean>`exists (
@@ -14,7 +14,11 @@ const IS_DELETED = sql<boolean>`exists (
   where holder.id in (file.id, file.asset_id, file.project_id, file.holder_id) and holder.purge_at is not null)`;
 const SUM_OF_BYTES = sql<number>`cast(coalesce(sum(bytes), 0) as bigint)`.as("sum");
 
-export async function setStoredBytes({ trx, ownerId }: Ledger, id: string, bytes: number): Promise<void> {
+export async function setStoredBytes(
+  { trx, ownerId }: OwnerTransaction,
+  id: string,
+  bytes: number,
+): Promise<void> {
   await trx
     .insertInto("stored_files")
     .values({ id, owner_id: ownerId, bytes })
@@ -29,7 +33,7 @@ async function isDeleted(db: Database, id: string): Promise<boolean> {
 
 /** Says why the file `id` cannot take `bytes` more, or null if it can. */
 async function whyNoRoom(
-  { trx, ownerId }: Ledger,
+  { trx, ownerId }: OwnerTransaction,
   id: string,
   bytes: number,
   allowance: number,
@@ -63,17 +67,17 @@ export async function claimStorage(
   const { FREE_STORAGE_GB, PAID_STORAGE_GB } = services.settings;
   const { plan } = await subscriptionOf(services, ownerId);
   const allowance = (plan === "free" ? FREE_STORAGE_GB : PAID_STORAGE_GB) * BYTES_PER_GB;
-  const refusal = await Ledger.use(services, ownerId, async (ledger) => {
+  const refusal = await OwnerTransaction.use(services, ownerId, async (transaction) => {
     // A file that the server lost is still counted, so it is taken again even from an account over its allowance.
-    const counted = await ledger.trx
+    const counted = await transaction.trx
       .selectFrom("stored_files")
       .select("bytes")
       .where("id", "=", id)
       .executeTakeFirst();
     const rise = bytes - (counted?.bytes ?? 0);
     if (rise <= 0) return null;
-    const reason = await whyNoRoom(ledger, id, rise, allowance);
-    if (!reason) await setStoredBytes(ledger, id, bytes);
+    const reason = await whyNoRoom(transaction, id, rise, allowance);
+    if (!reason) await setStoredBytes(transaction, id, bytes);
     return reason;
   });
   if (refusal) throw new ApiError(403, "storage_limit", refusal);

@@ -4,27 +4,27 @@ import { attachmentKind, isPhoto } from "@restoration/core/attachments/attachmen
 import { itemOf } from "@restoration/core/records/kind";
 import { isPurged } from "@restoration/core/records/record";
 import type { Services } from "../services";
-import { Ledger } from "../sync/ledger";
+import { OwnerTransaction } from "../sync/ownerTransaction";
 import { setStoredBytes } from "./allowance";
 import { thumbnailOf } from "./inspect";
 
 /** `ids` name attachments. Answers those of them that are stored. */
 export async function reconcileFiles(services: Services, ownerId: string, ids: string[]): Promise<string[]> {
   const { files } = services;
-  const records = await Ledger.use(services, ownerId, async (ledger) => {
-    await ledger.load(ids);
-    for (const record of ids.flatMap((id) => ledger.own(id) ?? [])) {
+  const records = await OwnerTransaction.use(services, ownerId, async (transaction) => {
+    await transaction.load(ids);
+    for (const record of ids.flatMap((id) => transaction.own(id) ?? [])) {
       const { id, fields } = record;
       if (isPurged(record)) {
-        await ledger.trx.deleteFrom("stored_files").where("id", "=", id).execute();
+        await transaction.trx.deleteFrom("stored_files").where("id", "=", id).execute();
       } else if (files.has(ownerId, id, "full")) {
-        await setStoredBytes(ledger, id, files.bytesOf(ownerId, id));
-        if (!fields.storageKey) await ledger.edit(record, { storageKey: id });
+        await setStoredBytes(transaction, id, files.bytesOf(ownerId, id));
+        if (!fields.storageKey) await transaction.edit(record, { storageKey: id });
       } else if (fields.storageKey) {
-        await ledger.edit(record, { storageKey: null });
+        await transaction.edit(record, { storageKey: null });
       }
     }
-    return ids.flatMap((id) => ledger.own(id) ?? []);
+    return ids.flatMap((id) => transaction.own(id) ?? []);
   });
 
   for (const { id } of records.filter(isPurged)) await files.remove(ownerId, id);

@@ -6,7 +6,7 @@ import { verified } from "../accounts/sessions";
 import type { Api } from "../http/api";
 import { ApiError } from "../http/errors";
 import type { Services } from "../services";
-import { OwnerGoneError } from "../sync/ledger";
+import { OwnerGoneError } from "../sync/ownerTransaction";
 import { findAttachment, noSuchFile } from "./access";
 import { reconcileFiles } from "./reconcile";
 import { takeUpload } from "./upload";

@@ -7,8 +7,8 @@ import { isPurged, type StoredRecord } from "@restoration/core/records/record";
 import { setImmediate as letRequestsRun } from "node:timers/promises";
 import { wasDeleted } from "../accounts/deletion";
 import type { Services } from "../services";
-import { loadRows, OwnerGoneError, recordOf } from "../sync/ledger";
-import { fileNameOf, keyOfFile } from "./fileStore";
+import { loadRows, OwnerGoneError, recordOf } from "../sync/ownerTransaction";
+import { fileNameOf, keyOfFile } from "./fileStorage";
 import { reconcileFiles } from "./reconcile";
 
 const FILES_PER_STEP = 200;

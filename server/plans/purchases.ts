@@ -17,12 +17,12 @@ function simulatedTerms(
   { settings, now }: Services,
   userId: string,
   receipt: Receipt & { store: "simulated" },
-  held?: SubscriptionRow,
+  current?: SubscriptionRow,
 ): Terms {
   if (!settings.local)
     throw new ApiError(403, "simulated_purchase", "This server takes no simulated purchases.");
   const { plan, period, expired } = receipt;
-  const trial_ends_at = held?.trial_ends_at ?? now() + TRIAL_MS;
+  const trial_ends_at = current?.trial_ends_at ?? now() + TRIAL_MS;
   return {
     purchase_id: userId,
     environment: null,
@@ -39,7 +39,7 @@ async function storeTerms(
   services: Services,
   userId: string,
   receipt: Exclude<Receipt, { store: "simulated" }>,
-  held?: SubscriptionRow,
+  current?: SubscriptionRow,
 ): Promise<Terms | null> {
   const { db, stores, now } = services;
   const store = stores[receipt.store];
@@ -55,9 +55,9 @@ async function storeTerms(
     throw new ApiError(409, "purchase_pending", "The purchase has not been paid for yet.");
   if (await isSomeoneElses(db, userId, purchase)) throw anotherAccounts();
 
-  const continuesHeld = [purchaseId, replaces].includes(held?.purchase_id ?? "");
-  if (state === "expired" && !continuesHeld) return null;
-  if (isTrial && held && held.store !== "simulated" && !continuesHeld) {
+  const continuesCurrent = [purchaseId, replaces].includes(current?.purchase_id ?? "");
+  if (state === "expired" && !continuesCurrent) return null;
+  if (isTrial && current && current.store !== "simulated" && !continuesCurrent) {
     throw new ApiError(409, "second_trial", "This account has had its free trial.");
   }
   if (purchase.accountId === userId) {
@@ -70,7 +70,7 @@ async function storeTerms(
       .execute();
   }
   const firstTrialEnd = isTrial ? Math.min(expiresAt ?? Infinity, now() + TRIAL_MS) : now();
-  const trial_ends_at = (held?.store !== "simulated" && held?.trial_ends_at) || firstTrialEnd;
+  const trial_ends_at = (current?.store !== "simulated" && current?.trial_ends_at) || firstTrialEnd;
   return {
     purchase_id: purchaseId,
     ...product,
@@ -88,11 +88,11 @@ export async function recordPurchase(
   receipt: Receipt,
   log: FastifyBaseLogger,
 ): Promise<void> {
-  const held = await findSubscription(services.db, userId);
+  const current = await findSubscription(services.db, userId);
   const terms =
     receipt.store === "simulated"
-      ? simulatedTerms(services, userId, receipt, held)
-      : await storeTerms(services, userId, receipt, held);
+      ? simulatedTerms(services, userId, receipt, current)
+      : await storeTerms(services, userId, receipt, current);
   if (!terms) return;
   const { acknowledge, ...columns } = terms;
   const row: SubscriptionRow = {

@@ -37,7 +37,7 @@ async function withStoreCheck({ db, stores, now }: Services, row: SubscriptionRo
     db
       .updateTable("subscriptions")
       .set(patch)
-      .where((held) => held.and({ user_id: row.user_id, purchase_id: row.purchase_id }))
+      .where((current) => current.and({ user_id: row.user_id, purchase_id: row.purchase_id }))
       .execute();
   await update({ checked_at: now() });
 
@@ -75,6 +75,6 @@ function entitlementOf(row: SubscriptionRow, isLocal: boolean): Entitlement {
 export async function subscriptionOf(services: Services, userId: string): Promise<Subscription> {
   const { local } = services.settings;
   const row = await findSubscription(services.db, userId);
-  const held = row ? entitlementOf(await withStoreCheck(services, row), local) : null;
-  return { ...subscriptionAt(held, services.now()), simulated: local };
+  const current = row ? entitlementOf(await withStoreCheck(services, row), local) : null;
+  return { ...subscriptionAt(current, services.now()), simulated: local };
 }

@@ -61,7 +61,7 @@ async function setUp() {
 /** The same record under a new id, by the one who makes it. */
 function copyOf(op, { id: authorId }) {
   const id = op.kind === "preferences" ? op.id : newId();
-  const own = (held) => (held === op.id ? id : held);
+  const own = (existing) => (existing === op.id ? id : existing);
   const fields = { ...op.fields, ...(op.fields.authorId && { authorId }) };
   return { ...op, id, assetId: own(op.assetId), projectId: own(op.projectId), fields };
 }

@@ -8,7 +8,7 @@ import type { Database, UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { countTry, forgiveTry } from "../http/throttle";
 import type { Services } from "../services";
-import { Ledger, recordOf } from "../sync/ledger";
+import { OwnerTransaction, recordOf } from "../sync/ownerTransaction";
 import { onlyLive } from "../sync/visibility";
 
 type User = Pick<UserRow, "id" | "email">;
@@ -47,23 +47,23 @@ export async function invite(
       throw error;
     });
 
-  await Ledger.use(services, owner.id, async (ledger) => {
-    const { trx } = ledger;
+  await OwnerTransaction.use(services, owner.id, async (transaction) => {
+    const { trx } = transaction;
     const user = await trx
       .selectFrom("users")
       .select("id")
       .where((row) => row.and({ email, verified: 1 }))
       .executeTakeFirst();
-    const held = await trx
+    const existing = await trx
       .selectFrom("memberships")
       .select("id")
       .where((row) => row.and({ project_id: projectId, email }))
       .executeTakeFirst();
-    const id = held?.id ?? randomUUID();
-    await ledger.load([projectId, id]);
-    const project = ledger.own(projectId);
+    const id = existing?.id ?? randomUUID();
+    await transaction.load([projectId, id]);
+    const project = transaction.own(projectId);
     if (!project || project.deleted) throw noSuchProject();
-    await ledger.apply(
+    await transaction.apply(
       create(memberKind, id, project, { email, userId: user?.id, state: user ? "active" : "invited" }),
     );
   });
@@ -75,11 +75,11 @@ async function changeMember(
   id: string,
   patchFor: (member: Member) => Partial<Member> | false,
 ): Promise<boolean> {
-  return Ledger.use(services, ownerId, async (ledger) => {
-    await ledger.load([id]);
-    const record = ledger.own(id);
+  return OwnerTransaction.use(services, ownerId, async (transaction) => {
+    await transaction.load([id]);
+    const record = transaction.own(id);
     const patch = record?.kind === memberKind.name && !record.deleted && patchFor(itemOf(memberKind, record));
-    if (record && patch) await ledger.edit(record, patch);
+    if (record && patch) await transaction.edit(record, patch);
     return !!patch;
   });
 }

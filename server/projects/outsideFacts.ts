@@ -5,7 +5,7 @@ import { invoiceKind, partKind } from "@restoration/core/projects/purchases";
 import { OUTSIDE_FACTS, outsideFactsIdOf, type OutsideFacts } from "@restoration/core/projects/sharing";
 import { addressOf, type StoredRecord } from "@restoration/core/records/record";
 import type { Database } from "../db/schema";
-import { loadRows, recordOf } from "../sync/ledger";
+import { loadRows, recordOf } from "../sync/ownerTransaction";
 import { onlyLive } from "../sync/visibility";
 
 export async function outsideFactsOf(

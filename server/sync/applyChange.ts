@@ -1,17 +1,17 @@
-// Judges one change, checks the limits that only the server can, and writes it.
+// Evaluates one change, checks the limits that only the server can, and writes it.
 import { ASSET_QUOTA } from "@restoration/core/assets/asset";
 import { ALBUM_LIMIT } from "@restoration/core/attachments/attachment";
 import type { StoredRecord } from "@restoration/core/records/record";
 import type { Writer } from "@restoration/core/sync/access";
 import type { Change, Refusal } from "@restoration/core/sync/contract";
-import { judgeChange } from "@restoration/core/sync/judge";
+import { evaluateChange } from "@restoration/core/sync/evaluateChange";
 import { randomUUID } from "node:crypto";
 import { problemText } from "../http/problemText";
-import { quotaOf, type Ledger } from "./ledger";
+import { quotaOf, type OwnerTransaction } from "./ownerTransaction";
 import type { LostTextIndex } from "./lostTextIndex";
 
 export interface WriteContext {
-  ledger: Ledger;
+  transaction: OwnerTransaction;
   lostTexts: LostTextIndex;
   writer: Writer;
   now: () => number;
@@ -36,18 +36,18 @@ export const worded = (refusal: Refusal): Refusal => ({
 
 /** A limit refuses only a change that raises its count, so an account over its limit can still edit. */
 async function quotaRefusal(
-  { ledger, limits }: WriteContext,
+  { transaction, limits }: WriteContext,
   writes: StoredRecord[],
 ): Promise<Refusal | null> {
   const rises = new Map<string | null, number>();
   const add = (quota: string | null, by: number): unknown => rises.set(quota, (rises.get(quota) ?? 0) + by);
   for (const record of writes) {
-    add(quotaOf(ledger.find(record.id)), -1);
+    add(quotaOf(transaction.find(record.id)), -1);
     add(quotaOf(record), 1);
   }
   for (const [quota, rise] of rises) {
     const limit = quota === ASSET_QUOTA ? limits.assets : limits.album;
-    if (quota && rise > 0 && limit !== null && (await ledger.count(quota)) + rise > limit) {
+    if (quota && rise > 0 && limit !== null && (await transaction.count(quota)) + rise > limit) {
       return { code: quota === ASSET_QUOTA ? "asset_limit" : "photo_limit" };
     }
   }
@@ -55,19 +55,19 @@ async function quotaRefusal(
 }
 
 export async function applyChange(context: WriteContext, change: Change): Promise<Refusal | null> {
-  const { ledger, lostTexts, writer } = context;
-  const verdict = judgeChange(change, {
+  const { transaction, lostTexts, writer } = context;
+  const evaluation = evaluateChange(change, {
     writer,
     now: context.now(),
     newId: randomUUID,
-    find: ledger.find,
+    find: transaction.find,
     lostTextIdsOf: lostTexts.idsOf,
   });
-  if ("refusal" in verdict) return verdict.refusal;
-  const writes = [...verdict.writes.values()];
+  if ("refusal" in evaluation) return evaluation.refusal;
+  const writes = [...evaluation.writes.values()];
   const refusal = await quotaRefusal(context, writes);
   if (refusal) return refusal;
-  await ledger.write(writes);
+  await transaction.write(writes);
   lostTexts.add(writes);
   return null;
 }

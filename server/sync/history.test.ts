@@ -19,7 +19,7 @@ test("a push whose reply was lost has no second effect a year later, and after t
   const [asset] = assetOps();
   const setMake = (make) => [{ op: "edit", ...addressOf(asset), fields: { make } }];
   const push = (revision, changes) => client.call("/sync/push", { scope: "account", revision, changes });
-  const { revision } = (await client.push([client.changeOf([asset])])).standing;
+  const { revision } = (await client.push([client.changeOf([asset])])).scopeStatus;
   // With a stamp from the future, it would win again if it were judged again.
   const lost = { ...client.changeOf(setMake("First")), stamp: nextStamp("", server.now() + 3 * YEAR, "a") };
   await push(revision, [lost]);
@@ -28,7 +28,7 @@ test("a push whose reply was lost has no second effect a year later, and after t
   await passAYear();
   const reply = await push(revision, [lost]);
   expect(reply).toMatchObject({
-    standing: { status: "current" },
+    scopeStatus: { status: "current" },
     outcomes: [{ refusal: null }],
     records: [{ fields: { make: "Second" } }],
   });
@@ -36,6 +36,6 @@ test("a push whose reply was lost has no second effect a year later, and after t
   await passAYear();
   for (const table of ["outcomes", "past_revisions"])
     expect(await server.services.db.selectFrom(table).selectAll().execute()).toEqual([]);
-  expect((await push(reply.standing.revision, [])).standing.status).toBe("current");
-  expect((await push(revision, [])).standing.status).toBe("rolled_back");
+  expect((await push(reply.scopeStatus.revision, [])).scopeStatus.status).toBe("current");
+  expect((await push(revision, [])).scopeStatus.status).toBe("rolled_back");
 });

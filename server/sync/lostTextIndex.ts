@@ -4,7 +4,7 @@ import { kindNamed } from "@restoration/core/records/kinds";
 import { fieldsWrittenBy, type Op } from "@restoration/core/records/ops";
 import type { StoredRecord } from "@restoration/core/records/record";
 import { lostTextKind } from "@restoration/core/sync/lostText";
-import { recordOf, ROWS_PER_STATEMENT, type Ledger } from "./ledger";
+import { recordOf, ROWS_PER_STATEMENT, type OwnerTransaction } from "./ownerTransaction";
 
 const writesLongText = (op: Op): boolean =>
   !!kindNamed(op.kind)?.longTexts?.some((field) => field in fieldsWrittenBy(op));
@@ -16,17 +16,17 @@ export class LostTextIndex {
   private readonly idsByRecord = new Map<unknown, Set<string>>();
 
   /** The ops' own records must have been loaded. */
-  static async load(ledger: Ledger, ops: Op[]): Promise<LostTextIndex> {
+  static async load(transaction: OwnerTransaction, ops: Op[]): Promise<LostTextIndex> {
     const index = new LostTextIndex();
-    const recordIds = ops.filter((op) => mayHaveLostTexts(ledger.own(op.id), op)).map(({ id }) => id);
+    const recordIds = ops.filter((op) => mayHaveLostTexts(transaction.own(op.id), op)).map(({ id }) => id);
     for (const chunk of chunksOf(recordIds, ROWS_PER_STATEMENT)) {
-      const rows = await ledger.trx
+      const rows = await transaction.trx
         .selectFrom("records")
         .select(["id", "body"])
         .where("holder_id", "in", chunk)
         .where("kind", "=", lostTextKind.name)
         .execute();
-      await ledger.load(rows.map(({ id }) => id));
+      await transaction.load(rows.map(({ id }) => id));
       index.add(rows.map(recordOf));
     }
     return index;

@@ -9,9 +9,9 @@ import type { Database, RecordRow } from "../db/schema";
 import { outsideFactsOf } from "../projects/outsideFacts";
 import type { Services } from "../services";
 import { finishHealing } from "./history";
-import { recordOf } from "./ledger";
+import { recordOf } from "./ownerTransaction";
 import { scopesOf, type Scope } from "./scopes";
-import { standingIn, standingOutside } from "./standing";
+import { scopeStatusIn, scopeStatusOutside } from "./scopeStatus";
 import { asSentTo } from "./visibility";
 
 // A new phone draws its first screen from this much, while the rest is on its way.
@@ -67,7 +67,7 @@ async function pageOf(
   if (after >= scope.counter || isFull(room)) return { cursor: after, records: [] };
   const { rows, cursor } = await takeRows(db, scope, after, room);
   const { ownerId, projectId } = scope;
-  const records = await asSentTo(db, { userId, guestOf: projectId }, rows.map(recordOf));
+  const records = await asSentTo(db, { userId, contributesTo: projectId }, rows.map(recordOf));
   if (projectId) records.push(...(await outsideFactsOf(db, ownerId, projectId)));
   return { cursor, records };
 }
@@ -88,23 +88,23 @@ export async function pull(
 
   for (const scope of await scopesOf(db, userId)) {
     const { id } = scope;
-    const standing = await standingIn(db, scope, known.get(id));
+    const scopeStatus = await scopeStatusIn(db, scope, known.get(id));
     const cursor = cursors[id] ?? 0;
-    if (standing.status !== "current") {
-      pages.set(id, { id, standing, cursor, records: [] });
+    if (scopeStatus.status !== "current") {
+      pages.set(id, { id, scopeStatus, cursor, records: [] });
       continue;
     }
     // Only an owner gets this far while healing, and a phone pulls only once it has resent all that it had to.
     if (scope.isHealing) await finishHealing(services, userId);
     const page = await pageOf(db, userId, scope, cursor, room);
     more ||= page.cursor < scope.counter;
-    pages.set(id, { id, standing, ...page });
+    pages.set(id, { id, scopeStatus, ...page });
   }
 
   for (const id of new Set([...Object.keys(cursors), ...known.keys()])) {
     if (pages.has(id)) continue;
-    const standing = await standingOutside(db, userId, { scope: id, revision: known.get(id) });
-    pages.set(id, { id, standing, cursor: 0, records: [] });
+    const scopeStatus = await scopeStatusOutside(db, userId, { scope: id, revision: known.get(id) });
+    pages.set(id, { id, scopeStatus, cursor: 0, records: [] });
   }
   return { scopes: [...pages.values()], more };
 }

@@ -5,8 +5,8 @@ import { canPurge } from "@restoration/core/sync/access";
 import type { PurgeRequest } from "@restoration/core/sync/contract";
 import { ApiError } from "../http/errors";
 import type { Services } from "../services";
-import { Ledger, OwnerGoneError, rowsHeldBy } from "./ledger";
-import { writeToScope } from "./standing";
+import { OwnerTransaction, OwnerGoneError, childRowsOf } from "./ownerTransaction";
+import { writeToScope } from "./scopeStatus";
 
 const RECORDS_PER_PASS = 200;
 
@@ -17,20 +17,20 @@ export async function purgeNow(
   userId: string,
   { scope, id, cursor }: PurgeRequest,
 ): Promise<void> {
-  const { standing } = await writeToScope(services, userId, { scope }, async (ledger, writer) => {
-    await ledger.load([id]);
-    const record = ledger.own(id);
+  const { scopeStatus } = await writeToScope(services, userId, { scope }, async (transaction, writer) => {
+    await transaction.load([id]);
+    const record = transaction.own(id);
     if (record && isPurged(record)) return;
     if (!record || !canPurge(writer, record)) throw noSuchRecord();
-    const own = ledger.trx.selectFrom("records").select("seq").where("id", "=", id);
+    const own = transaction.trx.selectFrom("records").select("seq").where("id", "=", id);
     const unseen =
       (await own.where("seq", ">", cursor).executeTakeFirst()) ??
-      (await rowsHeldBy(ledger.trx, [id]).where("seq", ">", cursor).limit(1).executeTakeFirst());
+      (await childRowsOf(transaction.trx, [id]).where("seq", ">", cursor).limit(1).executeTakeFirst());
     if (!record.deleted || unseen)
       throw new ApiError(409, "changed_meanwhile", "Another phone has just changed it.");
-    await ledger.purge([record]);
+    await transaction.purge([record]);
   });
-  if (standing.status !== "current") throw noSuchRecord();
+  if (scopeStatus.status !== "current") throw noSuchRecord();
 }
 
 /** Safe to run at any time, and by several processes at once. */
@@ -44,11 +44,11 @@ export async function purgeExpired(services: Services): Promise<void> {
   for (let rows = await expired.execute(); rows.length; rows = await expired.execute()) {
     for (const [ownerId, owned] of groupBy(rows, (row) => row.owner_id)) {
       const ids = owned.map(({ id }) => id);
-      await Ledger.use(services, ownerId, async (ledger) => {
-        await ledger.load(ids);
+      await OwnerTransaction.use(services, ownerId, async (transaction) => {
+        await transaction.load(ids);
         // It may have been restored while this waited for the lock.
-        const records = ids.flatMap((id) => ledger.own(id) ?? []);
-        await ledger.purge(
+        const records = ids.flatMap((id) => transaction.own(id) ?? []);
+        await transaction.purge(
           records.filter(({ deleted, deletion }) => deleted && (deletion?.purgeAt ?? Infinity) <= now),
         );
       }).catch((error: unknown) => {

@@ -13,17 +13,17 @@ import { restoreArchived } from "@restoration/core/sync/deletion";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { applyChange, worded, type WriteContext } from "./applyChange";
-import type { Ledger } from "./ledger";
+import type { OwnerTransaction } from "./ownerTransaction";
 import { LostTextIndex } from "./lostTextIndex";
 import { ownerOfScope } from "./scopes";
-import { writeToScope } from "./standing";
+import { writeToScope } from "./scopeStatus";
 import { asSentTo } from "./visibility";
 
 /** A change that only restores, with its assets archived. Null for any other change. */
-function withAssetsArchived(ledger: Ledger, given: Change): Change | null {
+function withAssetsArchived(transaction: OwnerTransaction, given: Change): Change | null {
   if (given.ops.some(({ op }) => op !== "restore")) return null;
   const ops = given.ops.flatMap((op) => {
-    const asset = op.id === op.assetId && ledger.own(op.id);
+    const asset = op.id === op.assetId && transaction.own(op.id);
     return asset ? restoreArchived(asset) : [op];
   });
   return { ...given, ops };
@@ -32,17 +32,17 @@ function withAssetsArchived(ledger: Ledger, given: Change): Change | null {
 async function decide(context: WriteContext, parsed: Change | undefined): Promise<Refusal | null> {
   if (!parsed) return { code: "invalid" };
   const refusal = await applyChange(context, parsed);
-  const archiving = refusal?.code === "asset_limit" && withAssetsArchived(context.ledger, parsed);
+  const archiving = refusal?.code === "asset_limit" && withAssetsArchived(context.transaction, parsed);
   return archiving ? applyChange(context, archiving) : refusal;
 }
 
 async function earlierOutcomes(
-  ledger: Ledger,
+  transaction: OwnerTransaction,
   userId: string,
   ids: string[],
 ): Promise<Map<string, Refusal | null>> {
   if (!ids.length) return new Map();
-  const rows = await ledger.trx
+  const rows = await transaction.trx
     .selectFrom("outcomes")
     .select(["change_id", "refusal"])
     .where("user_id", "=", userId)
@@ -66,42 +66,47 @@ export async function push(
   const changes = request.changes.map((given) => change.safeParse(given).data);
   const ops = changes.flatMap((parsed) => parsed?.ops ?? []);
 
-  const { standing, result } = await writeToScope(services, userId, request, async (ledger, writer) => {
-    const outcomes = await earlierOutcomes(ledger, userId, ids);
-    await ledger.load(ops.flatMap(idsNamedBy));
-    const lostTexts = await LostTextIndex.load(ledger, ops);
-    const limits = { assets: assetLimit, album: ALBUM_LIMIT };
-    const context = { ledger, lostTexts, writer, now: services.now, limits };
+  const { scopeStatus, result } = await writeToScope(
+    services,
+    userId,
+    request,
+    async (transaction, writer) => {
+      const outcomes = await earlierOutcomes(transaction, userId, ids);
+      await transaction.load(ops.flatMap(idsNamedBy));
+      const lostTexts = await LostTextIndex.load(transaction, ops);
+      const limits = { assets: assetLimit, album: ALBUM_LIMIT };
+      const context = { transaction, lostTexts, writer, now: services.now, limits };
 
-    const decided = [];
-    for (const [index, id] of isClockRight ? ids.entries() : []) {
-      if (outcomes.has(id)) continue;
-      const refusal = await decide(context, changes[index]);
-      outcomes.set(id, refusal);
-      decided.push({
-        user_id: userId,
-        change_id: id,
-        refusal: refusal && JSON.stringify(refusal),
-        decided_at: services.now(),
-      });
-    }
-    if (decided.length) await ledger.trx.insertInto("outcomes").values(decided).execute();
+      const decided = [];
+      for (const [index, id] of isClockRight ? ids.entries() : []) {
+        if (outcomes.has(id)) continue;
+        const refusal = await decide(context, changes[index]);
+        outcomes.set(id, refusal);
+        decided.push({
+          user_id: userId,
+          change_id: id,
+          refusal: refusal && JSON.stringify(refusal),
+          decided_at: services.now(),
+        });
+      }
+      if (decided.length) await transaction.trx.insertInto("outcomes").values(decided).execute();
 
-    const decidedOps = changes.flatMap((parsed) => (parsed && outcomes.has(parsed.id) ? parsed.ops : []));
-    // The phone drops its own copy of any words that lost, so it gets their record in the same reply.
-    const replyIds = new Set(decidedOps.flatMap(({ id }) => [id, ...lostTexts.idsOf(id)]));
-    const touched = [...replyIds].flatMap((id) => ledger.own(id) ?? []);
-    return {
-      outcomes: ids.flatMap((id) => {
-        const refusal = outcomes.get(id);
-        return refusal === undefined ? [] : { id, refusal: refusal && worded(refusal) };
-      }),
-      records: await asSentTo(ledger.trx, writer, touched),
-    };
-  });
-  if (result) return { standing, ...result };
+      const decidedOps = changes.flatMap((parsed) => (parsed && outcomes.has(parsed.id) ? parsed.ops : []));
+      // The phone drops its own copy of any words that lost, so it gets their record in the same reply.
+      const replyIds = new Set(decidedOps.flatMap(({ id }) => [id, ...lostTexts.idsOf(id)]));
+      const touched = [...replyIds].flatMap((id) => transaction.own(id) ?? []);
+      return {
+        outcomes: ids.flatMap((id) => {
+          const refusal = outcomes.get(id);
+          return refusal === undefined ? [] : { id, refusal: refusal && worded(refusal) };
+        }),
+        records: await asSentTo(transaction.trx, writer, touched),
+      };
+    },
+  );
+  if (result) return { scopeStatus, ...result };
 
-  const isShutOut = standing.status === "removed" || (!ownerId && !request.revision);
+  const isShutOut = scopeStatus.status === "removed" || (!ownerId && !request.revision);
   const outcomes = isShutOut ? ids.map((id) => ({ id, refusal: worded({ code: "forbidden" }) })) : [];
-  return { standing, outcomes, records: [] };
+  return { scopeStatus, outcomes, records: [] };
 }

@@ -31,7 +31,7 @@ test.each(["their own account", "the project"])(
         fields: { ...fields, ...(fields.authorId && { authorId: guest.id }) },
       }));
     for (const records of [rewritten, before.map((record) => tombstoneOf(record, stampNow()))])
-      expect((await guest.call("/sync/resend", { scope, records })).standing.status).toBe("current");
+      expect((await guest.call("/sync/resend", { scope, records })).scopeStatus.status).toBe("current");
     expect(await owner.pullAll()).toEqual(before);
   },
 );

@@ -11,14 +11,14 @@ import { timeOf, type Stamp } from "@restoration/core/sync/stamp";
 import { randomUUID } from "node:crypto";
 import type { Services } from "../services";
 import { applyChange, worded, type WriteContext } from "./applyChange";
-import type { Ledger } from "./ledger";
+import type { OwnerTransaction } from "./ownerTransaction";
 import { LostTextIndex } from "./lostTextIndex";
-import { writeToScope } from "./standing";
+import { writeToScope } from "./scopeStatus";
 
 type Refused = ResendReply["refused"][number];
 
-function serversCopy({ ledger, writer }: WriteContext, id: string): StoredRecord | undefined {
-  const record = ledger.own(id);
+function serversCopy({ transaction, writer }: WriteContext, id: string): StoredRecord | undefined {
+  const record = transaction.own(id);
   return record && canRead(writer, record) ? record : undefined;
 }
 
@@ -27,75 +27,79 @@ const tryOp = (context: WriteContext, op: Op, stamp: Stamp): Promise<Refusal | n
 
 /** An author whose account the rollback lost has signed up again, and so has a new id. */
 async function reclaimAuthorship(
-  { ledger, writer }: WriteContext,
+  { transaction, writer }: WriteContext,
   resent: StoredRecord,
-  held: StoredRecord,
+  existing: StoredRecord,
 ): Promise<void> {
-  const { authorId } = held.fields;
+  const { authorId } = existing.fields;
   if (resent.fields.authorId !== writer.userId || typeof authorId !== "string" || authorId === writer.userId)
     return;
-  const author = await ledger.trx
+  const author = await transaction.trx
     .selectFrom("users")
     .select("id")
     .where("id", "=", authorId)
     .executeTakeFirst();
-  if (!author) await ledger.write([{ ...held, fields: { ...held.fields, authorId: writer.userId } }]);
+  if (!author)
+    await transaction.write([{ ...existing, fields: { ...existing.fields, authorId: writer.userId } }]);
 }
 
 async function loadPurgeCause(
-  ledger: Ledger,
+  transaction: OwnerTransaction,
   { purgeCause }: StoredRecord,
 ): Promise<StoredRecord | undefined> {
   if (!purgeCause) return undefined;
-  await ledger.load([purgeCause.id]);
-  return ledger.own(purgeCause.id);
+  await transaction.load([purgeCause.id]);
+  return transaction.own(purgeCause.id);
 }
 
 /** A server that was rolled back may have purged something that its user had restored. */
 async function undoOutdatedPurge(context: WriteContext, resent: StoredRecord): Promise<void> {
-  const held = serversCopy(context, resent.id);
-  if (!held?.purgeCause || !isSameValue(addressOf(held), addressOf(resent))) return;
-  if (isPurgeOutdated(held, resent) || isPurgeOutdated(held, await loadPurgeCause(context.ledger, held)))
-    context.ledger.ignoreTombstone(held.id);
+  const existing = serversCopy(context, resent.id);
+  if (!existing?.purgeCause || !isSameValue(addressOf(existing), addressOf(resent))) return;
+  if (
+    isPurgeOutdated(existing, resent) ||
+    isPurgeOutdated(existing, await loadPurgeCause(context.transaction, existing))
+  )
+    context.transaction.ignoreTombstone(existing.id);
 }
 
 async function takeRecord(context: WriteContext, resent: StoredRecord): Promise<Refused[]> {
   await undoOutdatedPurge(context, resent);
-  const held = serversCopy(context, resent.id);
-  if (held) await reclaimAuthorship(context, resent, held);
-  const op = catchUpOp(resent, held);
+  const existing = serversCopy(context, resent.id);
+  if (existing) await reclaimAuthorship(context, resent, existing);
+  const op = catchUpOp(resent, existing);
   const refusal = op && (await tryOp(context, op, newestStampIn(resent)));
   if (!refusal) return [];
   const fields = fieldsWrittenBy(op);
   if (!Object.keys(fields).length || kindNamed(op.kind)?.serverOnly) return [];
-  return [{ op: held ? { op: "edit", ...addressOf(op), fields } : op, refusal: worded(refusal) }];
+  return [{ op: existing ? { op: "edit", ...addressOf(op), fields } : op, refusal: worded(refusal) }];
 }
 
 /** It stops another phone from bringing the record back. A contributor's may be only a blank for a hidden record. */
 function mayAddTombstone({ writer, now }: WriteContext, tombstone: StoredRecord): boolean {
   const kind = kindNamed(tombstone.kind);
   const isFromFuture = timeOf(newestStampIn(tombstone)) > now();
-  return !writer.guestOf && !isFromFuture && !!kind && isWellPlaced(writer, kind, tombstone);
+  return !writer.contributesTo && !isFromFuture && !!kind && isWellPlaced(writer, kind, tombstone);
 }
 
 /** Purges again just what was purged. With any work that the purge never saw, it goes under Recently deleted. */
 async function takeTombstone(context: WriteContext, tombstone: StoredRecord): Promise<void> {
-  const { ledger, writer } = context;
+  const { transaction, writer } = context;
   const { created, stamps, textVectors, purgeCause } = tombstone;
   const deletedAt = purgeCause?.stamp ?? newestStampIn(tombstone);
-  if (isPurgeOutdated(tombstone, await loadPurgeCause(ledger, tombstone))) return;
+  if (isPurgeOutdated(tombstone, await loadPurgeCause(transaction, tombstone))) return;
 
-  if (!ledger.find(tombstone.id)) {
-    if (mayAddTombstone(context, tombstone)) await ledger.write([tombstoneWithStamps(tombstone)]);
+  if (!transaction.find(tombstone.id)) {
+    if (mayAddTombstone(context, tombstone)) await transaction.write([tombstoneWithStamps(tombstone)]);
     return;
   }
-  const held = serversCopy(context, tombstone.id);
-  if (!held || isPurged(held) || !canPurge(writer, held)) return;
+  const existing = serversCopy(context, tombstone.id);
+  if (!existing || isPurged(existing) || !canPurge(writer, existing)) return;
 
-  const wasEditedSince = Object.keys(newerPartOf(held, tombstone).fields).length > 0;
-  if (wasEditedSince || (await ledger.holdsAnything(held.id)))
-    await tryOp(context, { op: "delete", ...addressOf(held), seen: {} }, deletedAt);
-  else await ledger.purge([{ ...held, created, stamps, textVectors, purgeCause }]);
+  const wasEditedSince = Object.keys(newerPartOf(existing, tombstone).fields).length > 0;
+  if (wasEditedSince || (await transaction.hasChildren(existing.id)))
+    await tryOp(context, { op: "delete", ...addressOf(existing), seen: {} }, deletedAt);
+  else await transaction.purge([{ ...existing, created, stamps, textVectors, purgeCause }]);
 }
 
 export async function resend(
@@ -104,21 +108,26 @@ export async function resend(
   request: ResendRequest,
 ): Promise<ResendReply> {
   const { records } = request;
-  const { standing, result } = await writeToScope(services, userId, request, async (ledger, writer) => {
-    const ops = records.map((record): Op => ({ op: "create", ...record }));
-    await ledger.load(ops.flatMap(idsNamedBy));
-    const lostTexts = await LostTextIndex.load(ledger, ops);
-    // An owner had room for all of this once, perhaps on a plan that has lapsed since.
-    const limits = { assets: null, album: writer.guestOf ? ALBUM_LIMIT : null };
-    const context = { ledger, lostTexts, writer, now: services.now, limits };
+  const { scopeStatus, result } = await writeToScope(
+    services,
+    userId,
+    request,
+    async (transaction, writer) => {
+      const ops = records.map((record): Op => ({ op: "create", ...record }));
+      await transaction.load(ops.flatMap(idsNamedBy));
+      const lostTexts = await LostTextIndex.load(transaction, ops);
+      // An owner had room for all of this once, perhaps on a plan that has lapsed since.
+      const limits = { assets: null, album: writer.contributesTo ? ALBUM_LIMIT : null };
+      const context = { transaction, lostTexts, writer, now: services.now, limits };
 
-    const refused: Refused[] = [];
-    for (const record of records) {
-      if (isPurged(record)) await takeTombstone(context, record);
-      else refused.push(...(await takeRecord(context, record)));
-    }
-    const missing = records.map(({ id }) => id).filter((id) => !serversCopy(context, id));
-    return { missing, refused };
-  });
-  return { standing, missing: [], refused: [], ...result };
+      const refused: Refused[] = [];
+      for (const record of records) {
+        if (isPurged(record)) await takeTombstone(context, record);
+        else refused.push(...(await takeRecord(context, record)));
+      }
+      const missing = records.map(({ id }) => id).filter((id) => !serversCopy(context, id));
+      return { missing, refused };
+    },
+  );
+  return { scopeStatus, missing: [], refused: [], ...result };
 }

@@ -4,7 +4,7 @@ import type { StoredRecord } from "@restoration/core/records/record";
 import { canRead, type Writer } from "@restoration/core/sync/access";
 import { asSeenByContributor } from "@restoration/core/sync/deletion";
 import type { Database } from "../db/schema";
-import { loadRows, recordOf } from "./ledger";
+import { loadRows, recordOf } from "./ownerTransaction";
 
 const loadHolders = async (db: Database, records: StoredRecord[]): Promise<StoredRecord[]> =>
   (await loadRows(db, records.flatMap(holderIdsOf))).map(recordOf);
@@ -24,7 +24,7 @@ export async function asSentTo(
   reader: Writer,
   records: StoredRecord[],
 ): Promise<StoredRecord[]> {
-  if (!reader.guestOf) return records;
+  if (!reader.contributesTo) return records;
   const readable = records.filter((record) => canRead(reader, record));
   const deleted = (await loadHolders(db, readable)).filter((holder) => holder.deleted);
   const deletedById = new Map(deleted.map((holder) => [holder.id, holder]));

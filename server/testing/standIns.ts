@@ -45,7 +45,7 @@ export async function startStores() {
         return [200, { access_token: "granted", expires_in: 3600 }];
       }
       stores.asked++;
-      const held = stores.purchases.get(pathname.split("/").at(-1).replace(":acknowledge", ""));
+      const purchase = stores.purchases.get(pathname.split("/").at(-1).replace(":acknowledge", ""));
       if (pathname.startsWith("/inApps/v1/subscriptions/")) {
         const { payload, protectedHeader } = await jwtVerify(bearer, apple.publicKey, {
           issuer: "issuer",
@@ -53,43 +53,44 @@ export async function startStores() {
         });
         if (payload.bid !== "app.restorationtracker" || protectedHeader.kid !== "key") return [401, {}];
         if (environment === "production" && !stores.isReleased) return [401, ""];
-        if (!held || environment !== (held.isTest ? "sandbox" : "production"))
+        if (!purchase || environment !== (purchase.isTest ? "sandbox" : "production"))
           return [404, { errorCode: 4040010 }];
         const signedTransactionInfo = new UnsecuredJWT({
-          productId: held.productId,
-          originalTransactionId: held.id,
-          expiresDate: held.expiresAt,
-          appAccountToken: held.accountId?.toUpperCase(),
-          offerDiscountType: held.isTrial ? "FREE_TRIAL" : undefined,
+          productId: purchase.productId,
+          originalTransactionId: purchase.id,
+          expiresDate: purchase.expiresAt,
+          appAccountToken: purchase.accountId?.toUpperCase(),
+          offerDiscountType: purchase.isTrial ? "FREE_TRIAL" : undefined,
         }).encode();
-        const status = { active: 1, expired: 2, onHold: 3, grace: 4 }[held.state];
+        const status = { active: 1, expired: 2, onHold: 3, grace: 4 }[purchase.state];
         return [200, { data: [{ lastTransactions: [{ status, signedTransactionInfo }] }] }];
       }
       const [, call] = pathname.split("/androidpublisher/v3/applications/app.restorationtracker/purchases/");
       if (bearer !== "granted" || !call) return [401, {}];
-      if (!held) return [400, { error: { message: "Invalid Value" } }];
+      if (!purchase) return [400, { error: { message: "Invalid Value" } }];
       if (
         request.method === "POST" &&
-        call === `subscriptions/${held.productId}/tokens/${held.id}:acknowledge`
+        call === `subscriptions/${purchase.productId}/tokens/${purchase.id}:acknowledge`
       ) {
-        held.isAcknowledged ||= stores.mayAcknowledge;
+        purchase.isAcknowledged ||= stores.mayAcknowledge;
         return [stores.mayAcknowledge ? 204 : 403, ""];
       }
-      if (call !== `subscriptionsv2/tokens/${held.id}`) return [404, {}];
-      const state = { onHold: "ON_HOLD", grace: "IN_GRACE_PERIOD" }[held.state] ?? held.state.toUpperCase();
+      if (call !== `subscriptionsv2/tokens/${purchase.id}`) return [404, {}];
+      const state =
+        { onHold: "ON_HOLD", grace: "IN_GRACE_PERIOD" }[purchase.state] ?? purchase.state.toUpperCase();
       const line = {
-        productId: held.productId,
-        expiryTime: new Date(held.expiresAt).toISOString(),
-        offerPhase: held.isTrial ? { freeTrial: {} } : { basePrice: {} },
+        productId: purchase.productId,
+        expiryTime: new Date(purchase.expiresAt).toISOString(),
+        offerPhase: purchase.isTrial ? { freeTrial: {} } : { basePrice: {} },
       };
       return [
         200,
         {
           subscriptionState: `SUBSCRIPTION_STATE_${state}`,
-          acknowledgementState: `ACKNOWLEDGEMENT_STATE_${held.isAcknowledged ? "ACKNOWLEDGED" : "PENDING"}`,
-          testPurchase: held.isTest ? {} : undefined,
-          linkedPurchaseToken: held.replaces,
-          externalAccountIdentifiers: { obfuscatedExternalAccountId: held.accountId },
+          acknowledgementState: `ACKNOWLEDGEMENT_STATE_${purchase.isAcknowledged ? "ACKNOWLEDGED" : "PENDING"}`,
+          testPurchase: purchase.isTest ? {} : undefined,
+          linkedPurchaseToken: purchase.replaces,
+          externalAccountIdentifiers: { obfuscatedExternalAccountId: purchase.accountId },
           lineItems: [line],
         },
       ];

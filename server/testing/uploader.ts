@@ -11,9 +11,9 @@ export async function newUploader(server, plan?) {
   await client.seed([[asset]]);
   const folder = path.join(server.dataDir, "files", client.id);
 
-  async function addRecord(fields = {}, home = asset) {
+  async function addRecord(fields = {}, parent = asset) {
     const paper = { place: "title", mediaType: "application/pdf", authorId: client.id };
-    const record = opOf("attachment", home, { ...paper, ...fields });
+    const record = opOf("attachment", parent, { ...paper, ...fields });
     await client.seed([[record]]);
     return record;
   }
@@ -24,8 +24,8 @@ export async function newUploader(server, plan?) {
     folder,
     addRecord,
     /** Answers the record, its id, and the server's reply to the upload. */
-    async add(bytes, fields?, home?) {
-      const record = await addRecord(fields, home);
+    async add(bytes, fields?, parent?) {
+      const record = await addRecord(fields, parent);
       return { record, id: record.id, ...(await client.upload(record.id, bytes)) };
     },
     onDisk: () => (existsSync(folder) ? readdirSync(folder).sort() : []),

@@ -1,4 +1,4 @@
-// A form as a full screen or as a sheet. A failed save is shown above its button, and all that was typed stays.
+// A form as a full screen or as a dialog. A failed save is shown above its button, and all that was typed stays.
 import { t } from "@lingui/core/macro";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
@@ -11,7 +11,7 @@ import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { FieldScroll, RidesKeyboard } from "../keyboard";
 import { BODY_PADDING, Footer, Screen } from "../Screen";
-import { Sheet } from "../Sheet";
+import { Dialog } from "../Dialog";
 import { ChosenCurrencyContext, LockedContext, SubmitContext } from "./contexts";
 import { DoubtsContext, useFormDoubts, type FormDoubts } from "./useDoubts";
 
@@ -141,14 +141,14 @@ export function FormScreen<Typed extends FieldValues, Checked>(
   );
 }
 
-export function FormSheet<Typed extends FieldValues, Checked>(
+export function FormDialog<Typed extends FieldValues, Checked>(
   props: FormProps<Typed, Checked>,
 ): ReactElement {
   const { submit, doubts, controls, hasUnsavedText } = useSubmission(props);
   useLeaveGuard(hasUnsavedText);
   return (
-    <Sheet title={props.title} onClose={useGoBack()} footer={<Footer>{controls}</Footer>}>
+    <Dialog title={props.title} onClose={useGoBack()} footer={<Footer>{controls}</Footer>}>
       <Fields {...props} submit={submit} doubts={doubts} />
-    </Sheet>
+    </Dialog>
   );
 }

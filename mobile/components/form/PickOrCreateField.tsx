@@ -1,4 +1,4 @@
-// A name that is chosen from a sheet, which offers to create what is typed.
+// A name that is chosen from a menu, which offers to create what is typed.
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";

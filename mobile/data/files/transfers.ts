@@ -1,8 +1,8 @@
 // The work on files that follows a sync: uploading, clearing away, and fetching ahead.
 import { ApiFailure } from "../../services/api/client";
 import type { Repeater } from "../repeater";
-import type { Changed } from "../store/rows";
-import type { FileCabinet } from "./fileCabinet";
+import type { Changed } from "../database/rows";
+import type { AttachmentFiles } from "./attachmentFiles";
 import { updateUploads } from "./uploadQueue";
 import { dueUploads, sendUploads, type Uploader } from "./uploads";
 
@@ -15,7 +15,7 @@ export class Transfers {
 
   constructor(
     private readonly options: Omit<Uploader, "onProgress">,
-    private readonly cabinet: FileCabinet,
+    private readonly attachmentFiles: AttachmentFiles,
     private readonly sync: Repeater,
   ) {}
 
@@ -26,17 +26,17 @@ export class Transfers {
 
   /** Reads neither the database nor the files unless a record has changed or an upload is due. */
   async run(): Promise<void> {
-    const { cabinet, mayLackFiles, mayHaveStaleFiles } = this;
-    const { store, files } = this.options;
+    const { attachmentFiles, mayLackFiles, mayHaveStaleFiles } = this;
+    const { db, files } = this.options;
     this.mayLackFiles = this.mayHaveStaleFiles = false;
-    if (mayLackFiles) cabinet.uploads.setState(await updateUploads(store, files), true);
-    if (mayHaveStaleFiles) await cabinet.sweep();
-    if (dueUploads(cabinet.uploads.getState(), store.options.now()).length) await this.upload();
+    if (mayLackFiles) attachmentFiles.uploads.setState(await updateUploads(db, files), true);
+    if (mayHaveStaleFiles) await attachmentFiles.sweep();
+    if (dueUploads(attachmentFiles.uploads.getState(), db.options.now()).length) await this.upload();
     if (mayLackFiles) await this.fetchAhead();
   }
 
   private async upload(): Promise<void> {
-    const { uploads, refreshUploads } = this.cabinet;
+    const { uploads, refreshUploads } = this.attachmentFiles;
     let hasSent = false;
     const onProgress = (sentId: string): void => {
       hasSent = true;
@@ -51,7 +51,7 @@ export class Transfers {
 
   private async fetchAhead(): Promise<void> {
     try {
-      await this.cabinet.keepOffline();
+      await this.attachmentFiles.keepOffline();
     } catch (error) {
       if (!(error instanceof ApiFailure)) throw error;
       // What is still missing is fetched after the next sync.

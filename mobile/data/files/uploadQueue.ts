@@ -2,8 +2,8 @@
 import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { LocalFiles } from "../../services/files/localFiles";
-import type { RecordStore } from "../store/recordStore";
-import { LIST } from "../store/sql";
+import type { LocalDatabase } from "../database/localDatabase";
+import { LIST } from "../database/sql";
 
 export interface Upload {
   id: string;
@@ -40,9 +40,9 @@ export async function queueUploads(sql: SqlDriver, ids: string[]): Promise<void>
  * A file leaves the queue when the server has it, its record is purged, or it is under Not saved. It stays when
  * its record has only left this phone with a shared project, which the owner may share again.
  */
-export const dropFinishedUploads = (store: RecordStore): Promise<void> =>
-  store.use((sql) => {
-    const refusedIds = store.state
+export const dropFinishedUploads = (db: LocalDatabase): Promise<void> =>
+  db.use((sql) => {
+    const refusedIds = db.state
       .getState()
       .outbox.flatMap(({ refusal, change }) => (refusal ? change.ops : []))
       .flatMap(({ op, id }) => (op === "create" ? [id] : []));
@@ -55,24 +55,24 @@ export const dropFinishedUploads = (store: RecordStore): Promise<void> =>
   });
 
 /** Any phone that holds a file sends it. In a shared project the server takes only the contributor's own. */
-async function queueMissingFiles(store: RecordStore, files: LocalFiles): Promise<void> {
-  const missing = await store.use((sql) =>
+async function queueMissingFiles(db: LocalDatabase, files: LocalFiles): Promise<void> {
+  const missing = await db.use((sql) =>
     sql.all<{ id: string }>(
       `select id from records indexed by attachments where ${LACKS_FILE} and id not in (select id from uploads)
        and (scope = ? or shown ->> '$.fields.authorId' = ?)`,
-      [ACCOUNT_SCOPE, store.options.userId],
+      [ACCOUNT_SCOPE, db.options.userId],
     ),
   );
-  const heldIds: string[] = [];
-  for (const { id } of missing) if (await files.has(id, "full")) heldIds.push(id);
-  await store.use((sql) => queueUploads(sql, heldIds));
+  const existingIds: string[] = [];
+  for (const { id } of missing) if (await files.has(id, "full")) existingIds.push(id);
+  await db.use((sql) => queueUploads(sql, existingIds));
 }
 
 /** Brings the queue in line with the records, and answers it. */
-export async function updateUploads(store: RecordStore, files: LocalFiles): Promise<Upload[]> {
-  await dropFinishedUploads(store);
-  await queueMissingFiles(store, files);
-  return store.use(readUploads);
+export async function updateUploads(db: LocalDatabase, files: LocalFiles): Promise<Upload[]> {
+  await dropFinishedUploads(db);
+  await queueMissingFiles(db, files);
+  return db.use(readUploads);
 }
 
 export const countFailure = (sql: SqlDriver, { id, attempts, triedAt, fault }: Upload): Promise<void> =>

@@ -31,7 +31,7 @@ async function openApp(phone, failureOf) {
     minute: 0,
     isOnline: true,
     tries: [],
-    uploads: () => app.workspace.cabinet.uploads.getState(),
+    uploads: () => app.workspace.attachmentFiles.uploads.getState(),
     async pass(minutes) {
       for (const end = app.minute + minutes; app.minute < end;) {
         app.minute += 0.5;

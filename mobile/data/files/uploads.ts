@@ -1,8 +1,8 @@
 // Sends up the bytes of photos and papers, once the server has accepted their records.
 import { ApiFailure, type Api } from "../../services/api/client";
 import type { LocalFiles } from "../../services/files/localFiles";
-import type { RecordStore } from "../store/recordStore";
-import { deleteRows } from "../store/sql";
+import type { LocalDatabase } from "../database/localDatabase";
+import { deleteRows } from "../database/sql";
 import { countFailure, updateUploads, type Upload } from "./uploadQueue";
 
 const MINUTE_MS = 60_000;
@@ -32,7 +32,7 @@ export function dueUploads(uploads: Upload[], now: number): Upload[] {
 }
 
 export interface Uploader {
-  store: RecordStore;
+  db: LocalDatabase;
   api: Pick<Api, "upload">;
   files: LocalFiles;
   isOnline: () => boolean;
@@ -40,24 +40,24 @@ export interface Uploader {
 }
 
 /** Answers the failure, if there was one. */
-async function tryUpload({ store, api, files }: Uploader, id: string): Promise<ApiFailure | null> {
+async function tryUpload({ db, api, files }: Uploader, id: string): Promise<ApiFailure | null> {
   try {
     if (await files.has(id, "full")) await api.upload(id, await files.uploadPartOf(id));
   } catch (error) {
     if (error instanceof ApiFailure) return error;
     throw error;
   }
-  await store.use((sql) => deleteRows(sql, "uploads", "id", [id]));
+  await db.use((sql) => deleteRows(sql, "uploads", "id", [id]));
   return null;
 }
 
 /** Tries the uploads that are due, until the server fails. A pull must follow, to learn their storage keys. */
 export async function sendUploads(uploader: Uploader): Promise<void> {
-  const { store, files, isOnline, onProgress } = uploader;
-  const { now } = store.options;
-  for (const upload of dueUploads(await updateUploads(store, files), now())) {
+  const { db, files, isOnline, onProgress } = uploader;
+  const { now } = db.options;
+  for (const upload of dueUploads(await updateUploads(db, files), now())) {
     if (!isOnline()) return;
-    if (store.state.getState().memory.paused.includes(upload.scope)) continue;
+    if (db.state.getState().syncState.paused.includes(upload.scope)) continue;
     const failure = await tryUpload(uploader, upload.id);
     if (!failure) {
       onProgress(upload.id);
@@ -67,7 +67,7 @@ export async function sendUploads(uploader: Uploader): Promise<void> {
     if (!isOnline() || failure.status === 401) return;
     const isBadFile = BAD_FILE_STATUSES.includes(failure.status);
     const attempts = isBadFile ? WAITS_MS.length : upload.attempts + 1;
-    await store.use((sql) => countFailure(sql, { ...upload, attempts, triedAt: now(), fault: failure.code }));
+    await db.use((sql) => countFailure(sql, { ...upload, attempts, triedAt: now(), fault: failure.code }));
     if (!isBadFile) return;
   }
 }

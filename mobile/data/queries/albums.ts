@@ -1,12 +1,12 @@
 import { albumOf, type AlbumItem } from "@restoration/core/attachments/album";
 import { outsideFactsIdOf, outsideFactsIn } from "@restoration/core/projects/sharing";
-import type { Home } from "@restoration/core/records/ops";
+import type { Parent } from "@restoration/core/records/ops";
 import { withoutOrphans } from "@restoration/core/records/orphans";
 import type { StoredRecord } from "@restoration/core/records/record";
 import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { selectJson } from "../store/sql";
-import { readRecords } from "../store/records";
+import { selectJson } from "../database/sql";
+import { readRecords } from "../database/records";
 
 // Spelled as the index of albums is, so that it is used.
 const IN_ALBUMS = "kind in ('attachment', 'photoLink') and live";
@@ -19,13 +19,13 @@ async function readLinkable(
   projectId: string | null,
 ): Promise<StoredRecord[]> {
   const found = await readRecords(sql, [...ids, outsideFactsIdOf(projectId ?? "")]);
-  const homeIds = found.flatMap(({ assetId, projectId }) => [assetId ?? "", projectId ?? ""]);
+  const parentIds = found.flatMap(({ assetId, projectId }) => [assetId ?? "", projectId ?? ""]);
   return (
-    outsideFactsIn(found)?.linkedPhotos ?? withoutOrphans([...found, ...(await readRecords(sql, homeIds))])
+    outsideFactsIn(found)?.linkedPhotos ?? withoutOrphans([...found, ...(await readRecords(sql, parentIds))])
   );
 }
 
-export async function readAlbum(sql: SqlDriver, { assetId, projectId }: Home): Promise<AlbumItem[]> {
+export async function readAlbum(sql: SqlDriver, { assetId, projectId }: Parent): Promise<AlbumItem[]> {
   const records = await selectJson<StoredRecord>(
     sql,
     `select shown as json from records where project_id is ? and asset_id = ? and ${IN_ALBUMS}`,
@@ -37,7 +37,7 @@ export async function readAlbum(sql: SqlDriver, { assetId, projectId }: Home): P
   return albumOf(records, linkedIds.length ? await readLinkable(sql, linkedIds, projectId) : []);
 }
 
-export interface AlbumSummary extends Home {
+export interface AlbumSummary extends Parent {
   id: string;
   name: string;
   photos: number;
@@ -57,7 +57,7 @@ export const readAlbumSummaries = (sql: SqlDriver): Promise<AlbumSummary[]> =>
   );
 
 /** The photos that count against an album's cap: pending ones too, and no links. */
-export async function readPhotoCount(sql: SqlDriver, { assetId, projectId }: Home): Promise<number> {
+export async function readPhotoCount(sql: SqlDriver, { assetId, projectId }: Parent): Promise<number> {
   const [row] = await sql.all<{ count: number }>(
     `select count(*) as count from records where project_id is ? and asset_id = ? and ${IN_ALBUMS} and ${IS_PHOTO}`,
     [projectId, assetId],

@@ -1,13 +1,13 @@
 // Whole assets, read from their records.
 import { assetKind, type Asset } from "@restoration/core/assets/asset";
-import { assetFileOf, type AssetFile } from "@restoration/core/assets/assetFile";
+import { assetDetailsOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
 import { itemsOf } from "@restoration/core/records/kind";
 import type { StoredRecord } from "@restoration/core/records/record";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { selectJson } from "../store/sql";
+import { selectJson } from "../database/sql";
 
-export const readAssetFile = async (sql: SqlDriver, assetId: string): Promise<AssetFile | null> =>
-  assetFileOf(
+export const readAssetDetails = async (sql: SqlDriver, assetId: string): Promise<AssetDetails | null> =>
+  assetDetailsOf(
     await selectJson(
       sql,
       "select shown as json from records where project_id is null and asset_id = ? and live",
@@ -38,12 +38,12 @@ export const readInsurers = (sql: SqlDriver): Promise<string[]> =>
   );
 
 /** The active assets by name, each with only its valuations, its ratings and its attachments. */
-export async function readValuedAssets(sql: SqlDriver): Promise<AssetFile[]> {
+export async function readValuedAssets(sql: SqlDriver): Promise<AssetDetails[]> {
   const groups = await selectJson<StoredRecord[]>(
     sql,
     `select (select json_group_array(json(shown)) from records where project_id is null and asset_id = cards.id and live
                and (kind in ('asset', 'attachment') or (kind = 'entry' and shown ->> '$.fields.type' in ('valuation', 'condition')))) as json
      from cards where archived = 0 order by sort_name`,
   );
-  return groups.flatMap((records) => assetFileOf(records) ?? []);
+  return groups.flatMap((records) => assetDetailsOf(records) ?? []);
 }

@@ -5,8 +5,8 @@ import type { Job } from "@restoration/core/maintenance/job";
 import { totalsByCurrency, type Money } from "@restoration/core/money/money";
 import { foldedWords } from "@restoration/core/text/fold";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { selectJson } from "../store/sql";
-import type { AssetCard } from "../store/summaries";
+import { selectJson } from "../database/sql";
+import type { AssetCard } from "../database/summaries";
 
 const ORDERS = {
   name: "sort_name",
@@ -58,14 +58,14 @@ export function readCollection(
   );
 }
 
-export interface Shelf {
+export interface CollectionGroup {
   show: CollectionFilter["show"];
   count: number;
   totals: Money[];
 }
 
 /** How many assets there are, and what they are worth: in all, of each type, and in the archive. */
-export async function readShelves(sql: SqlDriver): Promise<Shelf[]> {
+export async function readCollectionGroups(sql: SqlDriver): Promise<CollectionGroup[]> {
   const rows = await sql.all<{
     archived: number;
     type: AssetType;
@@ -76,23 +76,23 @@ export async function readShelves(sql: SqlDriver): Promise<Shelf[]> {
     "select archived, type, currency, count(*) as count, total(value) as hundredths from cards group by 1, 2, 3",
     [],
   );
-  const shelf = (show: Shelf["show"], held: typeof rows): Shelf => ({
+  const group = (show: CollectionGroup["show"], members: typeof rows): CollectionGroup => ({
     show,
-    count: held.reduce((sum, { count }) => sum + count, 0),
+    count: members.reduce((sum, { count }) => sum + count, 0),
     totals: totalsByCurrency(
-      held.flatMap(({ currency, hundredths }) => (currency ? [{ currency, hundredths }] : [])),
+      members.flatMap(({ currency, hundredths }) => (currency ? [{ currency, hundredths }] : [])),
     ),
   });
   const active = rows.filter(({ archived }) => !archived);
   return [
-    shelf("all", active),
+    group("all", active),
     ...[...new Set(active.map(({ type }) => type))].map((type) =>
-      shelf(
+      group(
         type,
         active.filter((row) => row.type === type),
       ),
     ),
-    shelf(
+    group(
       "archived",
       rows.filter(({ archived }) => archived),
     ),
@@ -101,4 +101,4 @@ export async function readShelves(sql: SqlDriver): Promise<Shelf[]> {
 
 /** The assets that count against the plan. */
 export const readActiveCount = async (sql: SqlDriver): Promise<number> =>
-  (await readShelves(sql))[0]?.count ?? 0;
+  (await readCollectionGroups(sql))[0]?.count ?? 0;

@@ -6,8 +6,8 @@ import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import { lostTextKind } from "@restoration/core/sync/lostText";
 import { compareText } from "@restoration/core/text/fold";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { readRecords, readWithContents } from "../store/records";
-import { LIST, selectJson } from "../store/sql";
+import { readRecords, readWithContents } from "../database/records";
+import { LIST, selectJson } from "../database/sql";
 
 export interface DeletedRecord {
   record: StoredRecord & { deletion: Deletion };
@@ -41,8 +41,8 @@ export async function readRecentlyDeleted(sql: SqlDriver, userId: string): Promi
     // A contributor is never sent the asset.
     const holderIds = holderIdsOf(record).filter((id) => scope === ACCOUNT_SCOPE || id !== record.assetId);
     if (!holderIds.every((id) => live.has(id))) return [];
-    const homeIds = holderIds.filter((id) => id === record.assetId || id === record.projectId);
-    return [{ record, scope, places: homeIds.map((id) => String(live.get(id)?.fields.name)) }];
+    const parentIds = holderIds.filter((id) => id === record.assetId || id === record.projectId);
+    return [{ record, scope, places: parentIds.map((id) => String(live.get(id)?.fields.name)) }];
   });
   return items.sort((a, b) => compareText(b.record.deletion.stamp, a.record.deletion.stamp));
 }

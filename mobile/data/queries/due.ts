@@ -4,7 +4,7 @@ import type { Day } from "@restoration/core/dates/day";
 import type { Job } from "@restoration/core/maintenance/job";
 import type { Remindable } from "@restoration/core/reminders/plan";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { LIST, selectJson } from "../store/sql";
+import { LIST, selectJson } from "../database/sql";
 
 export type DueJob = Job & { assetName: string; assetType: AssetType };
 

@@ -5,8 +5,8 @@ import { ACCOUNT_SCOPE } from "@restoration/core/sync/contract";
 import { lostTextKind } from "@restoration/core/sync/lostText";
 import { paragraphsOnlyIn } from "@restoration/core/text/paragraphs";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { selectJson } from "../store/sql";
-import { readRecords } from "../store/records";
+import { selectJson } from "../database/sql";
+import { readRecords } from "../database/records";
 
 /** All that one field has lost to other phones' edits. */
 export interface LostWords {

@@ -1,10 +1,10 @@
-import { projectFileOf, type ProjectFile } from "@restoration/core/projects/projectFile";
+import { projectDetailsOf, type ProjectDetails } from "@restoration/core/projects/projectDetails";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import type { ProjectCard } from "../store/projectCards";
-import { selectJson } from "../store/sql";
+import type { ProjectCard } from "../database/projectCards";
+import { selectJson } from "../database/sql";
 
-export const readProjectFile = async (sql: SqlDriver, projectId: string): Promise<ProjectFile | null> =>
-  projectFileOf(
+export const readProjectDetails = async (sql: SqlDriver, projectId: string): Promise<ProjectDetails | null> =>
+  projectDetailsOf(
     await selectJson(sql, "select shown as json from records where project_id = ? and live", [projectId]),
   );
 

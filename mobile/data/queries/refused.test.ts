@@ -23,7 +23,7 @@ async function sharedProject() {
 async function descriptionsOn(phone) {
   await phone.restart();
   expect(await phone.shown("project")).toEqual([]);
-  return (await readRefusedGroups(phone.sql, phone.store)).map(({ descriptions }) => descriptions);
+  return (await readRefusedGroups(phone.sql, phone.db)).map(({ descriptions }) => descriptions);
 }
 
 test("refused work names what was deleted for good, even if the phone heard of that before the refusal", async () => {
@@ -75,6 +75,6 @@ test("a record that is parked a second time does not hide the edits parked in be
     await owner.dismiss(made.project.id, helper);
     await phone.sync();
   }
-  const [{ ops }] = await readRefusedGroups(phone.sql, phone.store);
+  const [{ ops }] = await readRefusedGroups(phone.sql, phone.db);
   expect(ops.map(({ fields }) => fields.caption)).toEqual(["First", "Second"]);
 });

@@ -1,9 +1,9 @@
 // The refused changes under Not saved.
 import { refusedWorkOf, type Descriptions, type RefusedWork } from "@restoration/core/sync/refusedWork";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { canRetry, refusedGroups } from "../store/parking";
-import type { RecordStore } from "../store/recordStore";
-import { readDescriptions } from "../store/descriptions";
+import { canRetry, refusedGroups } from "../database/parking";
+import type { LocalDatabase } from "../database/localDatabase";
+import { readDescriptions } from "../database/descriptions";
 
 export interface RefusedGroup extends RefusedWork {
   changeIds: string[];
@@ -12,7 +12,7 @@ export interface RefusedGroup extends RefusedWork {
 
 export async function readRefusedGroups(
   sql: SqlDriver,
-  { state, options }: RecordStore,
+  { state, options }: LocalDatabase,
 ): Promise<RefusedGroup[]> {
   const groups: RefusedGroup[] = [];
   for (const items of refusedGroups(state.getState().outbox)) {

@@ -1,28 +1,32 @@
 // Makes the phone's pending notifications match the plan.
 import { isSameValue } from "@restoration/core/records/ops";
 import {
-  EMPTY_MEMORY,
+  EMPTY_HISTORY,
   planReminders,
   type Remindable,
-  type ReminderMemory,
+  type NotificationHistory,
 } from "@restoration/core/reminders/plan";
 import { localDay, type Day } from "@restoration/core/dates/day";
-import type { Notice, Permission, ReminderScheduler } from "../../services/reminders/reminderScheduler";
-import type { NoticeFacts } from "../../utils/noticeWords";
+import type {
+  PlannedNotification,
+  Permission,
+  ReminderScheduler,
+} from "../../services/reminders/reminderScheduler";
+import type { NotificationFacts } from "../../utils/notificationWords";
 import { readDueJobsById, readRemindables } from "../queries/due";
-import type { RecordStore } from "../store/recordStore";
-import { readMeta, writeMeta } from "../store/sql";
+import type { LocalDatabase } from "../database/localDatabase";
+import { readMeta, writeMeta } from "../database/sql";
 
 const ID_PREFIX = "day-";
 const JOBS_NAMED = 3;
 
-export type WordNotice = (facts: NoticeFacts) => { title: string; body: string };
+export type WordNotification = (facts: NotificationFacts) => { title: string; body: string };
 
 export interface ReminderStatus {
   permission: Permission;
   hasJobs: boolean;
-  memory: ReminderMemory;
-  notices: Notice[];
+  history: NotificationHistory;
+  notifications: PlannedNotification[];
   /** The last planned day, if reminders go on beyond it. */
   coveredUntil: Day | null;
 }
@@ -31,7 +35,7 @@ const mostPressing = (jobs: Remindable[]): Remindable[] =>
   [...jobs.filter((job) => job.critical), ...jobs.filter((job) => !job.critical)].slice(0, JOBS_NAMED);
 
 // A store is opened once in each process.
-const withAlarmsRestored = new WeakSet<RecordStore>();
+const withAlarmsRestored = new WeakSet<LocalDatabase>();
 
 /**
  * A force-stop on Android clears the alarms and keeps their list, so each is set again. One of an earlier day never
@@ -39,9 +43,9 @@ const withAlarmsRestored = new WeakSet<RecordStore>();
  */
 async function restoreAlarms(
   scheduler: ReminderScheduler,
-  memory: ReminderMemory,
+  history: NotificationHistory,
   now: number,
-): Promise<ReminderMemory> {
+): Promise<NotificationHistory> {
   let firstMissedAt = Infinity;
   for (const { id, fireAt, title, ...details } of await scheduler.pending()) {
     if (localDay(fireAt) >= localDay(now)) {
@@ -51,47 +55,51 @@ async function restoreAlarms(
       if (id.startsWith(ID_PREFIX)) firstMissedAt = Math.min(firstMissedAt, fireAt);
     }
   }
-  return { ...memory, handed: memory.handed.filter(({ fireAt }) => fireAt < firstMissedAt) };
+  return { ...history, scheduled: history.scheduled.filter(({ fireAt }) => fireAt < firstMissedAt) };
 }
 
-async function handOver(scheduler: ReminderScheduler, wanted: Notice[], now: number): Promise<void> {
+async function applyPlan(
+  scheduler: ReminderScheduler,
+  wanted: PlannedNotification[],
+  now: number,
+): Promise<void> {
   const pending = (await scheduler.pending()).filter(({ id }) => id.startsWith(ID_PREFIX));
   for (const { id, fireAt } of pending) {
     // One whose time has come is left to fire: Android may deliver it some minutes late.
-    if (fireAt > now && !wanted.some((notice) => notice.id === id)) await scheduler.cancel(id);
+    if (fireAt > now && !wanted.some((notification) => notification.id === id)) await scheduler.cancel(id);
   }
-  for (const notice of wanted) {
-    const { id, fireAt, title, ...details } = notice;
-    if (!pending.some((held) => isSameValue(held, notice)))
+  for (const notification of wanted) {
+    const { id, fireAt, title, ...details } = notification;
+    if (!pending.some((existing) => isSameValue(existing, notification)))
       await scheduler.schedule(id, fireAt, title, details);
   }
 }
 
 export async function reconcileReminders(
-  store: RecordStore,
+  db: LocalDatabase,
   scheduler: ReminderScheduler,
-  word: WordNotice,
+  word: WordNotification,
 ): Promise<ReminderStatus> {
   const permission = await scheduler.permissionState();
-  const { preferences } = store.state.getState().account;
-  const jobs = await store.use(readRemindables);
-  const before = (await store.use((sql) => readMeta<ReminderMemory>(sql, "reminders"))) ?? EMPTY_MEMORY;
-  const now = store.options.now();
-  const restored = withAlarmsRestored.has(store) ? before : await restoreAlarms(scheduler, before, now);
-  withAlarmsRestored.add(store);
+  const { preferences } = db.state.getState().account;
+  const jobs = await db.use(readRemindables);
+  const before = (await db.use((sql) => readMeta<NotificationHistory>(sql, "reminders"))) ?? EMPTY_HISTORY;
+  const now = db.options.now();
+  const restored = withAlarmsRestored.has(db) ? before : await restoreAlarms(scheduler, before, now);
+  withAlarmsRestored.add(db);
   const plan = planReminders(jobs, restored, preferences.reminderHour, now);
 
   const days = plan.days.map((planned) => ({
     ...planned,
     ids: mostPressing(planned.jobs).map(({ id }) => id),
   }));
-  const details = await store.use((sql) =>
+  const details = await db.use((sql) =>
     readDueJobsById(
       sql,
       days.flatMap(({ ids }) => ids),
     ),
   );
-  const notices = days.map(({ day, fireAt, jobs, ids }, index): Notice => {
+  const notifications = days.map(({ day, fireAt, jobs, ids }, index): PlannedNotification => {
     const named = ids.flatMap((id) => details.get(id) ?? []);
     const only = jobs.length === 1 ? named[0] : undefined;
     return {
@@ -102,17 +110,17 @@ export async function reconcileReminders(
     };
   });
 
-  // Without permission nothing will fire, so nothing may be remembered as told.
+  // Without permission nothing will fire, so nothing may be remembered as notified.
   const isGranted = permission === "granted";
-  const memory = isGranted ? plan.memory : { ...plan.memory, handed: [] };
-  await handOver(scheduler, isGranted ? notices : [], now);
-  if (JSON.stringify(memory) !== JSON.stringify(before))
-    await store.use((sql) => writeMeta(sql, "reminders", memory));
+  const history = isGranted ? plan.history : { ...plan.history, scheduled: [] };
+  await applyPlan(scheduler, isGranted ? notifications : [], now);
+  if (JSON.stringify(history) !== JSON.stringify(before))
+    await db.use((sql) => writeMeta(sql, "reminders", history));
   return {
     permission,
     hasJobs: jobs.length > 0,
-    memory,
-    notices,
+    history,
+    notifications,
     coveredUntil: (plan.hasMore && days.at(-1)?.day) || null,
   };
 }

@@ -9,9 +9,9 @@ import { useZone } from "@restoration/core/testing/zones";
 import { expect, test, vi } from "vitest";
 import { MemoryScheduler } from "../../services/reminders/memoryScheduler";
 import { Phone } from "../../testing/phone";
-import { Judge, plusDays, wallClock } from "../../testing/reminderJudge";
+import { ReminderOracle, plusDays, wallClock } from "../../testing/reminderOracle";
 import { commit } from "../commit";
-import { ruleContextOf } from "../store/changes";
+import { ruleContextOf } from "../database/changes";
 import { reconcileReminders } from "./reconcile";
 
 // A notification names three jobs and counts the rest, so the whole of each day is read from the plan behind it.
@@ -34,7 +34,7 @@ const dueAfter = ({ kind, every }, day) =>
   kind === "days" ? plusDays(day, every) : monthEndAfter(day, every);
 const usualLead = ({ kind, every }) => (kind === "days" && every < 365 ? 7 : 30);
 
-function collect(count, random, judge) {
+function collect(count, random, oracle) {
   return Array.from({ length: count }, () => {
     const type = random.pick(ASSET_TYPES);
     const added = plusDays("2027-01-06", -random.below(200));
@@ -43,8 +43,8 @@ function collect(count, random, judge) {
       { type, insuranceExpiry },
       { templates: listFor(type), today: added },
     );
-    judge.assets.set(asset.id, {});
-    judge.jobs.set(`${asset.id}:insurance`, {
+    oracle.assets.set(asset.id, {});
+    oracle.jobs.set(`${asset.id}:insurance`, {
       asset: asset.id,
       due: insuranceExpiry,
       lead: 30,
@@ -52,7 +52,7 @@ function collect(count, random, judge) {
     });
     for (const { id, fields } of activities) {
       const { schedule, critical, pausesInLayUp } = fields;
-      judge.jobs.set(id, {
+      oracle.jobs.set(id, {
         asset: asset.id,
         schedule,
         due: dueAfter(schedule, added),
@@ -65,19 +65,19 @@ function collect(count, random, judge) {
   });
 }
 
-/** What an owner does at one visit, to both the phone and the judge. */
-function tend(file, context, today, random, judge) {
-  const { asset } = file;
-  const state = judge.assets.get(asset.id);
+/** What an owner does at one visit, to both the phone and the oracle. */
+function tend(details, context, today, random, oracle) {
+  const { asset } = details;
+  const state = oracle.assets.get(asset.id);
   if (state.archived) return [];
-  const ops = jobsOf(file).flatMap((job) => {
-    const known = judge.jobs.get(job.id);
+  const ops = jobsOf(details).flatMap((job) => {
+    const known = oracle.jobs.get(job.id);
     if (known.due > plusDays(today, 10) || random.chance(0.3)) return [];
     known.due = job.renewal ? plusDays(known.due, 365) : dueAfter(known.schedule, today);
     return job.renewal ? renew(context, asset, job.renewal, known.due) : [markDone(context, job)];
   });
   const patch =
-    judge.assets.size > 1 && random.chance(0.02)
+    oracle.assets.size > 1 && random.chance(0.02)
       ? { archived: true }
       : random.chance(0.2) && { laidUpUntil: plusDays(today, 20 + random.below(100)) };
   Object.assign(state, patch);
@@ -86,13 +86,13 @@ function tend(file, context, today, random, judge) {
 
 test.each([1, 50, 500])("a year of %i assets: 0 reminders missed, doubled or unwanted", async (count) => {
   const random = randomFrom(count);
-  const judge = new Judge();
+  const oracle = new ReminderOracle();
   const scheduler = new MemoryScheduler(IOS_LIMIT);
   const phone = await Phone.of();
   let now = START;
   let zone;
   phone.now = () => now;
-  await commit(phone.store, collect(count, random, judge));
+  await commit(phone.db, collect(count, random, oracle));
 
   const tally = { missed: 0, doubled: 0, unwanted: 0 };
   let delivered = 0;
@@ -104,7 +104,7 @@ test.each([1, 50, 500])("a year of %i assets: 0 reminders missed, doubled or unw
       return jobs.map((job) => job.id);
     });
     const [day, hour] = zone ? wallClock(now, zone).split(" ") : [];
-    const owed = new Set(hour === "09" ? judge.strike(day) : []);
+    const owed = new Set(hour === "09" ? oracle.strike(day) : []);
     const given = new Set(fired);
     tally.doubled += fired.length - given.size;
     tally.missed += [...owed].filter((id) => !given.has(id)).length;
@@ -116,11 +116,11 @@ test.each([1, 50, 500])("a year of %i assets: 0 reminders missed, doubled or unw
     zone = process.env.TZ = [3, 4].includes(hours / (45 * 24)) ? "Australia/Sydney" : "America/New_York";
     const today = wallClock(now, zone).slice(0, 10);
     const changes = [];
-    for (const id of judge.assets.keys())
-      changes.push(tend(await phone.file(id), ruleContextOf(phone.store), today, random, judge));
-    await commit(phone.store, changes);
+    for (const id of oracle.assets.keys())
+      changes.push(tend(await phone.details(id), ruleContextOf(phone.db), today, random, oracle));
+    await commit(phone.db, changes);
     await phone.restart();
-    await reconcileReminders(phone.store, scheduler, (facts) => ({ title: String(facts.count), body: "" }));
+    await reconcileReminders(phone.db, scheduler, (facts) => ({ title: String(facts.count), body: "" }));
     planned = plans.at(-1).days;
     expect((await scheduler.pending()).length).toBeLessThanOrEqual(60);
   }

@@ -103,7 +103,7 @@ test("what is exported comes back the same in a new account", async () => {
 
     for (const [index, row] of read.assets.entries()) {
       const [{ id }] = await to.do((context) => addAsset(context, newId(), row, []));
-      const [file, original] = [await to.file(id), await from.file(ids[index])];
+      const [file, original] = [await to.details(id), await from.details(ids[index])];
       if (original.entries.length) {
         // A repeated name has a number in the export.
         const repeats = assets
@@ -114,7 +114,7 @@ test("what is exported comes back the same in a new account", async () => {
         expect(history.problems).toEqual([]);
         await to.do((context) => historyChanges(context, file, history).flat());
       }
-      expect(valuesOf(await to.file(id))).toEqual(valuesOf(original));
+      expect(valuesOf(await to.details(id))).toEqual(valuesOf(original));
     }
   });
   await fc.assert(property, { seed: 20270106, numRuns: 80 });
@@ -134,8 +134,8 @@ test("the zip has every kind, readable paths, no formula, nothing deleted, and n
       name: "Scan.PDF",
       authorId: phone.client.id,
     });
-  const held = newId();
-  await phone.attach([{ id: held, bytes: Buffer.from("pdf") }], [paper(held)]);
+  const existing = newId();
+  await phone.attach([{ id: existing, bytes: Buffer.from("pdf") }], [paper(existing)]);
   await phone.do(() => paper(newId()));
 
   const { zip, missing } = await exportOf(phone);
@@ -217,7 +217,7 @@ test("an export whose sync failed says so, in its result and in the zip", async 
 
   const pullWithPausedProject = async (request) => {
     const reply = await phone.api.pull(request);
-    const paused = { id: newId(), standing: { status: "paused" }, cursor: 0, records: [] };
+    const paused = { id: newId(), scopeStatus: { status: "paused" }, cursor: 0, records: [] };
     return { ...reply, scopes: [...reply.scopes, paused] };
   };
   expect(await outcomeOf({ ...phone.api, pull: pullWithPausedProject })).toEqual([2, "project_paused", true]);

@@ -4,10 +4,10 @@ import { planRefusedExport } from "@restoration/core/exporting/refusedExport";
 import { ZipWriter, type ByteSink } from "@restoration/core/exporting/zipWriter";
 import type { RefusedWork } from "@restoration/core/sync/refusedWork";
 import { ApiFailure } from "../../services/api/client";
-import type { FileCabinet } from "../files/fileCabinet";
-import { readAllRecords } from "../store/records";
+import type { AttachmentFiles } from "../files/attachmentFiles";
+import { readAllRecords } from "../database/records";
 import { readRefusedGroups } from "../queries/refused";
-import type { RecordStore } from "../store/recordStore";
+import type { LocalDatabase } from "../database/localDatabase";
 
 export interface MissingFile {
   path: string;
@@ -22,8 +22,8 @@ export interface ExportResult {
 }
 
 interface ExportOptions {
-  store: RecordStore;
-  cabinet: FileCabinet;
+  db: LocalDatabase;
+  attachmentFiles: AttachmentFiles;
   /** Rejects if the phone is offline or the sync fails. */
   sync: () => Promise<void>;
   open: (part: number) => Promise<ByteSink>;
@@ -31,24 +31,24 @@ interface ExportOptions {
   words: { notSynced: string; refusedWork: (work: RefusedWork) => string };
 }
 
-async function catchUp({ store, sync }: ExportOptions): Promise<void> {
+async function catchUp({ db, sync }: ExportOptions): Promise<void> {
   await sync();
-  if (store.state.getState().memory.paused.length) throw new ApiFailure("project_paused", 0);
+  if (db.state.getState().syncState.paused.length) throw new ApiFailure("project_paused", 0);
 }
 
-async function readPlan({ store, words }: ExportOptions): Promise<ExportPlan> {
+async function readPlan({ db, words }: ExportOptions): Promise<ExportPlan> {
   // Read in one turn, so that a record cannot slip between the two as it is refused or retried.
-  const [live, refused] = await store.use(async (sql) => [
+  const [live, refused] = await db.use(async (sql) => [
     planExport(await readAllRecords(sql)),
-    planRefusedExport(await readRefusedGroups(sql, store), words.refusedWork),
+    planRefusedExport(await readRefusedGroups(sql, db), words.refusedWork),
   ]);
   return { tables: [...live.tables, ...refused.tables], files: [...live.files, ...refused.files] };
 }
 
 export async function exportEverything(options: ExportOptions): Promise<ExportResult> {
-  const { store, cabinet, open, onProgress, words } = options;
+  const { db, attachmentFiles, open, onProgress, words } = options;
   const syncFailure = await catchUp(options).catch((failure: unknown) => failure);
-  if (!store.state.getState().memory.isFilled) throw new ApiFailure("not_filled", 0);
+  if (!db.state.getState().syncState.isInitialSyncDone) throw new ApiFailure("not_filled", 0);
   const { tables, files } = await readPlan(options);
   const zip = new ZipWriter(open);
   const addText = (path: string, text: string): Promise<void> =>
@@ -64,7 +64,7 @@ export async function exportEverything(options: ExportOptions): Promise<ExportRe
     await new Promise((next) => setTimeout(next));
   }
   for (const { path, attachment } of files) {
-    const bytes = await cabinet
+    const bytes = await attachmentFiles
       .borrow(attachment)
       .catch((error: unknown) => void missing.push({ path, error }));
     if (bytes) await zip.add(path, bytes);

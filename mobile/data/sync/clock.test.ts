@@ -26,7 +26,7 @@ async function twoPhones(hoursAhead) {
   }
   const editAnHourLater = async (phone, patch) => {
     server.pass(HOUR);
-    const { asset } = await phone.file(id);
+    const { asset } = await phone.details(id);
     await phone.do(() => edit(assetKind, asset, patch));
   };
   const fieldsAfterSync = async () => {

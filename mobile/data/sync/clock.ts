@@ -1,9 +1,9 @@
 // Keeping to the server's time, also when the phone's clock has been changed since the last sync.
 import { CLOCK_JUMP_MS } from "@restoration/core/sync/contract";
 import { deviceOf, nextStamp } from "@restoration/core/sync/stamp";
-import type { OutboxItem } from "../store/outbox";
-import type { SyncMemory } from "../store/recordStore";
-import type { Draft } from "./draft";
+import type { OutboxItem } from "../database/outbox";
+import type { SyncState } from "../database/localDatabase";
+import type { SyncUpdate } from "./syncUpdate";
 
 // A smaller drift is the network's delay, and is not worth a write.
 const CLOCK_TOLERANCE_MS = 1000;
@@ -15,7 +15,7 @@ const HEARD_AT_TOLERANCE_MS = 5 * 60_000;
  */
 function restamped(
   outbox: OutboxItem[],
-  memory: SyncMemory,
+  syncState: SyncState,
   newOffset: number,
   serverNow: number,
 ): OutboxItem[] {
@@ -27,7 +27,7 @@ function restamped(
     const isPossibleWith = (offset: number): boolean =>
       made.at + offset >= made.after - CLOCK_JUMP_MS && made.at + offset <= serverNow + CLOCK_JUMP_MS;
     const device = deviceOf(change.stamp);
-    isAfterJump ||= !isPossibleWith(memory.clockOffset);
+    isAfterJump ||= !isPossibleWith(syncState.clockOffset);
     if (isAfterJump && isPossibleWith(newOffset))
       previous = nextStamp(previous, Math.max(made.at + newOffset, made.after + 1), device);
     else previous = change.stamp > previous ? change.stamp : nextStamp(previous, 0, device);
@@ -36,12 +36,12 @@ function restamped(
   });
 }
 
-export function learnServerTime(draft: Draft, serverNow: number): void {
-  const { memory } = draft;
-  const offset = serverNow - draft.options.now();
-  const drift = Math.abs(offset - memory.clockOffset);
-  if (drift > CLOCK_JUMP_MS) draft.outbox = restamped(draft.outbox, memory, offset, serverNow);
-  if (drift > CLOCK_TOLERANCE_MS) memory.clockOffset = offset;
-  if (draft.touches.length || Math.abs(serverNow - memory.heardAt) > HEARD_AT_TOLERANCE_MS)
-    memory.heardAt = serverNow;
+export function learnServerTime(update: SyncUpdate, serverNow: number): void {
+  const { syncState } = update;
+  const offset = serverNow - update.options.now();
+  const drift = Math.abs(offset - syncState.clockOffset);
+  if (drift > CLOCK_JUMP_MS) update.outbox = restamped(update.outbox, syncState, offset, serverNow);
+  if (drift > CLOCK_TOLERANCE_MS) syncState.clockOffset = offset;
+  if (update.rowUpdates.length || Math.abs(serverNow - syncState.heardAt) > HEARD_AT_TOLERANCE_MS)
+    syncState.heardAt = serverNow;
 }

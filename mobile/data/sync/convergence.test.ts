@@ -8,7 +8,7 @@ import { playStory, renewLostInvitations, restoreEverything, settle } from "../.
 import { markersIn } from "../../testing/convergence/workLog";
 import { recordsOn, World } from "../../testing/convergence/world";
 import { summariesIn } from "../../testing/phone";
-import { waitingIn } from "../store/outbox";
+import { waitingIn } from "../database/outbox";
 
 // For a longer search: SYNC_SEED=100 SYNC_COUNT=500 npx vitest run mobile/data/sync/convergence.test.ts
 const { SYNC_SEED = 1, SYNC_COUNT = 12 } = process.env;

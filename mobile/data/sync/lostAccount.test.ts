@@ -30,7 +30,7 @@ test.each([1, 2])("all goes up under the new id, unsent settings too, after %i s
   for (const each of [phone, newPhone]) {
     await each.sync();
     expect(each.outbox).toEqual([]);
-    expect(each.store.state.getState().account.preferences).toMatchObject({
+    expect(each.db.state.getState().account.preferences).toMatchObject({
       reminderHour: 7,
       currency: "GBP",
     });

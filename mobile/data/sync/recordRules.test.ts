@@ -20,8 +20,8 @@ async function twoPhones() {
   const phones = [await Phone.of(client), await Phone.of(client)];
   for (const phone of phones) await phone.sync();
   const editProject = async (phone, patch) => {
-    const file = await phone.project(project.id);
-    await phone.do(() => edit(projectKind, file.project, patch));
+    const details = await phone.project(project.id);
+    await phone.do(() => edit(projectKind, details.project, patch));
   };
   return { client, phones, assetId: asset.id, editProject };
 }
@@ -43,7 +43,7 @@ test("a note from a phone a day ahead can be edited here, where its date could n
   await ahead.do((context) => addEntry(context, assetId, { type: "note", date: context.today, note: "Ran" }));
   for (const phone of phones) await phone.sync();
 
-  const [note] = (await here.file(assetId)).entries;
+  const [note] = (await here.details(assetId)).entries;
   await here.do(() => edit(entryKind, note, { date: note.date, note: "Ran well" }));
   await here.sync();
   expect(await client.live("entry")).toMatchObject([{ fields: { date: note.date, note: "Ran well" } }]);

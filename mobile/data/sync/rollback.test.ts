@@ -23,7 +23,7 @@ const byId = (records) => Object.fromEntries(records.map((record) => [record.id,
 const unreachable = () => Promise.reject(new ApiFailure("unreachable", 0));
 
 async function editAsset(phone, { id }, patch) {
-  const { asset } = await phone.file(id);
+  const { asset } = await phone.details(id);
   await phone.do(() => edit(assetKind, asset, patch));
 }
 
@@ -149,7 +149,7 @@ test("a text that was written over after the rollback is kept as a lost text", a
   await rollBack();
   await editAsset(b, asset, { history: "Never raced." });
   await syncInTurn(b, a);
-  expect((await a.file(asset.id)).asset.history).toBe("Never raced.");
+  expect((await a.details(asset.id)).asset.history).toBe("Never raced.");
   expect((await client.live("lostText")).map(({ fields }) => fields.text)).toEqual(["Raced in 1956."]);
 });
 
@@ -239,7 +239,7 @@ test.each([
   await rollBack();
   await syncInTurn(b, a, b);
   expect(await readRecentlyDeleted(b.sql, client.id)).toMatchObject([{ record: { id: asset.id } }]);
-  expect(b.store.state.getState().memory.deletions[asset.id].isUnread).toBe(true);
+  expect(b.db.state.getState().syncState.deletions[asset.id].isUnread).toBe(true);
   expect(JSON.stringify(await client.pullAll())).toContain("Unseen");
 });
 
@@ -253,7 +253,7 @@ test("a purge is not repeated on what was restored after the rollback", async ()
   await rollBack();
   await b.do(() => restore(asset));
   await syncInTurn(b, a);
-  expect((await a.file(asset.id)).entries).toMatchObject([{ note: "Wanted after all" }]);
+  expect((await a.details(asset.id)).entries).toMatchObject([{ note: "Wanted after all" }]);
 });
 
 test("what was restored comes back, though the rolled-back server purged it when its days ran out", async () => {
@@ -272,7 +272,7 @@ test("what was restored comes back, though the rolled-back server purged it when
   await b.sync();
   expect(await b.shown()).toEqual([]);
   for (const phone of [a, b]) await phone.syncWithFiles();
-  expect((await b.file(asset.id)).entries).toMatchObject([{ id: kept.id }]);
+  expect((await b.details(asset.id)).entries).toMatchObject([{ id: kept.id }]);
   expect([await storedIds(client), a.outbox, b.outbox]).toEqual([[paper.id], [], []]);
 });
 

@@ -11,8 +11,8 @@ import { scratchFolder } from "../../../server/testing/serverProcess";
 import { startTestServer, useTestServer } from "../../../server/testing/testServer";
 import { addPhoto, storedIds } from "../../testing/attachments";
 import { Phone } from "../../testing/phone";
-import { retryRefused } from "../store/changes";
-import { dropIfPaused } from "./standing";
+import { retryRefused } from "../database/changes";
+import { dropIfPaused } from "./scopeStatus";
 
 const server = useTestServer();
 const bodiesOf = (notes) => notes.map(({ fields }) => fields.body).sort();
@@ -110,10 +110,10 @@ test.each(["invitation", "account"])(
     await rollBack();
     if (!early) Object.assign(guest.client, await Client.verified(server, undefined, guest.client.email));
     await guest.restart();
-    await guest.store.renewDeviceId();
+    await guest.db.renewDeviceId();
     await writeNote(guest, project, "Waiting");
     for (const phone of [owner, guest]) await phone.syncWithFiles();
-    await guest.cabinet.sweep();
+    await guest.attachmentFiles.sweep();
     expect(await guest.files.listIds()).toEqual([photo.id]);
     expect(bodiesOf(await guest.shown("note"))).toEqual(["Sent", "Unsent", "Waiting"]);
     expect([await owner.shown("member"), owner.outbox]).toEqual([[], []]);
@@ -134,11 +134,11 @@ test("a contributor who is removed before they can resend keeps their own work u
   await rollBack();
   await owner.client.dismiss(project.id, guest.client);
   await guest.sync();
-  await guest.cabinet.sweep();
+  await guest.attachmentFiles.sweep();
   expect([await guest.shown(), guest.outbox.map(({ refusal }) => refusal.code)]).toEqual([[], ["forbidden"]]);
 
   await owner.client.invite(project.id, guest.client);
-  await retryRefused(guest.store, () => true);
+  await retryRefused(guest.db, () => true);
   await guest.syncWithFiles();
   expect(await storedIds(owner.client)).toEqual([photo.id]);
 });
@@ -164,7 +164,7 @@ test.each([
   await leaveWithoutFile(guest, owner);
   await owner.client.dismiss(project.id, guest.client);
   await guest.syncWithFiles();
-  await guest.cabinet.sweep();
+  await guest.attachmentFiles.sweep();
   expect(guest.outbox).toMatchObject([
     { refusal: { code: "forbidden" }, change: { ops: [{ id: photo.id }] } },
   ]);
@@ -205,7 +205,7 @@ test("a project whose owner a rollback lost stays until the contributor leaves i
   await rollBack();
   await guest.sync();
   expect(await guest.shown("project")).toHaveLength(1);
-  await dropIfPaused(guest.store, project.id);
+  await dropIfPaused(guest.db, project.id);
   await guest.sync();
-  expect([await guest.shown(), guest.store.state.getState().memory.paused]).toEqual([[], []]);
+  expect([await guest.shown(), guest.db.state.getState().syncState.paused]).toEqual([[], []]);
 });

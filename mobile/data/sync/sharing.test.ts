@@ -58,15 +58,15 @@ test("a contributor's replies and database hold only the project, and after remo
   ]);
   expect((await guest.project(project.id)).outside.vendorNames).toEqual({ [records.vendor.id]: "Moss" });
   const link = (await readAlbum(guest.sql, project)).find(({ isLink }) => isLink);
-  await guest.cabinet.fetch(link.photo, "full");
-  await guest.cabinet.sweep();
+  await guest.attachmentFiles.fetch(link.photo, "full");
+  await guest.attachmentFiles.sweep();
   expect(await guest.files.listIds()).toEqual([assetPhoto.id]);
 
   expect(JSON.parse(strFromU8((await exportOf(guest)).zip["json/timeEntry.json"]))).toHaveLength(2);
 
   await owner.dismiss(project.id, guest.client);
   await sync();
-  await guest.cabinet.sweep();
+  await guest.attachmentFiles.sweep();
   expect(contentsOf(guest)).not.toMatch(new RegExp(`${project.id}|Rebuild|Roadster`));
   expect(await guest.files.listIds()).toEqual([]);
   expect(await owner.live("timeEntry")).toHaveLength(2);

@@ -49,10 +49,10 @@ test("a server that reads plain JSON, as 0.2.0 does, is handed nothing, and the 
 
   await expect(phone.sync()).rejects.toMatchObject({ code: "server_outdated" });
   await phone.do(() => assetOps());
-  const before = phone.store.state.getState();
+  const before = phone.db.state.getState();
   await expect(phone.sync()).rejects.toMatchObject({ code: "server_outdated" });
   expect(handler).not.toHaveBeenCalled();
-  expect(phone.store.state.getState()).toBe(before);
+  expect(phone.db.state.getState()).toBe(before);
 
   client.server = server;
   await phone.sync();

@@ -8,12 +8,12 @@ import { useTestServer } from "../../../server/testing/testServer";
 import { ApiFailure } from "../../services/api/client";
 import { Phone } from "../../testing/phone";
 import { readDeletedRecords } from "../queries/deleted";
-import { refusedGroups } from "../store/parking";
-import { storePullReply } from "./replies";
+import { refusedGroups } from "../database/parking";
+import { savePullReply } from "./replies";
 
 const server = useTestServer();
 const editAsset = async (phone, id, patch) => {
-  const { asset } = await phone.file(id);
+  const { asset } = await phone.details(id);
   await phone.do(() => edit(assetKind, asset, patch));
 };
 const namesOn = async (phone) => (await phone.shown("asset")).map(({ fields }) => fields.name).sort();
@@ -35,7 +35,7 @@ test("a refused asset is parked with its later edits, survives a restart, and re
   await client.subscribe("rat");
   await phone.sync();
   expect(phone.outbox).toEqual([]);
-  expect(await phone.file(id)).toMatchObject({
+  expect(await phone.details(id)).toMatchObject({
     asset: { make: "Ford" },
     entries: [{ note: "Kept" }],
     activities: { length: 10 },
@@ -109,8 +109,8 @@ test("a field and a kind from a newer version are left intact", async () => {
     { ...asset, fields: { ...asset.fields, colour: "green" } },
     { ...asset, id: newId(), kind: "trailer" },
   ];
-  const reply = await phone.api.pull(phone.store.state.getState().memory);
-  await storePullReply(phone.store, { ...reply, scopes: [{ ...reply.scopes[0], records: newer }] });
+  const reply = await phone.api.pull(phone.db.state.getState().syncState);
+  await savePullReply(phone.db, { ...reply, scopes: [{ ...reply.scopes[0], records: newer }] });
   await editAsset(phone, id, { make: "Ford" });
   expect(phone.outbox[0].change.ops[0].fields).toEqual({ make: "Ford" });
   expect((await phone.shown("asset"))[0].fields).toMatchObject({ colour: "green", make: "Ford" });

@@ -11,8 +11,8 @@ import { Client } from "../../../server/testing/client";
 import { useTestServer } from "../../../server/testing/testServer";
 import { Phone } from "../../testing/phone";
 import { readLostWords } from "../queries/lostTexts";
-import { readRecords } from "../store/records";
-import { upgradeTextEdits } from "../store/upgradeTextEdits";
+import { readRecords } from "../database/records";
+import { upgradeTextEdits } from "../database/upgradeTextEdits";
 
 const server = useTestServer();
 const textOf = (...paragraphs) => paragraphs.join("\n\n");
@@ -133,7 +133,7 @@ test("words that were added back, and lose again on their way, are kept again", 
 
 test("one phone shows the merge of two editors at once, with no signal", async () => {
   const { phones, id, save } = await history();
-  const { asset: opened } = await phones[0].file(id);
+  const { asset: opened } = await phones[0].details(id);
   await save(0, "Built in 1931", "Sold", "Found");
   await phones[0].do(() => edit(assetKind, opened, { history: textOf("Built", "Sold", "Found in a barn") }));
   expect((await recordOn(phones[0], id)).fields.history).toBe(

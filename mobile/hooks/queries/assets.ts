@@ -1,10 +1,10 @@
 import { assetKind, type Asset } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
 import { useCallback } from "react";
 import {
-  readAssetFile,
+  readAssetDetails,
   readAssets,
   readAssetNames,
   readInsurers,
@@ -13,17 +13,18 @@ import {
 import { useWorkspace } from "../useWorkspace";
 import { useLiveQuery, useDetailsQuery } from "./liveQuery";
 
-export const useAssetFile = (id: string): AssetFile | null | undefined => useDetailsQuery(id, readAssetFile);
+export const useAssetDetails = (id: string): AssetDetails | null | undefined =>
+  useDetailsQuery(id, readAssetDetails);
 
 /** For a tap that needs an asset which its screen does not show. */
-export function useReadAssetFile(): (id: string) => Promise<AssetFile | null> {
-  const { store } = useWorkspace();
-  return useCallback((id) => store.use((sql) => readAssetFile(sql, id)), [store]);
+export function useReadAssetDetails(): (id: string) => Promise<AssetDetails | null> {
+  const { db } = useWorkspace();
+  return useCallback((id) => db.use((sql) => readAssetDetails(sql, id)), [db]);
 }
 
 export function useReadAssets(): () => Promise<Asset[]> {
-  const { store } = useWorkspace();
-  return () => store.use(readAssets);
+  const { db } = useWorkspace();
+  return () => db.use(readAssets);
 }
 
 export const useAssets = (): Asset[] | undefined =>
@@ -35,7 +36,7 @@ export const useAssetNames = (): Pick<Asset, "id" | "name" | "type">[] | undefin
 export const useInsurers = (): string[] =>
   useLiveQuery({ key: ["insurers"], dependsOn: [assetKind], read: readInsurers }) ?? [];
 
-export const useValuedAssets = (): AssetFile[] | undefined =>
+export const useValuedAssets = (): AssetDetails[] | undefined =>
   useLiveQuery({
     key: ["valuedAssets"],
     dependsOn: [assetKind, entryKind, attachmentKind],

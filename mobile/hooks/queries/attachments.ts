@@ -4,18 +4,18 @@ import { attachmentKind, type Attachment } from "@restoration/core/attachments/a
 import { projectKind } from "@restoration/core/projects/project";
 import { OUTSIDE_FACTS } from "@restoration/core/projects/sharing";
 import { itemsOf } from "@restoration/core/records/kind";
-import type { Home } from "@restoration/core/records/ops";
+import type { Parent } from "@restoration/core/records/ops";
 import { readAlbum, readAlbumSummaries, type AlbumSummary } from "../../data/queries/albums";
-import { readRecords } from "../../data/store/records";
+import { readRecords } from "../../data/database/records";
 import { useLiveQuery } from "./liveQuery";
 
 const dependsOn = [attachmentKind, photoLinkKind, assetKind, projectKind, { name: OUTSIDE_FACTS }];
 
-export const useAlbum = (home: Home): AlbumItem[] | undefined =>
+export const useAlbum = (parent: Parent): AlbumItem[] | undefined =>
   useLiveQuery({
-    key: ["album", home.assetId, home.projectId],
+    key: ["album", parent.assetId, parent.projectId],
     dependsOn,
-    read: (sql) => readAlbum(sql, home),
+    read: (sql) => readAlbum(sql, parent),
   });
 
 export const useAlbumSummaries = (): AlbumSummary[] | undefined =>

@@ -5,16 +5,16 @@ import { entryKind } from "@restoration/core/logbook/entry";
 import { activityKind } from "@restoration/core/maintenance/activity";
 import {
   readCollection,
-  readShelves,
+  readCollectionGroups,
   readActiveCount,
   type CollectionFilter,
   type CollectionRow,
-  type Shelf,
+  type CollectionGroup,
 } from "../../data/queries/collection";
 import { useToday } from "../useToday";
 import { useLiveQuery } from "./liveQuery";
 
-export function useCollection(filter: CollectionFilter, limit: number): CollectionRow[] | undefined {
+export function useAssetCards(filter: CollectionFilter, limit: number): CollectionRow[] | undefined {
   const today = useToday();
   return useLiveQuery({
     key: ["collection", filter, today, limit],
@@ -23,8 +23,8 @@ export function useCollection(filter: CollectionFilter, limit: number): Collecti
   });
 }
 
-export const useShelves = (): Shelf[] | undefined =>
-  useLiveQuery({ key: ["shelves"], dependsOn: [assetKind, entryKind], read: readShelves });
+export const useCollectionGroups = (): CollectionGroup[] | undefined =>
+  useLiveQuery({ key: ["shelves"], dependsOn: [assetKind, entryKind], read: readCollectionGroups });
 
 export const useActiveAssetCount = (): number | undefined =>
   useLiveQuery({ key: ["activeCount"], dependsOn: [assetKind], read: readActiveCount });

@@ -5,10 +5,10 @@ import { useIsOnline } from "../../services/network";
 import { useWorkspace } from "../useWorkspace";
 
 export function useSavedComplaints(vehicle: Vehicle): Complaint[] | undefined {
-  const { store } = useWorkspace();
+  const { db } = useWorkspace();
   return useQuery({
     queryKey: ["savedComplaints", vehicle],
-    queryFn: () => store.use((sql) => readSavedComplaints(sql, vehicle)),
+    queryFn: () => db.use((sql) => readSavedComplaints(sql, vehicle)),
     gcTime: 0,
   }).data;
 }

@@ -9,16 +9,16 @@ const GLIMPSE_MS = 120;
 
 /** The address of a file on this phone, which is fetched first if it is not there. */
 export function useFileUri(file: FileRef, size: FileSize): { uri?: string; error: unknown } {
-  const { cabinet } = useWorkspace();
+  const { attachmentFiles } = useWorkspace();
   const { data, error } = useQuery({
     // A failed fetch is tried again when the file reaches the server or the phone is back online.
     queryKey: ["file", file.id, size, file.storageKey, useIsOnline()],
     queryFn: async ({ signal }) => {
-      if (!(await cabinet.files.has(file.id, size))) {
+      if (!(await attachmentFiles.files.has(file.id, size))) {
         await new Promise((seen) => setTimeout(seen, GLIMPSE_MS));
-        if (!signal.aborted) await cabinet.fetch(file, size);
+        if (!signal.aborted) await attachmentFiles.fetch(file, size);
       }
-      return cabinet.files.uriOf(file.id, size);
+      return attachmentFiles.files.uriOf(file.id, size);
     },
     placeholderData: (uri, query) => (query?.queryKey[1] === file.id ? uri : undefined),
   });
@@ -30,7 +30,7 @@ export function useEmbeddedCovers(
   covers: [assetId: string, FileRef][] | undefined,
   size: FileSize,
 ): Map<string, string> | undefined {
-  const { cabinet } = useWorkspace();
+  const { attachmentFiles } = useWorkspace();
   return useQuery({
     queryKey: ["embedded", size, covers?.map(([, { id }]) => id)],
     enabled: !!covers,
@@ -38,7 +38,7 @@ export function useEmbeddedCovers(
     queryFn: async () => {
       const embedded = new Map<string, string>();
       for (const [assetId, cover] of covers ?? []) {
-        const bytes = await cabinet.read(cover, size).catch(() => null);
+        const bytes = await attachmentFiles.read(cover, size).catch(() => null);
         if (bytes) embedded.set(assetId, `data:image/jpeg;base64,${fromByteArray(bytes)}`);
       }
       return embedded;
@@ -47,6 +47,6 @@ export function useEmbeddedCovers(
 }
 
 export function useReadFile(): (file: FileRef) => Promise<Uint8Array> {
-  const { cabinet } = useWorkspace();
-  return (file) => cabinet.read(file, "full");
+  const { attachmentFiles } = useWorkspace();
+  return (file) => attachmentFiles.read(file, "full");
 }

@@ -1,7 +1,7 @@
 // Reads of the phone's database that stay current. Each says what it depends on, and only that makes it read again.
 import type { Kind } from "@restoration/core/records/kind";
 import { keepPreviousData, QueryClient, useQuery, type Query } from "@tanstack/react-query";
-import type { RecordStore } from "../../data/store/recordStore";
+import type { LocalDatabase } from "../../data/database/localDatabase";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { useIsInView } from "../useIsInView";
 import { useWorkspace } from "../useWorkspace";
@@ -20,12 +20,12 @@ interface LiveQuery<T> {
 
 const detailsKeyOf = (id: string): string[] => ["details", id];
 
-export function queryClientFor(store: RecordStore): QueryClient {
+export function queryClientFor(db: LocalDatabase): QueryClient {
   const client = new QueryClient({
     // Local reads must not pause when the phone is offline.
     defaultOptions: { queries: { networkMode: "always", staleTime: Infinity, retry: false, gcTime: 60_000 } },
   });
-  store.onChange(({ kinds, assets, projects }) => {
+  db.onChange(({ kinds, assets, projects }) => {
     // A write has already worked out the assets and projects that it changed, so their screens need no second read.
     for (const [id, details] of [...assets, ...projects])
       if (client.getQueryData(detailsKeyOf(id)) !== undefined) client.setQueryData(detailsKeyOf(id), details);
@@ -43,10 +43,10 @@ export function queryClientFor(store: RecordStore): QueryClient {
 
 /** Undefined until first read. A screen that is out of sight is read again only when it comes back. */
 export function useLiveQuery<T>({ key, dependsOn, read }: LiveQuery<T>): T | undefined {
-  const { store } = useWorkspace();
+  const { db } = useWorkspace();
   return useQuery<unknown>({
     queryKey: key,
-    queryFn: () => store.use(read),
+    queryFn: () => db.use(read),
     meta: { dependsOn },
     placeholderData: keepPreviousData,
     subscribed: useIsInView(),
@@ -59,10 +59,10 @@ export function useDetailsQuery<T>(
   id: string,
   read: (sql: SqlDriver, id: string) => Promise<T>,
 ): T | undefined {
-  const { store } = useWorkspace();
+  const { db } = useWorkspace();
   return useQuery({
     queryKey: detailsKeyOf(id),
-    queryFn: () => store.use((sql) => read(sql, id)),
+    queryFn: () => db.use((sql) => read(sql, id)),
     subscribed: useIsInView(),
     // Comparing thousands of records with their old copies would cost more than drawing the few in view.
     structuralSharing: false,

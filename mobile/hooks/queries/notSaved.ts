@@ -6,25 +6,25 @@ import { attachmentsAddedBy } from "@restoration/core/sync/refusedWork";
 import { useStore } from "zustand";
 import { readLostWords, type LostWords } from "../../data/queries/lostTexts";
 import { readRefusedGroups, type RefusedGroup } from "../../data/queries/refused";
-import { retryRefused, discardRefused } from "../../data/store/changes";
-import type { OutboxItem } from "../../data/store/outbox";
-import { countRefused } from "../../data/store/parking";
+import { retryRefused, discardRefused } from "../../data/database/changes";
+import type { OutboxItem } from "../../data/database/outbox";
+import { countRefused } from "../../data/database/parking";
 import { useWorkspace } from "../useWorkspace";
 import { useLiveQuery, ANY_WRITE } from "./liveQuery";
 
 export function useLostTexts(): LostWords[] {
   const dependsOn = [lostTextKind, projectKind, ...KINDS.filter(({ longTexts }) => longTexts)];
-  const { userId } = useWorkspace().store.options;
+  const { userId } = useWorkspace().db.options;
   return useLiveQuery({ key: ["lostTexts"], dependsOn, read: (sql) => readLostWords(sql, userId) }) ?? [];
 }
 
 /** Undefined until first read. */
 export function useRefusedGroups(): RefusedGroup[] | undefined {
-  const { store } = useWorkspace();
+  const { db } = useWorkspace();
   return useLiveQuery({
     key: ["refused"],
     dependsOn: [ANY_WRITE],
-    read: (sql) => readRefusedGroups(sql, store),
+    read: (sql) => readRefusedGroups(sql, db),
   });
 }
 
@@ -32,11 +32,11 @@ export const useRefusedAttachments = (): Attachment[] | undefined =>
   useRefusedGroups()?.flatMap(({ ops, descriptions }) => attachmentsAddedBy(ops, descriptions));
 
 export const useNotSavedCount = (): number =>
-  useStore(useWorkspace().store.state, ({ outbox }) => countRefused(outbox)) + useLostTexts().length;
+  useStore(useWorkspace().db.state, ({ outbox }) => countRefused(outbox)) + useLostTexts().length;
 
 export function useRefusedActions(group: RefusedGroup): Record<"retry" | "discard", () => Promise<void>> {
-  const { store } = useWorkspace();
+  const { db } = useWorkspace();
   const changeIds = new Set(group.changeIds);
   const isInGroup = ({ change }: OutboxItem): boolean => changeIds.has(change.id);
-  return { retry: () => retryRefused(store, isInGroup), discard: () => discardRefused(store, isInGroup) };
+  return { retry: () => retryRefused(db, isInGroup), discard: () => discardRefused(db, isInGroup) };
 }

@@ -1,10 +1,10 @@
 import { assetKind } from "@restoration/core/assets/asset";
 import { projectKind } from "@restoration/core/projects/project";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { OUTSIDE_FACTS } from "@restoration/core/projects/sharing";
 import { KINDS } from "@restoration/core/records/kinds";
-import { readProjectFile, readProjectCards, readIsVendorInUse } from "../../data/queries/projects";
-import type { ProjectCard } from "../../data/store/projectCards";
+import { readProjectDetails, readProjectCards, readIsVendorInUse } from "../../data/queries/projects";
+import type { ProjectCard } from "../../data/database/projectCards";
 import { useDetailsQuery, useLiveQuery } from "./liveQuery";
 
 export type { ProjectCard };
@@ -16,8 +16,8 @@ const dependsOn = [
   ...KINDS.filter(({ parents }) => parents.includes("project")),
 ];
 
-export const useProjectFile = (id: string): ProjectFile | null | undefined =>
-  useDetailsQuery(id, readProjectFile);
+export const useProjectDetails = (id: string): ProjectDetails | null | undefined =>
+  useDetailsQuery(id, readProjectDetails);
 
 export const useProjectCards = (assetId: string | null): ProjectCard[] | undefined =>
   useLiveQuery({ key: ["projects", assetId], dependsOn, read: (sql) => readProjectCards(sql, assetId) });

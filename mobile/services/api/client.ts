@@ -28,7 +28,7 @@ export class ApiFailure extends Error {
   }
 
   /** Trying again later may work. */
-  get isPassing(): boolean {
+  get isTransient(): boolean {
     return this.status === 0 || this.status === 408 || this.status === 429 || this.status >= 500;
   }
 }
@@ -63,7 +63,7 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
         response?.data?.message,
       );
       if (failure.status === 401 && failure.code !== "wrong_password" && sentWith === token()) onSignedOut();
-      if (failure.isPassing && retries > 0) return call(config, retries - 1);
+      if (failure.isTransient && retries > 0) return call(config, retries - 1);
       throw failure;
     }
   }

@@ -88,7 +88,7 @@ if (Platform.OS === "android") {
   });
 
   test("an unacknowledged purchase is settled at the start, and a new level replaces it with no second trial", async () => {
-    shop.held = [{ ...HELD, isAcknowledgedAndroid: false }];
+    shop.owned = [{ ...HELD, isAcknowledgedAndroid: false }];
     await open({ hasHadTrial: true }).billing.purchase("professional", "year");
     expect(shop.finished).toEqual(["rat_month", "professional_year"]);
     expect(shop.requests[0].google).toMatchObject({

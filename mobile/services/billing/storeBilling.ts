@@ -94,20 +94,20 @@ class StoreBilling implements BillingService {
   async restore(): Promise<boolean> {
     await this.connect();
     await Iap.restorePurchases();
-    const held = await this.held();
-    return !!held && (await this.settle(held)) === "purchased";
+    const current = await this.current();
+    return !!current && (await this.settle(current)) === "purchased";
   }
 
   async currentEntitlement(): Promise<Receipt | null> {
-    const held = await this.held();
-    return held ? receiptOf(held) : null;
+    const current = await this.current();
+    return current ? receiptOf(current) : null;
   }
 
   async openManage(): Promise<void> {
     const packageNameAndroid = Constants.expoConfig?.android?.package;
     await Iap.deepLinkToSubscriptions({
       packageNameAndroid,
-      skuAndroid: (await this.held())?.productId ?? "",
+      skuAndroid: (await this.current())?.productId ?? "",
     });
   }
 
@@ -123,7 +123,7 @@ class StoreBilling implements BillingService {
     return ((await Iap.fetchProducts({ skus, type: "subs" })) ?? []) as Iap.ProductSubscription[];
   }
 
-  private async held(): Promise<Iap.Purchase | undefined> {
+  private async current(): Promise<Iap.Purchase | undefined> {
     await this.connect();
     return (await Iap.getAvailablePurchases())
       .filter(({ productId, purchaseState }) => productNamed(productId) && purchaseState === "purchased")
@@ -150,7 +150,7 @@ class StoreBilling implements BillingService {
     const offer =
       (this.account.hasHadTrial() ? undefined : offers.find(isTrial)) ??
       offers.find((each) => !isTrial(each));
-    const old = await this.held();
+    const old = await this.current();
     return {
       skus: [sku],
       obfuscatedAccountId: this.account.userId,
@@ -167,8 +167,9 @@ class StoreBilling implements BillingService {
 
   /** Play does not offer these again by itself, and refunds them after three days. */
   private async settleUnacknowledged(): Promise<void> {
-    const held = await this.held();
-    if (held && "isAcknowledgedAndroid" in held && !held.isAcknowledgedAndroid) await this.settle(held);
+    const current = await this.current();
+    if (current && "isAcknowledgedAndroid" in current && !current.isAcknowledgedAndroid)
+      await this.settle(current);
   }
 
   private async settle(purchase: Iap.Purchase): Promise<PurchaseOutcome> {

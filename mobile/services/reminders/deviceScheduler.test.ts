@@ -6,7 +6,7 @@ import { commit } from "../../data/commit";
 import { reconcileReminders } from "../../data/reminders/reconcile";
 import { system } from "../../testing/fakeNotifications";
 import { Phone } from "../../testing/phone";
-import { wordNotice } from "../../utils/noticeWords";
+import { wordNotification } from "../../utils/notificationWords";
 
 const today = localDay(Date.now());
 const noonIn = (days) => localInstant(addDays(today, days), 12);
@@ -25,13 +25,13 @@ async function withRenewalIn40Days() {
   const phone = await Phone.of();
   await phone.do(() => assetOps({ insuranceExpiry: addDays(today, 40) }));
   await deviceScheduler.requestPermission();
-  await reconcileReminders(phone.store, deviceScheduler, wordNotice);
+  await reconcileReminders(phone.db, deviceScheduler, wordNotification);
   return async (now) => {
     system.forceStop();
     jest.useFakeTimers({ now, advanceTimers: true });
     system.deliverUntil(now);
     await phone.restart();
-    await reconcileReminders(phone.store, deviceScheduler, wordNotice);
+    await reconcileReminders(phone.db, deviceScheduler, wordNotification);
   };
 }
 
@@ -58,19 +58,19 @@ test("hands the phone at most 60 future dates, once permission is given, and tak
   const assets = Array.from({ length: 100 }, (_, index) =>
     assetOps({ name: `Car ${index}`, insuranceExpiry: addDays(today, 40 + index) }),
   );
-  await commit(phone.store, assets);
-  const reconcile = () => reconcileReminders(phone.store, deviceScheduler, wordNotice);
+  await commit(phone.db, assets);
+  const reconcile = () => reconcileReminders(phone.db, deviceScheduler, wordNotification);
   expect([(await reconcile()).permission, system.scheduled.size]).toEqual(["undetermined", 0]);
 
   await deviceScheduler.requestPermission();
-  const { notices } = await reconcile();
-  expect([notices.length, await deviceScheduler.pending()]).toEqual([60, notices]);
-  expect(notices[0]).toMatchObject({ title: "Car 0", body: "Insurance renewal, in 30 days" });
-  expect(new Date(notices[0].fireAt).getHours()).toBe(9);
-  expect(notices[59].body).toContain("Open the app");
+  const { notifications } = await reconcile();
+  expect([notifications.length, await deviceScheduler.pending()]).toEqual([60, notifications]);
+  expect(notifications[0]).toMatchObject({ title: "Car 0", body: "Insurance renewal, in 30 days" });
+  expect(new Date(notifications[0].fireAt).getHours()).toBe(9);
+  expect(notifications[59].body).toContain("Open the app");
 
   await commit(
-    phone.store,
+    phone.db,
     assets.map(([asset]) => [{ ...asset, op: "edit", fields: { archived: true } }]),
   );
   await reconcile();

@@ -2,7 +2,7 @@
 import { t } from "@lingui/core/macro";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import type { Notice, NoticeResponse, ReminderScheduler } from "./reminderScheduler";
+import type { PlannedNotification, NotificationTap, ReminderScheduler } from "./reminderScheduler";
 
 const CHANNEL = "reminders";
 // Category ids must hold no ":" or "-".
@@ -34,15 +34,15 @@ function prepare(): Promise<void> {
   return preparation;
 }
 
-function noticeOf({ content }: Notifications.NotificationRequest): Notice[] {
-  const notice = content.data?.notice;
-  return typeof notice === "string" ? [JSON.parse(notice) as Notice] : [];
+function notificationOf({ content }: Notifications.NotificationRequest): PlannedNotification[] {
+  const planned = content.data?.planned;
+  return typeof planned === "string" ? [JSON.parse(planned) as PlannedNotification] : [];
 }
 
 export const deviceScheduler: ReminderScheduler = {
   async schedule(id, fireAt, title, details) {
     await prepare();
-    const notice: Notice = { id, fireAt, title, ...details };
+    const planned: PlannedNotification = { id, fireAt, title, ...details };
     // The system rejects a date that has passed, and a plan takes a moment to hand over.
     const date = new Date(Math.max(fireAt, Date.now() + 2000));
     await Notifications.scheduleNotificationAsync({
@@ -51,7 +51,7 @@ export const deviceScheduler: ReminderScheduler = {
         title,
         body: details.body,
         sound: true,
-        data: { notice: JSON.stringify(notice) },
+        data: { planned: JSON.stringify(planned) },
         ...(details.job?.canMarkDone && { categoryIdentifier: SINGLE_JOB }),
       },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
@@ -65,7 +65,7 @@ export const deviceScheduler: ReminderScheduler = {
     await Notifications.dismissAllNotificationsAsync();
   },
 
-  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).flatMap(noticeOf),
+  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).flatMap(notificationOf),
 
   async permissionState() {
     await prepare();
@@ -82,8 +82,8 @@ export const deviceScheduler: ReminderScheduler = {
     const report = ({ notification, actionIdentifier }: Notifications.NotificationResponse): void => {
       Notifications.clearLastNotificationResponse();
       void Notifications.dismissNotificationAsync(notification.request.identifier);
-      const action: NoticeResponse["action"] = actionIdentifier === MARK_DONE ? "markDone" : "open";
-      listener({ job: noticeOf(notification.request)[0]?.job ?? null, action });
+      const action: NotificationTap["action"] = actionIdentifier === MARK_DONE ? "markDone" : "open";
+      listener({ job: notificationOf(notification.request)[0]?.job ?? null, action });
     };
     const launch = Notifications.getLastNotificationResponse();
     if (launch) report(launch);

@@ -1,35 +1,35 @@
 // Keeps the schedule in memory and fires by whatever clock drives `fireDue`.
 import type {
-  Notice,
-  NoticeDetails,
-  NoticeResponse,
+  PlannedNotification,
+  NotificationDetails,
+  NotificationTap,
   Permission,
   ReminderScheduler,
 } from "./reminderScheduler";
 
 export class MemoryScheduler implements ReminderScheduler {
   permission: Permission = "granted";
-  private readonly notices = new Map<string, Notice>();
-  private readonly listeners = new Set<(response: NoticeResponse) => void>();
+  private readonly notifications = new Map<string, PlannedNotification>();
+  private readonly listeners = new Set<(response: NotificationTap) => void>();
 
   /** Past `capacity` it drops notifications silently, as iOS does. */
   constructor(private readonly capacity = Infinity) {}
 
-  async schedule(id: string, fireAt: number, title: string, details: NoticeDetails): Promise<void> {
-    if (this.notices.has(id) || this.notices.size < this.capacity)
-      this.notices.set(id, { id, fireAt, title, ...details });
+  async schedule(id: string, fireAt: number, title: string, details: NotificationDetails): Promise<void> {
+    if (this.notifications.has(id) || this.notifications.size < this.capacity)
+      this.notifications.set(id, { id, fireAt, title, ...details });
   }
 
   async cancel(id: string): Promise<void> {
-    this.notices.delete(id);
+    this.notifications.delete(id);
   }
 
   async removeAll(): Promise<void> {
-    this.notices.clear();
+    this.notifications.clear();
   }
 
-  async pending(): Promise<Notice[]> {
-    return [...this.notices.values()];
+  async pending(): Promise<PlannedNotification[]> {
+    return [...this.notifications.values()];
   }
 
   async permissionState(): Promise<Permission> {
@@ -40,21 +40,21 @@ export class MemoryScheduler implements ReminderScheduler {
     if (this.permission === "undetermined") this.permission = "granted";
   }
 
-  onResponse(listener: (response: NoticeResponse) => void): () => void {
+  onResponse(listener: (response: NotificationTap) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
 
-  respond(response: NoticeResponse): void {
+  respond(response: NotificationTap): void {
     this.listeners.forEach((listener) => listener(response));
   }
 
   /** Removes and returns all that has come due by `now`, in order. */
-  fireDue(now: number): Notice[] {
-    const due = [...this.notices.values()]
+  fireDue(now: number): PlannedNotification[] {
+    const due = [...this.notifications.values()]
       .filter(({ fireAt }) => fireAt <= now)
       .sort((a, b) => a.fireAt - b.fireAt);
-    for (const { id } of due) this.notices.delete(id);
+    for (const { id } of due) this.notifications.delete(id);
     return due;
   }
 }

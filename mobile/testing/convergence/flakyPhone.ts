@@ -48,10 +48,10 @@ export class FlakyPhone extends Phone {
 
   async restart() {
     await super.restart();
-    const { store, api, files, cabinet } = this;
+    const { db, api, files, attachmentFiles } = this;
     const withoutTimers = { run: () => this.sync(), runIn: () => undefined };
-    this.transfers = new Transfers({ store, api, files, isOnline: () => true }, cabinet, withoutTimers);
-    store.onChange((changed) => this.transfers.noteChange(changed));
+    this.transfers = new Transfers({ db, api, files, isOnline: () => true }, attachmentFiles, withoutTimers);
+    db.onChange((changed) => this.transfers.noteChange(changed));
   }
 
   async sync() {
@@ -71,7 +71,7 @@ export class FlakyPhone extends Phone {
     this.faults = [];
   }
 
-  get memory() {
-    return this.store.state.getState().memory;
+  get syncState() {
+    return this.db.state.getState().syncState;
   }
 }

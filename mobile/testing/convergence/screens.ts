@@ -9,13 +9,13 @@ import { markersIn } from "./workLog";
 
 export const recentlyDeletedOn = ({ sql, client }) => readRecentlyDeleted(sql, client.id);
 export const lostWordsOn = ({ sql, client }) => readLostWords(sql, client.id);
-export const refusedOn = ({ sql, store }) => readRefusedGroups(sql, store);
+export const refusedOn = ({ sql, db }) => readRefusedGroups(sql, db);
 
 /** Every item that can be reached from the Collection, Projects and Vendors. */
 export async function liveItemsOn(phone) {
-  const items = [...phone.store.state.getState().account.vendors];
+  const items = [...phone.db.state.getState().account.vendors];
   for (const { id } of await readAssets(phone.sql)) {
-    const { asset, entries, attachments } = await phone.file(id);
+    const { asset, entries, attachments } = await phone.details(id);
     items.push(asset, ...entries, ...attachments);
   }
   for (const { id } of await readProjectCards(phone.sql, null)) {
@@ -26,8 +26,8 @@ export async function liveItemsOn(phone) {
   return items;
 }
 
-export const openFile = ({ cabinet }, file) =>
-  cabinet.read(file, "full").catch((error) => (error.status === 404 ? null : Promise.reject(error)));
+export const openFile = ({ attachmentFiles }, file) =>
+  attachmentFiles.read(file, "full").catch((error) => (error.status === 404 ? null : Promise.reject(error)));
 
 /** A file counts only if it opens, with the bytes that it was given. */
 async function markersOfItems(phone, items, log) {

@@ -114,14 +114,14 @@ export async function playStory(world) {
 
 /** Every phone syncs over a good link, until a whole round changes nothing on the server. */
 export async function settle(world) {
-  const revisions = () => JSON.stringify(world.phones.map(({ memory }) => memory.revisions));
+  const revisions = () => JSON.stringify(world.phones.map(({ syncState }) => syncState.revisions));
   for (let round = 0; round < 8; round++) {
     const before = revisions();
     await world.server.runHousekeeping();
     for (const phone of world.phones) {
       world.clock.time += STEP_MS;
-      await phone.store.use(forgetFailures);
-      await phone.cabinet.refreshUploads();
+      await phone.db.use(forgetFailures);
+      await phone.attachmentFiles.refreshUploads();
       await phone.syncWithFiles();
     }
     if (revisions() === before) return;
@@ -132,11 +132,11 @@ export async function settle(world) {
 /** Restoring one thing can list others, which were deleted from within it. */
 export async function restoreEverything(phone) {
   for (let listed; (listed = await recentlyDeletedOn(phone)).length;) {
-    for (const { record } of listed) await restoreRecord(phone.store, record);
+    for (const { record } of listed) await restoreRecord(phone.db, record);
   }
 }
 
 /** A project whose invitation a rollback lost waits on the contributor's phone until they are invited again. */
 export async function renewLostInvitations({ owner, contributor, contributorsPhone }) {
-  for (const projectId of contributorsPhone.memory.paused) await owner.invite(projectId, contributor);
+  for (const projectId of contributorsPhone.syncState.paused) await owner.invite(projectId, contributor);
 }

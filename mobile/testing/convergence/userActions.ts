@@ -9,8 +9,8 @@ import { assetOps, listFor } from "@restoration/core/testing/builders";
 import { opOf, projectOps } from "@restoration/core/testing/projects";
 import { jpeg, PDF } from "../../../server/testing/sampleFiles";
 import { restoreRecord } from "../../data/deletions";
-import { discardRefused, retryRefused } from "../../data/store/changes";
-import { readRecords } from "../../data/store/records";
+import { discardRefused, retryRefused } from "../../data/database/changes";
+import { readRecords } from "../../data/database/records";
 import { ignoring } from "./flakyPhone";
 import { liveItemsOn, lostWordsOn, openFile, recentlyDeletedOn, refusedOn } from "./screens";
 import { markersIn } from "./workLog";
@@ -105,7 +105,7 @@ export class UserActions {
     return this.withItem(["project"], async ({ id, record }) => {
       const [component] = (await this.phone.project(id)).components;
       if (!component) return;
-      const known = this.random.pick([...this.phone.store.state.getState().account.vendors, null]);
+      const known = this.random.pick([...this.phone.db.state.getState().account.vendors, null]);
       const vendor = known ?? opOf("vendor", IN_ACCOUNT, { name: this.log.value(this.phone) });
       const part = opOf("part", record, {
         name: this.log.value(this.phone),
@@ -137,7 +137,7 @@ export class UserActions {
 
   markJobDone() {
     return this.withItem(["asset"], async ({ id }) => {
-      const job = this.random.pick(jobsOf(await this.phone.file(id)));
+      const job = this.random.pick(jobsOf(await this.phone.details(id)));
       if (job) await this.phone.do((context) => markDone(context, job));
     });
   }
@@ -182,7 +182,7 @@ export class UserActions {
 
   async restore() {
     const deleted = this.random.pick(await recentlyDeletedOn(this.phone));
-    if (deleted) await restoreRecord(this.phone.store, deleted.record);
+    if (deleted) await restoreRecord(this.phone.db, deleted.record);
   }
 
   /** The user lets go only what this phone has. Another phone may sync while the question is on screen. */
@@ -191,7 +191,7 @@ export class UserActions {
     await phone.sync();
     const { record, scope } = random.pick(await recentlyDeletedOn(phone)) ?? {};
     if (!record) return;
-    const request = { scope, id: record.id, cursor: phone.memory.cursors[scope] ?? 0 };
+    const request = { scope, id: record.id, cursor: phone.syncState.cursors[scope] ?? 0 };
     const agreedTo = markersIn(withContents(await recordsOn(phone), record.id));
     await random.pick(this.world.phones).sync();
     await phone.api
@@ -201,14 +201,14 @@ export class UserActions {
 
   async retryRefused() {
     const group = this.random.pick((await refusedOn(this.phone)).filter(({ canRetry }) => canRetry));
-    if (group) await retryRefused(this.phone.store, ({ change }) => group.changeIds.includes(change.id));
+    if (group) await retryRefused(this.phone.db, ({ change }) => group.changeIds.includes(change.id));
   }
 
   async discardRefused() {
     const group = this.random.pick(await refusedOn(this.phone));
     if (!group) return;
     this.log.release(markersIn(group.ops.map(({ fields }) => fields)));
-    await discardRefused(this.phone.store, ({ change }) => group.changeIds.includes(change.id));
+    await discardRefused(this.phone.db, ({ change }) => group.changeIds.includes(change.id));
   }
 
   async addBackLostWords() {

@@ -2,7 +2,7 @@
 import { randomFrom } from "@restoration/core/testing/builders";
 import { Client } from "../../../server/testing/client";
 import { takeFileSnapshot, takeSnapshot } from "../../../server/testing/rollbacks";
-import { selectJson } from "../../data/store/sql";
+import { selectJson } from "../../data/database/sql";
 import { FlakyPhone } from "./flakyPhone";
 import { markersIn, WorkLog } from "./workLog";
 
@@ -75,7 +75,7 @@ export class World {
       client.id = (await client.call("/me")).id;
       for (const phone of this.phones.filter((each) => each.client === client)) {
         await phone.restart();
-        await phone.store.renewDeviceId();
+        await phone.db.renewDeviceId();
       }
     }
   }

@@ -31,7 +31,7 @@ export async function ownerAt(DATA_DIR) {
 
 export async function phoneIn(folder, client?) {
   const phone = await Phone.of(client, nodeSqlite(path.join(folder, "phone.db")));
-  onTestFinished(() => phone.store.close());
+  onTestFinished(() => phone.db.close());
   phone.now = () => NOW;
   return phone;
 }

@@ -2,7 +2,7 @@
 //
 // A job is {id, title, kind, every, notice, critical, pauses, ownDay, set}. `set` is the date that it was last given:
 // {due, on, by: "estimate" | "app" | "owner" | "postponing", logged: each completion's day at that moment}.
-import { plusDays } from "../reminderJudge";
+import { plusDays } from "../reminderOracle";
 
 const later = (one, other = "") => (one > other ? one : other);
 const daysFrom = (from, to) => (Date.parse(to) - Date.parse(from)) / 86_400_000;

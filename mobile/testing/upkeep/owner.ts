@@ -1,7 +1,7 @@
 // Does each step of a story twice: on the app's screens, and in the model. Only the model decides what can be done.
 import { listFor, usd } from "@restoration/core/testing/builders";
 import { expect } from "vitest";
-import { plusDays } from "../reminderJudge";
+import { plusDays } from "../reminderOracle";
 import { isFixed, isNoticeTooLong, Model } from "./model";
 import { Screens } from "./screens";
 
@@ -26,7 +26,7 @@ export class Owner {
     await this.app.addAsset({ type: "airplane", insuranceExpiry: due, registrationExpiry: due }, templates);
     this.model.state.expiries = { insurance: { due }, registration: { due } };
     for (const { title, schedule, critical, pausesInLayUp } of templates) {
-      const { id } = this.app.file.activities.find((activity) => activity.title === title);
+      const { id } = this.app.details.activities.find((activity) => activity.title === title);
       this.model.saveJob(id, { title, ...schedule, critical, pauses: pausesInLayUp });
       this.model.state.jobs[id].set.by = "estimate";
     }

@@ -32,7 +32,7 @@ const withId = (items, id) => items.find((item) => item.id === id);
 export class Screens {
   readonly assetId = newId();
   phone;
-  file;
+  details;
   /** What the last toast's Undo does. */
   undo;
   /** Building a schema takes far longer than using it. */
@@ -48,40 +48,42 @@ export class Screens {
 
   async change(rule) {
     const ops = await this.phone.do(rule);
-    this.file = await this.phone.file(this.assetId);
+    this.details = await this.phone.details(this.assetId);
     return ops;
   }
 
   private async changeWithUndo(jobId, rule) {
-    const activity = withId(this.file.activities, jobId);
-    const ops = await this.change((context) => rule(context, this.file, activity));
+    const activity = withId(this.details.activities, jobId);
+    const ops = await this.change((context) => rule(context, this.details, activity));
     this.undo = () => this.change(() => undoOf(ops, activity));
     return ops;
   }
 
   /** The rule that saving a job's form runs, or null if the form refuses what was typed. */
   jobForm(jobId, typed = {}, typedDue?) {
-    const { file, today } = this;
-    const activity = withId(file.activities, jobId);
-    const opened = routineText(activity, activity && unpausedJobOf(file, activity).due);
+    const { details, today } = this;
+    const activity = withId(details.activities, jobId);
+    const opened = routineText(activity, activity && unpausedJobOf(details, activity).due);
     const text = { ...opened, ...typed };
     if (text.every && (text.kind !== opened.kind || text.every !== opened.every)) {
-      text.due = dayText(proposedDue(file, activity, { kind: text.kind, every: Number(text.every) }, today));
+      text.due = dayText(
+        proposedDue(details, activity, { kind: text.kind, every: Number(text.every) }, today),
+      );
     }
     const { routine, due } =
       routineForm.safeParse({ ...text, due: dayText(typedDue) || text.due }).data ?? {};
     if (!routine) return null;
     return (context) =>
       activity
-        ? editActivity(context, file, activity, routine, due)
-        : addActivity(context, file, routine, due);
+        ? editActivity(context, details, activity, routine, due)
+        : addActivity(context, details, routine, due);
   }
 
   /** The rule that saving an entry's form runs. */
   entryForm(entryId, typed = {}, typedDate?) {
-    const entry = withId(this.file.entries, entryId);
+    const entry = withId(this.details.entries, entryId);
     const start = entry ?? { type: "service", date: this.today };
-    const opened = entryFormText(start, this.file.asset, "USD");
+    const opened = entryFormText(start, this.details.asset, "USD");
     const text = { ...opened, ...typed, date: dayText(typedDate) || opened.date };
     const schemaKey = JSON.stringify([start, this.today]);
     this.entrySchemas[schemaKey] ??= entryFormSchema(start.type, this.today, entry);
@@ -91,20 +93,24 @@ export class Screens {
   }
 
   get logbook() {
-    return timelineOf(this.file);
+    return timelineOf(this.details);
   }
 
   /** The ids of the jobs for which saving this entry asks which date is right. */
   questionsFrom(entryId) {
-    return dateConflictsFrom(this.file, entryId).map(({ activity }) => activity.id);
+    return dateConflictsFrom(this.details, entryId).map(({ activity }) => activity.id);
   }
 
   markDone(jobId) {
-    return this.changeWithUndo(jobId, (context, file) => markDone(context, withId(jobsOf(file), jobId)));
+    return this.changeWithUndo(jobId, (context, details) =>
+      markDone(context, withId(jobsOf(details), jobId)),
+    );
   }
 
   postpone(jobId, day) {
-    return this.changeWithUndo(jobId, (context, file, activity) => postpone(context, file, activity, day));
+    return this.changeWithUndo(jobId, (context, details, activity) =>
+      postpone(context, details, activity, day),
+    );
   }
 
   skip(jobId) {
@@ -117,38 +123,38 @@ export class Screens {
 
   reopen(jobId) {
     return this.change((context) =>
-      chooseDue(context, this.file, withId(this.file.activities, jobId), this.today),
+      chooseDue(context, this.details, withId(this.details.activities, jobId), this.today),
     );
   }
 
   deleteJob(jobId) {
-    return this.change(() => remove(withId(this.file.activities, jobId).record));
+    return this.change(() => remove(withId(this.details.activities, jobId).record));
   }
 
   /** Gives the earlier expiry, if one is offered back. */
   async deleteEntry(entryId) {
-    const entry = withId(this.file.entries, entryId);
-    await this.change(() => deleteEntry(this.file, entry));
-    return isExpiryOwedTo(this.file, entry) ? entry.expiryBefore : undefined;
+    const entry = withId(this.details.entries, entryId);
+    await this.change(() => deleteEntry(this.details, entry));
+    return isExpiryOwedTo(this.details, entry) ? entry.expiryBefore : undefined;
   }
 
   layUp(laidUpUntil) {
-    return this.change(() => edit(assetKind, this.file.asset, { laidUpUntil }));
+    return this.change(() => edit(assetKind, this.details.asset, { laidUpUntil }));
   }
 
   proposedExpiry(renewal) {
-    return proposedExpiry(this.file.asset[`${renewal}Expiry`], this.today);
+    return proposedExpiry(this.details.asset[`${renewal}Expiry`], this.today);
   }
 
   renew(renewal, until, amount) {
-    return this.change((context) => renew(context, this.file.asset, renewal, until, amount));
+    return this.change((context) => renew(context, this.details.asset, renewal, until, amount));
   }
 
   setExpiry(renewal, day) {
-    return this.change(() => setExpiry(this.file.asset, renewal, day));
+    return this.change(() => setExpiry(this.details.asset, renewal, day));
   }
 
   setNotRenewing(renewal, isNotRenewing) {
-    return this.change(() => setNotRenewing(this.file.asset, renewal, isNotRenewing));
+    return this.change(() => setNotRenewing(this.details.asset, renewal, isNotRenewing));
   }
 }

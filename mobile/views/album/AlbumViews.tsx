@@ -1,11 +1,11 @@
 // The one album, as an asset's tab and as a project's.
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { photoLinkKind } from "@restoration/core/attachments/album";
 import { ALBUM_LIMIT, PHOTO_CATEGORIES, type PhotoCategory } from "@restoration/core/attachments/attachment";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
-import type { Home } from "@restoration/core/records/ops";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
+import type { Parent } from "@restoration/core/records/ops";
 import { useState, type ReactElement } from "react";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
@@ -14,7 +14,7 @@ import { Pills } from "../../components/Pills";
 import { Footer, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
-import { withAssetFile, withProjectFile } from "../../components/withFile";
+import { withAssetDetails, withProjectDetails } from "../../components/withDetails";
 import { showMenu } from "../../hooks/prompts";
 import { useAlbum } from "../../hooks/queries/attachments";
 import { sourceActions, useAddFile } from "../../hooks/useAttach";
@@ -26,12 +26,12 @@ import { ProjectScreen } from "../projects/ProjectScreen";
 import { PhotoGrid } from "./PhotoGrid";
 import { paramsOf } from "./albumParams";
 
-function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElement {
+function Album({ parent, mayLink }: { parent: Parent; mayLink: boolean }): ReactElement {
   const navigation = useNavigation();
   const addFile = useAddFile();
   const uploads = useUploads();
   const [filter, setFilter] = useState<PhotoCategory>();
-  const album = useAlbum(home);
+  const album = useAlbum(parent);
   const own = album?.filter(({ isLink }) => !isLink) ?? [];
   const unsent = own.filter(({ photo }) => !photo.storageKey);
   const failedIds = new Set(uploads.filter(hasFailed).map(({ id }) => id));
@@ -39,9 +39,9 @@ function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElemen
   const pending = unsent.length - failed;
 
   const add = (): void => {
-    const category = filter ?? (home.projectId ? "before" : "final");
+    const category = filter ?? (parent.projectId ? "before" : "final");
     const label = categoryLabel(category);
-    const sources = sourceActions((file) => addFile(file, { home, fields: { place: "album", category } }), {
+    const sources = sourceActions((file) => addFile(file, { parent, fields: { place: "album", category } }), {
       most: Math.max(1, ALBUM_LIMIT - own.length),
     });
     showMenu(t`Add to ${label}`, [
@@ -49,7 +49,7 @@ function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElemen
       mayLink && {
         label: t`Link reference`,
         icon: "link",
-        onPress: () => navigation.navigate("LinkReference", paramsOf(home)),
+        onPress: () => navigation.navigate("LinkReference", paramsOf(parent)),
       },
     ]);
   };
@@ -65,7 +65,7 @@ function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElemen
           <PhotoGrid
             items={album.filter(({ category }) => !filter || category === filter)}
             onPress={({ id }) =>
-              navigation.navigate("Photo", { ...paramsOf(home), itemId: id, ...(filter && { filter }) })
+              navigation.navigate("Photo", { ...paramsOf(parent), itemId: id, ...(filter && { filter }) })
             }
             empty={<EmptyState message={t`No photos here yet.`} />}
           />
@@ -89,17 +89,17 @@ function Album({ home, mayLink }: { home: Home; mayLink: boolean }): ReactElemen
   );
 }
 
-export const AssetAlbumView = withAssetFile(({ file: { asset } }: { file: AssetFile }) => (
+export const AssetAlbumView = withAssetDetails(({ details: { asset } }: { details: AssetDetails }) => (
   <Screen title={asset.name}>
-    <Album home={asset.record} mayLink />
+    <Album parent={asset.record} mayLink />
     <SyncLine />
   </Screen>
 ));
 
-const ProjectAlbum = ({ file }: { file: ProjectFile }): ReactElement => (
-  <ProjectScreen file={file}>
-    <Album home={file.project.record} mayLink={usePermissions(file).canCreate(photoLinkKind)} />
+const ProjectAlbum = ({ details }: { details: ProjectDetails }): ReactElement => (
+  <ProjectScreen details={details}>
+    <Album parent={details.project.record} mayLink={usePermissions(details).canCreate(photoLinkKind)} />
   </ProjectScreen>
 );
 
-export const ProjectAlbumView = withProjectFile(ProjectAlbum);
+export const ProjectAlbumView = withProjectDetails(ProjectAlbum);

@@ -1,7 +1,7 @@
 // Picks a photo from another asset or project.
 import { plural, t } from "@lingui/core/macro";
 import { photoLinkKind, type AlbumItem } from "@restoration/core/attachments/album";
-import { create, type Home } from "@restoration/core/records/ops";
+import { create, type Parent } from "@restoration/core/records/ops";
 import { useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -13,16 +13,16 @@ import { useAlbum, useAlbumSummaries } from "../../hooks/queries/attachments";
 import { useCommit } from "../../hooks/useCommit";
 import { useGoBack } from "../../hooks/useGoBack";
 import { PhotoGrid } from "./PhotoGrid";
-import { homeOf, type AlbumParams } from "./albumParams";
+import { parentOf, type AlbumParams } from "./albumParams";
 
-function Choices({ home, source }: { home: Home; source: Home }): ReactElement | null {
+function Choices({ parent, source }: { parent: Parent; source: Parent }): ReactElement | null {
   const commit = useCommit();
   const goBack = useGoBack();
-  const [here, there] = [useAlbum(home), useAlbum(source)];
+  const [here, there] = [useAlbum(parent), useAlbum(source)];
   if (!here || !there) return null;
   const linked = new Set(here.map(({ photo }) => photo.id));
   const link = async ({ photo }: AlbumItem): Promise<void> => {
-    await commit(({ newId }) => [create(photoLinkKind, newId(), home, { photoId: photo.id })]);
+    await commit(({ newId }) => [create(photoLinkKind, newId(), parent, { photoId: photo.id })]);
     goBack();
   };
   return (
@@ -42,7 +42,7 @@ export function LinkReferenceView(params: AlbumParams): ReactElement {
       {source ? (
         <>
           <Button label={source.name} icon="albums" tone="link" onPress={() => setSource(undefined)} />
-          <Choices home={homeOf(params)} source={source} />
+          <Choices parent={parentOf(params)} source={source} />
         </>
       ) : (
         <GroupedList

@@ -15,11 +15,11 @@ import { AboveKeyboard } from "../../components/keyboard";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { UploadBadge } from "../../components/UploadBadge";
-import { Gone } from "../../components/withFile";
+import { Gone } from "../../components/withDetails";
 import { showMenu, showToast } from "../../hooks/prompts";
-import { useAssetFile } from "../../hooks/queries/assets";
+import { useAssetDetails } from "../../hooks/queries/assets";
 import { useAlbum } from "../../hooks/queries/attachments";
-import { useProjectFile } from "../../hooks/queries/projects";
+import { useProjectDetails } from "../../hooks/queries/projects";
 import { useCommit } from "../../hooks/useCommit";
 import { useDelete } from "../../hooks/useDelete";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -27,7 +27,7 @@ import { usePermissions } from "../../hooks/usePermissions";
 import { dotted, formatDay } from "../../utils/format";
 import { usePaperActions } from "../papers/usePaperActions";
 import { PhotoDetails } from "./PhotoDetails";
-import { homeOf, type AlbumParams } from "./albumParams";
+import { parentOf, type AlbumParams } from "./albumParams";
 
 interface Props extends AlbumParams {
   itemId: string;
@@ -40,10 +40,10 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
   const commit = useCommit();
   const askAndDelete = useDelete();
   const papers = usePaperActions();
-  const project = useProjectFile(projectId ?? "");
+  const project = useProjectDetails(projectId ?? "");
   const { canEdit } = usePermissions(project ?? null);
   // A contributor's phone does not hold the asset.
-  const asset = useAssetFile(assetId)?.asset;
+  const asset = useAssetDetails(assetId)?.asset;
   const carousel = useRef<CarouselRef>(null);
   // A photo that is given another category stays in the row until the viewer is closed.
   const [opened] = useState(
@@ -145,6 +145,6 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
 }
 
 export function PhotoView(props: Props): ReactElement | null {
-  const album = useAlbum(homeOf(props));
+  const album = useAlbum(parentOf(props));
   return album ? <Viewer {...props} album={album} /> : null;
 }

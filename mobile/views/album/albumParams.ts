@@ -1,4 +1,4 @@
-import type { Home } from "@restoration/core/records/ops";
+import type { Parent } from "@restoration/core/records/ops";
 
 /** An album's place in a route, where a missing project is left out. */
 export interface AlbumParams {
@@ -6,11 +6,11 @@ export interface AlbumParams {
   projectId?: string;
 }
 
-export const homeOf = ({ assetId, projectId }: AlbumParams): Home => ({
+export const parentOf = ({ assetId, projectId }: AlbumParams): Parent => ({
   assetId,
   projectId: projectId ?? null,
 });
-export const paramsOf = ({ assetId, projectId }: Home): AlbumParams => ({
+export const paramsOf = ({ assetId, projectId }: Parent): AlbumParams => ({
   assetId: assetId ?? "",
   ...(projectId && { projectId }),
 });

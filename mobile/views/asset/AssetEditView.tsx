@@ -1,14 +1,14 @@
 import { plural, t } from "@lingui/core/macro";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { addAsset, editAsset } from "@restoration/core/assets/assetChanges";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { asNewValuation, saveValuation } from "@restoration/core/assets/valuation";
 import { newestValuation } from "@restoration/core/logbook/timeline";
 import { seedActivities } from "@restoration/core/maintenance/activityChanges";
 import { additionsFrom } from "@restoration/core/maintenance/ownLists";
 import type { ReactElement } from "react";
 import { FormScreen, KEEP_EDITING } from "../../components/form/Form";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { ask } from "../../hooks/prompts";
 import { standardListOf, useAccountRecords, useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useCommit, useNewId } from "../../hooks/useCommit";
@@ -18,8 +18,8 @@ import { askValuationIntent } from "./askValuationIntent";
 import { assetFormSchema, assetFormText, type AssetFormValues } from "./assetForm";
 import { AssetFormFields } from "./AssetFormFields";
 
-const useAssetDraft = (file?: AssetFile) =>
-  useDraft(assetFormSchema(useToday(), file), assetFormText(useDefaultCurrency(), file));
+const useAssetDraft = (details?: AssetDetails) =>
+  useDraft(assetFormSchema(useToday(), details), assetFormText(useDefaultCurrency(), details));
 
 export function AssetNewView(): ReactElement {
   const navigation = useNavigation();
@@ -40,17 +40,17 @@ export function AssetNewView(): ReactElement {
   );
 }
 
-function AssetEdit({ file }: { file: AssetFile }): ReactElement {
+function AssetEdit({ details }: { details: AssetDetails }): ReactElement {
   const { listItems } = useAccountRecords();
   const commit = useCommit();
   const today = useToday();
   const save = async ({ fields, valuation }: AssetFormValues): Promise<void | typeof KEEP_EDITING> => {
-    const intent = valuation ? await askValuationIntent(file, valuation, today) : "new";
+    const intent = valuation ? await askValuationIntent(details, valuation, today) : "new";
     if (!intent) return KEEP_EDITING;
     const offered =
-      fields.type === file.asset.type
+      fields.type === details.asset.type
         ? []
-        : additionsFrom(standardListOf(fields.type, listItems), file.activities);
+        : additionsFrom(standardListOf(fields.type, listItems), details.activities);
     const takesThem =
       offered.length > 0 &&
       (await ask({
@@ -64,16 +64,16 @@ function AssetEdit({ file }: { file: AssetFile }): ReactElement {
         cancelLabel: t`Keep the list as it is`,
       }));
     await commit((context) => [
-      ...editAsset(context, file, fields),
-      ...(valuation ? saveValuation(context, file, valuation, intent) : []),
-      ...seedActivities(context, file.asset.id, takesThem ? offered : []),
+      ...editAsset(context, details, fields),
+      ...(valuation ? saveValuation(context, details, valuation, intent) : []),
+      ...seedActivities(context, details.asset.id, takesThem ? offered : []),
     ]);
   };
   return (
-    <FormScreen title={t`Edit asset`} draft={useAssetDraft(file)} onSave={save}>
-      <AssetFormFields hasValuation={!!newestValuation(file.entries)} />
+    <FormScreen title={t`Edit asset`} draft={useAssetDraft(details)} onSave={save}>
+      <AssetFormFields hasValuation={!!newestValuation(details.entries)} />
     </FormScreen>
   );
 }
 
-export const AssetEditView = withAssetFile(AssetEdit, { frozen: true });
+export const AssetEditView = withAssetDetails(AssetEdit, { frozen: true });

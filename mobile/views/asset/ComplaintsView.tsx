@@ -2,7 +2,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { describeAsset } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { vehicle, type Complaint, type Vehicle } from "@restoration/core/complaints/contract";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
@@ -15,7 +15,7 @@ import { EmptyState } from "../../components/EmptyState";
 import { LongList } from "../../components/LongList";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { SPACE } from "../../constants/theme";
 
 import { useSavedComplaints, useFreshComplaints } from "../../hooks/queries/complaints";
@@ -81,7 +81,7 @@ function ComplaintList({ asked }: { asked: Vehicle }): ReactElement {
   );
 }
 
-function Complaints({ file: { asset } }: { file: AssetFile }): ReactElement {
+function Complaints({ details: { asset } }: { details: AssetDetails }): ReactElement {
   const navigation = useNavigation();
   const asked = vehicle.safeParse(asset).data;
   return (
@@ -102,4 +102,4 @@ function Complaints({ file: { asset } }: { file: AssetFile }): ReactElement {
   );
 }
 
-export const ComplaintsView = withAssetFile(Complaints);
+export const ComplaintsView = withAssetDetails(Complaints);

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { assetKind } from "@restoration/core/assets/asset";
-import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
+import { coverOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
 import { edit, inAsset } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -13,14 +13,14 @@ import { UploadBadge } from "../../components/UploadBadge";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { useAttach } from "../../hooks/useAttach";
 
-export function Cover({ file }: { file: AssetFile }): ReactElement {
+export function Cover({ details }: { details: AssetDetails }): ReactElement {
   const attach = useAttach();
-  const { asset } = file;
-  const cover = coverOf(file);
+  const { asset } = details;
+  const cover = coverOf(details);
   const label = cover ? t`Change cover photo` : t`Add a cover photo`;
   const choose = (): void =>
     attach(label, {
-      home: inAsset(asset.id),
+      parent: inAsset(asset.id),
       fields: { place: "album" },
       alongWith: (coverPhotoId) => edit(assetKind, asset, { coverPhotoId }),
     });

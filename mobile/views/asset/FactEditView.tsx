@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { factKind } from "@restoration/core/assets/fact";
 import { nextSortOrder } from "@restoration/core/records/kind";
 import { inAsset, remove, save } from "@restoration/core/records/ops";
@@ -7,10 +7,10 @@ import type { ReactElement } from "react";
 import * as z from "zod";
 import { Column } from "../../components/Box";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { Suggestions } from "../../components/form/Suggestions";
 import { TextField } from "../../components/form/TextField";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { suggestedFacts } from "../../utils/assetWords";
@@ -18,12 +18,18 @@ import { textInput } from "../../utils/inputs";
 
 const schema = z.object({ label: textInput(factKind.shape.label), value: textInput(factKind.shape.value) });
 
-function FactEdit({ file: { asset, facts }, factId }: { file: AssetFile; factId?: string }): ReactElement {
+function FactEdit({
+  details: { asset, facts },
+  factId,
+}: {
+  details: AssetDetails;
+  factId?: string;
+}): ReactElement {
   const commit = useCommit();
   const fact = facts.find(({ id }) => id === factId);
   const sortOrder = fact?.sortOrder ?? nextSortOrder(facts);
   return (
-    <FormSheet
+    <FormDialog
       title={fact ? t`Edit fact` : t`Add a fact`}
       draft={useDraft(schema, { label: fact?.label ?? "", value: fact?.value ?? "" })}
       onSave={(fields) =>
@@ -34,13 +40,15 @@ function FactEdit({ file: { asset, facts }, factId }: { file: AssetFile; factId?
         <TextField name="label" label={t`Label`} />
         <Suggestions
           name="label"
-          options={suggestedFacts(asset.type).filter((label) => !facts.some((held) => held.label === label))}
+          options={suggestedFacts(asset.type).filter(
+            (label) => !facts.some((existing) => existing.label === label),
+          )}
         />
       </Column>
       <TextField name="value" label={t`Value`} autoCorrect={false} submits />
       {fact && <DeleteButton question={t`Delete this fact?`} rule={() => [remove(fact.record)]} />}
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const FactEditView = withAssetFile(FactEdit, { frozen: true });
+export const FactEditView = withAssetDetails(FactEdit, { frozen: true });

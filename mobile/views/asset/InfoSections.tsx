@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { assetKind } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { underinsuredBy } from "@restoration/core/assets/valuation";
 import type { EntryType } from "@restoration/core/logbook/entry";
 import { currentReading } from "@restoration/core/logbook/timeline";
@@ -24,10 +24,10 @@ import { PaperRow } from "../papers/PaperRow";
 import { copy, fieldRowsIn, InviteRow } from "./InfoRows";
 
 interface Props {
-  file: AssetFile;
+  details: AssetDetails;
 }
 
-export function IdentitySection({ file: { asset, facts, entries } }: Props): ReactElement {
+export function IdentitySection({ details: { asset, facts, entries } }: Props): ReactElement {
   const navigation = useNavigation();
   const assetId = asset.id;
   const reading = currentReading(entries);
@@ -68,22 +68,22 @@ export function IdentitySection({ file: { asset, facts, entries } }: Props): Rea
   );
 }
 
-export function TitleSection({ file: { asset, attachments } }: Props): ReactElement {
+export function TitleSection({ details: { asset, attachments } }: Props): ReactElement {
   const navigation = useNavigation();
   const attach = useAttach();
-  const home = inAsset(asset.id);
+  const parent = inAsset(asset.id);
   const isEmpty = !asset.titleNo && !asset.registrationNo && !asset.registrationExpiry;
   const choosePaper = (): void =>
     showMenu(t`Which paper?`, [
       {
         label: t`Title`,
         icon: "ribbon",
-        onPress: () => attach(t`Attach the title`, { home, fields: { place: "title" } }),
+        onPress: () => attach(t`Attach the title`, { parent, fields: { place: "title" } }),
       },
       {
         label: t`Registration`,
         icon: "card",
-        onPress: () => attach(t`Attach the registration`, { home, fields: { place: "registration" } }),
+        onPress: () => attach(t`Attach the registration`, { parent, fields: { place: "registration" } }),
       },
     ]);
   return (
@@ -107,12 +107,12 @@ export function TitleSection({ file: { asset, attachments } }: Props): ReactElem
   );
 }
 
-export function InsuranceSection({ file }: Props): ReactElement {
+export function InsuranceSection({ details }: Props): ReactElement {
   const navigation = useNavigation();
   const attach = useAttach();
-  const { asset, attachments } = file;
+  const { asset, attachments } = details;
   const { insurer, policyNo, insuranceExpiry } = asset;
-  const shortfall = underinsuredBy(file);
+  const shortfall = underinsuredBy(details);
   const gap = shortfall && formatMoney(shortfall);
   return (
     <Section title={t`Insurance`}>
@@ -132,7 +132,7 @@ export function InsuranceSection({ file }: Props): ReactElement {
         <InviteRow
           label={t`Attach the policy`}
           onPress={() =>
-            attach(t`Attach the policy`, { home: inAsset(asset.id), fields: { place: "policy" } })
+            attach(t`Attach the policy`, { parent: inAsset(asset.id), fields: { place: "policy" } })
           }
         />
       </Rows>
@@ -153,12 +153,12 @@ const MOST_ENTRIES = 8;
 export function StorySection(
   props: Props & { field: "history" | "awards" | "archiveNotes"; invitation: string; entryType?: EntryType },
 ): ReactElement {
-  const { file, field, invitation, entryType } = props;
-  const { asset } = file;
+  const { details, field, invitation, entryType } = props;
+  const { asset } = details;
   const navigation = useNavigation();
   const commit = useCommit();
   const label = fieldLabels()[field];
-  const entries = file.entries.filter(({ type }) => type === entryType);
+  const entries = details.entries.filter(({ type }) => type === entryType);
   const count = entries.length;
   return (
     <Section title={label}>
@@ -173,14 +173,14 @@ export function StorySection(
           <Text colour={asset[field] ? "text" : "link"}>{asset[field] || invitation}</Text>
         </EditInPlace>
         {entries.slice(-MOST_ENTRIES).map((entry) => {
-          const { headline, details } = entryWords(entry, asset.meterUnit);
+          const { headline, subline } = entryWords(entry, asset.meterUnit);
           const open = (): void => navigation.navigate("EntryEdit", { assetId: asset.id, entryId: entry.id });
           return (
             <ListRow
               key={entry.id}
               icon={ENTRY_ICONS[entry.type]}
               label={headline}
-              detail={dotted(formatDay(entry.date), details)}
+              detail={dotted(formatDay(entry.date), subline)}
               onPress={open}
             />
           );

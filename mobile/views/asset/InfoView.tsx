@@ -2,7 +2,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { describeAsset } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { hasComplaints } from "@restoration/core/complaints/contract";
 import { conditionOf, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
 import { isLaidUp } from "@restoration/core/maintenance/job";
@@ -16,7 +16,7 @@ import { ListRow } from "../../components/ListRow";
 import { Body, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
@@ -28,17 +28,17 @@ import { Cover } from "./Cover";
 import { IdentitySection, InsuranceSection, StorySection, TitleSection } from "./InfoSections";
 import { ValueCard } from "./ValueCard";
 
-function Info({ file }: { file: AssetFile }): ReactElement {
-  const { asset, entries } = file;
+function Info({ details }: { details: AssetDetails }): ReactElement {
+  const { asset, entries } = details;
   const assetId = asset.id;
   const navigation = useNavigation();
   const goBack = useGoBack();
   const actions = useAssetActions();
   const today = useToday();
   const isOnline = useIsOnline();
-  const condition = conditionOf(file);
+  const condition = conditionOf(details);
   const upkeep = formatTotals(upkeepCost(entries));
-  const logged = plural(timelineOf(file).length, {
+  const logged = plural(timelineOf(details).length, {
     0: "Service, value, awards and history",
     one: "# entry",
     other: "# entries",
@@ -50,7 +50,7 @@ function Info({ file }: { file: AssetFile }): ReactElement {
     >
       <Body>
         {asset.archived && <ArchivedBanner asset={asset} />}
-        <Cover file={file} />
+        <Cover details={details} />
         <Column gap="small">
           <Text variant="heading">
             {asset.make || asset.model ? describeAsset(asset) : dotted(asset.name, asset.year)}
@@ -61,7 +61,7 @@ function Info({ file }: { file: AssetFile }): ReactElement {
             {isLaidUp(asset, today) && <Chip label={t`Laid up`} tone="paused" />}
           </Row>
         </Column>
-        <ValueCard file={file} />
+        <ValueCard details={details} />
         <Rows>
           <ListRow
             label={t`Logbook`}
@@ -84,19 +84,24 @@ function Info({ file }: { file: AssetFile }): ReactElement {
             />
           )}
         </Rows>
-        <IdentitySection file={file} />
-        <TitleSection file={file} />
+        <IdentitySection details={details} />
+        <TitleSection details={details} />
         <AfterFirstFrame>
-          <InsuranceSection file={file} />
-          <StorySection file={file} field="history" entryType="history" invitation={t`Tell its story`} />
+          <InsuranceSection details={details} />
           <StorySection
-            file={file}
+            details={details}
+            field="history"
+            entryType="history"
+            invitation={t`Tell its story`}
+          />
+          <StorySection
+            details={details}
             field="awards"
             entryType="award"
             invitation={t`Note its awards and certificates`}
           />
           <StorySection
-            file={file}
+            details={details}
             field="archiveNotes"
             invitation={t`Note where its documents and spares are kept`}
           />
@@ -125,4 +130,4 @@ function Info({ file }: { file: AssetFile }): ReactElement {
   );
 }
 
-export const InfoView = withAssetFile(Info);
+export const InfoView = withAssetDetails(Info);

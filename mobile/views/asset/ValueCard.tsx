@@ -1,7 +1,7 @@
 // The newest valuation, with a line of all those in the same currency.
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { dayNumber, firstDayOf } from "@restoration/core/dates/day";
 import { newestValuation, valuationsOf, type Valued } from "@restoration/core/logbook/timeline";
 import type { ReactElement } from "react";
@@ -47,11 +47,11 @@ function Chart({ valuations }: { valuations: Valued[] }): ReactElement | null {
   );
 }
 
-export function ValueCard({ file }: { file: AssetFile }): ReactElement {
+export function ValueCard({ details }: { details: AssetDetails }): ReactElement {
   const navigation = useNavigation();
-  const assetId = file.asset.id;
-  const valuations = valuationsOf(file.entries);
-  const newest = newestValuation(file.entries);
+  const assetId = details.asset.id;
+  const valuations = valuationsOf(details.entries);
+  const newest = newestValuation(details.entries);
   if (!newest) {
     return (
       <Rows>

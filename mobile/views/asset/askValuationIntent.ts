@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import {
   asNewValuation,
   isBackdated,
@@ -17,18 +17,18 @@ const describe = ({ amount, date }: Valuation, source?: string): string =>
 
 /** Asks only if there is a last valuation and `typed` differs from it. Undefined if the owner backs out. */
 export async function askValuationIntent(
-  file: AssetFile,
+  details: AssetDetails,
   typed: Valuation,
   today: Day,
 ): Promise<ValuationIntent | undefined> {
-  const last = newestValuation(file.entries);
+  const last = newestValuation(details.entries);
   if (!last || isSameValuation(last, typed)) return "new";
 
   const before = describe(last, last.by);
   const added = describe(asNewValuation(typed, today, last));
   const corrected = describe(typed, last.by);
   const explain = (intent: ValuationIntent, outcome: string): string =>
-    isBackdated(file, typed, intent, today)
+    isBackdated(details, typed, intent, today)
       ? t`${outcome} That will not be the current value, since another valuation is later.`
       : outcome;
   return askToChoose<ValuationIntent>({

@@ -6,7 +6,7 @@ import {
   yearProblem,
   type AssetFields,
 } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Valuation } from "@restoration/core/assets/valuation";
 import type { Day, LooseDay } from "@restoration/core/dates/day";
 import { entryKind, type Renewal } from "@restoration/core/logbook/entry";
@@ -49,11 +49,11 @@ const forEachText = <T>(value: (name: (typeof TEXTS)[number]) => T) =>
 
 export const yearInput = numberInput(shape.year.unwrap().unwrap());
 
-export function assetFormSchema(today: Day, file?: AssetFile) {
-  const held = file && newestValuation(file.entries);
+export function assetFormSchema(today: Day, details?: AssetDetails) {
+  const current = details && newestValuation(details.entries);
   // An unchanged date is not judged again: it may come from a phone that is a day ahead.
   const dateProblem = (date: LooseDay): Problem | null =>
-    date === held?.date ? null : findProblem(entryKind, { date }, false, today);
+    date === current?.date ? null : findProblem(entryKind, { date }, false, today);
   return z
     .object({
       ...forEachText((name) => textInput(shape[name])),
@@ -70,7 +70,7 @@ export function assetFormSchema(today: Day, file?: AssetFile) {
       premium: amountInput,
       premiumCurrency: z.string(),
     })
-    .refine(({ valuation, valuationDate }) => valuation !== null || !(held || valuationDate), {
+    .refine(({ valuation, valuationDate }) => valuation !== null || !(current || valuationDate), {
       ...failsAs("required"),
       path: ["valuation"],
     })
@@ -105,15 +105,15 @@ export interface AssetFormValues {
 }
 export type AssetFormText = z.input<ReturnType<typeof assetFormSchema>>;
 
-export function assetFormText(defaultCurrency: string, file?: AssetFile): AssetFormText {
-  const asset = file?.asset;
-  const valuation = file && newestValuation(file.entries);
+export function assetFormText(defaultCurrency: string, details?: AssetDetails): AssetFormText {
+  const asset = details?.asset;
+  const valuation = details && newestValuation(details.entries);
   const currency = valuation?.amount.currency ?? defaultCurrency;
   return {
     ...forEachText((name) => asset?.[name] ?? ""),
     type: asset?.type ?? "",
     year: numberText(asset?.year),
-    condition: file ? conditionOf(file) : null,
+    condition: details ? conditionOf(details) : null,
     valuation: amountText(valuation?.amount.hundredths),
     currency,
     valuationDate: dayText(valuation?.date),

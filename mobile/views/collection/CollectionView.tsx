@@ -13,15 +13,15 @@ import { SearchBox } from "../../components/SearchBox";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
-import type { CollectionSort, Shelf } from "../../data/queries/collection";
+import type { CollectionSort, CollectionGroup } from "../../data/queries/collection";
 import { showMenu } from "../../hooks/prompts";
-import { useCollection, useShelves } from "../../hooks/queries/collection";
+import { useAssetCards, useCollectionGroups } from "../../hooks/queries/collection";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { usePaging } from "../../hooks/usePaging";
 import { useRemembered } from "../../hooks/useRemembered";
 import { useSubscription } from "../../hooks/useSubscription";
-import { useSyncFailure, useHasFirstSync } from "../../hooks/useSync";
+import { useSyncFailure, useIsInitialSyncDone } from "../../hooks/useSync";
 import { useToday } from "../../hooks/useToday";
 import { useIsOnline } from "../../services/network";
 import { typePluralLabel } from "../../utils/assetWords";
@@ -32,17 +32,17 @@ import { AssetCardRow } from "./AssetCardRow";
 const COLLECTION_SORTS: CollectionSort[] = ["name", "nextDue", "year", "value"];
 const sortLabel = (sort: CollectionSort): string =>
   ({ name: t`Name`, nextDue: t`Next due`, year: t`Year`, value: t`Value` })[sort];
-const shelfLabel = (show: Shelf["show"]): string =>
+const groupLabel = (show: CollectionGroup["show"]): string =>
   show === "all" ? t`All` : show === "archived" ? t`Archived` : typePluralLabel(show);
 
 function NoAssets(): ReactElement {
   const navigation = useNavigation();
   const { add } = useAssetActions();
   const { accent } = useTheme();
-  const isFilled = useHasFirstSync();
+  const isInitialSyncDone = useIsInitialSyncDone();
   const isStuck = !!useSyncFailure();
   // A new phone must not call a collection empty before it has asked the server.
-  if (useIsOnline() && !isFilled && !isStuck) {
+  if (useIsOnline() && !isInitialSyncDone && !isStuck) {
     return (
       <EmptyState message={t`Fetching your collection…`}>
         <ActivityIndicator color={accent} aria-hidden />
@@ -70,17 +70,17 @@ export function CollectionView(): ReactElement {
   const currency = useDefaultCurrency();
   const { assetLimit } = useSubscription();
   const [search, setSearch] = useState("");
-  const [chosen, setChosen] = useState<Shelf["show"]>("all");
+  const [chosen, setChosen] = useState<CollectionGroup["show"]>("all");
   const [sort, setSort] = useRemembered<CollectionSort>("collectionSort", "name");
 
-  const shelves = useShelves();
-  const stocked = shelves?.filter(({ show, count }) => count || show === "all") ?? [];
-  const shelf = stocked.find(({ show }) => show === chosen) ?? stocked[0];
-  const filter = { search, sort, currency, show: shelf?.show ?? "all" };
+  const groups = useCollectionGroups();
+  const shownGroups = groups?.filter(({ show, count }) => count || show === "all") ?? [];
+  const group = shownGroups.find(({ show }) => show === chosen) ?? shownGroups[0];
+  const filter = { search, sort, currency, show: group?.show ?? "all" };
   const { limit, readMore } = usePaging(JSON.stringify(filter));
-  const rows = useCollection(filter, limit);
+  const rows = useAssetCards(filter, limit);
 
-  const total = shelf?.totals.length && !search ? formatTotals(shelf.totals) : null;
+  const total = group?.totals.length && !search ? formatTotals(group.totals) : null;
   const chooseSort = (): void =>
     showMenu(
       t`Sort by`,
@@ -95,12 +95,12 @@ export function CollectionView(): ReactElement {
   return (
     <Screen
       title={t`Collection`}
-      left={<Text variant="meta">{shelves ? usageWords(stocked[0]?.count ?? 0, assetLimit) : ""}</Text>}
+      left={<Text variant="meta">{groups ? usageWords(shownGroups[0]?.count ?? 0, assetLimit) : ""}</Text>}
       right={<Button label={t`Add`} icon="add" onPress={add} />}
     >
-      {!shelves || !rows ? (
+      {!groups || !rows ? (
         <Column fills />
-      ) : stocked.length === 1 ? (
+      ) : shownGroups.length === 1 ? (
         <NoAssets />
       ) : (
         <>
@@ -110,7 +110,7 @@ export function CollectionView(): ReactElement {
           <Pills
             scrolls
             label={t`Show`}
-            choices={stocked.map(({ show }) => ({ value: show, label: shelfLabel(show) }))}
+            choices={shownGroups.map(({ show }) => ({ value: show, label: groupLabel(show) }))}
             value={filter.show}
             onChange={setChosen}
           />

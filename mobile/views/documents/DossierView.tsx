@@ -1,9 +1,9 @@
 import { t } from "@lingui/core/macro";
-import { coverOf, type AssetFile } from "@restoration/core/assets/assetFile";
+import { coverOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
 import { useState, type ReactElement } from "react";
 import { Pill, PillRow } from "../../components/Pills";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { withWholeCollection } from "../../components/withWholeCollection";
 import { SPACE } from "../../constants/theme";
 import { useEmbeddedCovers } from "../../hooks/queries/files";
@@ -11,18 +11,18 @@ import { useToday } from "../../hooks/useToday";
 import { DocumentScreen } from "./DocumentScreen";
 import { DEFAULT_SECTIONS, dossierHtml, sectionLabels, type DossierSections } from "./dossier";
 
-function Dossier({ file }: { file: AssetFile }): ReactElement {
+function Dossier({ details }: { details: AssetDetails }): ReactElement {
   const today = useToday();
   // Not remembered: what was shown to the insurer must not go to the next buyer by habit.
   const [sections, setSections] = useState(DEFAULT_SECTIONS);
-  const { id, name } = file.asset;
-  const cover = coverOf(file);
+  const { id, name } = details.asset;
+  const cover = coverOf(details);
   const covers = useEmbeddedCovers(cover ? [[id, cover]] : [], "full");
   return (
     <DocumentScreen
       title={t`Dossier`}
       fileName={t`${name} dossier`}
-      html={covers && dossierHtml(file, sections, today, covers.get(id))}
+      html={covers && dossierHtml(details, sections, today, covers.get(id))}
       lacksPhotos={!!cover && covers?.size === 0}
     >
       <PillRow
@@ -54,4 +54,4 @@ function Dossier({ file }: { file: AssetFile }): ReactElement {
   );
 }
 
-export const DossierView = withWholeCollection(withAssetFile(Dossier));
+export const DossierView = withWholeCollection(withAssetDetails(Dossier));

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { coverOf } from "@restoration/core/assets/assetFile";
+import { coverOf } from "@restoration/core/assets/assetDetails";
 import { useMemo, type ReactElement } from "react";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
@@ -15,17 +15,17 @@ import { insuranceScheduleHtml } from "./insuranceSchedule";
 function InsuranceSchedule(): ReactElement {
   const today = useToday();
   const { email } = useUser();
-  const files = useValuedAssets();
-  const covers = files?.flatMap((file): [string, FileRef][] => {
-    const cover = coverOf(file);
-    return cover ? [[file.asset.id, cover]] : [];
+  const assets = useValuedAssets();
+  const covers = assets?.flatMap((details): [string, FileRef][] => {
+    const cover = coverOf(details);
+    return cover ? [[details.asset.id, cover]] : [];
   });
   const photos = useEmbeddedCovers(covers, "thumbnail");
   const html = useMemo(
-    () => files && photos && insuranceScheduleHtml(files, photos, email, today),
-    [files, photos, email, today],
+    () => assets && photos && insuranceScheduleHtml(assets, photos, email, today),
+    [assets, photos, email, today],
   );
-  if (files?.length === 0) {
+  if (assets?.length === 0) {
     return (
       <Screen title={t`Insurance schedule`}>
         <EmptyState

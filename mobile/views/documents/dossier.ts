@@ -1,7 +1,7 @@
 // An asset's provenance file, to hand to a buyer. What is switched off is never written into it.
 import { t } from "@lingui/core/macro";
 import { describeAsset } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Day } from "@restoration/core/dates/day";
 import type { EntryType } from "@restoration/core/logbook/entry";
 import { conditionOf, currentReading, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
@@ -47,11 +47,11 @@ const paragraph = (text: string): Html | false => !!text && markup`<p>${text}</p
 
 type FactRow = Parameters<typeof factTable>[0][number];
 
-function fieldRowsOf(file: AssetFile): FieldSections<keyof DossierSections, FactRow> {
-  const { asset } = file;
+function fieldRowsOf(details: AssetDetails): FieldSections<keyof DossierSections, FactRow> {
+  const { asset } = details;
   const labels = fieldLabels();
-  const reading = currentReading(file.entries);
-  const condition = conditionOf(file);
+  const reading = currentReading(details.entries);
+  const condition = conditionOf(details);
   return {
     type: ["identity", [labels.type, typeLabel(asset.type)]],
     make: ["identity", [labels.make, asset.make]],
@@ -89,24 +89,24 @@ function fieldRowsOf(file: AssetFile): FieldSections<keyof DossierSections, Fact
   };
 }
 
-export function dossierHtml(whole: AssetFile, on: DossierSections, today: Day, coverUri?: string): string {
+export function dossierHtml(whole: AssetDetails, on: DossierSections, today: Day, coverUri?: string): string {
   // Before prices are taken out, when two bills would look like two bare ticks.
   const drawn = { ...whole, entries: timelineOf(whole) };
-  const file = on.prices ? drawn : withoutPrices(drawn);
-  const { asset, facts, entries } = file;
+  const details = on.prices ? drawn : withoutPrices(drawn);
+  const { asset, facts, entries } = details;
   const labels = fieldLabels();
 
   const entryTable = (type: EntryType): Html | false => {
     const rows = entries
       .filter((entry) => entry.type === type)
       .map((entry) => {
-        const { headline, details } = entryWords(entry, asset.meterUnit);
-        return markup`<tr><th class="date">${formatDay(entry.date)}</th><td><b>${headline}</b>${details && markup`<br>${details}`}${entry.note && markup`<div class="quiet">${entry.note}</div>`}</td></tr>`;
+        const { headline, subline } = entryWords(entry, asset.meterUnit);
+        return markup`<tr><th class="date">${formatDay(entry.date)}</th><td><b>${headline}</b>${subline && markup`<br>${subline}`}${entry.note && markup`<div class="quiet">${entry.note}</div>`}</td></tr>`;
       });
     return rows.length > 0 && markup`<table>${rows}</table>`;
   };
 
-  const rows = fieldRowsOf(file);
+  const rows = fieldRowsOf(details);
   const upkeep = on.prices && formatTotals(upkeepCost(entries.filter(({ type }) => type === "service")));
 
   return pageOf(

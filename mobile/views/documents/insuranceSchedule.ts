@@ -1,7 +1,7 @@
 // The whole collection on a few pages, for an insurer.
 import { plural, t } from "@lingui/core/macro";
 import { describeAsset } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Day } from "@restoration/core/dates/day";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import { totalsByCurrency } from "@restoration/core/money/money";
@@ -16,7 +16,7 @@ const quiet = (text: string | false | null | undefined): Html | false =>
 const labelled = (label: string, value: string): Html | false =>
   !!value && markup`<div><span class="quiet">${label}</span> ${value}</div>`;
 
-function rowOf({ asset, entries }: AssetFile, today: Day, photo: Html | false): Html {
+function rowOf({ asset, entries }: AssetDetails, today: Day, photo: Html | false): Html {
   const valuation = newestValuation(entries);
   const condition = conditionOf({ asset, entries });
   const hints = identityHints(asset.type);
@@ -37,14 +37,14 @@ function rowOf({ asset, entries }: AssetFile, today: Day, photo: Html | false): 
 
 /** `photos` holds a data address for each asset that has a cover. */
 export function insuranceScheduleHtml(
-  files: AssetFile[],
+  assets: AssetDetails[],
   photos: Map<string, string>,
   owner: string,
   today: Day,
 ): string {
-  const values = files.flatMap(({ entries }) => newestValuation(entries)?.amount ?? []);
-  const unvalued = files.length - values.length;
-  const photoCell = ({ asset }: AssetFile): Html | false =>
+  const values = assets.flatMap(({ entries }) => newestValuation(entries)?.amount ?? []);
+  const unvalued = assets.length - values.length;
+  const photoCell = ({ asset }: AssetDetails): Html | false =>
     photos.size > 0 &&
     markup`<td>${photos.has(asset.id) && markup`<img class="thumbnail" alt="" src="${photos.get(asset.id)}">`}</td>`;
   const totals = section(
@@ -56,10 +56,10 @@ export function insuranceScheduleHtml(
   return pageOf(
     t`Insurance schedule`,
     today,
-    markup`<h1>${t`Insurance schedule`}</h1><p class="lead">${dotted(plural(files.length, { one: "# asset", other: "# assets" }), owner)}</p>
+    markup`<h1>${t`Insurance schedule`}</h1><p class="lead">${dotted(plural(assets.length, { one: "# asset", other: "# assets" }), owner)}</p>
     <table class="dense">
       <thead><tr>${photos.size > 0 && markup`<th style="width: 14%">${t`Photo`}</th>`}<th>${t`Asset`}</th><th>${t`Identifiers`}</th><th style="width: 22%">${t`Policy`}</th><th class="amount" style="width: 18%">${t`Valuation`}</th></tr></thead>
-      <tbody>${files.map((file) => rowOf(file, today, photoCell(file)))}</tbody>
+      <tbody>${assets.map((details) => rowOf(details, today, photoCell(details)))}</tbody>
     </table><div style="break-inside: avoid">${totals}</div>`,
   );
 }

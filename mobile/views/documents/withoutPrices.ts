@@ -1,11 +1,11 @@
-// An asset's file as it may be printed with prices off. What is stored does not change.
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+// An asset as it may be printed with prices off. What is stored does not change.
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { factWithoutAmounts, noteWithoutAmounts, proseWithoutAmounts } from "@restoration/core/text/amounts";
 
-export function withoutPrices(file: AssetFile): AssetFile {
-  const { asset, facts, entries } = file;
+export function withoutPrices(details: AssetDetails): AssetDetails {
+  const { asset, facts, entries } = details;
   return {
-    ...file,
+    ...details,
     asset: {
       ...asset,
       agreedValue: null,

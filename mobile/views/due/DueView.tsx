@@ -49,10 +49,10 @@ export function DueView(): ReactElement {
 
   const toggle = useCallback(
     (job: Job) =>
-      setSelected((held) =>
-        held?.some(({ id }) => id === job.id)
-          ? held.filter(({ id }) => id !== job.id)
-          : [...(held ?? []), job],
+      setSelected((current) =>
+        current?.some(({ id }) => id === job.id)
+          ? current.filter(({ id }) => id !== job.id)
+          : [...(current ?? []), job],
       ),
     [],
   );

@@ -1,14 +1,14 @@
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Entry } from "@restoration/core/logbook/entry";
 import { deleteEntry } from "@restoration/core/logbook/entryChanges";
 import type { ReactElement } from "react";
 import { DeleteButton } from "../../components/form/DeleteButton";
 import { useRenewalFollowUps } from "./useRenewalFollowUps";
 
-export function DeleteEntryButton({ file, entry }: { file: AssetFile; entry: Entry }): ReactElement {
-  const { afterDeleting } = useRenewalFollowUps(file);
-  const jobs = file.activities
+export function DeleteEntryButton({ details, entry }: { details: AssetDetails; entry: Entry }): ReactElement {
+  const { afterDeleting } = useRenewalFollowUps(details);
+  const jobs = details.activities
     .filter(({ id }) => entry.activityIds.includes(id))
     .map(({ title }) => title)
     .join(", ");
@@ -16,7 +16,7 @@ export function DeleteEntryButton({ file, entry }: { file: AssetFile; entry: Ent
     <DeleteButton
       question={t`Delete this entry?`}
       consequence={jobs ? t`It will no longer count as done: ${jobs}.` : undefined}
-      rule={() => deleteEntry(file, entry)}
+      rule={() => deleteEntry(details, entry)}
       onDeleted={() => afterDeleting(entry)}
     />
   );

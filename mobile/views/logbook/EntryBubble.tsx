@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function EntryBubble({ entry, unit, papers, onPress }: Props): ReactElement {
-  const { headline, details } = entryWords(entry, unit);
+  const { headline, subline } = entryWords(entry, unit);
   const attached = papers > 0 && plural(papers, { one: "# paper", other: "# papers" });
   return (
     <Bubble
@@ -25,7 +25,7 @@ export function EntryBubble({ entry, unit, papers, onPress }: Props): ReactEleme
       onPress={onPress}
     >
       {!!headline && <Text variant="strong">{headline}</Text>}
-      {!!details && <Text>{details}</Text>}
+      {!!subline && <Text>{subline}</Text>}
       {!!entry.note && <Text>{entry.note}</Text>}
     </Bubble>
   );

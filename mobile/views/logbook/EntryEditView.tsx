@@ -1,7 +1,7 @@
 // Writes or corrects one logbook entry, with its papers.
 import { t } from "@lingui/core/macro";
 import { assetKind } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { entryKind, type EntryType, type NewEntry } from "@restoration/core/logbook/entry";
 import { addEntry } from "@restoration/core/logbook/entryChanges";
 import { newestValuation } from "@restoration/core/logbook/timeline";
@@ -10,11 +10,11 @@ import { jobsNamedIn } from "@restoration/core/maintenance/likelyJobs";
 import { correctRenewal } from "@restoration/core/maintenance/renewalCorrections";
 import { edit, inAsset, isSameValue, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
-import { FormSheet, KEEP_EDITING } from "../../components/form/Form";
+import { FormDialog, KEEP_EDITING } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
-import { Gone, withAssetFile } from "../../components/withFile";
+import { Gone, withAssetDetails } from "../../components/withDetails";
 import { askToChoose } from "../../hooks/prompts";
-import { useAssetFile } from "../../hooks/queries/assets";
+import { useAssetDetails } from "../../hooks/queries/assets";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAskWhichDate } from "../../hooks/useAskWhichDate";
 import { attachFiles } from "../../hooks/useAttach";
@@ -29,7 +29,7 @@ import { EntryFormFields } from "./EntryFormFields";
 import { useRenewalFollowUps } from "./useRenewalFollowUps";
 
 interface Props {
-  file: AssetFile;
+  details: AssetDetails;
   entryId?: string;
   type?: EntryType;
   /** The activity that a new entry completes. */
@@ -37,8 +37,8 @@ interface Props {
 }
 
 /** Work that names a job and ticks none may be a slip, or only a part of that job. Undefined goes back to the form. */
-async function askForUntickedJobs(file: AssetFile, work: string): Promise<string[] | undefined> {
-  const jobs = jobsNamedIn(openJobsOf(file), work);
+async function askForUntickedJobs(details: AssetDetails, work: string): Promise<string[] | undefined> {
+  const jobs = jobsNamedIn(openJobsOf(details), work);
   if (!jobs.length) return [];
   const titles = jobs.map(({ title }) => `“${title}”`).join(", ");
   return askToChoose({
@@ -53,22 +53,22 @@ async function askForUntickedJobs(file: AssetFile, work: string): Promise<string
 }
 
 /** The currency in which this asset was last valued, or last paid for. */
-function usualCurrency({ asset, entries }: AssetFile, type: EntryType): string | undefined {
+function usualCurrency({ asset, entries }: AssetDetails, type: EntryType): string | undefined {
   if (type === "valuation") return newestValuation(entries)?.amount.currency;
   const lastPaid = entries.filter((entry) => entry.type === type && entry.amount).at(-1)?.amount;
   return (lastPaid ?? asset.premium)?.currency;
 }
 
-function EntryEdit({ file, entryId, type: newType = "service", activityId }: Props): ReactElement {
-  const { asset } = file;
+function EntryEdit({ details, entryId, type: newType = "service", activityId }: Props): ReactElement {
+  const { asset } = details;
   const commit = useCommit();
   const newId = useNewId();
   const today = useToday();
   const defaultCurrency = useDefaultCurrency();
   const askWhichDate = useAskWhichDate();
-  const { afterCorrecting } = useRenewalFollowUps(file);
-  const entry = file.entries.find(({ id }) => id === entryId);
-  const activity = file.activities.find(({ id }) => id === activityId);
+  const { afterCorrecting } = useRenewalFollowUps(details);
+  const entry = details.entries.find(({ id }) => id === entryId);
+  const activity = details.activities.find(({ id }) => id === activityId);
   const type = entry?.type ?? newType;
   const start: NewEntry = {
     type,
@@ -78,9 +78,9 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
     event: type === "history" ? "bought" : null,
   };
 
-  const currency = usualCurrency(file, type) ?? defaultCurrency;
+  const currency = usualCurrency(details, type) ?? defaultCurrency;
   const draft = useDraft(entryFormSchema(type, today, entry), entryFormText(entry ?? start, asset, currency));
-  const attachments = useAssetFile(asset.id)?.attachments ?? [];
+  const attachments = useAssetDetails(asset.id)?.attachments ?? [];
   const papers = useFormPapers(attachments.filter(({ holderId }) => holderId === entry?.id));
 
   const save = async ({
@@ -89,10 +89,10 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
     renewedUntil,
   }: EntryFormValues): Promise<void | typeof KEEP_EDITING> => {
     const isUnticked = !entry && type === "service" && !fields.activityIds.length;
-    const activityIds = isUnticked ? await askForUntickedJobs(file, fields.title) : fields.activityIds;
+    const activityIds = isUnticked ? await askForUntickedJobs(details, fields.title) : fields.activityIds;
     if (!activityIds) return KEEP_EDITING;
     const savedId = entry?.id ?? newId();
-    const renewal = entry && renewedUntil ? correctRenewal(file, entry, renewedUntil) : [];
+    const renewal = entry && renewedUntil ? correctRenewal(details, entry, renewedUntil) : [];
     const rule = (context: RuleContext): Op[] => {
       const written = entry
         ? edit(entryKind, entry, {
@@ -102,7 +102,7 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
         : [addEntry(context, asset.id, { ...start, ...fields, activityIds }, savedId)];
       const unit = fields.meter === null || !written.length ? [] : edit(assetKind, asset, { meterUnit });
       const attached = attachFiles(context, papers.files, {
-        home: inAsset(asset.id),
+        parent: inAsset(asset.id),
         fields: { place: "entry", holderId: savedId },
       });
       return [...written, ...unit, ...renewal, ...attached];
@@ -116,13 +116,13 @@ function EntryEdit({ file, entryId, type: newType = "service", activityId }: Pro
 
   if (entryId && !entry) return <Gone />;
   return (
-    <FormSheet title={entryTypeLabel(type)} draft={draft} onSave={save} hasMoreToLose={papers.hasUnsaved}>
-      <EntryFormFields type={type} file={file} />
+    <FormDialog title={entryTypeLabel(type)} draft={draft} onSave={save} hasMoreToLose={papers.hasUnsaved}>
+      <EntryFormFields type={type} details={details} />
       <TextField name="note" label={t`Note`} multiline />
       {papers.list}
-      {entry && <DeleteEntryButton file={file} entry={entry} />}
-    </FormSheet>
+      {entry && <DeleteEntryButton details={details} entry={entry} />}
+    </FormDialog>
   );
 }
 
-export const EntryEditView = withAssetFile(EntryEdit, { frozen: true });
+export const EntryEditView = withAssetDetails(EntryEdit, { frozen: true });

@@ -1,6 +1,6 @@
 // The fields that each type of entry has, between its date and its note.
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { HISTORY_EVENTS, type EntryType } from "@restoration/core/logbook/entry";
 import type { ReactElement } from "react";
 import { MoneyField, PillField } from "../../components/form/ChoiceFields";
@@ -14,17 +14,17 @@ const Amount = ({ label }: { label: string }): ReactElement => (
   <MoneyField name="amount" label={label} currencyName="currency" />
 );
 
-export function EntryFormFields({ type, file }: { type: EntryType; file: AssetFile }): ReactElement {
-  const date = <LooseDateField name="date" label={t`Date`} builtIn={file.asset.year} />;
+export function EntryFormFields({ type, details }: { type: EntryType; details: AssetDetails }): ReactElement {
+  const date = <LooseDateField name="date" label={t`Date`} builtIn={details.asset.year} />;
   switch (type) {
     case "service":
       return (
         <>
-          <WorkFields file={file} />
+          <WorkFields details={details} />
           {date}
           <Amount label={t`Cost`} />
           <TextField name="by" label={t`Done by`} autoCapitalize="words" />
-          <MeterFields file={file} />
+          <MeterFields details={details} />
         </>
       );
     case "valuation":
@@ -68,7 +68,7 @@ export function EntryFormFields({ type, file }: { type: EntryType; file: AssetFi
     case "reading":
       return (
         <>
-          <MeterFields file={file} />
+          <MeterFields details={details} />
           {date}
         </>
       );

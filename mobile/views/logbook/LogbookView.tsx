@@ -1,7 +1,7 @@
 // One dated timeline for an asset, with a composer.
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { EntryType } from "@restoration/core/logbook/entry";
 import { addEntry } from "@restoration/core/logbook/entryChanges";
 import { timelineOf } from "@restoration/core/logbook/timeline";
@@ -12,7 +12,7 @@ import { Feed } from "../../components/Feed";
 import { AboveKeyboard } from "../../components/keyboard";
 import { Pills } from "../../components/Pills";
 import { Screen } from "../../components/Screen";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { ENTRY_ICONS } from "../../constants/icons";
 import { showMenu } from "../../hooks/prompts";
 import { useCommit } from "../../hooks/useCommit";
@@ -31,15 +31,21 @@ const FILTER_OF: Record<EntryType, string> = {
 };
 const ADDABLE = ["service", "valuation", "award", "history", "note"] as const;
 
-function Logbook({ file, filter: opened = "all" }: { file: AssetFile; filter?: string }): ReactElement {
-  const { asset, attachments } = file;
+function Logbook({
+  details,
+  filter: opened = "all",
+}: {
+  details: AssetDetails;
+  filter?: string;
+}): ReactElement {
+  const { asset, attachments } = details;
   const assetId = asset.id;
   const navigation = useNavigation();
   const commit = useCommit();
   const [filter, setFilter] = useState(opened);
   const entries = useMemo(
-    () => timelineOf(file).filter(({ type }) => filter === "all" || FILTER_OF[type] === filter),
-    [file, filter],
+    () => timelineOf(details).filter(({ type }) => filter === "all" || FILTER_OF[type] === filter),
+    [details, filter],
   );
   const filters = [
     { value: "all", label: t`All` },
@@ -104,4 +110,4 @@ function Logbook({ file, filter: opened = "all" }: { file: AssetFile; filter?: s
   );
 }
 
-export const LogbookView = withAssetFile(Logbook);
+export const LogbookView = withAssetDetails(Logbook);

@@ -1,6 +1,6 @@
 // What work was done, and which of the asset's jobs it completes.
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { jobsOf, type Job } from "@restoration/core/maintenance/job";
 import { likeliestFirst } from "@restoration/core/maintenance/likelyJobs";
 import { LINE_LIMIT } from "@restoration/core/records/fields";
@@ -21,11 +21,11 @@ function titleFrom(jobs: Job[], ids: string[]): string {
   return titles.length > LINE_LIMIT ? `${titles.slice(0, LINE_LIMIT - 1)}…` : titles;
 }
 
-export function WorkFields({ file }: { file: AssetFile }): ReactElement {
+export function WorkFields({ details }: { details: AssetDetails }): ReactElement {
   const { getValues, setValue } = useFormContext<{ title: string }>();
   const { field } = useController<{ activityIds: string[] }, "activityIds">({ name: "activityIds" });
   const today = useToday();
-  const jobs = useMemo(() => jobsOf(file).filter(({ renewal }) => !renewal), [file]);
+  const jobs = useMemo(() => jobsOf(details).filter(({ renewal }) => !renewal), [details]);
   const ticked = field.value;
   // Only typing reorders the rows, so that a tick never moves one from under the finger.
   const [typed, setTyped] = useState(getValues("title"));

@@ -27,10 +27,10 @@ import {
 
 const { shape } = entryKind;
 
-export function entryFormSchema(type: EntryType, today: Day, held?: Entry) {
+export function entryFormSchema(type: EntryType, today: Day, existing?: Entry) {
   const form = z.object({
     // A valuation from a sheet may have no date, but an emptied field is a slip.
-    date: held?.date === null ? looseDayInput : required(looseDayInput),
+    date: existing?.date === null ? looseDayInput : required(looseDayInput),
     title: textInput(shape.title),
     note: textInput(shape.note),
     amount: amountInput,
@@ -39,13 +39,13 @@ export function entryFormSchema(type: EntryType, today: Day, held?: Entry) {
     meter: numberInput(meterReading),
     meterUnit: z.enum(METER_UNITS),
     activityIds: shape.activityIds.unwrap(),
-    renewedUntil: held?.renewedUntil ? required(looseDayInput) : looseDayInput,
+    renewedUntil: existing?.renewedUntil ? required(looseDayInput) : looseDayInput,
     awardClass: textInput(shape.awardClass),
     result: textInput(shape.result),
     event: z.enum(HISTORY_EVENTS).nullable(),
   });
   return withRules(form, ({ amount = null, currency = "", ...fields }) =>
-    brokenRules(entryKind, { ...fields, type, amount: moneyOf(amount, currency) }, today, held),
+    brokenRules(entryKind, { ...fields, type, amount: moneyOf(amount, currency) }, today, existing),
   ).transform(({ amount, currency, meterUnit, renewedUntil, ...fields }) => ({
     fields: { ...fields, amount: moneyOf(amount, currency) },
     meterUnit,

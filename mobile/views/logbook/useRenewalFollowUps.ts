@@ -1,6 +1,6 @@
 // What else a corrected or deleted renewal may change: the asset's expiry, and the other assets on its policy.
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { LooseDay } from "@restoration/core/dates/day";
 import type { Entry } from "@restoration/core/logbook/entry";
 import { deleteEntry } from "@restoration/core/logbook/entryChanges";
@@ -13,22 +13,22 @@ import { onSamePolicy, setExpiry } from "@restoration/core/maintenance/renewals"
 import type { Op } from "@restoration/core/records/ops";
 import { useNavigation } from "@react-navigation/native";
 import { ask, showToast } from "../../hooks/prompts";
-import { useReadAssets, useReadAssetFile } from "../../hooks/queries/assets";
+import { useReadAssets, useReadAssetDetails } from "../../hooks/queries/assets";
 import { useCommit } from "../../hooks/useCommit";
 import { formatDay } from "../../utils/format";
 
-type Renewed = { file: AssetFile; entry: Entry };
+type Renewed = { details: AssetDetails; entry: Entry };
 
 function useReadRenewedWith(): (renewed: Renewed) => Promise<Renewed[]> {
   const readAssets = useReadAssets();
-  const readAssetFile = useReadAssetFile();
+  const readAssetDetails = useReadAssetDetails();
   return async (renewed) => {
     if (renewed.entry.renewal !== "insurance") return [];
     const found: Renewed[] = [];
-    for (const { id } of onSamePolicy(renewed.file.asset, await readAssets())) {
-      const file = await readAssetFile(id);
-      const entry = file && sameRenewalIn(file, renewed.entry);
-      if (entry) found.push({ file, entry });
+    for (const { id } of onSamePolicy(renewed.details.asset, await readAssets())) {
+      const details = await readAssetDetails(id);
+      const entry = details && sameRenewalIn(details, renewed.entry);
+      if (entry) found.push({ details, entry });
     }
     return found;
   };
@@ -39,8 +39,8 @@ interface RenewalFollowUps {
   afterCorrecting(entry: Entry, renewedUntil: LooseDay): Promise<void>;
 }
 
-export function useRenewalFollowUps(file: AssetFile): RenewalFollowUps {
-  const { asset } = file;
+export function useRenewalFollowUps(details: AssetDetails): RenewalFollowUps {
+  const { asset } = details;
   const readRenewedWith = useReadRenewedWith();
   const navigation = useNavigation();
   const commit = useCommit();
@@ -50,10 +50,10 @@ export function useRenewalFollowUps(file: AssetFile): RenewalFollowUps {
     action: string,
     rule: (other: Renewed) => Op[],
   ): Promise<void> => {
-    const others = await readRenewedWith({ file, entry });
+    const others = await readRenewedWith({ details, entry });
     if (!others.length) return;
     const [names, until] = [
-      others.map((other) => other.file.asset.name).join(", "),
+      others.map((other) => other.details.asset.name).join(", "),
       formatDay(entry.renewedUntil),
     ];
     const isWanted = await ask({
@@ -69,12 +69,12 @@ export function useRenewalFollowUps(file: AssetFile): RenewalFollowUps {
   return {
     afterCorrecting: (entry, renewedUntil) =>
       offerForOthers(entry, t`Correct them too`, (other) =>
-        correctRenewal(other.file, other.entry, renewedUntil),
+        correctRenewal(other.details, other.entry, renewedUntil),
       ),
 
     afterDeleting: async (entry) => {
       const { renewal, expiryBefore } = entry;
-      if (!renewal || !isExpiryOwedTo(file, entry)) return;
+      if (!renewal || !isExpiryOwedTo(details, entry)) return;
       const [current, earlier] = [formatDay(asset[`${renewal}Expiry`]), formatDay(expiryBefore)];
       const wantsItBack = await ask({
         title: t`Put the expiry back?`,
@@ -88,8 +88,8 @@ export function useRenewalFollowUps(file: AssetFile): RenewalFollowUps {
       await commit(() => setExpiry(asset, renewal, expiryBefore));
       showToast(t`The expiry is ${earlier} again.`);
       await offerForOthers(entry, t`Put them back too`, (other) => [
-        ...deleteEntry(other.file, other.entry),
-        ...setExpiry(other.file.asset, renewal, other.entry.expiryBefore),
+        ...deleteEntry(other.details, other.entry),
+        ...setExpiry(other.details.asset, renewal, other.entry.expiryBefore),
       ]);
     },
   };

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Activity } from "@restoration/core/maintenance/activity";
 import {
   addActivity,
@@ -9,12 +9,12 @@ import {
   proposedDue,
 } from "@restoration/core/maintenance/activityChanges";
 import { jobOf, unpausedJobOf } from "@restoration/core/maintenance/job";
-import { EMPTY_MEMORY, nextReminders } from "@restoration/core/reminders/plan";
+import { EMPTY_HISTORY, nextReminders } from "@restoration/core/reminders/plan";
 import { useRef, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner } from "../../components/Banner";
-import { FormSheet } from "../../components/form/Form";
-import { withAssetFile } from "../../components/withFile";
+import { FormDialog } from "../../components/form/Form";
+import { withAssetDetails } from "../../components/withDetails";
 import type { Committed } from "../../data/commit";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { useCommit } from "../../hooks/useCommit";
@@ -33,20 +33,20 @@ const readSoFar = (text: RoutineText): RoutineValues | undefined =>
   schema.safeParse({ ...text, title: "-" }).data;
 
 /** The job as it will be once it is saved. */
-function Preview({ file, activity }: { file: AssetFile; activity?: Activity }): ReactElement | null {
+function Preview({ details, activity }: { details: AssetDetails; activity?: Activity }): ReactElement | null {
   const { reminderHour } = useAccountRecords().preferences;
   const today = useToday();
   const { routine, due } = readSoFar(useWatch() as RoutineText) ?? {};
   if (!routine || !due) return null;
   const fields = activity
-    ? editedActivityFields(file, activity, routine, due, today)
-    : newActivityFields(file, routine, due, today);
-  const job = jobOf(file, { ...fields, id: activity?.id ?? "" });
+    ? editedActivityFields(details, activity, routine, due, today)
+    : newActivityFields(details, routine, due, today);
+  const job = jobOf(details, { ...fields, id: activity?.id ?? "" });
   if (job.closed) return <Banner icon="checkmark" message={t`It is done. A new date reopens it.`} />;
-  const repeats = scheduleWords(fields.schedule, file.asset.meterUnit);
+  const repeats = scheduleWords(fields.schedule, details.asset.meterUnit);
   const [date, reminder, time] = [
     formatDay(job.due),
-    formatDay(nextReminders(EMPTY_MEMORY, reminderHour, Date.now())(job)),
+    formatDay(nextReminders(EMPTY_HISTORY, reminderHour, Date.now())(job)),
     formatHour(reminderHour),
   ];
   return (
@@ -57,11 +57,11 @@ function Preview({ file, activity }: { file: AssetFile; activity?: Activity }): 
   );
 }
 
-function ActivityEdit({ file, activityId }: { file: AssetFile; activityId?: string }): ReactElement {
+function ActivityEdit({ details, activityId }: { details: AssetDetails; activityId?: string }): ReactElement {
   const commit = useCommit();
   const today = useToday();
-  const activity = file.activities.find(({ id }) => id === activityId);
-  const opened = routineText(activity, activity && unpausedJobOf(file, activity).due);
+  const activity = details.activities.find(({ id }) => id === activityId);
+  const opened = routineText(activity, activity && unpausedJobOf(details, activity).due);
   const draft = useDraft(schema, opened);
   const filledIn = useRef(opened.due);
 
@@ -71,28 +71,28 @@ function ActivityEdit({ file, activityId }: { file: AssetFile; activityId?: stri
     const { schedule } = readSoFar({ ...text, due: dayText(today), notifyDaysBefore: "" })?.routine ?? {};
     const isTyped = text.due !== "" && text.due !== filledIn.current;
     if (!schedule || !("every" in schedule) || isTyped) return;
-    filledIn.current = dayText(proposedDue(file, activity, schedule, today));
+    filledIn.current = dayText(proposedDue(details, activity, schedule, today));
     draft.setValue("due", filledIn.current, { shouldValidate: draft.formState.isSubmitted });
   };
 
   const save = ({ routine, due }: RoutineValues): Promise<Committed> =>
     commit((context) => {
-      if (!activity) return addActivity(context, file, routine, due ?? today);
+      if (!activity) return addActivity(context, details, routine, due ?? today);
       // The form rounds a meter interval to two decimals.
       const { schedule } = isUntouched(draft, "kind", "every", "due", "meter") ? activity : routine;
-      return editActivity(context, file, activity, { ...routine, schedule }, due ?? today);
+      return editActivity(context, details, activity, { ...routine, schedule }, due ?? today);
     });
 
   return (
-    <FormSheet title={activity ? t`Edit activity` : t`New activity`} draft={draft} onSave={save}>
+    <FormDialog title={activity ? t`Edit activity` : t`New activity`} draft={draft} onSave={save}>
       <RoutineFields
         isTemplate={false}
-        meterUnit={file.asset.meterUnit}
+        meterUnit={details.asset.meterUnit}
         onReschedule={followSchedule}
-        preview={<Preview file={file} activity={activity} />}
+        preview={<Preview details={details} activity={activity} />}
       />
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const ActivityEditView = withAssetFile(ActivityEdit, { frozen: true });
+export const ActivityEditView = withAssetDetails(ActivityEdit, { frozen: true });

@@ -1,16 +1,16 @@
 // Corrects an expiry, and logs nothing.
 import { t } from "@lingui/core/macro";
 import { assetKind } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Renewal } from "@restoration/core/logbook/entry";
 import { leadDays } from "@restoration/core/records/fields";
 import { edit } from "@restoration/core/records/ops";
 import { type ReactElement } from "react";
 import * as z from "zod";
 import { ExpiryField } from "../../components/form/DateField";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { WholeNumberField } from "../../components/form/TextField";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { fieldLabels } from "../../utils/fieldWords";
@@ -19,11 +19,17 @@ import { renewalTitle } from "../../utils/jobWords";
 
 const expirySchema = z.object({ expiry: required(dayInput), lead: required(numberInput(leadDays)) });
 
-function ExpiryEdit({ file: { asset }, renewal }: { file: AssetFile; renewal: Renewal }): ReactElement {
+function ExpiryEdit({
+  details: { asset },
+  renewal,
+}: {
+  details: AssetDetails;
+  renewal: Renewal;
+}): ReactElement {
   const commit = useCommit();
   const [expiryField, leadField] = [`${renewal}Expiry`, `${renewal}Lead`] as const;
   return (
-    <FormSheet
+    <FormDialog
       title={renewalTitle(renewal)}
       draft={useDraft(expirySchema, {
         expiry: dayText(asset[expiryField]),
@@ -35,8 +41,8 @@ function ExpiryEdit({ file: { asset }, renewal }: { file: AssetFile; renewal: Re
     >
       <ExpiryField name="expiry" label={fieldLabels()[expiryField]} />
       <WholeNumberField name="lead" label={t`Days of notice`} hint={t`0 to 60`} />
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const ExpiryEditView = withAssetFile(ExpiryEdit, { frozen: true });
+export const ExpiryEditView = withAssetDetails(ExpiryEdit, { frozen: true });

@@ -1,6 +1,6 @@
 // One quick pass that turns a new asset's estimated dates into honest ones.
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Day } from "@restoration/core/dates/day";
 import { entryKind } from "@restoration/core/logbook/entry";
 import {
@@ -18,7 +18,7 @@ import { PillField } from "../../components/form/ChoiceFields";
 import { LooseDateField } from "../../components/form/DateField";
 import { FormScreen } from "../../components/form/Form";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import type { Committed } from "../../data/commit";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
@@ -56,16 +56,16 @@ function Question({ job, name, builtIn }: { job: Job; name: string; builtIn: num
   );
 }
 
-function FirstDates({ file }: { file: AssetFile }): ReactElement {
+function FirstDates({ details }: { details: AssetDetails }): ReactElement {
   const commit = useCommit();
-  const jobs = estimatedJobsOf(file);
+  const jobs = estimatedJobsOf(details);
   const draft = useDraft(schemaOn(useToday()), {
     answers: jobs.map(() => ({ answer: "unsure" as const, date: "" })),
   });
   const save = ({ answers }: { answers: LastDoneAnswer[] }): Promise<Committed> =>
     commit((context) =>
       jobs.flatMap((job, index) =>
-        answers[index] ? answerLastDone(context, file, job, answers[index]) : [],
+        answers[index] ? answerLastDone(context, details, job, answers[index]) : [],
       ),
     );
   return (
@@ -73,10 +73,10 @@ function FirstDates({ file }: { file: AssetFile }): ReactElement {
       <Text variant="heading">{t`When was this last done?`}</Text>
       <Text variant="meta">{t`Answer the ones you know. The rest keep their estimate, and one that does not apply is deleted.`}</Text>
       {jobs.map((job, index) => (
-        <Question key={job.id} job={job} name={`answers.${index}`} builtIn={file.asset.year} />
+        <Question key={job.id} job={job} name={`answers.${index}`} builtIn={details.asset.year} />
       ))}
     </FormScreen>
   );
 }
 
-export const FirstDatesView = withAssetFile(FirstDates, { frozen: true });
+export const FirstDatesView = withAssetDetails(FirstDates, { frozen: true });

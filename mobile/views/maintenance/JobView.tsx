@@ -1,7 +1,7 @@
 // One job: where it stands, what can be done to it, and each time it was done.
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { timelineOf } from "@restoration/core/logbook/timeline";
 import { completionsOf, jobsOf, statusOf } from "@restoration/core/maintenance/job";
 import type { ReactElement } from "react";
@@ -12,7 +12,7 @@ import { Chip } from "../../components/Chip";
 import { ListRow } from "../../components/ListRow";
 import { Body, Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { Gone, withAssetFile } from "../../components/withFile";
+import { Gone, withAssetDetails } from "../../components/withDetails";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useMarkDone } from "../../hooks/useMarkDone";
 import { useNextReminder } from "../../hooks/useNextReminder";
@@ -23,8 +23,8 @@ import { dueWords, jobTitle, routineWords } from "../../utils/jobWords";
 import { ArchivedBanner } from "../asset/ArchivedBanner";
 import { useJobActions } from "./useJobActions";
 
-function JobDetail({ file, jobId }: { file: AssetFile; jobId: string }): ReactElement {
-  const { asset } = file;
+function JobDetail({ details, jobId }: { details: AssetDetails; jobId: string }): ReactElement {
+  const { asset } = details;
   const assetId = asset.id;
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -32,10 +32,10 @@ function JobDetail({ file, jobId }: { file: AssetFile; jobId: string }): ReactEl
   const markDone = useMarkDone();
   const actionsOf = useJobActions();
   const reminderOf = useNextReminder();
-  const job = jobsOf(file).find(({ id }) => id === jobId);
+  const job = jobsOf(details).find(({ id }) => id === jobId);
   if (!job) return <Gone />;
   const isOpen = !job.closed && !asset.archived;
-  const past = completionsOf(job, timelineOf(file)).reverse();
+  const past = completionsOf(job, timelineOf(details)).reverse();
 
   return (
     <Screen title={asset.name}>
@@ -59,7 +59,7 @@ function JobDetail({ file, jobId }: { file: AssetFile; jobId: string }): ReactEl
           />
         )}
         <Rows>
-          {actionsOf(file, job, goBack).map(({ label, icon, tone, onPress }) => (
+          {actionsOf(details, job, goBack).map(({ label, icon, tone, onPress }) => (
             <ListRow
               key={label}
               label={label}
@@ -77,7 +77,7 @@ function JobDetail({ file, jobId }: { file: AssetFile; jobId: string }): ReactEl
               <ListRow
                 key={entry.id}
                 label={formatDay(entry.date)}
-                detail={dotted(entryWords(entry, asset.meterUnit).details, entry.note)}
+                detail={dotted(entryWords(entry, asset.meterUnit).subline, entry.note)}
                 onPress={() => navigation.navigate("EntryEdit", { assetId, entryId: entry.id })}
               />
             ))}
@@ -88,4 +88,4 @@ function JobDetail({ file, jobId }: { file: AssetFile; jobId: string }): ReactEl
   );
 }
 
-export const JobView = withAssetFile(JobDetail);
+export const JobView = withAssetDetails(JobDetail);

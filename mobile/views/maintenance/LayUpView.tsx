@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { assetKind } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { addMonths, type Day } from "@restoration/core/dates/day";
 import { isLaidUp } from "@restoration/core/maintenance/job";
 import { edit } from "@restoration/core/records/ops";
@@ -8,10 +8,10 @@ import type { ReactElement } from "react";
 import * as z from "zod";
 import { Button } from "../../components/Button";
 import { DateField } from "../../components/form/DateField";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { QuickDates } from "../../components/form/QuickDates";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import type { Committed } from "../../data/commit";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
@@ -19,7 +19,7 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
 import { dayText, laterThan } from "../../utils/inputs";
 
-function LayUp({ file: { asset, activities } }: { file: AssetFile }): ReactElement {
+function LayUp({ details: { asset, activities } }: { details: AssetDetails }): ReactElement {
   const commit = useCommit();
   const goBack = useGoBack();
   const today = useToday();
@@ -36,7 +36,7 @@ function LayUp({ file: { asset, activities } }: { file: AssetFile }): ReactEleme
     { label: t`A year`, value: addMonths(today, 12) },
   ];
   return (
-    <FormSheet
+    <FormDialog
       title={t`Lay up`}
       draft={useDraft(z.object({ until: laterThan(today) }), {
         until: dayText(isResting ? asset.laidUpUntil : null),
@@ -53,8 +53,8 @@ function LayUp({ file: { asset, activities } }: { file: AssetFile }): ReactEleme
       {isResting && (
         <Button label={t`End the lay-up today`} icon="sunny" onPress={() => layUpUntil(today).then(goBack)} />
       )}
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const LayUpView = withAssetFile(LayUp, { frozen: true });
+export const LayUpView = withAssetDetails(LayUp, { frozen: true });

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { currentReading } from "@restoration/core/logbook/timeline";
 import { isLaidUp, jobsOf, statusOf, STATUSES, type Job } from "@restoration/core/maintenance/job";
 import { useMemo, type ReactElement } from "react";
@@ -10,7 +10,7 @@ import { EmptyState } from "../../components/EmptyState";
 import { Pill, PillRow } from "../../components/Pills";
 import { Body, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { useNextReminder } from "../../hooks/useNextReminder";
 import { useToday } from "../../hooks/useToday";
 import { formatMeter, formatNearDay } from "../../utils/format";
@@ -20,7 +20,7 @@ import { EstimatesBanner } from "./EstimatesBanner";
 import { JobRow } from "./JobRow";
 import { PermissionBanner } from "./PermissionBanner";
 
-function Shortcuts({ file: { asset, entries } }: { file: AssetFile }): ReactElement {
+function Shortcuts({ details: { asset, entries } }: { details: AssetDetails }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const assetId = asset.id;
@@ -46,13 +46,13 @@ function Shortcuts({ file: { asset, entries } }: { file: AssetFile }): ReactElem
   );
 }
 
-function Maintenance({ file }: { file: AssetFile }): ReactElement {
-  const { asset } = file;
+function Maintenance({ details }: { details: AssetDetails }): ReactElement {
+  const { asset } = details;
   const assetId = asset.id;
   const navigation = useNavigation();
   const today = useToday();
   const reminderOf = useNextReminder();
-  const jobs = useMemo(() => jobsOf(file), [file]);
+  const jobs = useMemo(() => jobsOf(details), [details]);
   const open = jobs.filter(({ closed }) => !closed);
   const groups: [string, Job[]][] = asset.archived
     ? [[t`Activities`, jobs]]
@@ -79,18 +79,18 @@ function Maintenance({ file }: { file: AssetFile }): ReactElement {
       }
     >
       <Body>
-        <Shortcuts file={file} />
+        <Shortcuts details={details} />
         {asset.archived ? <ArchivedBanner asset={asset} /> : open.length > 0 && <PermissionBanner />}
         {estimates > 0 && !asset.archived && <EstimatesBanner assetId={assetId} count={estimates} />}
         {!jobs.length && (
           <EmptyState message={t`Nothing is scheduled. Add an activity to be reminded of it.`} />
         )}
         {groups
-          .filter(([, held]) => held.length)
-          .map(([title, held]) => (
+          .filter(([, existing]) => existing.length)
+          .map(([title, existing]) => (
             <Section key={title} title={title}>
               <Rows>
-                {held.map((job) => (
+                {existing.map((job) => (
                   <JobRow
                     key={job.id}
                     job={job}
@@ -109,4 +109,4 @@ function Maintenance({ file }: { file: AssetFile }): ReactElement {
   );
 }
 
-export const MaintenanceView = withAssetFile(Maintenance);
+export const MaintenanceView = withAssetDetails(Maintenance);

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { METER_UNITS } from "@restoration/core/assets/asset";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { readingsOf } from "@restoration/core/logbook/timeline";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -10,16 +10,22 @@ import { meterUnitLabel } from "../../utils/assetWords";
 import { formatDay, formatMeter } from "../../utils/format";
 
 /** The unit is asked for with an asset's first reading. */
-export function MeterFields({ file, asksUnit }: { file: AssetFile; asksUnit?: boolean }): ReactElement {
+export function MeterFields({
+  details,
+  asksUnit,
+}: {
+  details: AssetDetails;
+  asksUnit?: boolean;
+}): ReactElement {
   const isTyped = !!useWatch({ name: "meter" });
-  const last = readingsOf(file.entries).at(-1);
+  const last = readingsOf(details.entries).at(-1);
   const [reading, date] = last
-    ? [formatMeter(last.meter, file.asset.meterUnit), formatDay(last.date)]
+    ? [formatMeter(last.meter, details.asset.meterUnit), formatDay(last.date)]
     : ["", ""];
   return (
     <>
       <DecimalField name="meter" label={t`Meter reading`} hint={last && t`Last read ${reading} on ${date}`} />
-      {(asksUnit || (isTyped && !file.asset.meterUnit)) && (
+      {(asksUnit || (isTyped && !details.asset.meterUnit)) && (
         <PillField
           name="meterUnit"
           label={t`The meter counts`}

@@ -1,6 +1,6 @@
 // Moves an expiry on, and logs the renewal.
 import { t } from "@lingui/core/macro";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Renewal } from "@restoration/core/logbook/entry";
 import {
   isNotRenewing,
@@ -15,9 +15,9 @@ import { Rows, Section } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
 import { MoneyField } from "../../components/form/ChoiceFields";
 import { ExpiryField } from "../../components/form/DateField";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { Text } from "../../components/Text";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { showToast } from "../../hooks/prompts";
 import { useAssets } from "../../hooks/queries/assets";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
@@ -29,11 +29,11 @@ import { amountInput, dayText, laterThan, moneyOf } from "../../utils/inputs";
 import { renewalTitle } from "../../utils/jobWords";
 
 interface Props {
-  file: AssetFile;
+  details: AssetDetails;
   renewal: Renewal;
 }
 
-function Renew({ file: { asset }, renewal }: Props): ReactElement {
+function Renew({ details: { asset }, renewal }: Props): ReactElement {
   const commit = useCommit();
   const today = useToday();
   const defaultCurrency = useDefaultCurrency();
@@ -61,7 +61,7 @@ function Renew({ file: { asset }, renewal }: Props): ReactElement {
   const { policyNo } = asset;
   const oldExpiry = formatDay(expiry);
   return (
-    <FormSheet title={renewalTitle(renewal)} draft={draft} onSave={save}>
+    <FormDialog title={renewalTitle(renewal)} draft={draft} onSave={save}>
       <ExpiryField name="until" label={t`New expiry`} />
       <Text variant="meta">{t`The expiry until now is ${oldExpiry}.`}</Text>
       <MoneyField name="cost" label={t`Cost`} currencyName="currency" />
@@ -86,8 +86,8 @@ function Renew({ file: { asset }, renewal }: Props): ReactElement {
           </Rows>
         </Section>
       )}
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const RenewView = withAssetFile(Renew, { frozen: true });
+export const RenewView = withAssetDetails(Renew, { frozen: true });

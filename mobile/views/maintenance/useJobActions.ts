@@ -1,7 +1,7 @@
 // All that can be done to a job besides marking it done, for its own screen and for its hold menu.
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Activity } from "@restoration/core/maintenance/activity";
 import {
   chooseDue,
@@ -16,7 +16,7 @@ import { setNotRenewing } from "@restoration/core/maintenance/renewals";
 import { remove } from "@restoration/core/records/ops";
 import type { Committed } from "../../data/commit";
 import { showMenu, showToast, type Action } from "../../hooks/prompts";
-import { useReadAssetFile } from "../../hooks/queries/assets";
+import { useReadAssetDetails } from "../../hooks/queries/assets";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
 import { useCommit } from "../../hooks/useCommit";
 import { useDelete } from "../../hooks/useDelete";
@@ -26,14 +26,14 @@ import { formatNearDay } from "../../utils/format";
 import { jobTitle } from "../../utils/jobWords";
 import { useMoveDue } from "./useMoveDue";
 
-export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => void) => Action[] {
+export function useJobActions(): (details: AssetDetails, job: Job, onDeleted?: () => void) => Action[] {
   const navigation = useNavigation();
   const { listItems } = useAccountRecords();
   const commit = useCommit();
   const askAndDelete = useDelete();
   const moveDue = useMoveDue();
 
-  const addToList = async ({ asset }: AssetFile, activity: Activity): Promise<void> => {
+  const addToList = async ({ asset }: AssetDetails, activity: Activity): Promise<void> => {
     const list = standardListOf(asset.type, listItems);
     await commit((context) =>
       saveToList(
@@ -46,7 +46,7 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
     showToast(t`Saved to your list. New assets of this type will have it.`);
   };
 
-  return (file, job, onDeleted) => {
+  return (details, job, onDeleted) => {
     const { assetId, renewal, title, closed } = job;
     if (renewal) {
       return [
@@ -58,21 +58,22 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
         {
           label: closed ? t`Remind me after all` : t`Not renewing`,
           icon: closed ? "notifications" : "notifications-off",
-          onPress: () => commit(() => setNotRenewing(file.asset, renewal, !closed)),
+          onPress: () => commit(() => setNotRenewing(details.asset, renewal, !closed)),
         },
       ];
     }
-    const activity = file.activities.find(({ id }) => id === job.id);
+    const activity = details.activities.find(({ id }) => id === job.id);
     if (!activity) return [];
     const activityId = activity.id;
     const today = useToday.getState();
     const afterSkip = dueAfterSkip(job, today);
-    const types = typePluralLabel(file.asset.type).toLocaleLowerCase();
-    const conflict = dateConflictOf(file, activity);
+    const types = typePluralLabel(details.asset.type).toLocaleLowerCase();
+    const conflict = dateConflictOf(details, activity);
     const counted = conflict && formatNearDay(conflict.logbookDue, today);
     const skip = (date: string): Promise<void> =>
-      moveDue((context) => skipOnce(context, file, activity), t`${title} skipped. Next on ${date}`);
-    const reopen = (): Promise<Committed> => commit((context) => chooseDue(context, file, activity, today));
+      moveDue((context) => skipOnce(context, details, activity), t`${title} skipped. Next on ${date}`);
+    const reopen = (): Promise<Committed> =>
+      commit((context) => chooseDue(context, details, activity, today));
     const deleteIt = async (): Promise<void> => {
       const isDeleted = await askAndDelete({
         question: t`Delete “${title}”?`,
@@ -119,7 +120,7 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
       !!afterSkip && {
         label: t`Add to my list for ${types}`,
         icon: "list",
-        onPress: () => addToList(file, activity),
+        onPress: () => addToList(details, activity),
       },
       { label: t`Delete`, icon: "trash", tone: "danger", onPress: deleteIt },
     ];
@@ -128,10 +129,10 @@ export function useJobActions(): (file: AssetFile, job: Job, onDeleted?: () => v
 }
 
 export function useJobMenu(): (job: Job) => Promise<void> {
-  const readAssetFile = useReadAssetFile();
+  const readAssetDetails = useReadAssetDetails();
   const actionsOf = useJobActions();
   return async (job) => {
-    const file = await readAssetFile(job.assetId);
-    if (file) showMenu(jobTitle(job), actionsOf(file, job));
+    const details = await readAssetDetails(job.assetId);
+    if (details) showMenu(jobTitle(job), actionsOf(details, job));
   };
 }

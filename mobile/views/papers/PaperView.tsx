@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { IconButton } from "../../components/Button";
 import { FullPhoto } from "../../components/FullPhoto";
 import { Screen } from "../../components/Screen";
-import { Gone } from "../../components/withFile";
+import { Gone } from "../../components/withDetails";
 import { useAttachment } from "../../hooks/queries/attachments";
 import { useRefusedAttachments } from "../../hooks/queries/notSaved";
 import { placeLabel } from "./paperWords";

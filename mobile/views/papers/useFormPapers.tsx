@@ -16,7 +16,7 @@ export interface FormPapers {
   files: NewAttachment[];
 }
 
-export function useFormPapers(held: Attachment[], { isLocked = false } = {}): FormPapers {
+export function useFormPapers(savedPapers: Attachment[], { isLocked = false } = {}): FormPapers {
   const label = t`Attach a photo or PDF`;
   const newId = useNewId();
   const [chosen, setChosen] = useState<NewAttachment[]>([]);
@@ -30,7 +30,7 @@ export function useFormPapers(held: Attachment[], { isLocked = false } = {}): Fo
     files: chosen,
     list: (
       <Rows>
-        {held.map((paper) => (
+        {savedPapers.map((paper) => (
           <PaperRow key={paper.id} paper={paper} isLocked={isLocked} />
         ))}
         {chosen.map((file, index) => (

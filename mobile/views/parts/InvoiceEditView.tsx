@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { invoiceTotal } from "@restoration/core/projects/budget";
 import { saveInvoice, vendorNamed } from "@restoration/core/projects/projectChanges";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { invoiceKind } from "@restoration/core/projects/purchases";
 import { remove, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
@@ -13,8 +13,8 @@ import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormScreen } from "../../components/form/Form";
 import { DecimalField, IDENTIFIER, TextField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
-import { Gone, withProjectFile } from "../../components/withFile";
-import { useProjectFile } from "../../hooks/queries/projects";
+import { Gone, withProjectDetails } from "../../components/withDetails";
+import { useProjectDetails } from "../../hooks/queries/projects";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { attachFiles } from "../../hooks/useAttach";
 import { useCommit } from "../../hooks/useCommit";
@@ -37,28 +37,29 @@ function Total({ names }: { names: ProjectNames }): ReactElement {
 }
 
 function InvoiceEdit({
-  file,
+  details,
   invoiceId,
   partId,
 }: {
-  file: ProjectFile;
+  details: ProjectDetails;
   invoiceId?: string;
   partId?: string;
 }): ReactElement {
-  const { project } = file;
+  const { project } = details;
   const commit = useCommit();
   const { vendors } = useAccountRecords();
-  const names = useProjectNames(file);
-  const isLocked = !usePermissions(file).canCreate(invoiceKind);
-  const invoice = file.invoices.find(({ id }) => id === invoiceId);
-  const part = file.parts.find(({ id }) => id === partId);
+  const names = useProjectNames(details);
+  const isLocked = !usePermissions(details).canCreate(invoiceKind);
+  const invoice = details.invoices.find(({ id }) => id === invoiceId);
+  const part = details.parts.find(({ id }) => id === partId);
   const openedVendorId = (invoice ?? part)?.vendorId;
   const draft = useDraft(
     invoiceFormSchema,
     invoiceFormText(openedVendorId ? names.vendorOf(openedVendorId) : "", useToday(), invoice, part),
   );
-  const held = useProjectFile(project.id)?.invoices.find(({ id }) => id === invoiceId)?.papers ?? [];
-  const papers = useFormPapers(held, { isLocked });
+  const savedPapers =
+    useProjectDetails(project.id)?.invoices.find(({ id }) => id === invoiceId)?.papers ?? [];
+  const papers = useFormPapers(savedPapers, { isLocked });
 
   const save = async ({ vendor, ...fields }: z.output<typeof invoiceFormSchema>): Promise<void> => {
     const rule = (context: RuleContext): Op[] => {
@@ -67,7 +68,7 @@ function InvoiceEdit({
       const [vendorId, vendorOps] = keptId ? [keptId, []] : vendorNamed(context, vendors, vendor);
       const ops = saveInvoice(context, project, { ...fields, id, vendorId }, invoice);
       const attached = attachFiles(context, papers.files, {
-        home: project.record,
+        parent: project.record,
         fields: { place: "invoice", holderId: id },
       });
       return [...vendorOps, ...ops, ...attached];
@@ -89,7 +90,7 @@ function InvoiceEdit({
         <TextField name="number" label={t`Number`} {...IDENTIFIER} fills />
         <DateField name="date" label={t`Date`} fills />
       </Row>
-      <InvoiceLines file={file} isLocked={isLocked} />
+      <InvoiceLines details={details} isLocked={isLocked} />
       <Row align="flex-start">
         <DecimalField name="tax" label={t`Tax`} fills />
         <DecimalField name="shipping" label={t`Shipping`} fills />
@@ -107,4 +108,4 @@ function InvoiceEdit({
   );
 }
 
-export const InvoiceEditView = withProjectFile(InvoiceEdit, { frozen: true });
+export const InvoiceEditView = withProjectDetails(InvoiceEdit, { frozen: true });

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { receivedParts } from "@restoration/core/projects/budget";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import type { ReactElement } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { Row } from "../../components/Box";
@@ -13,13 +13,19 @@ import { partStatusLabel } from "../../utils/projectWords";
 import { lineTextFor, type InvoiceText } from "./invoiceForm";
 import { ComponentField } from "./purchaseFields";
 
-export function InvoiceLines({ file, isLocked }: { file: ProjectFile; isLocked: boolean }): ReactElement {
+export function InvoiceLines({
+  details,
+  isLocked,
+}: {
+  details: ProjectDetails;
+  isLocked: boolean;
+}): ReactElement {
   const { getValues, setValue } = useFormContext<InvoiceText>();
   const { fields, append, remove } = useFieldArray<InvoiceText>({ name: "lines" });
-  const received = receivedParts(file);
+  const received = receivedParts(details);
   const parts = [
     { value: null, label: t`No part` },
-    ...[...file.parts]
+    ...[...details.parts]
       .sort((a, b) => Number(received.has(a.id)) - Number(received.has(b.id)))
       .map(({ id, name }) => ({
         value: id,
@@ -27,7 +33,7 @@ export function InvoiceLines({ file, isLocked }: { file: ProjectFile; isLocked: 
       })),
   ];
   const followPart = (index: number, partId: string | null): void => {
-    const { componentId, amount } = lineTextFor(file.parts.find(({ id }) => id === partId));
+    const { componentId, amount } = lineTextFor(details.parts.find(({ id }) => id === partId));
     if (componentId) setValue(`lines.${index}.componentId`, componentId);
     if (!getValues(`lines.${index}.amount`)) setValue(`lines.${index}.amount`, amount);
   };
@@ -55,7 +61,7 @@ export function InvoiceLines({ file, isLocked }: { file: ProjectFile; isLocked: 
               )}
             </Row>
             <Row align="flex-start">
-              <ComponentField name={`lines.${index}.componentId`} file={file} fills />
+              <ComponentField name={`lines.${index}.componentId`} details={details} fills />
               <DecimalField name={`lines.${index}.amount`} label={t`Amount`} fills />
             </Row>
           </Card>

@@ -1,7 +1,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { invoiceTotal } from "@restoration/core/projects/budget";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { type ReactElement } from "react";
 import { EmptyState } from "../../components/EmptyState";
 import { GroupedList } from "../../components/GroupedList";
@@ -9,11 +9,17 @@ import { ListRow } from "../../components/ListRow";
 import { dotted, formatDay } from "../../utils/format";
 import { type ProjectNames } from "../projects/useProjectNames";
 
-export function InvoiceList({ file, names }: { file: ProjectFile; names: ProjectNames }): ReactElement {
+export function InvoiceList({
+  details,
+  names,
+}: {
+  details: ProjectDetails;
+  names: ProjectNames;
+}): ReactElement {
   const navigation = useNavigation();
   return (
     <GroupedList
-      groups={[{ items: file.invoices }]}
+      groups={[{ items: details.invoices }]}
       renderRow={(invoice) => (
         <ListRow
           label={dotted(names.vendorOf(invoice.vendorId), invoice.number)}
@@ -23,7 +29,7 @@ export function InvoiceList({ file, names }: { file: ProjectFile; names: Project
           )}
           value={names.moneyOf(invoiceTotal(invoice))}
           onPress={() =>
-            navigation.navigate("InvoiceEdit", { projectId: file.project.id, invoiceId: invoice.id })
+            navigation.navigate("InvoiceEdit", { projectId: details.project.id, invoiceId: invoice.id })
           }
         />
       )}

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { receivedParts } from "@restoration/core/projects/budget";
 import { vendorNamed } from "@restoration/core/projects/projectChanges";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { partKind } from "@restoration/core/projects/purchases";
 import { remove, save } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
@@ -9,10 +9,10 @@ import * as z from "zod";
 import { Row } from "../../components/Box";
 import { PillField } from "../../components/form/ChoiceFields";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
-import { withProjectFile } from "../../components/withFile";
+import { withProjectDetails } from "../../components/withDetails";
 import type { Committed } from "../../data/commit";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { useCommit } from "../../hooks/useCommit";
@@ -40,11 +40,11 @@ const schema = z.object({
   status,
 });
 
-function PartEdit({ file, partId }: { file: ProjectFile; partId?: string }): ReactElement {
+function PartEdit({ details, partId }: { details: ProjectDetails; partId?: string }): ReactElement {
   const commit = useCommit();
   const { vendors } = useAccountRecords();
-  const part = file.parts.find(({ id }) => id === partId);
-  const isReceived = !!part && receivedParts(file).has(part.id);
+  const part = details.parts.find(({ id }) => id === partId);
+  const isReceived = !!part && receivedParts(details).has(part.id);
   const draft = useDraft(schema, {
     name: part?.name ?? "",
     vendor: vendors.find(({ id }) => id === part?.vendorId)?.name ?? "",
@@ -57,13 +57,16 @@ function PartEdit({ file, partId }: { file: ProjectFile; partId?: string }): Rea
     commit((context) => {
       const keptId = isUntouched(draft, "vendor") && part?.vendorId;
       const [vendorId, vendorOps] = keptId ? [keptId, []] : vendorNamed(context, vendors, vendor);
-      return [...vendorOps, ...save(context, partKind, part, file.project.record, { ...fields, vendorId })];
+      return [
+        ...vendorOps,
+        ...save(context, partKind, part, details.project.record, { ...fields, vendorId }),
+      ];
     });
   return (
-    <FormSheet title={part ? t`Edit part` : t`New part`} draft={draft} onSave={onSave}>
+    <FormDialog title={part ? t`Edit part` : t`New part`} draft={draft} onSave={onSave}>
       <TextField name="name" label={t`Name`} />
       <VendorField />
-      <ComponentField name="componentId" file={file} />
+      <ComponentField name="componentId" details={details} />
       <Row align="flex-start">
         <WholeNumberField name="qty" label={t`Quantity`} fills />
         <DecimalField name="estUnitPrice" label={t`Estimated price`} hint={t`For one`} fills />
@@ -84,8 +87,8 @@ function PartEdit({ file, partId }: { file: ProjectFile; partId?: string }): Rea
           rule={() => [remove(part.record)]}
         />
       )}
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const PartEditView = withProjectFile(PartEdit, { frozen: true });
+export const PartEditView = withProjectDetails(PartEdit, { frozen: true });

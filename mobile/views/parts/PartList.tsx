@@ -2,7 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { receivedParts } from "@restoration/core/projects/budget";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { partKind, type Part, type PartStatus } from "@restoration/core/projects/purchases";
 import { groupBy } from "@restoration/core/records/groupBy";
 import { edit } from "@restoration/core/records/ops";
@@ -25,18 +25,18 @@ import { partStatusLabel } from "../../utils/projectWords";
 import { type ProjectNames } from "../projects/useProjectNames";
 
 interface Props {
-  file: ProjectFile;
+  details: ProjectDetails;
   names: ProjectNames;
 }
 
 const STATUS_TONES = { needed: "plain", ordered: "active", received: "good" } as const;
 
-function PartRow({ file, names, part, status }: Props & { part: Part; status: PartStatus }): ReactElement {
+function PartRow({ details, names, part, status }: Props & { part: Part; status: PartStatus }): ReactElement {
   const navigation = useNavigation();
   const commit = useCommit();
-  const isEditable = usePermissions(file).canEdit(part);
-  const ids = { projectId: file.project.id, partId: part.id };
-  const component = file.components.find(({ id }) => id === part.componentId);
+  const isEditable = usePermissions(details).canEdit(part);
+  const ids = { projectId: details.project.id, partId: part.id };
+  const component = details.components.find(({ id }) => id === part.componentId);
   return (
     <Column role="group" aria-label={part.name}>
       <ListRow
@@ -65,12 +65,12 @@ function PartRow({ file, names, part, status }: Props & { part: Part; status: Pa
   );
 }
 
-export function PartList({ file, names }: Props): ReactElement {
+export function PartList({ details, names }: Props): ReactElement {
   const { vendors } = useAccountRecords();
-  const received = useMemo(() => receivedParts(file), [file]);
+  const received = useMemo(() => receivedParts(details), [details]);
   const groups = useMemo(
     () =>
-      [...groupBy(file.parts, ({ vendorId }) => vendorId)]
+      [...groupBy(details.parts, ({ vendorId }) => vendorId)]
         .map(([vendorId, items]) => {
           const title = names.vendorOf(vendorId);
           const contact = vendors.find(({ id }) => id === vendorId)?.contactNote;
@@ -87,14 +87,14 @@ export function PartList({ file, names }: Props): ReactElement {
           return { title, heading, items };
         })
         .sort((a, b) => compareText(fold(a.title), fold(b.title))),
-    [file.parts, names, vendors],
+    [details.parts, names, vendors],
   );
   return (
     <GroupedList
       groups={groups}
       renderRow={(part) => (
         <PartRow
-          file={file}
+          details={details}
           names={names}
           part={part}
           status={received.has(part.id) ? "received" : part.status}

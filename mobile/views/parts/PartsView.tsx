@@ -1,13 +1,13 @@
 // The tab that switches between parts, invoices and vendors.
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { partKind, vendorKind } from "@restoration/core/projects/purchases";
 import { useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { Pills } from "../../components/Pills";
 import { Footer } from "../../components/Screen";
-import { withProjectFile } from "../../components/withFile";
+import { withProjectDetails } from "../../components/withDetails";
 import { usePermissions } from "../../hooks/usePermissions";
 import { ProjectScreen } from "../projects/ProjectScreen";
 import { useProjectNames } from "../projects/useProjectNames";
@@ -15,11 +15,11 @@ import { InvoiceList } from "./InvoiceList";
 import { PartList } from "./PartList";
 import { VendorList } from "./VendorList";
 
-function Parts({ file }: { file: ProjectFile }): ReactElement {
+function Parts({ details }: { details: ProjectDetails }): ReactElement {
   const navigation = useNavigation();
-  const names = useProjectNames(file);
-  const { canCreate } = usePermissions(file);
-  const projectId = file.project.id;
+  const names = useProjectNames(details);
+  const { canCreate } = usePermissions(details);
+  const projectId = details.project.id;
   const lists = [
     {
       label: t`Parts`,
@@ -43,7 +43,7 @@ function Parts({ file }: { file: ProjectFile }): ReactElement {
   const [index, setIndex] = useState(0);
   const shown = lists[index];
   return (
-    <ProjectScreen file={file}>
+    <ProjectScreen details={details}>
       <Pills
         scrolls
         label={t`Show`}
@@ -51,7 +51,7 @@ function Parts({ file }: { file: ProjectFile }): ReactElement {
         value={index}
         onChange={setIndex}
       />
-      {shown && <shown.List file={file} names={names} />}
+      {shown && <shown.List details={details} names={names} />}
       {shown && canCreate(partKind) && (
         <Footer>
           <Button label={shown.add} icon="add" onPress={shown.onAdd} />
@@ -61,4 +61,4 @@ function Parts({ file }: { file: ProjectFile }): ReactElement {
   );
 }
 
-export const PartsView = withProjectFile(Parts);
+export const PartsView = withProjectDetails(Parts);

@@ -4,7 +4,7 @@ import { IN_ACCOUNT, remove, save } from "@restoration/core/records/ops";
 import { useState, type ReactElement } from "react";
 import * as z from "zod";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
 import { useIsVendorInUse } from "../../hooks/queries/projects";
@@ -22,7 +22,7 @@ export function VendorEditView({ vendorId = "" }: { vendorId?: string }): ReactE
   const [vendor] = useState(vendors.find(({ id }) => id === vendorId));
   const isInUse = useIsVendorInUse(vendorId);
   return (
-    <FormSheet
+    <FormDialog
       title={vendor ? t`Edit vendor` : t`New vendor`}
       draft={useDraft(schema, { name: vendor?.name ?? "", contactNote: vendor?.contactNote ?? "" })}
       onSave={(fields) => commit((context) => save(context, vendorKind, vendor, IN_ACCOUNT, fields))}
@@ -40,6 +40,6 @@ export function VendorEditView({ vendorId = "" }: { vendorId?: string }): ReactE
       {vendor && isInUse === false && (
         <DeleteButton question={t`Delete this vendor?`} rule={() => [remove(vendor.record)]} />
       )}
-    </FormSheet>
+    </FormDialog>
   );
 }

@@ -1,6 +1,6 @@
 // The text of an invoice's form.
 import type { Day } from "@restoration/core/dates/day";
-import type { FiledInvoice } from "@restoration/core/projects/projectFile";
+import type { InvoiceDetails } from "@restoration/core/projects/projectDetails";
 import { invoiceKind, type Part } from "@restoration/core/projects/purchases";
 import * as z from "zod";
 import {
@@ -42,7 +42,7 @@ export const lineTextFor = (part?: Part): InvoiceText["lines"][number] => ({
 export const invoiceFormText = (
   vendor: string,
   today: Day,
-  invoice?: FiledInvoice,
+  invoice?: InvoiceDetails,
   part?: Part,
 ): InvoiceText => ({
   vendor,

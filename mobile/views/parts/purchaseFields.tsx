@@ -1,6 +1,6 @@
 // The fields that a part and an invoice share.
 import { t } from "@lingui/core/macro";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { vendorKind } from "@restoration/core/projects/purchases";
 import type { ReactElement } from "react";
 import { SelectField } from "../../components/form/ChoiceFields";
@@ -21,17 +21,17 @@ export const VendorField = (): ReactElement => (
 
 export const ComponentField = ({
   name,
-  file,
+  details,
   fills,
 }: {
   name: string;
-  file: ProjectFile;
+  details: ProjectDetails;
   fills?: boolean;
 }): ReactElement => (
   <SelectField
     name={name}
     label={t`Component`}
-    choices={file.components.map(({ id, name }) => ({ value: id, label: name }))}
+    choices={details.components.map(({ id, name }) => ({ value: id, label: name }))}
     fills={fills}
   />
 );

@@ -8,7 +8,7 @@ import {
   type Figures,
 } from "@restoration/core/projects/budget";
 import { componentKind } from "@restoration/core/projects/project";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { edit } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { Column, Row } from "../../components/Box";
@@ -19,7 +19,7 @@ import { EditInPlace } from "../../components/EditInPlace";
 import { ListRow } from "../../components/ListRow";
 import { Body } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { withProjectFile } from "../../components/withFile";
+import { withProjectDetails } from "../../components/withDetails";
 import { useCommit } from "../../hooks/useCommit";
 import { usePermissions, type Permissions } from "../../hooks/usePermissions";
 import { dotted, formatDay } from "../../utils/format";
@@ -112,12 +112,12 @@ function ComponentRow({
   );
 }
 
-function Budget({ file }: { file: ProjectFile }): ReactElement {
+function Budget({ details }: { details: ProjectDetails }): ReactElement {
   const navigation = useNavigation();
-  const names = useProjectNames(file);
-  const permissions = usePermissions(file);
-  const { id: projectId, status, startDate, endDate } = file.project;
-  const { lines, total } = budgetOf(file);
+  const names = useProjectNames(details);
+  const permissions = usePermissions(details);
+  const { id: projectId, status, startDate, endDate } = details.project;
+  const { lines, total } = budgetOf(details);
   const [spent, budget, start, end] = [
     names.moneyOf(total.actual),
     names.moneyOf(total.budgeted),
@@ -125,12 +125,12 @@ function Budget({ file }: { file: ProjectFile }): ReactElement {
     formatDay(endDate),
   ];
   return (
-    <ProjectScreen file={file}>
+    <ProjectScreen details={details}>
       <Body>
         <Card pad="gutter" gap="small" role="group" aria-label={t`Total`}>
           <Text variant="meta">
             {dotted(
-              file.outside?.assetName,
+              details.outside?.assetName,
               projectStatusLabel(status),
               startDate && t`from ${start}`,
               endDate && t`until ${end}`,
@@ -167,4 +167,4 @@ function Budget({ file }: { file: ProjectFile }): ReactElement {
   );
 }
 
-export const BudgetView = withProjectFile(Budget);
+export const BudgetView = withProjectDetails(Budget);

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { inviteRequest, type Member } from "@restoration/core/projects/sharing";
 import type { ReactElement } from "react";
 import { Banner } from "../../components/Banner";
@@ -9,13 +9,13 @@ import { EmailField } from "../../components/form/AccountFields";
 import { FormScreen } from "../../components/form/Form";
 import { ListRow } from "../../components/ListRow";
 import { Text } from "../../components/Text";
-import { withProjectFile } from "../../components/withFile";
+import { withProjectDetails } from "../../components/withDetails";
 import { ask, showToast } from "../../hooks/prompts";
 import { useContributorActions } from "../../hooks/useContributorActions";
 import { useDraft } from "../../hooks/useDraft";
 import { useIsOnline } from "../../services/network";
 
-function Contributors({ file: { project, members } }: { file: ProjectFile }): ReactElement {
+function Contributors({ details: { project, members } }: { details: ProjectDetails }): ReactElement {
   const contributors = useContributorActions(project.id);
   const isOnline = useIsOnline();
   const draft = useDraft(inviteRequest, { email: "" });
@@ -68,4 +68,4 @@ function Contributors({ file: { project, members } }: { file: ProjectFile }): Re
   );
 }
 
-export const ContributorsView = withProjectFile(Contributors);
+export const ContributorsView = withProjectDetails(Contributors);

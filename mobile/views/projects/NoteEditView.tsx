@@ -1,13 +1,13 @@
 import { t } from "@lingui/core/macro";
 import { noteKind } from "@restoration/core/projects/note";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { edit, remove } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
-import { Gone, withProjectFile } from "../../components/withFile";
+import { Gone, withProjectDetails } from "../../components/withDetails";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { formatDay } from "../../utils/format";
@@ -15,21 +15,21 @@ import { textInput } from "../../utils/inputs";
 
 const schema = z.object({ body: textInput(noteKind.shape.body) });
 
-function NoteEdit({ file, noteId }: { file: ProjectFile; noteId: string }): ReactElement {
+function NoteEdit({ details, noteId }: { details: ProjectDetails; noteId: string }): ReactElement {
   const commit = useCommit();
-  const note = file.notes.find(({ id }) => id === noteId);
+  const note = details.notes.find(({ id }) => id === noteId);
   const draft = useDraft(schema, { body: note?.body ?? "" });
   if (!note) return <Gone />;
   return (
-    <FormSheet
+    <FormDialog
       title={formatDay(note.date)}
       draft={draft}
       onSave={(fields) => commit(() => edit(noteKind, note, fields))}
     >
       <TextField name="body" label={t`Note`} multiline />
       <DeleteButton question={t`Delete this note?`} rule={() => [remove(note.record)]} />
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const NoteEditView = withProjectFile(NoteEdit, { frozen: true });
+export const NoteEditView = withProjectDetails(NoteEdit, { frozen: true });

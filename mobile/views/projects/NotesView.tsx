@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { noteKind } from "@restoration/core/projects/note";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { create } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { Bubble } from "../../components/Bubble";
@@ -9,7 +9,7 @@ import { Composer } from "../../components/Composer";
 import { Feed } from "../../components/Feed";
 import { AboveKeyboard } from "../../components/keyboard";
 import { Text } from "../../components/Text";
-import { withProjectFile } from "../../components/withFile";
+import { withProjectDetails } from "../../components/withDetails";
 import { ENTRY_ICONS } from "../../constants/icons";
 import type { Committed } from "../../data/commit";
 import { useCommit } from "../../hooks/useCommit";
@@ -18,19 +18,19 @@ import { dotted, formatDay } from "../../utils/format";
 import { ProjectScreen } from "./ProjectScreen";
 import { useProjectNames } from "./useProjectNames";
 
-function Notes({ file }: { file: ProjectFile }): ReactElement {
-  const { project, notes } = file;
+function Notes({ details }: { details: ProjectDetails }): ReactElement {
+  const { project, notes } = details;
   const navigation = useNavigation();
   const commit = useCommit();
-  const { people, personOf } = useProjectNames(file);
-  const { canEdit } = usePermissions(file);
+  const { people, personOf } = useProjectNames(details);
+  const { canEdit } = usePermissions(details);
   const hasOthers = Object.keys(people).length > 1;
   const add = (body: string): Promise<Committed> =>
     commit(({ newId, userId, today }) => [
       create(noteKind, newId(), project.record, { authorId: userId, date: today, body }),
     ]);
   return (
-    <ProjectScreen file={file}>
+    <ProjectScreen details={details}>
       <AboveKeyboard>
         <Feed
           items={notes}
@@ -55,4 +55,4 @@ function Notes({ file }: { file: ProjectFile }): ReactElement {
   );
 }
 
-export const NotesView = withProjectFile(Notes);
+export const NotesView = withProjectDetails(Notes);

@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { budgetTemplate } from "@restoration/core/projects/budgetTemplates";
 import { PROJECT_STATUSES, projectKind, type Project } from "@restoration/core/projects/project";
 import { addProject } from "@restoration/core/projects/projectChanges";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { edit } from "@restoration/core/records/ops";
 import { brokenRules } from "@restoration/core/records/rules";
 import type { ReactElement } from "react";
@@ -13,10 +13,10 @@ import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { CURRENCY_CHOICES, SelectField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
-import { Sheet } from "../../components/Sheet";
-import { withProjectFile } from "../../components/withFile";
+import { Dialog } from "../../components/Dialog";
+import { withProjectDetails } from "../../components/withDetails";
 import { useAssetNames } from "../../hooks/queries/assets";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useCommit, useNewId } from "../../hooks/useCommit";
@@ -89,7 +89,7 @@ export function ProjectNewView({ assetId }: { assetId?: string }): ReactElement 
   if (!assets) return null;
   if (!assets.length) {
     return (
-      <Sheet title={t`New project`} onClose={goBack}>
+      <Dialog title={t`New project`} onClose={goBack}>
         <EmptyState message={t`A project belongs to an asset, so add that first.`}>
           <Button
             label={t`Add an asset`}
@@ -97,11 +97,11 @@ export function ProjectNewView({ assetId }: { assetId?: string }): ReactElement 
             onPress={() => navigation.dispatch(StackActions.replace("AssetNew"))}
           />
         </EmptyState>
-      </Sheet>
+      </Dialog>
     );
   }
   return (
-    <FormSheet title={t`New project`} draft={draft} onSave={save}>
+    <FormDialog title={t`New project`} draft={draft} onSave={save}>
       {!assetId && (
         <SelectField
           name="assetId"
@@ -110,21 +110,21 @@ export function ProjectNewView({ assetId }: { assetId?: string }): ReactElement 
         />
       )}
       <ProjectFields />
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-function ProjectEdit({ file: { project } }: { file: ProjectFile }): ReactElement {
+function ProjectEdit({ details: { project } }: { details: ProjectDetails }): ReactElement {
   const commit = useCommit();
   return (
-    <FormSheet
+    <FormDialog
       title={t`Edit project`}
       draft={useProjectDraft(project.record.assetId, project)}
       onSave={({ assetId, ...fields }) => commit(() => edit(projectKind, project, fields))}
     >
       <ProjectFields currencyHint={t`Amounts are not converted`} />
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const ProjectEditView = withProjectFile(ProjectEdit, { frozen: true });
+export const ProjectEditView = withProjectDetails(ProjectEdit, { frozen: true });

@@ -1,7 +1,7 @@
 // The frame of a project's tabs.
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { remove } from "@restoration/core/records/ops";
 import type { ReactElement, ReactNode } from "react";
 import { IconButton } from "../../components/Button";
@@ -12,8 +12,14 @@ import { useDelete } from "../../hooks/useDelete";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLeaveProject } from "../../hooks/useLeaveProject";
 
-export function ProjectScreen({ file, children }: { file: ProjectFile; children: ReactNode }): ReactElement {
-  const { id: projectId, name, record } = file.project;
+export function ProjectScreen({
+  details,
+  children,
+}: {
+  details: ProjectDetails;
+  children: ReactNode;
+}): ReactElement {
+  const { id: projectId, name, record } = details.project;
   const navigation = useNavigation();
   const goBack = useGoBack();
   const askAndDelete = useDelete();
@@ -24,7 +30,7 @@ export function ProjectScreen({ file, children }: { file: ProjectFile; children:
       goBack();
   };
   const leave = async (): Promise<void> => {
-    if (await askAndLeave(file.project)) goBack();
+    if (await askAndLeave(details.project)) goBack();
   };
   const contributorMenu = (): void =>
     showMenu(
@@ -53,7 +59,7 @@ export function ProjectScreen({ file, children }: { file: ProjectFile; children:
         <IconButton
           label={t`Project menu`}
           icon="ellipsis-horizontal"
-          onPress={file.outside ? contributorMenu : ownerMenu}
+          onPress={details.outside ? contributorMenu : ownerMenu}
         />
       }
     >

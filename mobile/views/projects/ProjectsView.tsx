@@ -1,7 +1,7 @@
 // All projects, or one asset's.
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { isOver } from "@restoration/core/projects/budget";
 import type { ReactElement } from "react";
 import { Row } from "../../components/Box";
@@ -14,7 +14,7 @@ import { Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { SPACE } from "../../constants/theme";
 import { useProjectCards, type ProjectCard } from "../../hooks/queries/projects";
 import { dotted, formatMeter, formatMoney } from "../../utils/format";
@@ -48,15 +48,15 @@ function ProjectRow({ card }: { card: ProjectCard }): ReactElement {
   );
 }
 
-export function ProjectsView({ file }: { file?: AssetFile }): ReactElement {
+export function ProjectsView({ details }: { details?: AssetDetails }): ReactElement {
   const navigation = useNavigation();
-  const assetId = file?.asset.id;
+  const assetId = details?.asset.id;
   const cards = useProjectCards(assetId ?? null);
   const add = (): void => navigation.navigate("ProjectNew", assetId ? { assetId } : undefined);
   return (
     <Screen
-      title={file?.asset.name ?? t`Projects`}
-      left={file ? undefined : null}
+      title={details?.asset.name ?? t`Projects`}
+      left={details ? undefined : null}
       right={<Button label={t`Add`} icon="add" onPress={add} />}
     >
       <LongList
@@ -78,4 +78,4 @@ export function ProjectsView({ file }: { file?: AssetFile }): ReactElement {
   );
 }
 
-export const AssetProjectsView = withAssetFile<{ file: AssetFile }>(ProjectsView);
+export const AssetProjectsView = withAssetDetails<{ details: AssetDetails }>(ProjectsView);

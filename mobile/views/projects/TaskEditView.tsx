@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { TASK_STATUSES, taskKind } from "@restoration/core/projects/task";
 import { edit, remove } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
@@ -7,9 +7,9 @@ import * as z from "zod";
 import { PillField, SelectField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
-import { Gone, withProjectFile } from "../../components/withFile";
+import { Gone, withProjectDetails } from "../../components/withDetails";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { dayInput, dayText, textInput } from "../../utils/inputs";
@@ -23,18 +23,18 @@ const schema = z.object({
   status: z.enum(TASK_STATUSES),
 });
 
-function TaskEdit({ file, taskId }: { file: ProjectFile; taskId: string }): ReactElement {
+function TaskEdit({ details, taskId }: { details: ProjectDetails; taskId: string }): ReactElement {
   const commit = useCommit();
-  const { people } = useProjectNames(file);
-  const task = file.tasks.find(({ id }) => id === taskId);
+  const { people } = useProjectNames(details);
+  const task = details.tasks.find(({ id }) => id === taskId);
   const { title = "", assigneeId = null, dueDate, status = "todo" } = task ?? {};
   const draft = useDraft(schema, { title, assigneeId, status, dueDate: dayText(dueDate) });
   if (!task) return <Gone />;
   const hasLeft = (id: string): boolean =>
-    file.members.some(({ userId, state }) => userId === id && state === "removed");
+    details.members.some(({ userId, state }) => userId === id && state === "removed");
   const assignees = Object.entries(people).filter(([id]) => id === assigneeId || !hasLeft(id));
   return (
-    <FormSheet
+    <FormDialog
       title={t`Edit task`}
       draft={draft}
       onSave={(fields) => commit(() => edit(taskKind, task, fields))}
@@ -59,8 +59,8 @@ function TaskEdit({ file, taskId }: { file: ProjectFile; taskId: string }): Reac
         consequence={t`The time logged on it stays.`}
         rule={() => [remove(task.record)]}
       />
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const TaskEditView = withProjectFile(TaskEdit, { frozen: true });
+export const TaskEditView = withProjectDetails(TaskEdit, { frozen: true });

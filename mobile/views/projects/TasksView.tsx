@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { moveTask, taskKind, type Task } from "@restoration/core/projects/task";
 import { nextSortOrder } from "@restoration/core/records/kind";
 import { create, edit } from "@restoration/core/records/ops";
@@ -16,7 +16,7 @@ import { Icon } from "../../components/Icon";
 import { AboveKeyboard } from "../../components/keyboard";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { withProjectFile } from "../../components/withFile";
+import { withProjectDetails } from "../../components/withDetails";
 import { SPACE, TAP_SIZE } from "../../constants/theme";
 import type { Committed } from "../../data/commit";
 import { attempt, showMenu } from "../../hooks/prompts";
@@ -94,11 +94,11 @@ function TaskRow({ task, assignee, onDrag, onMove }: RowProps): ReactElement {
   );
 }
 
-function Tasks({ file }: { file: ProjectFile }): ReactElement {
-  const { project, tasks } = file;
+function Tasks({ details }: { details: ProjectDetails }): ReactElement {
+  const { project, tasks } = details;
   const kit = useGestureKit();
   const commit = useCommit();
-  const { personOf } = useProjectNames(file);
+  const { personOf } = useProjectNames(details);
   // A dropped row stays where it fell for the moment that storing it takes.
   const [dropped, setDropped] = useState<Task[]>();
   const move = (from: number, to: number): Promise<Committed> => commit(() => moveTask(tasks, from, to));
@@ -107,7 +107,7 @@ function Tasks({ file }: { file: ProjectFile }): ReactElement {
       create(taskKind, newId(), project.record, { title, sortOrder: nextSortOrder(tasks) }),
     ]);
   return (
-    <ProjectScreen file={file}>
+    <ProjectScreen details={details}>
       <AboveKeyboard>
         <Column fills>
           {!tasks.length && <EmptyState message={t`No tasks yet. Write the first one below.`} />}
@@ -147,4 +147,4 @@ function Tasks({ file }: { file: ProjectFile }): ReactElement {
   );
 }
 
-export const TasksView = withProjectFile(Tasks);
+export const TasksView = withProjectDetails(Tasks);

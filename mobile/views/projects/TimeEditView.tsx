@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { Day } from "@restoration/core/dates/day";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { MINUTES_IN_DAY, timeEntryKind, type TimeEntry } from "@restoration/core/projects/timeLog";
 import { remove, save } from "@restoration/core/records/ops";
 import { failsAs } from "@restoration/core/records/problem";
@@ -11,9 +11,9 @@ import { Row } from "../../components/Box";
 import { SelectField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
-import { Gone, withProjectFile } from "../../components/withFile";
+import { Gone, withProjectDetails } from "../../components/withDetails";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { usePermissions } from "../../hooks/usePermissions";
@@ -30,8 +30,8 @@ const form = z.object({
   note: textInput(timeEntryKind.shape.note),
 });
 
-const schemaOn = (today: Day, held?: TimeEntry) =>
-  withRules(form, ({ date }) => brokenRules(timeEntryKind, { date }, today, held))
+const schemaOn = (today: Day, existing?: TimeEntry) =>
+  withRules(form, ({ date }) => brokenRules(timeEntryKind, { date }, today, existing))
     .transform(({ hours, minutes, ...rest }) => ({
       ...rest,
       minutes: Math.round((hours ?? 0) * 60) + (minutes ?? 0),
@@ -40,19 +40,19 @@ const schemaOn = (today: Day, held?: TimeEntry) =>
     .refine(({ minutes }) => minutes <= MINUTES_IN_DAY, { ...failsAs("too_large", 24), path: ["hours"] });
 
 function TimeEdit({
-  file,
+  details,
   entryId,
   date,
 }: {
-  file: ProjectFile;
+  details: ProjectDetails;
   entryId?: string;
   date?: Day;
 }): ReactElement {
   const commit = useCommit();
   const today = useToday();
-  const { personOf } = useProjectNames(file);
-  const { canEdit } = usePermissions(file);
-  const entry = file.time.find(({ id }) => id === entryId);
+  const { personOf } = useProjectNames(details);
+  const { canEdit } = usePermissions(details);
+  const entry = details.time.find(({ id }) => id === entryId);
   const draft = useDraft(schemaOn(today, entry), {
     date: dayText(entry?.date ?? date ?? today),
     hours: numberText(entry && Math.floor(entry.minutes / 60)),
@@ -64,13 +64,13 @@ function TimeEdit({
   const person = entry ? personOf(entry.authorId) : "";
   const isLocked = !!entry && !canEdit(entry);
   return (
-    <FormSheet
+    <FormDialog
       title={person || t`Add time`}
       draft={draft}
       lockedBecause={isLocked ? t`Only ${person} and the project's owner can change this entry.` : undefined}
       onSave={(fields) =>
         commit((context) =>
-          save(context, timeEntryKind, entry, file.project.record, {
+          save(context, timeEntryKind, entry, details.project.record, {
             ...fields,
             authorId: entry?.authorId ?? context.userId,
           }),
@@ -87,15 +87,15 @@ function TimeEdit({
         label={t`Task`}
         choices={[
           { value: null, label: t`No task` },
-          ...file.tasks.map(({ id, title }) => ({ value: id, label: title })),
+          ...details.tasks.map(({ id, title }) => ({ value: id, label: title })),
         ]}
       />
       <TextField name="note" label={t`Note`} />
       {entry && !isLocked && (
         <DeleteButton question={t`Delete this entry?`} rule={() => [remove(entry.record)]} />
       )}
-    </FormSheet>
+    </FormDialog>
   );
 }
 
-export const TimeEditView = withProjectFile(TimeEdit, { frozen: true });
+export const TimeEditView = withProjectDetails(TimeEdit, { frozen: true });

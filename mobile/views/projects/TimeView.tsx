@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { sortTime, TIME_SORTS, totalHours, type TimeSort } from "@restoration/core/projects/timeLog";
 import { useMemo, type ReactElement } from "react";
 import { Column, Row } from "../../components/Box";
@@ -11,7 +11,7 @@ import { ListRow } from "../../components/ListRow";
 import { Pill, PillRow, Pills } from "../../components/Pills";
 import { Footer } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { withProjectFile } from "../../components/withFile";
+import { withProjectDetails } from "../../components/withDetails";
 import { SPACE } from "../../constants/theme";
 import { useRemembered } from "../../hooks/useRemembered";
 import { dotted, formatDay, formatMeter } from "../../utils/format";
@@ -44,11 +44,11 @@ function SortChoices({
   );
 }
 
-function Time({ file }: { file: ProjectFile }): ReactElement {
-  const { project, time, tasks } = file;
+function Time({ details }: { details: ProjectDetails }): ReactElement {
+  const { project, time, tasks } = details;
   const projectId = project.id;
   const navigation = useNavigation();
-  const { personOf } = useProjectNames(file);
+  const { personOf } = useProjectNames(details);
   const [sort, setSort] = useRemembered<TimeSort>(`timeSort.${projectId}`, {
     by: "date",
     isAscending: false,
@@ -56,7 +56,7 @@ function Time({ file }: { file: ProjectFile }): ReactElement {
   const groups = useMemo(() => [{ items: sortTime(time, sort, personOf) }], [time, sort, personOf]);
   const total = formatMeter(totalHours(time), "h");
   return (
-    <ProjectScreen file={file}>
+    <ProjectScreen details={details}>
       <GroupedList
         groups={groups}
         ListHeaderComponent={
@@ -98,4 +98,4 @@ function Time({ file }: { file: ProjectFile }): ReactElement {
   );
 }
 
-export const TimeView = withProjectFile(Time);
+export const TimeView = withProjectDetails(Time);

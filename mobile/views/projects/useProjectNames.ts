@@ -1,6 +1,6 @@
 // The names that a project's screens show. An owner has them from their own records, a contributor from the server.
 import { t } from "@lingui/core/macro";
-import type { ProjectFile } from "@restoration/core/projects/projectFile";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { useMemo } from "react";
 import { useUser } from "../../data/session";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
@@ -14,7 +14,7 @@ export interface ProjectNames {
   moneyOf(hundredths: number): string;
 }
 
-export function useProjectNames({ project: { currency }, members, outside }: ProjectFile): ProjectNames {
+export function useProjectNames({ project: { currency }, members, outside }: ProjectDetails): ProjectNames {
   const user = useUser();
   const { vendors } = useAccountRecords();
   return useMemo(() => {

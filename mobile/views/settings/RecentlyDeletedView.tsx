@@ -49,7 +49,7 @@ function DeletedCard({ item, tookWork }: { item: DeletedItem; tookWork: boolean 
     other: "# days left",
   });
   const mayPurge = canPurge(
-    { userId: useUser().id, guestOf: scope === ACCOUNT_SCOPE ? null : scope },
+    { userId: useUser().id, contributesTo: scope === ACCOUNT_SCOPE ? null : scope },
     record,
   );
 

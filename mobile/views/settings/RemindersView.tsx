@@ -18,7 +18,7 @@ const MOST_LISTED = 10;
 
 export function RemindersView(): ReactElement {
   const scheduler = useScheduler();
-  const { permission, notices = [], coveredUntil } = useReminderStatus() ?? {};
+  const { permission, notifications = [], coveredUntil } = useReminderStatus() ?? {};
   const isAllowed = permission === "granted";
   const sendTest = async (): Promise<void> => {
     await scheduler.schedule("test", Date.now() + TEST_DELAY_MS, t`Test reminder`, {
@@ -49,8 +49,8 @@ export function RemindersView(): ReactElement {
         <Button label={t`Send a test`} icon="notifications" disabled={!isAllowed} onPress={sendTest} />
         <Section title={isAllowed ? t`Next notifications` : t`What you would be told`}>
           <Rows>
-            {!notices.length && <ListRow label={t`Nothing is scheduled.`} colour="meta" />}
-            {notices.slice(0, MOST_LISTED).map(({ id, fireAt, title, body }) => (
+            {!notifications.length && <ListRow label={t`Nothing is scheduled.`} colour="meta" />}
+            {notifications.slice(0, MOST_LISTED).map(({ id, fireAt, title, body }) => (
               <ListRow
                 key={id}
                 label={dotted(formatDay(localDay(fireAt)), formatHour(new Date(fireAt).getHours()))}

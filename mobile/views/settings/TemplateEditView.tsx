@@ -4,7 +4,7 @@ import { removeFromList, saveToList, templateKeyOf } from "@restoration/core/mai
 import { turnAfter } from "@restoration/core/maintenance/schedule";
 import { useState, type ReactElement } from "react";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormSheet } from "../../components/form/Form";
+import { FormDialog } from "../../components/form/Form";
 import type { Committed } from "../../data/commit";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
 import { useCommit } from "../../hooks/useCommit";
@@ -37,7 +37,7 @@ export function TemplateEditView({
     return commit((context) => saveToList(context, type, { ...routine, schedule }, template));
   };
   return (
-    <FormSheet title={typePluralLabel(type)} draft={draft} onSave={save}>
+    <FormDialog title={typePluralLabel(type)} draft={draft} onSave={save}>
       <RoutineFields isTemplate meterUnit={null} />
       {template && (
         <DeleteButton
@@ -47,6 +47,6 @@ export function TemplateEditView({
           rule={(context) => removeFromList(context, type, template)}
         />
       )}
-    </FormSheet>
+    </FormDialog>
   );
 }

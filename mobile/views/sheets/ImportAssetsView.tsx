@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ASSET_TYPES, describeAsset, type AssetFields } from "@restoration/core/assets/asset";
 import { addAsset } from "@restoration/core/assets/assetChanges";
 import {
-  alreadyHeld,
+  alreadyInCollection,
   readAssetSheet,
   splitAtLimit,
   type AssetRow,
@@ -57,17 +57,17 @@ function ImportAssets(): ReactElement {
 
   const { fitting, over, groups } = useMemo(() => {
     const { assets = [], problems = [] } = (collection && read) ?? {};
-    const held = alreadyHeld(assets, collection ?? []);
+    const duplicates = alreadyInCollection(assets, collection ?? []);
     const room = (assetLimit ?? Infinity) - (collection?.filter(({ archived }) => !archived).length ?? 0);
     const split = splitAtLimit(
-      assets.filter((row) => !held.has(row)),
+      assets.filter((row) => !duplicates.has(row)),
       room,
     );
     const groups = [
       { title: t`Left out, until the sheet is corrected`, items: problemLines(problems) },
       { title: t`Past your plan's limit`, items: split.over.map(lineOf) },
       { title: t`To be added`, items: split.fitting.map(lineOf) },
-      { title: t`Already in your collection`, items: [...held].map(lineOf) },
+      { title: t`Already in your collection`, items: [...duplicates].map(lineOf) },
     ];
     return { ...split, groups };
   }, [read, collection, assetLimit]);

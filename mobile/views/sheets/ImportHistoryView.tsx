@@ -1,12 +1,12 @@
 import { plural, t } from "@lingui/core/macro";
 
-import type { AssetFile } from "@restoration/core/assets/assetFile";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { HISTORY_LAYOUT, historyChanges, readHistorySheet } from "@restoration/core/importing/historyImport";
 import type { Reader } from "@restoration/core/importing/readRows";
 import { entryKind, type EntryFields } from "@restoration/core/logbook/entry";
 import { useCallback, useMemo, type ReactElement } from "react";
 import { Banner } from "../../components/Banner";
-import { withAssetFile } from "../../components/withFile";
+import { withAssetDetails } from "../../components/withDetails";
 import { withWholeCollection } from "../../components/withWholeCollection";
 import { showToast } from "../../hooks/prompts";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -17,23 +17,26 @@ import { ImportScreen } from "./ImportScreen";
 import { problemLines } from "./importWords";
 import { useSheet } from "./useSheet";
 
-function ImportHistory({ file }: { file: AssetFile }): ReactElement {
+function ImportHistory({ details }: { details: AssetDetails }): ReactElement {
   const goBack = useGoBack();
   const [controls, read] = useSheet(
     HISTORY_LAYOUT,
-    useCallback((reader: Reader) => readHistorySheet(reader, file, usualMeterUnit(file.asset.type)), [file]),
+    useCallback(
+      (reader: Reader) => readHistorySheet(reader, details, usualMeterUnit(details.asset.type)),
+      [details],
+    ),
   );
   const groups = useMemo(() => {
     const { entries = [], problems = [], meterUnit = null } = read ?? {};
     const lines = entries.map(({ line, fields }) => {
-      const { headline, details } = entryWords(
+      const { headline, subline } = entryWords(
         { ...entryKind.defaults, ...fields } as EntryFields,
         meterUnit,
       );
       return {
         id: String(line),
         label: headline,
-        detail: dotted(formatDay(fields.date ?? null), details, fields.note),
+        detail: dotted(formatDay(fields.date ?? null), subline, fields.note),
       };
     });
     return [
@@ -42,23 +45,23 @@ function ImportHistory({ file }: { file: AssetFile }): ReactElement {
     ];
   }, [read]);
   const count = read?.entries.length ?? 0;
-  const { name } = file.asset;
+  const { name } = details.asset;
   return (
     <ImportScreen
       title={t`Import history`}
       invitation={t`Choose a CSV, TSV or xlsx file with the work done on ${name}, one job in each row.`}
       keepLabel={t`Add to the note`}
       saveLabel={count ? plural(count, { one: "Import # entry", other: "Import # entries" }) : null}
-      changesOf={(context) => (read ? historyChanges(context, file, read) : [])}
+      changesOf={(context) => (read ? historyChanges(context, details, read) : [])}
       onSaved={() => {
         showToast(plural(count, { one: "# entry imported.", other: "# entries imported." }));
         goBack();
       }}
       {...{ controls, groups }}
     >
-      {!!read?.held && (
+      {!!read?.duplicates && (
         <Banner
-          message={plural(read.held, {
+          message={plural(read.duplicates, {
             one: "# row is in the logbook already.",
             other: "# rows are in the logbook already.",
           })}
@@ -68,4 +71,4 @@ function ImportHistory({ file }: { file: AssetFile }): ReactElement {
   );
 }
 
-export const ImportHistoryView = withWholeCollection(withAssetFile(ImportHistory));
+export const ImportHistoryView = withWholeCollection(withAssetDetails(ImportHistory));

@@ -35,11 +35,11 @@ interface Props {
 export function SheetChoices({ controls, sheet, keepLabel }: Props): ReactElement {
   const { tables, table, targets, answers } = sheet;
   const { fields } = controls.layout;
-  const destinations = (held: string): Choice<string>[] => [
+  const destinations = (current: string): Choice<string>[] => [
     { value: KEEP, label: keepLabel },
     { value: DROP, label: t`Leave out` },
     ...Object.keys(fields)
-      .filter((field) => !fields[field]?.isInternal || field === held)
+      .filter((field) => !fields[field]?.isInternal || field === current)
       .map((value) => ({ value, label: fieldLabel(value) })),
   ];
   const all = targets.length;

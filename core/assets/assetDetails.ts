@@ -1,0 +1,39 @@
+// Everything that is kept about one asset, sorted for reading.
+import { attachmentKind, type Attachment } from "../attachments/attachment";
+import { entryKind, type Entry } from "../logbook/entry";
+import { compareEntries } from "../logbook/timeline";
+import { activityKind, type Activity } from "../maintenance/activity";
+import { byCreation, bySortOrder, itemsOf } from "../records/kind";
+import type { StoredRecord } from "../records/record";
+
+import { assetKind, type Asset } from "./asset";
+import { factKind, type Fact } from "./fact";
+
+export interface AssetDetails {
+  asset: Asset;
+  facts: Fact[];
+  activities: Activity[];
+  /** Oldest first. */
+  entries: Entry[];
+  attachments: Attachment[];
+}
+
+/** `records` are the asset's live records, outside its projects. Null if the asset itself is not among them. */
+export function assetDetailsOf(records: StoredRecord[]): AssetDetails | null {
+  const [asset] = itemsOf(assetKind, records);
+  if (!asset) return null;
+  const entries = itemsOf(entryKind, records).sort(compareEntries);
+  const entryIds = new Set(entries.map((entry) => entry.id));
+  return {
+    asset,
+    entries,
+    facts: itemsOf(factKind, records).sort(bySortOrder),
+    activities: itemsOf(activityKind, records),
+    attachments: itemsOf(attachmentKind, records)
+      .filter(({ holderId }) => !holderId || entryIds.has(holderId))
+      .sort(byCreation),
+  };
+}
+
+export const coverOf = ({ asset, attachments }: AssetDetails): Attachment | undefined =>
+  attachments.find(({ id }) => id === asset.coverPhotoId);

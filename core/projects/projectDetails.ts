@@ -1,0 +1,60 @@
+// Everything that is kept about one project, sorted for reading.
+import { attachmentKind, type Attachment } from "../attachments/attachment";
+import { groupBy } from "../records/groupBy";
+import { byCreation, bySortOrder, itemsOf } from "../records/kind";
+import type { StoredRecord } from "../records/record";
+import { compareText } from "../text/fold";
+import { noteKind, type Note } from "./note";
+import { componentKind, projectKind, type Component, type Project } from "./project";
+import {
+  invoiceKind,
+  invoiceLineKind,
+  partKind,
+  type Invoice,
+  type InvoiceLine,
+  type Part,
+} from "./purchases";
+import { memberKind, outsideFactsIn, type Member, type OutsideFacts } from "./sharing";
+import { taskKind, type Task } from "./task";
+import { timeEntryKind, type TimeEntry } from "./timeLog";
+
+export type InvoiceDetails = Invoice & { lines: InvoiceLine[]; papers: Attachment[] };
+
+export interface ProjectDetails {
+  project: Project;
+  components: Component[];
+  tasks: Task[];
+  time: TimeEntry[];
+  parts: Part[];
+  /** Newest first. */
+  invoices: InvoiceDetails[];
+  notes: Note[];
+  members: Member[];
+  /** Only a contributor has these, so they also tell that the project is someone else's. */
+  outside?: OutsideFacts;
+}
+
+/** `records` are the project's live records. Null if the project itself is not among them. */
+export function projectDetailsOf(records: StoredRecord[]): ProjectDetails | null {
+  const [project] = itemsOf(projectKind, records);
+  if (!project) return null;
+  const lines = groupBy(itemsOf(invoiceLineKind, records).sort(bySortOrder), ({ invoiceId }) => invoiceId);
+  const papers = groupBy(itemsOf(attachmentKind, records).sort(byCreation), ({ holderId }) => holderId);
+  return {
+    project,
+    components: itemsOf(componentKind, records).sort(bySortOrder),
+    tasks: itemsOf(taskKind, records).sort(bySortOrder),
+    time: itemsOf(timeEntryKind, records),
+    parts: itemsOf(partKind, records).sort(byCreation),
+    invoices: itemsOf(invoiceKind, records)
+      .sort((a, b) => compareText(b.date, a.date) || byCreation(b, a))
+      .map((invoice) => ({
+        ...invoice,
+        lines: lines.get(invoice.id) ?? [],
+        papers: papers.get(invoice.id) ?? [],
+      })),
+    notes: itemsOf(noteKind, records).sort(byCreation),
+    members: itemsOf(memberKind, records).sort(byCreation),
+    outside: outsideFactsIn(records),
+  };
+}

@@ -1,0 +1,39 @@
+// Gives a screen the details of the asset or project in its route.
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ComponentType, type ReactElement } from "react";
+import { useAssetDetails } from "../hooks/queries/assets";
+import { useProjectDetails } from "../hooks/queries/projects";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+import { Screen } from "./Screen";
+
+export function Gone(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen title={t`Not found`}>
+      <EmptyState message={t`This has been deleted, or has not reached this phone yet.`}>
+        <Button label={t`Recently deleted`} onPress={() => navigation.navigate("RecentlyDeleted")} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** A form is `frozen`: it edits the record as it was opened, and stays open whatever a sync brings. */
+const withDetailsFrom =
+  <Param extends string, File>(param: Param, useDetails: (id: string) => File | null | undefined) =>
+  <Props extends { details: File }>(
+    View: ComponentType<Props>,
+    { frozen = false } = {},
+  ): ComponentType<Omit<Props, "details"> & Record<Param, string>> =>
+    function DetailsScreen(props) {
+      const current = useDetails((props as Record<Param, string>)[param]);
+      const [opened, setOpened] = useState(current);
+      if (frozen && current && !opened) setOpened(current);
+      const details = (frozen && opened) || current;
+      if (details === undefined) return null;
+      return details ? <View {...({ ...props, details } as unknown as Props)} /> : <Gone />;
+    };
+
+export const withAssetDetails = withDetailsFrom("assetId", useAssetDetails);
+export const withProjectDetails = withDetailsFrom("projectId", useProjectDetails);

@@ -1,0 +1,102 @@
+// What lists read: a card, the open jobs and the search words of each asset, rebuilt whenever it changes.
+import type { AssetFields } from "@restoration/core/assets/asset";
+import { coverOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
+import { searchTextOf } from "@restoration/core/assets/searchText";
+import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
+import { openJobsOf } from "@restoration/core/maintenance/job";
+import type { Money } from "@restoration/core/money/money";
+import type { SqlDriver } from "../../services/database/sqlDriver";
+import type { FileRef } from "../../services/files/localFiles";
+import { deleteRows, LIST, replaceRows } from "./sql";
+
+export interface AssetCard extends Pick<
+  AssetFields,
+  "name" | "type" | "year" | "make" | "model" | "condition" | "archived" | "laidUpUntil"
+> {
+  id: string;
+  cover?: FileRef;
+  value?: Money;
+}
+
+/** The words that the app shows for an asset's type and condition, so that search finds them too. */
+export type LabelsOf = (card: AssetCard) => string[];
+
+function cardOf(details: AssetDetails): AssetCard {
+  const { id, name, type, year, make, model, archived, laidUpUntil } = details.asset;
+  const photo = coverOf(details);
+  const cover = photo && { id: photo.id, storageKey: photo.storageKey };
+  return {
+    id,
+    name,
+    type,
+    year,
+    make,
+    model,
+    condition: conditionOf(details),
+    archived,
+    laidUpUntil,
+    cover,
+    value: newestValuation(details.entries)?.amount,
+  };
+}
+
+/** Sorts without regard to case or accents, and puts "Tractor 9" before "Tractor 10". */
+const sortNameOf = (name: string): string =>
+  name
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .replace(/\d+/g, (digits) => digits.padStart(8, "0"));
+
+/** `assets` maps each changed asset to its details, or to null if it is gone. */
+export async function writeSummaries(
+  sql: SqlDriver,
+  assets: Map<string, AssetDetails | null>,
+  labelsOf: LabelsOf,
+): Promise<void> {
+  if (!assets.size) return;
+  const gone = [...assets].filter(([, details]) => !details).map(([id]) => id);
+  const live = [...assets.values()].flatMap((details) =>
+    details ? [{ details, card: cardOf(details), jobs: openJobsOf(details) }] : [],
+  );
+  await deleteRows(sql, "cards", "id", gone);
+  await deleteRows(sql, "search", "asset_id", gone);
+  const jobRows = live
+    .flatMap(({ jobs }) => jobs)
+    .map((job) => ({
+      id: job.id,
+      asset_id: job.assetId,
+      critical: Number(job.critical),
+      remind_from: job.remindFrom,
+      overdue_from: job.overdueFrom,
+      date_reason: job.dateReason ?? null,
+      deadline: Number(job.isDeadline),
+      body: JSON.stringify(job),
+    }));
+  // Jobs lie all over the index of dates, so rewriting those that have not changed would cost a page each.
+  await sql.run(`delete from jobs where asset_id in ${LIST} and body not in ${LIST}`, [
+    JSON.stringify([...assets.keys()]),
+    JSON.stringify(jobRows.map(({ body }) => body)),
+  ]);
+  await replaceRows(sql, "jobs", jobRows, { keepsExisting: true });
+  await replaceRows(
+    sql,
+    "cards",
+    live.map(({ card, jobs }) => ({
+      id: card.id,
+      archived: Number(card.archived),
+      type: card.type,
+      sort_name: sortNameOf(card.name),
+      year: card.year,
+      next_due: jobs[0]?.overdueFrom ?? null,
+      value: card.value?.hundredths ?? null,
+      currency: card.value?.currency ?? null,
+      body: JSON.stringify(card),
+    })),
+  );
+  await replaceRows(
+    sql,
+    "search",
+    live.map(({ details, card }) => ({ asset_id: card.id, words: searchTextOf(details, labelsOf(card)) })),
+  );
+}
