@@ -9,7 +9,7 @@ import type { ActivityFields, SetDue } from "./activity";
 import { dueDateOf } from "./dueDate";
 import { meterDueOf } from "./meter";
 import { leadOf, postponedNoticeFrom } from "./notice";
-import { isNotRenewing } from "./renewals";
+import { isNotRenewing, policyKeyOf } from "./renewals";
 import { DAYS_IN_YEAR, intervalDays, type Schedule } from "./schedule";
 
 export interface Job {
@@ -18,6 +18,8 @@ export interface Job {
   /** Empty for a renewal, which the app names. */
   title: string;
   renewal?: Renewal;
+  /** For insurance. Assets with the same `key` are on one policy. */
+  policy?: { key: string; insurer: string };
   schedule?: Schedule;
   critical: boolean;
   /** An expiry, or a critical job that comes round at most once a year. */
@@ -106,6 +108,7 @@ export function renewalJob(asset: Asset, renewal: Renewal): Job | null {
     assetId: asset.id,
     title: "",
     renewal,
+    policy: renewal === "insurance" ? { key: policyKeyOf(asset), insurer: asset.insurer } : undefined,
     critical: true,
     isDeadline: true,
     due,

@@ -41,6 +41,10 @@ export const isRenewedWith = (asset: Asset, other: Asset): boolean =>
 export const setNotRenewing = (asset: Asset, renewal: Renewal, notRenewing: boolean): Op[] =>
   edit(assetKind, asset, { [`${renewal}NotRenewed`]: notRenewing ? asset[`${renewal}Expiry`] : null });
 
+/** Without a policy number, an asset is not known to share its policy. */
+export const policyKeyOf = ({ id, insurer, policyNo }: Asset): string =>
+  fold(policyNo) ? `${fold(insurer)} ${fold(policyNo)}` : id;
+
 /** The other active assets with this policy number, unless they name a different insurer. */
 export function onSamePolicy(asset: Asset, collection: Asset[]): Asset[] {
   const policy = fold(asset.policyNo);
