@@ -59,6 +59,7 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
     policyNo: "HM-2291",
     archiveNotes: "Spare keys under the bench",
     insurer: "Heritage Mutual",
+    keptAt: "Quarry Road lock-up",
   };
   const id = await seedAsset(
     owner,
@@ -129,6 +130,7 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
     "Prices and valuations",
     "Policy",
     "Title number",
+    "Where it is kept",
     "Archive notes",
   ])
     await app.role("checkbox", name).click();

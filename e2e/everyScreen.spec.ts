@@ -91,6 +91,7 @@ test("a pseudo-locale leaves only the user's own words, months and currency code
     "body",
     "caption",
     "vin",
+    "keptAt",
     "insurer",
     "history",
     "archiveNotes",

@@ -40,6 +40,8 @@ export const assetKind = defineKind({
     model: line,
     year: orNull(z.int().min(EARLIEST_YEAR)),
     vin: line,
+    /** The place where it is kept, such as a barn or a mooring. */
+    keptAt: line,
     /** As it was rated when it was added. Later ratings are logbook entries: see `conditionOf`. */
     condition: orNull(condition),
     titleNo: line,

@@ -33,6 +33,7 @@ const assetWords = wordsBy<AssetFields>({
   type: null,
   condition: null,
   vin: String,
+  keptAt: String,
   titleNo: String,
   registrationNo: String,
   registrationExpiry: String,

@@ -52,6 +52,11 @@ export const ASSET_LAYOUT = defineLayout(
       names: `vin or serial, vin serial, vin number, vin no, chassis number, chassis no, chassis, serial number, serial no,
         serial, hull number, hull no, hull id, hin, frame number, frame no, fahrgestellnummer`,
     },
+    keptAt: {
+      reads: "text",
+      names: `location, place, kept, kept in, where kept, stored at, stored in, storage, storage location, garage,
+        garaged at, hangar, mooring, standort, emplacement`,
+    },
     condition: {
       reads: "word",
       names: "condition grade, cond, zustand, etat",

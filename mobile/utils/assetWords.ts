@@ -79,7 +79,7 @@ export function suggestedFacts(type: AssetType): string[] {
     bicycle: [builder, paint, t`Frame size`, t`Tubing`],
     other: [builder, t`Materials`],
   };
-  return [...particular[type], t`Stored at`];
+  return particular[type];
 }
 
 export const meterUnitLabel = (unit: MeterUnit): string =>

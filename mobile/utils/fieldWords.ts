@@ -8,6 +8,7 @@ export const fieldLabels = () => ({
   model: t`Model`,
   year: t`Year`,
   vin: t`VIN or serial`,
+  keptAt: t`Kept at`,
   condition: t`Condition`,
   valuation: t`Valuation`,
   valuationDate: t`Valuation date`,

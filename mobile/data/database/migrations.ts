@@ -52,6 +52,11 @@ const MIGRATIONS: Migration[] = [
     await sql.exec(
       `alter table jobs add column date_reason text;
        alter table jobs add column deadline integer not null default 0;
+       alter table cards add column place_key text not null default '';
+       alter table cards add column chores_from text;
+       create index cards_by_place on cards (archived, place_key, sort_name, chores_from, id);
+       create index cards_by_chores on cards (chores_from, place_key, id);
+       create index deadlines_by_notice on jobs (remind_from) where deadline;
        alter table uploads rename column retry_at to tried_at;
        create table resends (position integer primary key, scope text not null, id text not null, phase text not null);
        drop index jobs_by_date;

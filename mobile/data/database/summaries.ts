@@ -1,9 +1,11 @@
 // What lists read: a card, the open jobs and the search words of each asset, rebuilt whenever it changes.
 import type { AssetFields } from "@restoration/core/assets/asset";
 import { coverOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
+import { placeKeyOf } from "@restoration/core/assets/place";
 import { searchTextOf } from "@restoration/core/assets/searchText";
+import type { Day } from "@restoration/core/dates/day";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
-import { openJobsOf } from "@restoration/core/maintenance/job";
+import { openJobsOf, type Job } from "@restoration/core/maintenance/job";
 import type { Money } from "@restoration/core/money/money";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { FileRef } from "../../services/files/localFiles";
@@ -11,7 +13,7 @@ import { deleteRows, LIST, replaceRows } from "./sql";
 
 export interface AssetCard extends Pick<
   AssetFields,
-  "name" | "type" | "year" | "make" | "model" | "condition" | "archived" | "laidUpUntil"
+  "name" | "type" | "year" | "make" | "model" | "condition" | "archived" | "laidUpUntil" | "keptAt"
 > {
   id: string;
   cover?: FileRef;
@@ -22,7 +24,7 @@ export interface AssetCard extends Pick<
 export type LabelsOf = (card: AssetCard) => string[];
 
 function cardOf(details: AssetDetails): AssetCard {
-  const { id, name, type, year, make, model, archived, laidUpUntil } = details.asset;
+  const { id, name, type, year, make, model, archived, laidUpUntil, keptAt } = details.asset;
   const photo = coverOf(details);
   const cover = photo && { id: photo.id, storageKey: photo.storageKey };
   return {
@@ -35,6 +37,7 @@ function cardOf(details: AssetDetails): AssetCard {
     condition: conditionOf(details),
     archived,
     laidUpUntil,
+    keptAt,
     cover,
     value: newestValuation(details.entries)?.amount,
   };
@@ -47,6 +50,12 @@ const sortNameOf = (name: string): string =>
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase()
     .replace(/\d+/g, (digits) => digits.padStart(8, "0"));
+
+/** The first day on which any of an asset's chores is due. */
+function choresFrom(jobs: Job[]): Day | null {
+  const days = jobs.filter((job) => !job.isDeadline).map((job) => job.remindFrom);
+  return days.sort()[0] ?? null;
+}
 
 /** `assets` maps each changed asset to its details, or to null if it is gone. */
 export async function writeSummaries(
@@ -87,6 +96,8 @@ export async function writeSummaries(
       archived: Number(card.archived),
       type: card.type,
       sort_name: sortNameOf(card.name),
+      place_key: placeKeyOf(card.keptAt),
+      chores_from: choresFrom(jobs),
       year: card.year,
       next_due: jobs[0]?.overdueFrom ?? null,
       value: card.value?.hundredths ?? null,

@@ -16,6 +16,7 @@ import { conditionChoices, identityHints, typeChoices } from "../../utils/assetW
 import type { FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
 import { yearInput } from "./assetForm";
+import { PlaceField } from "./PlaceField";
 
 const named = (name: keyof ReturnType<typeof fieldLabels>): { name: string; label: string } => ({
   name,
@@ -73,6 +74,7 @@ export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): Re
     model: null,
     year: ["identity", <WholeNumberField {...named("year")} />],
     vin: ["identity", <VinField hint={hints.vin} />],
+    keptAt: ["identity", <PlaceField />],
     condition: ["value", <PillField {...named("condition")} choices={conditionChoices()} />],
     titleNo: ["title", <TextField {...named("titleNo")} {...IDENTIFIER} hint={hints.titleNo} />],
     registrationNo: [

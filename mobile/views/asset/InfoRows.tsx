@@ -80,6 +80,7 @@ export function fieldRowsIn(section: InfoSection, asset: Asset): ReactNode[] {
     !!asset[`${renewal}Expiry`] && <ExpiryRow key={renewal} asset={asset} renewal={renewal} />;
   const rows: FieldSections<InfoSection, ReactNode> = {
     vin: ["identity", copyable(labels.vin, vin, hints.vin)],
+    keptAt: ["identity", plain(labels.keptAt, asset.keptAt)],
     titleNo: ["title", copyable(labels.titleNo, titleNo, hints.titleNo)],
     registrationNo: ["title", copyable(t`Registration`, registrationNo, hints.registrationNo)],
     registrationExpiry: ["title", expiry("registration")],

@@ -34,6 +34,7 @@ const TEXTS = [
   "make",
   "model",
   "vin",
+  "keptAt",
   "titleNo",
   "registrationNo",
   "insurer",

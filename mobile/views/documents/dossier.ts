@@ -26,6 +26,7 @@ export const DEFAULT_SECTIONS = {
   prices: false,
   policy: false,
   titleNo: false,
+  keptAt: false,
   archiveNotes: false,
 };
 export type DossierSections = typeof DEFAULT_SECTIONS;
@@ -40,6 +41,7 @@ export const sectionLabels = (): Record<keyof DossierSections, string> => ({
   prices: t`Prices and valuations`,
   policy: t`Policy`,
   titleNo: t`Title number`,
+  keptAt: t`Where it is kept`,
   archiveNotes: t`Archive notes`,
 });
 
@@ -66,6 +68,7 @@ function fieldRowsOf(details: AssetDetails): FieldSections<keyof DossierSections
     condition: ["identity", [labels.condition, condition && conditionLabel(condition)]],
     meterUnit: ["identity", [labels.meter, reading !== null && formatMeter(reading, asset.meterUnit)]],
     titleNo: ["titleNo", [labels.titleNo, asset.titleNo]],
+    keptAt: ["keptAt", [labels.keptAt, asset.keptAt]],
     insurer: ["policy", [labels.insurer, asset.insurer]],
     policyNo: ["policy", [labels.policyNo, asset.policyNo]],
     insuranceExpiry: [
@@ -118,6 +121,7 @@ export function dossierHtml(whole: AssetDetails, on: DossierSections, today: Day
         t`Identity`,
         on.identity && factTable(inSection(rows, "identity")),
         on.titleNo && factTable(inSection(rows, "titleNo")),
+        on.keptAt && factTable(inSection(rows, "keptAt")),
         on.facts && factTable(facts.map(({ label, value }) => [label, value])),
       ),
       on.history && section(labels.history, paragraph(asset.history), entryTable("history")),

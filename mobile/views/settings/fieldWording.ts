@@ -61,6 +61,7 @@ const asset = ({ labels, titleOf }: WordingContext): Wording<typeof assetKind> =
   model: [labels.model, String],
   year: [labels.year, String],
   vin: [labels.vin, String],
+  keptAt: [labels.keptAt, String],
   condition: [labels.condition, conditionLabel],
   titleNo: [labels.titleNo, String],
   registrationNo: [labels.registrationNo, String],
