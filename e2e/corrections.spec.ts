@@ -82,7 +82,7 @@ test("a date that the form filled in gives way to older work, and one that was t
     ["Coolant", { "Due date": "03/01/2027" }],
   ]) {
     await app.tap("Add");
-    await app.save({ Title: title, ...typed, "Interval in days": "365" });
+    await app.save({ Title: title, ...typed, Every: "365" });
   }
   await app.open("Grease");
   await app.tap("Done earlier, or with details");
@@ -122,9 +122,8 @@ test("a postponed job leaves the badge until its day, and notice follows a short
 
   await app.open("Annual inspection");
   await app.tap("Edit");
-  await app.tap("More options");
-  await app.pick("Days");
-  await app.save({ "Interval in days": "21" });
+  await app.choose("Repeats by", "Days");
+  await app.save({ Every: "21" });
   await app.tap("Mark done");
   await app.sees("Piper Cub: Annual inspection done. Next on Jan 27", "Reminds Jan 22");
   await app.tap("Back");
@@ -138,8 +137,7 @@ test("a yearly job keeps its day when postponed and renamed, and its toast is ri
   await seedAsset(owner, { name: "Mustang", laidUpUntil: "2027-11-01" });
   await openMaintenance(app, owner, "Mustang");
   await app.tap("Add");
-  await app.tap("More options");
-  await app.pick("Same date each year");
+  await app.choose("Repeats by", "Same date each year");
   await app.role("checkbox", "Pauses in a lay-up").click();
   await app.save({ Title: "Spring run", "Due date": "03/31/2027" });
   await app.open("Spring run");

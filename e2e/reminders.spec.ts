@@ -106,15 +106,13 @@ test("schedules, a meter, postponing, skipping and correcting an entry all move 
   await app.tap("Meter");
   await app.save({ "Meter reading": "81,200" });
   await app.tap("Add");
-  await app.fill({ Title: "Oil", "Interval in days": "365" });
+  await app.fill({ Title: "Oil", Every: "365" });
   await app.tap("More options");
   await app.fill({ "Meter interval": "3000", "Days of notice": "61" });
   await app.tap("Save");
   await app.sees("Days of notice: must be at most 60");
   await app.fill({ "Days of notice": "" });
-  await app.sees(
-    "Every 365 days or 3,000 mi. Next due on Jan 6, 2028, with a reminder on Dec 7, 2027 at 9:00 AM.",
-  );
+  await app.sees("Yearly or 3,000 mi. Next due on Jan 6, 2028, with a reminder on Dec 7, 2027 at 9:00 AM.");
   await app.save();
   await expect(app.job("Oil")).toContainText("Jan 6, 2028 or 84,200 mi");
   await app.tap("81,200 mi");
@@ -156,7 +154,7 @@ test("first dates and the owner's own standard list", async ({ app, newPhone, ow
   await app.sees("1 date is an estimate");
 
   await app.tap("Add");
-  await app.save({ Title: "Oil the wicks", "Interval in days": "14" });
+  await app.save({ Title: "Oil the wicks", Every: "14" });
   await app.open("Oil the wicks");
   await app.tap("Add to my list for other assets");
   await expect.poll(async () => (await owner.live("listItem")).length).toBe(1);
@@ -167,7 +165,7 @@ test("first dates and the owner's own standard list", async ({ app, newPhone, ow
   await second.open("Standard lists");
   await second.pick("Other assets");
   await second.open("Inspect");
-  await second.save({ "Interval in days": "45" });
+  await second.save({ Every: "45" });
   await second.tap("Back");
   await second.tab("Collection");
   await second.addAsset("Other", { Name: "Lathe" });

@@ -14,7 +14,7 @@ import { commit } from "./commit";
 import { markDeletionsRead, restoreRecord } from "./deletions";
 import { readActiveCount, readCollection } from "./queries/collection";
 import { readContents, readRecentlyDeleted } from "./queries/deleted";
-import { readRemindables } from "./queries/due";
+import { readRemindables } from "./reminders/queries";
 import { readProjectCards } from "./queries/projects";
 
 const server = useTestServer();

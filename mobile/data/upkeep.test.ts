@@ -9,7 +9,8 @@ import { expect, test, vi } from "vitest";
 import { Owner } from "../testing/upkeep/owner";
 import { stories } from "../testing/upkeep/stories";
 import { readCollection } from "./queries/collection";
-import { readDueCount, readDueJobs, readRemindables } from "./queries/due";
+import { readDueCount, readDueJobs } from "./queries/due";
+import { readRemindables } from "./reminders/queries";
 
 // The forms' modules import these two, which need a phone and Babel.
 vi.mock("@lingui/core/macro", () => ({}));

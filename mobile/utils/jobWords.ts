@@ -3,6 +3,7 @@ import { plural, t } from "@lingui/core/macro";
 import type { MeterUnit } from "@restoration/core/assets/asset";
 import { daysBetween, type Day } from "@restoration/core/dates/day";
 import type { Renewal } from "@restoration/core/logbook/entry";
+import { spokenInterval, type SpokenInterval } from "@restoration/core/maintenance/interval";
 import { isPaused, statusOf, type Job, type Status } from "@restoration/core/maintenance/job";
 import type { Schedule } from "@restoration/core/maintenance/schedule";
 import { dotted, formatMeter, formatMonthDay, formatNearDay } from "./format";
@@ -16,17 +17,27 @@ export const jobTitle = (job: Pick<Job, "title" | "renewal">): string =>
 export const statusLabel = (status: Status): string =>
   ({ overdue: t`Overdue`, due: t`Due`, upcoming: t`Upcoming` })[status];
 
+function intervalWords({ kind, every }: SpokenInterval): string {
+  switch (kind) {
+    case "days":
+      return plural(every, { 1: "Daily", other: "Every # days" });
+    case "weeks":
+      return plural(every, { 1: "Weekly", other: "Every # weeks" });
+    case "months":
+      return plural(every, { 1: "Monthly", other: "Every # months" });
+    case "years":
+      return plural(every, { 1: "Yearly", other: "Every # years" });
+    case "monthEnd":
+      return plural(every, { 1: "At each month's end", other: "Every # months, to the month's end" });
+  }
+}
+
 function calendarWords(schedule: Schedule): string {
   switch (schedule.kind) {
     case "days":
-      return plural(schedule.every, { one: "Every day", other: "Every # days" });
     case "months":
-      return plural(schedule.every, { one: "Every month", other: "Every # months" });
     case "monthEnd":
-      return plural(schedule.every, {
-        one: "At each month's end",
-        other: "Every # months, to the month's end",
-      });
+      return intervalWords(spokenInterval(schedule));
     case "yearly": {
       const date = formatMonthDay(schedule.on);
       return t`Every year on ${date}`;

@@ -2,9 +2,8 @@
 import type { AssetType } from "@restoration/core/assets/asset";
 import type { Day } from "@restoration/core/dates/day";
 import type { Job } from "@restoration/core/maintenance/job";
-import type { Remindable } from "@restoration/core/reminders/plan";
 import type { SqlDriver } from "../../services/database/sqlDriver";
-import { LIST, selectJson } from "../database/sql";
+import { selectJson } from "../database/sql";
 
 export type DueJob = Job & { assetName: string; assetType: AssetType };
 
@@ -47,19 +46,6 @@ export async function readDueCount(sql: SqlDriver, today: Day): Promise<number> 
   return row?.count ?? 0;
 }
 
-export async function readRemindables(sql: SqlDriver): Promise<Remindable[]> {
-  const query =
-    "select json_array(id, critical, remind_from, overdue_from, date_reason) as json from jobs order by overdue_from";
-  const rows = await selectJson<[string, number, Day, Day, Job["dateReason"] | null]>(sql, query);
-  return rows.map(([id, critical, remindFrom, overdueFrom, dateReason]) => ({
-    id,
-    critical: !!critical,
-    remindFrom,
-    overdueFrom,
-    dateReason: dateReason ?? undefined,
-  }));
-}
-
 export interface EstimatedDeadlines {
   assetId: string;
   assetName: string;
@@ -74,9 +60,3 @@ export const readEstimatedDeadlines = (sql: SqlDriver): Promise<EstimatedDeadlin
      from (select asset_id, count(*) as count from jobs where date_reason = 'estimated' and deadline group by 1)
      join cards on cards.id = asset_id order by sort_name`,
   );
-
-export async function readDueJobsById(sql: SqlDriver, ids: string[]): Promise<Map<string, DueJob>> {
-  const chosen = `select asset_id, body from jobs where rowid in (select rowid from jobs where id in ${LIST})`;
-  const jobs = await selectJson<DueJob>(sql, withAssets(chosen), [JSON.stringify(ids)]);
-  return new Map(jobs.map((job) => [job.id, job]));
-}

@@ -13,7 +13,7 @@ import type {
   ReminderScheduler,
 } from "../../services/reminders/reminderScheduler";
 import type { NotificationFacts } from "../../utils/notificationWords";
-import { readDueJobsById, readRemindables } from "../queries/due";
+import { readDueJobsById, readRemindables } from "./queries";
 import type { LocalDatabase } from "../database/localDatabase";
 import { readMeta, writeMeta } from "../database/sql";
 

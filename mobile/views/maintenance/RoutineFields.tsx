@@ -3,10 +3,10 @@ import { t } from "@lingui/core/macro";
 import type { MeterUnit } from "@restoration/core/assets/asset";
 import type { ReactElement, ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
-import { Row } from "../../components/Box";
+import { Column, Row } from "../../components/Box";
 import { Rows } from "../../components/Card";
 import { Fold } from "../../components/Fold";
-import { CheckField, PillField } from "../../components/form/ChoiceFields";
+import { CheckField, SelectField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
 import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
 import { meterUnitLabel } from "../../utils/assetWords";
@@ -25,7 +25,9 @@ export function RoutineFields({ isTemplate, meterUnit, onReschedule, preview }: 
   const { errors } = useFormState<RoutineText>();
   const kinds = [
     { value: "days", label: t`Days` },
+    { value: "weeks", label: t`Weeks` },
     { value: "months", label: t`Months` },
+    { value: "years", label: t`Years` },
     { value: "monthEnd", label: t`Months, to the month's end` },
     { value: "yearly", label: t`Same date each year` },
     ...(isTemplate ? [] : [{ value: "once", label: t`One-off` }]),
@@ -38,17 +40,19 @@ export function RoutineFields({ isTemplate, meterUnit, onReschedule, preview }: 
         {kind !== "yearly" && kind !== "once" && (
           <WholeNumberField
             name="every"
-            label={kind === "days" ? t`Interval in days` : t`Interval in months`}
+            label={t`Every`}
             hint={isTemplate ? undefined : t`Empty for a one-off`}
             onChangeText={onReschedule}
             fills
           />
         )}
-        {(!isTemplate || kind === "yearly") && <DateField name="due" label={t`Due date`} fills />}
+        <Column style={{ flex: 1 }}>
+          <SelectField name="kind" label={t`Repeats by`} choices={kinds} onChoose={onReschedule} />
+        </Column>
       </Row>
+      {(!isTemplate || kind === "yearly") && <DateField name="due" label={t`Due date`} />}
       {preview}
       <Fold label={t`More options`} mustShow={!!(errors.meter ?? errors.notifyDaysBefore)}>
-        <PillField name="kind" label={t`Repeats by`} choices={kinds} onChoose={onReschedule} />
         <DecimalField
           name="meter"
           label={t`Meter interval`}

@@ -1,5 +1,13 @@
 // The text of an activity's form, shared with the standard lists, and how it becomes a routine.
 import { noticeProblem, routineOf, routineShape, type Routine } from "@restoration/core/maintenance/activity";
+import {
+  everyWeeks,
+  everyYears,
+  spokenInterval,
+  storedInterval,
+  type SpokenInterval,
+  type StoredInterval,
+} from "@restoration/core/maintenance/interval";
 import { everyDays, everyMonths, meterInterval, type Schedule } from "@restoration/core/maintenance/schedule";
 import type { Day } from "@restoration/core/dates/day";
 import { leadDays } from "@restoration/core/records/fields";
@@ -8,8 +16,10 @@ import { dayInput, dayText, numberInput, numberText, required, textInput } from 
 
 export interface RoutineText {
   title: string;
-  kind: Schedule["kind"];
+  kind: Schedule["kind"] | SpokenInterval["kind"];
   every: string;
+  /** What `kind` and `every` stood for when the form was opened. */
+  openedInterval: StoredInterval | null;
   due: string;
   meter: string;
   critical: boolean;
@@ -24,8 +34,9 @@ const unused = z.string().transform(() => null);
 
 /** An interval that is left empty makes a one-off, as the simple form promises. */
 function scheduleOf(
-  kind: Schedule["kind"],
+  kind: RoutineText["kind"],
   every: number | null,
+  openedInterval: StoredInterval | null,
   due: Day | null,
   meter: number | null,
 ): Schedule {
@@ -33,16 +44,17 @@ function scheduleOf(
   if (kind === "yearly" && due) return { kind, on: due.slice(5), ...byMeter };
   return kind === "once" || kind === "yearly" || every === null
     ? { kind: "once", ...byMeter }
-    : { kind, every, ...byMeter };
+    : { ...storedInterval({ kind, every }, openedInterval), ...byMeter };
 }
 
 /** A standard list's activity always repeats, and has a date only if it is yearly. */
 export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues, RoutineText> {
-  const withKind = <Kind extends Schedule["kind"]>(kind: Kind, every: z.ZodType<number | null, string>) =>
+  const withKind = <Kind extends RoutineText["kind"]>(kind: Kind, every: z.ZodType<number | null, string>) =>
     z.object({
       title: textInput(routineShape.title),
       kind: z.literal(kind),
       every,
+      openedInterval: z.custom<StoredInterval | null>(),
       due: isTemplate && kind !== "yearly" ? unused : required(dayInput),
       meter: numberInput(meterInterval),
       critical: z.boolean(),
@@ -54,13 +66,15 @@ export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues,
   return z
     .discriminatedUnion("kind", [
       withKind("days", interval(everyDays)),
+      withKind("weeks", interval(everyWeeks)),
       withKind("months", interval(everyMonths)),
+      withKind("years", interval(everyYears)),
       withKind("monthEnd", interval(everyMonths)),
       withKind("yearly", unused),
       withKind("once", unused),
     ])
-    .transform(({ kind, every, due, meter, ...rest }, { issues }): RoutineValues => {
-      const schedule = scheduleOf(kind, every, due, meter);
+    .transform(({ kind, every, openedInterval, due, meter, ...rest }, { issues }): RoutineValues => {
+      const schedule = scheduleOf(kind, every, openedInterval, due, meter);
       const input = rest.notifyDaysBefore;
       const params = noticeProblem(input, schedule);
       if (params) issues.push({ code: "custom", path: ["notifyDaysBefore"], params, input });
@@ -70,10 +84,14 @@ export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues,
 
 export function routineText(routine?: Routine, due?: Day | null): RoutineText {
   const schedule = routine?.schedule;
+  const openedInterval =
+    schedule && "every" in schedule ? { kind: schedule.kind, every: schedule.every } : null;
+  const spoken = openedInterval && spokenInterval(openedInterval);
   return {
     title: routine?.title ?? "",
-    kind: schedule?.kind ?? "days",
-    every: numberText(schedule && "every" in schedule ? schedule.every : null),
+    kind: spoken?.kind ?? schedule?.kind ?? "days",
+    every: numberText(spoken?.every),
+    openedInterval,
     due: dayText(due),
     meter: numberText(schedule?.meter),
     critical: routine?.critical ?? false,
