@@ -7,10 +7,12 @@ import { byCreation, bySortOrder, itemsOf } from "../records/kind";
 import type { StoredRecord } from "../records/record";
 
 import { assetKind, type Asset } from "./asset";
+import { certificateKind, type Certificate } from "./certificate";
 import { factKind, type Fact } from "./fact";
 
 export interface AssetDetails {
   asset: Asset;
+  certificates: Certificate[];
   facts: Fact[];
   activities: Activity[];
   /** Oldest first. */
@@ -23,14 +25,16 @@ export function assetDetailsOf(records: StoredRecord[]): AssetDetails | null {
   const [asset] = itemsOf(assetKind, records);
   if (!asset) return null;
   const entries = itemsOf(entryKind, records).sort(compareEntries);
-  const entryIds = new Set(entries.map((entry) => entry.id));
+  const certificates = itemsOf(certificateKind, records).sort(byCreation);
+  const holderIds = new Set([...entries, ...certificates].map(({ id }) => id));
   return {
     asset,
+    certificates,
     entries,
     facts: itemsOf(factKind, records).sort(bySortOrder),
     activities: itemsOf(activityKind, records),
     attachments: itemsOf(attachmentKind, records)
-      .filter(({ holderId }) => !holderId || entryIds.has(holderId))
+      .filter(({ holderId }) => !holderId || holderIds.has(holderId))
       .sort(byCreation),
   };
 }

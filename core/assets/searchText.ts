@@ -7,6 +7,7 @@ import type { FieldsOf } from "../records/kind";
 import { fold } from "../text/fold";
 import { describeAsset, type AssetFields } from "./asset";
 import type { AssetDetails } from "./assetDetails";
+import type { CertificateFields } from "./certificate";
 import type { factKind } from "./fact";
 
 type SearchedFields<Fields> = {
@@ -58,6 +59,16 @@ const assetWords = wordsBy<AssetFields>({
 
 const factWords = wordsBy<FieldsOf<typeof factKind>>({ label: String, value: String, sortOrder: null });
 
+const certificateWords = wordsBy<CertificateFields>({
+  name: String,
+  number: String,
+  issuer: String,
+  expiry: String,
+  termMonths: null,
+  notifyDaysBefore: null,
+  notRenewed: null,
+});
+
 const entryWords = wordsBy<EntryFields>({
   date: String,
   title: String,
@@ -71,6 +82,7 @@ const entryWords = wordsBy<EntryFields>({
   meter: null,
   activityIds: null,
   renewal: null,
+  certificateId: null,
   renewedUntil: null,
   expiryBefore: null,
   event: null,
@@ -93,13 +105,14 @@ const attachmentWords = wordsBy<AttachmentFields>({
 });
 
 export const searchTextOf = (
-  { asset, facts, entries, attachments }: AssetDetails,
+  { asset, certificates, facts, entries, attachments }: AssetDetails,
   labels: string[],
 ): string =>
   [
     ...labels,
     describeAsset(asset),
     ...assetWords(asset),
+    ...certificates.flatMap(certificateWords),
     ...facts.flatMap(factWords),
     ...entries.flatMap(entryWords),
     ...attachments.flatMap(attachmentWords),

@@ -17,14 +17,14 @@ export const attachmentKind = defineKind({
   longTexts: ["caption"],
   parents: ["asset", "project"],
   contributor: "own",
-  references: { holderId: ["entry", "invoice"] },
+  references: { holderId: ["entry", "invoice", "certificate"] },
   belongsTo: "holderId",
   serverFields: ["storageKey"],
   // A project has no papers of its own, so a contributor cannot pass the cap by calling a photo one.
   quota: ({ fields, assetId, projectId }) =>
     fields.place === "album" || (projectId && !fields.holderId) ? `album:${projectId ?? assetId}` : null,
   shape: {
-    place: z.enum(["album", "title", "registration", "policy", "entry", "invoice"]),
+    place: z.enum(["album", "title", "registration", "policy", "certificate", "entry", "invoice"]),
     holderId: orNull(recordId),
     mediaType: z.enum(["image/jpeg", "application/pdf"]),
     name: line,

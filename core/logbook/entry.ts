@@ -8,7 +8,7 @@ import { notInFuture, type RecordRule } from "../records/rules";
 
 export const HISTORY_EVENTS = ["built", "bought", "sold", "restored", "other"] as const;
 export type HistoryEvent = (typeof HISTORY_EVENTS)[number];
-export const RENEWALS = ["insurance", "registration"] as const;
+const RENEWALS = ["insurance", "registration", "certificate"] as const;
 export type Renewal = (typeof RENEWALS)[number];
 
 const MOST_JOBS_PER_ENTRY = 500;
@@ -41,7 +41,7 @@ export const entryKind = defineKind({
   name: "entry",
   parents: ["asset"],
   longTexts: ["note"],
-  references: { activityIds: ["activity"] },
+  references: { activityIds: ["activity"], certificateId: ["certificate"] },
   rules: [
     requiredFor(entryType.exclude(["valuation"]).options, "date"),
     notInFuture("date"),
@@ -58,7 +58,7 @@ export const entryKind = defineKind({
     date: orNull(looseDay),
     /** The day that it was on the phone that wrote it. */
     writtenOn: orNull(day),
-    /** The work done, or the event where an award was won. */
+    /** The work done, the certificate renewed, or the event where an award was won. */
     title: line,
     note: longText,
     /** A cost, a price or a value. */
@@ -69,6 +69,7 @@ export const entryKind = defineKind({
     /** The jobs that this work completes. */
     activityIds: z.array(recordId).max(MOST_JOBS_PER_ENTRY).default([]),
     renewal: orNull(z.enum(RENEWALS)),
+    certificateId: orNull(recordId),
     renewedUntil: orNull(looseDay),
     expiryBefore: orNull(day),
     awardClass: line,

@@ -2,22 +2,24 @@
 import type { Asset, MeterUnit } from "../assets/asset";
 import type { AssetDetails } from "../assets/assetDetails";
 import { addDays, earlierOf, laterOf, type Day, type LooseDay } from "../dates/day";
-import { RENEWALS, type Entry, type Renewal } from "../logbook/entry";
+import type { Entry, Renewal } from "../logbook/entry";
 import { readingsOf, type Reading } from "../logbook/timeline";
 import { compareText } from "../text/fold";
 import type { ActivityFields, SetDue } from "./activity";
 import { dueDateOf } from "./dueDate";
+import { expiriesOf, isNotRenewing, isSameExpiry, type Expiry } from "./expiry";
 import { meterDueOf } from "./meter";
 import { leadOf, postponedNoticeFrom } from "./notice";
-import { isNotRenewing, policyKeyOf } from "./renewals";
+import { policyKeyOf } from "./policy";
 import { DAYS_IN_YEAR, intervalDays, type Schedule } from "./schedule";
 
 export interface Job {
   id: string;
   assetId: string;
-  /** Empty for a renewal, which the app names. */
+  /** Empty for insurance and registration, which the app names. */
   title: string;
   renewal?: Renewal;
+  certificateId?: string;
   /** For insurance. Assets with the same `key` are on one policy. */
   policy?: { key: string; insurer: string };
   schedule?: Schedule;
@@ -47,10 +49,11 @@ export const isPaused = (job: Job, today: Day): boolean => !!job.pausedUntil && 
 export const isLaidUp = ({ laidUpUntil }: Pick<Asset, "laidUpUntil">, today: Day): boolean =>
   !!laidUpUntil && today < laidUpUntil;
 
-export const completionsOf = (job: Pick<Job, "id" | "renewal">, entries: Entry[]): Entry[] =>
-  entries.filter((entry) =>
-    job.renewal ? entry.renewal === job.renewal : entry.activityIds.includes(job.id),
-  );
+export const completionsOf = (
+  job: Pick<Job, "id" | "renewal" | "certificateId">,
+  entries: Entry[],
+): Entry[] =>
+  entries.filter((entry) => (job.renewal ? isSameExpiry(job, entry) : entry.activityIds.includes(job.id)));
 
 type ActivityWithId = ActivityFields & { id: string };
 
@@ -99,31 +102,33 @@ export const jobOf = ({ asset, entries }: AssetDetails, activity: ActivityWithId
 export const unpausedJobOf = (details: AssetDetails, activity: ActivityWithId): Job =>
   jobOf({ ...details, asset: { ...details.asset, laidUpUntil: null } }, activity);
 
-/** The asset's expiry field is the one source of the date; the job exists while the field is set. */
-export function renewalJob(asset: Asset, renewal: Renewal): Job | null {
-  const due = asset[`${renewal}Expiry`];
+/** The expiry's field is the one source of the date; the job exists while the field is set. */
+export function renewalJob(expiry: Expiry): Job | null {
+  const { asset, renewal, certificateId, date: due } = expiry;
   if (!due) return null;
   return {
-    id: `${asset.id}:${renewal}`,
+    id: certificateId ?? `${asset.id}:${renewal}`,
     assetId: asset.id,
-    title: "",
+    title: expiry.name,
     renewal,
+    certificateId,
     policy: renewal === "insurance" ? { key: policyKeyOf(asset), insurer: asset.insurer } : undefined,
     critical: true,
     isDeadline: true,
     due,
-    remindFrom: addDays(due, -asset[`${renewal}Lead`]),
+    remindFrom: addDays(due, -expiry.lead),
     overdueFrom: addDays(due, 1),
-    closed: isNotRenewing(asset, renewal) || undefined,
+    closed: isNotRenewing(expiry) || undefined,
   };
 }
 
 /** Soonest first. */
-export function jobsOf({ asset, activities, entries }: AssetDetails): Job[] {
+export function jobsOf(details: AssetDetails): Job[] {
+  const { asset, activities, entries } = details;
   const readings = readingsOf(entries);
   return [
     ...activities.map((activity) => activityJob(asset, activity, completionsOf(activity, entries), readings)),
-    ...RENEWALS.flatMap((renewal) => renewalJob(asset, renewal) ?? []),
+    ...expiriesOf(details).flatMap((expiry) => renewalJob(expiry) ?? []),
   ].sort(
     (a, b) =>
       compareText(a.overdueFrom, b.overdueFrom) ||

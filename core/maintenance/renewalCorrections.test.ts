@@ -1,13 +1,14 @@
 import { expect, test } from "vitest";
 import { deleteEntry } from "../logbook/entryChanges";
 import { assetOps, Desk } from "../testing/builders";
+import { insuranceOf } from "./expiry";
 import { correctRenewal, isExpiryOwedTo } from "./renewalCorrections";
-import { renew, setExpiry } from "./renewals";
+import { renew } from "./renewals";
 
 function renewedUntil(...dates) {
   const desk = new Desk();
   desk.do(() => assetOps({ insuranceExpiry: "2027-03-01" }));
-  for (const until of dates) desk.do((context) => renew(context, desk.details.asset, "insurance", until));
+  for (const until of dates) desk.do((context) => renew(context, insuranceOf(desk.details.asset), { until }));
   return desk;
 }
 const offersExpiryBack = ({ details }) => details.entries.map((entry) => isExpiryOwedTo(details, entry));
@@ -19,7 +20,7 @@ test("only the latest renewal offers its expiry back, and not while another phon
 
 test("a mistyped renewal offers its expiry back even after the asset's was corrected", () => {
   const desk = renewedUntil("2038-03-01");
-  desk.do(() => setExpiry(desk.details.asset, "insurance", "2028-03-01"));
+  desk.do(() => insuranceOf(desk.details.asset).edit({ date: "2028-03-01" }));
   expect(offersExpiryBack(desk)).toEqual([true]);
 });
 

@@ -1,17 +1,17 @@
-// Correcting or deleting a renewal in the logbook, and what that means for the asset's expiry.
-import { assetKind } from "../assets/asset";
+// Correcting or deleting a renewal in the logbook, and what that means for its expiry.
 import type { AssetDetails } from "../assets/assetDetails";
 import { isDay, type LooseDay } from "../dates/day";
 import { entryKind, type Entry } from "../logbook/entry";
 import { byCreation } from "../records/kind";
 import { edit, type Op } from "../records/ops";
+import { findExpiry, isSameExpiry } from "./expiry";
 
 const otherRenewals = ({ entries }: AssetDetails, entry: Entry): Entry[] =>
-  entries.filter(({ id, renewal }) => !!renewal && renewal === entry.renewal && id !== entry.id);
+  entries.filter((other) => other.id !== entry.id && isSameExpiry(other, entry));
 
-/** Whether, without this entry, no renewal in the logbook would account for the asset's expiry. */
+/** Whether, without this entry, no renewal in the logbook would account for its expiry's date. */
 export function isExpiryOwedTo(details: AssetDetails, entry: Entry): boolean {
-  const expiry = entry.renewal && details.asset[`${entry.renewal}Expiry`];
+  const expiry = findExpiry(details, entry)?.date;
   if (!expiry || expiry === entry.expiryBefore) return false;
   return otherRenewals(details, entry).every(
     (other) => other.renewedUntil !== expiry && byCreation(other, entry) < 0,
@@ -27,13 +27,13 @@ export const handOnExpiryBefore = (details: AssetDetails, deleted: Entry): Op[] 
     .flatMap((next) => edit(entryKind, next, { expiryBefore: deleted.expiryBefore }));
 };
 
-/** The asset's expiry follows, if it is still the one that this renewal gave. */
-export function correctRenewal({ asset }: AssetDetails, entry: Entry, renewedUntil: LooseDay): Op[] {
-  const { renewal } = entry;
-  const isCurrent = !!renewal && asset[`${renewal}Expiry`] === entry.renewedUntil && isDay(renewedUntil);
+/** The expiry follows, if it is still the one that this renewal gave. */
+export function correctRenewal(details: AssetDetails, entry: Entry, renewedUntil: LooseDay): Op[] {
+  const expiry = findExpiry(details, entry);
+  const isCurrent = !!expiry && expiry.date === entry.renewedUntil && isDay(renewedUntil);
   return [
     ...edit(entryKind, entry, { renewedUntil }),
-    ...(isCurrent ? edit(assetKind, asset, { [`${renewal}Expiry`]: renewedUntil }) : []),
+    ...(isCurrent ? expiry.edit({ date: renewedUntil }) : []),
   ];
 }
 

@@ -1,6 +1,7 @@
 // The registry of record kinds. Sync, validation and export are generic over it.
 import { preferencesKind } from "../accounts/preferences";
 import { assetKind } from "../assets/asset";
+import { certificateKind } from "../assets/certificate";
 import { factKind } from "../assets/fact";
 import { photoLinkKind } from "../attachments/album";
 import { attachmentKind } from "../attachments/attachment";
@@ -21,6 +22,7 @@ export const KINDS: readonly Kind[] = [
   preferencesKind,
   listItemKind,
   assetKind,
+  certificateKind,
   factKind,
   activityKind,
   entryKind,

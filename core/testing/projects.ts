@@ -27,6 +27,7 @@ export function everyKind(authorId) {
   const [project, component] = projectOps(asset.id, {}, ["Engine"]);
   const [otherProject] = projectOps(asset.id, { name: "SECRET project" }, []);
   const vendor = opOf("vendor", IN_ACCOUNT, { name: "Moss", contactNote: "SECRET discount" });
+  const certificate = opOf("certificate", parent, { name: "SECRET permit", expiry: "2040-06-30" });
   const assetPhoto = opOf("attachment", parent, photo(authorId, { name: "SECRET.jpg" }));
   const part = opOf("part", project, {
     name: "Piston",
@@ -45,6 +46,12 @@ export function everyKind(authorId) {
       setDue: { date: "2027-02-01", reason: "chosen", on: "2027-01-01" },
     }),
     paper: opOf("attachment", parent, photo(authorId, { place: "title", name: "SECRET title.jpg" })),
+    certificate,
+    certificatePaper: opOf(
+      "attachment",
+      parent,
+      photo(authorId, { place: "certificate", holderId: certificate.id }),
+    ),
     otherVendor: opOf("vendor", IN_ACCOUNT, { name: "SECRET vendor" }),
     ...{ otherProject, project, component, part, invoice, note },
     otherTask: opOf("task", otherProject, { title: "SECRET task" }),

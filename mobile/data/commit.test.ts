@@ -1,6 +1,7 @@
 import { assetKind } from "@restoration/core/assets/asset";
 import { markDone } from "@restoration/core/maintenance/activityChanges";
 import { jobsOf } from "@restoration/core/maintenance/job";
+import { insuranceOf } from "@restoration/core/maintenance/expiry";
 import { renew } from "@restoration/core/maintenance/renewals";
 import { edit, remove } from "@restoration/core/records/ops";
 import { assetOps, contextOn, listFor } from "@restoration/core/testing/builders";
@@ -36,7 +37,7 @@ test("a commit's undo takes back what it made, edited and deleted, also after a 
   const { phone, id, before } = await phoneWithCar();
   const { asset, activities } = before;
   const { undo, assets } = await commit(phone.db, [
-    renew(contextOn(), asset, "insurance", "2032-03-01"),
+    renew(contextOn(), insuranceOf(asset), { until: "2032-03-01" }),
     [...edit(assetKind, asset, { history: "Rebuilt", make: "Ford" }), remove(activities[0].record)],
   ]);
   expect(assets.get(id)).toMatchObject({

@@ -75,7 +75,7 @@ test("a deleted asset counts for no limit, reminder, search or list, and Undo ne
   const { undo } = await commit(phone.db, [[remove(made.asset)]]);
   expect(await counts(phone)).toEqual([0, 0, 0, 0]);
   await undo();
-  expect(await counts(phone)).toEqual([1, 1, 1, 2]);
+  expect(await counts(phone)).toEqual([1, 2, 1, 2]);
 });
 
 test("a photo's links and an invoice's papers are known to go with them, and a part brings back its vendor", async () => {

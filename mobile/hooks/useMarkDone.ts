@@ -29,7 +29,11 @@ export function useMarkDone(): (jobs: Job[]) => Promise<void> {
     async (jobs) => {
       const only = jobs.length === 1 ? jobs[0] : undefined;
       if (only?.renewal)
-        return navigation.navigate("Renew", { assetId: only.assetId, renewal: only.renewal });
+        return navigation.navigate("Renew", {
+          assetId: only.assetId,
+          renewal: only.renewal,
+          certificateId: only.certificateId,
+        });
       const committed = await commit((context) => jobs.map((job) => [markDone(context, job)]));
       Haptics.notificationAsync().catch(() => undefined);
 

@@ -36,7 +36,11 @@ export function entryWords(entry: EntryFields, unit: MeterUnit | null): EntryWor
       return { headline: title || t`Service`, subline: dotted(meter, amount, by) };
     case "renewal": {
       const until = formatDay(entry.renewedUntil);
-      const headline = entry.renewal === "insurance" ? t`Insurance renewed` : t`Registration renewed`;
+      const headline = {
+        insurance: t`Insurance renewed`,
+        registration: t`Registration renewed`,
+        certificate: t`${title} renewed`,
+      }[entry.renewal ?? "registration"];
       return { headline, subline: dotted(t`until ${until}`, amount) };
     }
     case "reading":

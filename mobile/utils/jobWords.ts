@@ -9,10 +9,14 @@ import type { Schedule } from "@restoration/core/maintenance/schedule";
 import { dotted, formatMeter, formatMonthDay, formatNearDay } from "./format";
 
 export const renewalTitle = (renewal: Renewal): string =>
-  renewal === "insurance" ? t`Insurance renewal` : t`Registration renewal`;
+  ({
+    insurance: t`Insurance renewal`,
+    registration: t`Registration renewal`,
+    certificate: t`Certificate renewal`,
+  })[renewal];
 
 export const jobTitle = (job: Pick<Job, "title" | "renewal">): string =>
-  job.renewal ? renewalTitle(job.renewal) : job.title;
+  job.renewal && !job.title ? renewalTitle(job.renewal) : job.title;
 
 export const statusLabel = (status: Status): string =>
   ({ overdue: t`Overdue`, due: t`Due`, upcoming: t`Upcoming` })[status];

@@ -17,6 +17,7 @@ export function kindLabel(record: StoredRecord): string {
     return entryTypeLabel(itemOf(entryKind, record).type);
   const labels: Record<string, string> = {
     asset: t`Asset`,
+    certificate: t`Certificate`,
     fact: t`Fact`,
     entry: t`Logbook entry`,
     activity: t`Activity`,
@@ -70,6 +71,7 @@ export function countWords(records: StoredRecord[]): string {
     photo: (count) => plural(count, { one: "# photo", other: "# photos" }),
     paper: (count) => plural(count, { one: "# paper", other: "# papers" }),
     photoLink: (count) => plural(count, { one: "# link in an album", other: "# links in albums" }),
+    certificate: (count) => plural(count, { one: "# certificate", other: "# certificates" }),
     activity: (count) => plural(count, { one: "# activity", other: "# activities" }),
     fact: (count) => plural(count, { one: "# fact", other: "# facts" }),
     task: (count) => plural(count, { one: "# task", other: "# tasks" }),

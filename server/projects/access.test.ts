@@ -22,6 +22,8 @@ const TABLE = {
   activity: ["rced", ""],
   assetPhoto: ["rced", ""],
   paper: ["rced", ""],
+  certificate: ["rced", ""],
+  certificatePaper: ["rced", ""],
   otherProject: ["rced", ""],
   otherTask: ["rced", ""],
   member: ["r", ""],

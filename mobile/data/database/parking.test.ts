@@ -2,6 +2,7 @@ import { assetKind } from "@restoration/core/assets/asset";
 import { editAsset } from "@restoration/core/assets/assetChanges";
 import { saveValuation } from "@restoration/core/assets/valuation";
 import { ALBUM_LIMIT } from "@restoration/core/attachments/attachment";
+import { insuranceOf } from "@restoration/core/maintenance/expiry";
 import { renew } from "@restoration/core/maintenance/renewals";
 import { edit, IN_ACCOUNT, remove } from "@restoration/core/records/ops";
 import { addressOf } from "@restoration/core/records/record";
@@ -133,7 +134,9 @@ test("a valuation that was deleted for good takes only its own correction from a
 test("one asset of a change does not take the others", async () => {
   const { client, phone, car, boat } = await carAndBoat();
   const files = [await phone.details(car.id), await phone.details(boat.id)];
-  await phone.do((context) => files.flatMap(({ asset }) => renew(context, asset, "insurance", "2040-01-01")));
+  await phone.do((context) =>
+    files.flatMap(({ asset }) => renew(context, insuranceOf(asset), { until: "2040-01-01" })),
+  );
   await client.purge(car);
   await phone.sync();
   expect(await client.live("asset")).toMatchObject([{ fields: { insuranceExpiry: "2040-01-01" } }]);
@@ -144,6 +147,7 @@ test("one asset of a change does not take the others", async () => {
 test.each([
   ["fact", []],
   ["task", []],
+  ["certificate", ["certificatePaper"]],
   ["part", []],
   ["vendor", ["part", "invoice", "invoiceLine", "invoicePaper"]],
   ["component", ["part", "invoiceLine"]],

@@ -120,10 +120,12 @@ test("a contributor's unsent photo outlasts their being removed by mistake and i
 });
 
 test("the owner's phone fetches papers ahead, and a contributor's fetches only what is viewed", async () => {
-  const { owner, guest, paper, invoicePaper } = await sharedProject();
+  const { owner, guest, paper, certificatePaper, invoicePaper } = await sharedProject();
   const phone = await Phone.of(owner);
   await startWorkspace(phone);
-  expect((await phone.files.listIds()).sort()).toEqual([paper.id, invoicePaper.id].sort());
+  expect((await phone.files.listIds()).sort()).toEqual(
+    [paper.id, certificatePaper.id, invoicePaper.id].sort(),
+  );
 
   expect((await guest.shown("attachment")).map(({ id }) => id)).toContain(invoicePaper.id);
   expect(await guest.files.listIds()).toEqual([]);

@@ -2,6 +2,7 @@
 import { assetKind, ASSET_TYPES } from "@restoration/core/assets/asset";
 import { markDone } from "@restoration/core/maintenance/activityChanges";
 import { jobsOf } from "@restoration/core/maintenance/job";
+import { findExpiry } from "@restoration/core/maintenance/expiry";
 import { renew } from "@restoration/core/maintenance/renewals";
 import { edit } from "@restoration/core/records/ops";
 import { assetOps, listFor, randomFrom } from "@restoration/core/testing/builders";
@@ -74,7 +75,9 @@ function tend(details, context, today, random, oracle) {
     const known = oracle.jobs.get(job.id);
     if (known.due > plusDays(today, 10) || random.chance(0.3)) return [];
     known.due = job.renewal ? plusDays(known.due, 365) : dueAfter(known.schedule, today);
-    return job.renewal ? renew(context, asset, job.renewal, known.due) : [markDone(context, job)];
+    return job.renewal
+      ? renew(context, findExpiry(details, job), { until: known.due })
+      : [markDone(context, job)];
   });
   const patch =
     oracle.assets.size > 1 && random.chance(0.02)

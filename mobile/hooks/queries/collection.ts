@@ -1,4 +1,5 @@
 import { assetKind } from "@restoration/core/assets/asset";
+import { certificateKind } from "@restoration/core/assets/certificate";
 import { factKind } from "@restoration/core/assets/fact";
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
@@ -18,7 +19,7 @@ export function useAssetCards(filter: CollectionFilter, limit: number): Collecti
   const today = useToday();
   return useLiveQuery({
     key: ["collection", filter, today, limit],
-    dependsOn: [assetKind, factKind, activityKind, entryKind, attachmentKind],
+    dependsOn: [assetKind, certificateKind, factKind, activityKind, entryKind, attachmentKind],
     read: (sql) => readCollection(sql, filter, today, limit),
   });
 }

@@ -1,4 +1,5 @@
 import { assetKind } from "@restoration/core/assets/asset";
+import { certificateKind } from "@restoration/core/assets/certificate";
 import { entryKind } from "@restoration/core/logbook/entry";
 import { activityKind } from "@restoration/core/maintenance/activity";
 import {
@@ -11,7 +12,7 @@ import {
 import { useToday } from "../useToday";
 import { useLiveQuery } from "./liveQuery";
 
-const dependsOn = [assetKind, activityKind, entryKind];
+const dependsOn = [assetKind, certificateKind, activityKind, entryKind];
 
 export function useDueJobs(criticalOnly: boolean, limit: number): DueJob[] | undefined {
   const today = useToday();

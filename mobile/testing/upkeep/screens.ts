@@ -18,7 +18,8 @@ import {
 } from "@restoration/core/maintenance/dueChanges";
 import { jobsOf, unpausedJobOf } from "@restoration/core/maintenance/job";
 import { isExpiryOwedTo } from "@restoration/core/maintenance/renewalCorrections";
-import { proposedExpiry, renew, setExpiry, setNotRenewing } from "@restoration/core/maintenance/renewals";
+import { findExpiry, setNotRenewing } from "@restoration/core/maintenance/expiry";
+import { proposedExpiry, renew } from "@restoration/core/maintenance/renewals";
 import { edit, remove, undoOf } from "@restoration/core/records/ops";
 import { assetOps, newId } from "@restoration/core/testing/builders";
 import { dayText } from "../../utils/inputs";
@@ -143,18 +144,20 @@ export class Screens {
   }
 
   proposedExpiry(renewal) {
-    return proposedExpiry(this.details.asset[`${renewal}Expiry`], this.today);
+    return proposedExpiry(findExpiry(this.details, { renewal }), this.today);
   }
 
   renew(renewal, until, amount) {
-    return this.change((context) => renew(context, this.details.asset, renewal, until, amount));
+    return this.change((context) =>
+      renew(context, findExpiry(this.details, { renewal }), { until, cost: amount }),
+    );
   }
 
   setExpiry(renewal, day) {
-    return this.change(() => setExpiry(this.details.asset, renewal, day));
+    return this.change(() => findExpiry(this.details, { renewal }).edit({ date: day }));
   }
 
   setNotRenewing(renewal, isNotRenewing) {
-    return this.change(() => setNotRenewing(this.details.asset, renewal, isNotRenewing));
+    return this.change(() => setNotRenewing(findExpiry(this.details, { renewal }), isNotRenewing));
   }
 }

@@ -2,7 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { Asset } from "@restoration/core/assets/asset";
-import type { Renewal } from "@restoration/core/logbook/entry";
+import { insuranceOf, registrationOf, type Expiry } from "@restoration/core/maintenance/expiry";
 import { renewalJob, statusOf } from "@restoration/core/maintenance/job";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement, ReactNode } from "react";
@@ -45,10 +45,11 @@ export const InviteRow = ({ label, onPress }: { label: string; onPress: () => un
   <ListRow label={label} icon="add" colour="link" mark={null} onPress={onPress} />
 );
 
-function ExpiryRow({ asset, renewal }: { asset: Asset; renewal: Renewal }): ReactElement | null {
+function ExpiryRow({ expiry }: { expiry: Expiry }): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
-  const job = renewalJob(asset, renewal);
+  const { asset } = expiry;
+  const job = renewalJob(expiry);
   if (!job) return null;
   const isQuiet = job.closed || asset.archived;
   const words = dotted(
@@ -76,17 +77,17 @@ export function fieldRowsIn(section: InfoSection, asset: Asset): ReactNode[] {
     !!value && <ListRow key={label} label={label} colour="meta" value={value} />;
   const copyable = (label: string, value: string, detail?: string): ReactNode =>
     !!value && <CopyRow key={label} label={label} detail={detail} value={value} />;
-  const expiry = (renewal: Renewal): ReactNode =>
-    !!asset[`${renewal}Expiry`] && <ExpiryRow key={renewal} asset={asset} renewal={renewal} />;
+  const dated = (expiry: Expiry): ReactNode =>
+    !!expiry.date && <ExpiryRow key={expiry.renewal} expiry={expiry} />;
   const rows: FieldSections<InfoSection, ReactNode> = {
     vin: ["identity", copyable(labels.vin, vin, hints.vin)],
     keptAt: ["identity", plain(labels.keptAt, asset.keptAt)],
     titleNo: ["title", copyable(labels.titleNo, titleNo, hints.titleNo)],
     registrationNo: ["title", copyable(t`Registration`, registrationNo, hints.registrationNo)],
-    registrationExpiry: ["title", expiry("registration")],
+    registrationExpiry: ["title", dated(registrationOf(asset))],
     insurer: ["insurance", plain(labels.insurer, insurer)],
     policyNo: ["insurance", copyable(labels.policyNo, policyNo)],
-    insuranceExpiry: ["insurance", expiry("insurance")],
+    insuranceExpiry: ["insurance", dated(insuranceOf(asset))],
     agreedValue: ["insurance", plain(labels.agreedValue, agreedValue && formatMoney(agreedValue))],
     premium: ["insurance", plain(labels.premium, premium && formatMoney(premium))],
     insurerContact: ["insurance", copyable(t`Contact`, insurerContact)],

@@ -1,15 +1,16 @@
-// What else a corrected or deleted renewal may change: the asset's expiry, and the other assets on its policy.
+// What else a corrected or deleted renewal may change: its expiry, and the other assets on its policy.
 import { t } from "@lingui/core/macro";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { LooseDay } from "@restoration/core/dates/day";
 import type { Entry } from "@restoration/core/logbook/entry";
 import { deleteEntry } from "@restoration/core/logbook/entryChanges";
+import { findExpiry, insuranceOf } from "@restoration/core/maintenance/expiry";
+import { onSamePolicy } from "@restoration/core/maintenance/policy";
 import {
   correctRenewal,
   isExpiryOwedTo,
   sameRenewalIn,
 } from "@restoration/core/maintenance/renewalCorrections";
-import { onSamePolicy, setExpiry } from "@restoration/core/maintenance/renewals";
 import type { Op } from "@restoration/core/records/ops";
 import { useNavigation } from "@react-navigation/native";
 import { ask, showToast } from "../../hooks/prompts";
@@ -73,9 +74,11 @@ export function useRenewalFollowUps(details: AssetDetails): RenewalFollowUps {
       ),
 
     afterDeleting: async (entry) => {
-      const { renewal, expiryBefore } = entry;
-      if (!renewal || !isExpiryOwedTo(details, entry)) return;
-      const [current, earlier] = [formatDay(asset[`${renewal}Expiry`]), formatDay(expiryBefore)];
+      const expiry = findExpiry(details, entry);
+      if (!expiry || !isExpiryOwedTo(details, entry)) return;
+      const { renewal, certificateId } = expiry;
+      const { expiryBefore } = entry;
+      const [current, earlier] = [formatDay(expiry.date), formatDay(expiryBefore)];
       const wantsItBack = await ask({
         title: t`Put the expiry back?`,
         message: t`It is still ${current}, though its renewal is deleted.`,
@@ -84,12 +87,13 @@ export function useRenewalFollowUps(details: AssetDetails): RenewalFollowUps {
         cancelLabel: t`Keep ${current}`,
       });
       if (!wantsItBack) return;
-      if (!expiryBefore) return navigation.navigate("ExpiryEdit", { assetId: asset.id, renewal });
-      await commit(() => setExpiry(asset, renewal, expiryBefore));
+      if (!expiryBefore)
+        return navigation.navigate("ExpiryEdit", { assetId: asset.id, renewal, certificateId });
+      await commit(() => expiry.edit({ date: expiryBefore }));
       showToast(t`The expiry is ${earlier} again.`);
       await offerForOthers(entry, t`Put them back too`, (other) => [
         ...deleteEntry(other.details, other.entry),
-        ...setExpiry(other.details.asset, renewal, other.entry.expiryBefore),
+        ...insuranceOf(other.details.asset).edit({ date: other.entry.expiryBefore }),
       ]);
     },
   };

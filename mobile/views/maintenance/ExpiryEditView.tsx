@@ -1,48 +1,32 @@
 // Corrects an expiry, and logs nothing.
 import { t } from "@lingui/core/macro";
-import { assetKind } from "@restoration/core/assets/asset";
-import type { AssetDetails } from "@restoration/core/assets/assetDetails";
-import type { Renewal } from "@restoration/core/logbook/entry";
+import type { Expiry } from "@restoration/core/maintenance/expiry";
 import { leadDays } from "@restoration/core/records/fields";
-import { edit } from "@restoration/core/records/ops";
 import { type ReactElement } from "react";
 import * as z from "zod";
 import { ExpiryField } from "../../components/form/DateField";
 import { FormDialog } from "../../components/form/Form";
 import { WholeNumberField } from "../../components/form/TextField";
-import { withAssetDetails } from "../../components/withDetails";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
-import { fieldLabels } from "../../utils/fieldWords";
+import { expiryLabels, expiryTitle } from "../../utils/expiryWords";
 import { dayInput, dayText, numberInput, numberText, required } from "../../utils/inputs";
-import { renewalTitle } from "../../utils/jobWords";
+import { withExpiry } from "./withExpiry";
 
-const expirySchema = z.object({ expiry: required(dayInput), lead: required(numberInput(leadDays)) });
+const expirySchema = z.object({ date: required(dayInput), lead: required(numberInput(leadDays)) });
 
-function ExpiryEdit({
-  details: { asset },
-  renewal,
-}: {
-  details: AssetDetails;
-  renewal: Renewal;
-}): ReactElement {
+function ExpiryEdit({ expiry }: { expiry: Expiry }): ReactElement {
   const commit = useCommit();
-  const [expiryField, leadField] = [`${renewal}Expiry`, `${renewal}Lead`] as const;
   return (
     <FormDialog
-      title={renewalTitle(renewal)}
-      draft={useDraft(expirySchema, {
-        expiry: dayText(asset[expiryField]),
-        lead: numberText(asset[leadField]),
-      })}
-      onSave={({ expiry, lead }) =>
-        commit(() => edit(assetKind, asset, { [expiryField]: expiry, [leadField]: lead }))
-      }
+      title={expiryTitle(expiry)}
+      draft={useDraft(expirySchema, { date: dayText(expiry.date), lead: numberText(expiry.lead) })}
+      onSave={(fields) => commit(() => expiry.edit(fields))}
     >
-      <ExpiryField name="expiry" label={fieldLabels()[expiryField]} />
+      <ExpiryField name="date" label={expiryLabels(expiry).date} />
       <WholeNumberField name="lead" label={t`Days of notice`} hint={t`0 to 60`} />
     </FormDialog>
   );
 }
 
-export const ExpiryEditView = withAssetDetails(ExpiryEdit, { frozen: true });
+export const ExpiryEditView = withExpiry(ExpiryEdit);

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { currentReading } from "@restoration/core/logbook/timeline";
+import { findExpiry } from "@restoration/core/maintenance/expiry";
 import { isLaidUp, jobsOf, statusOf, STATUSES, type Job } from "@restoration/core/maintenance/job";
 import { useMemo, type ReactElement } from "react";
 import { Button } from "../../components/Button";
@@ -63,12 +64,10 @@ function Maintenance({ details }: { details: AssetDetails }): ReactElement {
         ]),
         [t`Closed`, jobs.filter(({ closed }) => closed)],
       ];
-  const detailOf = (job: Job): string =>
-    job.renewal
-      ? job.renewal === "insurance"
-        ? asset.insurer
-        : asset.registrationNo
-      : routineWords(job, today);
+  const detailOf = (job: Job): string => {
+    const expiry = findExpiry(details, job);
+    return expiry ? expiry.issuer || expiry.number : routineWords(job, today);
+  };
   const estimates = jobs.filter(({ dateReason }) => dateReason === "estimated").length;
 
   return (

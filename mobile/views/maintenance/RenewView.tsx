@@ -1,14 +1,8 @@
 // Moves an expiry on, and logs the renewal.
 import { t } from "@lingui/core/macro";
-import type { AssetDetails } from "@restoration/core/assets/assetDetails";
-import type { Renewal } from "@restoration/core/logbook/entry";
-import {
-  isNotRenewing,
-  isRenewedWith,
-  onSamePolicy,
-  proposedExpiry,
-  renew,
-} from "@restoration/core/maintenance/renewals";
+import { insuranceOf, isNotRenewing, type Expiry } from "@restoration/core/maintenance/expiry";
+import { isRenewedWith, onSamePolicy } from "@restoration/core/maintenance/policy";
+import { proposedExpiry, renew } from "@restoration/core/maintenance/renewals";
 import { useState, type ReactElement } from "react";
 import * as z from "zod";
 import { Rows, Section } from "../../components/Card";
@@ -17,7 +11,6 @@ import { MoneyField } from "../../components/form/ChoiceFields";
 import { ExpiryField } from "../../components/form/DateField";
 import { FormDialog } from "../../components/form/Form";
 import { Text } from "../../components/Text";
-import { withAssetDetails } from "../../components/withDetails";
 import { showToast } from "../../hooks/prompts";
 import { useAssets } from "../../hooks/queries/assets";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
@@ -26,24 +19,21 @@ import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { dotted, formatDay } from "../../utils/format";
 import { amountInput, dayText, laterThan, moneyOf } from "../../utils/inputs";
-import { renewalTitle } from "../../utils/jobWords";
+import { expiryTitle } from "../../utils/expiryWords";
+import { withExpiry } from "./withExpiry";
 
-interface Props {
-  details: AssetDetails;
-  renewal: Renewal;
-}
-
-function Renew({ details: { asset }, renewal }: Props): ReactElement {
+function Renew({ expiry }: { expiry: Expiry }): ReactElement {
+  const { asset, renewal } = expiry;
   const commit = useCommit();
   const today = useToday();
   const defaultCurrency = useDefaultCurrency();
-  const expiry = asset[`${renewal}Expiry`] ?? today;
+  const before = expiry.date ?? today;
   const collection = useAssets() ?? [];
   const others = renewal === "insurance" ? onSamePolicy(asset, collection) : [];
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const isChosen = (other: typeof asset): boolean => choices[other.id] ?? isRenewedWith(asset, other);
 
-  const schema = z.object({ until: laterThan(expiry), cost: amountInput, currency: z.string() });
+  const schema = z.object({ until: laterThan(before), cost: amountInput, currency: z.string() });
   const draft = useDraft(schema, {
     until: dayText(proposedExpiry(expiry, today)),
     cost: "",
@@ -51,17 +41,17 @@ function Renew({ details: { asset }, renewal }: Props): ReactElement {
   });
   const save = async ({ until, cost, currency }: z.output<typeof schema>): Promise<void> => {
     const { undo } = await commit((context) => [
-      renew(context, asset, renewal, until, moneyOf(cost, currency)),
-      ...others.filter(isChosen).map((other) => renew(context, other, renewal, until)),
+      renew(context, expiry, { until, cost: moneyOf(cost, currency) }),
+      ...others.filter(isChosen).map((other) => renew(context, insuranceOf(other), { until })),
     ]);
     const date = formatDay(until);
     showToast(t`Renewed until ${date}`, [{ label: t`Undo`, onPress: undo }]);
   };
 
   const { policyNo } = asset;
-  const oldExpiry = formatDay(expiry);
+  const oldExpiry = formatDay(before);
   return (
-    <FormDialog title={renewalTitle(renewal)} draft={draft} onSave={save}>
+    <FormDialog title={expiryTitle(expiry)} draft={draft} onSave={save}>
       <ExpiryField name="until" label={t`New expiry`} />
       <Text variant="meta">{t`The expiry until now is ${oldExpiry}.`}</Text>
       <MoneyField name="cost" label={t`Cost`} currencyName="currency" />
@@ -76,7 +66,7 @@ function Renew({ details: { asset }, renewal }: Props): ReactElement {
                   label={other.name}
                   detail={dotted(
                     other.insuranceExpiry ? t`Expires ${date}` : t`No expiry yet`,
-                    isNotRenewing(other, renewal) && t`not renewing`,
+                    isNotRenewing(insuranceOf(other)) && t`not renewing`,
                   )}
                   isChecked={isChosen(other)}
                   onChange={(isChecked) => setChoices({ ...choices, [other.id]: isChecked })}
@@ -90,4 +80,4 @@ function Renew({ details: { asset }, renewal }: Props): ReactElement {
   );
 }
 
-export const RenewView = withAssetDetails(Renew, { frozen: true });
+export const RenewView = withExpiry(Renew);

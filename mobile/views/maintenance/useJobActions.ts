@@ -10,9 +10,9 @@ import {
   followLogbook,
   skipOnce,
 } from "@restoration/core/maintenance/dueChanges";
+import { findExpiry, setNotRenewing } from "@restoration/core/maintenance/expiry";
 import type { Job } from "@restoration/core/maintenance/job";
 import { isSameRoutine, saveToList } from "@restoration/core/maintenance/ownLists";
-import { setNotRenewing } from "@restoration/core/maintenance/renewals";
 import { remove } from "@restoration/core/records/ops";
 import type { Committed } from "../../data/commit";
 import { showMenu, showToast, type Action } from "../../hooks/prompts";
@@ -47,18 +47,20 @@ export function useJobActions(): (details: AssetDetails, job: Job, onDeleted?: (
   };
 
   return (details, job, onDeleted) => {
-    const { assetId, renewal, title, closed } = job;
-    if (renewal) {
+    const { assetId, title, closed } = job;
+    const expiry = findExpiry(details, job);
+    if (expiry) {
+      const { renewal, certificateId } = expiry;
       return [
         {
           label: t`Edit`,
           icon: "pencil",
-          onPress: () => navigation.navigate("ExpiryEdit", { assetId, renewal }),
+          onPress: () => navigation.navigate("ExpiryEdit", { assetId, renewal, certificateId }),
         },
         {
           label: closed ? t`Remind me after all` : t`Not renewing`,
           icon: closed ? "notifications" : "notifications-off",
-          onPress: () => commit(() => setNotRenewing(details.asset, renewal, !closed)),
+          onPress: () => commit(() => setNotRenewing(expiry, !closed)),
         },
       ];
     }

@@ -8,6 +8,7 @@ export const placeLabel = ({ place }: Pick<Attachment, "place">): string =>
     title: t`Title`,
     registration: t`Registration`,
     policy: t`Policy`,
+    certificate: t`Certificate`,
     entry: t`Paper`,
     invoice: t`Invoice`,
   })[place];

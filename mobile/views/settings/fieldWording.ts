@@ -2,6 +2,7 @@
 import { plural, t } from "@lingui/core/macro";
 import type { preferencesKind } from "@restoration/core/accounts/preferences";
 import type { assetKind, MeterUnit } from "@restoration/core/assets/asset";
+import type { certificateKind } from "@restoration/core/assets/certificate";
 import type { factKind } from "@restoration/core/assets/fact";
 import type { photoLinkKind } from "@restoration/core/attachments/album";
 import type { attachmentKind } from "@restoration/core/attachments/attachment";
@@ -92,6 +93,7 @@ function entry({ labels, fields, meterUnit, titleOf }: WordingContext): Wording<
     writtenOn: null,
     event: [t`What happened`, eventLabel],
     renewal: [labels.type, renewalTitle],
+    certificateId: [t`Certificate`, titleOf],
     title: [
       byType({ service: t`Work done`, award: t`Event`, history: t`Who or where` }) ?? labels.title,
       String,
@@ -149,6 +151,15 @@ export const WORDING_BY_KIND: Record<string, (context: WordingContext) => Record
     assetType: [context.labels.type, typeLabel],
     ...routine(context),
     removed: [t`Removed from the list`, yesOrNo],
+  }),
+  certificate: ({ labels }): Wording<typeof certificateKind> => ({
+    name: [labels.name, String],
+    number: [labels.number, String],
+    issuer: [labels.issuer, String],
+    expiry: [labels.expiry, formatDay],
+    termMonths: [labels.termMonths, String],
+    notifyDaysBefore: [labels.notifyDaysBefore, String],
+    notRenewed: [t`Not renewing the certificate that ends`, formatDay],
   }),
   fact: ({ labels }): Wording<typeof factKind> => ({
     label: [labels.label, String],
