@@ -16,11 +16,14 @@ import {
 } from "./activity";
 import { ownersDate } from "./dueChanges";
 import { unpausedJobOf, type Job } from "./job";
+import type { Template } from "./ownLists";
 import { turnAfter, type Schedule } from "./schedule";
+import { isSeasonal } from "./seasons";
 
-export const seedActivities = (context: RuleContext, assetId: string, routines: Routine[]): Op[] =>
-  routines.map((routine) => {
-    const date = turnAfter(routine.schedule, context.today) ?? context.today;
+export const seedActivities = (context: RuleContext, assetId: string, templates: Template[]): Op[] =>
+  templates.map(({ seasonStart, ...routine }) => {
+    const firstBy: Schedule = seasonStart ? { kind: "yearly", on: seasonStart } : routine.schedule;
+    const date = turnAfter(firstBy, context.today) ?? context.today;
     const setDue: SetDue = { date, reason: "estimated", on: context.today };
     return create(activityKind, context.newId(), inAsset(assetId), { ...routineOf(routine), setDue });
   });
@@ -29,13 +32,15 @@ export const seedActivities = (context: RuleContext, assetId: string, routines: 
 const firstTurn = (schedule: Schedule, from: Day): Day | null =>
   "every" in schedule ? turnAfter(schedule, from) : null;
 
-/** Under a new interval a date of the owner's stays, and any other is counted afresh from the day it was set. */
+/** Under a new interval the owner's or the season's date stays, and any other is counted afresh from the day it was set. */
 function setDueUnder(details: AssetDetails, activity: Activity, schedule: Schedule): SetDue {
   const { setDue } = activity;
   const { reason, on, meterFrom } = setDue;
   const date = firstTurn(schedule, on);
   const staysOwners = isOwnersDate(setDue) && !unpausedJobOf(details, activity).closed;
-  if (!date || staysOwners || isSameValue(schedule, activity.schedule)) return setDue;
+  const staysInSeason =
+    reason === "estimated" && isSeasonal(activity) && isSeasonal({ ...activity, schedule });
+  if (!date || staysOwners || staysInSeason || isSameValue(schedule, activity.schedule)) return setDue;
   return { date, reason: reason === "estimated" ? reason : "proposed", on, meterFrom };
 }
 

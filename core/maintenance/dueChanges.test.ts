@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { localInstant } from "../dates/day";
 import { remove, undoOf } from "../records/ops";
-import { EMPTY_HISTORY, planReminders } from "../reminders/plan";
+import { EMPTY_HISTORY } from "../reminders/history";
+import { planReminders } from "../reminders/plan";
 import { days, Garage, yearly } from "../testing/garage";
 import { dateConflictsFrom, followLogbook, postpone, skipOnce } from "./dueChanges";
 

@@ -140,7 +140,7 @@ describe("an asset's own state", () => {
 
   test("deadlines are the expiries, and the critical jobs that come round at most once a year", () => {
     const jobs = openJobsOf(boat({ insuranceExpiry: "2027-03-01" }).details).filter((job) => job.isDeadline);
-    expect(jobs.map((job) => job.renewal ?? job.title)).toEqual(["insurance", "flares", "winterise"]);
+    expect(jobs.map((job) => job.renewal ?? job.title)).toEqual(["insurance", "winterise", "flares"]);
   });
 
   test("a lay-up pauses running jobs until they come due on its last day, and nothing else", () => {

@@ -6,7 +6,7 @@ import type { Job } from "./job";
 type Comparable = Pick<Job, "title" | "renewal" | "policy" | "isDeadline" | "due">;
 
 /** Deadlines are alike only on the same day. */
-const likenessOf = ({ title, renewal, policy, isDeadline, due }: Comparable): string =>
+export const likenessOf = ({ title, renewal, policy, isDeadline, due }: Comparable): string =>
   [renewal, policy?.key, fold(title) || title, isDeadline && due].join("\n");
 
 export const groupLikeJobs = <J extends Comparable>(jobs: J[]): J[][] => [

@@ -5,6 +5,7 @@ import { defineKind, type Item } from "../records/kind";
 import { create, edit, IN_ACCOUNT, isSameValue, remove, type Op, type RuleContext } from "../records/ops";
 import { compareText, fold } from "../text/fold";
 import { noticeWithinInterval, routineOf, routineShape, type Routine } from "./activity";
+import { isSeasonal, seasonStartIn } from "./seasons";
 import { STANDARD_LISTS, type StandardKey } from "./standardLists";
 
 /** An addition or, with a standardKey, the replacement or removal of a built-in activity. */
@@ -16,7 +17,11 @@ export const listItemKind = defineKind({
 });
 export type ListItem = Item<typeof listItemKind>;
 
-export type Template = Routine & { item?: ListItem };
+export type Template = Routine & {
+  item?: ListItem;
+  /** For a seasonal job, the month and day on which it is first due. */
+  seasonStart?: string;
+};
 
 export const templateKeyOf = ({ standardKey, item }: Template): string | undefined => standardKey || item?.id;
 
@@ -24,6 +29,7 @@ export function standardList(
   type: AssetType,
   items: ListItem[],
   titleOf: (key: StandardKey) => string,
+  region: string,
 ): Template[] {
   const list = new Map<string, Template>();
   for (const [key, schedule, ...traits] of STANDARD_LISTS[type]) {
@@ -41,7 +47,11 @@ export function standardList(
   for (const item of own.sort((a, b) => compareText(a.record.created, b.record.created))) {
     list.set(item.standardKey || item.id, { ...routineOf(item), item });
   }
-  return [...list.values()].filter(({ item }) => !item?.removed);
+  return [...list.values()]
+    .filter(({ item }) => !item?.removed)
+    .map((template) =>
+      isSeasonal(template) ? { ...template, seasonStart: seasonStartIn(region) } : template,
+    );
 }
 
 export const isSameRoutine = (a: Routine, b: Routine): boolean =>

@@ -1,124 +1,138 @@
 // Which notifications a phone should hold: a pure function of the jobs, the time and what it has notified already.
-import { dayFromNumber, dayNumber, localDay, localInstant, type Day } from "../dates/day";
-import type { Job } from "../maintenance/job";
+import { addDays, addMonths, earlierOf, laterOf, localInstant, type Day } from "../dates/day";
+import { chooseDays, NOTIFICATION_LIMIT, type WantedDays } from "./chooseDays";
+import {
+  historyKeyOf,
+  progressAt,
+  type NotificationHistory,
+  type Progress,
+  type ScheduledDay,
+} from "./history";
+import { DAYS_IN_WEEK, hasPriority, mondayFrom, reminderDaysFrom, type Remindable } from "./reminderDays";
 
-/** iOS silently keeps only 64, so a day has one notification and a phone holds at most this many days. */
-const NOTIFICATION_LIMIT = 60;
-const WEEK = 7;
-
-export type Remindable = Pick<Job, "id" | "critical" | "remindFrom" | "overdueFrom" | "dateReason">;
-
-export interface NotificationHistory {
-  /** What the last plan scheduled. */
-  scheduled: { day: Day; fireAt: number }[];
-  /** The latest day whose notification has fired. */
-  firedThrough: Day;
-  /** For each job that the last plan covered, the day through which its reminders have been given. */
-  notified: Record<string, Day>;
-}
-export const EMPTY_HISTORY: NotificationHistory = { scheduled: [], firedThrough: "", notified: {} };
+const MONTHS_WITH_PRIORITY = 13;
 
 export interface PlannedDay<J> {
   day: Day;
   fireAt: number;
   jobs: J[];
+  /** Some reminders run out after this one, unless the app is opened. */
+  asksToOpen: boolean;
+}
+
+export interface Coverage {
+  /** Every reminder through this day is scheduled. Null if none is owed. */
+  until: Day | null;
+  hasMore: boolean;
 }
 
 export interface ReminderPlan<J> {
   days: PlannedDay<J>[];
-  /** More reminders follow the last planned day, so the app must be opened by then. */
-  hasMore: boolean;
+  deadlines: Coverage;
+  chores: Coverage;
   history: NotificationHistory;
 }
 
-// New dates make it a new job to remind of.
-const keyOf = (job: Remindable): string => job.id + job.remindFrom + job.overdueFrom;
-
-interface Progress {
-  firedThrough: Day;
-  /** The number of the first day on which a notification can still fire. */
-  firstOpen: number;
-  notifiedThrough: (key: string) => Day;
+/** A job with the reminders that it is still owed. */
+interface Owed<J> {
+  job: J;
+  key: string;
+  notifiedThrough: Day;
+  days: Day[];
 }
 
-/** Reads the history as of `now`, when some of what was scheduled has fired. */
-function progressAt(history: NotificationHistory, hour: number, now: number): Progress {
-  const justFired = history.scheduled.filter(({ fireAt }) => fireAt <= now).at(-1)?.day;
-  const firedThrough = justFired ?? history.firedThrough;
-  const today = localDay(now);
-  const nextHour = dayNumber(today) + (localInstant(today, hour) > now ? 0 : 1);
-  // A day that fired under a wrong clock, far ahead, must not silence the days before it.
-  const lastFired = firedThrough ? dayNumber(firedThrough) : -Infinity;
-  const firstOpen = lastFired >= nextHour && lastFired <= nextHour + 2 ? lastFired + 1 : nextHour;
-  const notifiedThrough = (key: string): Day => {
-    const notified = history.notified[key];
-    return notified === undefined ? "" : (justFired ?? notified);
-  };
-  return { firedThrough, firstOpen, notifiedThrough };
+interface JobsByDay<J> {
+  priority: Map<Day, J[]>;
+  others: Map<Day, J[]>;
 }
 
-/** Calls `visit` with each day on which a job reminds, in order, for as long as it returns true. */
-function eachReminderDay(
-  job: Remindable,
-  notified: Day,
-  firstOpen: number,
-  visit: (day: number) => boolean,
-): void {
-  const notifiedDay = notified ? Math.min(dayNumber(notified), firstOpen - 1) : -Infinity;
-  let previous = -Infinity;
-  const remindOn = (day: number): boolean => {
-    // Whatever has passed untold is given once, at the first chance.
-    const chance = Math.max(day, firstOpen);
-    if (day <= notifiedDay || chance <= previous) return true;
-    previous = chance;
-    return visit(chance);
-  };
-  const from = dayNumber(job.remindFrom);
-  const due = dayNumber(job.overdueFrom) - 1;
-  if (!remindOn(from)) return;
-  if (!job.critical) {
-    if (job.dateReason === "postponed") remindOn(due);
-    return;
-  }
-  let day = due + Math.max(0, Math.floor((firstOpen - 1 - due) / WEEK)) * WEEK;
-  while (day < from || remindOn(day)) day += WEEK;
+function listOwed<J extends Remindable>(jobs: J[], progress: Progress): Owed<J>[] {
+  const reminderDaysOf = reminderDaysFrom(progress.firstOpen);
+  return jobs.map((job) => {
+    const key = historyKeyOf(job);
+    const notifiedThrough = progress.notifiedThrough(job, key);
+    return { job, key, notifiedThrough, days: reminderDaysOf(job, notifiedThrough) };
+  });
 }
 
-/** The jobs of the first days that have any. One day more than the limit is kept, to learn whether anything follows. */
-function gatherByDay<J extends Remindable>(jobs: J[], { firstOpen, notifiedThrough }: Progress) {
-  const jobsByDay = new Map<number, J[]>();
+function gatherByDay<J extends Remindable>(owed: Owed<J>[], priorityUntil: Day): JobsByDay<J> {
+  const priority = new Map<Day, J[]>();
+  const others = new Map<Day, J[]>();
+  owed.forEach(({ job, days }) =>
+    days.forEach((day) => {
+      const byDay = hasPriority(job) && day <= priorityUntil ? priority : others;
+      if (!byDay.get(day)?.push(job)) byDay.set(day, [job]);
+    }),
+  );
+  return { priority, others };
+}
+
+/** A plan cannot know that a job will be dealt with, so these begin once the first critical job is overdue. */
+function weeklyDays(critical: Remindable[], firstOpen: Day): Day[] {
+  if (!critical.length) return [];
+  const firstOverdue = critical.map((job) => job.overdueFrom).reduce(earlierOf);
+  const first = mondayFrom(laterOf(firstOverdue, firstOpen));
+  // One more than can fit, since they never end.
+  return Array.from({ length: NOTIFICATION_LIMIT + 1 }, (_, week) => addDays(first, week * DAYS_IN_WEEK));
+}
+
+function wantedDays({ priority, others }: JobsByDay<Remindable>, weekly: Day[]): WantedDays {
+  const days = [...priority.keys()].sort();
+  const postponed = days.filter((day) => priority.get(day)?.some((job) => job.dateReason === "postponed"));
+  return { priority: days, postponed, others: [...others.keys()].sort(), weekly };
+}
+
+/** The last chosen day before the first wanted one that found no room. Undefined if all did. */
+function lastBeforeGap(chosen: Day[], wanted: Day[]): Day | undefined {
+  const firstLeftOut = wanted.find((day) => !chosen.includes(day));
+  return firstLeftOut && chosen.filter((day) => day < firstLeftOut).at(-1);
+}
+
+/** A day also gives the reminders with priority that fall before the next one. */
+function scheduleDays(
+  chosen: Day[],
+  hour: number,
+  priorityUntil: Day,
+  othersEnd?: Day,
+): Required<ScheduledDay>[] {
+  return chosen.map((day, index) => {
+    const next = chosen[index + 1];
+    const sharedThrough = next ? earlierOf(addDays(next, -1), priorityUntil) : priorityUntil;
+    return {
+      day,
+      fireAt: localInstant(day, hour),
+      priorityThrough: laterOf(day, sharedThrough),
+      othersThrough: earlierOf(day, othersEnd ?? day),
+    };
+  });
+}
+
+function jobsOn<J>(
+  { day, priorityThrough, othersThrough }: Required<ScheduledDay>,
+  byDay: JobsByDay<J>,
+): J[] {
+  const lists: J[][] = [];
+  byDay.priority.forEach((jobs, ownDay) => {
+    if (ownDay >= day && ownDay <= priorityThrough) lists.push(jobs);
+  });
+  if (day <= othersThrough) lists.push(byDay.others.get(day) ?? []);
+  return lists.flat();
+}
+
+function coverageOf(owed: Owed<Remindable>[], end?: Day): Coverage {
+  const last = owed.reduce((latest, { days }) => laterOf(latest, days.at(-1) ?? ""), "");
+  return end && last > end ? { until: end, hasMore: true } : { until: last || null, hasMore: false };
+}
+
+/** Jobs whose reminders all lie beyond the plan are left out, to keep the history small. */
+function rememberJobs(owed: Owed<Remindable>[], othersEnd?: Day): NotificationHistory["notified"] {
   const notified: NotificationHistory["notified"] = {};
-  let horizon = Infinity;
-
-  const add = (job: J, day: number): void => {
-    const sameDay = jobsByDay.get(day);
-    if (sameDay) return void sameDay.push(job);
-    jobsByDay.delete(horizon);
-    jobsByDay.set(day, [job]);
-    if (jobsByDay.size > NOTIFICATION_LIMIT) horizon = Math.max(...jobsByDay.keys());
-  };
-  for (const job of jobs) {
-    const key = keyOf(job);
-    const through = notifiedThrough(key);
-    if (through) notified[key] = through;
-    eachReminderDay(job, through, firstOpen, (day) => {
-      if (day > horizon) return false;
-      notified[key] = through;
-      add(job, day);
-      return true;
-    });
-  }
-  return { jobsByDay, notified };
+  owed.forEach(({ job, key, notifiedThrough }) => {
+    const isInReach = !othersEnd || job.remindFrom <= othersEnd || hasPriority(job);
+    if (isInReach || notifiedThrough) notified[key] = notifiedThrough;
+  });
+  return notified;
 }
-
-const earliestDays = <J>(jobsByDay: Map<number, J[]>, hour: number): PlannedDay<J>[] =>
-  [...jobsByDay]
-    .sort(([a], [b]) => a - b)
-    .slice(0, NOTIFICATION_LIMIT)
-    .map(([number, jobs]) => {
-      const day = dayFromNumber(number);
-      return { day, fireAt: localInstant(day, hour), jobs };
-    });
 
 export function planReminders<J extends Remindable>(
   jobs: J[],
@@ -127,29 +141,37 @@ export function planReminders<J extends Remindable>(
   now: number,
 ): ReminderPlan<J> {
   const progress = progressAt(history, hour, now);
-  const { jobsByDay, notified } = gatherByDay(jobs, progress);
-  const days = earliestDays(jobsByDay, hour);
-  const scheduled = days.map(({ day, fireAt }) => ({ day, fireAt }));
+  const { firstOpen, firedThrough } = progress;
+  const priorityUntil = addMonths(firstOpen, MONTHS_WITH_PRIORITY);
+  const owed = listOwed(jobs, progress);
+  const byDay = gatherByDay(owed, priorityUntil);
+  const critical = jobs.filter((job) => job.critical);
+
+  const wanted = wantedDays(byDay, weeklyDays(critical, firstOpen));
+  const chosen = chooseDays(wanted, firstOpen);
+  const weeklyEnd = lastBeforeGap(chosen, wanted.weekly);
+  const othersEnd = lastBeforeGap(chosen, wanted.others);
+  const scheduled = scheduleDays(chosen, hour, priorityUntil, othersEnd);
+
+  const deadlines = coverageOf(
+    owed.filter(({ job }) => job.isDeadline),
+    othersEnd && laterOf(othersEnd, priorityUntil),
+  );
+  const chores = coverageOf(
+    owed.filter(({ job }) => !job.isDeadline),
+    othersEnd,
+  );
+  const days = scheduled.map((each): PlannedDay<J> => {
+    const { day, fireAt, othersThrough } = each;
+    const isWeekly = day <= othersThrough && wanted.weekly.includes(day);
+    const overdue = isWeekly ? critical.filter((job) => job.overdueFrom <= day) : [];
+    const asksToOpen = day === (othersEnd ?? weeklyEnd) || (deadlines.hasMore && day === chosen.at(-1));
+    return { day, fireAt, jobs: [...new Set(jobsOn(each, byDay).concat(overdue))], asksToOpen };
+  });
   return {
     days,
-    hasMore: jobsByDay.size > NOTIFICATION_LIMIT,
-    history: { scheduled, firedThrough: progress.firedThrough, notified },
-  };
-}
-
-/** Gives each job's next reminder day, or null once it has had its only one. */
-export function nextReminders(
-  history: NotificationHistory,
-  hour: number,
-  now: number,
-): (job: Remindable) => Day | null {
-  const { firstOpen, notifiedThrough } = progressAt(history, hour, now);
-  return (job) => {
-    let next: Day | null = null;
-    eachReminderDay(job, notifiedThrough(keyOf(job)), firstOpen, (day) => {
-      next = dayFromNumber(day);
-      return false;
-    });
-    return next;
+    deadlines,
+    chores,
+    history: { scheduled, firedThrough, notified: rememberJobs(owed, othersEnd) },
   };
 }

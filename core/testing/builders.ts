@@ -13,7 +13,7 @@ export const contextOn = (today = localDay(Date.now()), userId = newId()) => ({ 
 export const usd = (dollars) => ({ hundredths: Math.round(dollars * 100), currency: "USD" });
 
 /** The built-in list, titled by its keys. */
-export const listFor = (type) => standardList(type, [], (key) => key);
+export const listFor = (type, region = "US") => standardList(type, [], (key) => key, region);
 
 export const assetOps = (fields = {}, { id = newId(), templates = [], today = undefined, ...more } = {}) =>
   addAsset(

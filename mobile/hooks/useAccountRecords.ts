@@ -3,7 +3,7 @@ import type { AssetType } from "@restoration/core/assets/asset";
 import { standardList, type ListItem, type Template } from "@restoration/core/maintenance/ownLists";
 import { useStore } from "zustand";
 import type { AccountRecords } from "../data/database/accountRecords";
-import { PHONE_CURRENCY } from "../utils/locale";
+import { PHONE_CURRENCY, REGION } from "../utils/locale";
 import { standardTitles } from "../utils/standardTitles";
 import { useWorkspace } from "./useWorkspace";
 
@@ -15,5 +15,5 @@ export const useDefaultCurrency = (): string => useAccountRecords().preferences.
 
 export function standardListOf(type: AssetType, items: ListItem[]): Template[] {
   const titles = standardTitles();
-  return standardList(type, items, (key) => titles[key]);
+  return standardList(type, items, (key) => titles[key], REGION);
 }

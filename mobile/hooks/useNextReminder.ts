@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { Job } from "@restoration/core/maintenance/job";
-import { EMPTY_HISTORY, nextReminders } from "@restoration/core/reminders/plan";
+import { EMPTY_HISTORY, nextReminders } from "@restoration/core/reminders/history";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { formatNearDay } from "../utils/format";

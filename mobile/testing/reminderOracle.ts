@@ -2,7 +2,7 @@
 // it keeps its own due dates, from what the owner did, and its own idea of the local day.
 const DAY = 86_400_000;
 export const plusDays = (day, days) => new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
-const daysFrom = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+export const daysFrom = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 const formats = new Map();
 /** "2027-01-06 09" for an instant in a zone. */
@@ -17,7 +17,7 @@ export function wallClock(instant, timeZone) {
 }
 
 export class ReminderOracle {
-  /** Each job as {due, lead, critical, pauses, asset, notified}, and each asset as {archived, laidUpUntil}. */
+  /** Each job as {due, lead, critical, isDeadline, pauses, asset, notified}, and each asset as {archived, laidUpUntil}. */
   readonly jobs = new Map();
   readonly assets = new Map();
   private lastDay = "";
@@ -36,8 +36,10 @@ export class ReminderOracle {
     const due = restsUntil > job.due ? restsUntil : job.due;
     const late = daysFrom(due, day);
     if (late < -job.lead) return false;
-    // The latest step that has been reached: the notice, the day itself, or so many weeks after.
-    const step = `${due} ${restsUntil > plusDays(due, -job.lead) ? restsUntil : ""} ${job.critical && late >= 0 ? Math.floor(late / 7) : "notice"}`;
+    // The latest step that has been reached: the notice, the day itself, or a Monday after it.
+    const monday = plusDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+    const reached = !job.critical || late < 0 ? "notice" : monday > due ? monday : "day";
+    const step = `${due} ${restsUntil > plusDays(due, -job.lead) ? restsUntil : ""} ${reached}`;
     const isNew = job.notified !== step;
     job.notified = step;
     return isNew;

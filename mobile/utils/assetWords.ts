@@ -1,5 +1,5 @@
 // Words for asset types and conditions.
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import {
   ASSET_TYPES,
   CONDITIONS,
@@ -30,6 +30,26 @@ export const typePluralLabel = (type: AssetType): string =>
     bicycle: t`Bicycles`,
     other: t`Other assets`,
   })[type];
+
+/** "12 tractors". */
+export function assetCountWords(type: AssetType, count: number): string {
+  switch (type) {
+    case "car":
+      return plural(count, { one: "# car", other: "# cars" });
+    case "boat":
+      return plural(count, { one: "# boat", other: "# boats" });
+    case "motorcycle":
+      return plural(count, { one: "# motorcycle", other: "# motorcycles" });
+    case "airplane":
+      return plural(count, { one: "# airplane", other: "# airplanes" });
+    case "tractor":
+      return plural(count, { one: "# tractor", other: "# tractors" });
+    case "bicycle":
+      return plural(count, { one: "# bicycle", other: "# bicycles" });
+    default:
+      return plural(count, { one: "# asset", other: "# assets" });
+  }
+}
 
 export const conditionLabel = (condition: Condition | null): string =>
   condition

@@ -12,4 +12,5 @@ export const PHONE_CURRENCY: string = preferred.currencyCode ?? "USD";
 export const DAY_LAYOUT = dayLayoutOf(
   new Date(2033, 10, 22).toLocaleDateString(LOCALE, { year: "numeric", month: "2-digit", day: "2-digit" }),
 );
-export const COUNTS_MILES = ["US", "GB"].includes(preferred.regionCode ?? "US");
+export const REGION: string = preferred.regionCode ?? "US";
+export const COUNTS_MILES = ["US", "GB"].includes(REGION);

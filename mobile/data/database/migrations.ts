@@ -57,10 +57,11 @@ const MIGRATIONS: Migration[] = [
        create index cards_by_place on cards (archived, place_key, sort_name, chores_from, id);
        create index cards_by_chores on cards (chores_from, place_key, id);
        create index deadlines_by_notice on jobs (remind_from) where deadline;
+       alter table jobs add column likeness text;
        alter table uploads rename column retry_at to tried_at;
        create table resends (position integer primary key, scope text not null, id text not null, phase text not null);
        drop index jobs_by_date;
-       create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id, date_reason);
+       create index jobs_by_date on jobs (overdue_from, critical desc, remind_from, id, date_reason, deadline, asset_id, likeness);
        create index estimated_deadlines on jobs (asset_id) where date_reason = 'estimated' and deadline;
        create index recently_deleted on records (live) where not live and shown ->> 'deletion' is not null;`,
     );

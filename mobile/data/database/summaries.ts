@@ -6,6 +6,7 @@ import { searchTextOf } from "@restoration/core/assets/searchText";
 import type { Day } from "@restoration/core/dates/day";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import { openJobsOf, type Job } from "@restoration/core/maintenance/job";
+import { likenessOf } from "@restoration/core/maintenance/likeJobs";
 import type { Money } from "@restoration/core/money/money";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { FileRef } from "../../services/files/localFiles";
@@ -80,6 +81,7 @@ export async function writeSummaries(
       overdue_from: job.overdueFrom,
       date_reason: job.dateReason ?? null,
       deadline: Number(job.isDeadline),
+      likeness: likenessOf(job),
       body: JSON.stringify(job),
     }));
   // Jobs lie all over the index of dates, so rewriting those that have not changed would cost a page each.

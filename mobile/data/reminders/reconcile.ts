@@ -1,38 +1,26 @@
 // Makes the phone's pending notifications match the plan.
 import { isSameValue } from "@restoration/core/records/ops";
-import {
-  EMPTY_HISTORY,
-  planReminders,
-  type Remindable,
-  type NotificationHistory,
-} from "@restoration/core/reminders/plan";
-import { localDay, type Day } from "@restoration/core/dates/day";
+import { EMPTY_HISTORY, type NotificationHistory } from "@restoration/core/reminders/history";
+import { planReminders, type Coverage } from "@restoration/core/reminders/plan";
+import { localDay } from "@restoration/core/dates/day";
 import type {
   PlannedNotification,
   Permission,
   ReminderScheduler,
 } from "../../services/reminders/reminderScheduler";
-import type { NotificationFacts } from "../../utils/notificationWords";
-import { readDueJobsById, readRemindables } from "./queries";
 import type { LocalDatabase } from "../database/localDatabase";
 import { readMeta, writeMeta } from "../database/sql";
-
-const ID_PREFIX = "day-";
-const JOBS_NAMED = 3;
-
-export type WordNotification = (facts: NotificationFacts) => { title: string; body: string };
+import { ID_PREFIX, readNotifications, type WordNotification } from "./notifications";
+import { readRemindables } from "./queries";
 
 export interface ReminderStatus {
   permission: Permission;
   hasJobs: boolean;
   history: NotificationHistory;
   notifications: PlannedNotification[];
-  /** The last planned day, if reminders go on beyond it. */
-  coveredUntil: Day | null;
+  deadlines: Coverage;
+  chores: Coverage;
 }
-
-const mostPressing = (jobs: Remindable[]): Remindable[] =>
-  [...jobs.filter((job) => job.critical), ...jobs.filter((job) => !job.critical)].slice(0, JOBS_NAMED);
 
 // A store is opened once in each process.
 const withAlarmsRestored = new WeakSet<LocalDatabase>();
@@ -88,27 +76,7 @@ export async function reconcileReminders(
   const restored = withAlarmsRestored.has(db) ? before : await restoreAlarms(scheduler, before, now);
   withAlarmsRestored.add(db);
   const plan = planReminders(jobs, restored, preferences.reminderHour, now);
-
-  const days = plan.days.map((planned) => ({
-    ...planned,
-    ids: mostPressing(planned.jobs).map(({ id }) => id),
-  }));
-  const details = await db.use((sql) =>
-    readDueJobsById(
-      sql,
-      days.flatMap(({ ids }) => ids),
-    ),
-  );
-  const notifications = days.map(({ day, fireAt, jobs, ids }, index): PlannedNotification => {
-    const named = ids.flatMap((id) => details.get(id) ?? []);
-    const only = jobs.length === 1 ? named[0] : undefined;
-    return {
-      id: ID_PREFIX + day,
-      fireAt,
-      ...word({ day, named, count: jobs.length, asksToOpen: plan.hasMore && index === days.length - 1 }),
-      job: only ? { id: only.id, assetId: only.assetId, due: only.due, canMarkDone: !only.renewal } : null,
-    };
-  });
+  const notifications = await db.use((sql) => readNotifications(sql, plan.days, word));
 
   // Without permission nothing will fire, so nothing may be remembered as notified.
   const isGranted = permission === "granted";
@@ -121,6 +89,7 @@ export async function reconcileReminders(
     hasJobs: jobs.length > 0,
     history,
     notifications,
-    coveredUntil: (plan.hasMore && days.at(-1)?.day) || null,
+    deadlines: plan.deadlines,
+    chores: plan.chores,
   };
 }

@@ -1,6 +1,6 @@
 import "../../locales/activate";
 import { addDays, localDay, localInstant } from "@restoration/core/dates/day";
-import { assetOps } from "@restoration/core/testing/builders";
+import { assetOps, listFor } from "@restoration/core/testing/builders";
 import { Platform } from "react-native";
 import { commit } from "../../data/commit";
 import { reconcileReminders } from "../../data/reminders/reconcile";
@@ -75,6 +75,23 @@ test("hands the phone at most 60 future dates, once permission is given, and tak
   );
   await reconcile();
   expect(system.scheduled.size).toBe(0);
+});
+
+test("a notification names deadlines before chores, with one line for a policy and a count of like chores", async () => {
+  const phone = await Phone.of();
+  const many = (count, type, fields, templates = []) =>
+    Array.from({ length: count }, () => assetOps({ type, ...fields }, { templates }));
+  const insuranceExpiry = addDays(today, 53);
+  await commit(phone.db, [
+    ...many(12, "tractor", {}, listFor("tractor").slice(0, 2)),
+    ...many(1, "boat", {}, listFor("boat").slice(2, 3)),
+    ...many(7, "car", { insurer: "Heritage", policyNo: "H-1", insuranceExpiry }),
+  ]);
+  const { notifications } = await reconcileReminders(phone.db, deviceScheduler, wordNotification);
+  expect(notifications[0]).toMatchObject({
+    title: "32 jobs need attention",
+    body: "Insurance renewal: 7 cars, in 30 days\nstartAndRun: 12 tractors\nbattery: 13 assets",
+  });
 });
 
 test("never passes a past date, shows in the foreground, and gives a single job a button that opens the app", async () => {

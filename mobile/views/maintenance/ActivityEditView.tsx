@@ -9,7 +9,7 @@ import {
   proposedDue,
 } from "@restoration/core/maintenance/activityChanges";
 import { jobOf, unpausedJobOf } from "@restoration/core/maintenance/job";
-import { EMPTY_HISTORY, nextReminders } from "@restoration/core/reminders/plan";
+import { EMPTY_HISTORY, nextReminders } from "@restoration/core/reminders/history";
 import { useRef, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner } from "../../components/Banner";

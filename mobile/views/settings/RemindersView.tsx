@@ -1,6 +1,7 @@
 // Proof that reminders will arrive: the permission, what is scheduled, how far it reaches, and a test.
 import { t } from "@lingui/core/macro";
 import { localDay } from "@restoration/core/dates/day";
+import type { Coverage } from "@restoration/core/reminders/plan";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { Banner } from "../../components/Banner";
@@ -16,9 +17,15 @@ import { PermissionBanner } from "../maintenance/PermissionBanner";
 const TEST_DELAY_MS = 5000;
 const MOST_LISTED = 10;
 
+function CoverageRow({ label, until, hasMore }: Coverage & { label: string }): ReactElement {
+  if (!until) return <ListRow label={label} value={t`None ahead`} />;
+  const detail = hasMore ? t`Opening the app extends this` : t`All are scheduled`;
+  return <ListRow label={label} detail={detail} value={formatDay(until)} />;
+}
+
 export function RemindersView(): ReactElement {
   const scheduler = useScheduler();
-  const { permission, notifications = [], coveredUntil } = useReminderStatus() ?? {};
+  const { permission, notifications = [], deadlines, chores } = useReminderStatus() ?? {};
   const isAllowed = permission === "granted";
   const sendTest = async (): Promise<void> => {
     await scheduler.schedule("test", Date.now() + TEST_DELAY_MS, t`Test reminder`, {
@@ -38,13 +45,8 @@ export function RemindersView(): ReactElement {
         )}
         <Rows>
           <ListRow label={t`Notifications`} value={isAllowed ? t`Allowed` : t`Off`} />
-          {isAllowed && (
-            <ListRow
-              label={t`Covered until`}
-              detail={coveredUntil ? t`Opening the app extends this` : undefined}
-              value={coveredUntil ? formatDay(coveredUntil) : t`All are scheduled`}
-            />
-          )}
+          {isAllowed && deadlines && <CoverageRow label={t`Deadlines until`} {...deadlines} />}
+          {isAllowed && chores && <CoverageRow label={t`Chores until`} {...chores} />}
         </Rows>
         <Button label={t`Send a test`} icon="notifications" disabled={!isAllowed} onPress={sendTest} />
         <Section title={isAllowed ? t`Next notifications` : t`What you would be told`}>
