@@ -5,6 +5,9 @@ import { assetOps, usd } from "../core/testing/builders";
 import { opOf, projectOps } from "../core/testing/projects";
 import { drawing } from "./drawings";
 
+const SHARED_POLICY = { policyNo: "SM-2291", renewsIn: 10 };
+
+// Each certificate is its name, its issuer and the days until it expires.
 // Each job is its title, its interval in days, the days until it is due, and whether it is critical.
 const ASSETS = [
   {
@@ -23,7 +26,8 @@ const ASSETS = [
     },
     paint: "#1f5c45",
     values: [52_000, 61_500, 59_000, 78_500],
-    renewsIn: 10,
+    ...SHARED_POLICY,
+    certificates: [["State inspection", "Sample Garage", 24]],
     jobs: [
       ["Start and run to temperature", 30, 18, true],
       ["Check tyre pressures", 30, 5],
@@ -43,6 +47,7 @@ const ASSETS = [
     paint: "#7a3b1d",
     values: [48_000, 64_000],
     renewsIn: 99,
+    certificates: [["Mooring licence", "Sample Harbour", 84]],
     jobs: [
       ["Check bilge and pump", 30, -3, true],
       ["Varnish and paint", 365, 80],
@@ -60,7 +65,7 @@ const ASSETS = [
     },
     paint: "#b3261e",
     values: [11_250],
-    renewsIn: 210,
+    ...SHARED_POLICY,
     jobs: [
       ["Start and ride", 30, 22, true],
       ["Clean and oil chain", 90, 41],
@@ -87,16 +92,16 @@ const ASSETS = [
     fields: { type: "tractor", name: "Sample tractor", year: 1952, make: "Ford", model: "8N", condition: 5 },
     paint: "#a9adb0",
     values: [3200],
-    renewsIn: 300,
+    ...SHARED_POLICY,
     jobs: [["Check antifreeze", 365, 270, true]],
   },
 ];
 
-function assetWithStory({ fields, values, renewsIn, jobs }, index, on) {
+function assetWithStory({ fields, values, policyNo, renewsIn, certificates = [], jobs }, index, on) {
   const papers = {
     vin: `SAMPLE-${48213 + index * 977}`,
     insurer: "Sample Mutual",
-    policyNo: `SM-${2291 + index}`,
+    policyNo: policyNo ?? `SM-${2291 + index}`,
     insuranceExpiry: on(renewsIn),
     registrationExpiry: fields.registrationNo ? on(237) : null,
   };
@@ -107,6 +112,9 @@ function assetWithStory({ fields, values, renewsIn, jobs }, index, on) {
   });
   return [
     asset,
+    ...certificates.map(([name, issuer, expiresIn]) =>
+      opOf("certificate", asset, { name, issuer, number: String(70_412 + index), expiry: on(expiresIn) }),
+    ),
     ...values.map((value, turn) =>
       opOf("entry", asset, {
         type: "valuation",

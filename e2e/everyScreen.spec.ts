@@ -93,6 +93,7 @@ test("a pseudo-locale leaves only the user's own words, months and currency code
     "vin",
     "keptAt",
     "insurer",
+    "issuer",
     "history",
     "archiveNotes",
     "contactNote",

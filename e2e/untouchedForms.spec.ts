@@ -15,9 +15,13 @@ const forFirstAsset = ([{ assetId }]) => [{ assetId }];
 const FORMS = {
   AssetEdit: forEvery("asset", "assetId"),
   FactEdit: forEvery("fact", "factId"),
+  CertificateEdit: forEvery("certificate", "certificateId"),
   EntryEdit: forEvery("entry", "entryId"),
   ActivityEdit: forEvery("activity", "activityId"),
-  ExpiryEdit: ([{ assetId }]) => ["insurance", "registration"].map((renewal) => ({ assetId, renewal })),
+  ExpiryEdit: (ops) => [
+    ...["insurance", "registration"].map((renewal) => ({ assetId: ops[0].assetId, renewal })),
+    ...forEvery("certificate", "certificateId")(ops).map((params) => ({ ...params, renewal: "certificate" })),
+  ],
   LayUp: forFirstAsset,
   FirstDates: forFirstAsset,
   ProjectEdit: forEvery("project", "projectId"),

@@ -75,12 +75,13 @@ export const registrationOf = (asset: Asset): Expiry => ({
     }),
 });
 
-/** 30 days, or a week for each month of a short term, which would otherwise always be due. */
-export const usualLeadFor = (termMonths: number): number => Math.min(30, termMonths * 7);
+/** A short term has a week's notice for each month, and always less than its length, or it would always be due. */
+const certificateLead = ({ notifyDaysBefore, termMonths }: Certificate): number =>
+  Math.min(notifyDaysBefore ?? Math.min(30, termMonths * 7), termMonths * 28 - 1);
 
 export function certificateExpiryOf(asset: Asset, certificate: Certificate): Expiry {
   const { id, name, number, issuer, termMonths, notRenewed } = certificate;
-  const currentLead = certificate.notifyDaysBefore ?? usualLeadFor(termMonths);
+  const currentLead = certificateLead(certificate);
   return {
     asset,
     renewal: "certificate",

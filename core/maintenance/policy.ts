@@ -1,7 +1,7 @@
 // One policy on several assets. Each asset keeps its own insurance fields, and those say which policy it is on.
 import { assetKind, type Asset } from "../assets/asset";
 import { groupBy } from "../records/groupBy";
-import { edit, type Op, type RuleContext } from "../records/ops";
+import { edit, isSameValue, type Op, type RuleContext } from "../records/ops";
 import { compareText, fold } from "../text/fold";
 import { insuranceOf, isNotRenewing } from "./expiry";
 import { renew, type RenewalDetails } from "./renewals";
@@ -20,18 +20,32 @@ export function onSamePolicy(asset: Asset, collection: Asset[]): Asset[] {
 export const isRenewedWith = (asset: Asset, other: Asset): boolean =>
   other.insuranceExpiry === asset.insuranceExpiry && !isNotRenewing(insuranceOf(other));
 
-export type Policy = Pick<Asset, "insurer" | "policyNo" | "insuranceExpiry">;
+export type Policy = { key: string } & Pick<Asset, "insurer" | "policyNo" | "insuranceExpiry">;
 
 /** The numbered policies of the active assets, each with the latest expiry that any of its assets has. */
 export function policiesIn(collection: Asset[]): Policy[] {
   const latestFirst = collection
     .filter(({ archived, policyNo }) => !archived && fold(policyNo))
     .sort((a, b) => compareText(b.insuranceExpiry ?? "", a.insuranceExpiry ?? ""));
-  return [...groupBy(latestFirst, policyKeyOf).values()]
-    .sort((a, b) => b.length - a.length)
-    .flatMap((assets) => assets.slice(0, 1))
-    .map(({ insurer, policyNo, insuranceExpiry }) => ({ insurer, policyNo, insuranceExpiry }));
+  return [...groupBy(latestFirst, policyKeyOf)]
+    .sort(([a], [b]) => compareText(a, b))
+    .flatMap(([key, [latest]]) =>
+      latest
+        ? [
+            {
+              key,
+              insurer: latest.insurer,
+              policyNo: latest.policyNo,
+              insuranceExpiry: latest.insuranceExpiry,
+            },
+          ]
+        : [],
+    );
 }
+
+/** Owners note either the policy's premium on every asset, or each asset's own share. */
+export const hasOnePremium = (assets: Asset[]): boolean =>
+  assets.every(({ premium }) => isSameValue(premium, assets[0]?.premium));
 
 /** An asset to renew, with those of its figures that change. */
 export type Insured = { asset: Asset } & Partial<Pick<Asset, "agreedValue" | "premium">>;

@@ -58,13 +58,19 @@ function awkwardAsset(authorId) {
     { type: "note", date: DAY_AHEAD, note: LINES },
   ]);
   const fact = opOf("fact", asset, { label: "Engine no. ", value: LINES, sortOrder: 7 });
+  const certificate = opOf("certificate", asset, {
+    name: " MOT ",
+    number: "007 ",
+    expiry: "2028-02-29",
+    termMonths: 1,
+  });
   const photo = opOf("attachment", asset, {
     place: "album",
     mediaType: "image/jpeg",
     authorId,
     caption: LINES,
   });
-  return [asset, ...activities, ...entries, fact, photo];
+  return [asset, ...activities, ...entries, fact, certificate, photo];
 }
 
 function awkwardProject(assetId, authorId, vendorId) {

@@ -4,6 +4,7 @@ import { AssetAlbumView, ProjectAlbumView } from "../views/album/AlbumViews";
 import { LinkReferenceView } from "../views/album/LinkReferenceView";
 import { PhotoView } from "../views/album/PhotoView";
 import { AssetEditView, AssetNewView } from "../views/asset/AssetEditView";
+import { CertificateEditView } from "../views/asset/CertificateEditView";
 import { ComplaintsView } from "../views/asset/ComplaintsView";
 import { FactEditView } from "../views/asset/FactEditView";
 import { InfoView } from "../views/asset/InfoView";
@@ -71,6 +72,7 @@ export const ROUTES = {
   },
   AssetEdit: { path: "asset/:assetId/edit", view: () => AssetEditView },
   FactEdit: { path: "asset/:assetId/fact", view: () => FactEditView, isDialog: true },
+  CertificateEdit: { path: "asset/:assetId/certificate", view: () => CertificateEditView, isDialog: true },
   Logbook: { path: "asset/:assetId/logbook", view: () => LogbookView },
   EntryEdit: { path: "asset/:assetId/entry", view: () => EntryEditView, isDialog: true },
   Paper: { path: "paper/:paperId", view: () => PaperView },

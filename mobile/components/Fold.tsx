@@ -12,18 +12,24 @@ export function Fold({
   mustShow?: boolean;
   children: ReactNode;
 }): ReactElement {
-  const [wasOpened, setOpened] = useState(false);
-  if (mustShow && !wasOpened) setOpened(true);
+  // Null until it is first opened.
+  const [isOpen, setOpen] = useState<boolean | null>(null);
+  if (mustShow && !isOpen) setOpen(true);
   return (
     <Column gap="medium">
       <ListRow
         label={label}
         colour="meta"
-        aria-expanded={wasOpened}
-        mark={wasOpened ? "chevron-up" : "chevron-down"}
-        onPress={() => setOpened(!wasOpened)}
+        aria-expanded={!!isOpen}
+        mark={isOpen ? "chevron-up" : "chevron-down"}
+        onPress={() => setOpen(!isOpen)}
       />
-      {wasOpened && children}
+      {/* Closing only hides its fields, so that saving still asks about a slip in one. */}
+      {isOpen !== null && (
+        <Column gap="medium" style={{ display: isOpen ? "flex" : "none" }}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }

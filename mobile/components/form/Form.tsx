@@ -30,6 +30,8 @@ export interface FormProps<Typed extends FieldValues, Checked> {
   isDestructive?: boolean;
   /** Why this user may only read it. */
   lockedBecause?: string;
+  /** What is missing before it can be saved, where no one field is at fault. */
+  incompleteBecause?: string;
   children: ReactNode;
 }
 
@@ -44,7 +46,7 @@ export interface Submission {
 export function useSubmission<Typed extends FieldValues, Checked>(
   props: FormProps<Typed, Checked>,
 ): Submission {
-  const { draft, onSave, saveLabel = t`Save`, lockedBecause, isDestructive } = props;
+  const { draft, onSave, saveLabel = t`Save`, lockedBecause, incompleteBecause, isDestructive } = props;
   const goBack = useGoBack();
   const { isDirty, isSubmitting, isSubmitted, errors } = useFormState({ control: draft.control });
   const [failure, setFailure] = useState<string | null>(null);
@@ -93,12 +95,13 @@ export function useSubmission<Typed extends FieldValues, Checked>(
       <>
         {message && <Banner tone="danger" icon="alert-circle" message={message} />}
         {!!lockedBecause && <Banner icon="lock-closed" message={lockedBecause} />}
+        {!!incompleteBecause && <Banner icon="alert-circle" message={incompleteBecause} />}
         <Button
           label={saveLabel}
           tone={isDestructive ? "danger" : "confirm"}
           isTall
           isBusy={isSubmitting}
-          disabled={!!lockedBecause}
+          disabled={!!lockedBecause || !!incompleteBecause}
           onPress={submit}
         />
       </>

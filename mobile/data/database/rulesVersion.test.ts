@@ -70,6 +70,8 @@ function addJobs(parent, schedule, reason) {
 }
 
 function addLogbook(parent) {
+  add("certificate", parent, { name: "MOT", number: "4471", issuer: "Hill Garage", expiry: "2027-01-30" });
+  add("certificate", parent, { name: "Permit", expiry: "2027-01-30", termMonths: 1 });
   add("fact", parent, { label: "Stored at", value: "North barn" });
   add("entry", parent, { type: "valuation", date: "2019", amount: usd(50_000), by: "Appraiser" });
   add("entry", parent, { type: "valuation", date: "2026-05-01", amount: usd(60_000) });

@@ -2,7 +2,7 @@ import { assetKind, type Asset } from "@restoration/core/assets/asset";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
-import { useCallback } from "react";
+import { useCallback, useId } from "react";
 import {
   readAssetDetails,
   readAssets,
@@ -29,6 +29,10 @@ export function useReadAssets(): () => Promise<Asset[]> {
 
 export const useAssets = (): Asset[] | undefined =>
   useLiveQuery({ key: ["assets"], dependsOn: [assetKind], read: readAssets });
+
+/** Read once, for a form: it must neither start from an outdated list nor change with a sync. */
+export const useFrozenAssets = (): Asset[] | undefined =>
+  useLiveQuery({ key: ["assets", useId()], dependsOn: [], read: readAssets });
 
 export const useAssetNames = (): Pick<Asset, "id" | "name" | "type">[] | undefined =>
   useLiveQuery({ key: ["assetNames"], dependsOn: [assetKind], read: readAssetNames });

@@ -71,7 +71,7 @@ function AssetEdit({ details }: { details: AssetDetails }): ReactElement {
   };
   return (
     <FormScreen title={t`Edit asset`} draft={useAssetDraft(details)} onSave={save}>
-      <AssetFormFields hasValuation={!!newestValuation(details.entries)} />
+      <AssetFormFields assetId={details.asset.id} hasValuation={!!newestValuation(details.entries)} />
     </FormScreen>
   );
 }

@@ -16,6 +16,7 @@ import { conditionChoices, identityHints, typeChoices } from "../../utils/assetW
 import type { FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
 import { yearInput } from "./assetForm";
+import { ExistingPolicyField } from "./ExistingPolicyField";
 import { PlaceField } from "./PlaceField";
 
 const named = (name: keyof ReturnType<typeof fieldLabels>): { name: string; label: string } => ({
@@ -65,7 +66,13 @@ function ValuationDateField({ hint }: { hint?: string }): ReactElement {
   return <LooseDateField {...named("valuationDate")} builtIn={year} hint={hint} />;
 }
 
-export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): ReactElement {
+export function AssetFormFields({
+  assetId,
+  hasValuation,
+}: {
+  assetId?: string;
+  hasValuation: boolean;
+}): ReactElement {
   const hints = identityHints(useWatch({ name: "type" }) as AssetType | "");
   const inputs: FieldSections<"identity" | "value" | "title" | "insurance" | "provenance", ReactElement> = {
     type: ["identity", <SelectField {...named("type")} choices={typeChoices()} />],
@@ -131,6 +138,7 @@ export function AssetFormFields({ hasValuation }: { hasValuation: boolean }): Re
         <SectionFields table={inputs} section="title" />
       </Part>
       <Part title={t`Insurance`}>
+        <ExistingPolicyField assetId={assetId} />
         <SectionFields table={inputs} section="insurance" />
       </Part>
       <Part title={t`Provenance`}>

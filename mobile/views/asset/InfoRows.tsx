@@ -21,7 +21,7 @@ export async function copy(label: string, value: string): Promise<void> {
   showToast(t`${label} copied.`);
 }
 
-const CopyRow = ({
+export const CopyRow = ({
   label,
   detail,
   value,
@@ -41,11 +41,11 @@ const CopyRow = ({
   />
 );
 
-export const InviteRow = ({ label, onPress }: { label: string; onPress: () => unknown }): ReactElement => (
-  <ListRow label={label} icon="add" colour="link" mark={null} onPress={onPress} />
+export const InviteRow = (row: { label: string; detail?: string; onPress: () => unknown }): ReactElement => (
+  <ListRow {...row} icon="add" colour="link" mark={null} />
 );
 
-function ExpiryRow({ expiry }: { expiry: Expiry }): ReactElement | null {
+export function ExpiryRow({ expiry }: { expiry: Expiry }): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
   const { asset } = expiry;

@@ -5,6 +5,7 @@ import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { underinsuredBy } from "@restoration/core/assets/valuation";
 import type { EntryType } from "@restoration/core/logbook/entry";
 import { currentReading } from "@restoration/core/logbook/timeline";
+import { insuranceOf, papersOf } from "@restoration/core/maintenance/expiry";
 import { edit, inAsset } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { Banner } from "../../components/Banner";
@@ -124,11 +125,9 @@ export function InsuranceSection({ details }: Props): ReactElement {
           />
         )}
         {fieldRowsIn("insurance", asset)}
-        {attachments
-          .filter(({ place }) => place === "policy")
-          .map((paper) => (
-            <PaperRow key={paper.id} paper={paper} />
-          ))}
+        {papersOf(insuranceOf(asset), attachments).map((paper) => (
+          <PaperRow key={paper.id} paper={paper} />
+        ))}
         <InviteRow
           label={t`Attach the policy`}
           onPress={() =>

@@ -24,6 +24,7 @@ import { useIsOnline } from "../../services/network";
 import { conditionLabel, typeLabel } from "../../utils/assetWords";
 import { dotted, formatTotals } from "../../utils/format";
 import { ArchivedBanner } from "./ArchivedBanner";
+import { CertificatesSection } from "./CertificatesSection";
 import { Cover } from "./Cover";
 import { IdentitySection, InsuranceSection, StorySection, TitleSection } from "./InfoSections";
 import { ValueCard } from "./ValueCard";
@@ -88,6 +89,7 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
         <TitleSection details={details} />
         <AfterFirstFrame>
           <InsuranceSection details={details} />
+          <CertificatesSection details={details} />
           <StorySection
             details={details}
             field="history"
@@ -98,7 +100,7 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
             details={details}
             field="awards"
             entryType="award"
-            invitation={t`Note its awards and certificates`}
+            invitation={t`Note its awards and accreditation`}
           />
           <StorySection
             details={details}

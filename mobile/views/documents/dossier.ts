@@ -2,6 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { describeAsset } from "@restoration/core/assets/asset";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
+import type { Certificate } from "@restoration/core/assets/certificate";
 import type { Day } from "@restoration/core/dates/day";
 import type { EntryType } from "@restoration/core/logbook/entry";
 import { conditionOf, currentReading, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
@@ -9,7 +10,7 @@ import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords
 import { entryWords } from "../../utils/entryWords";
 import { inSection, type FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
-import { formatDay, formatMeter, formatMoney, formatTotals } from "../../utils/format";
+import { dotted, formatDay, formatMeter, formatMoney, formatTotals } from "../../utils/format";
 import { markup, type Html } from "./html";
 import { factTable, pageOf, section } from "./page";
 import { withoutPrices } from "./withoutPrices";
@@ -25,6 +26,8 @@ export const DEFAULT_SECTIONS = {
   service: true,
   prices: false,
   policy: false,
+  // A mooring licence says where a boat lies.
+  certificates: false,
   titleNo: false,
   keptAt: false,
   archiveNotes: false,
@@ -40,6 +43,7 @@ export const sectionLabels = (): Record<keyof DossierSections, string> => ({
   service: t`Service record`,
   prices: t`Prices and valuations`,
   policy: t`Policy`,
+  certificates: t`Certificates`,
   titleNo: t`Title number`,
   keptAt: t`Where it is kept`,
   archiveNotes: t`Archive notes`,
@@ -92,6 +96,11 @@ function fieldRowsOf(details: AssetDetails): FieldSections<keyof DossierSections
   };
 }
 
+function certificateRow({ name, issuer, number, expiry }: Certificate): FactRow {
+  const date = formatDay(expiry);
+  return [name, dotted(issuer, number, expiry ? t`until ${date}` : t`no expiry given`)];
+}
+
 export function dossierHtml(whole: AssetDetails, on: DossierSections, today: Day, coverUri?: string): string {
   // Before prices are taken out, when two bills would look like two bare ticks.
   const drawn = { ...whole, entries: timelineOf(whole) };
@@ -130,6 +139,7 @@ export function dossierHtml(whole: AssetDetails, on: DossierSections, today: Day
         section(t`Service record`, entryTable("service"), paragraph(upkeep ? t`In all: ${upkeep}` : "")),
       on.prices && section(t`Valuations`, entryTable("valuation")),
       on.policy && section(t`Insurance`, factTable(inSection(rows, "policy"))),
+      on.certificates && section(t`Certificates`, factTable(details.certificates.map(certificateRow))),
       on.archiveNotes && section(labels.archiveNotes, paragraph(asset.archiveNotes)),
     ]}`,
   );

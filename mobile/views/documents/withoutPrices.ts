@@ -3,7 +3,7 @@ import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { factWithoutAmounts, noteWithoutAmounts, proseWithoutAmounts } from "@restoration/core/text/amounts";
 
 export function withoutPrices(details: AssetDetails): AssetDetails {
-  const { asset, facts, entries } = details;
+  const { asset, certificates, facts, entries } = details;
   return {
     ...details,
     asset: {
@@ -16,6 +16,11 @@ export function withoutPrices(details: AssetDetails): AssetDetails {
       insurer: proseWithoutAmounts(asset.insurer),
       insurerContact: proseWithoutAmounts(asset.insurerContact),
     },
+    certificates: certificates.map((certificate) => ({
+      ...certificate,
+      name: proseWithoutAmounts(certificate.name),
+      issuer: proseWithoutAmounts(certificate.issuer),
+    })),
     facts: facts.map((fact) => ({
       ...fact,
       label: proseWithoutAmounts(fact.label),
