@@ -86,11 +86,12 @@ test("Due has a badge and a critical filter, and marks several jobs done togethe
   await app.signIn(owner);
   await app.role("tab", "Due, 2").click();
   await expect(app.job("Check for damp")).toHaveCount(2);
-  await app.pick("Critical");
+  await app.tap("Search");
+  await app.role("checkbox", "Critical").click();
   await expect(app.job("Check for damp")).toHaveCount(0);
   await app.tap("Select");
   for (const name of [/Mustang/, /Roadster/]) await app.role("checkbox", name).click();
-  await app.tap("Mark 2 done");
+  await app.tap("Mark 2 chores done");
   await expect(app.role("tab", "Due")).toBeVisible();
   await app.tap("Undo");
   await expect(app.role("tab", "Due, 2")).toBeVisible();

@@ -88,6 +88,7 @@ const entryWords = wordsBy<EntryFields>({
   event: null,
   condition: null,
   conditionBefore: null,
+  defectActivityId: null,
 });
 
 const attachmentWords = wordsBy<AttachmentFields>({

@@ -50,7 +50,7 @@ export const HISTORY_LAYOUT = defineLayout(
     condition: { reads: "word", words: CONDITION_WORDS, isInternal: true },
     conditionBefore: { reads: "word", words: CONDITION_WORDS, isInternal: true },
   },
-  "uuid, activityId, activityIds, certificateId, writtenOn",
+  "uuid, activityId, activityIds, certificateId, defectActivityId, writtenOn",
 );
 
 const ENTRIES_PER_CHANGE = 50;

@@ -41,7 +41,7 @@ export const entryKind = defineKind({
   name: "entry",
   parents: ["asset"],
   longTexts: ["note"],
-  references: { activityIds: ["activity"], certificateId: ["certificate"] },
+  references: { activityIds: ["activity"], certificateId: ["certificate"], defectActivityId: ["activity"] },
   rules: [
     requiredFor(entryType.exclude(["valuation"]).options, "date"),
     notInFuture("date"),
@@ -72,6 +72,8 @@ export const entryKind = defineKind({
     certificateId: orNull(recordId),
     renewedUntil: orNull(looseDay),
     expiryBefore: orNull(day),
+    /** For a note of why a job could not be done. */
+    defectActivityId: orNull(recordId),
     awardClass: line,
     result: line,
     event: orNull(z.enum(HISTORY_EVENTS)),

@@ -6,6 +6,7 @@ import type { Entry, Renewal } from "../logbook/entry";
 import { readingsOf, type Reading } from "../logbook/timeline";
 import { compareText } from "../text/fold";
 import type { ActivityFields, SetDue } from "./activity";
+import { openDefectOf } from "./defect";
 import { dueDateOf } from "./dueDate";
 import { expiriesOf, isNotRenewing, isSameExpiry, type Expiry } from "./expiry";
 import { meterDueOf } from "./meter";
@@ -36,6 +37,8 @@ export interface Job {
   /** `isDue` once the reading is in the last tenth of the interval, or past it. */
   meter?: { from: number; dueAt: number; unit: MeterUnit; isDue: boolean };
   pausedUntil?: Day;
+  /** What went wrong when it was last tried. */
+  defect?: string;
   closed?: true;
 }
 
@@ -129,12 +132,14 @@ export function jobsOf(details: AssetDetails): Job[] {
   return [
     ...activities.map((activity) => activityJob(asset, activity, completionsOf(activity, entries), readings)),
     ...expiriesOf(details).flatMap((expiry) => renewalJob(expiry) ?? []),
-  ].sort(
-    (a, b) =>
-      compareText(a.overdueFrom, b.overdueFrom) ||
-      Number(b.critical) - Number(a.critical) ||
-      compareText(a.title, b.title),
-  );
+  ]
+    .map((job) => ({ ...job, defect: openDefectOf(job.id, entries) }))
+    .sort(
+      (a, b) =>
+        compareText(a.overdueFrom, b.overdueFrom) ||
+        Number(b.critical) - Number(a.critical) ||
+        compareText(a.title, b.title),
+    );
 }
 
 /** The jobs that can fall due. An archived asset has none. */

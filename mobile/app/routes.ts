@@ -10,6 +10,8 @@ import { FactEditView } from "../views/asset/FactEditView";
 import { InfoView } from "../views/asset/InfoView";
 import { DossierView } from "../views/documents/DossierView";
 import { InsuranceScheduleView } from "../views/documents/InsuranceScheduleView";
+import { DefectView } from "../views/due/DefectView";
+import { LayUpSelectedView, PlaceSelectedView, PostponeSelectedView } from "../views/due/SelectionDialogs";
 import { EntryEditView } from "../views/logbook/EntryEditView";
 import { LogbookView } from "../views/logbook/LogbookView";
 import { ActivityEditView } from "../views/maintenance/ActivityEditView";
@@ -92,6 +94,11 @@ export const ROUTES = {
   LayUp: { path: "asset/:assetId/lay-up", view: () => LayUpView, isDialog: true },
   Meter: { path: "asset/:assetId/meter", view: () => MeterView, isDialog: true },
   FirstDates: { path: "asset/:assetId/first-dates", view: () => FirstDatesView },
+
+  Defect: { path: "asset/:assetId/problem", view: () => DefectView, isDialog: true },
+  LayUpSelected: { path: "selected/lay-up", view: () => LayUpSelectedView, isDialog: true },
+  PostponeSelected: { path: "selected/postpone", view: () => PostponeSelectedView, isDialog: true },
+  PlaceSelected: { path: "selected/place", view: () => PlaceSelectedView, isDialog: true },
 
   Photo: { path: "asset/:assetId/photo/:itemId", view: () => PhotoView },
   LinkReference: { path: "asset/:assetId/link-reference", view: () => LinkReferenceView },

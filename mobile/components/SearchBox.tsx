@@ -10,10 +10,11 @@ import { Input } from "./Input";
 interface Props {
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (text: string) => void;
 }
 
-export function SearchBox({ placeholder, value, onChange }: Props): ReactElement {
+export function SearchBox({ placeholder, value, autoFocus, onChange }: Props): ReactElement {
   const { idle } = useTheme();
   return (
     <View style={{ justifyContent: "center" }}>
@@ -23,6 +24,7 @@ export function SearchBox({ placeholder, value, onChange }: Props): ReactElement
         placeholder={placeholder}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"

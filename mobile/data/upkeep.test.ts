@@ -10,7 +10,8 @@ import { expect, test, vi } from "vitest";
 import { Owner } from "../testing/upkeep/owner";
 import { stories } from "../testing/upkeep/stories";
 import { readCollection } from "./queries/collection";
-import { readDueCount, readDueJobs } from "./queries/due";
+import { jobsInDue } from "../testing/dueJobs";
+import { readDueCount } from "./queries/due";
 import { readRemindables } from "./reminders/queries";
 
 // The forms' modules import these two, which need a phone and Babel.
@@ -48,15 +49,18 @@ async function checkDueAndCard({ phone: { sql }, today }, openJobs) {
       URGENCY.indexOf(one.status) - URGENCY.indexOf(other.status) || one.due.localeCompare(other.due),
   );
   const expectedRows = byId(openJobs, rowOf);
-  const listed = await readDueJobs(sql, today, false, 100);
+  const parts = await jobsInDue(sql, today);
   expect(
-    byId(listed, (job) => shownRowOf(job, today)),
+    byId(parts.flat(), (job) => shownRowOf(job, today)),
     "Due",
   ).toEqual(expectedRows);
-  expect(
-    listed.map(({ due }) => due),
-    "the order of Due",
-  ).toEqual(inOrder.map(({ due }) => due));
+  for (const part of parts) {
+    const expected = inOrder.filter(({ id }) => part.some((job) => job.id === id));
+    expect(
+      part.map(({ due }) => due),
+      "the order of Due",
+    ).toEqual(expected.map(({ due }) => due));
+  }
 
   const calling = openJobs.filter(({ status }) => status !== "upcoming");
   expect(await readDueCount(sql, today), "the badge").toBe(calling.length);

@@ -54,10 +54,16 @@ const MIGRATIONS: Migration[] = [
        alter table jobs add column deadline integer not null default 0;
        alter table cards add column place_key text not null default '';
        alter table cards add column chores_from text;
-       create index cards_by_place on cards (archived, place_key, sort_name, chores_from, id);
-       create index cards_by_chores on cards (chores_from, place_key, id);
-       create index deadlines_by_notice on jobs (remind_from) where deadline;
+       alter table cards add column words text not null default '';
+       alter table jobs add column words text not null default '';
        alter table jobs add column likeness text;
+       -- Until the lists are rebuilt, any critical job may be a deadline, and so has a row of its own in Due.
+       update jobs set deadline = 1, likeness = id where critical;
+       update cards set chores_from = (select min(remind_from) from jobs where asset_id = cards.id and not deadline);
+       create index cards_by_place on cards (archived, place_key, sort_name, id);
+       create index cards_by_chores on cards (chores_from, place_key, sort_name, id);
+       create index deadlines_by_notice on jobs (remind_from, overdue_from, likeness, date_reason) where deadline;
+       create index like_deadlines on jobs (overdue_from, likeness, remind_from, date_reason) where deadline;
        alter table uploads rename column retry_at to tried_at;
        create table resends (position integer primary key, scope text not null, id text not null, phase text not null);
        drop index jobs_by_date;

@@ -1,5 +1,5 @@
 // What lists read: a card, the open jobs and the search words of each asset, rebuilt whenever it changes.
-import type { AssetFields } from "@restoration/core/assets/asset";
+import { describeAsset, type AssetFields } from "@restoration/core/assets/asset";
 import { coverOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
 import { placeKeyOf } from "@restoration/core/assets/place";
 import { searchTextOf } from "@restoration/core/assets/searchText";
@@ -8,6 +8,7 @@ import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline
 import { openJobsOf, type Job } from "@restoration/core/maintenance/job";
 import { likenessOf } from "@restoration/core/maintenance/likeJobs";
 import type { Money } from "@restoration/core/money/money";
+import { fold } from "@restoration/core/text/fold";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { FileRef } from "../../services/files/localFiles";
 import { deleteRows, LIST, replaceRows } from "./sql";
@@ -52,6 +53,9 @@ const sortNameOf = (name: string): string =>
     .toLowerCase()
     .replace(/\d+/g, (digits) => digits.padStart(8, "0"));
 
+/** Due searches only these. In an asset's whole text, "battery" would find every job of any asset that has had one checked. */
+const wordsOf = (texts: (string | undefined)[]): string => texts.map((text = "") => fold(text)).join(" ");
+
 /** The first day on which any of an asset's chores is due. */
 function choresFrom(jobs: Job[]): Day | null {
   const days = jobs.filter((job) => !job.isDeadline).map((job) => job.remindFrom);
@@ -82,6 +86,7 @@ export async function writeSummaries(
       date_reason: job.dateReason ?? null,
       deadline: Number(job.isDeadline),
       likeness: likenessOf(job),
+      words: wordsOf([job.title, job.renewal, job.policy?.insurer]),
       body: JSON.stringify(job),
     }));
   // Jobs lie all over the index of dates, so rewriting those that have not changed would cost a page each.
@@ -100,6 +105,7 @@ export async function writeSummaries(
       sort_name: sortNameOf(card.name),
       place_key: placeKeyOf(card.keptAt),
       chores_from: choresFrom(jobs),
+      words: wordsOf([card.name, describeAsset(card), card.keptAt, ...labelsOf(card)]),
       year: card.year,
       next_due: jobs[0]?.overdueFrom ?? null,
       value: card.value?.hundredths ?? null,

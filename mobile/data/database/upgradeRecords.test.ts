@@ -14,7 +14,7 @@ import { restore } from "../../../server/backup/restore";
 import { copyOfFormat, ownerAt, phoneIn } from "../../testing/formats/open";
 import { nodeSqlite } from "../../testing/nodeSqlite";
 import { Phone } from "../../testing/phone";
-import { readDueJobs } from "../queries/due";
+import { jobsInDue } from "../../testing/dueJobs";
 
 const FORMAT = "2-maintenance";
 const SHOWN = ["Synced", "Half sent", "Unsent"];
@@ -50,9 +50,9 @@ async function detailsOf(phone, name) {
 
 async function expectWhole(phone, name) {
   const details = await detailsOf(phone, name);
-  const inDue = (await readDueJobs(phone.sql, "2027-01-06", false, 100)).filter(
-    (job) => job.assetName === name,
-  );
+  const inDue = (await jobsInDue(phone.sql, "2027-01-06"))
+    .flat()
+    .filter((job) => job.assetId === details.asset.id);
   expect(datesOf(jobsOf(details)), name).toMatchObject(JOBS);
   expect(datesOf(inDue), name).toEqual(datesOf(jobsOf(details).filter(({ title }) => title !== "finished")));
   expect(timelineOf(details).filter(({ title }) => title === "two bills")).toHaveLength(2);

@@ -1,9 +1,11 @@
 // Every asset's open jobs.
 import type { AssetType } from "@restoration/core/assets/asset";
 import type { Day } from "@restoration/core/dates/day";
-import type { Job } from "@restoration/core/maintenance/job";
+import { statusOf, type Job } from "@restoration/core/maintenance/job";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { selectJson } from "../database/sql";
+import { readAssetsWithChoresDue, type AssetsByPlace } from "./dueChores";
+import { allOf, filterCondition, filterParams, type DueFilter } from "./dueFilter";
 
 export type DueJob = Job & { assetName: string; assetType: AssetType };
 
@@ -11,31 +13,79 @@ const withAssets = (jobs: string): string =>
   `select json_set(job.body, '$.assetName', cards.body ->> 'name', '$.assetType', cards.type) as json
    from (${jobs}) as job cross join cards on cards.id = job.asset_id`;
 
-// `statusOf`, as conditions that the index can answer.
-const BY_URGENCY = [
-  "overdue_from <= $today",
-  "overdue_from > $today and remind_from <= $today",
-  "overdue_from > $today and remind_from > $today",
-];
+/** One job, or one of `count` like deadlines that share its row. */
+export interface LikeJobs {
+  id: string;
+  job: DueJob;
+  count: number;
+  likeness: string | null;
+}
 
-/** Overdue jobs, then due ones, then the rest by date. */
-export function readDueJobs(
+const DUE_JOB = "json_set(job.body, '$.assetName', cards.body ->> 'name')";
+const IS_DUE = "remind_from <= $today";
+const IS_LATER = "overdue_from > $today and remind_from > $today";
+
+// With max(), SQLite takes `rowid` from the greatest row, so a group says "estimated" if any of its dates is.
+const DEADLINE_GROUP = `rowid as first, count(*) as count, overdue_from as day, critical,
+  max(date_reason is 'estimated') as estimated`;
+
+const rowsOf = (groups: string): string =>
+  `select json_object('id', iif(deadline, (${IS_DUE}) || overdue_from || likeness, job.id),
+     'job', ${DUE_JOB}, 'count', count, 'likeness', iif(deadline, likeness, null)) as json
+   from (${groups}) cross join jobs as job on job.rowid = first cross join cards on cards.id = job.asset_id`;
+
+// The plus signs keep SQLite from reading every deadline in order, where it can read only those that are due.
+const dueDeadlines = (filter: DueFilter): string =>
+  `select ${DEADLINE_GROUP} from jobs where ${allOf("deadline", IS_DUE, filterCondition(filter))}
+   group by +overdue_from, +likeness order by +overdue_from, +likeness limit $limit`;
+
+function laterJobs(filter: DueFilter): string {
+  const isListed = allOf(IS_LATER, filterCondition(filter));
+  const deadlines = `select ${DEADLINE_GROUP} from jobs where deadline and ${isListed}
+    group by overdue_from, likeness order by overdue_from, likeness limit $limit`;
+  const chores = `select rowid, 1, overdue_from, critical, null from jobs where not deadline and ${isListed}
+    order by overdue_from, critical desc limit $limit`;
+  return `select * from (${deadlines}) union all select * from (${chores}) order by day, critical desc limit $limit`;
+}
+
+export interface DueList extends AssetsByPlace {
+  deadlines: LikeJobs[];
+  later: LikeJobs[];
+}
+
+/** The first `limit` rows of: the deadlines that are due, the assets with chores due, and the rest by date. */
+export async function readDueList(
   sql: SqlDriver,
+  filter: DueFilter,
   today: Day,
-  criticalOnly: boolean,
   limit: number,
+): Promise<DueList> {
+  const readRows = (groups: string, room: number): Promise<LikeJobs[]> =>
+    selectJson(sql, rowsOf(groups), { ...filterParams(filter, today), limit: room });
+  const deadlines = await readRows(dueDeadlines(filter), limit);
+  const { assets, counts } = await readAssetsWithChoresDue(sql, filter, today, limit - deadlines.length);
+  const room = limit - deadlines.length - assets.length;
+  return { deadlines, assets, counts, later: room ? await readRows(laterJobs(filter), room) : [] };
+}
+
+/** The deadlines that share a row, by asset. */
+export function readLikeDeadlines(
+  sql: SqlDriver,
+  { job, likeness }: LikeJobs,
+  filter: DueFilter,
+  today: Day,
 ): Promise<DueJob[]> {
-  const pages = BY_URGENCY.map(
-    (
-      condition,
-    ) => `select * from (select asset_id, body from jobs where ${condition} and critical >= $critical
-                                   order by overdue_from, critical desc limit $limit)`,
+  const isInRow = allOf(
+    "deadline and overdue_from = $day and likeness = $likeness",
+    statusOf(job, today) === "upcoming" ? IS_LATER : IS_DUE,
+    filterCondition(filter),
   );
-  return selectJson(sql, withAssets(`${pages.join(" union all ")} limit $limit`), {
-    today,
-    critical: Number(criticalOnly),
-    limit,
-  });
+  return selectJson(
+    sql,
+    `select ${DUE_JOB} as json from (select asset_id, body from jobs where ${isInRow}) as job
+     cross join cards on cards.id = job.asset_id order by sort_name`,
+    { ...filterParams(filter, today), day: job.overdueFrom, likeness },
+  );
 }
 
 export async function readDueCount(sql: SqlDriver, today: Day): Promise<number> {

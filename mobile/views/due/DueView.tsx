@@ -1,130 +1,112 @@
-// Every asset's jobs, by urgency.
+// Every asset's jobs: deadlines first, then chores by place and asset.
 import { plural, t } from "@lingui/core/macro";
-import type { Day } from "@restoration/core/dates/day";
-import { statusOf, type Job } from "@restoration/core/maintenance/job";
-import { groupBy } from "@restoration/core/records/groupBy";
-import { useCallback, useMemo, useState, type ReactElement } from "react";
-import { Column } from "../../components/Box";
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
-import { GroupedList } from "../../components/GroupedList";
-import { Pills } from "../../components/Pills";
-import { Footer, Screen } from "../../components/Screen";
+import { useMemo, useState, type ReactElement } from "react";
+import { Column, Row } from "../../components/Box";
+import { Button, IconButton } from "../../components/Button";
+import { Pill, Pills } from "../../components/Pills";
+import { Screen } from "../../components/Screen";
+import { SearchBox } from "../../components/SearchBox";
 import { SyncLine } from "../../components/SyncLine";
-import { useDueJobs, useEstimatedDeadlines } from "../../hooks/queries/jobs";
-import { useMarkDone } from "../../hooks/useMarkDone";
-import { FIRST_PAGE, usePaging } from "../../hooks/usePaging";
-
-import { useToday } from "../../hooks/useToday";
-import { dotted, formatDay } from "../../utils/format";
-import { dateReasonWords, statusLabel } from "../../utils/jobWords";
-import { JobRow } from "../maintenance/JobRow";
-import { PermissionBanner } from "../maintenance/PermissionBanner";
-import { EstimatedDeadlinesRow } from "./EstimatedDeadlinesRow";
-
-function headingOf(job: Job, today: Day): string {
-  const status = statusOf(job, today);
-  return status === "upcoming" ? formatDay(job.due.slice(0, 7)) : statusLabel(status);
-}
+import { SPACE } from "../../constants/theme";
+import { NO_FILTER, type DueFilter } from "../../data/queries/dueFilter";
+import { useDueList, useDueReaders, useEstimatedDeadlines } from "../../hooks/queries/jobs";
+import { usePlaces } from "../../hooks/queries/places";
+import { FIRST_PAGE } from "../../hooks/usePaging";
+import { useUnmount } from "../../hooks/useUnmount";
+import { DueRows } from "./DueRows";
+import { placeName } from "./dueWords";
+import { setSelected, startSelecting, stopSelecting, useSelection } from "./selection";
+import { SelectionList } from "./SelectionList";
 
 /** Reads the first page before its tab is tapped, so that the tab is drawn once, and with its rows. */
 export function DueAhead(): null {
-  useDueJobs(false, FIRST_PAGE);
+  useDueList(NO_FILTER, FIRST_PAGE);
   useEstimatedDeadlines();
+  usePlaces();
   return null;
 }
 
-export function DueView(): ReactElement {
-  const today = useToday();
-  const markDone = useMarkDone();
-  const [criticalOnly, setCriticalOnly] = useState(false);
-  const [selected, setSelected] = useState<Job[] | null>(null);
-  const { limit, readMore } = usePaging(String(criticalOnly));
-  const jobs = useDueJobs(criticalOnly, limit);
-  const groups = useMemo(
-    () =>
-      [...groupBy(jobs ?? [], (job) => headingOf(job, today))].map(([title, items]) => ({ title, items })),
-    [jobs, today],
-  );
+type Search = Omit<DueFilter, "placeKey">;
 
-  const toggle = useCallback(
-    (job: Job) =>
-      setSelected((current) =>
-        current?.some(({ id }) => id === job.id)
-          ? current.filter(({ id }) => id !== job.id)
-          : [...(current ?? []), job],
-      ),
-    [],
-  );
-  const markSelected = async (): Promise<void> => {
-    await markDone(selected ?? []);
-    setSelected(null);
-  };
-  const filters = [
-    { value: false, label: t`All` },
-    { value: true, label: t`Critical` },
-  ];
+const SearchBar = ({
+  value,
+  onChange,
+}: {
+  value: Search;
+  onChange: (value: Search) => void;
+}): ReactElement => (
+  <Row gap="small" style={{ padding: SPACE.gutter, paddingBottom: 0 }}>
+    <Column fills>
+      <SearchBox
+        placeholder={t`Asset or job`}
+        autoFocus
+        value={value.search}
+        onChange={(search) => onChange({ ...value, search })}
+      />
+    </Column>
+    <Pill
+      label={t`Critical`}
+      icon="flag"
+      role="checkbox"
+      aria-checked={value.criticalOnly}
+      isActive={value.criticalOnly}
+      onPress={() => onChange({ ...value, criticalOnly: !value.criticalOnly })}
+    />
+  </Row>
+);
+
+export function DueView(): ReactElement {
+  const read = useDueReaders();
+  const places = usePlaces();
+  const selection = useSelection();
+  useUnmount(stopSelecting);
+  const [search, setSearch] = useState<Search | null>(null);
+  const [chosenPlace, setChosenPlace] = useState<string | null>(null);
+
+  const placeChoices = places && places.length > 1 ? places : [];
+  // The last asset may have left the place that was chosen.
+  const placeKey = placeChoices.some(({ key }) => key === chosenPlace) ? chosenPlace : null;
+  const filter = useMemo(() => ({ ...NO_FILTER, ...search, placeKey }), [search, placeKey]);
+
+  const hasAssets = !!places?.length;
+  const selectAll = async (): Promise<void> => setSelected(await read.selectableAssets(filter), true);
+  const header = selection
+    ? {
+        title: plural(selection.size, { 0: "Select assets", other: "# selected" }),
+        left: <Button label={t`All`} aria-label={t`Select all`} onPress={selectAll} />,
+        right: <Button label={t`Cancel`} onPress={stopSelecting} />,
+      }
+    : {
+        title: t`Due`,
+        left: search ? (
+          <IconButton label={t`Close search`} icon="close" onPress={() => setSearch(null)} />
+        ) : (
+          hasAssets && <IconButton label={t`Search`} icon="search" onPress={() => setSearch(NO_FILTER)} />
+        ),
+        right: hasAssets && <Button label={t`Select`} onPress={startSelecting} />,
+      };
 
   return (
-    <Screen
-      title={t`Due`}
-      left={null}
-      right={
-        !!jobs?.length && (
-          <Button
-            label={selected ? t`Cancel` : t`Select`}
-            onPress={() => setSelected(selected ? null : [])}
-          />
-        )
-      }
-    >
-      {(criticalOnly || jobs?.length !== 0) && (
-        <Pills scrolls label={t`Show`} choices={filters} value={criticalOnly} onChange={setCriticalOnly} />
+    <Screen {...header}>
+      {search && <SearchBar value={search} onChange={setSearch} />}
+      {placeChoices.length > 0 && (
+        <Pills
+          scrolls
+          label={t`Place`}
+          choices={[
+            { value: null, label: t`Everywhere` },
+            ...placeChoices.map((place) => ({ value: place.key, label: placeName(place) })),
+          ]}
+          value={placeKey}
+          onChange={setChosenPlace}
+        />
       )}
-      <GroupedList
-        groups={groups}
-        extraData={selected}
-        onEndReached={() => readMore(jobs?.length ?? 0)}
-        ListHeaderComponent={
-          jobs?.length ? (
-            <Column gap="medium">
-              <PermissionBanner />
-              <EstimatedDeadlinesRow />
-            </Column>
-          ) : null
-        }
-        ListEmptyComponent={
-          jobs && (
-            <EmptyState
-              message={
-                criticalOnly
-                  ? t`Nothing critical is scheduled.`
-                  : t`Nothing is scheduled. Each asset that you add brings its reminders here.`
-              }
-            />
-          )
-        }
-        renderRow={(job) => (
-          <JobRow
-            job={job}
-            today={today}
-            detail={dotted(job.assetName, dateReasonWords(job))}
-            isSelected={selected?.some(({ id }) => id === job.id)}
-            onSelect={selected ? toggle : undefined}
-          />
-        )}
-      />
-      {selected && (
-        <Footer>
-          <Button
-            label={plural(selected.length, { 0: "Choose the jobs you did", other: "Mark # done" })}
-            tone="confirm"
-            isTall
-            disabled={!selected.length}
-            onPress={markSelected}
-          />
-        </Footer>
-      )}
+      {places &&
+        (selection ? (
+          <SelectionList filter={filter} places={places} selection={selection} />
+        ) : (
+          <DueRows filter={filter} places={places} />
+        ))}
       <SyncLine />
     </Screen>
   );

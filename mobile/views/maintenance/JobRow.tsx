@@ -5,10 +5,8 @@ import type { Day } from "@restoration/core/dates/day";
 import { statusOf, type Job } from "@restoration/core/maintenance/job";
 import { isSameValue } from "@restoration/core/records/ops";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { Row } from "../../components/Box";
 import { Button } from "../../components/Button";
-import { Tick } from "../../components/CheckRow";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
@@ -17,27 +15,31 @@ import { useMarkDone } from "../../hooks/useMarkDone";
 import { dueWords, jobTitle } from "../../utils/jobWords";
 import { useJobMenu } from "./useJobActions";
 
-const STATUS_COLOURS = { overdue: "dangerText", due: "dueText", upcoming: "meta" } as const;
+export const STATUS_COLOURS = { overdue: "dangerText", due: "dueText", upcoming: "meta" } as const;
+
+/** Only what is due has a green button. */
+export const doneToneOf = (job: Job, today: Day): "quiet" | "confirm" =>
+  statusOf(job, today) === "upcoming" ? "quiet" : "confirm";
 
 interface Props {
   job: Job;
   today: Day;
+  /** Takes the place of the job's own title and flag. */
+  title?: string;
   /** The line under the title. */
   detail: string;
   reminder?: string;
   /** An archived asset's jobs are only listed. */
   isDormant?: boolean;
-  /** Given while several jobs are being chosen. */
-  isSelected?: boolean;
-  onSelect?: (job: Job) => void;
 }
 
-function JobLines({ job, today, detail, reminder, isDormant }: Props): ReactElement {
+function JobLines({ job, today, title, detail, reminder, isDormant }: Props): ReactElement {
+  const { defect } = job;
   return (
     <>
       <Text variant="strong">
-        {jobTitle(job)}
-        {job.critical && (
+        {title ?? jobTitle(job)}
+        {job.critical && !title && (
           <Text role="img" aria-label={t`Critical`}>
             {"\u00a0"}
             <Icon name="flag" size={12} colour="dueText" />
@@ -54,39 +56,22 @@ function JobLines({ job, today, detail, reminder, isDormant }: Props): ReactElem
           {dueWords(job, today)}
         </Text>
       )}
+      {!!defect && <Text variant="meta" colour="dangerText" numberOfLines={2}>{t`Problem: ${defect}`}</Text>}
       {!!reminder && <Text variant="small">{reminder}</Text>}
     </>
   );
 }
 
 export const JobRow = memo(function JobRow(props: Props): ReactElement {
-  const { job, isDormant, isSelected = false, onSelect } = props;
+  const { job, today, title = jobTitle(job), isDormant } = props;
   const navigation = useNavigation();
   const markDone = useMarkDone();
   const showJobMenu = useJobMenu();
   const lines = { flex: 1, minHeight: TAP_SIZE, justifyContent: "center" } as const;
-  if (onSelect) {
-    // A renewal needs its new date, so it cannot be one of a batch.
-    return (
-      <Touchable
-        role="checkbox"
-        aria-checked={isSelected}
-        disabled={!!job.renewal}
-        onPress={() => onSelect(job)}
-      >
-        <Row pad="gutter">
-          <View style={lines}>
-            <JobLines {...props} />
-          </View>
-          <Tick isChecked={isSelected} />
-        </Row>
-      </Touchable>
-    );
-  }
   return (
     <Row
       role="group"
-      aria-label={jobTitle(job)}
+      aria-label={title}
       style={{ paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.medium }}
     >
       <Touchable
@@ -101,7 +86,7 @@ export const JobRow = memo(function JobRow(props: Props): ReactElement {
       {!job.closed && !isDormant && (
         <Button
           label={job.renewal ? t`Renewed` : t`Mark done`}
-          tone="confirm"
+          tone={doneToneOf(job, today)}
           style={{ maxWidth: "45%" }}
           onPress={() => markDone([job])}
         />

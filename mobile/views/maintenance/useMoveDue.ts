@@ -3,8 +3,11 @@ import type { Op, RuleContext } from "@restoration/core/records/ops";
 import { showToast } from "../../hooks/prompts";
 import { useCommit } from "../../hooks/useCommit";
 
-/** Changes an activity's date by `rule`, says so, and offers to take it back. */
-export function useMoveDue(): (rule: (context: RuleContext) => Op[], message: string) => Promise<void> {
+/** Changes due dates by `rule`, says so, and offers to take it back. */
+export function useMoveDue(): (
+  rule: (context: RuleContext) => Op[] | Op[][],
+  message: string,
+) => Promise<void> {
   const commit = useCommit();
   return async (rule, message) => {
     const { undo } = await commit(rule);

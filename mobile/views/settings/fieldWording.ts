@@ -108,6 +108,7 @@ function entry({ labels, fields, meterUnit, titleOf }: WordingContext): Wording<
     by: [byType({ valuation: t`Source` }) ?? labels.by, String],
     meter: [labels.meter, (reading) => formatMeter(reading, meterUnit)],
     condition: [labels.condition, conditionLabel],
+    defectActivityId: null,
     conditionBefore: [t`Condition until then`, conditionLabel],
     note: [labels.note, String],
   };
