@@ -8,6 +8,7 @@ import { sql } from "kysely";
 import { version } from "../package.json";
 import { addAccountRoutes } from "./accounts/routes";
 import { addComplaintRoutes } from "./complaints/routes";
+import { addUnsubscribeRoutes } from "./deadlineMail/routes";
 import { handleError } from "./http/errors";
 import { serveWebApp } from "./http/webApp";
 import { addLegalRoutes } from "./legal/routes";
@@ -78,6 +79,7 @@ export async function buildApp(
     { prefix: "/api" },
   );
   addLegalRoutes(app, services.settings);
+  await addUnsubscribeRoutes(app, services);
   await serveWebApp(app, webRoot);
   return app;
 }

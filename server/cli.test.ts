@@ -7,7 +7,7 @@ import { describe, expect, onTestFinished, test } from "vitest";
 import { Client, PASSWORD } from "./testing/client";
 import { jpeg } from "./testing/sampleFiles";
 import { runCommand, scratchFolder, startServerProcess } from "./testing/serverProcess";
-import { startSmtp } from "./testing/standIns";
+import { startSmtp } from "./testing/smtp";
 
 function scratch() {
   const folder = scratchFolder();
@@ -35,6 +35,25 @@ test.each([
   expect(output).not.toMatch(/hunter2|\n +at /);
 });
 
+test("local mode prints a deadline's mail once across restarts, with a link that works", async () => {
+  const env = { DATA_DIR: scratch()("data") };
+  const first = await startServerProcess(env, { startsAt: "2031-03-01T12:00Z" });
+  const client = await Client.verified(first);
+  await client.seed([assetOps({ insuranceExpiry: "2031-03-20" })]);
+  await first.stop();
+
+  const second = await startServerProcess(env, { startsAt: "2031-03-06T12:00Z" });
+  await expect
+    .poll(() => second.mailsTo(client.email)[0])
+    .toContain("Roadster: Insurance expires on 20 March 2031");
+  const [link] = /http\S+/.exec(second.mailsTo(client.email)[0]);
+  expect([(await fetch(link)).status, await second.stop()]).toEqual([200, 0]);
+
+  const third = await startServerProcess(env, { startsAt: "2031-03-07T12:00Z" });
+  await third.stop();
+  expect(third.mailsTo(client.email)).toEqual([]);
+});
+
 test("without --local it mails codes, logs no secret, trusts only the named proxy, and stops cleanly", async () => {
   const smtp = await startSmtp();
   onTestFinished(smtp.stop);
@@ -44,10 +63,11 @@ test("without --local it mails codes, logs no secret, trusts only the named prox
   );
   const client = new Client(server);
   client.token = (await client.call("/auth/sign-up", { email: client.email, password: PASSWORD })).token;
-  const [, code] = /Your code is (\d{6})/.exec(smtp.received[0]);
+  const [, code] = /Your code is (\d{6})/.exec(smtp.received[0].text);
   await client.call("/auth/verify", { code });
   await client.seed([assetOps({ vin: "PRIVATE-VIN" })]);
   expect((await client.subscribe("professional")).code).toBe("simulated_purchase");
+  await fetch(`${server.url}/unsubscribe/PRIVATE-TOKEN`);
 
   const guessFrom = async (forwardedFor) => {
     const headers = { "content-type": "application/json", "x-forwarded-for": forwardedFor };
@@ -73,6 +93,7 @@ test("without --local it mails codes, logs no secret, trusts only the named prox
   for (const secret of [
     new RegExp(`\\b${code}\\b(?<!\\.\\d{6})`),
     client.token,
+    "PRIVATE-TOKEN",
     PASSWORD,
     client.email,
     "PRIVATE-VIN",

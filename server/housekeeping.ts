@@ -1,6 +1,7 @@
 // The work that the server does when it starts, and then every hour.
 import { finishDeletions } from "./accounts/deletion";
 import { pruneSessions, pruneUnverifiedAccounts } from "./accounts/pruning";
+import { pruneUnsubscribeTokens } from "./deadlineMail/unsubscribe";
 import { sweepFiles } from "./media/sweep";
 import type { Services } from "./services";
 import { pruneHistory } from "./sync/history";
@@ -16,6 +17,7 @@ const TASKS = [
   pruneHistory,
   pruneSessions,
   pruneUnverifiedAccounts,
+  pruneUnsubscribeTokens,
 ];
 
 /** A task that fails is tried again the next time, and does not hold up the others. */

@@ -6,9 +6,11 @@ import { isLoopback, LOOPBACK_RANGES } from "./http/ipAddress";
 const urlWith = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
 
+const withoutLastSlash = (url: string): string => url.replace(/\/+$/, "");
+
 const serviceAt = (usual: string) =>
   urlWith(/^https?$/, usual)
-    .transform((url) => url.replace(/\/+$/, ""))
+    .transform(withoutLastSlash)
     .default(usual);
 
 export const BYTES_PER_GB = 1024 ** 3;
@@ -24,6 +26,10 @@ const environment = z.object({
   DATABASE_URL: urlWith(/^postgres(ql)?$/, "postgres://user:password@host/database").optional(),
   SMTP_URL: urlWith(/^smtps?$/, "smtps://user:password@mail.example.com").optional(),
   MAIL_FROM: z.string().includes("@", { error: "must be an e-mail address" }).optional(),
+  PUBLIC_URL: urlWith(/^https$/, "https://tracker.example.com")
+    .transform((url) => new URL(url))
+    .transform(({ origin, pathname }) => withoutLastSlash(origin + pathname))
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(",").map((address) => address.trim()))

@@ -12,6 +12,7 @@ export const preferencesKind = defineKind({
     /** Null until chosen; the phone's own currency stands in. */
     currency: orNull(currency),
     reminderHour: z.int().min(0).max(23).default(9),
+    mailsDeadlines: z.boolean().default(true),
   },
 });
 export type Preferences = FieldsOf<typeof preferencesKind>;

@@ -97,6 +97,8 @@ export type ResendReply = z.infer<typeof resendReply>;
 export const pullRequest = z.object({
   cursors: z.record(scope, z.int().min(0)),
   revisions: z.record(scope, revision).optional(),
+  /** The phone's IANA zone, in which the server mails deadlines. */
+  timeZone: z.string().max(100).nullish(),
 });
 export type PullRequest = z.infer<typeof pullRequest>;
 

@@ -6,7 +6,8 @@ import sharp from "sharp";
 import { Client, PASSWORD } from "../../server/testing/client";
 import { jpeg } from "../../server/testing/sampleFiles";
 import { scratchFolder, startServerProcess } from "../../server/testing/serverProcess";
-import { startSmtp, startStores } from "../../server/testing/standIns";
+import { startSmtp } from "../../server/testing/smtp";
+import { startStores } from "../../server/testing/standIns";
 import { disk } from "../testing/fakeFileSystem";
 import { shop } from "../testing/fakeIap";
 import { media } from "../testing/fakeMedia";
@@ -48,7 +49,7 @@ afterAll(async () => {
 });
 
 beforeEach(async () => {
-  const codeFor = () => /Your code is (\d{6})/.exec(smtp.received.at(-1))[1];
+  const codeFor = () => /Your code is (\d{6})/.exec(smtp.received.at(-1).text)[1];
   owner = await Client.verified({ ...server, codeFor });
   await owner.seed([assetOps({ name: "Roadster" }, { templates: listFor("car").slice(0, 1) })]);
   jest.spyOn(console, "error").mockClear();

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
+import type { IconName } from "../constants/icons";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 
 interface Props {
   label: string;
   detail?: string;
+  icon?: IconName;
   isChecked: boolean;
   onChange: (isChecked: boolean) => unknown;
 }

@@ -1,6 +1,7 @@
 // Who is signed in, and their open workspace.
 import type { Account, Credentials, ResetRequest } from "@restoration/core/accounts/contract";
 import { randomUUID } from "expo-crypto";
+import { getCalendars } from "expo-localization";
 import { create } from "zustand";
 import { SERVER_URL } from "../services/api/address";
 import { ApiFailure, createApi } from "../services/api/client";
@@ -45,6 +46,7 @@ let cleanUp: Promise<void> = Promise.resolve();
 export const api = createApi({
   baseUrl: SERVER_URL,
   token: () => token,
+  timeZone: () => getCalendars()[0].timeZone,
   // Records, unsent work and reminders all stay, for when this user signs in again.
   onSignedOut: () => {
     cleanUp = leave({ isEnded: true }).catch(reportError);

@@ -26,6 +26,7 @@ jest.mock("expo-image-picker", () => mockMedia.imagePicker);
 jest.mock("expo-intent-launcher", () => mockMedia.intentLauncher);
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-US", currencyCode: "USD", regionCode: "US" }],
+  getCalendars: () => [{ timeZone: "America/New_York" }],
 }));
 jest.mock("expo-notifications", () => mockNotifications);
 jest.mock("expo-print", () => mockMedia.print);

@@ -20,6 +20,7 @@ function codeWords(code: string): string | undefined {
     too_many_tries: t`Too many tries. Wait a while and try again.`,
     signed_out: t`Sign in again.`,
     mail_unavailable: t`The server cannot send mail just now. Try again shortly.`,
+    address_refused: t`The mail server refused that address. Check its spelling, or use another.`,
     disk_full: t`The server's disk is full. Ask whoever runs it to make room. Your work is safe on this phone.`,
     storage_limit: t`Your account's storage is full. Delete photos or papers, empty Recently deleted, or upgrade from Free. New files are safe on this phone.`,
     database_unavailable: t`The server cannot reach its database. Your work is safe on this phone.`,

@@ -1,15 +1,14 @@
 // Bearer tokens.
 import type { FastifyRequest } from "fastify";
-import { randomBytes } from "node:crypto";
-import type { UserRow } from "../db/schema";
+import type { Tables } from "../db/schema";
 import { ApiError, logFault } from "../http/errors";
 import type { Services } from "../services";
-import { digest } from "./secrets";
+import { digest, newToken } from "./secrets";
 
 declare module "fastify" {
   interface FastifyRequest {
     /** Set by the `signedIn` and `verified` hooks. */
-    user: Pick<UserRow, "id" | "email" | "verified">;
+    user: Pick<Tables["users"], "id" | "email" | "verified" | "time_zone">;
   }
 }
 
@@ -23,7 +22,7 @@ const tokenHashOf = (request: FastifyRequest): string =>
 const signedOut = (): ApiError => new ApiError(401, "signed_out", "Sign in again.");
 
 export async function startSession({ db, now }: Services, userId: string): Promise<{ token: string }> {
-  const token = randomBytes(32).toString("base64url");
+  const token = newToken();
   await db
     .insertInto("sessions")
     .values({ token_hash: digest(token), user_id: userId, created_at: now(), used_at: now() })
@@ -52,7 +51,7 @@ export const signedIn =
     const session = await services.db
       .selectFrom("sessions")
       .innerJoin("users", "users.id", "sessions.user_id")
-      .select(["users.id", "users.email", "users.verified", "sessions.used_at"])
+      .select(["users.id", "users.email", "users.verified", "users.time_zone", "sessions.used_at"])
       .where("token_hash", "=", tokenHashOf(request))
       .executeTakeFirst();
     if (!session) throw signedOut();

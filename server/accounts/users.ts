@@ -5,6 +5,7 @@ import { randomUUID } from "node:crypto";
 import type { UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { countAccountTry } from "../http/throttle";
+import { isAddressRefused } from "../mail/mailer";
 import { acceptInvitations } from "../projects/members";
 import type { Services } from "../services";
 import { mailCode, redeemCode, saveCode, sendCode, wrongCode, type CodeRequest } from "./codes";
@@ -72,14 +73,15 @@ export async function markVerified(services: Services, user: Pick<UserRow, "id" 
   await acceptInvitations(services, user);
 }
 
-/** Answers alike for any address, also when mail is down or too many codes were asked for. */
+/** Answers alike for any address, also when mail is down or refused, or too many codes were asked for. */
 export async function startReset(services: Services, email: string, ip: string): Promise<void> {
   const user = await findUser(services, email);
-  const unlessThrottled = (error: unknown): false => {
-    if (error instanceof ApiError && error.status === 429) return false;
+  const unlessAboutAccount = (error: unknown): false => {
+    if (isAddressRefused(error) || (error instanceof ApiError && error.status === 429)) return false;
     throw error;
   };
-  const wasSent = user && (await sendCode(services, { user, purpose: "reset", ip }).catch(unlessThrottled));
+  const wasSent =
+    user && (await sendCode(services, { user, purpose: "reset", ip }).catch(unlessAboutAccount));
   if (!wasSent) await services.mailer.check();
 }
 

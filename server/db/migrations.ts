@@ -72,10 +72,21 @@ export const MIGRATIONS: Record<string, Migration> = {
       `create index past_revisions_by_age on past_revisions (replaced_at)`,
       `alter table outcomes add column decided_at bigint not null default 0`,
       `create index outcomes_by_age on outcomes (decided_at)`,
+      `alter table users add column time_zone text`,
+      `alter table users add column changed_at bigint`,
+      `create index users_by_change on users (changed_at) where changed_at is not null`,
+      `create table mail_schedules (
+        user_id ${OWNED_BY_USER} primary key, next_day text, next_at bigint, last_day text,
+        claimed_until bigint not null, mailed_ahead text not null default '[]')`,
+      `create index mail_schedules_by_time on mail_schedules (next_at)`,
+      `create table unsubscribe_tokens (token_hash text primary key, user_id ${OWNED_BY_USER}, created_at bigint not null)`,
+      `create index unsubscribe_tokens_by_user on unsubscribe_tokens (user_id)`,
+      `create index unsubscribe_tokens_by_age on unsubscribe_tokens (created_at)`,
     ],
     async (db) => {
       // Random, so that an older backup which is migrated later does not pass for this data.
       await sql`update users set revision = ${randomUUID()}`.execute(db);
+      await sql`update users set changed_at = ${Date.now()}`.execute(db);
       await sql`update outcomes set decided_at = ${Date.now()}`.execute(db);
       await upgradeRecords(db);
     },

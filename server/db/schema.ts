@@ -1,4 +1,5 @@
 // The tables. Times are milliseconds and flags are 0 or 1, so that SQLite and PostgreSQL run the same queries.
+import type { Day } from "@restoration/core/dates/day";
 import type { Entitlement } from "@restoration/core/plans/entitlement";
 import type { Member } from "@restoration/core/projects/sharing";
 import type { Generated, Kysely } from "kysely";
@@ -20,6 +21,27 @@ interface HistoryColumns {
   /** 1 from a rollback until one of the owner's phones has synced, which sets `healed_at`. */
   is_healing: Generated<number>;
   healed_at: Generated<number>;
+}
+
+interface DeadlineMailColumns {
+  /** Null until a phone has reported one. */
+  time_zone: string | null;
+  /** The first change of a record or of the zone that the mail schedule has not taken in. */
+  changed_at: number | null;
+}
+
+/** Its days are those of the account's time zone. */
+export interface MailScheduleRow {
+  user_id: string;
+  /** When the deadlines are next looked at. Null if there is nothing to wait for. */
+  next_day: Day | null;
+  next_at: number | null;
+  /** The last day on which they were looked at, and mailed if need be. */
+  last_day: Day | null;
+  /** Until then, no other process works on this account. */
+  claimed_until: number;
+  /** JSON: the coming deadlines that have had their first mail. */
+  mailed_ahead: Generated<string>;
 }
 
 export interface RecordRow {
@@ -56,7 +78,9 @@ export interface SubscriptionRow {
 }
 
 export interface Tables {
-  users: UserRow & HistoryColumns;
+  users: UserRow & HistoryColumns & DeadlineMailColumns;
+  mail_schedules: MailScheduleRow;
+  unsubscribe_tokens: { token_hash: string; user_id: string; created_at: number };
   /** `used_at` is null for a session that has not been used since the column was added. */
   sessions: { token_hash: string; user_id: string; created_at: number; used_at: number | null };
   codes: { user_id: string; purpose: "verify" | "reset"; code_hash: string; sent_at: number; tries: number };

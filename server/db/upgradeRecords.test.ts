@@ -38,11 +38,14 @@ async function storeOldRows({ DATABASE_URL, DATA_DIR }) {
 test("every record is upgraded, and those that a phone may have upgraded otherwise get new numbers", async () => {
   const settings = { DATA_DIR: scratchFolder(), DATABASE_URL: await freshPostgresUrl() };
   const oldCounter = await storeOldRows(settings);
+  const upgradedAt = Date.now();
   const db = await openDatabase(settings);
   onTestFinished(() => db.destroy().then(() => rmSync(settings.DATA_DIR, { recursive: true })));
 
   const users = await db.selectFrom("users").selectAll().execute();
   expect(users).toHaveLength(OWNERS);
+  // Their deadlines are mailed from the upgrade on, even if no phone ever syncs again.
+  expect(users.filter(({ changed_at }) => changed_at >= upgradedAt)).toHaveLength(OWNERS);
   for (const { id, counter } of users) {
     const rows = await db
       .selectFrom("records")

@@ -1,18 +1,5 @@
 // What this server keeps and offers, in plain words. A change to either belongs here too.
-const page = (title: string, body: string): string => `<!doctype html>
-<html lang="en">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="color-scheme" content="light dark">
-<title>${title} · Restoration Tracker</title>
-<style>
-  body { font: 1rem/1.5 system-ui, sans-serif; max-width: 38rem; margin: auto; padding: 1rem 1.25rem 3rem }
-  h2 { font-size: 1.15rem; margin: 2rem 0 0.5rem }
-  ul { padding-left: 1.25rem }
-  li { margin: 0.5rem 0 }
-</style>
-<main><p>Restoration Tracker</p><h1>${title}</h1>${body}</main>
-</html>`;
+import { page } from "../http/page";
 
 export const PRIVACY_PAGE = page(
   "Privacy policy",
@@ -23,6 +10,8 @@ export const PRIVACY_PAGE = page(
   <li>Your e-mail address, a hash of your password, and your sessions.
   <li>The records, photos and papers that you add, so that your phones can share them. Your phone removes the location
     from a photo before sending it.
+  <li>The time zone that your phone last reported, and which deadlines you have been mailed about, so that each mail comes
+    once and at your reminder time.
   <li>The e-mail addresses of people whom you invite to a project.
   <li>Your plan, and the store's id for its purchase. It never sees your payment details.
   <li>A log of requests, with their time and IP address but not the text of your records.
@@ -36,7 +25,8 @@ export const PRIVACY_PAGE = page(
   <li>Bugsnag gets a report from your phone when the app fails, if crash reports are switched on in your copy of the app.
     It holds your account's random id, the app's version, how long it had run, and the kind and place of the error in its
     code. It holds nothing that you typed.
-  <li>This server's mail provider delivers your codes and invitations.
+  <li>This server's mail provider delivers your codes, invitations and mails about deadlines. Those name the asset, the
+    deadline and its date, and no number or value. Turn them off under Settings, Deadlines by e-mail.
 </ul>
 <p>The people who run this server can read what it stores.</p>
 <h2>Deleting and exporting</h2>
@@ -67,7 +57,7 @@ export const TERMS_PAGE = page(
   <li>When a plan ends, your assets stay editable and keep their reminders. You cannot add more than the free plan allows.
 </ul>
 <h2>Reminders</h2>
-<p>A phone can delay or drop a notification, so do not rely on the app alone for a legal or safety deadline. The standard
+<p>A notification or a mail can be late or lost, so do not rely on the app alone for a legal or safety deadline. The standard
   maintenance lists are starting points: the maker's manual and local law come first.</p>
 <p>As far as the law allows, the app and this server come with no warranty.</p>`,
 );

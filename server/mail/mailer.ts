@@ -7,6 +7,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** A POST to it must unsubscribe, with no further step. */
+  unsubscribeUrl?: string;
 }
 
 export interface Mailer {
@@ -29,6 +31,33 @@ function unavailable(cause: unknown): never {
   );
 }
 
+// Some mail servers wait for the recipient before they refuse our login, our sender or relaying.
+const BLAMES_THIS_SERVER = /^530|^\d+[ -]5\.(7\.\d+|1\.[78])\b/;
+
+function notSent(cause: { command?: string; response?: string }): never {
+  const { command, response = "" } = cause;
+  if (command !== "RCPT TO" || !response.startsWith("5") || BLAMES_THIS_SERVER.test(response))
+    unavailable(cause);
+  throw new ApiError(
+    400,
+    "address_refused",
+    "The mail server refused that address. Check its spelling, or use another.",
+  );
+}
+
+/** The refusal is for good, so trying again would not help. */
+export const isAddressRefused = (error: unknown): boolean =>
+  error instanceof ApiError && error.code === "address_refused";
+
+const headersFor = (unsubscribeUrl?: string) => ({
+  "Auto-Submitted": "auto-generated",
+  ...(unsubscribeUrl && {
+    // Prepared, so that it is not folded: some mail programs miss the address on a second line.
+    "List-Unsubscribe": { prepared: true, value: `<${unsubscribeUrl}>` },
+    "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+  }),
+});
+
 export function createMailer({ SMTP_URL, MAIL_FROM, local }: Settings): Mailer {
   if (!SMTP_URL) {
     if (local) return terminalMailer;
@@ -46,7 +75,8 @@ export function createMailer({ SMTP_URL, MAIL_FROM, local }: Settings): Mailer {
     socketTimeout: 15_000,
   });
   return {
-    send: async (mail) => void (await transport.sendMail({ from, ...mail }).catch(unavailable)),
+    send: async ({ unsubscribeUrl, ...mail }) =>
+      void (await transport.sendMail({ from, ...mail, headers: headersFor(unsubscribeUrl) }).catch(notSent)),
     check: async () => void (await transport.verify().catch(unavailable)),
   };
 }

@@ -11,6 +11,7 @@ import { tombstoneWithStamps } from "@restoration/core/sync/resend";
 import { nextStamp, type Stamp } from "@restoration/core/sync/stamp";
 import { randomUUID } from "node:crypto";
 import type { Database, RecordRow } from "../db/schema";
+import { firstChangeAt } from "../deadlineMail/schedules";
 import { indexMembers } from "../projects/membershipIndex";
 import type { Services } from "../services";
 
@@ -259,9 +260,10 @@ export class OwnerTransaction {
         throw new Error("Another account took a record's id.");
     }
     this.newRevision ??= await this.replaceRevision();
+    const { id: revision, madeAt } = this.newRevision;
     await this.trx
       .updateTable("users")
-      .set({ counter: this.counter, revision: this.newRevision.id, revised_at: this.newRevision.madeAt })
+      .set({ counter: this.counter, revision, revised_at: madeAt, changed_at: firstChangeAt(madeAt) })
       .where("id", "=", this.ownerId)
       .execute();
   }

@@ -13,8 +13,9 @@ import {
 } from "@restoration/core/sync/contract";
 import type { FastifyRequest } from "fastify";
 import { verified } from "../accounts/sessions";
+import { recordTimeZone } from "../deadlineMail/timeZone";
 import type { Api } from "../http/api";
-import { ApiError } from "../http/errors";
+import { ApiError, logFault } from "../http/errors";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { pull } from "./pull";
@@ -60,7 +61,9 @@ export function addSyncRoutes(api: Api, services: Services): void {
   api.post(
     "/sync/pull",
     { onRequest, schema: { consumes, body: pullRequest, response: { 200: pullReply } } },
-    async ({ user, body }) => {
+    async ({ user, body, log }) => {
+      // A full disk must not stop a pull.
+      await recordTimeZone(services, user, body.timeZone).catch((error: unknown) => logFault(log, error));
       const page = await pull(services, user.id, body);
       const subscription = await subscriptionOf(services, user.id);
       return { now: services.now(), ...page, subscription };

@@ -37,6 +37,8 @@ export interface ApiOptions {
   baseUrl: string;
   token: () => string | null;
   onSignedOut: () => void;
+  /** Sent with each pull, so that the server mails deadlines at the right hour. */
+  timeZone?: () => string | null;
 }
 
 const TIMEOUT_MS = 30_000;
@@ -44,7 +46,7 @@ const TRANSFER_TIMEOUT_MS = 300_000;
 // 32 kbit/s.
 const SLOWEST_BYTES_PER_MS = 4;
 
-export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
+export function createApi({ baseUrl, token, onSignedOut, timeZone }: ApiOptions) {
   const http = axios.create({ baseURL: `${baseUrl}/api`, timeout: TIMEOUT_MS });
 
   async function call<Reply>(config: AxiosRequestConfig, retries = 0): Promise<Reply> {
@@ -110,7 +112,7 @@ export function createApi({ baseUrl, token, onSignedOut }: ApiOptions) {
     signOut: () => call({ method: "post", url: "/auth/sign-out", data: {}, timeout: 3000 }),
     me: () => call<Account>({ url: "/me" }, 1),
     push: (request: PushRequest) => sync<PushReply>("/sync/push", request),
-    pull: (request: PullRequest) => sync<PullReply>("/sync/pull", request),
+    pull: (request: PullRequest) => sync<PullReply>("/sync/pull", { ...request, timeZone: timeZone?.() }),
     resendRecords: (request: ResendRequest) => sync<ResendReply>("/sync/resend", request),
     purge: (request: PurgeRequest) => sync("/sync/purge", request),
     invite: (projectId: string, email: string) => post(`/projects/${projectId}/invite`, { email }),

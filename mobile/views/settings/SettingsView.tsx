@@ -5,6 +5,7 @@ import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { Column } from "../../components/Box";
 import { Rows, Section } from "../../components/Card";
+import { CheckRow } from "../../components/CheckRow";
 import { CURRENCY_CHOICES } from "../../components/form/ChoiceFields";
 import { ListRow } from "../../components/ListRow";
 import { Body, Screen } from "../../components/Screen";
@@ -67,6 +68,13 @@ export function SettingsView(): ReactElement {
               icon="notifications"
               detail={t`What is coming, and a test`}
               onPress={() => navigation.navigate("Reminders")}
+            />
+            <CheckRow
+              label={t`Deadlines by e-mail`}
+              icon="mail"
+              detail={t`14 days before, and on the day`}
+              isChecked={preferences.mailsDeadlines}
+              onChange={(mailsDeadlines) => prefer({ mailsDeadlines })}
             />
             <ListRow
               label={t`Standard lists`}

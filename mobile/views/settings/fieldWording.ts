@@ -147,6 +147,7 @@ export const WORDING_BY_KIND: Record<string, (context: WordingContext) => Record
   preferences: ({ labels }): Wording<typeof preferencesKind> => ({
     currency: [labels.currency, String],
     reminderHour: [t`Reminder time`, formatHour],
+    mailsDeadlines: [t`Deadlines by e-mail`, yesOrNo],
   }),
   listItem: (context): Wording<typeof listItemKind> => ({
     assetType: [context.labels.type, typeLabel],
