@@ -71,7 +71,6 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
       vin: "7R02C154321",
       history: `${LONG}\n\n${"W".repeat(300)}`,
       awards: "Gold certificate",
-      meterUnit: "mi",
       ...secrets,
     },
     {
@@ -101,7 +100,7 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
           date: `${2003 + index}-05-19`,
           title: "Oil and filter",
           note: index % 5 ? "" : LONG.slice(0, 300),
-          meter: 60_000 + index * 900,
+          readings: [{ value: 60_000 + index * 900, unit: "mi" }],
           amount: usd(64.2),
         }),
       ),

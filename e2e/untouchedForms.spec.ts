@@ -17,6 +17,7 @@ const FORMS = {
   FactEdit: forEvery("fact", "factId"),
   CertificateEdit: forEvery("certificate", "certificateId"),
   EntryEdit: forEvery("entry", "entryId"),
+  MeterEdit: (ops) => [...forEvery("meter", "meterId")(ops), { assetId: ops[0].assetId, meterId: "default" }],
   ActivityEdit: forEvery("activity", "activityId"),
   ExpiryEdit: (ops) => [
     ...["insurance", "registration"].map((renewal) => ({ assetId: ops[0].assetId, renewal })),

@@ -15,9 +15,6 @@ export const CONDITIONS = [1, 2, 3, 4, 5] as const;
 export const condition = z.literal(CONDITIONS);
 export type Condition = z.infer<typeof condition>;
 
-export const METER_UNITS = ["mi", "km", "h"] as const;
-export type MeterUnit = (typeof METER_UNITS)[number];
-
 export const ASSET_QUOTA = "assets";
 const EARLIEST_YEAR = 1850;
 
@@ -61,7 +58,6 @@ export const assetKind = defineKind({
     history: longText,
     awards: longText,
     archiveNotes: longText,
-    meterUnit: orNull(z.enum(METER_UNITS)),
     laidUpUntil: orNull(day),
     coverPhotoId: orNull(recordId),
     archived: flag,

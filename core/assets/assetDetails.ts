@@ -3,6 +3,7 @@ import { attachmentKind, type Attachment } from "../attachments/attachment";
 import { entryKind, type Entry } from "../logbook/entry";
 import { compareEntries } from "../logbook/timeline";
 import { activityKind, type Activity } from "../maintenance/activity";
+import { meterKind, metersOf, type Meter } from "../meters/meter";
 import { byCreation, bySortOrder, itemsOf } from "../records/kind";
 import type { StoredRecord } from "../records/record";
 
@@ -15,6 +16,7 @@ export interface AssetDetails {
   certificates: Certificate[];
   facts: Fact[];
   activities: Activity[];
+  meters: Meter[];
   /** Oldest first. */
   entries: Entry[];
   attachments: Attachment[];
@@ -27,12 +29,19 @@ export function assetDetailsOf(records: StoredRecord[]): AssetDetails | null {
   const entries = itemsOf(entryKind, records).sort(compareEntries);
   const certificates = itemsOf(certificateKind, records).sort(byCreation);
   const holderIds = new Set([...entries, ...certificates].map(({ id }) => id));
+  const activities = itemsOf(activityKind, records);
+  const byMeter = activities.filter(({ schedule }) => schedule.meter).sort(byCreation);
   return {
     asset,
     certificates,
     entries,
     facts: itemsOf(factKind, records).sort(bySortOrder),
-    activities: itemsOf(activityKind, records),
+    activities,
+    meters: metersOf(
+      itemsOf(meterKind, records),
+      entries,
+      byMeter.map(({ schedule }) => schedule),
+    ),
     attachments: itemsOf(attachmentKind, records)
       .filter(({ holderId }) => !holderId || holderIds.has(holderId))
       .sort(byCreation),

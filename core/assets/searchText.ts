@@ -51,7 +51,6 @@ const assetWords = wordsBy<AssetFields>({
   history: String,
   awards: String,
   archiveNotes: String,
-  meterUnit: null,
   laidUpUntil: null,
   coverPhotoId: null,
   archived: null,
@@ -79,7 +78,7 @@ const entryWords = wordsBy<EntryFields>({
   result: String,
   type: null,
   writtenOn: null,
-  meter: null,
+  readings: null,
   activityIds: null,
   renewal: null,
   certificateId: null,
@@ -106,7 +105,7 @@ const attachmentWords = wordsBy<AttachmentFields>({
 });
 
 export const searchTextOf = (
-  { asset, certificates, facts, entries, attachments }: AssetDetails,
+  { asset, certificates, facts, meters, entries, attachments }: AssetDetails,
   labels: string[],
 ): string =>
   [
@@ -115,6 +114,7 @@ export const searchTextOf = (
     ...assetWords(asset),
     ...certificates.flatMap(certificateWords),
     ...facts.flatMap(factWords),
+    ...meters.flatMap(({ name, serialNo }) => [name, serialNo]),
     ...entries.flatMap(entryWords),
     ...attachments.flatMap(attachmentWords),
   ]

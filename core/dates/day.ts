@@ -18,6 +18,8 @@ export const yearOf = (day: LooseDay): number => Number(day.slice(0, 4));
 export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
 export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
 export const firstDayOf = (day: LooseDay): Day => `${day}-01-01`.slice(0, 10);
+export const lastDayOf = (day: LooseDay): Day =>
+  day === firstDayOf(day) ? day : endOfMonth(firstDayOf(`${day}-12`.slice(0, 7)));
 
 export function isDay(text: string): boolean {
   if (!/^[12]\d{3}-\d\d-\d\d$/.test(text)) return false;

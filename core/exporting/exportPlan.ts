@@ -3,6 +3,8 @@ import Papa from "papaparse";
 import { assetDetailsOf } from "../assets/assetDetails";
 import { attachmentKind } from "../attachments/attachment";
 import { conditionOf, newestValuation } from "../logbook/timeline";
+import { defaultMeterRecordId } from "../meters/meter";
+import type { Reading } from "../meters/reading";
 import { money } from "../money/money";
 import { groupBy } from "../records/groupBy";
 import { itemsOf } from "../records/kind";
@@ -72,6 +74,19 @@ function assetSummary(records: StoredRecord[]): FieldValues {
   };
 }
 
+/** Each reading names its meter, so that it can be imported again. A lone one is also a plain figure, for a spreadsheet. */
+function readingCells(
+  { assetId, fields }: Pick<StoredRecord, "assetId" | "fields">,
+  meterNames: Map<string, unknown>,
+): FieldValues {
+  const readings = (fields.readings ?? []) as Reading[];
+  const named = readings.map((reading) => ({
+    meterName: meterNames.get(reading.meterId ?? defaultMeterRecordId(assetId)),
+    ...reading,
+  }));
+  return { readings: named.length ? named : null, meter: readings.length === 1 ? readings[0]?.value : null };
+}
+
 export function planExport(live: StoredRecord[]): ExportPlan {
   const records = withoutOrphans(live).sort((a, b) => compareText(a.created, b.created));
   const byKind = groupBy(records, ({ kind }) => kind);
@@ -94,6 +109,8 @@ export function planExport(live: StoredRecord[]): ExportPlan {
   );
   const paths = new Map(files.map(({ attachment, path }) => [attachment.id, path]));
 
+  const meterNames = new Map(byKind.get("meter")?.map(({ id, fields }) => [id, fields.name]));
+
   const rowOf = ({ id, kind, assetId, projectId, fields }: StoredRecord): FieldValues => ({
     uuid: id,
     ...(assetId && assetId !== id && { asset: names.get(assetId) }),
@@ -102,6 +119,7 @@ export function planExport(live: StoredRecord[]): ExportPlan {
     ...kindNamed(kind)?.defaults,
     ...fields,
     ...(kind === "asset" && assetSummary(byAsset.get(id) ?? [])),
+    ...(kind === "entry" && readingCells({ assetId, fields }, meterNames)),
     ...(paths.has(id) && { file: paths.get(id) }),
   });
   const jsonOf = ({ id, kind, assetId, projectId, fields }: StoredRecord): FieldValues => ({

@@ -116,7 +116,6 @@ export const ASSET_LAYOUT = defineLayout(
     registrationNotRenewed: internal("day"),
     insuranceNotRenewed: internal("day"),
     laidUpUntil: internal("day"),
-    meterUnit: internal("text"),
   } satisfies Record<Exclude<keyof AssetFields, "coverPhotoId">, SheetField> & Record<string, SheetField>,
-  "uuid, coverPhotoId, firstDatesAsked, HB import ref, import ref",
+  "uuid, coverPhotoId, firstDatesAsked, meterUnit, HB import ref, import ref",
 );

@@ -1,20 +1,24 @@
 // What a sheet of service history would add to one asset's logbook. Nothing is written here.
-import { assetKind, METER_UNITS, type MeterUnit } from "../assets/asset";
 import type { AssetDetails } from "../assets/assetDetails";
 import { entryKind, type EntryFields, type NewEntry } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
+import type { Meter } from "../meters/meter";
+import { addMeter } from "../meters/meterChanges";
+import { meterIdOf, type Reading } from "../meters/reading";
+import type { MeterUnit } from "../meters/units";
 import { chunksOf } from "../records/chunks";
 import { LINE_LIMIT } from "../records/fields";
 import { groupBy } from "../records/groupBy";
 import { shapeProblem } from "../records/kind";
-import { edit, type Op, type RuleContext } from "../records/ops";
+import type { Op, RuleContext } from "../records/ops";
 import type { FieldProblem } from "../records/problem";
 import { brokenRules } from "../records/rules";
 import { fold } from "../text/fold";
 import { CONDITION_WORDS } from "./assetLayout";
-import { isNothing, unitIn } from "./cellReader";
-import { defineLayout, qualifierOf } from "./layout";
+import { isNothing } from "./cellReader";
+import { defineLayout } from "./layout";
 import { problemAt, readRows, type Reader, type ReadRow, type RowProblem } from "./readRows";
+import { SheetReadings } from "./sheetReadings";
 
 export const HISTORY_LAYOUT = defineLayout(
   {
@@ -41,6 +45,7 @@ export const HISTORY_LAYOUT = defineLayout(
     note: { reads: "text", names: "notes, comments, remarks, details, notizen" },
     asset: { reads: "text", names: "vehicle, vehicle name, asset name, car" },
     type: { reads: "text", isInternal: true },
+    readings: { reads: "text", isInternal: true },
     renewal: { reads: "text", isInternal: true },
     renewedUntil: { reads: "day", isInternal: true },
     expiryBefore: { reads: "day", isInternal: true },
@@ -64,12 +69,18 @@ export interface HistoryImport {
   entries: EntryRow[];
   /** How many rows the logbook has already. */
   duplicates: number;
-  meterUnit: MeterUnit | null;
+  newMeters: Meter[];
   problems: RowProblem[];
 }
 
-const identityOf = ({ type, date, title, amount, meter }: Partial<EntryFields>): string =>
-  JSON.stringify([type, date ?? null, title ?? "", amount?.hundredths, meter ?? null]);
+const identityOf = ({ type, date, title, amount, readings = [] }: Partial<EntryFields>): string =>
+  JSON.stringify([
+    type,
+    date ?? null,
+    title ?? "",
+    amount?.hundredths,
+    readings.flatMap(({ value }) => value || []),
+  ]);
 
 /** A sheet may hold several assets' rows. The user says whose are wanted. */
 function rowsOfAsset(reader: Reader, name: string): Reader {
@@ -88,8 +99,16 @@ function rowsOfAsset(reader: Reader, name: string): Reader {
   return { ...reader, table: { ...table, rows } };
 }
 
-function fieldsOf({ values, extras }: ReadRow): NewEntry {
-  const { asset, currency, type, title = "", note, ...fields } = values as Record<string, string | undefined>;
+function fieldsOf({ values, extras }: ReadRow, readings: Reading[]): NewEntry {
+  const {
+    asset,
+    currency,
+    meter,
+    type,
+    title = "",
+    note,
+    ...fields
+  } = values as Record<string, string | undefined>;
   // Another app's "Type" column says what work it was, where ours says what kind of entry.
   const ownType = entryKind.shape.type.safeParse(type?.toLowerCase()).data;
   const work = ownType ? title : title || (type ?? "");
@@ -103,14 +122,17 @@ function fieldsOf({ values, extras }: ReadRow): NewEntry {
   for (const field of ["condition", "conditionBefore"])
     if (fields[field]) Object.assign(fields, { [field]: Number(fields[field]) });
   const saysMore = [work, fields.amount, fields.by, ...lines].some(Boolean);
-  const isOnlyReading = fields.meter !== undefined && !saysMore;
+  const isOnlyReading = readings.length > 0 && !saysMore;
   return {
     ...fields,
+    readings,
     type: ownType ?? (isOnlyReading ? "reading" : "service"),
     title: isLong ? `${work.slice(0, LINE_LIMIT - 1)}…` : work,
     note: lines.filter(Boolean).join("\n"),
   };
 }
+
+const columnFor = (field: string): string => (field === "readings" ? "meter" : field);
 
 function entryProblem(
   { targets, today }: Reader,
@@ -119,7 +141,7 @@ function entryProblem(
 ): FieldProblem | null {
   const awaitsAnswer = (field: string): boolean =>
     !(field in values) && !isNothing(row.cells[targets.indexOf(field)] ?? "");
-  const broken = brokenRules(entryKind, entry, today).find(({ field }) => !awaitsAnswer(field));
+  const broken = brokenRules(entryKind, entry, today).find(({ field }) => !awaitsAnswer(columnFor(field)));
   return shapeProblem(entryKind, entry, true) ?? broken ?? null;
 }
 
@@ -131,35 +153,22 @@ export function readHistorySheet(whole: Reader, details: AssetDetails, usualUnit
   // Old work of the same name must not close a one-off that is still to do.
   const repeating = details.activities.filter(({ schedule }) => schedule.kind !== "once");
   const activityIds = new Map(repeating.map(({ title, id }) => [fold(title), id]));
-  const meterColumn = targets.indexOf("meter");
-  const meterHeader = table.headers[meterColumn] ?? "";
-  const result: HistoryImport = { entries: [], duplicates: 0, meterUnit: details.asset.meterUnit, problems };
-
-  const unitProblem = ({ row }: ReadRow): RowProblem | null => {
-    const unit = unitIn(String(row.cells[meterColumn])) ?? unitIn(qualifierOf(meterHeader) || meterHeader);
-    const question = {
-      id: "meterUnit",
-      kind: "meterUnit",
-      example: "",
-      options: [...METER_UNITS],
-      assumed: usualUnit,
-    };
-    result.meterUnit ??= (unit ?? questions.ask(question, row.line)) as MeterUnit;
-    if (!unit || unit === result.meterUnit) return null;
-    return problemAt(reader, row, "meter", { code: "other_unit" });
-  };
+  const sheetReadings = new SheetReadings(reader, rows, details, usualUnit);
+  const result: Omit<HistoryImport, "newMeters"> = { entries: [], duplicates: 0, problems };
 
   for (const read of rows) {
     const { row } = read;
-    const fields = fieldsOf(read);
+    const readings = sheetReadings.in(read);
+    if (!Array.isArray(readings)) {
+      problems.push(readings);
+      continue;
+    }
+    const fields = fieldsOf(read, readings);
     const problem = entryProblem(reader, read, fields);
-    const fault = problem
-      ? problemAt(reader, row, problem.field, problem)
-      : fields.meter !== undefined && unitProblem(read);
     // Work that has a job's own title counts as that job, so that its due date follows.
     const activityId =
       fields.type === "service" && fields.title ? activityIds.get(fold(fields.title)) : undefined;
-    if (fault) problems.push(fault);
+    if (problem) problems.push(problemAt(reader, row, columnFor(problem.field), problem));
     else if (logged.get(identityOf(fields))?.pop()) result.duplicates++;
     else
       result.entries.push({
@@ -168,11 +177,23 @@ export function readHistorySheet(whole: Reader, details: AssetDetails, usualUnit
       });
   }
   problems.sort((a, b) => a.line - b.line);
-  return result;
+  return { ...result, newMeters: [...sheetReadings.newMeters.values()] };
 }
 
 /** Each change is small enough for one request, even when every note is as long as a note may be. */
 export function historyChanges(context: RuleContext, { asset }: AssetDetails, read: HistoryImport): Op[][] {
-  const entries = read.entries.map(({ fields }) => addEntry(context, asset.id, fields));
-  return chunksOf([...edit(assetKind, asset, { meterUnit: read.meterUnit }), ...entries], ENTRIES_PER_CHANGE);
+  const newIds = new Map<string, string>();
+  const meters = read.newMeters.map(({ id, name, unit }) => {
+    const op = addMeter(asset.id, context.newId(), { name, unit });
+    newIds.set(id, op.id);
+    return op;
+  });
+  const entries = read.entries.map(({ fields }) => {
+    const readings = fields.readings?.map((each) => ({
+      ...each,
+      meterId: newIds.get(meterIdOf(each)) ?? each.meterId,
+    }));
+    return addEntry(context, asset.id, { ...fields, readings: readings?.length ? readings : undefined });
+  });
+  return chunksOf([...meters, ...entries], ENTRIES_PER_CHANGE);
 }

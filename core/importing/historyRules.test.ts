@@ -4,7 +4,7 @@ import { previewHistory } from "../testing/sheets";
 
 function preview(text) {
   const desk = new Desk();
-  desk.do(() => assetOps({ meterUnit: "mi" }));
+  desk.do(() => assetOps());
   return previewHistory(text, desk.details);
 }
 
@@ -15,7 +15,7 @@ test("a row needs what its type of entry needs in the form", async () => {
   expect(problems).toMatchObject([{ line: 3, column: "Cost", code: "required" }]);
   expect(entries).toMatchObject([
     { line: 2, fields: { type: "service", amount: { hundredths: 8000 } } },
-    { line: 4, fields: { type: "reading", meter: 5000 } },
+    { line: 4, fields: { type: "reading", readings: [{ value: 5000, unit: "mi" }] } },
   ]);
 });
 

@@ -296,12 +296,18 @@ describe("a sheet of service history", () => {
         type: "service",
         date: "2024-03-04",
         amount: { hundredths: 201500 },
-        meter: 50110,
+        readings: [{ value: 50110, unit: "mi" }],
         note: "Tags: brakes",
       },
-      { date: "2026-11-28", title: "coolant", amount: { hundredths: 4810 }, meter: 52300, note: "Blue" },
+      {
+        date: "2026-11-28",
+        title: "coolant",
+        amount: { hundredths: 4810 },
+        readings: [{ value: 52300, unit: "mi" }],
+        note: "Blue",
+      },
     ]);
-    expect([desk.job("coolant").due, desk.details.asset.meterUnit]).toEqual(["2028-11-27", "mi"]);
+    expect([desk.job("coolant").due, desk.details.meters[0].unit]).toEqual(["2028-11-27", "mi"]);
     desk.do((context) => markDone(context, desk.job("battery")));
     expect(await previewHistory(TEXT, desk.details)).toMatchObject({ entries: [], duplicates: 2 });
   });
@@ -309,10 +315,9 @@ describe("a sheet of service history", () => {
   test("reports a missing or future date and another unit, and takes only this asset's rows", async () => {
     const text =
       "Vehicle,Date,Type,Odometer\nRoadster,,Oil,\nRoadster,2030-01-01,Oil,\nRoadster,1998,Oil,5 km\nRoadster,1999,Oil,5 mi\nVan,2001,Oil,\n,2002,Oil,";
-    const { entries, problems, meterUnit } = await previewHistory(text, deskWithCar().details);
-    expect([meterUnit, entries]).toMatchObject([
-      "km",
-      [{ fields: { date: "1998", title: "Oil", meter: 5 } }],
+    const { entries, problems } = await previewHistory(text, deskWithCar().details);
+    expect(entries).toMatchObject([
+      { fields: { date: "1998", title: "Oil", readings: [{ value: 5, unit: "km" }] } },
     ]);
     expect(problems.map(({ code }) => code)).toEqual(["required", "future_date", "other_unit"]);
     const anothers = await previewHistory("Vehicle,Date\nVan,2001", deskWithCar().details);

@@ -1,4 +1,6 @@
 // What a sheet leaves open. Nothing is guessed without being asked.
+import type { Meter } from "../meters/meter";
+
 export interface Question {
   id: string;
   /** "dateOrder", "decimalMark", or the field that is asked for. */
@@ -6,6 +8,8 @@ export interface Question {
   /** The cell that raised it, if any. */
   example: string;
   options: string[];
+  /** What the options stand for, where they are the ids of meters. */
+  meters?: Meter[];
   /** The answer that stands until the user gives another. Without one, the rows wait. */
   assumed?: string;
   lines: number[];

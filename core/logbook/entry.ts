@@ -1,8 +1,9 @@
 // One dated line in an asset's logbook. Completions, valuations and meter readings are all entries.
 import * as z from "zod";
 import { condition } from "../assets/asset";
+import { meterIdOf, reading } from "../meters/reading";
 import { money } from "../money/money";
-import { day, line, longText, looseDay, meterReading, orNull, recordId } from "../records/fields";
+import { day, line, longText, looseDay, orNull, recordId } from "../records/fields";
 import { defineKind, type FieldsOf, type Item, type NewFieldsOf } from "../records/kind";
 import { notInFuture, type RecordRule } from "../records/rules";
 
@@ -12,6 +13,13 @@ const RENEWALS = ["insurance", "registration", "certificate"] as const;
 export type Renewal = (typeof RENEWALS)[number];
 
 const MOST_JOBS_PER_ENTRY = 500;
+const MOST_READINGS_PER_ENTRY = 100;
+
+/** At most one for each meter. */
+const readings = z
+  .array(reading)
+  .max(MOST_READINGS_PER_ENTRY)
+  .refine((all) => new Set(all.map(meterIdOf)).size === all.length);
 
 const entryType = z.enum([
   "service",
@@ -25,7 +33,10 @@ const entryType = z.enum([
 ]);
 export type EntryType = z.infer<typeof entryType>;
 
-const isBlank = (value: unknown): boolean => (typeof value === "string" ? !value.trim() : value === null);
+function isBlank(value: unknown): boolean {
+  if (Array.isArray(value)) return !value.length;
+  return typeof value === "string" ? !value.trim() : value === null;
+}
 
 /** Any of `standIns` will do in its place. */
 const requiredFor = (types: EntryType[], field: string, standIns: string[] = []): RecordRule => ({
@@ -46,10 +57,10 @@ export const entryKind = defineKind({
     requiredFor(entryType.exclude(["valuation"]).options, "date"),
     notInFuture("date"),
     // An old bill may say what it cost and not what it was for.
-    requiredFor(["service"], "title", ["amount", "note", "by", "meter"]),
+    requiredFor(["service"], "title", ["amount", "note", "by", "readings"]),
     requiredFor(["award"], "title"),
     requiredFor(["valuation"], "amount"),
-    requiredFor(["reading"], "meter"),
+    requiredFor(["reading"], "readings"),
     requiredFor(["note"], "note"),
   ],
   shape: {
@@ -65,7 +76,7 @@ export const entryKind = defineKind({
     amount: orNull(money),
     /** Who did the work, or the source of a valuation. */
     by: line,
-    meter: orNull(meterReading),
+    readings: readings.default([]),
     /** The jobs that this work completes. */
     activityIds: z.array(recordId).max(MOST_JOBS_PER_ENTRY).default([]),
     renewal: orNull(z.enum(RENEWALS)),

@@ -16,8 +16,8 @@ type Logbook = { entries: Entry[]; attachments: Pick<Attachment, "holderId">[] }
 /** Each entry is a line of its own. Only bare ticks for one job and day, as two phones leave, share one. */
 export function linesOf({ entries, attachments }: Logbook): Entry[][] {
   const withPapers = new Set(attachments.map(({ holderId }) => holderId));
-  const isBareTick = ({ id, activityIds, amount, note, by, meter }: Entry): boolean =>
-    activityIds.length === 1 && !amount && !note && !by && meter === null && !withPapers.has(id);
+  const isBareTick = ({ id, activityIds, amount, note, by, readings }: Entry): boolean =>
+    activityIds.length === 1 && !amount && !note && !by && !readings.length && !withPapers.has(id);
   const lineKeyOf = (entry: Entry): string =>
     isBareTick(entry) ? `${entry.activityIds[0]} ${entry.date} ${entry.title}` : entry.id;
   return [...groupBy(entries, lineKeyOf).values()];
@@ -49,14 +49,6 @@ export function conditionOf({ asset, entries }: { asset: Asset; entries: Entry[]
   const rating = latestOf(entries.filter(({ type }) => type === "condition"));
   return (rating ?? asset).condition;
 }
-
-export type Reading = Entry & { meter: number };
-
-export const readingsOf = (entries: Entry[]): Reading[] =>
-  entries.filter((entry): entry is Reading => entry.meter !== null);
-
-export const currentReading = (entries: Entry[]): number | null =>
-  latestOf(readingsOf(entries))?.meter ?? null;
 
 export const upkeepCost = (entries: Entry[]): Money[] =>
   totalsByCurrency(

@@ -1,6 +1,6 @@
 // A maintenance activity holds only what the owner decided. Its due date is computed, in job.ts.
 import * as z from "zod";
-import { day, flag, leadDays, line, meterReading, orNull, recordId, requiredText } from "../records/fields";
+import { day, flag, leadDays, line, orNull, recordId, requiredText } from "../records/fields";
 import { defineKind, type FieldsOf, type Item } from "../records/kind";
 import type { Problem } from "../records/problem";
 import type { RecordRule } from "../records/rules";
@@ -16,8 +16,9 @@ const setDue = z.strictObject({
   on: day,
   /** Completions that would end the owner's date, had they not been logged before it was set. */
   alreadyLogged: z.array(recordId).optional(),
-  /** The reading from which the meter interval was being counted. */
-  meterFrom: meterReading.optional(),
+  /** A meter interval counts from the day the job was last done or skipped, or else began. That is `on`, unless given. */
+  startedOn: day.optional(),
+  skippedOn: day.optional(),
 });
 export type SetDue = z.infer<typeof setDue>;
 

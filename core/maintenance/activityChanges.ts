@@ -3,7 +3,6 @@ import type { AssetDetails } from "../assets/assetDetails";
 import type { Day } from "../dates/day";
 import type { NewEntry } from "../logbook/entry";
 import { addEntry } from "../logbook/entryChanges";
-import { currentReading } from "../logbook/timeline";
 import { create, edit, inAsset, isSameValue, type Op, type RuleContext } from "../records/ops";
 import {
   activityKind,
@@ -32,16 +31,20 @@ export const seedActivities = (context: RuleContext, assetId: string, templates:
 const firstTurn = (schedule: Schedule, from: Day): Day | null =>
   "every" in schedule ? turnAfter(schedule, from) : null;
 
+/** A job by meter alone has no date of its own, so one that it had before is let go. */
+const setDueByMeterAlone = ({ schedule, setDue }: Activity): SetDue =>
+  schedule.kind === "meter" ? setDue : { ...setDue, reason: "proposed", alreadyLogged: undefined };
+
 /** Under a new interval the owner's or the season's date stays, and any other is counted afresh from the day it was set. */
 function setDueUnder(details: AssetDetails, activity: Activity, schedule: Schedule): SetDue {
   const { setDue } = activity;
-  const { reason, on, meterFrom } = setDue;
+  const { reason, on, startedOn, skippedOn } = setDue;
   const date = firstTurn(schedule, on);
   const staysOwners = isOwnersDate(setDue) && !unpausedJobOf(details, activity).closed;
   const staysInSeason =
     reason === "estimated" && isSeasonal(activity) && isSeasonal({ ...activity, schedule });
   if (!date || staysOwners || staysInSeason || isSameValue(schedule, activity.schedule)) return setDue;
-  return { date, reason: reason === "estimated" ? reason : "proposed", on, meterFrom };
+  return { date, reason: reason === "estimated" ? reason : "proposed", on, startedOn, skippedOn };
 }
 
 /** The date that a form fills in for `schedule`. Saving it as it is chooses nothing. */
@@ -56,15 +59,10 @@ export function proposedDue(
     .due;
 }
 
-export function newActivityFields(
-  details: AssetDetails,
-  routine: Routine,
-  due: Day,
-  today: Day,
-): ActivityFields {
-  const reason = due === firstTurn(routine.schedule, today) ? "proposed" : "chosen";
-  const meterFrom = currentReading(details.entries) ?? undefined;
-  return { ...routineOf(routine), setDue: { date: due, reason, on: today, meterFrom } };
+export function newActivityFields(routine: Routine, due: Day, today: Day): ActivityFields {
+  const isChosen = routine.schedule.kind !== "meter" && due !== firstTurn(routine.schedule, today);
+  const reason = isChosen ? "chosen" : "proposed";
+  return { ...routineOf(routine), setDue: { date: due, reason, on: today } };
 }
 
 export function editedActivityFields(
@@ -76,6 +74,7 @@ export function editedActivityFields(
 ): ActivityFields {
   const before = activity.schedule;
   const fields = routineOf(routine);
+  if (fields.schedule.kind === "meter") return { ...fields, setDue: setDueByMeterAlone(activity) };
   const isNewDate = due !== unpausedJobOf(details, activity).due;
   // A form shows a postponed yearly job's new date. Its own day changes only if that date is edited.
   if (before.kind === "yearly" && fields.schedule.kind === "yearly" && !isNewDate) {
@@ -101,7 +100,7 @@ export const addActivity = (
     activityKind,
     context.newId(),
     inAsset(details.asset.id),
-    newActivityFields(details, routine, due, context.today),
+    newActivityFields(routine, due, context.today),
   ),
 ];
 

@@ -3,7 +3,7 @@ import { localInstant } from "../dates/day";
 import { remove, undoOf } from "../records/ops";
 import { EMPTY_HISTORY } from "../reminders/history";
 import { planReminders } from "../reminders/plan";
-import { days, Garage, yearly } from "../testing/garage";
+import { days, Garage, miles, yearly } from "../testing/garage";
 import { dateConflictsFrom, followLogbook, postpone, skipOnce } from "./dueChanges";
 
 const TODAY = "2027-01-06";
@@ -140,7 +140,7 @@ describe("postponing", () => {
 
   test("quiets a meter that is calling, and skipping counts the meter afresh", () => {
     const garage = new Garage(days(365, 3000));
-    garage.done(TODAY, { meter: 1000 });
+    garage.done(TODAY, miles(1000));
     expect(garage.read(4500)).toBe("overdue");
     garage.move(postpone, "2027-02-06");
     expect(garage.status).toBe("upcoming");

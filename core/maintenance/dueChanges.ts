@@ -1,7 +1,6 @@
 // What an owner can do to a due date. None of it claims that any work was done.
 import type { AssetDetails } from "../assets/assetDetails";
 import { laterOf, type Day } from "../dates/day";
-import { currentReading } from "../logbook/timeline";
 import { edit, type Op, type RuleContext } from "../records/ops";
 import { activityKind, type Activity, type SetDue } from "./activity";
 import { dueByLogbook, endsDateSetOn } from "./dueDate";
@@ -13,8 +12,16 @@ export function ownersDate(details: AssetDetails, activity: Activity, given: Set
   const logged = completionsOf(activity, details.entries)
     .filter((entry) => endsDateSetOn(activity.schedule, given.on, entry))
     .map(({ id }) => id);
-  const meterFrom = unpausedJobOf(details, activity).meter?.from;
-  return { meterFrom, alreadyLogged: logged.length ? logged : undefined, ...given };
+  const { on, startedOn = on, skippedOn } = activity.setDue;
+  const meterCount = {
+    startedOn,
+    skippedOn: given.reason === "skipped" ? given.on : skippedOn,
+  };
+  return {
+    ...(activity.schedule.meter ? meterCount : {}),
+    alreadyLogged: logged.length ? logged : undefined,
+    ...given,
+  };
 }
 
 const holdDate = (details: AssetDetails, activity: Activity, given: SetDue): Op[] =>
@@ -31,7 +38,7 @@ export const chooseDue = (
 /** Confirms an estimate, or lets go of the owner's date. Either way the logbook decides, once it has an entry. */
 export const followLogbook = (activity: Activity): Op[] =>
   edit(activityKind, activity, {
-    setDue: { ...activity.setDue, reason: "proposed", alreadyLogged: undefined },
+    setDue: { ...activity.setDue, reason: "proposed", alreadyLogged: undefined, skippedOn: undefined },
   });
 
 /** A postponement must go beyond this day. A job that its meter has made due is due today. */
@@ -48,8 +55,7 @@ export const dueAfterSkip = (job: Job, today: Day): Day | null =>
 
 export function skipOnce({ today }: RuleContext, details: AssetDetails, activity: Activity): Op[] {
   const date = dueAfterSkip(jobOf(details, activity), today);
-  const meterFrom = currentReading(details.entries) ?? undefined;
-  return date ? holdDate(details, activity, { date, reason: "skipped", on: today, meterFrom }) : [];
+  return date ? holdDate(details, activity, { date, reason: "skipped", on: today }) : [];
 }
 
 /** The owner's date stands, and the logbook would give another. */

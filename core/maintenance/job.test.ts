@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { assetKind } from "../assets/asset";
 import { edit } from "../records/ops";
 import { assetOps, Desk, listFor } from "../testing/builders";
-import { days, Garage } from "../testing/garage";
+import { days, Garage, miles } from "../testing/garage";
 import { inEveryZone } from "../testing/zones";
 import { markDone } from "./activityChanges";
 import { chooseDue, followLogbook } from "./dueChanges";
@@ -58,7 +58,7 @@ inEveryZone("due dates", () => {
 
   test("365 days or 3,000 mi: the more urgent counts", () => {
     const garage = new Garage(days(365, 3000));
-    garage.done("2027-05-19", { meter: 81_200 });
+    garage.done("2027-05-19", miles(81_200));
     expect(garage.job("job")).toMatchObject({ due: "2028-05-18", meter: { dueAt: 84_200 } });
     expect([83_899.9, 83_900, 84_200, 84_201].map((meter) => garage.read(meter))).toEqual([
       "upcoming",

@@ -1,18 +1,21 @@
 // A job is an activity or an expiry with its dates worked out. Nothing here is stored, so phones cannot disagree.
-import type { Asset, MeterUnit } from "../assets/asset";
+import type { Asset } from "../assets/asset";
 import type { AssetDetails } from "../assets/assetDetails";
-import { addDays, earlierOf, laterOf, type Day, type LooseDay } from "../dates/day";
+import { addDays, laterOf, type Day, type LooseDay } from "../dates/day";
 import type { Entry, Renewal } from "../logbook/entry";
-import { readingsOf, type Reading } from "../logbook/timeline";
+import { meterCountedBy, type Meter } from "../meters/meter";
+import { canConvert } from "../meters/units";
+import type { StoredRecord } from "../records/record";
 import { compareText } from "../text/fold";
 import type { ActivityFields, SetDue } from "./activity";
 import { openDefectOf } from "./defect";
 import { dueDateOf } from "./dueDate";
 import { expiriesOf, isNotRenewing, isSameExpiry, type Expiry } from "./expiry";
-import { meterDueOf } from "./meter";
+import { datesByCalendarAndMeter, datesByMeterAlone, NEVER } from "./meterDates";
+import { countStartOf, meterDueOf, type MeterDue } from "./meterDue";
 import { leadOf, postponedNoticeFrom } from "./notice";
 import { policyKeyOf } from "./policy";
-import { DAYS_IN_YEAR, intervalDays, type Schedule } from "./schedule";
+import { DAYS_IN_YEAR, intervalDays, scheduleIn, type Schedule } from "./schedule";
 
 export interface Job {
   id: string;
@@ -23,11 +26,15 @@ export interface Job {
   certificateId?: string;
   /** For insurance. Assets with the same `key` are on one policy. */
   policy?: { key: string; insurer: string };
+  /** With any meter interval in the unit of its meter. */
   schedule?: Schedule;
   critical: boolean;
   /** An expiry, or a critical job that comes round at most once a year. */
   isDeadline: boolean;
+  /** By meter alone, it is the day on which a reading made it due, is likely to, or is next asked for. */
   due: Day;
+  /** `due` comes from the rate at which its meter has been rising. */
+  isDueEstimated?: true;
   /** The first day on which it counts as due, and as overdue, by date or by meter. */
   remindFrom: Day;
   overdueFrom: Day;
@@ -35,7 +42,7 @@ export interface Job {
   /** Why the date is not simply the schedule's. */
   dateReason?: SetDue["reason"];
   /** `isDue` once the reading is in the last tenth of the interval, or past it. */
-  meter?: { from: number; dueAt: number; unit: MeterUnit; isDue: boolean };
+  meter?: Pick<MeterDue, "dueAt" | "left" | "isApproximate"> & { isDue: boolean };
   pausedUntil?: Day;
   /** What went wrong when it was last tried. */
   defect?: string;
@@ -58,20 +65,42 @@ export const completionsOf = (
 ): Entry[] =>
   entries.filter((entry) => (job.renewal ? isSameExpiry(job, entry) : entry.activityIds.includes(job.id)));
 
-type ActivityWithId = ActivityFields & { id: string };
+type ActivityWithId = ActivityFields & { id: string; record?: StoredRecord };
 
-function activityJob(asset: Asset, activity: ActivityWithId, completions: Entry[], readings: Reading[]): Job {
+const isAtMostYearly = (schedule: Schedule): boolean =>
+  schedule.kind !== "meter" && (intervalDays(schedule) ?? Infinity) >= DAYS_IN_YEAR;
+
+function withMeter(job: Job, activity: ActivityWithId, lastDone: Entry | undefined, meters: Meter[]): Job {
+  const meter = meterCountedBy(activity.schedule, meters);
+  const schedule = scheduleIn(meter?.unit, activity.schedule);
+  const interval = schedule.meter;
+  if (!interval) return job;
+  const readings = meter && canConvert(schedule.meterUnit, meter.unit) ? meter.readings : [];
+  const start = countStartOf(activity, !!job.dateReason, lastDone);
+  const meterDue = meterDueOf(interval, start, readings);
+  const postponed = job.dateReason === "postponed" ? activity.setDue : undefined;
+  const dates =
+    schedule.kind === "meter"
+      ? datesByMeterAlone({ interval, startedOn: start.day, readings }, meterDue, postponed)
+      : datesByCalendarAndMeter(job, meterDue, postponed);
+  if (!meterDue) return { ...job, ...dates, schedule };
+  const { dueAt, left, isApproximate, nearedOn } = meterDue;
+  return { ...job, ...dates, schedule, meter: { dueAt, left, isApproximate, isDue: !!nearedOn } };
+}
+
+export function jobOf({ asset, entries, meters }: AssetDetails, activity: ActivityWithId): Job {
+  const completions = completionsOf(activity, entries);
   const { due, isSet, closed } = dueDateOf(activity, completions);
   const last = completions.at(-1);
   const dateReason = isSet ? activity.setDue.reason : undefined;
   const noticeFrom = addDays(due, -leadOf(activity));
-  const job: Job = {
+  const byCalendar: Job = {
     id: activity.id,
     assetId: asset.id,
     title: activity.title,
     schedule: activity.schedule,
     critical: activity.critical,
-    isDeadline: activity.critical && (intervalDays(activity.schedule) ?? Infinity) >= DAYS_IN_YEAR,
+    isDeadline: activity.critical && isAtMostYearly(activity.schedule),
     due,
     remindFrom:
       dateReason === "postponed" ? postponedNoticeFrom(noticeFrom, due, activity.setDue.on) : noticeFrom,
@@ -81,12 +110,7 @@ function activityJob(asset: Asset, activity: ActivityWithId, completions: Entry[
     closed: closed || undefined,
   };
 
-  const meter = asset.meterUnit && meterDueOf(activity, isSet, last, readings);
-  if (asset.meterUnit && meter) {
-    job.meter = { from: meter.from, dueAt: meter.dueAt, unit: asset.meterUnit, isDue: !!meter.nearedOn };
-    job.remindFrom = earlierOf(job.remindFrom, meter.nearedOn ?? job.remindFrom);
-    job.overdueFrom = earlierOf(job.overdueFrom, meter.passedOn ?? job.overdueFrom);
-  }
+  const job = withMeter(byCalendar, activity, last, meters);
   const until = activity.pausesInLayUp && asset.laidUpUntil;
   if (!until) return job;
   return {
@@ -97,9 +121,6 @@ function activityJob(asset: Asset, activity: ActivityWithId, completions: Entry[
     overdueFrom: laterOf(job.overdueFrom, addDays(until, 1)),
   };
 }
-
-export const jobOf = ({ asset, entries }: AssetDetails, activity: ActivityWithId): Job =>
-  activityJob(asset, activity, completionsOf(activity, entries), readingsOf(entries));
 
 /** The job as it would be without a lay-up, which is what an owner edits. */
 export const unpausedJobOf = (details: AssetDetails, activity: ActivityWithId): Job =>
@@ -125,18 +146,20 @@ export function renewalJob(expiry: Expiry): Job | null {
   };
 }
 
+/** Lists go by the day on which a job is overdue. One that only a reading can make overdue goes by its likely day. */
+export const sortDayOf = ({ due, overdueFrom }: Job): Day =>
+  overdueFrom === NEVER ? addDays(due, 1) : overdueFrom;
+
 /** Soonest first. */
 export function jobsOf(details: AssetDetails): Job[] {
-  const { asset, activities, entries } = details;
-  const readings = readingsOf(entries);
   return [
-    ...activities.map((activity) => activityJob(asset, activity, completionsOf(activity, entries), readings)),
+    ...details.activities.map((activity) => jobOf(details, activity)),
     ...expiriesOf(details).flatMap((expiry) => renewalJob(expiry) ?? []),
   ]
-    .map((job) => ({ ...job, defect: openDefectOf(job.id, entries) }))
+    .map((job) => ({ ...job, defect: openDefectOf(job.id, details.entries) }))
     .sort(
       (a, b) =>
-        compareText(a.overdueFrom, b.overdueFrom) ||
+        compareText(sortDayOf(a), sortDayOf(b)) ||
         Number(b.critical) - Number(a.critical) ||
         compareText(a.title, b.title),
     );

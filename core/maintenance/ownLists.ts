@@ -67,7 +67,9 @@ export function saveToList(
   routine: Routine,
   replaces?: Template,
 ): Op[] {
-  const fields = { ...routineOf(routine), standardKey: replaces?.standardKey ?? "" };
+  // A meter belongs to one asset.
+  const { meterId, ...schedule } = routine.schedule;
+  const fields = { ...routineOf(routine), schedule, standardKey: replaces?.standardKey ?? "" };
   if (replaces?.item) return edit(listItemKind, { ...replaces.item, ...routineOf(replaces) }, fields);
   if (replaces && isSameValue(fields, routineOf(replaces))) return [];
   return [create(listItemKind, context.newId(), IN_ACCOUNT, { assetType: type, ...fields })];

@@ -11,27 +11,41 @@ import {
   yearOf,
   type Day,
 } from "../dates/day";
-import { meterReading } from "../records/fields";
+import { canConvert, convert, meterUnit, type MeterUnit } from "../meters/units";
+import { meterReading, recordId } from "../records/fields";
 import { failsAs } from "../records/problem";
 
 export const everyDays = z.int().min(1).max(36_500);
 export const everyMonths = z.int().min(1).max(1200);
 export const meterInterval = meterReading.refine((value) => value > 0, failsAs("too_small", 0.01));
+
 /** With a meter interval too, whichever comes first counts. */
-const meter = meterInterval.optional();
+const byMeter = {
+  meter: meterInterval.optional(),
+  /** Left out while the meter has no unit, as in a standard list. */
+  meterUnit: meterUnit.optional(),
+  meterId: recordId.optional(),
+};
 
 export const schedule = z.discriminatedUnion("kind", [
-  z.strictObject({ kind: z.literal("days"), every: everyDays, meter }),
-  z.strictObject({ kind: z.literal("months"), every: everyMonths, meter }),
-  z.strictObject({ kind: z.literal("monthEnd"), every: everyMonths, meter }),
+  z.strictObject({ kind: z.literal("days"), every: everyDays, ...byMeter }),
+  z.strictObject({ kind: z.literal("months"), every: everyMonths, ...byMeter }),
+  z.strictObject({ kind: z.literal("monthEnd"), every: everyMonths, ...byMeter }),
   z.strictObject({
     kind: z.literal("yearly"),
     on: z.string().refine((monthDay) => isDay(`2000-${monthDay}`), failsAs("bad_date")),
-    meter,
+    ...byMeter,
   }),
-  z.strictObject({ kind: z.literal("once"), meter }),
+  z.strictObject({ kind: z.literal("once"), ...byMeter }),
+  z.strictObject({ kind: z.literal("meter"), ...byMeter, meter: meterInterval }),
 ]);
 export type Schedule = z.infer<typeof schedule>;
+
+/** With its meter interval in `unit`, if it can be converted. */
+export function scheduleIn(unit: MeterUnit | undefined, repeat: Schedule): Schedule {
+  if (!repeat.meter || !unit || !canConvert(repeat.meterUnit, unit)) return repeat;
+  return { ...repeat, meter: convert(repeat.meter, repeat.meterUnit, unit) || 1, meterUnit: unit };
+}
 
 const HALF_A_YEAR = 183;
 const DAYS_AT_HAND = 30;

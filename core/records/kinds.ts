@@ -8,6 +8,7 @@ import { attachmentKind } from "../attachments/attachment";
 import { entryKind } from "../logbook/entry";
 import { activityKind } from "../maintenance/activity";
 import { listItemKind } from "../maintenance/ownLists";
+import { meterKind } from "../meters/meter";
 import { noteKind } from "../projects/note";
 import { componentKind, projectKind } from "../projects/project";
 import { invoiceKind, invoiceLineKind, partKind, vendorKind } from "../projects/purchases";
@@ -24,6 +25,7 @@ export const KINDS: readonly Kind[] = [
   assetKind,
   certificateKind,
   factKind,
+  meterKind,
   activityKind,
   entryKind,
   vendorKind,

@@ -3,16 +3,18 @@ import { entryKind, type Entry } from "../logbook/entry";
 import { compareEntries } from "../logbook/timeline";
 import { defaultLead, longestLead } from "../maintenance/notice";
 import type { Schedule } from "../maintenance/schedule";
+import type { MeterUnit } from "../meters/units";
 import { itemsOf } from "./kind";
 import type { Op } from "./ops";
 import { addressOf, type FieldValues, type StoredRecord } from "./record";
+import { upgradeMeterFrom, upgradeReading, upgradeSchedule } from "./upgradeMeters";
 import { upgradeSetDue } from "./upgradeSetDue";
 
 /** No other kind changes, or is needed as a neighbour. */
 export const UPGRADED_KINDS = ["asset", "activity", "entry", "listItem"];
 
-const RENAMED: Record<string, string> = { "entry.activityId": "activityIds" };
-const DROPPED = ["asset.firstDatesAsked"];
+const RENAMED: Record<string, string> = { "entry.activityId": "activityIds", "entry.meter": "readings" };
+const DROPPED = ["asset.firstDatesAsked", "asset.meterUnit"];
 const STANDARD_NOTICES = [7, 30];
 
 /** The notice that suited the interval was stored as if the owner had set it, and stayed when the interval changed. */
@@ -31,16 +33,25 @@ function upgradeCondition({ fields, stamps }: StoredRecord, entries: Entry[]): u
   return entries.find(({ type }) => type === "condition")?.conditionBefore ?? fields.condition;
 }
 
-function upgradeValue(record: StoredRecord, field: string, entries: Entry[]): unknown {
+function upgradeValue(
+  record: StoredRecord,
+  field: string,
+  entries: Entry[],
+  unit: MeterUnit | null,
+): unknown {
   const value = record.fields[field];
   switch (`${record.kind}.${field}`) {
     case "entry.activityId":
       return value ? [value] : [];
-    case "activity.setDue":
-      return upgradeSetDue(
-        record,
-        entries.filter((entry) => entry.record.fields.activityId === record.id),
-      );
+    case "entry.meter":
+      return upgradeReading(value, unit);
+    case "activity.schedule":
+      return upgradeSchedule(value as Schedule, unit);
+    case "activity.setDue": {
+      const completions = entries.filter((entry) => entry.record.fields.activityId === record.id);
+      const schedule = record.fields.schedule as Schedule | undefined;
+      return upgradeMeterFrom(upgradeSetDue(record, completions), schedule, entries);
+    }
     case "activity.notifyDaysBefore":
     case "listItem.notifyDaysBefore":
       return upgradeNotice(record);
@@ -54,7 +65,9 @@ function upgradeValue(record: StoredRecord, field: string, entries: Entry[]): un
 /** Two copies of such a record may come out differently, where one side has entries that the other lacks. */
 export function dependsOnNeighbours({ kind, fields, stamps }: StoredRecord): boolean {
   if (kind === "asset") return !!stamps.condition;
+  if (kind === "entry") return typeof fields.meter === "number";
   if (kind !== "activity") return false;
+  if ((fields.schedule as Schedule).meter) return true;
   return !!stamps.schedule || (fields.setDue as { reason: string }).reason !== "estimated";
 }
 
@@ -74,9 +87,11 @@ export interface Upgrader {
 /** `neighbours` are all the live records of one asset, or of the account itself, as they were stored. */
 export function upgraderAmong(neighbours: StoredRecord[]): Upgrader {
   const entries = itemsOf(entryKind, neighbours).sort(compareEntries);
+  const unit = (neighbours.find(({ kind }) => kind === "asset")?.fields.meterUnit ??
+    null) as MeterUnit | null;
   const byId = new Map(neighbours.map((record) => [record.id, record]));
   const fieldsOf = (record: StoredRecord, names: string[]): FieldValues =>
-    withNewNames(record.kind, names, (field) => upgradeValue(record, field, entries));
+    withNewNames(record.kind, names, (field) => upgradeValue(record, field, entries, unit));
 
   function opFields(op: Op & { op: "create" | "edit" }): FieldValues {
     const isAsset = op.kind === "asset";

@@ -1,12 +1,11 @@
 // A phone's upgrade of one asset, which must show now what the server will hold once the unsent work is there.
 import { assetDetailsOf } from "../assets/assetDetails";
 import { entryKind } from "../logbook/entry";
-import { activityKind } from "../maintenance/activity";
 import { unpausedJobOf, type Job } from "../maintenance/job";
 import { applyOp } from "../sync/merge";
 import { deviceOf, nextStamp, type Stamp } from "../sync/stamp";
-import { edit, type Op } from "./ops";
-import { stampOf, type StoredRecord } from "./record";
+import { isSameValue, type Op } from "./ops";
+import { addressOf, stampOf, type StoredRecord } from "./record";
 import { brokenRules } from "./rules";
 import { upgraderAmong } from "./upgrade";
 
@@ -22,7 +21,7 @@ export interface UpgradedRecords {
   edited: StoredRecord[];
   /** The new form of each unsent op. */
   ops: Map<Op, Op>;
-  /** Further edits to send, where the server lacked the unsent work to upgrade a date rightly. */
+  /** Further edits to send, where the server lacked the unsent work to upgrade a date or a unit rightly. */
   corrections: UnsentOp[];
 }
 
@@ -38,7 +37,8 @@ function applied(records: StoredRecord[], ops: UnsentOp[]): StoredRecord[] {
 }
 
 const liveIn = (records: StoredRecord[]): StoredRecord[] => records.filter(({ deleted }) => !deleted);
-const hasSameDate = (a: Job, b: Job): boolean => a.due === b.due && a.closed === b.closed;
+const isDueAlike = (a: Job, b: Job): boolean =>
+  a.due === b.due && a.closed === b.closed && isSameValue(a.meter, b.meter);
 
 /** An import could log work with no title. As a record that already exists, it is spared the later rule. */
 function sparedNewRules(op: Op, stamp: Stamp): Op {
@@ -46,18 +46,30 @@ function sparedNewRules(op: Op, stamp: Stamp): Op {
   return brokenRules(entryKind, op.fields, LAST_DAY).length ? { created: stamp, ...op } : op;
 }
 
+/** Only just newer than the value that it corrects, so that any later edit on another phone wins. */
+function correction(existing: StoredRecord | undefined, field: string, wanted: StoredRecord): UnsentOp[] {
+  const value = wanted.fields[field];
+  if (!existing || isSameValue(existing.fields[field], value)) return [];
+  const setAt = stampOf(existing, field);
+  const op: Op = { op: "edit", ...addressOf(existing), fields: { [field]: value } };
+  return [{ op, stamp: nextStamp(setAt, 0, deviceOf(setAt)) }];
+}
+
 function correctionsBetween(reached: StoredRecord[], wanted: StoredRecord[]): UnsentOp[] {
   const [reachedAsset, wantedAsset] = [assetDetailsOf(reached), assetDetailsOf(wanted)];
   if (!reachedAsset || !wantedAsset) return [];
-  return wantedAsset.activities.flatMap((activity) => {
+  const reachedById = new Map(reached.map((record) => [record.id, record]));
+  const dates = wantedAsset.activities.flatMap((activity) => {
     const existing = reachedAsset.activities.find(({ id }) => id === activity.id);
-    if (!existing || hasSameDate(unpausedJobOf(reachedAsset, existing), unpausedJobOf(wantedAsset, activity)))
+    if (!existing || isDueAlike(unpausedJobOf(reachedAsset, existing), unpausedJobOf(wantedAsset, activity)))
       return [];
-    // Only just newer than the date that it corrects, so that any later edit on another phone wins.
-    const setAt = stampOf(existing.record, "setDue");
-    const stamp = nextStamp(setAt, 0, deviceOf(setAt));
-    return edit(activityKind, existing, { setDue: activity.setDue }).map((op) => ({ op, stamp }));
+    return correction(existing.record, "setDue", activity.record);
   });
+  // An unsent change of unit applied to the figures that the server already had.
+  const units = wanted.flatMap((record) =>
+    ["readings", "schedule"].flatMap((field) => correction(reachedById.get(record.id), field, record)),
+  );
+  return [...dates, ...units];
 }
 
 /** `confirmed` and `unsent` are those of one asset, or of the account itself. */

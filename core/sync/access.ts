@@ -1,5 +1,6 @@
 // Who may write which record, and what a record may point at.
 import { preferencesIdOf, preferencesKind } from "../accounts/preferences";
+import { defaultMeterRecordId, meterKind } from "../meters/meter";
 import { recordId } from "../records/fields";
 import type { Kind } from "../records/kind";
 import { kindNamed } from "../records/kinds";
@@ -60,10 +61,11 @@ export function isWellPlaced(writer: Writer, kind: Kind, target: Address): boole
   const { id, assetId, projectId } = target;
   const hasRightId =
     kind === preferencesKind ? id === preferencesIdOf(writer.userId) : recordId.safeParse(id).success;
+  const isDefaultMeter = kind === meterKind && id === defaultMeterRecordId(assetId);
   const parentId = parentIdOf(target);
   const parent = !parentId ? "account" : parentId === projectId ? "project" : "asset";
   return (
-    hasRightId &&
+    (hasRightId || isDefaultMeter) &&
     (kind.name === "asset") === (assetId === id) &&
     (kind.name === "project") === (projectId === id) &&
     (!projectId || !!assetId) &&

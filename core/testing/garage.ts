@@ -5,6 +5,7 @@ import { statusOf } from "../maintenance/job";
 import { assetOps, Desk } from "./builders";
 
 export const days = (every, meter?) => ({ kind: "days", every, ...(meter && { meter }) });
+export const miles = (value, more?) => ({ readings: [{ value, unit: "mi", ...more }] });
 export const yearly = (on) => ({ kind: "yearly", on });
 
 const ROUTINE = {
@@ -18,16 +19,16 @@ const ROUTINE = {
 export class Garage extends Desk {
   constructor(schedule, due = "2027-01-06", today = "2026-01-01") {
     super(today);
-    this.do(() => assetOps({ meterUnit: "mi" }));
+    this.do(() => assetOps());
     this.do((context) => addActivity(context, this.details, { ...ROUTINE, schedule }, due));
   }
   done(date, entry?) {
     if (date > this.today) this.today = date;
     return this.do((context) => markDone(context, this.job("job"), { date, ...entry }))[0];
   }
-  read(meter) {
+  read(value, more?) {
     this.do((context) =>
-      addEntry(context, this.details.asset.id, { type: "reading", date: this.today, meter }),
+      addEntry(context, this.details.asset.id, { type: "reading", date: this.today, ...miles(value, more) }),
     );
     return this.status;
   }

@@ -41,6 +41,7 @@ export function everyKind(authorId) {
     preferences: create(kindNamed("preferences"), `${authorId}:preferences`, IN_ACCOUNT, { reminderHour: 7 }),
     listItem: opOf("listItem", IN_ACCOUNT, { assetType: "car", ...routine }),
     ...{ asset, fact, entry, vendor, assetPhoto },
+    meter: opOf("meter", parent, { name: "SECRET engine", unit: "h", serialNo: "SECRET-1" }),
     activity: opOf("activity", parent, {
       ...routine,
       setDue: { date: "2027-02-01", reason: "chosen", on: "2027-01-01" },

@@ -17,6 +17,7 @@ function awkwardAsset(authorId) {
     ...{ registrationExpiry: "2024-03-31", registrationNotRenewed: "2024-03-31" },
   });
   const due = (date, reason) => ({ date, reason, on: "2026-12-01" });
+  const meter = opOf("meter", asset, { name: " Trip ", unit: "km", serialNo: "007\t" });
   const activities = eachOf("activity", asset, [
     {
       title: " Postponed ",
@@ -27,6 +28,11 @@ function awkwardAsset(authorId) {
     {
       ...{ title: "Paused", pausesInLayUp: true, notifyDaysBefore: 0 },
       ...{ schedule: { kind: "days", every: 30 }, setDue: due("2026-12-31", "estimated") },
+    },
+    {
+      title: "By meter",
+      schedule: { kind: "meter", meter: 100.125, meterId: meter.id, meterUnit: "mi" },
+      setDue: due("2027-02-01", "postponed"),
     },
     { title: "Skipped", schedule: { kind: "monthEnd", every: 12 }, setDue: due("2028-12-31", "skipped") },
     {
@@ -44,11 +50,14 @@ function awkwardAsset(authorId) {
       title: " Oil ",
       by: "Joe ",
       note: LINES,
-      meter: 81_200.125,
+      readings: [
+        { meterId: meter.id, value: 3.125, unit: "mi", replaced: { oldValue: 900.125, newValue: 0 } },
+        { value: 81_200.125 },
+      ],
       activityIds,
     },
     { type: "service", date: "1998-05", title: "Respray", amount: moneyIn("EUR", 0) },
-    { type: "reading", date: DAY_AHEAD, meter: 81_300.004 },
+    { type: "reading", date: DAY_AHEAD, readings: [{ value: 1300.004 }] },
     { type: "valuation", date: null, amount: moneyIn("CHF") },
     { type: "valuation", date: "2019", amount: moneyIn("EUR"), by: " Appraiser" },
     { type: "renewal", date: "2026-03-01", renewal: "insurance", renewedUntil: "2028-02-29" },
@@ -70,7 +79,7 @@ function awkwardAsset(authorId) {
     authorId,
     caption: LINES,
   });
-  return [asset, ...activities, ...entries, fact, certificate, photo];
+  return [asset, meter, ...activities, ...entries, fact, certificate, photo];
 }
 
 function awkwardProject(assetId, authorId, vendorId) {

@@ -20,9 +20,11 @@ import { FirstDatesView } from "../views/maintenance/FirstDatesView";
 import { JobView } from "../views/maintenance/JobView";
 import { LayUpView } from "../views/maintenance/LayUpView";
 import { MaintenanceView } from "../views/maintenance/MaintenanceView";
-import { MeterView } from "../views/maintenance/MeterView";
 import { PostponeView } from "../views/maintenance/PostponeView";
 import { RenewView } from "../views/maintenance/RenewView";
+import { DoneReadingsView } from "../views/meters/DoneReadingsView";
+import { MeterEditView } from "../views/meters/MeterEditView";
+import { MeterView } from "../views/meters/MeterView";
 import { PaperView } from "../views/papers/PaperView";
 import { InvoiceEditView } from "../views/parts/InvoiceEditView";
 import { PartEditView } from "../views/parts/PartEditView";
@@ -93,6 +95,8 @@ export const ROUTES = {
   ExpiryEdit: { path: "asset/:assetId/expiry/:renewal", view: () => ExpiryEditView, isDialog: true },
   LayUp: { path: "asset/:assetId/lay-up", view: () => LayUpView, isDialog: true },
   Meter: { path: "asset/:assetId/meter", view: () => MeterView, isDialog: true },
+  MeterEdit: { path: "asset/:assetId/edit-meter", view: () => MeterEditView, isDialog: true },
+  DoneReadings: { path: "readings/:requestId", view: () => DoneReadingsView, isDialog: true },
   FirstDates: { path: "asset/:assetId/first-dates", view: () => FirstDatesView },
 
   Defect: { path: "asset/:assetId/problem", view: () => DefectView, isDialog: true },

@@ -7,7 +7,9 @@ import { jobOf, type Job } from "@restoration/core/maintenance/job";
 import * as Haptics from "expo-haptics";
 import { useCallback } from "react";
 import { formatNearDay } from "../utils/format";
+import { dueAtWords } from "../utils/jobWords";
 import { showToast } from "./prompts";
+import { useAskForReadings } from "./useAskForReadings";
 import { useAskWhichDate } from "./useAskWhichDate";
 import { useCommit } from "./useCommit";
 import { useToday } from "./useToday";
@@ -16,6 +18,10 @@ function doneWords(details: AssetDetails, { id, title }: Job, today: Day): strin
   const { name } = details.asset;
   const activity = details.activities.find((each) => each.id === id);
   const next = activity && jobOf(details, activity);
+  if (next?.schedule?.kind === "meter") {
+    const reading = dueAtWords(next);
+    return reading ? t`${name}: ${title} done. Next at ${reading}` : t`${name}: ${title} done.`;
+  }
   const date = next && !next.closed && formatNearDay(next.due, today);
   return date ? t`${name}: ${title} done. Next on ${date}` : t`${name}: ${title} done.`;
 }
@@ -24,6 +30,7 @@ function doneWords(details: AssetDetails, { id, title }: Job, today: Day): strin
 export function useMarkDone(): (jobs: Job[]) => Promise<void> {
   const commit = useCommit();
   const navigation = useNavigation();
+  const askForReadings = useAskForReadings();
   const askWhichDate = useAskWhichDate();
   return useCallback(
     async (jobs) => {
@@ -34,7 +41,14 @@ export function useMarkDone(): (jobs: Job[]) => Promise<void> {
           renewal: only.renewal,
           certificateId: only.certificateId,
         });
-      const committed = await commit((context) => jobs.map((job) => [markDone(context, job)]));
+      const readings = await askForReadings(jobs);
+      if (!readings) return;
+      const committed = await commit((context) =>
+        jobs.map((job) => {
+          const { reading, alsoWrite = [] } = readings.get(job.id) ?? {};
+          return [markDone(context, job, { readings: reading && [reading] }), ...alsoWrite];
+        }),
+      );
       Haptics.notificationAsync().catch(() => undefined);
 
       const undo = { label: t`Undo`, onPress: committed.undo };
@@ -50,6 +64,6 @@ export function useMarkDone(): (jobs: Job[]) => Promise<void> {
       };
       showToast(doneWords(details, only, useToday.getState()), [addDetails, undo]);
     },
-    [askWhichDate, commit, navigation],
+    [askForReadings, askWhichDate, commit, navigation],
   );
 }

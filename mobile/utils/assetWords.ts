@@ -1,13 +1,6 @@
 // Words for asset types and conditions.
 import { plural, t } from "@lingui/core/macro";
-import {
-  ASSET_TYPES,
-  CONDITIONS,
-  type AssetType,
-  type Condition,
-  type MeterUnit,
-} from "@restoration/core/assets/asset";
-import { COUNTS_MILES } from "./locale";
+import { ASSET_TYPES, CONDITIONS, type AssetType, type Condition } from "@restoration/core/assets/asset";
 
 export const typeLabel = (type: AssetType): string =>
   ({
@@ -101,9 +94,3 @@ export function suggestedFacts(type: AssetType): string[] {
   };
   return particular[type];
 }
-
-export const meterUnitLabel = (unit: MeterUnit): string =>
-  ({ mi: t`Miles`, km: t`Kilometres`, h: t`Hours` })[unit];
-
-export const usualMeterUnit = (type: AssetType): MeterUnit =>
-  ["boat", "airplane", "tractor"].includes(type) ? "h" : COUNTS_MILES ? "mi" : "km";

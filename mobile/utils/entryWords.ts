@@ -1,9 +1,10 @@
 // How a logbook entry reads, on screen and in documents.
 import { t } from "@lingui/core/macro";
-import type { MeterUnit } from "@restoration/core/assets/asset";
 import type { EntryFields, EntryType, HistoryEvent } from "@restoration/core/logbook/entry";
+import type { Meter } from "@restoration/core/meters/meter";
 import { conditionLabel } from "./assetWords";
-import { dotted, formatDay, formatMeter, formatMoney } from "./format";
+import { dotted, formatDay, formatMoney } from "./format";
+import { entryReadingWords } from "./meterWords";
 
 export const entryTypeLabel = (type: EntryType): string =>
   ({
@@ -27,13 +28,13 @@ export interface EntryWords {
   subline: string;
 }
 
-export function entryWords(entry: EntryFields, unit: MeterUnit | null): EntryWords {
+export function entryWords(entry: EntryFields & { id?: string }, meters: Meter[] = []): EntryWords {
   const { type, title, by, event, condition, conditionBefore } = entry;
   const amount = entry.amount && formatMoney(entry.amount);
-  const meter = entry.meter === null ? null : formatMeter(entry.meter, unit);
+  const readings = entryReadingWords(entry, meters);
   switch (type) {
     case "service":
-      return { headline: title || t`Service`, subline: dotted(meter, amount, by) };
+      return { headline: title || t`Service`, subline: dotted(readings, amount, by) };
     case "renewal": {
       const until = formatDay(entry.renewedUntil);
       const headline = {
@@ -44,7 +45,7 @@ export function entryWords(entry: EntryFields, unit: MeterUnit | null): EntryWor
       return { headline, subline: dotted(t`until ${until}`, amount) };
     }
     case "reading":
-      return { headline: t`Meter at ${meter ?? ""}`, subline: "" };
+      return { headline: meters.length > 1 ? readings : t`Meter at ${readings}`, subline: "" };
     case "valuation":
       return { headline: amount ? t`Valued at ${amount}` : t`Valuation`, subline: by };
     case "condition": {

@@ -33,6 +33,7 @@ export const fieldLabels = () => ({
   amount: t`Amount`,
   by: t`Done by`,
   meter: t`Meter reading`,
+  readings: t`Meter reading`,
   awardClass: t`Class`,
   result: t`Result or score`,
   label: t`Label`,

@@ -1,6 +1,6 @@
 // Dates, money and numbers for reading.
 import { t } from "@lingui/core/macro";
-import type { MeterUnit } from "@restoration/core/assets/asset";
+import type { MeterUnit } from "@restoration/core/meters/units";
 import { firstDayOf, yearOf, type Day, type LooseDay } from "@restoration/core/dates/day";
 import { finestPartOf } from "@restoration/core/dates/typedDay";
 import type { Money } from "@restoration/core/money/money";
@@ -18,6 +18,7 @@ const DATE_STYLES = {
   month: { year: "numeric", month: "long" },
   day: { year: "numeric", month: "short", day: "numeric" },
   near: { month: "short", day: "numeric" },
+  nearMonth: { month: "long" },
   hour: { hour: "numeric", minute: "2-digit" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -36,6 +37,9 @@ export const formatNearDay = (day: LooseDay, today: Day): string =>
   yearOf(day) === yearOf(today) && finestPartOf(day) === "day"
     ? formatMonthDay(day.slice(5))
     : formatDay(day);
+
+export const formatNearMonth = (day: Day, today: Day): string =>
+  formatUtc(yearOf(day) === yearOf(today) ? "nearMonth" : "month", Date.parse(day));
 
 export const formatHour = (hour: number): string => formatUtc("hour", hour * 3_600_000);
 
@@ -57,7 +61,7 @@ export function formatMoney({ hundredths, currency }: Money): string {
 
 export const formatTotals = (totals: Money[]): string => totals.map(formatMoney).join(" + ");
 
-export function formatMeter(value: number, unit: MeterUnit | null): string {
+export function formatMeter(value: number, unit: MeterUnit | undefined): string {
   const reading = formatNumber(value);
   return unit ? { mi: t`${reading} mi`, km: t`${reading} km`, h: t`${reading} h` }[unit] : reading;
 }

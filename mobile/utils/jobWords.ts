@@ -1,12 +1,11 @@
 // Words for jobs, their schedules and their urgency.
 import { plural, t } from "@lingui/core/macro";
-import type { MeterUnit } from "@restoration/core/assets/asset";
 import { daysBetween, type Day } from "@restoration/core/dates/day";
 import type { Renewal } from "@restoration/core/logbook/entry";
 import { spokenInterval, type SpokenInterval } from "@restoration/core/maintenance/interval";
-import { isPaused, statusOf, type Job, type Status } from "@restoration/core/maintenance/job";
+import { isPaused, type Job, type Status } from "@restoration/core/maintenance/job";
 import type { Schedule } from "@restoration/core/maintenance/schedule";
-import { dotted, formatMeter, formatMonthDay, formatNearDay } from "./format";
+import { dotted, formatMeter, formatMonthDay, formatNearDay, formatNearMonth } from "./format";
 
 export const renewalTitle = (renewal: Renewal): string =>
   ({
@@ -53,11 +52,12 @@ function calendarWords(schedule: Schedule): string {
   }
 }
 
-export function scheduleWords(schedule: Schedule, unit: MeterUnit | null): string {
+export function scheduleWords(schedule: Schedule): string {
+  if (!schedule.meter) return calendarWords(schedule);
+  const interval = formatMeter(schedule.meter, schedule.meterUnit);
+  if (schedule.kind === "meter") return t`Every ${interval}`;
   const calendar = calendarWords(schedule);
-  if (!schedule.meter) return calendar;
-  const distance = formatMeter(schedule.meter, unit);
-  return t`${calendar} or ${distance}`;
+  return t`${calendar} or ${interval}`;
 }
 
 const DAYS_IN_MONTH = 30.44;
@@ -73,13 +73,35 @@ export function distanceWords(due: Day, today: Day): string {
   return plural(months, { one: "in # month", other: "in # months" });
 }
 
+/** "84,200 mi", or "about 84,200 mi". Empty until its meter has been read. */
+export function dueAtWords({ meter, schedule }: Job): string {
+  if (!meter) return "";
+  const total = formatMeter(meter.dueAt, schedule?.meterUnit);
+  return meter.isApproximate ? t`about ${total}` : total;
+}
+
+/** "in 4.6 h", "100 mi overdue". */
+function meterLeftWords({ meter, schedule }: Job): string {
+  if (!meter) return t`not read yet`;
+  if (meter.left === 0) return t`due now`;
+  const amount = formatMeter(Math.abs(meter.left), schedule?.meterUnit);
+  return meter.left < 0 ? t`${amount} overdue` : t`in ${amount}`;
+}
+
+/** By meter alone, a date only says when to take a reading. */
+function meterAloneWords(job: Job, today: Day): string {
+  const month = formatNearMonth(job.due, today);
+  if (today < job.remindFrom) return job.isDueEstimated ? t`about ${month}` : meterLeftWords(job);
+  return job.isDueEstimated ? t`about ${month}: read the meter` : t`read the meter`;
+}
+
 /** How pressing a job is, by whichever of date and meter is the more urgent. */
 function urgencyWords(job: Job, today: Day): string {
-  if (job.meter?.isDue && !isPaused(job, today) && job.due >= today) {
-    const reading = formatMeter(job.meter.dueAt, job.meter.unit);
-    return statusOf(job, today) === "overdue" ? t`overdue, past ${reading}` : t`due at ${reading}`;
-  }
-  return distanceWords(job.due, today);
+  const isByMeterAlone = job.schedule?.kind === "meter";
+  const isResting = isPaused(job, today) || (job.dateReason === "postponed" && today < job.remindFrom);
+  if (isResting || (!isByMeterAlone && job.due < today)) return distanceWords(job.due, today);
+  if (job.meter?.isDue) return meterLeftWords(job);
+  return isByMeterAlone ? meterAloneWords(job, today) : distanceWords(job.due, today);
 }
 
 /** The urgency alone, where there is no room to say where the date came from. */
@@ -92,7 +114,9 @@ export function dueWords(job: Job, today: Day): string {
   if (job.closed) return job.renewal ? t`Not renewing` : t`Done`;
   const date = formatNearDay(job.due, today);
   if (isPaused(job, today)) return t`Laid up · due ${date}`;
-  const reading = job.meter && !job.meter.isDue && formatMeter(job.meter.dueAt, job.meter.unit);
+  const reading = dueAtWords(job);
+  if (job.schedule?.kind === "meter")
+    return dotted(reading ? t`At ${reading}` : t`By the meter`, urgencyWords(job, today));
   return dotted(reading ? t`${date} or ${reading}` : date, urgencyWords(job, today));
 }
 
@@ -106,7 +130,7 @@ export const dateReasonWords = ({ dateReason = "chosen" }: Job): string =>
 export function routineWords(job: Job, today: Day): string {
   const last = job.lastDone && formatNearDay(job.lastDone, today);
   return dotted(
-    job.schedule && scheduleWords(job.schedule, job.meter?.unit ?? null),
+    job.schedule && scheduleWords(job.schedule),
     dateReasonWords(job) || (last && (job.lastDone === today ? t`done today` : t`last ${last}`)),
   );
 }

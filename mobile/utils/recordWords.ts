@@ -20,6 +20,7 @@ export function kindLabel(record: StoredRecord): string {
     certificate: t`Certificate`,
     fact: t`Fact`,
     entry: t`Logbook entry`,
+    meter: t`Meter`,
     activity: t`Activity`,
     listItem: t`Standard list activity`,
     photo: t`Photo`,
@@ -59,7 +60,7 @@ export function titleIn(fields: FieldValues): string {
 export function recordTitle(record: StoredRecord): string {
   if (record.kind !== entryKind.name) return titleIn(record.fields);
   const entry = itemOf(entryKind, record);
-  const { headline, subline } = entryWords(entry, null);
+  const { headline, subline } = entryWords(entry);
   return dotted(headline || entry.note, subline, formatDay(entry.date));
 }
 
@@ -73,6 +74,7 @@ export function countWords(records: StoredRecord[]): string {
     photoLink: (count) => plural(count, { one: "# link in an album", other: "# links in albums" }),
     certificate: (count) => plural(count, { one: "# certificate", other: "# certificates" }),
     activity: (count) => plural(count, { one: "# activity", other: "# activities" }),
+    meter: (count) => plural(count, { one: "# meter", other: "# meters" }),
     fact: (count) => plural(count, { one: "# fact", other: "# facts" }),
     task: (count) => plural(count, { one: "# task", other: "# tasks" }),
     timeEntry: (count) => plural(count, { one: "# time entry", other: "# time entries" }),

@@ -16,12 +16,19 @@ import { LIST, selectJson } from "./sql";
 
 const TITLE_FIELDS = ["name", "title", "label", "number", "caption", "body", "note", "date"];
 // These decide how the other fields are labelled and formatted.
-const FORMAT_FIELDS = ["type", "place", "mediaType", "currency", "meterUnit"];
+const FORMAT_FIELDS = ["type", "place", "mediaType", "currency"];
 const DESCRIBING_FIELDS = [...TITLE_FIELDS, ...FORMAT_FIELDS];
 const LONGEST_TITLE = 80;
 
 const assigneeIdsOf = (op: Op): string[] =>
   [fieldsWrittenBy(op).assigneeId].filter((id) => typeof id === "string");
+
+function meterIdsOf(op: Op): string[] {
+  const { readings, schedule } = fieldsWrittenBy(op);
+  return [readings, schedule]
+    .flat()
+    .flatMap((value) => (value as { meterId?: string } | undefined)?.meterId ?? []);
+}
 
 function descriptionsIn({ id, kind, fields }: StoredRecord): [id: string, FieldValues][] {
   if (kind === memberKind.name && fields.email)
@@ -41,7 +48,7 @@ function outsideDescriptionsIn({ assetId, fields }: StoredRecord): [id: string, 
 
 export async function readDescriptions(sql: SqlDriver, ops: Op[]): Promise<Descriptions> {
   const outsideIds = ops.flatMap(({ projectId }) => (projectId ? outsideFactsIdOf(projectId) : []));
-  const ids = new Set([...ops.flatMap(idsNamedBy), ...outsideIds]);
+  const ids = new Set([...ops.flatMap(idsNamedBy), ...ops.flatMap(meterIdsOf), ...outsideIds]);
   const projectsWithAssignees = ops
     .filter((op) => assigneeIdsOf(op).length)
     .map(({ projectId }) => projectId);
@@ -74,7 +81,7 @@ export async function withDescriptions(
   const positions = new Set(joined.map(({ position }) => position));
   return outbox.map((item) => {
     if (!positions.has(item.position)) return item;
-    const ids = item.change.ops.flatMap((op) => [...idsNamedBy(op), ...assigneeIdsOf(op)]);
+    const ids = item.change.ops.flatMap((op) => [...idsNamedBy(op), ...assigneeIdsOf(op), ...meterIdsOf(op)]);
     return {
       ...item,
       descriptions: Object.fromEntries(ids.flatMap((id) => (all[id] ? [[id, all[id]]] : []))),

@@ -15,6 +15,7 @@ const SCHEDULES = [
   { kind: "monthEnd", every: 12 },
   { kind: "yearly", on: "03-31" },
   { kind: "once" },
+  { kind: "meter", meter: 10_000, meterUnit: "km" },
 ];
 const REASONS = ["estimated", "proposed", "chosen", "postponed", "skipped"];
 const WORK_DONE = [[], ["2025"], ["2026-11-01"], ["2026-03-10", "2027-01-05"]];
@@ -26,7 +27,6 @@ const ASSETS = [
     model: "DS",
     year: 1961,
     vin: "DS-19 4",
-    meterUnit: "mi",
     condition: 4,
   },
   {
@@ -72,13 +72,14 @@ function addJobs(parent, schedule, reason) {
 function addLogbook(parent) {
   add("certificate", parent, { name: "MOT", number: "4471", issuer: "Hill Garage", expiry: "2027-01-30" });
   add("certificate", parent, { name: "Permit", expiry: "2027-01-30", termMonths: 1 });
+  add("meter", parent, { name: "Generator", unit: "h", serialNo: "G-17" });
   add("fact", parent, { label: "Stored at", value: "North barn" });
   add("entry", parent, { type: "valuation", date: "2019", amount: usd(50_000), by: "Appraiser" });
   add("entry", parent, { type: "valuation", date: "2026-05-01", amount: usd(60_000) });
   add("entry", parent, { type: "condition", date: "2026-05-01", condition: 2 });
   add("entry", parent, { type: "award", date: "2026-08", title: "Concours", note: "Best in class" });
-  add("entry", parent, { type: "reading", date: "2026-01-01", meter: 81_200 });
-  add("entry", parent, { type: "reading", date: "2027-01-02", meter: 84_000 });
+  add("entry", parent, { type: "reading", date: "2026-01-01", readings: [{ value: 81_200, unit: "mi" }] });
+  add("entry", parent, { type: "reading", date: "2027-01-02", readings: [{ value: 84_000, unit: "mi" }] });
 }
 
 function addProject(assetId) {

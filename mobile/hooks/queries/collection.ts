@@ -4,6 +4,7 @@ import { factKind } from "@restoration/core/assets/fact";
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
 import { activityKind } from "@restoration/core/maintenance/activity";
+import { meterKind } from "@restoration/core/meters/meter";
 import {
   readCollection,
   readCollectionGroups,
@@ -19,7 +20,7 @@ export function useAssetCards(filter: CollectionFilter, limit: number): Collecti
   const today = useToday();
   return useLiveQuery({
     key: ["collection", filter, today, limit],
-    dependsOn: [assetKind, certificateKind, factKind, activityKind, entryKind, attachmentKind],
+    dependsOn: [assetKind, certificateKind, factKind, meterKind, activityKind, entryKind, attachmentKind],
     read: (sql) => readCollection(sql, filter, today, limit),
   });
 }

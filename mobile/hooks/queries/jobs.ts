@@ -4,6 +4,7 @@ import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
 import { activityKind } from "@restoration/core/maintenance/activity";
 import type { Job } from "@restoration/core/maintenance/job";
+import { meterKind } from "@restoration/core/meters/meter";
 import {
   readDueList,
   readLikeDeadlines,
@@ -25,7 +26,7 @@ import { useToday } from "../useToday";
 import { useWorkspace } from "../useWorkspace";
 import { useLiveQuery } from "./liveQuery";
 
-const dependsOn = [assetKind, certificateKind, activityKind, entryKind];
+const dependsOn = [assetKind, certificateKind, meterKind, activityKind, entryKind];
 
 // Rows show cover photos too.
 const withCovers = [...dependsOn, attachmentKind];

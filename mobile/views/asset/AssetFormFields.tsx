@@ -107,7 +107,6 @@ export function AssetFormFields({
     history: ["provenance", <TextField {...named("history")} multiline />],
     awards: ["provenance", <TextField {...named("awards")} multiline />],
     archiveNotes: ["provenance", <TextField {...named("archiveNotes")} multiline />],
-    meterUnit: null,
     registrationLead: null,
     registrationNotRenewed: null,
     insuranceLead: null,

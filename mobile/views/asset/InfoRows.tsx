@@ -100,7 +100,6 @@ export function fieldRowsIn(section: InfoSection, asset: Asset): ReactNode[] {
     history: null,
     awards: null,
     archiveNotes: null,
-    meterUnit: null,
     registrationLead: null,
     registrationNotRenewed: null,
     insuranceLead: null,

@@ -4,7 +4,6 @@ import { assetKind } from "@restoration/core/assets/asset";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { underinsuredBy } from "@restoration/core/assets/valuation";
 import type { EntryType } from "@restoration/core/logbook/entry";
-import { currentReading } from "@restoration/core/logbook/timeline";
 import { insuranceOf, papersOf } from "@restoration/core/maintenance/expiry";
 import { edit, inAsset } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
@@ -19,8 +18,9 @@ import { useAttach } from "../../hooks/useAttach";
 import { useCommit } from "../../hooks/useCommit";
 import { entryWords } from "../../utils/entryWords";
 import { fieldLabels } from "../../utils/fieldWords";
-import { dotted, formatDay, formatMeter, formatMoney } from "../../utils/format";
+import { dotted, formatDay, formatMoney } from "../../utils/format";
 import { textInput } from "../../utils/inputs";
+import { currentReadingWords, meterLabel, serialWords } from "../../utils/meterWords";
 import { PaperRow } from "../papers/PaperRow";
 import { copy, fieldRowsIn, InviteRow } from "./InfoRows";
 
@@ -28,22 +28,23 @@ interface Props {
   details: AssetDetails;
 }
 
-export function IdentitySection({ details: { asset, facts, entries } }: Props): ReactElement {
+export function IdentitySection({ details: { asset, facts, meters } }: Props): ReactElement {
   const navigation = useNavigation();
   const assetId = asset.id;
-  const reading = currentReading(entries);
   return (
     <Section title={t`Identity`}>
       <Rows>
         {fieldRowsIn("identity", asset)}
-        {reading !== null && (
+        {meters.map((meter) => (
           <ListRow
-            label={t`Meter`}
+            key={meter.id}
+            label={meterLabel(meter)}
+            detail={serialWords(meter)}
             colour="meta"
-            value={formatMeter(reading, asset.meterUnit)}
+            value={currentReadingWords(meter)}
             onPress={() => navigation.navigate("Meter", { assetId })}
           />
-        )}
+        ))}
         {facts.map(({ id, label, value }) => (
           <ListRow
             key={id}
@@ -172,7 +173,7 @@ export function StorySection(
           <Text colour={asset[field] ? "text" : "link"}>{asset[field] || invitation}</Text>
         </EditInPlace>
         {entries.slice(-MOST_ENTRIES).map((entry) => {
-          const { headline, subline } = entryWords(entry, asset.meterUnit);
+          const { headline, subline } = entryWords(entry);
           const open = (): void => navigation.navigate("EntryEdit", { assetId: asset.id, entryId: entry.id });
           return (
             <ListRow

@@ -97,8 +97,7 @@ export function assetFormSchema(today: Day, details?: AssetDetails) {
     );
 }
 
-type SetElsewhere =
-  `${Renewal}${"Lead" | "NotRenewed"}` | "meterUnit" | "laidUpUntil" | "coverPhotoId" | "archived";
+type SetElsewhere = `${Renewal}${"Lead" | "NotRenewed"}` | "laidUpUntil" | "coverPhotoId" | "archived";
 
 export interface AssetFormValues {
   fields: Omit<AssetFields, SetElsewhere>;

@@ -5,12 +5,14 @@ import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Certificate } from "@restoration/core/assets/certificate";
 import type { Day } from "@restoration/core/dates/day";
 import type { EntryType } from "@restoration/core/logbook/entry";
-import { conditionOf, currentReading, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
+import { conditionOf, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
+import type { Meter } from "@restoration/core/meters/meter";
 import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
 import { entryWords } from "../../utils/entryWords";
 import { inSection, type FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
-import { dotted, formatDay, formatMeter, formatMoney, formatTotals } from "../../utils/format";
+import { dotted, formatDay, formatMoney, formatTotals } from "../../utils/format";
+import { currentReadingWords, meterHistoryWords, meterLabel, serialWords } from "../../utils/meterWords";
 import { markup, type Html } from "./html";
 import { factTable, pageOf, section } from "./page";
 import { withoutPrices } from "./withoutPrices";
@@ -53,10 +55,17 @@ const paragraph = (text: string): Html | false => !!text && markup`<p>${text}</p
 
 type FactRow = Parameters<typeof factTable>[0][number];
 
+function meterRowsOf(meter: Meter): FactRow[] {
+  const label = meterLabel(meter);
+  return [
+    [label, dotted(currentReadingWords(meter), serialWords(meter))],
+    ...meterHistoryWords(meter).map((words): FactRow => [t`${label} meter`, words]),
+  ];
+}
+
 function fieldRowsOf(details: AssetDetails): FieldSections<keyof DossierSections, FactRow> {
   const { asset } = details;
   const labels = fieldLabels();
-  const reading = currentReading(details.entries);
   const condition = conditionOf(details);
   return {
     type: ["identity", [labels.type, typeLabel(asset.type)]],
@@ -70,7 +79,6 @@ function fieldRowsOf(details: AssetDetails): FieldSections<keyof DossierSections
       [labels.registrationExpiry, asset.registrationExpiry && formatDay(asset.registrationExpiry)],
     ],
     condition: ["identity", [labels.condition, condition && conditionLabel(condition)]],
-    meterUnit: ["identity", [labels.meter, reading !== null && formatMeter(reading, asset.meterUnit)]],
     titleNo: ["titleNo", [labels.titleNo, asset.titleNo]],
     keptAt: ["keptAt", [labels.keptAt, asset.keptAt]],
     insurer: ["policy", [labels.insurer, asset.insurer]],
@@ -112,7 +120,7 @@ export function dossierHtml(whole: AssetDetails, on: DossierSections, today: Day
     const rows = entries
       .filter((entry) => entry.type === type)
       .map((entry) => {
-        const { headline, subline } = entryWords(entry, asset.meterUnit);
+        const { headline, subline } = entryWords(entry, details.meters);
         return markup`<tr><th class="date">${formatDay(entry.date)}</th><td><b>${headline}</b>${subline && markup`<br>${subline}`}${entry.note && markup`<div class="quiet">${entry.note}</div>`}</td></tr>`;
       });
     return rows.length > 0 && markup`<table>${rows}</table>`;
@@ -128,7 +136,7 @@ export function dossierHtml(whole: AssetDetails, on: DossierSections, today: Day
       on.cover && !!coverUri && markup`<img class="cover" alt="" src="${coverUri}">`,
       section(
         t`Identity`,
-        on.identity && factTable(inSection(rows, "identity")),
+        on.identity && factTable([...inSection(rows, "identity"), ...details.meters.flatMap(meterRowsOf)]),
         on.titleNo && factTable(inSection(rows, "titleNo")),
         on.keptAt && factTable(inSection(rows, "keptAt")),
         on.facts && factTable(facts.map(({ label, value }) => [label, value])),

@@ -26,6 +26,7 @@ export function withoutPrices(details: AssetDetails): AssetDetails {
       label: proseWithoutAmounts(fact.label),
       value: factWithoutAmounts(fact),
     })),
+    meters: details.meters.map((meter) => ({ ...meter, name: proseWithoutAmounts(meter.name) })),
     entries: entries.map((entry) => ({
       ...entry,
       amount: null,

@@ -1,6 +1,6 @@
 import { plural } from "@lingui/core/macro";
-import type { MeterUnit } from "@restoration/core/assets/asset";
 import type { Entry } from "@restoration/core/logbook/entry";
+import type { Meter } from "@restoration/core/meters/meter";
 import type { ReactElement } from "react";
 import { Bubble } from "../../components/Bubble";
 import { Text } from "../../components/Text";
@@ -10,13 +10,13 @@ import { dotted, formatDay } from "../../utils/format";
 
 interface Props {
   entry: Entry;
-  unit: MeterUnit | null;
+  meters: Meter[];
   papers: number;
   onPress: () => void;
 }
 
-export function EntryBubble({ entry, unit, papers, onPress }: Props): ReactElement {
-  const { headline, subline } = entryWords(entry, unit);
+export function EntryBubble({ entry, meters, papers, onPress }: Props): ReactElement {
+  const { headline, subline } = entryWords(entry, meters);
   const attached = papers > 0 && plural(papers, { one: "# paper", other: "# papers" });
   return (
     <Bubble

@@ -1,6 +1,5 @@
 // Writes or corrects one logbook entry, with its papers.
 import { t } from "@lingui/core/macro";
-import { assetKind } from "@restoration/core/assets/asset";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { entryKind, type EntryType, type NewEntry } from "@restoration/core/logbook/entry";
 import { addEntry } from "@restoration/core/logbook/entryChanges";
@@ -8,6 +7,8 @@ import { newestValuation } from "@restoration/core/logbook/timeline";
 import { openJobsOf } from "@restoration/core/maintenance/job";
 import { jobsNamedIn } from "@restoration/core/maintenance/likelyJobs";
 import { correctRenewal } from "@restoration/core/maintenance/renewalCorrections";
+import { metersToRead } from "@restoration/core/meters/meter";
+import { explainDrops, withReadingsOf } from "@restoration/core/meters/meterChanges";
 import { edit, inAsset, isSameValue, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { FormDialog, KEEP_EDITING } from "../../components/form/Form";
@@ -19,9 +20,10 @@ import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAskWhichDate } from "../../hooks/useAskWhichDate";
 import { attachFiles } from "../../hooks/useAttach";
 import { useCommit, useNewId } from "../../hooks/useCommit";
-import { isUntouched, useDraft } from "../../hooks/useDraft";
+import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { entryTypeLabel } from "../../utils/entryWords";
+import { explanationsIn, readingsIn, settleFormReadings } from "../meters/settleFormReadings";
 import { useFormPapers } from "../papers/useFormPapers";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { entryFormSchema, entryFormText, type EntryFormValues } from "./entryForm";
@@ -34,6 +36,8 @@ interface Props {
   type?: EntryType;
   /** The activity that a new entry completes. */
   activityId?: string;
+  /** The meter that the owner has just said was replaced before this entry. */
+  replacedMeterId?: string;
 }
 
 /** Work that names a job and ticks none may be a slip, or only a part of that job. Undefined goes back to the form. */
@@ -59,7 +63,13 @@ function usualCurrency({ asset, entries }: AssetDetails, type: EntryType): strin
   return (lastPaid ?? asset.premium)?.currency;
 }
 
-function EntryEdit({ details, entryId, type: newType = "service", activityId }: Props): ReactElement {
+function EntryEdit({
+  details,
+  entryId,
+  type: newType = "service",
+  activityId,
+  replacedMeterId,
+}: Props): ReactElement {
   const { asset } = details;
   const commit = useCommit();
   const newId = useNewId();
@@ -79,15 +89,22 @@ function EntryEdit({ details, entryId, type: newType = "service", activityId }: 
   };
 
   const currency = usualCurrency(details, type) ?? defaultCurrency;
-  const draft = useDraft(entryFormSchema(type, today, entry), entryFormText(entry ?? start, asset, currency));
+  const draft = useDraft(
+    entryFormSchema(type, today, entry),
+    entryFormText(entry ?? start, details, currency, replacedMeterId),
+  );
   const attachments = useAssetDetails(asset.id)?.attachments ?? [];
   const papers = useFormPapers(attachments.filter(({ holderId }) => holderId === entry?.id));
 
   const save = async ({
     fields,
-    meterUnit,
+    readings: typed,
     renewedUntil,
   }: EntryFormValues): Promise<void | typeof KEEP_EDITING> => {
+    const meters = metersToRead(details);
+    const settled = await settleFormReadings(draft, meters, { readings: typed, date: fields.date }, entry);
+    if (!settled) return KEEP_EDITING;
+    const readings = withReadingsOf(meters, readingsIn(settled.values()), entry?.readings ?? []);
     const isUnticked = !entry && type === "service" && !fields.activityIds.length;
     const activityIds = isUnticked ? await askForUntickedJobs(details, fields.title) : fields.activityIds;
     if (!activityIds) return KEEP_EDITING;
@@ -95,17 +112,14 @@ function EntryEdit({ details, entryId, type: newType = "service", activityId }: 
     const renewal = entry && renewedUntil ? correctRenewal(details, entry, renewedUntil) : [];
     const rule = (context: RuleContext): Op[] => {
       const written = entry
-        ? edit(entryKind, entry, {
-            ...fields,
-            meter: isUntouched(draft, "meter") ? entry.meter : fields.meter,
-          })
-        : [addEntry(context, asset.id, { ...start, ...fields, activityIds }, savedId)];
-      const unit = fields.meter === null || !written.length ? [] : edit(assetKind, asset, { meterUnit });
+        ? edit(entryKind, entry, { ...fields, readings })
+        : [addEntry(context, asset.id, { ...start, ...fields, activityIds, readings }, savedId)];
+      const explained = explainDrops(details, explanationsIn(settled.values()));
       const attached = attachFiles(context, papers.files, {
         parent: inAsset(asset.id),
         fields: { place: "entry", holderId: savedId },
       });
-      return [...written, ...unit, ...renewal, ...attached];
+      return [...written, ...explained, ...renewal, ...attached];
     };
     const { assets } = await commit(rule, { files: papers.files });
     if (entry && renewedUntil && renewal.length) await afterCorrecting(entry, renewedUntil);

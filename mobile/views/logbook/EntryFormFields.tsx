@@ -2,12 +2,13 @@
 import { t } from "@lingui/core/macro";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { HISTORY_EVENTS, type EntryType } from "@restoration/core/logbook/entry";
+import { metersToRead } from "@restoration/core/meters/meter";
 import type { ReactElement } from "react";
 import { MoneyField, PillField } from "../../components/form/ChoiceFields";
 import { ExpiryField, LooseDateField } from "../../components/form/DateField";
 import { TextField } from "../../components/form/TextField";
 import { eventLabel } from "../../utils/entryWords";
-import { MeterFields } from "../maintenance/MeterFields";
+import { ReadingFields } from "../meters/ReadingFields";
 import { WorkFields } from "./WorkFields";
 
 const Amount = ({ label }: { label: string }): ReactElement => (
@@ -16,6 +17,9 @@ const Amount = ({ label }: { label: string }): ReactElement => (
 
 export function EntryFormFields({ type, details }: { type: EntryType; details: AssetDetails }): ReactElement {
   const date = <LooseDateField name="date" label={t`Date`} builtIn={details.asset.year} />;
+  const readings = metersToRead(details).map((meter, index) => (
+    <ReadingFields key={meter.id} index={index} meter={meter} offersReplacement={type === "reading"} />
+  ));
   switch (type) {
     case "service":
       return (
@@ -24,7 +28,7 @@ export function EntryFormFields({ type, details }: { type: EntryType; details: A
           {date}
           <Amount label={t`Cost`} />
           <TextField name="by" label={t`Done by`} autoCapitalize="words" />
-          <MeterFields details={details} />
+          {readings}
         </>
       );
     case "valuation":
@@ -68,7 +72,7 @@ export function EntryFormFields({ type, details }: { type: EntryType; details: A
     case "reading":
       return (
         <>
-          <MeterFields details={details} />
+          {readings}
           {date}
         </>
       );

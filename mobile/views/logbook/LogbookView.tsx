@@ -93,7 +93,7 @@ function Logbook({
           renderItem={({ item }) => (
             <EntryBubble
               entry={item}
-              unit={asset.meterUnit}
+              meters={details.meters}
               papers={attachments.filter(({ holderId }) => holderId === item.id).length}
               onPress={() => navigation.navigate("EntryEdit", { assetId, entryId: item.id })}
             />

@@ -1,5 +1,5 @@
 // The text of a logbook entry's form, and how it becomes an entry.
-import { METER_UNITS, type Asset } from "@restoration/core/assets/asset";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Day } from "@restoration/core/dates/day";
 import {
   entryKind,
@@ -8,10 +8,9 @@ import {
   type EntryFields,
   type EntryType,
 } from "@restoration/core/logbook/entry";
-import { meterReading } from "@restoration/core/records/fields";
+import { metersToRead, readingOf } from "@restoration/core/meters/meter";
 import { brokenRules } from "@restoration/core/records/rules";
 import * as z from "zod";
-import { usualMeterUnit } from "../../utils/assetWords";
 import { withRules } from "../../utils/formRules";
 import {
   amountInput,
@@ -19,11 +18,11 @@ import {
   dayText,
   looseDayInput,
   moneyOf,
-  numberInput,
-  numberText,
   required,
   textInput,
 } from "../../utils/inputs";
+import { usualMeterUnit } from "../../utils/meterWords";
+import { readingInput, readingText } from "../meters/readingForm";
 
 const { shape } = entryKind;
 
@@ -36,19 +35,23 @@ export function entryFormSchema(type: EntryType, today: Day, existing?: Entry) {
     amount: amountInput,
     currency: z.string(),
     by: textInput(shape.by),
-    meter: numberInput(meterReading),
-    meterUnit: z.enum(METER_UNITS),
+    readings: z.array(readingInput),
     activityIds: shape.activityIds.unwrap(),
     renewedUntil: existing?.renewedUntil ? required(looseDayInput) : looseDayInput,
     awardClass: textInput(shape.awardClass),
     result: textInput(shape.result),
     event: z.enum(HISTORY_EVENTS).nullable(),
   });
-  return withRules(form, ({ amount = null, currency = "", ...fields }) =>
-    brokenRules(entryKind, { ...fields, type, amount: moneyOf(amount, currency) }, today, existing),
-  ).transform(({ amount, currency, meterUnit, renewedUntil, ...fields }) => ({
+  return withRules(form, ({ amount = null, currency = "", readings: typed, ...fields }) => {
+    const readings = typed?.flatMap((each) => each?.reading ?? []);
+    const written = { ...fields, type, amount: moneyOf(amount, currency), readings };
+    return brokenRules(entryKind, written, today, existing).flatMap((problem) => {
+      if (problem.field !== "readings") return problem;
+      return readings ? { ...problem, field: "readings.0.value" } : [];
+    });
+  }).transform(({ amount, currency, readings, renewedUntil, ...fields }) => ({
     fields: { ...fields, amount: moneyOf(amount, currency) },
-    meterUnit,
+    readings,
     renewedUntil,
   }));
 }
@@ -56,8 +59,13 @@ export function entryFormSchema(type: EntryType, today: Day, existing?: Entry) {
 type Schema = ReturnType<typeof entryFormSchema>;
 export type EntryFormValues = z.output<Schema>;
 
-export function entryFormText(entry: Partial<EntryFields>, asset: Asset, currency: string): z.input<Schema> {
-  const { title = "", note = "", by = "", awardClass = "", result = "", event = null } = entry;
+export function entryFormText(
+  entry: Partial<EntryFields>,
+  details: AssetDetails,
+  currency: string,
+  replacedMeterId?: string,
+): z.input<Schema> {
+  const { title = "", note = "", by = "", awardClass = "", result = "", event = null, readings = [] } = entry;
   return {
     ...{ title, note, by, awardClass, result, event },
     activityIds: entry.activityIds ?? [],
@@ -65,7 +73,9 @@ export function entryFormText(entry: Partial<EntryFields>, asset: Asset, currenc
     renewedUntil: dayText(entry.renewedUntil),
     amount: amountText(entry.amount?.hundredths),
     currency: entry.amount?.currency ?? currency,
-    meter: numberText(entry.meter),
-    meterUnit: asset.meterUnit ?? usualMeterUnit(asset.type),
+    readings: metersToRead(details).map((meter) => {
+      const text = readingText(meter, usualMeterUnit(details.asset.type), readingOf({ readings }, meter.id));
+      return meter.id === replacedMeterId ? { ...text, replaced: "before" } : text;
+    }),
   };
 }

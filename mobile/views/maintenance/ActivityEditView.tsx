@@ -8,7 +8,7 @@ import {
   newActivityFields,
   proposedDue,
 } from "@restoration/core/maintenance/activityChanges";
-import { jobOf, unpausedJobOf } from "@restoration/core/maintenance/job";
+import { jobOf } from "@restoration/core/maintenance/job";
 import { EMPTY_HISTORY, nextReminders } from "@restoration/core/reminders/history";
 import { useRef, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -22,9 +22,9 @@ import { isUntouched, useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
 import { formatDay, formatHour } from "../../utils/format";
 import { dayText } from "../../utils/inputs";
-import { scheduleWords } from "../../utils/jobWords";
+import { dueWords, scheduleWords } from "../../utils/jobWords";
 import { RoutineFields } from "./RoutineFields";
-import { routineFormSchema, routineText, type RoutineText, type RoutineValues } from "./routineForm";
+import { activityText, routineFormSchema, type RoutineText, type RoutineValues } from "./routineForm";
 
 const schema = routineFormSchema(false);
 
@@ -37,13 +37,15 @@ function Preview({ details, activity }: { details: AssetDetails; activity?: Acti
   const { reminderHour } = useAccountRecords().preferences;
   const today = useToday();
   const { routine, due } = readSoFar(useWatch() as RoutineText) ?? {};
-  if (!routine || !due) return null;
+  if (!routine) return null;
   const fields = activity
-    ? editedActivityFields(details, activity, routine, due, today)
-    : newActivityFields(details, routine, due, today);
-  const job = jobOf(details, { ...fields, id: activity?.id ?? "" });
+    ? editedActivityFields(details, activity, routine, due ?? today, today)
+    : newActivityFields(routine, due ?? today, today);
+  const job = jobOf(details, { id: "", ...activity, ...fields });
   if (job.closed) return <Banner icon="checkmark" message={t`It is done. A new date reopens it.`} />;
-  const repeats = scheduleWords(fields.schedule, details.asset.meterUnit);
+  const repeats = scheduleWords(fields.schedule);
+  if (fields.schedule.kind === "meter")
+    return <Banner icon="speedometer" message={`${repeats}. ${dueWords(job, today)}.`} />;
   const [date, reminder, time] = [
     formatDay(job.due),
     formatDay(nextReminders(EMPTY_HISTORY, reminderHour, Date.now())(job)),
@@ -61,7 +63,7 @@ function ActivityEdit({ details, activityId }: { details: AssetDetails; activity
   const commit = useCommit();
   const today = useToday();
   const activity = details.activities.find(({ id }) => id === activityId);
-  const opened = routineText(activity, activity && unpausedJobOf(details, activity).due);
+  const opened = activityText(details, activity);
   const draft = useDraft(schema, opened);
   const filledIn = useRef(opened.due);
 
@@ -79,7 +81,9 @@ function ActivityEdit({ details, activityId }: { details: AssetDetails; activity
     commit((context) => {
       if (!activity) return addActivity(context, details, routine, due ?? today);
       // The form rounds a meter interval to two decimals.
-      const { schedule } = isUntouched(draft, "kind", "every", "due", "meter") ? activity : routine;
+      const { schedule } = isUntouched(draft, "kind", "every", "due", "meter", "meterId", "meterUnit")
+        ? activity
+        : routine;
       return editActivity(context, details, activity, { ...routine, schedule }, due ?? today);
     });
 
@@ -87,7 +91,7 @@ function ActivityEdit({ details, activityId }: { details: AssetDetails; activity
     <FormDialog title={activity ? t`Edit activity` : t`New activity`} draft={draft} onSave={save}>
       <RoutineFields
         isTemplate={false}
-        meterUnit={details.asset.meterUnit}
+        meters={details.meters}
         onReschedule={followSchedule}
         preview={<Preview details={details} activity={activity} />}
       />

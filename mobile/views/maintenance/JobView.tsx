@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { timelineOf } from "@restoration/core/logbook/timeline";
 import { completionsOf, jobsOf, statusOf } from "@restoration/core/maintenance/job";
+import { meterCountedBy } from "@restoration/core/meters/meter";
 import type { ReactElement } from "react";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
@@ -21,6 +22,7 @@ import { entryWords } from "../../utils/entryWords";
 import { dotted, formatDay } from "../../utils/format";
 import { dueWords, jobTitle, routineWords } from "../../utils/jobWords";
 import { ArchivedBanner } from "../asset/ArchivedBanner";
+import { MetersCard } from "../meters/MetersCard";
 import { useJobActions } from "./useJobActions";
 
 function JobDetail({ details, jobId }: { details: AssetDetails; jobId: string }): ReactElement {
@@ -35,6 +37,7 @@ function JobDetail({ details, jobId }: { details: AssetDetails; jobId: string })
   const job = jobsOf(details).find(({ id }) => id === jobId);
   if (!job) return <Gone />;
   const isOpen = !job.closed && !asset.archived;
+  const meter = job.schedule && meterCountedBy(job.schedule, details.meters);
   const past = completionsOf(job, timelineOf(details)).reverse();
 
   return (
@@ -49,6 +52,7 @@ function JobDetail({ details, jobId }: { details: AssetDetails; jobId: string })
           </Row>
           <Text variant="meta">{dotted(routineWords(job, today), isOpen && reminderOf(job))}</Text>
         </Column>
+        {meter && <MetersCard asset={asset} meters={[meter]} />}
         {isOpen && (
           <Button
             label={job.renewal ? t`Renewed` : t`Mark done`}
@@ -77,7 +81,7 @@ function JobDetail({ details, jobId }: { details: AssetDetails; jobId: string })
               <ListRow
                 key={entry.id}
                 label={formatDay(entry.date)}
-                detail={dotted(entryWords(entry, asset.meterUnit).subline, entry.note)}
+                detail={dotted(entryWords(entry, details.meters).subline, entry.note)}
                 onPress={() => navigation.navigate("EntryEdit", { assetId, entryId: entry.id })}
               />
             ))}

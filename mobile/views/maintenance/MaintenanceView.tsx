@@ -1,50 +1,69 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
-import { currentReading } from "@restoration/core/logbook/timeline";
+import type { Day } from "@restoration/core/dates/day";
 import { findExpiry } from "@restoration/core/maintenance/expiry";
-import { isLaidUp, jobsOf, statusOf, STATUSES, type Job } from "@restoration/core/maintenance/job";
+import { isLaidUp, jobsOf, statusOf, type Job, type Status } from "@restoration/core/maintenance/job";
 import { useMemo, type ReactElement } from "react";
+import { Row } from "../../components/Box";
 import { Button } from "../../components/Button";
 import { Rows, Section } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
-import { Pill, PillRow } from "../../components/Pills";
 import { Body, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { withAssetDetails } from "../../components/withDetails";
+import { SPACE } from "../../constants/theme";
 import { useNextReminder } from "../../hooks/useNextReminder";
 import { useToday } from "../../hooks/useToday";
-import { formatMeter, formatNearDay } from "../../utils/format";
-import { routineWords, statusLabel } from "../../utils/jobWords";
+import { formatNearDay } from "../../utils/format";
+import { routineWords } from "../../utils/jobWords";
 import { ArchivedBanner } from "../asset/ArchivedBanner";
+import { LowerReadingBanner } from "../meters/LowerReadingBanner";
+import { MetersCard } from "../meters/MetersCard";
 import { EstimatesBanner } from "./EstimatesBanner";
 import { JobRow } from "./JobRow";
 import { PermissionBanner } from "./PermissionBanner";
 
-function Shortcuts({ details: { asset, entries } }: { details: AssetDetails }): ReactElement {
+const SHORTCUT = { flexGrow: 1, paddingHorizontal: SPACE.small };
+
+function Shortcuts({ details: { asset } }: { details: AssetDetails }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const assetId = asset.id;
-  const reading = currentReading(entries);
   const until = asset.laidUpUntil && isLaidUp(asset, today) && formatNearDay(asset.laidUpUntil, today);
   return (
-    <PillRow style={{ marginVertical: -7 }}>
-      <Pill label={t`Logbook`} onPress={() => navigation.navigate("Logbook", { assetId })} />
-      <Pill
+    <Row gap="small" wraps>
+      <Button
         label={t`Log work`}
+        icon="create"
+        style={SHORTCUT}
         onPress={() => navigation.navigate("EntryEdit", { assetId, type: "service" })}
       />
-      <Pill
-        label={reading === null ? t`Meter` : formatMeter(reading, asset.meterUnit)}
-        onPress={() => navigation.navigate("Meter", { assetId })}
+      <Button
+        label={t`Logbook`}
+        icon="book"
+        style={SHORTCUT}
+        onPress={() => navigation.navigate("Logbook", { assetId })}
       />
-      <Pill
+      <Button
         label={until ? t`Laid up until ${until}` : t`Lay up`}
-        isActive={!!until}
+        icon="snow"
+        style={SHORTCUT}
         onPress={() => navigation.navigate("LayUp", { assetId })}
       />
-    </PillRow>
+    </Row>
   );
+}
+
+function sectionsOf(jobs: Job[], today: Day): [title: string, jobs: Job[]][] {
+  const open = jobs.filter(({ closed }) => !closed);
+  const withStatus = (status: Status): Job[] => open.filter((job) => statusOf(job, today) === status);
+  return [
+    [t`Due`, [...withStatus("overdue"), ...withStatus("due")]],
+    [t`Deadlines`, withStatus("upcoming").filter(({ isDeadline }) => isDeadline)],
+    [t`Later`, withStatus("upcoming").filter(({ isDeadline }) => !isDeadline)],
+    [t`Closed`, jobs.filter(({ closed }) => closed)],
+  ];
 }
 
 function Maintenance({ details }: { details: AssetDetails }): ReactElement {
@@ -55,15 +74,7 @@ function Maintenance({ details }: { details: AssetDetails }): ReactElement {
   const reminderOf = useNextReminder();
   const jobs = useMemo(() => jobsOf(details), [details]);
   const open = jobs.filter(({ closed }) => !closed);
-  const groups: [string, Job[]][] = asset.archived
-    ? [[t`Activities`, jobs]]
-    : [
-        ...STATUSES.map((status): [string, Job[]] => [
-          statusLabel(status),
-          open.filter((job) => statusOf(job, today) === status),
-        ]),
-        [t`Closed`, jobs.filter(({ closed }) => closed)],
-      ];
+  const groups: [string, Job[]][] = asset.archived ? [[t`Activities`, jobs]] : sectionsOf(jobs, today);
   const detailOf = (job: Job): string => {
     const expiry = findExpiry(details, job);
     return expiry ? expiry.issuer || expiry.number : routineWords(job, today);
@@ -78,7 +89,11 @@ function Maintenance({ details }: { details: AssetDetails }): ReactElement {
       }
     >
       <Body>
+        <MetersCard asset={asset} meters={details.meters} />
         <Shortcuts details={details} />
+        {details.meters.map((meter) => (
+          <LowerReadingBanner key={meter.id} details={details} meter={meter} />
+        ))}
         {asset.archived ? <ArchivedBanner asset={asset} /> : open.length > 0 && <PermissionBanner />}
         {estimates > 0 && !asset.archived && <EstimatesBanner assetId={assetId} count={estimates} />}
         {!jobs.length && (

@@ -1,6 +1,6 @@
 // The simple form is a title, an interval and a date. All else is folded away.
 import { t } from "@lingui/core/macro";
-import type { MeterUnit } from "@restoration/core/assets/asset";
+import type { Meter } from "@restoration/core/meters/meter";
 import type { ReactElement, ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { Column, Row } from "../../components/Box";
@@ -8,19 +8,19 @@ import { Rows } from "../../components/Card";
 import { Fold } from "../../components/Fold";
 import { CheckField, SelectField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
-import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
-import { meterUnitLabel } from "../../utils/assetWords";
+import { TextField, WholeNumberField } from "../../components/form/TextField";
+import { MeterIntervalFields } from "./MeterIntervalFields";
 import type { RoutineText } from "./routineForm";
 
 interface Props {
   isTemplate: boolean;
-  meterUnit: MeterUnit | null;
+  meters?: Meter[];
   /** The user has changed the interval or its kind. */
   onReschedule?: () => void;
   preview?: ReactNode;
 }
 
-export function RoutineFields({ isTemplate, meterUnit, onReschedule, preview }: Props): ReactElement {
+export function RoutineFields({ isTemplate, meters, onReschedule, preview }: Props): ReactElement {
   const kind = useWatch<RoutineText, "kind">({ name: "kind" });
   const { errors } = useFormState<RoutineText>();
   const kinds = [
@@ -30,14 +30,15 @@ export function RoutineFields({ isTemplate, meterUnit, onReschedule, preview }: 
     { value: "years", label: t`Years` },
     { value: "monthEnd", label: t`Months, to the month's end` },
     { value: "yearly", label: t`Same date each year` },
+    { value: "meter", label: t`Meter alone` },
     ...(isTemplate ? [] : [{ value: "once", label: t`One-off` }]),
   ];
-  const unit = meterUnit && meterUnitLabel(meterUnit);
+  const isByCalendar = kind !== "meter";
   return (
     <>
       <TextField name="title" label={t`Title`} />
       <Row align="flex-start">
-        {kind !== "yearly" && kind !== "once" && (
+        {isByCalendar && kind !== "yearly" && kind !== "once" && (
           <WholeNumberField
             name="every"
             label={t`Every`}
@@ -50,23 +51,18 @@ export function RoutineFields({ isTemplate, meterUnit, onReschedule, preview }: 
           <SelectField name="kind" label={t`Repeats by`} choices={kinds} onChoose={onReschedule} />
         </Column>
       </Row>
-      {(!isTemplate || kind === "yearly") && <DateField name="due" label={t`Due date`} />}
+      {!isByCalendar && <MeterIntervalFields meters={meters} />}
+      {isByCalendar && (!isTemplate || kind === "yearly") && <DateField name="due" label={t`Due date`} />}
       {preview}
       <Fold label={t`More options`} mustShow={!!(errors.meter ?? errors.notifyDaysBefore)}>
-        <DecimalField
-          name="meter"
-          label={t`Meter interval`}
-          hint={
-            unit
-              ? t`${unit}, or the date: whichever comes first`
-              : t`Counts once the asset has a meter reading`
-          }
-        />
-        <WholeNumberField
-          name="notifyDaysBefore"
-          label={t`Days of notice`}
-          hint={t`0 to 60. If it is empty, it follows the interval.`}
-        />
+        {isByCalendar && <MeterIntervalFields meters={meters} />}
+        {isByCalendar && (
+          <WholeNumberField
+            name="notifyDaysBefore"
+            label={t`Days of notice`}
+            hint={t`0 to 60. If it is empty, it follows the interval.`}
+          />
+        )}
         <Rows>
           <CheckField
             name="critical"

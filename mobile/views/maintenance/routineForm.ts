@@ -1,5 +1,12 @@
 // The text of an activity's form, shared with the standard lists, and how it becomes a routine.
-import { noticeProblem, routineOf, routineShape, type Routine } from "@restoration/core/maintenance/activity";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
+import {
+  noticeProblem,
+  routineOf,
+  routineShape,
+  type Activity,
+  type Routine,
+} from "@restoration/core/maintenance/activity";
 import {
   everyWeeks,
   everyYears,
@@ -8,11 +15,17 @@ import {
   type SpokenInterval,
   type StoredInterval,
 } from "@restoration/core/maintenance/interval";
+import { unpausedJobOf } from "@restoration/core/maintenance/job";
 import { everyDays, everyMonths, meterInterval, type Schedule } from "@restoration/core/maintenance/schedule";
 import type { Day } from "@restoration/core/dates/day";
+import { UNREAD_METER } from "@restoration/core/meters/meter";
+import { meterIdOf, storedMeterId } from "@restoration/core/meters/reading";
+import { meterUnit, type MeterUnit } from "@restoration/core/meters/units";
 import { leadDays } from "@restoration/core/records/fields";
 import * as z from "zod";
+import { withRules } from "../../utils/formRules";
 import { dayInput, dayText, numberInput, numberText, required, textInput } from "../../utils/inputs";
+import { usualMeterUnit } from "../../utils/meterWords";
 
 export interface RoutineText {
   title: string;
@@ -22,6 +35,8 @@ export interface RoutineText {
   openedInterval: StoredInterval | null;
   due: string;
   meter: string;
+  meterId: string;
+  meterUnit: MeterUnit | null;
   critical: boolean;
   notifyDaysBefore: string;
   pausesInLayUp: boolean;
@@ -32,36 +47,51 @@ export type RoutineValues = { routine: Routine; due: Day | null };
 
 const unused = z.string().transform(() => null);
 
-/** An interval that is left empty makes a one-off, as the simple form promises. */
+/** An interval that is left empty makes a one-off, as the simple form promises. With no date either, a meter counts alone. */
 function scheduleOf(
   kind: RoutineText["kind"],
   every: number | null,
   openedInterval: StoredInterval | null,
   due: Day | null,
-  meter: number | null,
+  byMeter: { meter: number; meterId?: string; meterUnit?: MeterUnit } | null,
 ): Schedule {
-  const byMeter = meter === null ? {} : { meter };
+  if (byMeter && every === null && !due) return { kind: "meter", ...byMeter };
   if (kind === "yearly" && due) return { kind, on: due.slice(5), ...byMeter };
-  return kind === "once" || kind === "yearly" || every === null
+  return kind === "once" || kind === "yearly" || kind === "meter" || every === null
     ? { kind: "once", ...byMeter }
     : { ...storedInterval({ kind, every }, openedInterval), ...byMeter };
+}
+
+function lacksDueDate(
+  isTemplate: boolean,
+  kind: RoutineText["kind"],
+  { due, every, meter }: { due?: Day | null; every?: number | null; meter?: number | null },
+): boolean {
+  if (due !== null || kind === "meter") return false;
+  const isByMeterAlone = kind !== "once" && every === null && meter !== null;
+  return kind === "yearly" || !(isTemplate || isByMeterAlone);
 }
 
 /** A standard list's activity always repeats, and has a date only if it is yearly. */
 export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues, RoutineText> {
   const withKind = <Kind extends RoutineText["kind"]>(kind: Kind, every: z.ZodType<number | null, string>) =>
-    z.object({
-      title: textInput(routineShape.title),
-      kind: z.literal(kind),
-      every,
-      openedInterval: z.custom<StoredInterval | null>(),
-      due: isTemplate && kind !== "yearly" ? unused : required(dayInput),
-      meter: numberInput(meterInterval),
-      critical: z.boolean(),
-      notifyDaysBefore: numberInput(leadDays),
-      pausesInLayUp: z.boolean(),
-      standardKey: z.string(),
-    });
+    withRules(
+      z.object({
+        title: textInput(routineShape.title),
+        kind: z.literal(kind),
+        every,
+        openedInterval: z.custom<StoredInterval | null>(),
+        due: kind === "meter" || (isTemplate && kind !== "yearly") ? unused : dayInput,
+        meter: kind === "meter" ? required(numberInput(meterInterval)) : numberInput(meterInterval),
+        meterId: z.string(),
+        meterUnit: meterUnit.nullable(),
+        critical: z.boolean(),
+        notifyDaysBefore: numberInput(leadDays),
+        pausesInLayUp: z.boolean(),
+        standardKey: z.string(),
+      }),
+      (read) => (lacksDueDate(isTemplate, kind, read) ? [{ field: "due", code: "required" }] : []),
+    );
   const interval = (rule: typeof everyDays) => (isTemplate ? required(numberInput(rule)) : numberInput(rule));
   return z
     .discriminatedUnion("kind", [
@@ -72,14 +102,22 @@ export function routineFormSchema(isTemplate: boolean): z.ZodType<RoutineValues,
       withKind("monthEnd", interval(everyMonths)),
       withKind("yearly", unused),
       withKind("once", unused),
+      withKind("meter", unused),
     ])
-    .transform(({ kind, every, openedInterval, due, meter, ...rest }, { issues }): RoutineValues => {
-      const schedule = scheduleOf(kind, every, openedInterval, due, meter);
-      const input = rest.notifyDaysBefore;
-      const params = noticeProblem(input, schedule);
-      if (params) issues.push({ code: "custom", path: ["notifyDaysBefore"], params, input });
-      return { routine: { ...rest, schedule }, due };
-    });
+    .transform(
+      (
+        { kind, every, openedInterval, due, meter, meterId, meterUnit: unit, ...rest },
+        { issues },
+      ): RoutineValues => {
+        const byMeter =
+          meter === null ? null : { meter, meterId: storedMeterId(meterId), meterUnit: unit ?? undefined };
+        const schedule = scheduleOf(kind, every, openedInterval, due, byMeter);
+        const input = rest.notifyDaysBefore;
+        const params = noticeProblem(input, schedule);
+        if (params) issues.push({ code: "custom", path: ["notifyDaysBefore"], params, input });
+        return { routine: { ...rest, schedule }, due };
+      },
+    );
 }
 
 export function routineText(routine?: Routine, due?: Day | null): RoutineText {
@@ -94,9 +132,26 @@ export function routineText(routine?: Routine, due?: Day | null): RoutineText {
     openedInterval,
     due: dayText(due),
     meter: numberText(schedule?.meter),
+    meterId: meterIdOf(schedule ?? {}),
+    meterUnit: schedule?.meterUnit ?? null,
     critical: routine?.critical ?? false,
     notifyDaysBefore: numberText(routine && routineOf(routine).notifyDaysBefore),
     pausesInLayUp: routine?.pausesInLayUp ?? false,
     standardKey: routine?.standardKey ?? "",
+  };
+}
+
+/** An activity's form shows its meter interval in the unit that its meter has now. */
+export function activityText(details: AssetDetails, activity?: Activity): RoutineText {
+  const job = activity && unpausedJobOf(details, activity);
+  const text = routineText(
+    activity && { ...activity, schedule: job?.schedule ?? activity.schedule },
+    job?.due,
+  );
+  const [first = UNREAD_METER] = details.meters;
+  return {
+    ...text,
+    meterId: activity?.schedule.meterId ?? first.id,
+    meterUnit: text.meterUnit ?? first.unit ?? usualMeterUnit(details.asset.type),
   };
 }

@@ -51,7 +51,7 @@ export function StandardListsView({ type: opened = "car" }: { type?: AssetType }
               key={templateKeyOf(template)}
               label={template.title}
               detail={dotted(
-                scheduleWords(template.schedule, null),
+                scheduleWords(template.schedule),
                 template.critical && t`critical`,
                 template.pausesInLayUp && t`pauses in a lay-up`,
               )}

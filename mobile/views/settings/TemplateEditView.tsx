@@ -38,7 +38,7 @@ export function TemplateEditView({
   };
   return (
     <FormDialog title={typePluralLabel(type)} draft={draft} onSave={save}>
-      <RoutineFields isTemplate meterUnit={null} />
+      <RoutineFields isTemplate />
       {template && (
         <DeleteButton
           question={t`Remove this from the list?`}

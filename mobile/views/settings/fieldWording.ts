@@ -1,7 +1,7 @@
 // How every field of every kind reads under Not saved: with the label and in the format that its own screen uses.
 import { plural, t } from "@lingui/core/macro";
 import type { preferencesKind } from "@restoration/core/accounts/preferences";
-import type { assetKind, MeterUnit } from "@restoration/core/assets/asset";
+import type { assetKind } from "@restoration/core/assets/asset";
 import type { certificateKind } from "@restoration/core/assets/certificate";
 import type { factKind } from "@restoration/core/assets/fact";
 import type { photoLinkKind } from "@restoration/core/attachments/album";
@@ -9,6 +9,8 @@ import type { attachmentKind } from "@restoration/core/attachments/attachment";
 import type { entryKind } from "@restoration/core/logbook/entry";
 import type { activityKind } from "@restoration/core/maintenance/activity";
 import type { listItemKind } from "@restoration/core/maintenance/ownLists";
+import type { meterKind } from "@restoration/core/meters/meter";
+import type { Reading } from "@restoration/core/meters/reading";
 import type { noteKind } from "@restoration/core/projects/note";
 import type { componentKind, projectKind } from "@restoration/core/projects/project";
 import type {
@@ -23,11 +25,12 @@ import type { timeEntryKind } from "@restoration/core/projects/timeLog";
 import type { FieldsOf, Kind } from "@restoration/core/records/kind";
 import type { FieldValues } from "@restoration/core/records/record";
 import type { lostTextKind } from "@restoration/core/sync/lostText";
-import { conditionLabel, meterUnitLabel, typeLabel } from "../../utils/assetWords";
+import { conditionLabel, typeLabel } from "../../utils/assetWords";
 import { eventLabel } from "../../utils/entryWords";
 import { fieldLabel, type fieldLabels } from "../../utils/fieldWords";
-import { formatDay, formatHour, formatMeter, formatMoney } from "../../utils/format";
+import { dotted, formatDay, formatHour, formatMoney } from "../../utils/format";
 import { renewalTitle, scheduleWords } from "../../utils/jobWords";
+import { entryReadingWords, meterUnitLabel } from "../../utils/meterWords";
 import {
   categoryLabel,
   partStatusLabel,
@@ -41,7 +44,6 @@ export interface WordingContext {
   labels: ReturnType<typeof fieldLabels>;
   /** The record's other fields. */
   fields: FieldValues;
-  meterUnit: MeterUnit | null;
   /** In the project's currency. */
   amountOf: (hundredths: number) => string;
   titleOf: (id: string) => string;
@@ -80,14 +82,15 @@ const asset = ({ labels, titleOf }: WordingContext): Wording<typeof assetKind> =
   history: [labels.history, String],
   awards: [labels.awards, String],
   archiveNotes: [labels.archiveNotes, String],
-  meterUnit: [t`The meter counts`, meterUnitLabel],
   laidUpUntil: [t`Laid up until`, formatDay],
   coverPhotoId: [t`Cover`, titleOf],
   archived: [labels.archived, yesOrNo],
 });
 
-function entry({ labels, fields, meterUnit, titleOf }: WordingContext): Wording<typeof entryKind> {
+function entry({ labels, fields, titleOf }: WordingContext): Wording<typeof entryKind> {
   const byType = (words: Record<string, string>): string | undefined => words[String(fields.type)];
+  const namedReading = (reading: Reading): string =>
+    dotted(reading.meterId && titleOf(reading.meterId), entryReadingWords({ readings: [reading] }, []));
   return {
     type: null,
     writtenOn: null,
@@ -106,7 +109,7 @@ function entry({ labels, fields, meterUnit, titleOf }: WordingContext): Wording<
     expiryBefore: [t`Expiry until then`, formatDay],
     amount: [byType({ service: t`Cost`, renewal: t`Cost`, history: t`Price` }) ?? labels.amount, formatMoney],
     by: [byType({ valuation: t`Source` }) ?? labels.by, String],
-    meter: [labels.meter, (reading) => formatMeter(reading, meterUnit)],
+    readings: [labels.meter, (readings) => readings.map(namedReading).join(", ")],
     condition: [labels.condition, conditionLabel],
     defectActivityId: null,
     conditionBefore: [t`Condition until then`, conditionLabel],
@@ -114,9 +117,12 @@ function entry({ labels, fields, meterUnit, titleOf }: WordingContext): Wording<
   };
 }
 
-const routine = ({ labels, meterUnit }: WordingContext): Omit<Wording<typeof activityKind>, "setDue"> => ({
+const routine = ({ labels, titleOf }: WordingContext): Omit<Wording<typeof activityKind>, "setDue"> => ({
   title: [labels.title, String],
-  schedule: [t`Repeats`, (schedule) => scheduleWords(schedule, meterUnit)],
+  schedule: [
+    t`Repeats`,
+    (schedule) => dotted(scheduleWords(schedule), schedule.meterId && titleOf(schedule.meterId)),
+  ],
   notifyDaysBefore: [labels.notifyDaysBefore, String],
   critical: [t`Critical`, yesOrNo],
   pausesInLayUp: [t`Pauses in a lay-up`, yesOrNo],
@@ -167,6 +173,11 @@ export const WORDING_BY_KIND: Record<string, (context: WordingContext) => Record
     label: [labels.label, String],
     value: [labels.value, String],
     sortOrder: null,
+  }),
+  meter: ({ labels }): Wording<typeof meterKind> => ({
+    name: [labels.name, String],
+    unit: [t`The meter counts`, meterUnitLabel],
+    serialNo: [t`Serial number`, String],
   }),
   activity: (context): Wording<typeof activityKind> => ({
     ...routine(context),

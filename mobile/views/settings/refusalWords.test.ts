@@ -11,7 +11,7 @@ import { fieldLines, opHeading, refusedWorkText } from "./refusalWords";
 
 const userId = newId();
 const made = everyKind(userId);
-const known = { [made.asset.id]: { meterUnit: "mi" }, [userId]: { isUser: true } };
+const known = { [userId]: { isUser: true } };
 const { descriptions } = refusedWorkOf({ code: "deleted" }, Object.values(made), known);
 const editOf = (target, fields) => ({ op: "edit", ...addressOf(target), fields });
 const wordsOf = (op) => [opHeading(op, descriptions), ...fieldLines(op, descriptions)].join(" | ");
@@ -45,7 +45,7 @@ test.each(
         date: "2020-05",
         title: "Clutch",
         amount: usd(250),
-        meter: 81200,
+        readings: [{ value: 81200, unit: "mi" }],
       }),
       "Service | Work done: Clutch | Date: May 2020 | Cost: $250 | Meter reading: 81,200 mi",
     ],

@@ -1,6 +1,5 @@
 // Why a change was refused, and what the user had typed into it.
 import { t } from "@lingui/core/macro";
-import type { MeterUnit } from "@restoration/core/assets/asset";
 import { kindNamed } from "@restoration/core/records/kinds";
 import { fieldsWrittenBy, type Op } from "@restoration/core/records/ops";
 import type { FieldValues } from "@restoration/core/records/record";
@@ -41,7 +40,6 @@ function contextOf(op: Op, descriptions: Descriptions): WordingContext {
   return {
     labels: fieldLabels(),
     fields: recordAfter(op, descriptions).fields,
-    meterUnit: (descriptions[op.assetId ?? ""]?.meterUnit ?? null) as MeterUnit | null,
     amountOf: (hundredths) =>
       currency ? formatMoney({ hundredths, currency }) : (hundredths / 100).toFixed(2),
     titleOf: (id) => referenceWords(descriptions[id]),

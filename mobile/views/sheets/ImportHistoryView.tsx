@@ -10,9 +10,9 @@ import { withAssetDetails } from "../../components/withDetails";
 import { withWholeCollection } from "../../components/withWholeCollection";
 import { showToast } from "../../hooks/prompts";
 import { useGoBack } from "../../hooks/useGoBack";
-import { usualMeterUnit } from "../../utils/assetWords";
 import { entryWords } from "../../utils/entryWords";
 import { dotted, formatDay } from "../../utils/format";
+import { usualMeterUnit } from "../../utils/meterWords";
 import { ImportScreen } from "./ImportScreen";
 import { problemLines } from "./importWords";
 import { useSheet } from "./useSheet";
@@ -27,12 +27,12 @@ function ImportHistory({ details }: { details: AssetDetails }): ReactElement {
     ),
   );
   const groups = useMemo(() => {
-    const { entries = [], problems = [], meterUnit = null } = read ?? {};
+    const { entries = [], problems = [], newMeters = [] } = read ?? {};
     const lines = entries.map(({ line, fields }) => {
-      const { headline, subline } = entryWords(
-        { ...entryKind.defaults, ...fields } as EntryFields,
-        meterUnit,
-      );
+      const { headline, subline } = entryWords({ ...entryKind.defaults, ...fields } as EntryFields, [
+        ...details.meters,
+        ...newMeters,
+      ]);
       return {
         id: String(line),
         label: headline,
@@ -43,7 +43,7 @@ function ImportHistory({ details }: { details: AssetDetails }): ReactElement {
       { title: t`Left out, until the sheet is corrected`, items: problemLines(problems) },
       { title: t`To be added`, items: lines },
     ];
-  }, [read]);
+  }, [details, read]);
   const count = read?.entries.length ?? 0;
   const { name } = details.asset;
   return (

@@ -1,11 +1,13 @@
 // Words for an import's questions and faults.
 import { plural, t } from "@lingui/core/macro";
-import type { AssetType, Condition, MeterUnit } from "@restoration/core/assets/asset";
+import type { AssetType, Condition } from "@restoration/core/assets/asset";
 import type { Question } from "@restoration/core/importing/questions";
 import { LEAVE_EMPTY, type RowProblem } from "@restoration/core/importing/readRows";
+import type { MeterUnit } from "@restoration/core/meters/units";
 import { CURRENCY_CHOICES } from "../../components/form/ChoiceFields";
 import type { Choice } from "../../components/Pills";
-import { conditionLabel, meterUnitLabel, typeLabel } from "../../utils/assetWords";
+import { conditionLabel, typeLabel } from "../../utils/assetWords";
+import { meterLabel, meterUnitLabel } from "../../utils/meterWords";
 import { problemWords } from "../../utils/problemWords";
 
 export interface PreviewLine {
@@ -14,7 +16,7 @@ export interface PreviewLine {
   detail: string;
 }
 
-export function questionWords({ kind, example, options, lines }: Question): {
+export function questionWords({ kind, example, options, lines, meters = [] }: Question): {
   text: string;
   choices: Choice<string>[];
 } {
@@ -49,6 +51,11 @@ export function questionWords({ kind, example, options, lines }: Question): {
       return { text: t`Which currency are the amounts in?`, choices: CURRENCY_CHOICES };
     case "sign":
       return asking(t`Which currency is “${example}” in?`, (code) => code);
+    case "meter":
+      return {
+        text: t`Which meter is “${example}”?`,
+        choices: meters.map((meter) => ({ value: meter.id, label: meterLabel(meter) })),
+      };
     case "meterUnit":
       return asking(t`What does the meter count?`, (unit) => meterUnitLabel(unit as MeterUnit));
     default:
