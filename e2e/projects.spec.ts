@@ -158,7 +158,7 @@ test("acceptance 9: a contributor finds another contributor's time entry disable
   await owners.tap("Remove", owners.dialog);
   await owners.sees("Removed");
   await guests.travelTo(TODAY, "16:00");
-  await guests.sees("This has been deleted");
+  await guests.sees("This project is no longer shared with you");
 });
 
 test("a contributor can leave a project, and their work stays with its owner", async ({

@@ -50,7 +50,7 @@ test("deleting an entry names its paper, can be undone, restored on another phon
   await second.open("Recently deleted");
   await second.sees("New clutch · $950 · May 1, 2026", "Service · Mustang · with 1 paper", "30 days left");
   await second.tap("Restore");
-  await second.sees("Nothing has been deleted");
+  await second.sees("Nothing is here");
   await expect.poll(() => owner.live("attachment")).toHaveLength(1);
 
   await app.page.reload();
@@ -58,7 +58,7 @@ test("deleting an entry names its paper, can be undone, restored on another phon
   await second.page.reload();
   await second.tap("Delete now");
   await second.tap("Delete for good");
-  await second.sees("Nothing has been deleted");
+  await second.sees("Nothing is here");
   expect((await owner.request(`/files/${receipt.id}`)).status).toBe(404);
 });
 

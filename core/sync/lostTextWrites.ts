@@ -47,9 +47,11 @@ export function lostTextWrites(record: StoredRecord, op: Op, context: Context): 
   });
 }
 
-/** Puts lost words at the end of the text that they were meant for. */
-export function addBack(record: StoredRecord, field: string, words: string): Op[] {
+export function replaceText(record: StoredRecord, field: string, text: string): Op[] {
   const kind = kindNamed(record.kind);
-  const text = [record.fields[field], words].filter(Boolean).join("\n\n");
   return kind ? edit(kind, itemOf(kind, record), { [field]: text }) : [];
 }
+
+/** Puts lost words at the end of the text that they were meant for. */
+export const addBack = (record: StoredRecord, field: string, words: string): Op[] =>
+  replaceText(record, field, [record.fields[field], words].filter(Boolean).join("\n\n"));

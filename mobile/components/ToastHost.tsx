@@ -1,10 +1,12 @@
 // Shows the current toast, just above the tab bar and the sync line.
+import { plural } from "@lingui/core/macro";
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styled from "styled-components/native";
 import { RADIUS, SPACE, TAP_SIZE } from "../constants/theme";
-import { usePrompts } from "../hooks/prompts";
+import { usePrompts, type Toast } from "../hooks/prompts";
+import { useFilesBeingAdded } from "../hooks/useFilesBeingAdded";
 import { Row } from "./Box";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -27,16 +29,21 @@ const dismiss = (): void => usePrompts.setState({ toast: null });
 
 export function ToastHost(): ReactElement | null {
   const toast = usePrompts((state) => state.toast);
-  const lift = usePrompts((state) => state.toastLift);
-  const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(dismiss, toast.actions || toast.isFailure ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
   }, [toast]);
-  if (!toast) return null;
+  const left = useFilesBeingAdded();
+  const adding: Toast = { message: plural(left, { one: "Adding # file…", other: "Adding # files…" }) };
+  const shown = toast ?? (left > 0 && adding);
+  return shown ? <ToastBar toast={shown} /> : null;
+}
 
+function ToastBar({ toast }: { toast: Toast }): ReactElement {
+  const lift = usePrompts((state) => state.toastLift);
+  const { bottom } = useSafeAreaInsets();
   return (
     <Bar
       gap="gutter"

@@ -6,6 +6,7 @@ import { Linking } from "react-native";
 import { readPhotoCount } from "../data/queries/albums";
 import { FileFaultError, pickFiles, type PickedFile, type Source } from "../services/files/pickers";
 import { ask, showMenu, type Action } from "./prompts";
+import { useFilesBeingAdded } from "./useFilesBeingAdded";
 import { useWorkspace } from "./useWorkspace";
 
 export interface Destination {
@@ -27,7 +28,8 @@ export function sourceActions(
   { papers = false, most = 1 } = {},
 ): Action[] {
   const from = (source: Source) => async (): Promise<void> => {
-    if ((await pickFiles(source, most, take)) === "denied") await offerSettings(source);
+    const onProgress = (left: number): void => useFilesBeingAdded.setState(left, true);
+    if ((await pickFiles(source, most, take, onProgress)) === "denied") await offerSettings(source);
   };
   return [
     { label: t`Take a photo`, icon: "camera", onPress: from("camera") },

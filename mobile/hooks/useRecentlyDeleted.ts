@@ -5,10 +5,14 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { markDeletionsRead, restoreRecord } from "../data/deletions";
 import { readRecentlyDeleted, readContents, type DeletedItem } from "../data/queries/deleted";
+import { excerptOf } from "../utils/format";
+import { kindLabel, recordTitle } from "../utils/recordWords";
 import { ask, attempt } from "./prompts";
 import { useLiveQuery } from "./queries/liveQuery";
 import { describeContents } from "./useDelete";
 import { useWorkspace } from "./useWorkspace";
+
+const TITLE_LENGTH = 60;
 
 export function useRecentlyDeleted(): DeletedItem[] | undefined {
   const { userId } = useWorkspace().db.options;
@@ -50,12 +54,14 @@ export function useRestore(): (record: Address) => ReturnType<typeof restoreReco
 /** Asks, and then deletes for good. */
 export function usePurge(): (item: DeletedItem) => Promise<void> {
   const workspace = useWorkspace();
-  return (item) =>
-    workspace.purge(item, async () =>
+  return (item) => {
+    const name = excerptOf(recordTitle(item.record) || kindLabel(item.record), TITLE_LENGTH);
+    return workspace.purge(item, async () =>
       ask({
-        title: t`Delete it for good?`,
+        title: t`Delete “${name}” for good?`,
         message: `${await describeContents(workspace.db, [item.record])} ${t`This cannot be undone.`}`.trim(),
         action: t`Delete for good`,
       }),
     );
+  };
 }

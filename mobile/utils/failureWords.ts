@@ -12,6 +12,8 @@ export const fieldProblemWords = (problem: FieldProblem): string =>
 function codeWords(code: string): string | undefined {
   const words: Record<string, string> = {
     unreachable: t`The server cannot be reached. Check your connection and try again.`,
+    server_down: t`The server is not working just now. Your work is safe on this phone.`,
+    too_large: t`The server does not take anything so large. Ask whoever runs it.`,
     wrong_password: t`The e-mail or the password is not right.`,
     email_taken: t`There is already an account with this e-mail. Sign in instead.`,
     wrong_code: t`That code is not right.`,
@@ -46,7 +48,7 @@ function codeWords(code: string): string | undefined {
     not_a_sheet: t`That file is not CSV, TSV or xlsx. Save it as one of those.`,
     no_rows: t`That file has no rows below a header.`,
     project_paused: t`The server was restored, and a shared project waits for its owner's phone to sync.`,
-    not_filled: t`This phone has not fetched all your records yet. Connect, and try again.`,
+    initial_sync_pending: t`This phone has not fetched all your records yet. Connect, and try again.`,
     not_uploaded: t`This file has not been uploaded yet from the phone that added it.`,
   };
   return words[code];

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
 import type { Committed } from "../../data/commit";
 import type { Draft } from "../../hooks/useDraft";
+import { useFilesBeingAdded } from "../../hooks/useFilesBeingAdded";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { failureWords } from "../../utils/failureWords";
@@ -51,6 +52,8 @@ export function useSubmission<Typed extends FieldValues, Checked>(
   const { isDirty, isSubmitting, isSubmitted, errors } = useFormState({ control: draft.control });
   const [failure, setFailure] = useState<string | null>(null);
   const { doubts, settleDoubts } = useFormDoubts(draft);
+  // Saving now would leave out a paper that has been picked and is not ready yet.
+  const isAddingFiles = useFilesBeingAdded((left) => left > 0);
   const isUnderway = useRef(false);
   const isSaved = useRef(false);
   // A form that stays open after saving has been emptied, and is guarded again.
@@ -76,7 +79,7 @@ export function useSubmission<Typed extends FieldValues, Checked>(
   });
   const submit = async (): Promise<void> => {
     // The return key still reaches a field that lies under a question.
-    if (isUnderway.current) return;
+    if (isUnderway.current || isAddingFiles) return;
     isUnderway.current = true;
     try {
       await askThenSave();
@@ -101,7 +104,7 @@ export function useSubmission<Typed extends FieldValues, Checked>(
           tone={isDestructive ? "danger" : "confirm"}
           isTall
           isBusy={isSubmitting}
-          disabled={!!lockedBecause || !!incompleteBecause}
+          disabled={!!lockedBecause || !!incompleteBecause || isAddingFiles}
           onPress={submit}
         />
       </>

@@ -48,7 +48,7 @@ async function readPlan({ db, words }: ExportOptions): Promise<ExportPlan> {
 export async function exportEverything(options: ExportOptions): Promise<ExportResult> {
   const { db, attachmentFiles, open, onProgress, words } = options;
   const syncFailure = await catchUp(options).catch((failure: unknown) => failure);
-  if (!db.state.getState().syncState.isInitialSyncDone) throw new ApiFailure("not_filled", 0);
+  if (!db.state.getState().syncState.isInitialSyncDone) throw new ApiFailure("initial_sync_pending", 0);
   const { tables, files } = await readPlan(options);
   const zip = new ZipWriter(open);
   const addText = (path: string, text: string): Promise<void> =>

@@ -46,6 +46,12 @@ const TRANSFER_TIMEOUT_MS = 300_000;
 // 32 kbit/s.
 const SLOWEST_BYTES_PER_MS = 4;
 
+/** For a reply with no code of the server's, as from a proxy in front of it. */
+function codeForBare(status: number): string {
+  if (status === 413) return "too_large";
+  return status >= 500 ? "server_down" : "unreachable";
+}
+
 export function createApi({ baseUrl, token, onSignedOut, timeZone }: ApiOptions) {
   const http = axios.create({ baseURL: `${baseUrl}/api`, timeout: TIMEOUT_MS });
 
@@ -60,7 +66,7 @@ export function createApi({ baseUrl, token, onSignedOut, timeZone }: ApiOptions)
     } catch (error) {
       const { response } = error as AxiosError<{ code?: string; message?: string } | null>;
       const failure = new ApiFailure(
-        response?.data?.code ?? "unreachable",
+        response?.data?.code ?? codeForBare(response?.status ?? 0),
         response?.status ?? 0,
         response?.data?.message,
       );

@@ -82,13 +82,18 @@ export async function pickFiles(
   source: Source,
   most: number,
   take: (file: PickedFile) => unknown,
+  onProgress?: (left: number) => void,
 ): Promise<"denied" | void> {
   const chosen = await choose(source, most);
   if (chosen === "denied") return chosen;
   let fault: unknown;
   try {
-    for (const file of chosen) await prepare(file).then(take, (error: unknown) => (fault = error));
+    for (const [done, file] of chosen.entries()) {
+      onProgress?.(chosen.length - done);
+      await prepare(file).then(take, (error: unknown) => (fault = error));
+    }
   } finally {
+    onProgress?.(0);
     // An original still holds the place where it was taken.
     for (const { uri } of chosen) removeCachedFile(uri);
   }

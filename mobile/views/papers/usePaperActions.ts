@@ -10,7 +10,7 @@ export interface PaperActions {
   openPdf(paper: Attachment): Promise<void>;
   share(paper: Attachment): Promise<void>;
   /** Answers whether it was deleted. */
-  delete(paper: Attachment): Promise<boolean>;
+  delete(paper: Attachment, consequence?: string): Promise<boolean>;
 }
 
 export function usePaperActions(): PaperActions {
@@ -24,9 +24,10 @@ export function usePaperActions(): PaperActions {
       await sink.write(bytes);
       await sink.finish();
     },
-    delete: (paper) =>
+    delete: (paper, consequence) =>
       askAndDelete({
         question: paper.place === "album" ? t`Delete this photo?` : t`Delete this paper?`,
+        consequence,
         rule: () => [remove(paper.record)],
       }),
   };

@@ -122,7 +122,7 @@ export function RecentlyDeletedView(): ReactElement {
           </Column>
         }
         ListEmptyComponent={
-          items && <EmptyState message={t`Nothing has been deleted in the last ${DAYS_KEPT} days.`} />
+          items && <EmptyState message={t`Nothing is here. What you delete is kept for ${DAYS_KEPT} days.`} />
         }
       />
     </Screen>

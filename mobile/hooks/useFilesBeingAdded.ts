@@ -1,0 +1,4 @@
+import { create } from "zustand";
+
+/** How many picked files are still being made ready. */
+export const useFilesBeingAdded = create<number>(() => 0);
