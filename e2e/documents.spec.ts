@@ -109,7 +109,7 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
   await addCover(owner, id);
   await app.signIn(owner);
   await app.open("<img");
-  await expect(app.button("Change cover photo").locator("img")).toBeVisible();
+  await expect(app.button("Cover photo").locator("img")).toBeVisible();
   await app.setOffline(true);
   await app.open("Dossier");
   await expect(

@@ -132,3 +132,24 @@ test("Sign up and Plan both open the privacy policy and the terms", async ({ app
   await app.open("Plan");
   await opensBothPages();
 });
+
+test("at 4 of 1, Plan says how many to archive, archiving warns, and its Undo works", async ({
+  app,
+  owner,
+}) => {
+  for (const name of ["Alvis", "Bentley", "Cord", "Dodge"]) await seedAsset(owner, { name });
+  await owner.subscribe("professional", true);
+  await app.signIn(owner);
+  await app.sees("4 of 1");
+  await app.tap("Add");
+  await app.sees("choose a larger plan or archive 4");
+  await app.tap("Back");
+  await app.open("Alvis");
+  await app.tap(/^Archive Keeps/);
+  await app.sees("you cannot take it out of the archive later");
+  await app.tap("Archive", app.dialog);
+  const archived = async () => (await owner.live("asset")).filter(({ fields }) => fields.archived).length;
+  await expect.poll(archived).toBe(1);
+  await app.tap("Undo");
+  await expect.poll(archived).toBe(0);
+});

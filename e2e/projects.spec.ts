@@ -3,20 +3,8 @@ import { opOf, projectOps } from "../core/testing/projects";
 import { Client } from "../server/testing/client";
 import { jpeg } from "../server/testing/sampleFiles";
 import { expect, test, TODAY } from "./support/app";
+import { openProject, seedProject } from "./support/projects";
 import { fileOf, seedAsset } from "./support/samples";
-
-async function seedProject(owner, more = (_project, _engine) => []) {
-  const ops = projectOps(await seedAsset(owner, { name: "Roadster", vin: "875001" }));
-  await owner.seed([[...ops, ...more(ops[0], ops[1])]]);
-  return ops[0];
-}
-
-async function openProject(app, user, tab?) {
-  await app.signIn(user);
-  await app.tab("Projects");
-  await app.open("Rebuild");
-  if (tab) await app.tab(tab);
-}
 
 const timeOf = (project, { id }, minutes, note) =>
   opOf("timeEntry", project, { authorId: id, date: TODAY, minutes, note });

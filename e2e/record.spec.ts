@@ -158,7 +158,7 @@ test("a cover is made upright, small and free of its location, and papers open o
     .toBuffer();
   await app.tap("Add a cover photo");
   await app.chooseFile("Choose from library", fileOf("cover.jpg", sideways));
-  await expect(app.button("Change cover photo")).toBeVisible();
+  await expect(app.button("Cover photo")).toBeVisible();
   await app.tap("Attach the policy");
   await app.chooseFile("Choose a PDF or file", fileOf("policy 2027.pdf", PDF));
   await app.open("Logbook");

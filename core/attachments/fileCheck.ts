@@ -20,6 +20,10 @@ function hasAfter(bytes: Uint8Array, from: number, mark: string): boolean {
 
 export const isPdf = (bytes: Uint8Array): boolean => hasAfter(bytes.subarray(0, PDF_HEAD_BYTES), 0, "%PDF-");
 
+/** PNG, GIF, WebP and AVIF. A camera's JPEG or HEIC never is. */
+export const mayBeTransparent = (bytes: Uint8Array): boolean =>
+  hasAt(bytes, 0, "\x89PNG") || hasAt(bytes, 0, "GIF8") || hasAt(bytes, 8, "WEBP") || hasAt(bytes, 8, "avif");
+
 /** Where the picture's own data starts, past the headers, which may hold a whole thumbnail. */
 function jpegScanStart(bytes: Uint8Array): number {
   let at = 2;

@@ -40,3 +40,7 @@ export const FREE_SUBSCRIPTION: Subscription = {
 
 export const hasRoom = (assetLimit: number | null, activeAssets: number): boolean =>
   assetLimit === null || activeAssets < assetLimit;
+
+/** How many assets would have to be archived before another could be added. */
+export const assetsToArchive = (assetLimit: number | null, activeAssets: number): number =>
+  Math.max(0, activeAssets + 1 - (assetLimit ?? Infinity));

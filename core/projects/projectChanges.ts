@@ -1,9 +1,9 @@
 // Making a project, and saving its parts and invoices.
 import { nextSortOrder, type FieldsOf, type NewFieldsOf } from "../records/kind";
 import { create, edit, IN_ACCOUNT, remove, save, type Op, type RuleContext } from "../records/ops";
-import { fold } from "../text/fold";
 import { componentKind, projectKind, type Project } from "./project";
 import type { InvoiceDetails } from "./projectDetails";
+import { findVendor } from "./purchaseCorrections";
 import { invoiceKind, invoiceLineKind, vendorKind, type Vendor } from "./purchases";
 
 export function addProject(
@@ -26,10 +26,7 @@ export function vendorNamed(
   vendors: Vendor[],
   name: string,
 ): [vendorId: string, ops: Op[]] {
-  const keyOf = (text: string): string => fold(text) || text;
-  const known =
-    vendors.find((vendor) => vendor.name === name) ??
-    vendors.find((vendor) => keyOf(vendor.name) === keyOf(name));
+  const known = findVendor(vendors, name);
   const id = known?.id ?? context.newId();
   return [id, known ? [] : [create(vendorKind, id, IN_ACCOUNT, { name })]];
 }

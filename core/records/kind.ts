@@ -12,7 +12,7 @@ interface KindTraits {
   name: string;
   /** What may hold it. */
   parents: ("account" | "asset" | "project")[];
-  /** What a project's contributor may do. "own" is any change to what they wrote themselves. */
+  /** What a project's contributor may do. "write" is all but deleting, and "own" is any change to what they wrote themselves. */
   contributor?: "read" | "write" | "own";
   /** Texts that are merged by paragraph when two phones edit them. */
   longTexts?: string[];

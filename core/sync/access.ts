@@ -4,7 +4,7 @@ import { defaultMeterRecordId, meterKind } from "../meters/meter";
 import { recordId } from "../records/fields";
 import type { Kind } from "../records/kind";
 import { kindNamed } from "../records/kinds";
-import { fieldsWrittenBy, isSameValue, type Op } from "../records/ops";
+import { fieldsWrittenBy, isSameValue, remove, type Op } from "../records/ops";
 import {
   addressOf,
   isPurged,
@@ -40,16 +40,22 @@ export function canWrite(writer: Writer, kind: Kind, op: Op, existing: StoredRec
   if (!canRead(writer, op) || kind.contributor === "read") return false;
   const isRestoring = op.op === "restore" || (op.op === "create" && !!op.deletion && !op.deleted);
   if (isRestoring && exists && existing.deleted && !isOwnDeletion(existing, writer.userId)) return false;
-  if (kind.contributor === "write") return true;
+  const isDeleting = op.op === "delete" || (op.op === "create" && !!op.deleted);
+  if (kind.contributor === "write") return !isDeleting;
 
   return authorId === writer.userId || (!exists && op.op !== "create");
 }
 
-/** Whether a screen should offer to edit or delete it. */
-export function canEdit(writer: Writer, record: StoredRecord): boolean {
+function canApply(writer: Writer, record: StoredRecord, op: Op): boolean {
   const kind = kindNamed(record.kind);
-  return !!kind && canWrite(writer, kind, { ...addressOf(record), op: "edit", fields: {} }, record);
+  return !!kind && canWrite(writer, kind, op, record);
 }
+
+export const canEdit = (writer: Writer, record: StoredRecord): boolean =>
+  canApply(writer, record, { ...addressOf(record), op: "edit", fields: {} });
+
+export const canDelete = (writer: Writer, record: StoredRecord): boolean =>
+  canApply(writer, record, remove(record));
 
 export const canCreate = (writer: Writer, kind: Kind): boolean =>
   !writer.contributesTo || kind.contributor === "write" || kind.contributor === "own";

@@ -2,16 +2,19 @@
 import { t } from "@lingui/core/macro";
 import { fold } from "@restoration/core/text/fold";
 import { useEffect, useState, type ReactElement } from "react";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { BackHandler, Keyboard, Platform, View } from "react-native";
 import { SPACE } from "../constants/theme";
 import { usePrompts, type Action, type Prompt } from "../hooks/prompts";
 import { Column } from "./Box";
 import { Button } from "./Button";
 import { Rows } from "./Card";
 import { ListRow } from "./ListRow";
+import { Picture } from "./Picture";
 import { SearchBox } from "./SearchBox";
 import { Dialog } from "./Dialog";
 import { Text } from "./Text";
+
+const PHOTO_HEIGHT = 140;
 
 function cancel(): true {
   usePrompts.getState().prompt?.onCancel?.();
@@ -60,9 +63,14 @@ export function PromptHost(): ReactElement | null {
   }, [prompt]);
   if (!prompt) return null;
 
-  const { title, message, actions, cancelLabel = t`Cancel`, onCancel } = prompt;
+  const { title, message, photoUri, actions, cancelLabel = t`Cancel`, onCancel } = prompt;
   return (
     <Dialog key={title} title={title} onClose={cancel}>
+      {!!photoUri && (
+        <View style={{ height: PHOTO_HEIGHT }}>
+          <Picture uri={photoUri} subject={photoUri} fit="contain" label={t`The photo in question`} />
+        </View>
+      )}
       {!!message && <Text style={{ paddingHorizontal: SPACE.tiny }}>{message}</Text>}
       {onCancel ? (
         <Column gap="small">

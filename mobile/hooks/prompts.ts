@@ -19,6 +19,8 @@ export interface Toast {
 export interface Prompt {
   title: string;
   message?: string;
+  /** The address of a photo that it is about. */
+  photoUri?: string;
   actions: Action[];
   /** Makes the menu searchable, and offers to create what is typed. */
   create?: (typed: string) => Action;

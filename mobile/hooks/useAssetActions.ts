@@ -5,6 +5,7 @@ import { assetKind } from "@restoration/core/assets/asset";
 import { hasRoom } from "@restoration/core/plans/plan";
 import { edit, inAsset, remove } from "@restoration/core/records/ops";
 import { useMemo } from "react";
+import type { Committed } from "../data/commit";
 import { readAssetDetails } from "../data/queries/assets";
 import { readActiveCount } from "../data/queries/collection";
 import { ask, showToast } from "./prompts";
@@ -27,21 +28,25 @@ export function useAssetActions(): AssetActions {
   const navigation = useNavigation();
   const askAndDelete = useDelete();
   return useMemo(() => {
-    const isRoom = async (): Promise<boolean> =>
-      hasRoom(db.state.getState().syncState.subscription.assetLimit, await db.use(readActiveCount));
-    const setArchived = async (id: string, archived: boolean): Promise<void> => {
+    const isRoom = async ({ freed = 0 } = {}): Promise<boolean> =>
+      hasRoom(db.state.getState().syncState.subscription.assetLimit, (await db.use(readActiveCount)) - freed);
+    const setArchived = async (id: string, archived: boolean): Promise<Committed> => {
       const details = await db.use((sql) => readAssetDetails(sql, id));
-      if (details) await commit(() => edit(assetKind, details.asset, { archived }));
+      return commit(() => (details ? edit(assetKind, details.asset, { archived }) : []));
     };
     return {
       add: async () => navigation.navigate((await isRoom()) ? "AssetNew" : "Plan"),
       archive: async ({ id, name }) => {
-        const message = t`Its record is kept, and it frees a place in your plan. All its reminders stop, renewals too.`;
-        if (await ask({ title: t`Archive ${name}?`, message, action: t`Archive`, tone: "default" }))
-          await setArchived(id, true);
+        const message = (await isRoom({ freed: 1 }))
+          ? t`Its record is kept, and it frees a place in your plan. All its reminders stop, renewals too.`
+          : t`Its record is kept, and all its reminders stop, renewals too. Your plan will still be full, so you cannot take it out of the archive later without a larger one.`;
+        if (!(await ask({ title: t`Archive ${name}?`, message, action: t`Archive`, tone: "default" })))
+          return;
+        const { undo } = await setArchived(id, true);
+        showToast(t`Moved to the archive.`, [{ label: t`Undo`, onPress: undo }]);
       },
       unarchive: async ({ id }) => {
-        if (await isRoom()) return setArchived(id, false);
+        if (await isRoom()) return void (await setArchived(id, false));
         showToast(t`Your plan has no room for another asset.`);
         navigation.navigate("Plan");
       },

@@ -51,18 +51,59 @@ function manipulate(uri) {
     resize: (size) => ((bitmap = bitmap.clone().resize(size)), context),
     async renderAsync() {
       if (!media.unreleased.has(context)) throw new Error("The context has been released");
-      const { data, info } = await bitmap.jpeg().toBuffer({ resolveWithObject: true });
+      const { data, info } = await bitmap.png({ compressionLevel: 0 }).toBuffer({ resolveWithObject: true });
       const size = { width: info.width, height: info.height };
       return holdingBitmap({
         ...size,
-        saveAsync: async () => ({ ...size, uri: inCache("ImageManipulator", data) }),
+        // Like Android, sharp makes transparent parts black in a JPEG.
+        saveAsync: async ({ format }) => ({
+          ...size,
+          uri: inCache("ImageManipulator", await sharp(data).toFormat(format).toBuffer()),
+        }),
       });
     },
   });
   return context;
 }
 
-export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg" } };
+export const imageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+};
+
+function nitroImageOf(pixels) {
+  const image = holdingBitmap({
+    pixels,
+    renderIntoAsync: async (other, left, top) =>
+      nitroImageOf(
+        await sharp(pixels)
+          .composite([{ input: other.pixels, left, top }])
+          .toBuffer(),
+      ),
+    async toEncodedImageDataAsync(format, quality) {
+      const { buffer } = new Uint8Array(await sharp(pixels).toFormat(format, { quality }).toBuffer());
+      return { buffer };
+    },
+    dispose: () => image.release(),
+  });
+  return image;
+}
+
+export const nitroImage = {
+  Images: {
+    loadFromFileAsync: async (uri) => nitroImageOf(await sharp(new File(uri).path).toBuffer()),
+    /** Each part of the colour is from 0 to 1. */
+    async createBlankImageAsync(width, height, hasAlpha, { r, g, b }) {
+      const create = {
+        width,
+        height,
+        channels: hasAlpha ? 4 : 3,
+        background: { r: r * 255, g: g * 255, b: b * 255 },
+      };
+      return nitroImageOf(await sharp({ create }).png().toBuffer());
+    },
+  },
+};
 
 export const print = { printToFileAsync: async ({ html }) => ({ uri: inCache("Print", html) }) };
 

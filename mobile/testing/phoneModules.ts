@@ -54,3 +54,4 @@ function resetPhone() {
 resetPhone();
 afterEach(resetPhone);
 afterAll(mockFileSystem.disk.erase);
+jest.mock("react-native-nitro-image", () => require("./fakeMedia").nitroImage);

@@ -35,7 +35,7 @@ const TABLE = {
   invoicePaper: ["rced", "r"],
   photoLink: ["rced", "r"],
   lostText: ["rced", "r"],
-  task: ["rced", "rced"],
+  task: ["rced", "rce"],
   timeEntry: ["rced", "rc"],
   note: ["rced", "rc"],
   projectPhoto: ["rced", "rc"],

@@ -135,6 +135,16 @@ export class OwnerTransaction {
     return !!(await childRowsOf(this.trx, [id]).where("id", "!=", id).limit(1).executeTakeFirst());
   }
 
+  async countedAgainst(quota: string): Promise<StoredRecord[]> {
+    await this.save();
+    const rows = await this.trx
+      .selectFrom("records")
+      .select("body")
+      .where((row) => row.and({ owner_id: this.ownerId, quota }))
+      .execute();
+    return rows.map(recordOf);
+  }
+
   async write(records: StoredRecord[]): Promise<void> {
     const toggled = records.filter((record) => {
       const before = this.own(record.id);

@@ -13,6 +13,7 @@ import { restoreArchived } from "@restoration/core/sync/deletion";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
 import { applyChange, worded, type WriteContext } from "./applyChange";
+import { isArchiveUndo } from "./archiveUndo";
 import type { OwnerTransaction } from "./ownerTransaction";
 import { LostTextIndex } from "./lostTextIndex";
 import { ownerOfScope } from "./scopes";
@@ -32,7 +33,10 @@ function withAssetsArchived(transaction: OwnerTransaction, given: Change): Chang
 async function decide(context: WriteContext, parsed: Change | undefined): Promise<Refusal | null> {
   if (!parsed) return { code: "invalid" };
   const refusal = await applyChange(context, parsed);
-  const archiving = refusal?.code === "asset_limit" && withAssetsArchived(context.transaction, parsed);
+  if (refusal?.code !== "asset_limit") return refusal;
+  if (await isArchiveUndo(context.transaction, parsed))
+    return applyChange({ ...context, limits: { ...context.limits, assets: null } }, parsed);
+  const archiving = withAssetsArchived(context.transaction, parsed);
   return archiving ? applyChange(context, archiving) : refusal;
 }
 

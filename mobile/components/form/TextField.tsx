@@ -60,8 +60,8 @@ export const IDENTIFIER: Partial<TextFieldProps> = {
   autoComplete: "off",
 };
 
-// Signs and grouping marks are let in, so that a mistake gets a message and is not silently changed.
-const decimalMask = (text = ""): RegExp[] => Array<RegExp>(text.length).fill(/[\d.,'’\s−-]/);
+// Only a currency's sign is dropped, so that "0:20" or "12k" gets a message and is not silently changed.
+const decimalMask = (text = ""): RegExp[] => Array<RegExp>(text.length).fill(/[^$£€¥]/);
 
 export const DecimalField = (props: TextFieldProps): ReactElement => (
   <TextField inputMode="decimal" mask={decimalMask} doubt={doubtThousands} {...props} />

@@ -28,6 +28,13 @@ export const doubtFarOffExpiry: Doubt = async (text, label) => {
   return askToKeep(text, label, reason);
 };
 
+export const doubtFutureDay: Doubt = async (text, label) => {
+  const day = dayInput.safeParse(text).data;
+  if (!day || day <= useToday.getState()) return text;
+  const date = formatDay(day);
+  return askToKeep(text, label, t`${date} is in the future.`);
+};
+
 export const doubtBeforeBuilt =
   (year: number | null): Doubt =>
   async (text, label) => {

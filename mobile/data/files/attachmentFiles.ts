@@ -68,6 +68,12 @@ export class AttachmentFiles {
     return underWay;
   }
 
+  /** The address of the smallest copy that is on the phone, if any is. */
+  async localUriOf(id: string): Promise<string | undefined> {
+    for (const size of ["thumbnail", "full"] as const)
+      if (await this.files.has(id, size)) return this.files.uriOf(id, size);
+  }
+
   async read(file: FileRef, size: FileSize): Promise<Uint8Array> {
     await this.fetch(file, size);
     return this.files.read(file.id, size);

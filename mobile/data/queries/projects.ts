@@ -1,4 +1,5 @@
 import { projectDetailsOf, type ProjectDetails } from "@restoration/core/projects/projectDetails";
+import type { StoredRecord } from "@restoration/core/records/record";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { ProjectCard } from "../database/projectCards";
 import { selectJson } from "../database/sql";
@@ -19,13 +20,12 @@ export const readProjectCards = (sql: SqlDriver, assetId: string | null): Promis
     { assetId },
   );
 
-/** Whether any project's part or invoice names this vendor. */
-export async function readIsVendorInUse(sql: SqlDriver, vendorId: string): Promise<boolean> {
-  const users = await sql.all(
-    `select 1 from project_cards join cards on cards.id = project_cards.asset_id
+/** The parts and invoices, in any project, that name this vendor. */
+export const readVendorUses = (sql: SqlDriver, vendorId: string): Promise<StoredRecord[]> =>
+  selectJson(
+    sql,
+    `select shown as json from project_cards join cards on cards.id = project_cards.asset_id
      cross join records on records.project_id = project_cards.id
-     where live and kind in ('part', 'invoice') and shown ->> '$.fields.vendorId' = ? limit 1`,
+     where live and kind in ('part', 'invoice') and shown ->> '$.fields.vendorId' = ?`,
     [vendorId],
   );
-  return users.length > 0;
-}

@@ -3,7 +3,8 @@ import { projectKind } from "@restoration/core/projects/project";
 import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { OUTSIDE_FACTS } from "@restoration/core/projects/sharing";
 import { KINDS } from "@restoration/core/records/kinds";
-import { readProjectDetails, readProjectCards, readIsVendorInUse } from "../../data/queries/projects";
+import type { StoredRecord } from "@restoration/core/records/record";
+import { readProjectDetails, readProjectCards, readVendorUses } from "../../data/queries/projects";
 import type { ProjectCard } from "../../data/database/projectCards";
 import { useDetailsQuery, useLiveQuery } from "./liveQuery";
 
@@ -22,9 +23,9 @@ export const useProjectDetails = (id: string): ProjectDetails | null | undefined
 export const useProjectCards = (assetId: string | null): ProjectCard[] | undefined =>
   useLiveQuery({ key: ["projects", assetId], dependsOn, read: (sql) => readProjectCards(sql, assetId) });
 
-export const useIsVendorInUse = (vendorId: string): boolean | undefined =>
+export const useVendorUses = (vendorId: string): StoredRecord[] | undefined =>
   useLiveQuery({
-    key: ["vendorInUse", vendorId],
+    key: ["vendorUses", vendorId],
     dependsOn,
-    read: (sql) => readIsVendorInUse(sql, vendorId),
+    read: (sql) => readVendorUses(sql, vendorId),
   });

@@ -1,6 +1,6 @@
 import { THUMBNAIL_EDGE } from "@restoration/core/attachments/attachment";
 import sharp from "sharp";
-import { jpeg, PDF } from "../../../server/testing/sampleFiles";
+import { drawing, jpeg, lightnessOfDrawing, PDF } from "../../../server/testing/sampleFiles";
 import { disk } from "../../testing/fakeFileSystem";
 import { media } from "../../testing/fakeMedia";
 import { pickFiles } from "./pickers";
@@ -29,6 +29,12 @@ test("a photo is decoded once, set upright and shrunk, and no bitmap is kept", a
   expect([photo, await sharp(Buffer.from(photo.bytes)).metadata()]).toMatchObject([upright, upright]);
   expect((await sharp(Buffer.from(photo.thumbnail)).metadata()).height).toBe(THUMBNAIL_EDGE);
   expect([media.decodes, media.unreleased.size]).toEqual([1, 0]);
+});
+
+test.each(["library", "files"])("a transparent drawing from %s is put on white", async (source) => {
+  const [{ bytes, thumbnail }] = await pick(source, 1, await drawing());
+  for (const copy of [bytes, thumbnail]) expect(await lightnessOfDrawing(copy)).toEqual([1, 0]);
+  expect([disk.files(), media.unreleased.size]).toEqual([[], 0]);
 });
 
 test("picking leaves no copy in the cache, even of a file that is refused", async () => {

@@ -1,6 +1,6 @@
 // Gets photos and PDFs from the user, ready to store.
 import { FILE_BYTES_LIMIT, type AttachmentFields } from "@restoration/core/attachments/attachment";
-import { faultOf, isPdf, type FileFault } from "@restoration/core/attachments/fileCheck";
+import { faultOf, isPdf, mayBeTransparent, type FileFault } from "@restoration/core/attachments/fileCheck";
 import { LINE_LIMIT } from "@restoration/core/records/fields";
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
@@ -73,7 +73,9 @@ async function prepare({ uri, name: given, size = 0, exifTime }: Chosen): Promis
   if (fault) throw new FileFaultError(fault);
   const name = (given ?? "").slice(0, LINE_LIMIT);
   if (isPdf(bytes)) return { mediaType: "application/pdf", name, bytes };
-  const photo = await shrinkPhoto(uri).catch(() => Promise.reject(new FileFaultError("unsupported_file")));
+  const photo = await shrinkPhoto(uri, mayBeTransparent(bytes)).catch(() =>
+    Promise.reject(new FileFaultError("unsupported_file")),
+  );
   return { mediaType: "image/jpeg", name, takenAt: takenAtOf(exifTime), ...photo };
 }
 

@@ -1,12 +1,8 @@
 // Every photo is encoded afresh, which turns HEIC into JPEG, sets it upright and drops its location.
-import {
-  PHOTO_EDGE,
-  PHOTO_QUALITY,
-  sizeWithin,
-  THUMBNAIL_EDGE,
-} from "@restoration/core/attachments/attachment";
-import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from "expo-image-manipulator";
-import { readCachedFile, removeCachedFile } from "./cache";
+import { PHOTO_EDGE, sizeWithin, THUMBNAIL_EDGE } from "@restoration/core/attachments/attachment";
+import { ImageManipulator, type ImageManipulatorContext } from "expo-image-manipulator";
+import { toJpeg } from "./saveImage";
+import { toJpegOnWhite } from "./toJpegOnWhite";
 
 type Size = { width: number; height: number };
 
@@ -18,22 +14,19 @@ async function measure(context: ImageManipulatorContext): Promise<Size> {
   return { width, height };
 }
 
-async function encode(context: ImageManipulatorContext, size: Size): Promise<Uint8Array> {
-  const image = await context.resize(size).renderAsync();
-  const { uri } = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })
-    .finally(() => image.release());
-  return readCachedFile(uri).finally(() => removeCachedFile(uri));
-}
-
-export async function shrinkPhoto(uri: string): Promise<Size & { bytes: Uint8Array; thumbnail: Uint8Array }> {
+export async function shrinkPhoto(
+  uri: string,
+  mayBeTransparent: boolean,
+): Promise<Size & { bytes: Uint8Array; thumbnail: Uint8Array }> {
   // A context decodes the photo and holds it, at 48 MB for 12 megapixels, so one serves both sizes in turn.
   const context = ImageManipulator.manipulate(uri);
+  const encode = (size: Size): Promise<Uint8Array> =>
+    mayBeTransparent ? toJpegOnWhite(context.resize(size), size) : toJpeg(context.resize(size));
   try {
     const { width, height } = await measure(context);
     const size = sizeWithin(PHOTO_EDGE, width, height);
-    const bytes = await encode(context, size);
-    const thumbnail = await encode(context, sizeWithin(THUMBNAIL_EDGE, width, height));
+    const bytes = await encode(size);
+    const thumbnail = await encode(sizeWithin(THUMBNAIL_EDGE, width, height));
     return { ...size, bytes, thumbnail };
   } finally {
     context.release();

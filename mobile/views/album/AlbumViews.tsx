@@ -33,6 +33,7 @@ function Album({ parent, mayLink }: { parent: Parent; mayLink: boolean }): React
   const [filter, setFilter] = useState<PhotoCategory>();
   const album = useAlbum(parent);
   const own = album?.filter(({ isLink }) => !isLink) ?? [];
+  const links = (album?.length ?? 0) - own.length;
   const unsent = own.filter(({ photo }) => !photo.storageKey);
   const failedIds = new Set(uploads.filter(hasFailed).map(({ id }) => id));
   const failed = unsent.filter(({ id }) => failedIds.has(id)).length;
@@ -74,13 +75,13 @@ function Album({ parent, mayLink }: { parent: Parent; mayLink: boolean }): React
       <Footer>
         <Row>
           <Text variant="meta" role="status" fills>
-            {own.length > 0 &&
-              dotted(
-                plural(own.length, { one: "# photo", other: "# photos" }),
-                pending && t`${pending} pending`,
-                failed && t`${failed} failed`,
-                !unsent.length && t`all uploaded`,
-              )}
+            {dotted(
+              own.length && plural(own.length, { one: "# photo", other: "# photos" }),
+              pending && t`${pending} pending`,
+              failed && t`${failed} failed`,
+              own.length && !unsent.length && t`all uploaded`,
+              links && t`${links} linked`,
+            )}
           </Text>
           <Button label={t`Add photos`} icon="add" onPress={add} />
         </Row>

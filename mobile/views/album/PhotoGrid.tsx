@@ -4,6 +4,7 @@ import type { AlbumItem } from "@restoration/core/attachments/album";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useTheme } from "styled-components/native";
+import { Chip } from "../../components/Chip";
 import { Icon } from "../../components/Icon";
 import { LongList } from "../../components/LongList";
 import { Photo } from "../../components/Photo";
@@ -45,6 +46,11 @@ export function PhotoGrid({ items, onPress, empty }: Props): ReactElement {
             <Tile style={{ aspectRatio: 1, borderRadius: RADIUS.photo, backgroundColor: idle }}>
               <Icon name="image" size={24} colour="meta" />
               <Photo file={item.photo} size="thumbnail" />
+              {item.isLink && (
+                <View style={{ position: "absolute", left: SPACE.tiny, top: SPACE.tiny }}>
+                  <Chip label={t`Linked`} />
+                </View>
+              )}
             </Tile>
           </Touchable>
           <View style={{ position: "absolute", left: SPACE.small, bottom: SPACE.small }}>

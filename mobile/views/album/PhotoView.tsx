@@ -63,12 +63,14 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
   const removeLink = (): Promise<boolean> =>
     askAndDelete({
       question: t`Remove this link?`,
+      photo,
       consequence: t`The photo stays in its own album.`,
       words: { action: t`Remove`, done: t`Link removed.` },
       rule: () => [remove(item.record)],
     });
+  const coverWarning = asset?.coverPhotoId === photo.id ? t`It is the cover photo.` : undefined;
   const deleteIt = async (): Promise<void> => {
-    if (!(await (isLink ? removeLink() : papers.delete(photo)))) return;
+    if (!(await (isLink ? removeLink() : papers.delete(photo, coverWarning)))) return;
     const next = items[index + 1] ?? items[index - 1];
     if (next) setShownId(next.id);
     else goBack();
@@ -112,7 +114,8 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
                 renderWindowSize={3}
                 style={{ flex: 1 }}
                 keyExtractor={({ id }) => id}
-                onSnapToItem={(reached) => setShownId(items[reached]?.id ?? shownId)}
+                // Not on the snap, which comes long after the next photo fills the screen.
+                onProgressChange={(progress) => setShownId(items[Math.round(progress)]?.id ?? shownId)}
                 renderItem={({ item: { photo } }) => (
                   <FullPhoto file={photo} label={photo.caption || t`Photo`} />
                 )}

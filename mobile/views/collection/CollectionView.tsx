@@ -1,4 +1,4 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
@@ -16,6 +16,7 @@ import { SPACE } from "../../constants/theme";
 import type { CollectionSort, CollectionGroup } from "../../data/queries/collection";
 import { showMenu } from "../../hooks/prompts";
 import { useAssetCards, useCollectionGroups } from "../../hooks/queries/collection";
+import { useProjectCards } from "../../hooks/queries/projects";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { usePaging } from "../../hooks/usePaging";
@@ -41,6 +42,7 @@ function NoAssets(): ReactElement {
   const { accent } = useTheme();
   const isInitialSyncDone = useIsInitialSyncDone();
   const isStuck = !!useSyncFailure();
+  const shared = useProjectCards(null)?.filter(({ isShared }) => isShared).length ?? 0;
   // A new phone must not call a collection empty before it has asked the server.
   if (useIsOnline() && !isInitialSyncDone && !isStuck) {
     return (
@@ -53,6 +55,17 @@ function NoAssets(): ReactElement {
     <EmptyState
       message={t`Add a car, a boat or anything else that you look after, and its reminders come with it.`}
     >
+      {shared > 0 && (
+        <Button
+          label={plural(shared, {
+            one: "# project is shared with you",
+            other: "# projects are shared with you",
+          })}
+          icon="people"
+          tone="confirm"
+          onPress={() => navigation.navigate("Home", { screen: "Projects" })}
+        />
+      )}
       <Button label={t`Add your first asset`} icon="add" onPress={add} />
       <Button
         label={t`Import a spreadsheet`}

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import type { Attachment } from "@restoration/core/attachments/attachment";
+import { isPhoto, type Attachment } from "@restoration/core/attachments/attachment";
 import { remove } from "@restoration/core/records/ops";
 import { useReadFile } from "../../hooks/queries/files";
 import { useDelete } from "../../hooks/useDelete";
@@ -27,6 +27,7 @@ export function usePaperActions(): PaperActions {
     delete: (paper, consequence) =>
       askAndDelete({
         question: paper.place === "album" ? t`Delete this photo?` : t`Delete this paper?`,
+        photo: isPhoto(paper) ? paper : undefined,
         consequence,
         rule: () => [remove(paper.record)],
       }),

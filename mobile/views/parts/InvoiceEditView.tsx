@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { invoiceTotal } from "@restoration/core/projects/budget";
 import { saveInvoice, vendorNamed } from "@restoration/core/projects/projectChanges";
 import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
+import { newlyRepeatedPart } from "@restoration/core/projects/purchaseCorrections";
 import { invoiceKind } from "@restoration/core/projects/purchases";
 import { remove, type Op, type RuleContext } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
@@ -10,10 +11,12 @@ import type * as z from "zod";
 import { Row } from "../../components/Box";
 import { DateField } from "../../components/form/DateField";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormScreen } from "../../components/form/Form";
+import { doubtFutureDay } from "../../components/form/doubts";
+import { FormScreen, KEEP_EDITING } from "../../components/form/Form";
 import { DecimalField, IDENTIFIER, TextField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
 import { Gone, withProjectDetails } from "../../components/withDetails";
+import { ask } from "../../hooks/prompts";
 import { useProjectDetails } from "../../hooks/queries/projects";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { attachFiles } from "../../hooks/useAttach";
@@ -35,6 +38,15 @@ function Total({ names }: { names: ProjectNames }): ReactElement {
   const total = names.moneyOf(invoiceTotal({ lines, tax: read(typed.tax), shipping: read(typed.shipping) }));
   return <Text variant="title" align="right">{t`Total ${total}`}</Text>;
 }
+
+const askToKeepBoth = (name: string): Promise<boolean> =>
+  ask({
+    title: t`${name} is on more than one line`,
+    message: t`Each line counts towards the budget.`,
+    action: t`Keep them`,
+    tone: "default",
+    cancelLabel: t`Correct it`,
+  });
 
 function InvoiceEdit({
   details,
@@ -61,7 +73,12 @@ function InvoiceEdit({
     useProjectDetails(project.id)?.invoices.find(({ id }) => id === invoiceId)?.papers ?? [];
   const papers = useFormPapers(savedPapers, { isLocked });
 
-  const save = async ({ vendor, ...fields }: z.output<typeof invoiceFormSchema>): Promise<void> => {
+  const save = async ({
+    vendor,
+    ...fields
+  }: z.output<typeof invoiceFormSchema>): Promise<void | typeof KEEP_EDITING> => {
+    const repeated = newlyRepeatedPart(details, fields.lines, invoice);
+    if (repeated && !(await askToKeepBoth(repeated.name))) return KEEP_EDITING;
     const rule = (context: RuleContext): Op[] => {
       const id = invoice?.id ?? context.newId();
       const keptId = isUntouched(draft, "vendor") && openedVendorId;
@@ -88,7 +105,7 @@ function InvoiceEdit({
       <VendorField />
       <Row align="flex-start">
         <TextField name="number" label={t`Number`} {...IDENTIFIER} fills />
-        <DateField name="date" label={t`Date`} fills />
+        <DateField name="date" label={t`Date`} doubt={doubtFutureDay} fills />
       </Row>
       <InvoiceLines details={details} isLocked={isLocked} />
       <Row align="flex-start">

@@ -35,7 +35,11 @@ export function InvoiceLines({
   const followPart = (index: number, partId: string | null): void => {
     const { componentId, amount } = lineTextFor(details.parts.find(({ id }) => id === partId));
     if (componentId) setValue(`lines.${index}.componentId`, componentId);
-    if (!getValues(`lines.${index}.amount`)) setValue(`lines.${index}.amount`, amount);
+    const line = getValues(`lines.${index}`);
+    const wasTyped = !!line.amount && line.amount !== line.proposedAmount;
+    if (wasTyped) return;
+    setValue(`lines.${index}.amount`, amount);
+    setValue(`lines.${index}.proposedAmount`, amount);
   };
   return (
     <>

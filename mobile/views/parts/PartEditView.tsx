@@ -2,21 +2,24 @@ import { t } from "@lingui/core/macro";
 import { receivedParts } from "@restoration/core/projects/budget";
 import { vendorNamed } from "@restoration/core/projects/projectChanges";
 import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
-import { partKind } from "@restoration/core/projects/purchases";
+import { linesLeftBehind, moveLines } from "@restoration/core/projects/purchaseCorrections";
+import { partKind, type InvoiceLine } from "@restoration/core/projects/purchases";
 import { remove, save } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { Row } from "../../components/Box";
 import { PillField } from "../../components/form/ChoiceFields";
 import { DeleteButton } from "../../components/form/DeleteButton";
-import { FormDialog } from "../../components/form/Form";
+import { FormDialog, KEEP_EDITING } from "../../components/form/Form";
 import { DecimalField, TextField, WholeNumberField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
 import { withProjectDetails } from "../../components/withDetails";
 import type { Committed } from "../../data/commit";
+import { askToChoose } from "../../hooks/prompts";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { useCommit } from "../../hooks/useCommit";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
+import { formatMoney } from "../../utils/format";
 import {
   amountOrZero,
   amountText,
@@ -40,6 +43,24 @@ const schema = z.object({
   status,
 });
 
+function askToMoveCost(
+  { project, components }: ProjectDetails,
+  lines: InvoiceLine[],
+): Promise<boolean | undefined> {
+  const hundredths = lines.reduce((sum, { amount }) => sum + amount, 0);
+  const cost = formatMoney({ hundredths, currency: project.currency });
+  const from = components.find(({ id }) => id === lines[0]?.componentId)?.name ?? "";
+  return askToChoose({
+    title: t`Move its cost too?`,
+    message: t`${cost} was invoiced for this part under ${from}.`,
+    options: [
+      { label: t`Move the cost`, tone: "confirm", value: true },
+      { label: t`Leave it there`, value: false },
+    ],
+    cancelLabel: t`Keep editing`,
+  });
+}
+
 function PartEdit({ details, partId }: { details: ProjectDetails; partId?: string }): ReactElement {
   const commit = useCommit();
   const { vendors } = useAccountRecords();
@@ -53,15 +74,23 @@ function PartEdit({ details, partId }: { details: ProjectDetails; partId?: strin
     estUnitPrice: amountText(part?.estUnitPrice),
     status: part?.status ?? "needed",
   });
-  const onSave = ({ vendor, ...fields }: z.output<typeof schema>): Promise<Committed> =>
-    commit((context) => {
+  const onSave = async ({
+    vendor,
+    ...fields
+  }: z.output<typeof schema>): Promise<Committed | typeof KEEP_EDITING> => {
+    const lines = part ? linesLeftBehind(details, part, fields.componentId) : [];
+    const movesCost = lines.length > 0 && (await askToMoveCost(details, lines));
+    if (movesCost === undefined) return KEEP_EDITING;
+    return commit((context) => {
       const keptId = isUntouched(draft, "vendor") && part?.vendorId;
       const [vendorId, vendorOps] = keptId ? [keptId, []] : vendorNamed(context, vendors, vendor);
       return [
         ...vendorOps,
         ...save(context, partKind, part, details.project.record, { ...fields, vendorId }),
+        ...moveLines(movesCost ? lines : [], fields.componentId),
       ];
     });
+  };
   return (
     <FormDialog title={part ? t`Edit part` : t`New part`} draft={draft} onSave={onSave}>
       <TextField name="name" label={t`Name`} />

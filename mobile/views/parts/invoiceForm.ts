@@ -22,22 +22,25 @@ export const invoiceFormSchema = z.object({
   tax: amountOrZero,
   shipping: amountOrZero,
   lines: z.array(
-    z.object({
-      lineId: z.string().optional(),
-      partId: z.string().nullable(),
-      componentId: idInput,
-      amount: required(amountInput),
-    }),
+    z
+      .object({
+        lineId: z.string().optional(),
+        partId: z.string().nullable(),
+        componentId: idInput,
+        amount: required(amountInput),
+        /** What the form filled in, which follows the part for as long as it is left as it is. */
+        proposedAmount: z.string().optional(),
+      })
+      .transform(({ proposedAmount, ...line }) => line),
   ),
 });
 export type InvoiceText = z.input<typeof invoiceFormSchema>;
 
 /** A part's line starts from its estimate. */
-export const lineTextFor = (part?: Part): InvoiceText["lines"][number] => ({
-  partId: part?.id ?? null,
-  componentId: part?.componentId ?? "",
-  amount: amountText(part && part.qty * part.estUnitPrice),
-});
+export function lineTextFor(part?: Part): InvoiceText["lines"][number] {
+  const amount = amountText(part && part.qty * part.estUnitPrice);
+  return { partId: part?.id ?? null, componentId: part?.componentId ?? "", amount, proposedAmount: amount };
+}
 
 export const invoiceFormText = (
   vendor: string,

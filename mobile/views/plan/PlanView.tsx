@@ -1,7 +1,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { localDay } from "@restoration/core/dates/day";
 import { trialDaysLeft } from "@restoration/core/plans/entitlement";
-import { hasRoom, type Period, type Subscription } from "@restoration/core/plans/plan";
+import { assetsToArchive, type Period, type Subscription } from "@restoration/core/plans/plan";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { Banner } from "../../components/Banner";
@@ -106,6 +106,7 @@ export function PlanView(): ReactElement {
   const serverNow = useServerTime();
   const billing = useBilling();
   const count = useActiveAssetCount();
+  const toArchive = assetsToArchive(subscription.assetLimit, count ?? 0);
   return (
     <Screen title={t`Plan`}>
       <Body>
@@ -116,10 +117,14 @@ export function PlanView(): ReactElement {
           </Row>
           <Text variant="meta">{statusWords(subscription, serverNow)}</Text>
         </Card>
-        {!hasRoom(subscription.assetLimit, count ?? 0) && (
+        {toArchive > 0 && (
           <Banner
             tone="warning"
-            message={t`To add an asset, choose a larger plan or archive one. All that you have stays editable and keeps its reminders.`}
+            message={plural(toArchive, {
+              one: "To add an asset, choose a larger plan or archive one, which stops its reminders. All that you keep stays editable and goes on reminding.",
+              other:
+                "To add an asset, choose a larger plan or archive #, which stops their reminders. All that you keep stays editable and goes on reminding.",
+            })}
           />
         )}
         {subscription.simulated && (

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
-import { noteKind } from "@restoration/core/projects/note";
+import { noteKind, rewriteNote } from "@restoration/core/projects/note";
 import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
-import { edit, remove } from "@restoration/core/records/ops";
+import { remove } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { DeleteButton } from "../../components/form/DeleteButton";
@@ -24,7 +24,7 @@ function NoteEdit({ details, noteId }: { details: ProjectDetails; noteId: string
     <FormDialog
       title={formatDay(note.date)}
       draft={draft}
-      onSave={(fields) => commit(() => edit(noteKind, note, fields))}
+      onSave={({ body }) => commit((context) => rewriteNote(context, note, body))}
     >
       <TextField name="body" label={t`Note`} multiline />
       <DeleteButton question={t`Delete this note?`} rule={() => [remove(note.record)]} />

@@ -18,6 +18,8 @@ import { dotted, formatDay } from "../../utils/format";
 import { ProjectScreen } from "./ProjectScreen";
 import { useProjectNames } from "./useProjectNames";
 
+const editedBy = (person: string): string => t`edited by ${person}`;
+
 function Notes({ details }: { details: ProjectDetails }): ReactElement {
   const { project, notes } = details;
   const navigation = useNavigation();
@@ -38,7 +40,11 @@ function Notes({ details }: { details: ProjectDetails }): ReactElement {
           renderItem={({ item }) => (
             <Bubble
               icon={ENTRY_ICONS.note}
-              caption={dotted(hasOthers && personOf(item.authorId), formatDay(item.date))}
+              caption={dotted(
+                hasOthers && personOf(item.authorId),
+                formatDay(item.date),
+                item.editorId && editedBy(personOf(item.editorId)),
+              )}
               onPress={
                 canEdit(item)
                   ? () => navigation.navigate("NoteEdit", { projectId: project.id, noteId: item.id })

@@ -20,9 +20,11 @@ import { useProjectCards, type ProjectCard } from "../../hooks/queries/projects"
 import { dotted, formatMeter, formatMoney } from "../../utils/format";
 import { projectStatusLabel } from "../../utils/projectWords";
 import { BudgetBar } from "./BudgetBar";
+import { useTimer } from "./useTimer";
 
 function ProjectRow({ card }: { card: ProjectCard }): ReactElement {
   const navigation = useNavigation();
+  const [timerStartedAt] = useTimer(card.id);
   const { currency } = card;
   const spent = formatMoney({ hundredths: card.actual, currency });
   const budget = formatMoney({ hundredths: card.budgeted, currency });
@@ -39,6 +41,11 @@ function ProjectRow({ card }: { card: ProjectCard }): ReactElement {
           <Chip label={projectStatusLabel(card.status)} tone={card.status === "active" ? "good" : "plain"} />
         </Row>
         <Text variant="meta">{dotted(card.assetName, card.isShared && t`shared with you`)}</Text>
+        {timerStartedAt !== null && (
+          <Row>
+            <Chip label={t`Timer running`} tone="due" />
+          </Row>
+        )}
         <BudgetBar figures={card} />
         <Text variant="meta" colour={isOver(card) ? "dangerText" : "meta"}>
           {dotted(t`${spent} of ${budget}`, isOver(card) && t`over budget`, formatMeter(card.hours, "h"))}

@@ -12,6 +12,7 @@ import { TextField } from "../../components/form/TextField";
 import { Gone, withProjectDetails } from "../../components/withDetails";
 import { useCommit } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
+import { usePermissions } from "../../hooks/usePermissions";
 import { dayInput, dayText, textInput } from "../../utils/inputs";
 import { taskStatusLabel } from "../../utils/projectWords";
 import { useProjectNames } from "./useProjectNames";
@@ -26,6 +27,7 @@ const schema = z.object({
 function TaskEdit({ details, taskId }: { details: ProjectDetails; taskId: string }): ReactElement {
   const commit = useCommit();
   const { people } = useProjectNames(details);
+  const { canDelete } = usePermissions(details);
   const task = details.tasks.find(({ id }) => id === taskId);
   const { title = "", assigneeId = null, dueDate, status = "todo" } = task ?? {};
   const draft = useDraft(schema, { title, assigneeId, status, dueDate: dayText(dueDate) });
@@ -54,11 +56,13 @@ function TaskEdit({ details, taskId }: { details: ProjectDetails; taskId: string
         ]}
       />
       <DateField name="dueDate" label={t`Due date`} />
-      <DeleteButton
-        question={t`Delete this task?`}
-        consequence={t`The time logged on it stays.`}
-        rule={() => [remove(task.record)]}
-      />
+      {canDelete(task) && (
+        <DeleteButton
+          question={t`Delete this task?`}
+          consequence={t`The time logged on it stays.`}
+          rule={() => [remove(task.record)]}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -4,8 +4,9 @@ import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { moveTask, taskKind, type Task } from "@restoration/core/projects/task";
 import { nextSortOrder } from "@restoration/core/records/kind";
 import { create, edit } from "@restoration/core/records/ops";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { Pressable, type ViewStyle } from "react-native";
+import type { FlatList } from "react-native-gesture-handler";
 import { Column } from "../../components/Box";
 import { Card } from "../../components/Card";
 import { Tick } from "../../components/CheckRow";
@@ -102,10 +103,15 @@ function Tasks({ details }: { details: ProjectDetails }): ReactElement {
   // A dropped row stays where it fell for the moment that storing it takes.
   const [dropped, setDropped] = useState<Task[]>();
   const move = (from: number, to: number): Promise<Committed> => commit(() => moveTask(tasks, from, to));
-  const add = (title: string): Promise<Committed> =>
-    commit(({ newId }) => [
+  const list = useRef<FlatList<Task>>(null);
+  // The list grows in steps as it measures its rows, and follows its end until the user takes over.
+  const followsEnd = useRef(false);
+  const add = (title: string): Promise<Committed> => {
+    followsEnd.current = true;
+    return commit(({ newId }) => [
       create(taskKind, newId(), project.record, { title, sortOrder: nextSortOrder(tasks) }),
     ]);
+  };
   return (
     <ProjectScreen details={details}>
       <AboveKeyboard>
@@ -114,7 +120,12 @@ function Tasks({ details }: { details: ProjectDetails }): ReactElement {
           {kit && tasks.length > 0 && (
             <kit.GestureHandlerRootView style={{ flex: 1 }}>
               <kit.DraggableFlatList
+                ref={list}
                 data={dropped ?? tasks}
+                onContentSizeChange={(_, offset) =>
+                  followsEnd.current && list.current?.scrollToOffset({ offset, animated: false })
+                }
+                onTouchStart={() => (followsEnd.current = false)}
                 keyExtractor={({ id }) => id}
                 containerStyle={{ flex: 1 }}
                 contentContainerStyle={{ padding: SPACE.gutter }}

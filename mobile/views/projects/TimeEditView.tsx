@@ -21,10 +21,19 @@ import { useToday } from "../../hooks/useToday";
 import { withRules } from "../../utils/formRules";
 import { dayInput, dayText, numberInput, numberText, required, textInput } from "../../utils/inputs";
 import { useProjectNames } from "./useProjectNames";
+import { useTimer } from "./useTimer";
+
+/** "1.5", or as on a clock, "1:30". */
+const hoursInput = z.string().transform(clockAsDecimal).pipe(numberInput(z.number()));
+
+function clockAsDecimal(text: string): string {
+  const [, hours, minutes] = /^\s*(\d*):([0-5]\d)\s*$/.exec(text) ?? [];
+  return minutes ? numberText(Number(hours) + Number(minutes) / 60) : text;
+}
 
 const form = z.object({
   date: required(dayInput),
-  hours: numberInput(z.number()),
+  hours: hoursInput,
   minutes: numberInput(z.int()),
   taskId: z.string().nullable(),
   note: textInput(timeEntryKind.shape.note),
@@ -42,19 +51,21 @@ const schemaOn = (today: Day, existing?: TimeEntry) =>
 function TimeEdit({
   details,
   entryId,
-  date,
+  timerDate,
 }: {
   details: ProjectDetails;
   entryId?: string;
-  date?: Day;
+  /** The entry stands for the timer that was started on this day, which ends once it is saved. */
+  timerDate?: Day;
 }): ReactElement {
   const commit = useCommit();
   const today = useToday();
+  const [, setTimer] = useTimer(details.project.id);
   const { personOf } = useProjectNames(details);
   const { canEdit } = usePermissions(details);
   const entry = details.time.find(({ id }) => id === entryId);
   const draft = useDraft(schemaOn(today, entry), {
-    date: dayText(entry?.date ?? date ?? today),
+    date: dayText(entry?.date ?? timerDate ?? today),
     hours: numberText(entry && Math.floor(entry.minutes / 60)),
     minutes: numberText(entry && entry.minutes % 60),
     taskId: entry?.taskId ?? null,
@@ -63,19 +74,21 @@ function TimeEdit({
   if (entryId && !entry) return <Gone />;
   const person = entry ? personOf(entry.authorId) : "";
   const isLocked = !!entry && !canEdit(entry);
+  const onSave = async (fields: z.output<ReturnType<typeof schemaOn>>): Promise<void> => {
+    await commit((context) =>
+      save(context, timeEntryKind, entry, details.project.record, {
+        ...fields,
+        authorId: entry?.authorId ?? context.userId,
+      }),
+    );
+    if (timerDate) setTimer(null);
+  };
   return (
     <FormDialog
       title={person || t`Add time`}
       draft={draft}
       lockedBecause={isLocked ? t`Only ${person} and the project's owner can change this entry.` : undefined}
-      onSave={(fields) =>
-        commit((context) =>
-          save(context, timeEntryKind, entry, details.project.record, {
-            ...fields,
-            authorId: entry?.authorId ?? context.userId,
-          }),
-        )
-      }
+      onSave={onSave}
     >
       <Row align="flex-start">
         <DecimalField name="hours" label={t`Hours`} fills />

@@ -72,7 +72,7 @@ function Time({ details }: { details: ProjectDetails }): ReactElement {
         }
         renderRow={({ id, authorId, taskId, date, minutes, note }) => (
           <ListRow
-            label={tasks.find((task) => task.id === taskId)?.title ?? (note || t`No task`)}
+            label={dotted(tasks.find((task) => task.id === taskId)?.title, note) || t`No task`}
             detail={dotted(formatDay(date), personOf(authorId))}
             mark={null}
             onPress={() => navigation.navigate("TimeEdit", { projectId, entryId: id })}

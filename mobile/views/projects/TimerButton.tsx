@@ -1,4 +1,3 @@
-// Only the start is remembered, so the timer runs on while the app is closed.
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { localDay } from "@restoration/core/dates/day";
@@ -9,8 +8,8 @@ import { useEffect, useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { showMenu, showToast } from "../../hooks/prompts";
 import { useCommit, useNewId } from "../../hooks/useCommit";
-import { useRemembered } from "../../hooks/useRemembered";
 import { formatDay, formatMeter } from "../../utils/format";
+import { useTimer } from "./useTimer";
 
 function clockOf(elapsedMs: number): string {
   const seconds = Math.max(0, Math.floor(elapsedMs / 1000));
@@ -23,7 +22,7 @@ export function TimerButton({ project }: { project: Project }): ReactElement {
   const commit = useCommit();
   const newId = useNewId();
   const projectId = project.id;
-  const [startedAt, setStartedAt] = useRemembered<number | null>(`timer.${projectId}`, null);
+  const [startedAt, setStartedAt] = useTimer(projectId);
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const ticking = startedAt === null ? undefined : setInterval(() => setNow(Date.now()), 1000);
@@ -41,10 +40,7 @@ export function TimerButton({ project }: { project: Project }): ReactElement {
 
   const date = localDay(startedAt);
   const askWhatToRecord = (): void => {
-    const enter = (): void => {
-      setStartedAt(null);
-      navigation.navigate("TimeEdit", { projectId, date });
-    };
+    const enter = (): void => navigation.navigate("TimeEdit", { projectId, timerDate: date });
     const since = formatDay(date);
     showMenu(
       t`The timer ran for more than 24 hours`,

@@ -221,6 +221,7 @@ export const WORDING_BY_KIND: Record<string, (context: WordingContext) => Record
   note: ({ labels }): Wording<typeof noteKind> => ({
     date: [labels.date, formatDay],
     body: [labels.body, String],
+    editorId: null,
     authorId: null,
   }),
   part: ({ labels, amountOf, titleOf }): Wording<typeof partKind> => ({
