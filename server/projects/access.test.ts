@@ -22,6 +22,7 @@ const TABLE = {
   activity: ["rced", ""],
   assetPhoto: ["rced", ""],
   paper: ["rced", ""],
+  meter: ["rced", ""],
   certificate: ["rced", ""],
   certificatePaper: ["rced", ""],
   otherProject: ["rced", ""],

@@ -76,9 +76,10 @@ describe("the asset limit", () => {
     const [second] = assetOps();
     await client.try([second]);
     await client.subscribe("professional", true);
+    expect(await client.try([editOf(asset, { archived: true })])).toBe("accepted");
+    server.pass(3_600_000);
     const steps = [
       [editOf(asset, { make: "Ford" })],
-      [editOf(asset, { archived: true })],
       [editOf(asset, { archived: false })],
       assetOps({ archived: true }),
       [remove(second)],
@@ -86,7 +87,6 @@ describe("the asset limit", () => {
     ];
     const { outcomes } = await client.push(steps.map((ops) => client.changeOf(ops)));
     expect(outcomes.map(({ refusal }) => refusal?.code)).toEqual([
-      undefined,
       undefined,
       "asset_limit",
       undefined,
