@@ -16,7 +16,7 @@ import {
   postpone,
   skipOnce,
 } from "@restoration/core/maintenance/dueChanges";
-import { jobsOf, unpausedJobOf } from "@restoration/core/maintenance/job";
+import { jobsOf } from "@restoration/core/maintenance/job";
 import { isExpiryOwedTo } from "@restoration/core/maintenance/renewalCorrections";
 import { findExpiry, setNotRenewing } from "@restoration/core/maintenance/expiry";
 import { proposedExpiry, renew } from "@restoration/core/maintenance/renewals";
@@ -24,7 +24,7 @@ import { edit, remove, undoOf } from "@restoration/core/records/ops";
 import { assetOps, newId } from "@restoration/core/testing/builders";
 import { dayText } from "../../utils/inputs";
 import { entryFormSchema, entryFormText } from "../../views/logbook/entryForm";
-import { routineFormSchema, routineText } from "../../views/maintenance/routineForm";
+import { activityText, routineFormSchema } from "../../views/maintenance/routineForm";
 import { Phone } from "../phone";
 
 const routineForm = routineFormSchema(false);
@@ -64,7 +64,7 @@ export class Screens {
   jobForm(jobId, typed = {}, typedDue?) {
     const { details, today } = this;
     const activity = withId(details.activities, jobId);
-    const opened = routineText(activity, activity && unpausedJobOf(details, activity).due);
+    const opened = activityText(details, activity);
     const text = { ...opened, ...typed };
     if (text.every && (text.kind !== opened.kind || text.every !== opened.every)) {
       text.due = dayText(
@@ -84,7 +84,7 @@ export class Screens {
   entryForm(entryId, typed = {}, typedDate?) {
     const entry = withId(this.details.entries, entryId);
     const start = entry ?? { type: "service", date: this.today };
-    const opened = entryFormText(start, this.details.asset, "USD");
+    const opened = entryFormText(start, this.details, "USD");
     const text = { ...opened, ...typed, date: dayText(typedDate) || opened.date };
     const schemaKey = JSON.stringify([start, this.today]);
     this.entrySchemas[schemaKey] ??= entryFormSchema(start.type, this.today, entry);
