@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { addDays, localInstant } from "../dates/day";
+import { NEVER } from "../maintenance/meterDates";
 import { useZone } from "../testing/zones";
 import { EMPTY_HISTORY, nextReminders } from "./history";
 import { planReminders } from "./plan";
@@ -182,5 +183,25 @@ describe("with a chore on every day", () => {
   test.each(["2027-08-03", "2027-08-04"])("a job postponed to %s reminds on that day", (day) => {
     const postponed = { ...jobOf(false, day, 0), dateReason: "postponed" };
     expect(daysOf(firstPlan([...crowded, postponed]), postponed)).toEqual([day]);
+  });
+});
+
+describe("a job by meter alone", () => {
+  const unread = { id: "job", critical: false, remindFrom: "2027-04-06", overdueFrom: NEVER };
+  const plannedDays = ({ days }) => days.map(({ day }) => day);
+
+  test.each([{}, { critical: true }, { dateReason: "postponed" }])(
+    "asks for a reading every three months, and never weekly (%o)",
+    (traits) => {
+      const plan = firstPlan([{ ...unread, ...traits }]);
+      expect(plannedDays(plan)).toEqual(["2027-04-06", "2027-07-06", "2027-10-06", "2028-01-06"]);
+    },
+  );
+
+  test("asks once for the times that passed untold, and not again for those that were told", () => {
+    const inAugust = Date.parse("2027-08-01T15:00Z");
+    const nextTwo = (history) => plannedDays(planReminders([unread], history, 9, inAugust)).slice(0, 2);
+    expect(nextTwo(EMPTY_HISTORY)).toEqual(["2027-08-02", "2027-10-06"]);
+    expect(nextTwo(firstPlan([unread]).history)).toEqual(["2027-10-06", "2028-01-06"]);
   });
 });

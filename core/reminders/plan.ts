@@ -1,5 +1,6 @@
 // Which notifications a phone should hold: a pure function of the jobs, the time and what it has notified already.
 import { addDays, addMonths, earlierOf, laterOf, localInstant, type Day } from "../dates/day";
+import { NEVER } from "../maintenance/meterDates";
 import { chooseDays, NOTIFICATION_LIMIT, type WantedDays } from "./chooseDays";
 import {
   historyKeyOf,
@@ -145,7 +146,7 @@ export function planReminders<J extends Remindable>(
   const priorityUntil = addMonths(firstOpen, MONTHS_WITH_PRIORITY);
   const owed = listOwed(jobs, progress);
   const byDay = gatherByDay(owed, priorityUntil);
-  const critical = jobs.filter((job) => job.critical);
+  const critical = jobs.filter((job) => job.critical && job.overdueFrom !== NEVER);
 
   const wanted = wantedDays(byDay, weeklyDays(critical, firstOpen));
   const chosen = chooseDays(wanted, firstOpen);
