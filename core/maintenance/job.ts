@@ -56,6 +56,9 @@ export const statusOf = (job: Pick<Job, "remindFrom" | "overdueFrom">, today: Da
   today >= job.overdueFrom ? "overdue" : today >= job.remindFrom ? "due" : "upcoming";
 
 export const isPaused = (job: Job, today: Day): boolean => !!job.pausedUntil && today < job.pausedUntil;
+/** By meter alone, and no reading has made it due yet. Its dates ask for a reading, and not for the work. */
+export const awaitsReading = ({ schedule, meter }: Pick<Job, "schedule" | "meter">): boolean =>
+  schedule?.kind === "meter" && !meter?.isDue;
 export const isLaidUp = ({ laidUpUntil }: Pick<Asset, "laidUpUntil">, today: Day): boolean =>
   !!laidUpUntil && today < laidUpUntil;
 

@@ -62,7 +62,8 @@ export function datesByMeterAlone(
     return day && addDays(day, daysUnread);
   };
   const due = meterDue && estimate(meterDue.dueAt);
-  const remindFrom = meterDue && estimate(meterDue.dueAt - interval / 10);
+  // Just short of the last tenth, it waits for half of what is left. Otherwise an idle machine would be asked daily.
+  const remindFrom = meterDue && estimate(meterDue.dueAt - Math.min(interval / 10, meterDue.left / 2));
   if (due && remindFrom)
     return { due, remindFrom, overdueFrom: NEVER, dateReason: undefined, isDueEstimated: true };
   const askOn = addMonths(lastKnown, MONTHS_BETWEEN_READINGS);

@@ -5,13 +5,14 @@ import type { Day } from "../dates/day";
 import { addEntry } from "../logbook/entryChanges";
 import { edit, type Op, type RuleContext } from "../records/ops";
 import { postpone } from "./dueChanges";
-import { isLaidUp, statusOf, type Job } from "./job";
+import { awaitsReading, isLaidUp, statusOf, type Job } from "./job";
 
 export const isDueChore = (job: Job, today: Day): boolean =>
   !job.isDeadline && statusOf(job, today) !== "upcoming";
 
-/** What "All done" covers. A chore with a defect stays open until it is marked done by itself. */
-export const withoutDefects = (chores: Job[]): Job[] => chores.filter(({ defect }) => !defect);
+/** A chore with a defect stays open until it is marked done by itself. One that asks for a reading needs no work yet. */
+export const coveredByAllDone = (chores: Job[]): Job[] =>
+  chores.filter((job) => !job.defect && !awaitsReading(job));
 
 export const noteDefect = (context: RuleContext, job: Job, note: string): Op =>
   addEntry(context, job.assetId, {

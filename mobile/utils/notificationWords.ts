@@ -2,7 +2,7 @@
 import { plural, t } from "@lingui/core/macro";
 import type { AssetType } from "@restoration/core/assets/asset";
 import type { Day } from "@restoration/core/dates/day";
-import type { Job } from "@restoration/core/maintenance/job";
+import { awaitsReading, type Job } from "@restoration/core/maintenance/job";
 import { assetCountWords } from "./assetWords";
 import { briefDueWords, jobTitle } from "./jobWords";
 
@@ -28,6 +28,7 @@ const jobAndUrgency = (job: Job, day: Day): string => `${jobTitle(job)}, ${brief
 function lineWords({ job, assetCount, assetType }: NotificationLine, day: Day): string {
   if (assetCount === 1) return `${job.assetName}: ${jobAndUrgency(job, day)}`;
   const counted = `${jobTitle(job)}: ${assetCountWords(assetType, assetCount)}`;
+  if (awaitsReading(job)) return t`${counted}, read the meters`;
   // Like chores may each have their own date.
   return job.isDeadline ? `${counted}, ${briefDueWords(job, day)}` : counted;
 }

@@ -10,7 +10,7 @@ import { deleteRows, LIST, readMeta, selectJson, writeMeta } from "./sql";
 import { writeSummaries, type LabelsOf } from "./summaries";
 
 /** The fingerprint of what the rules make of a fixed sample. rulesVersion.test.ts gives the new one when it changes. */
-export const RULES_VERSION = "c13dbeeb5ae4";
+export const RULES_VERSION = "4f0cdb8e3307";
 
 const KEY = "summaries";
 

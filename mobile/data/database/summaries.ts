@@ -5,7 +5,7 @@ import { placeKeyOf } from "@restoration/core/assets/place";
 import { searchTextOf } from "@restoration/core/assets/searchText";
 import type { Day } from "@restoration/core/dates/day";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
-import { openJobsOf, type Job } from "@restoration/core/maintenance/job";
+import { openJobsOf, sortDayOf, type Job } from "@restoration/core/maintenance/job";
 import { likenessOf } from "@restoration/core/maintenance/likeJobs";
 import type { Money } from "@restoration/core/money/money";
 import { fold } from "@restoration/core/text/fold";
@@ -107,7 +107,7 @@ export async function writeSummaries(
       chores_from: choresFrom(jobs),
       words: wordsOf([card.name, describeAsset(card), card.keptAt, ...labelsOf(card)]),
       year: card.year,
-      next_due: jobs[0]?.overdueFrom ?? null,
+      next_due: jobs[0] ? sortDayOf(jobs[0]) : null,
       value: card.value?.hundredths ?? null,
       currency: card.value?.currency ?? null,
       body: JSON.stringify(card),

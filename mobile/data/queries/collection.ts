@@ -7,6 +7,7 @@ import { foldedWords } from "@restoration/core/text/fold";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { selectJson } from "../database/sql";
 import type { AssetCard } from "../database/summaries";
+import { SORT_DAY } from "./sortDay";
 
 const ORDERS = {
   name: "sort_name",
@@ -34,7 +35,7 @@ export interface CollectionRow {
 const HAS_EVERY_WORD = `id in (select asset_id from search
   where not exists (select 1 from json_each($words) where not instr(words, value)))`;
 const MOST_URGENT_JOB = `select body from jobs where asset_id = page.id
-  order by overdue_from > $today, remind_from > $today, overdue_from, critical desc limit 1`;
+  order by overdue_from > $today, remind_from > $today, ${SORT_DAY}, critical desc limit 1`;
 
 export function readCollection(
   sql: SqlDriver,

@@ -8,7 +8,7 @@ import {
   layUp,
   noteDefect,
   postponeJobs,
-  withoutDefects,
+  coveredByAllDone,
 } from "@restoration/core/maintenance/rounds";
 import { assetOps, contextOn, listFor, randomFrom } from "@restoration/core/testing/builders";
 import { expect, test } from "vitest";
@@ -16,6 +16,7 @@ import { jobsInDue } from "../../testing/dueJobs";
 import { Phone } from "../../testing/phone";
 import { commit } from "../commit";
 import { readAssets } from "./assets";
+import { readCollection } from "./collection";
 import { readDueCount, readDueList } from "./due";
 import { readSelectableAssets } from "./dueChores";
 import { EVERY_ROW, NO_FILTER } from "./dueFilter";
@@ -137,10 +138,10 @@ test("a defect leaves its chore due and out of All done, until that chore is don
   const [start, battery] = await choresOn(TODAY);
   await phone.do((context) => noteDefect(context, start, "Would not start"));
   expect(await choresOn(TODAY)).toEqual([{ ...start, defect: "Would not start" }, battery]);
-  expect(withoutDefects(await choresOn(TODAY))).toEqual([battery]);
+  expect(coveredByAllDone(await choresOn(TODAY))).toEqual([battery]);
 
   await phone.do((context) => markDone(context, start));
-  expect(idsOf(withoutDefects(await choresOn("2027-02-05")))).toEqual(idsOf([start, battery]));
+  expect(idsOf(coveredByAllDone(await choresOn("2027-02-05")))).toEqual(idsOf([start, battery]));
 });
 
 test("one undo takes back a lay-up of many, and ending it moves no other asset's jobs", async () => {
@@ -163,4 +164,29 @@ test("postponing many moves none of them earlier", async () => {
   await commit(phone.db, postponeJobs(contextOn(TODAY), details, chores, "2027-01-09"));
   const [, dueThen] = await jobsInDue(phone.sql, "2027-01-09");
   expect(dueThen.map(({ due }) => due.slice(5))).toEqual(["01-09", "01-09", "01-12", "01-12"]);
+});
+
+const CHECK = { title: "check", schedule: { kind: "meter", meter: 100, meterUnit: "h" }, critical: true };
+const everyDays = (every) => ({ title: `${every} days`, schedule: { kind: "days", every } });
+
+test("a job by meter alone is listed, and sorts its card, by the day on which it asks for a reading", async () => {
+  const phone = await phoneWith([
+    assetOps({ name: "Auster" }, { templates: [everyDays(200), everyDays(300)], today: TODAY }),
+    assetOps({ name: "Cub" }, { templates: [CHECK, everyDays(365)], today: TODAY }),
+    assetOps({ name: "Moth" }, { templates: [everyDays(60)], today: TODAY }),
+  ]);
+  const { later } = await listOf(phone, {}, 3);
+  expect(later.map(({ job }) => job.title)).toEqual(["60 days", "check", "200 days"]);
+  const byNextDue = { search: "", show: "all", sort: "nextDue", currency: "USD" };
+  const cards = await readCollection(phone.sql, byNextDue, TODAY, 3);
+  expect(cards.map(({ next }) => next.title)).toEqual(["60 days", "check", "200 days"]);
+});
+
+test("a job that asks for a reading is in Due and its badge, and All done leaves it alone", async () => {
+  const phone = await phoneWith([
+    assetOps({ name: "Cub" }, { templates: [CHECK, everyDays(30)], today: "2026-10-06" }),
+  ]);
+  const list = await listOf(phone);
+  expect([choresIn(list), await readDueCount(phone.sql, TODAY)]).toEqual([["Cub: 30 days,check"], 2]);
+  expect(coveredByAllDone(list.assets[0].chores)).toMatchObject([{ title: "30 days" }]);
 });

@@ -6,6 +6,7 @@ import type { SqlDriver } from "../../services/database/sqlDriver";
 import { selectJson } from "../database/sql";
 import { readAssetsWithChoresDue, type AssetsByPlace } from "./dueChores";
 import { allOf, filterCondition, filterParams, type DueFilter } from "./dueFilter";
+import { HAS_OVERDUE_DAY, LACKS_OVERDUE_DAY, SORT_DAY } from "./sortDay";
 
 export type DueJob = Job & { assetName: string; assetType: AssetType };
 
@@ -44,8 +45,11 @@ function laterJobs(filter: DueFilter): string {
   const deadlines = `select ${DEADLINE_GROUP} from jobs where deadline and ${isListed}
     group by overdue_from, likeness order by overdue_from, likeness limit $limit`;
   const chores = `select rowid, 1, overdue_from, critical, null from jobs where not deadline and ${isListed}
-    order by overdue_from, critical desc limit $limit`;
-  return `select * from (${deadlines}) union all select * from (${chores}) order by day, critical desc limit $limit`;
+    and ${HAS_OVERDUE_DAY} order by overdue_from, critical desc limit $limit`;
+  // These are kept apart so that the rest can be read in the order of their index.
+  const byMeterAlone = `select rowid, 1, ${SORT_DAY}, critical, null from jobs where ${LACKS_OVERDUE_DAY} and ${isListed}`;
+  return `select * from (${deadlines}) union all select * from (${chores}) union all ${byMeterAlone}
+    order by day, critical desc limit $limit`;
 }
 
 export interface DueList extends AssetsByPlace {

@@ -1,4 +1,5 @@
 // Turns the planned days into notifications. Only one job of each line is read whole.
+import { awaitsReading } from "@restoration/core/maintenance/job";
 import { namedJobs } from "@restoration/core/reminders/namedJobs";
 import type { PlannedDay } from "@restoration/core/reminders/plan";
 import type { SqlDriver } from "../../services/database/sqlDriver";
@@ -46,7 +47,14 @@ export async function readNotifications(
       id: ID_PREFIX + day,
       fireAt,
       ...word({ day, jobIds: idsOf(jobs), lines, asksToOpen }),
-      job: only ? { id: only.id, assetId: only.assetId, due: only.due, canMarkDone: !only.renewal } : null,
+      job: only
+        ? {
+            id: only.id,
+            assetId: only.assetId,
+            due: only.due,
+            canMarkDone: !only.renewal && !awaitsReading(only),
+          }
+        : null,
     };
   });
 }

@@ -2,7 +2,8 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { Day } from "@restoration/core/dates/day";
-import { withoutDefects } from "@restoration/core/maintenance/rounds";
+import { awaitsReading } from "@restoration/core/maintenance/job";
+import { coveredByAllDone } from "@restoration/core/maintenance/rounds";
 import { isSameValue } from "@restoration/core/records/ops";
 import { memo, type ReactElement } from "react";
 import { Button } from "../../components/Button";
@@ -13,6 +14,7 @@ import type { AssetChores } from "../../data/queries/dueChores";
 import { useMarkDone } from "../../hooks/useMarkDone";
 import { routineWords } from "../../utils/jobWords";
 import { JobRow } from "../maintenance/JobRow";
+import { AddReadingButton } from "../meters/AddReadingButton";
 import { AssetSummary } from "./AssetSummary";
 import { ExpandableRow } from "./ExpandableRow";
 
@@ -46,30 +48,28 @@ function Chores({ asset: { id: assetId, chores }, today }: Pick<Props, "asset" |
   );
 }
 
+function RowButton({ asset, isOpen }: Pick<Props, "asset" | "isOpen">): ReactElement {
+  const markDone = useMarkDone();
+  const toDo = coveredByAllDone(asset.chores);
+  if (toDo.length)
+    return (
+      <Button label={t`All done`} tone="confirm" style={{ maxWidth: "35%" }} onPress={() => markDone(toDo)} />
+    );
+  if (asset.chores.some(awaitsReading)) return <AddReadingButton assetId={asset.id} />;
+  return <Icon name={isOpen ? "chevron-up" : "chevron-down"} colour="meta" />;
+}
+
 export const AssetChoresRow = memo(function AssetChoresRow({
   asset,
   today,
   isOpen,
   onToggle,
 }: Props): ReactElement {
-  const markDone = useMarkDone();
-  const toDo = withoutDefects(asset.chores);
   return (
     <ExpandableRow
       label={asset.card.name}
       summary={<AssetSummary asset={asset} today={today} />}
-      button={
-        toDo.length ? (
-          <Button
-            label={t`All done`}
-            tone="confirm"
-            style={{ maxWidth: "35%" }}
-            onPress={() => markDone(toDo)}
-          />
-        ) : (
-          <Icon name={isOpen ? "chevron-up" : "chevron-down"} colour="meta" />
-        )
-      }
+      button={<RowButton asset={asset} isOpen={isOpen} />}
       isOpen={isOpen}
       onToggle={() => onToggle(asset.id)}
     >

@@ -1,8 +1,8 @@
 // An asset's photo and name, and the chores that it has due.
 import { t } from "@lingui/core/macro";
 import type { Day } from "@restoration/core/dates/day";
-import { isLaidUp, statusOf } from "@restoration/core/maintenance/job";
-import { withoutDefects } from "@restoration/core/maintenance/rounds";
+import { awaitsReading, isLaidUp, statusOf } from "@restoration/core/maintenance/job";
+import { coveredByAllDone } from "@restoration/core/maintenance/rounds";
 import type { ReactElement } from "react";
 import { Column, Row } from "../../components/Box";
 import { Text } from "../../components/Text";
@@ -21,7 +21,8 @@ export function AssetSummary({
   asset: AssetChores;
   today: Day;
 }): ReactElement {
-  const toDo = withoutDefects(chores);
+  const toDo = coveredByAllDone(chores);
+  const toRead = choreListWords(chores.filter(awaitsReading));
   const overdue = toDo.find((job) => statusOf(job, today) === "overdue");
   const until = card.laidUpUntil && isLaidUp(card, today) && formatNearDay(card.laidUpUntil, today);
   return (
@@ -41,6 +42,7 @@ export function AssetSummary({
             {briefDueWords(overdue, today)}
           </Text>
         )}
+        {!!toRead && <Text variant="meta" colour="dueText">{t`Read the meter for ${toRead}`}</Text>}
         {chores.map(
           ({ id, title, defect }) =>
             !!defect && (

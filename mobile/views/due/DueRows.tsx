@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { withoutDefects } from "@restoration/core/maintenance/rounds";
+import { coveredByAllDone } from "@restoration/core/maintenance/rounds";
 import { groupBy } from "@restoration/core/records/groupBy";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { Column } from "../../components/Box";
@@ -29,7 +29,7 @@ type DueRow = LikeJobs | AssetChores | { id: string; estimates: EstimatedDeadlin
 function AllDoneHereButton({ filter }: { filter: DueFilter }): ReactElement {
   const read = useDueReaders();
   const markDone = useMarkDone();
-  const markAll = async (): Promise<void> => markDone(withoutDefects(await read.dueChores(filter)));
+  const markAll = async (): Promise<void> => markDone(coveredByAllDone(await read.dueChores(filter)));
   return <Button label={t`All done here`} tone="link" style={HEADING_BUTTON} onPress={markAll} />;
 }
 
@@ -41,8 +41,8 @@ function groupsOf(
 ): Group<DueRow>[] {
   const asksForDates = estimates.length > 0 && !filter.search && filter.placeKey === null;
   const chores = placeGroups(list, places, ({ placeKey, items, count }) => {
-    const onlyDefects = items.filter((asset) => !withoutDefects(asset.chores).length);
-    return count - onlyDefects.length > 1 && <AllDoneHereButton filter={{ ...filter, placeKey }} />;
+    const uncovered = items.filter((asset) => !coveredByAllDone(asset.chores).length);
+    return count - uncovered.length > 1 && <AllDoneHereButton filter={{ ...filter, placeKey }} />;
   });
   const months = groupBy(list.later, ({ job }) => job.due.slice(0, 7));
   return [

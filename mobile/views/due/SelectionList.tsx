@@ -1,7 +1,7 @@
 // Due while assets are being selected, and what can be done to them together.
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { withoutDefects } from "@restoration/core/maintenance/rounds";
+import { coveredByAllDone } from "@restoration/core/maintenance/rounds";
 import type { ReactElement, ReactNode } from "react";
 import { BelowToast } from "../../components/BelowToast";
 import { Row } from "../../components/Box";
@@ -26,7 +26,7 @@ function Actions({ assets }: { assets: AssetChores[] }): ReactElement {
   const navigation = useNavigation();
   const markDone = useMarkDone();
   const chores = assets.flatMap((asset) => asset.chores);
-  const toDo = withoutDefects(chores);
+  const toDo = coveredByAllDone(chores);
   const markAll = async (): Promise<void> => {
     await markDone(toDo);
     stopSelecting();

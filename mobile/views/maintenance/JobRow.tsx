@@ -2,7 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { Day } from "@restoration/core/dates/day";
-import { statusOf, type Job } from "@restoration/core/maintenance/job";
+import { awaitsReading, statusOf, type Job } from "@restoration/core/maintenance/job";
 import { isSameValue } from "@restoration/core/records/ops";
 import { memo, type ReactElement } from "react";
 import { Row } from "../../components/Box";
@@ -13,6 +13,7 @@ import { Touchable } from "../../components/Touchable";
 import { SPACE, TAP_SIZE } from "../../constants/theme";
 import { useMarkDone } from "../../hooks/useMarkDone";
 import { dueWords, jobTitle } from "../../utils/jobWords";
+import { AddReadingButton } from "../meters/AddReadingButton";
 import { useJobMenu } from "./useJobActions";
 
 export const STATUS_COLOURS = { overdue: "dangerText", due: "dueText", upcoming: "meta" } as const;
@@ -62,10 +63,22 @@ function JobLines({ job, today, title, detail, reminder, isDormant }: Props): Re
   );
 }
 
-export const JobRow = memo(function JobRow(props: Props): ReactElement {
-  const { job, today, title = jobTitle(job), isDormant } = props;
-  const navigation = useNavigation();
+function JobButton({ job, today }: Props): ReactElement {
   const markDone = useMarkDone();
+  if (awaitsReading(job) && statusOf(job, today) === "due") return <AddReadingButton assetId={job.assetId} />;
+  return (
+    <Button
+      label={job.renewal ? t`Renewed` : t`Mark done`}
+      tone={doneToneOf(job, today)}
+      style={{ maxWidth: "45%" }}
+      onPress={() => markDone([job])}
+    />
+  );
+}
+
+export const JobRow = memo(function JobRow(props: Props): ReactElement {
+  const { job, title = jobTitle(job), isDormant } = props;
+  const navigation = useNavigation();
   const showJobMenu = useJobMenu();
   const lines = { flex: 1, minHeight: TAP_SIZE, justifyContent: "center" } as const;
   return (
@@ -83,14 +96,7 @@ export const JobRow = memo(function JobRow(props: Props): ReactElement {
       >
         <JobLines {...props} />
       </Touchable>
-      {!job.closed && !isDormant && (
-        <Button
-          label={job.renewal ? t`Renewed` : t`Mark done`}
-          tone={doneToneOf(job, today)}
-          style={{ maxWidth: "45%" }}
-          onPress={() => markDone([job])}
-        />
-      )}
+      {!job.closed && !isDormant && <JobButton {...props} />}
     </Row>
   );
   // Jobs are worked out afresh after every write, but few of them change.

@@ -119,7 +119,7 @@ export function useJobActions(): (details: AssetDetails, job: Job, onDeleted?: (
         icon: "pencil",
         onPress: () => navigation.navigate("ActivityEdit", { assetId, activityId }),
       },
-      !!afterSkip && {
+      activity.schedule.kind !== "once" && {
         label: t`Add to my list for ${types}`,
         icon: "list",
         onPress: () => addToList(details, activity),
