@@ -167,6 +167,7 @@ test("first dates and the owner's own standard list", async ({ app, newPhone, ow
   await second.pick("Other assets");
   await second.open("Inspect");
   await second.save({ Every: "45" });
+  await second.tap("Only new assets");
   await second.tap("Back");
   await second.tab("Collection");
   await second.addAsset("Other", { Name: "Lathe" });
@@ -185,6 +186,7 @@ test("first dates and the owner's own standard list", async ({ app, newPhone, ow
   await second.goto("/standard-lists?type=other");
   await second.tap("Reset this list");
   await second.tap("Reset");
+  await second.tap("Only new assets");
   await second.sees("Every 90 days");
   await second.lacks("Oil the wicks");
 });

@@ -1,3 +1,4 @@
+import { remove } from "../core/records/ops";
 import { assetOps, listFor } from "../core/testing/builders";
 import { expect, test } from "./support/app";
 
@@ -157,4 +158,27 @@ test("selected assets are postponed, and moved to a place in use", async ({ app,
   await app.save();
   await app.sees("Yard · 4 assets");
   await expect(app.role("radio", "North barn")).toHaveCount(0);
+});
+
+test("a change to a standard list is offered to the assets that exist, and can be undone", async ({
+  app,
+  owner,
+}) => {
+  await openFarm(app, owner, { count: 3 });
+  const batteries = async () =>
+    (await owner.live("activity")).filter(({ fields }) => fields.standardKey === "battery");
+  const intervals = async () => (await batteries()).map(({ fields }) => fields.schedule.every).sort();
+  const [odd] = await batteries();
+  await owner.try([{ ...remove(odd), op: "edit", fields: { schedule: { kind: "days", every: 10 } } }]);
+  await app.goto(`/asset/${odd.assetId}/maintenance`);
+  await app.sees("Every 10 days");
+  await app.goto("/standard-lists?type=tractor");
+  await app.open("Check battery");
+  await app.fill({ Every: "45" });
+  await app.tap("Save");
+  await app.sees("has a setting of its own", "Change 3 tractors");
+  await app.tap("Change only the other 2 tractors");
+  await expect.poll(intervals).toEqual([10, 45, 45]);
+  await app.tap("Undo");
+  await expect.poll(intervals).toEqual([10, 30, 30]);
 });

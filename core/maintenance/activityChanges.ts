@@ -117,6 +117,22 @@ export const editActivity = (
     editedActivityFields(details, activity, routine, due, context.today),
   );
 
+/** An edit with no form to show the date in. */
+export function changeRoutine(
+  context: RuleContext,
+  details: AssetDetails,
+  activity: Activity,
+  routine: Routine,
+): Op[] {
+  const { schedule } = routine;
+  let setDue =
+    schedule.kind === "meter" ? setDueByMeterAlone(activity) : setDueUnder(details, activity, schedule);
+  if (schedule.kind === "yearly" && !isOwnersDate(setDue) && !isSameValue(schedule, activity.schedule)) {
+    setDue = { ...setDue, date: turnAfter(schedule, context.today) ?? setDue.date };
+  }
+  return edit(activityKind, { ...activity, ...routineOf(activity) }, { ...routineOf(routine), setDue });
+}
+
 export const markDone = (context: RuleContext, job: Job, entry?: Partial<NewEntry>): Op =>
   addEntry(context, job.assetId, {
     type: "service",

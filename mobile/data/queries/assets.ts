@@ -1,5 +1,5 @@
 // Whole assets, read from their records.
-import { assetKind, type Asset } from "@restoration/core/assets/asset";
+import { assetKind, type Asset, type AssetType } from "@restoration/core/assets/asset";
 import { assetDetailsOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
 import { itemsOf } from "@restoration/core/records/kind";
 import type { StoredRecord } from "@restoration/core/records/record";
@@ -14,6 +14,16 @@ export const readAssetDetails = async (sql: SqlDriver, assetId: string): Promise
       [assetId],
     ),
   );
+
+export async function readActiveAssetsOfType(sql: SqlDriver, type: AssetType): Promise<AssetDetails[]> {
+  const groups = await selectJson<StoredRecord[]>(
+    sql,
+    `select (select json_group_array(json(shown)) from records where project_id is null and asset_id = cards.id and live) as json
+     from cards where archived = 0 and type = ? order by sort_name`,
+    [type],
+  );
+  return groups.flatMap((records) => assetDetailsOf(records) ?? []);
+}
 
 /** Every asset, archived ones too, by name. */
 export const readAssets = async (sql: SqlDriver): Promise<Asset[]> =>

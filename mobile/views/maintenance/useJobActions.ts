@@ -20,6 +20,7 @@ import { useReadAssetDetails } from "../../hooks/queries/assets";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
 import { useCommit } from "../../hooks/useCommit";
 import { useDelete } from "../../hooks/useDelete";
+import { useOfferListChange } from "../../hooks/useOfferListChange";
 import { useToday } from "../../hooks/useToday";
 import { typePluralLabel } from "../../utils/assetWords";
 import { formatNearDay } from "../../utils/format";
@@ -32,6 +33,7 @@ export function useJobActions(): (details: AssetDetails, job: Job, onDeleted?: (
   const commit = useCommit();
   const askAndDelete = useDelete();
   const moveDue = useMoveDue();
+  const offerListChange = useOfferListChange();
 
   const addToList = async ({ asset }: AssetDetails, activity: Activity): Promise<void> => {
     const list = standardListOf(asset.type, listItems);
@@ -44,6 +46,7 @@ export function useJobActions(): (details: AssetDetails, job: Job, onDeleted?: (
       ),
     );
     showToast(t`Saved to your list. New assets of this type will have it.`);
+    await offerListChange(asset.type, list);
   };
 
   return (details, job, onDeleted) => {

@@ -12,6 +12,7 @@ import { Body, Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
 import { useDelete } from "../../hooks/useDelete";
+import { useOfferListChange } from "../../hooks/useOfferListChange";
 import { typePluralLabel } from "../../utils/assetWords";
 import { dotted } from "../../utils/format";
 import { scheduleWords } from "../../utils/jobWords";
@@ -21,14 +22,18 @@ export function StandardListsView({ type: opened = "car" }: { type?: AssetType }
   const askAndDelete = useDelete();
   const { listItems } = useAccountRecords();
   const [type, setType] = useState(opened);
+  const offerListChange = useOfferListChange();
+  const list = standardListOf(type, listItems);
   const resetOps = resetList(type, listItems);
-  const reset = (): Promise<boolean> =>
-    askAndDelete({
+  const reset = async (): Promise<void> => {
+    const wasReset = await askAndDelete({
       question: t`Reset this list?`,
-      consequence: t`Your changes to this list are removed. Your assets keep their activities.`,
+      consequence: t`Your changes to this list are removed.`,
       words: { action: t`Reset`, done: t`The list has been reset.` },
       rule: () => resetOps,
     });
+    if (wasReset) await offerListChange(type, list);
+  };
   return (
     <Screen
       title={t`Standard lists`}
@@ -46,7 +51,7 @@ export function StandardListsView({ type: opened = "car" }: { type?: AssetType }
       <Body>
         <Text variant="meta">{t`New assets start with these. They are starting points: the maker's manual and local law come first.`}</Text>
         <Rows>
-          {standardListOf(type, listItems).map((template) => (
+          {list.map((template) => (
             <ListRow
               key={templateKeyOf(template)}
               label={template.title}

@@ -5,10 +5,10 @@ import { turnAfter } from "@restoration/core/maintenance/schedule";
 import { useState, type ReactElement } from "react";
 import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormDialog } from "../../components/form/Form";
-import type { Committed } from "../../data/commit";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
 import { useCommit } from "../../hooks/useCommit";
 import { isUntouched, useDraft } from "../../hooks/useDraft";
+import { useOfferListChange } from "../../hooks/useOfferListChange";
 import { useToday } from "../../hooks/useToday";
 import { typePluralLabel } from "../../utils/assetWords";
 import { RoutineFields } from "../maintenance/RoutineFields";
@@ -25,16 +25,16 @@ export function TemplateEditView({
 }): ReactElement {
   const commit = useCommit();
   const today = useToday();
-  const { listItems } = useAccountRecords();
-  const [template] = useState(() =>
-    standardListOf(type, listItems).find((each) => templateKeyOf(each) === key),
-  );
+  const offerListChange = useOfferListChange();
+  const list = standardListOf(type, useAccountRecords().listItems);
+  const [template] = useState(() => list.find((each) => templateKeyOf(each) === key));
   const due = template?.schedule.kind === "yearly" ? turnAfter(template.schedule, today) : null;
   const draft = useDraft(schema, routineText(template, due));
-  const save = ({ routine }: RoutineValues): Promise<Committed> => {
+  const save = async ({ routine }: RoutineValues): Promise<void> => {
     // In most years, 29 February is shown as the 28th.
     const { schedule } = template && isUntouched(draft, "kind", "every", "due", "meter") ? template : routine;
-    return commit((context) => saveToList(context, type, { ...routine, schedule }, template));
+    await commit((context) => saveToList(context, type, { ...routine, schedule }, template));
+    await offerListChange(type, list);
   };
   return (
     <FormDialog title={typePluralLabel(type)} draft={draft} onSave={save}>
@@ -42,9 +42,10 @@ export function TemplateEditView({
       {template && (
         <DeleteButton
           question={t`Remove this from the list?`}
-          consequence={t`Your assets keep their activities.`}
+          consequence={t`New assets will start without it.`}
           words={{ action: t`Remove`, done: t`Removed from the list.` }}
           rule={(context) => removeFromList(context, type, template)}
+          onDeleted={() => offerListChange(type, list)}
         />
       )}
     </FormDialog>
