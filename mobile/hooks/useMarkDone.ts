@@ -16,6 +16,10 @@ import { useToday } from "./useToday";
 
 function doneWords(details: AssetDetails, { id, title }: Job, today: Day): string {
   const { name } = details.asset;
+  const doneToday = details.entries.filter(
+    ({ date, activityIds }) => date === today && activityIds.includes(id),
+  );
+  if (doneToday.length > 1) return t`${name}: ${title} was already done today, and is logged again.`;
   const activity = details.activities.find((each) => each.id === id);
   const next = activity && jobOf(details, activity);
   if (next?.schedule?.kind === "meter") {
