@@ -24,7 +24,6 @@ test("a German car is offered its HU with the usual term, and has no certificate
   await app.open("Add a certificate");
   await storedCertificates(owner).toEqual([]);
   await app.page.waitForTimeout(600);
-  await app.page.screenshot({ path: "/tmp/certs-shots/add.png" });
   await app.tap("HU");
   await expect(app.field("Term in months")).toHaveValue("24");
   await app.tap("Attach a photo or PDF");
@@ -36,7 +35,6 @@ test("a German car is offered its HU with the usual term, and has no certificate
   ]);
   await app.sees("Bericht.pdf");
   await app.text("Tell its story").scrollIntoViewIfNeeded();
-  await app.page.screenshot({ path: "/tmp/certs-shots/info.png" });
 
   await app.open("HU");
   await app.tap("Delete", app.dialog);

@@ -108,7 +108,8 @@ test("a postponed job leaves the badge until its day, and notice follows a short
   await seedAsset(owner, { type: "airplane", name: "Piper Cub" }, { today: "2026-12-01" });
   await app.signIn(owner);
   await app.role("tab", "Due, 1").click();
-  await expect(app.job("Fly for an hour")).toContainText("Piper Cub · estimated");
+  await app.open("Piper Cub");
+  await expect(app.job("Fly for an hour")).toContainText("estimated");
   await app.open("Fly for an hour");
   await app.tap("Postpone");
   await app.save();
@@ -138,6 +139,7 @@ test("a yearly job keeps its day when postponed and renamed, and its toast is ri
   await openMaintenance(app, owner, "Mustang");
   await app.tap("Add");
   await app.choose("Repeats by", "Same date each year");
+  await app.tap("More options");
   await app.role("checkbox", "Pauses in a lay-up").click();
   await app.save({ Title: "Spring run", "Due date": "03/31/2027" });
   await app.open("Spring run");
@@ -148,6 +150,8 @@ test("a yearly job keeps its day when postponed and renamed, and its toast is ri
   await app.sees("Every year on Mar 31 · postponed");
   await app.tap("Mark done");
   await app.sees("Mustang: Club run done. Next on Mar 31, 2028", "due Mar 31, 2028");
+  await app.tap("Mark done");
+  await app.sees("Club run was already done today, and is logged again.");
 });
 
 test("a lapsed renewal proposes a day to come, leaves out what is not renewing, and can be taken back", async ({

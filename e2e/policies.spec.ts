@@ -38,7 +38,6 @@ test("one policy on seven cars is renewed in three taps from the Collection, and
     addEventListener("pointerdown", () => window.taps++, true);
   });
   await openRenewal(app);
-  await app.page.screenshot({ path: "/tmp/certs-shots/renew.png" });
   await app.save();
   await app.sees("7 assets renewed until Jan 16, 2028");
   expect(await app.page.evaluate(() => window.taps)).toBe(3);
@@ -59,7 +58,6 @@ test("a renewal changes the insurer, number and figures in large text, and one U
   await app.tap("Attach a photo or PDF");
   await app.chooseFile("Choose a PDF or file", fileOf("schedule.pdf", PDF));
   await app.sees("schedule.pdf");
-  await app.page.screenshot({ path: "/tmp/certs-shots/large1.png" });
   await app.tap("Change insurer, number or values");
   await app.fill({
     Cost: "1500",
@@ -68,7 +66,6 @@ test("a renewal changes the insurer, number and figures in large text, and one U
     Premium: "1500",
     "Agreed value · Cord": "55000",
   });
-  await app.page.screenshot({ path: "/tmp/certs-shots/large2.png" });
   expect(await app.page.evaluate(layoutFaults)).toEqual([]);
   await app.role("checkbox", "Alvis").click();
   await app.save();
@@ -139,7 +136,6 @@ test("assets with premiums of their own keep them apart, and a renewal of no ass
   await app.tap("Change insurer, number or values");
   await app.tap("Save");
   await app.page.waitForTimeout(600);
-  await app.page.screenshot({ path: "/tmp/certs-shots/doubt.png" });
   await app.tap(/1,300/);
   await expect.poll(() => storedCars(owner)).toMatchObject([{ premium: usd(700) }, { premium: usd(1300) }]);
 });
@@ -152,7 +148,6 @@ test("choosing an existing policy fills in its insurer, number and expiry", asyn
   await app.choose("Type", "Car");
   await app.choose("Existing policy", "Heritage Mutual · HM-2291");
   await expect(app.field("Insurance expiry")).toHaveValue("01/16/2027");
-  await app.page.screenshot({ path: "/tmp/certs-shots/form.png" });
   await app.save({ Name: "Healey" });
   await expect
     .poll(async () => (await storedCars(owner)).at(-1))
