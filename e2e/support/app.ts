@@ -2,7 +2,7 @@
 import { expect, test as base } from "@playwright/test";
 import { Client, PASSWORD } from "../../server/testing/client";
 import { startServerProcess } from "../../server/testing/serverProcess";
-import { keepTouchTimes, pauseBeforeClicks } from "./inPage";
+import { holdDialogsStill, keepTouchTimes, pauseBeforeClicks } from "./inPage";
 
 export const TODAY = "2027-01-06";
 // The server refuses work done in its future, so its clock is past every day that a phone here travels to.
@@ -159,6 +159,7 @@ export const test = base.extend({
         ...options,
       });
       await context.addInitScript(keepTouchTimes);
+      await context.addInitScript(holdDialogsStill);
       await context.clock.install({ time: new Date(`${TODAY}T15:00Z`) });
       apps.push(new App(await context.newPage(), server));
       return apps.at(-1);

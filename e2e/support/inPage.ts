@@ -90,3 +90,10 @@ export function keepTouchTimes() {
   const browsersOwn = Object.getOwnPropertyDescriptor(Event.prototype, "timeStamp");
   Object.defineProperty(PointerEvent.prototype, "timeStamp", browsersOwn);
 }
+
+/** On a busy machine a rising dialog can move between a click's press and its release. */
+export function holdDialogsStill() {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync("[role=dialog] { transform: none !important }");
+  document.adoptedStyleSheets.push(sheet);
+}
