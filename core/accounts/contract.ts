@@ -21,10 +21,22 @@ export const signInRequest = z.object({ email, password: givenPassword });
 export const verifyRequest = z.object({ code });
 export const forgotRequest = z.object({ email });
 export const resetRequest = z.object({ email, code, password: newPassword });
+export const changePasswordRequest = z.object({ password: givenPassword, newPassword });
+export const changeEmailRequest = z.object({ email, password: givenPassword });
+export const confirmEmailRequest = z.object({ email, code });
 export const deleteAccountRequest = z.object({ password: givenPassword });
 export const accountStatusRequest = z.object({ id: z.uuid() });
 export type Credentials = z.output<typeof signInRequest>;
 export type ResetRequest = z.output<typeof resetRequest>;
+export type ChangePasswordRequest = z.output<typeof changePasswordRequest>;
+export type ChangeEmailRequest = z.output<typeof changeEmailRequest>;
+export type ConfirmEmailRequest = z.output<typeof confirmEmailRequest>;
+
+/** An account that neither exists nor was deleted was lost in a rollback. */
+export interface AccountStatus {
+  exists: boolean;
+  isDeleted: boolean;
+}
 
 export const tokenReply = z.object({ token: z.string() });
 export const account = z.object({

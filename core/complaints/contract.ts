@@ -13,7 +13,17 @@ export const complaint = z.object({
   components: z.string(),
   summary: z.string(),
   dateFiled: z.string().nullable(),
+  /** The source's models that it is filed under, when several match the one that was asked for. */
+  models: z.array(z.string()).optional(),
 });
 export type Complaint = z.infer<typeof complaint>;
 
-export const complaintsReply = z.object({ complaints: z.array(complaint) });
+/** The name that the source does not list for that year, and those that it does. */
+const unrecognised = z.object({ field: z.enum(["make", "model"]), names: z.array(z.string()) });
+export type Unrecognised = z.infer<typeof unrecognised>;
+
+export const complaintsReply = z.object({
+  complaints: z.array(complaint),
+  unrecognised: unrecognised.optional(),
+});
+export type ComplaintsReply = z.infer<typeof complaintsReply>;

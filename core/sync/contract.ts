@@ -111,5 +111,7 @@ export const pullReply = z.object({
   scopes: z.array(z.object({ id: scope, scopeStatus, cursor: z.int(), records: z.array(storedRecord) })),
   more: z.boolean(),
   subscription,
+  /** The account's address, which another phone may have changed. */
+  email: z.string(),
 });
 export type PullReply = z.infer<typeof pullReply>;

@@ -42,6 +42,8 @@ import { TaskEditView } from "../views/projects/TaskEditView";
 import { TasksView } from "../views/projects/TasksView";
 import { TimeEditView } from "../views/projects/TimeEditView";
 import { TimeView } from "../views/projects/TimeView";
+import { ChangeEmailView } from "../views/settings/ChangeEmailView";
+import { ChangePasswordView } from "../views/settings/ChangePasswordView";
 import { DeleteAccountView } from "../views/settings/DeleteAccountView";
 import { NotSavedView } from "../views/settings/NotSavedView";
 import { RecentlyDeletedView } from "../views/settings/RecentlyDeletedView";
@@ -130,6 +132,8 @@ export const ROUTES = {
   VendorEdit: { path: "vendor", view: () => VendorEditView, isDialog: true },
 
   Plan: { path: "plan", view: () => PlanView },
+  ChangeEmail: { path: "change-email", view: () => ChangeEmailView },
+  ChangePassword: { path: "change-password", view: () => ChangePasswordView },
   DeleteAccount: { path: "delete-account", view: () => DeleteAccountView },
   NotSaved: { path: "not-saved", view: () => NotSavedView },
   RecentlyDeleted: { path: "recently-deleted", view: () => RecentlyDeletedView },

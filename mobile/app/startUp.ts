@@ -41,7 +41,9 @@ export function startUp(): void {
   });
   void resumed.then(checkForDeletedAccounts);
   // In a browser, the next user must not start at the address where the last one left off.
-  useSession.subscribe((_, before) => before.phase === "ready" && forgetAddress());
+  useSession.subscribe(
+    ({ phase }, before) => before.phase === "ready" && phase !== "ready" && forgetAddress(),
+  );
   watchConnection();
   watchClock();
   setInterval(pollIfInFront, POLL_MS);

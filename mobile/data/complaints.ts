@@ -1,5 +1,5 @@
 // Safety complaints, with the last answer kept for when there is no signal.
-import type { Complaint, Vehicle } from "@restoration/core/complaints/contract";
+import type { Complaint, ComplaintsReply, Vehicle } from "@restoration/core/complaints/contract";
 import type { SqlDriver } from "../services/database/sqlDriver";
 import { readMeta, writeMeta } from "./database/sql";
 import type { Workspace } from "./workspace";
@@ -9,8 +9,11 @@ const keyOf = ({ year, make, model }: Vehicle): string => `complaints ${year} ${
 export const readSavedComplaints = async (sql: SqlDriver, vehicle: Vehicle): Promise<Complaint[]> =>
   (await readMeta<Complaint[]>(sql, keyOf(vehicle))) ?? [];
 
-export async function fetchComplaints({ db, options }: Workspace, vehicle: Vehicle): Promise<Complaint[]> {
-  const { complaints } = await options.api.complaints(vehicle);
-  await db.use((sql) => writeMeta(sql, keyOf(vehicle), complaints));
-  return complaints;
+export async function fetchComplaints(
+  { db, options }: Workspace,
+  vehicle: Vehicle,
+): Promise<ComplaintsReply> {
+  const reply = await options.api.complaints(vehicle);
+  await db.use((sql) => writeMeta(sql, keyOf(vehicle), reply.complaints));
+  return reply;
 }

@@ -1,5 +1,10 @@
 // Who is signed in, and their open workspace.
-import type { Account, Credentials, ResetRequest } from "@restoration/core/accounts/contract";
+import type {
+  Account,
+  ConfirmEmailRequest,
+  Credentials,
+  ResetRequest,
+} from "@restoration/core/accounts/contract";
 import { randomUUID } from "expo-crypto";
 import { getCalendars } from "expo-localization";
 import { create } from "zustand";
@@ -39,6 +44,20 @@ const NOBODY: User = { id: "", email: "", emailVerified: false };
 export const useUser = (): User => useSession((session) => ("user" in session ? session.user : NOBODY));
 
 const USER_KEY = "user";
+/** Set from an account's deletion until the next sign-in. */
+const DELETED_KEY = "wasDeleted";
+
+const setSignedOut = (endedFor?: string): void =>
+  setSession({ phase: "signedOut", endedFor, wasDeleted: deviceStorage.get<boolean>(DELETED_KEY) });
+
+function saveEmail(email: string): void {
+  const session = useSession.getState();
+  if (session.phase !== "ready" || session.user.email === email) return;
+  const user = { ...session.user, email };
+  deviceStorage.set(USER_KEY, user);
+  setSession({ ...session, user });
+}
+
 let token: string | null = null;
 /** The end of a session, and any wiping that follows it. They run one at a time. */
 let cleanUp: Promise<void> = Promise.resolve();
@@ -47,6 +66,7 @@ export const api = createApi({
   baseUrl: SERVER_URL,
   token: () => token,
   timeZone: () => getCalendars()[0].timeZone,
+  onEmail: saveEmail,
   // Records, unsent work and reminders all stay, for when this user signs in again.
   onSignedOut: () => {
     cleanUp = leave({ isEnded: true }).catch(reportError);
@@ -101,8 +121,7 @@ async function leave({ isEnded }: { isEnded: boolean }): Promise<void> {
   deviceStorage.set(USER_KEY, undefined);
   tagReports(null);
   if (isEnded && session.phase === "ready") keepForReturn(session.user);
-  if ("user" in session)
-    setSession({ phase: "signedOut", endedFor: isEnded ? session.user.email : undefined });
+  if ("user" in session) setSignedOut(isEnded ? session.user.email : undefined);
   await writeToken(null);
   if (session.phase === "ready") await session.workspace.close();
 }
@@ -112,8 +131,9 @@ async function wipeDeletedAccounts(): Promise<void> {
   const session = useSession.getState();
   // Once anyone has signed in, the notifications are theirs.
   if (!wiped.length || session.phase === "ready") return;
+  deviceStorage.set(DELETED_KEY, true);
   await deviceScheduler.removeAll();
-  if (session.phase === "signedOut") setSession({ phase: "signedOut", wasDeleted: true });
+  if (session.phase === "signedOut") setSignedOut();
 }
 
 /** With no connection it does nothing, and is tried again at the next chance. */
@@ -129,7 +149,7 @@ export async function resumeSession(): Promise<void> {
   // The keychain outlives a reinstall, so a token without its user is cleared.
   if (!user) await writeToken(null);
   token = await readToken();
-  await (user && token ? enter(user) : setSession({ phase: "signedOut" }));
+  await (user && token ? enter(user) : setSignedOut());
 }
 
 /** Nothing is remembered as signed in until the server has said who this is. */
@@ -139,7 +159,8 @@ async function adopt(reply: { token: string | null }): Promise<void> {
   if (user.emailVerified) {
     await cleanUp;
     await wipeDeletedUsers(api);
-    takeOverKept(user);
+    await takeOverKept(api, user);
+    deviceStorage.set(DELETED_KEY, undefined);
   }
   await writeToken(token);
   deviceStorage.set(USER_KEY, user);
@@ -155,6 +176,11 @@ export const resetPassword = async (request: ResetRequest): Promise<void> => ado
 export async function verifyEmail(code: string): Promise<void> {
   await api.verify(code);
   await adopt({ token });
+}
+
+export async function confirmEmail(request: ConfirmEmailRequest): Promise<void> {
+  await api.confirmEmail(request);
+  saveEmail(request.email);
 }
 
 /** Leaves nothing of the user on this phone. */
@@ -174,8 +200,8 @@ export async function deleteAccount(password: string): Promise<void> {
     if (error instanceof ApiFailure && error.isTransient) await api.me().catch(() => undefined);
     throw error;
   }
+  deviceStorage.set(DELETED_KEY, true);
   await clearPhone();
-  setSession({ phase: "signedOut", wasDeleted: true });
 }
 
 export async function signOut(): Promise<void> {

@@ -40,8 +40,17 @@ export async function wipeDeletedUsers(api: Pick<Api, "accountStatus">): Promise
 }
 
 /** An address whose account was lost in a rollback comes back as a new account, which gets the old one's records. */
-export function takeOverKept({ id, email }: User): void {
+export async function takeOverKept(api: Pick<Api, "accountStatus">, { id, email }: User): Promise<void> {
   const keptId = keptUserId(KEPT_PREFIX + email);
-  if (keptId && keptId !== id) deviceStorage.set(storageKeyOf(id), storageIdOf(keptId));
+  if (keptId && keptId !== id) {
+    const { exists } = await api.accountStatus(keptId);
+    // That account has only moved to another address, so its records go on waiting for it.
+    if (exists) deviceStorage.set(KEPT_PREFIX + keptId, { id: keptId });
+    else deviceStorage.set(storageKeyOf(id), storageIdOf(keptId));
+  }
   deviceStorage.set(KEPT_PREFIX + email, undefined);
+  // Their own records may have been kept under a former address.
+  for (const key of deviceStorage.keysWith(KEPT_PREFIX)) {
+    if (keptUserId(key) === id) deviceStorage.set(key, undefined);
+  }
 }

@@ -15,13 +15,18 @@ const TRIES = 5;
 const SUBJECTS: Record<Purpose, string> = {
   verify: "Verify your e-mail for Restoration Tracker",
   reset: "Reset your Restoration Tracker password",
+  change: "Verify your new e-mail for Restoration Tracker",
 };
 
 export interface CodeRequest {
+  /** With the address to prove, which for a change is not the account's yet. */
   user: Pick<UserRow, "id" | "email">;
   purpose: Purpose;
   ip: string;
 }
+
+/** A code proves only the address that it was sent to. */
+const hashOf = ({ id, email }: CodeRequest["user"], code: string): string => digest(`${id} ${email} ${code}`);
 
 /** Answers the code, which works once it has been saved. */
 export async function mailCode(services: Services, { user, purpose, ip }: CodeRequest): Promise<string> {
@@ -42,7 +47,7 @@ export async function saveCode(
   { user, purpose }: CodeRequest,
   code: string,
 ): Promise<void> {
-  const fresh = { code_hash: digest(user.id + code), sent_at: now(), tries: 0 };
+  const fresh = { code_hash: hashOf(user, code), sent_at: now(), tries: 0 };
   await db
     .insertInto("codes")
     .values({ user_id: user.id, purpose, ...fresh })
@@ -67,6 +72,9 @@ export async function sendCode(
   return true;
 }
 
+export const resendTooSoon = (): ApiError =>
+  new ApiError(429, "resend_too_soon", `Wait ${RESEND_WAIT_SECONDS} seconds between codes.`);
+
 export const wrongCode = (): ApiError => new ApiError(400, "wrong_code", "That code is not right.");
 
 /** Uses the code up, or throws. */
@@ -90,7 +98,7 @@ export async function redeemCode(
     await forgive();
     throw row ? new ApiError(400, "code_expired", "That code has expired. Ask for a new one.") : wrongCode();
   }
-  if (row.code_hash !== digest(user.id + code)) throw wrongCode();
+  if (row.code_hash !== hashOf(user, code)) throw wrongCode();
   await db.deleteFrom("codes").where("user_id", "=", user.id).where("purpose", "=", purpose).execute();
   await forgive();
 }

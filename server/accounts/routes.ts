@@ -1,26 +1,38 @@
 import {
   account,
   accountStatusRequest,
+  changeEmailRequest,
+  changePasswordRequest,
+  confirmEmailRequest,
   deleteAccountRequest,
   forgotRequest,
-  RESEND_WAIT_SECONDS,
   resetRequest,
   signInRequest,
   signUpRequest,
   tokenReply,
   verifyRequest,
+  type AccountStatus,
 } from "@restoration/core/accounts/contract";
 import type { FastifyRequest } from "fastify";
 import type { Api } from "../http/api";
-import { ApiError, logFault } from "../http/errors";
+import { logFault } from "../http/errors";
 import { isLoopback, networkOf } from "../http/ipAddress";
 import { countTry } from "../http/throttle";
 import { subscriptionOf } from "../plans/subscriptions";
 import type { Services } from "../services";
-import { CODE_LIFE_MS, redeemCode, sendCode } from "./codes";
+import { CODE_LIFE_MS, redeemCode, resendTooSoon, sendCode } from "./codes";
 import { deleteAccount, finishDeletions, wasDeleted } from "./deletion";
-import { endSession, signedIn, startSession, verified } from "./sessions";
-import { checkPassword, finishReset, markVerified, signUp, startReset } from "./users";
+import { finishEmailChange, startEmailChange, tellFormerAddress } from "./emailChange";
+import { endSession, signedIn, startSession, tokenHashOf, verified } from "./sessions";
+import {
+  changePassword,
+  checkPassword,
+  finishReset,
+  markVerified,
+  signUp,
+  startReset,
+  userExists,
+} from "./users";
 
 export function addAccountRoutes(api: Api, services: Services): void {
   const withSession = { onRequest: signedIn(services) };
@@ -53,7 +65,7 @@ export function addAccountRoutes(api: Api, services: Services): void {
 
   api.post("/auth/resend", withSession, async ({ user, ip }) => {
     if (user.verified || (await sendCode(services, { user, purpose: "verify", ip }))) return {};
-    throw new ApiError(429, "resend_too_soon", `Wait ${RESEND_WAIT_SECONDS} seconds between codes.`);
+    throw resendTooSoon();
   });
 
   api.post("/auth/forgot", { ...open, schema: { body: forgotRequest } }, async ({ body, ip }) => {
@@ -71,6 +83,41 @@ export function addAccountRoutes(api: Api, services: Services): void {
   });
 
   api.post(
+    "/account/password",
+    { onRequest: verified(services), schema: { body: changePasswordRequest } },
+    async (request) => {
+      const { user, body, ip } = request;
+      await changePassword(services, { email: user.email, tokenHash: tokenHashOf(request) }, body, ip);
+      return {};
+    },
+  );
+
+  // Like sign-up, it tells whether an address has an account, so the two share one limit.
+  api.post(
+    "/account/email",
+    { onRequest: [verified(services), open.onRequest], schema: { body: changeEmailRequest } },
+    async ({ user, body, ip }) => {
+      await startEmailChange(services, user, body, ip);
+      return {};
+    },
+  );
+
+  api.post(
+    "/account/email/confirm",
+    { onRequest: verified(services), schema: { body: confirmEmailRequest } },
+    async ({ user, body, ip, log }) => {
+      // The first reply was lost.
+      if (body.email === user.email) return {};
+      await finishEmailChange(services, user, body, ip);
+      // A mailbox that no longer works is the usual reason for the change, so it cannot stop it.
+      await tellFormerAddress(services, user.email, body.email).catch((error: unknown) =>
+        logFault(log, error),
+      );
+      return {};
+    },
+  );
+
+  api.post(
     "/account/delete",
     { onRequest: verified(services), schema: { body: deleteAccountRequest } },
     async (request) => {
@@ -84,9 +131,14 @@ export function addAccountRoutes(api: Api, services: Services): void {
   );
 
   // It needs no session: the phones that ask have lost theirs.
-  api.post("/account/status", { schema: { body: accountStatusRequest } }, async ({ body }) => ({
-    isDeleted: await wasDeleted(services, body.id),
-  }));
+  api.post(
+    "/account/status",
+    { schema: { body: accountStatusRequest } },
+    async ({ body }): Promise<AccountStatus> => ({
+      exists: await userExists(services, body.id),
+      isDeleted: await wasDeleted(services, body.id),
+    }),
+  );
 
   api.get("/me", { ...withSession, schema: { response: { 200: account } } }, async ({ user }) => ({
     id: user.id,

@@ -16,7 +16,7 @@ type Hook = (request: FastifyRequest) => Promise<void>;
 
 const RECORD_USE_EVERY_MS = 86_400_000;
 
-const tokenHashOf = (request: FastifyRequest): string =>
+export const tokenHashOf = (request: FastifyRequest): string =>
   digest(request.headers.authorization?.replace(/^Bearer /i, "") ?? "");
 
 const signedOut = (): ApiError => new ApiError(401, "signed_out", "Sign in again.");

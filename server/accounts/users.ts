@@ -1,6 +1,6 @@
 // Making an account and proving its password.
 import { hash, verify } from "@node-rs/argon2";
-import type { Credentials, ResetRequest } from "@restoration/core/accounts/contract";
+import type { ChangePasswordRequest, Credentials, ResetRequest } from "@restoration/core/accounts/contract";
 import { randomUUID } from "node:crypto";
 import type { UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
@@ -10,8 +10,11 @@ import { acceptInvitations } from "../projects/members";
 import type { Services } from "../services";
 import { mailCode, redeemCode, saveCode, sendCode, wrongCode, type CodeRequest } from "./codes";
 
-const findUser = ({ db }: Services, email: string): Promise<UserRow | undefined> =>
+export const findUser = ({ db }: Pick<Services, "db">, email: string): Promise<UserRow | undefined> =>
   db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
+
+export const userExists = async ({ db }: Services, id: string): Promise<boolean> =>
+  !!(await db.selectFrom("users").select("id").where("id", "=", id).executeTakeFirst());
 
 const emailTaken = (): ApiError =>
   new ApiError(409, "email_taken", "There is already an account with this e-mail. Sign in instead.");
@@ -66,6 +69,21 @@ export async function checkPassword(
     throw new ApiError(401, "wrong_password", "The e-mail or the password is not right.");
   await forgive();
   return user;
+}
+
+/** Ends every session but the one that asked. */
+export async function changePassword(
+  services: Services,
+  { email, tokenHash }: { email: string; tokenHash: string },
+  { password, newPassword }: ChangePasswordRequest,
+  ip: string,
+): Promise<void> {
+  const { id } = await checkPassword(services, { email, password }, ip);
+  const password_hash = await hash(newPassword);
+  await services.db.transaction().execute(async (trx) => {
+    await trx.updateTable("users").set({ password_hash }).where("id", "=", id).execute();
+    await trx.deleteFrom("sessions").where("user_id", "=", id).where("token_hash", "!=", tokenHash).execute();
+  });
 }
 
 export async function markVerified(services: Services, user: Pick<UserRow, "id" | "email">): Promise<void> {

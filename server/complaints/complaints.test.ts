@@ -37,5 +37,25 @@ test("reads the date month first, and asks the source once a day", async () => {
   expect(source.asked).toBeGreaterThan(asked);
 });
 
-test("an error page is a failure, not an empty list", async () =>
-  expect(await lookUp("Broken", "Any")).toMatchObject({ status: 502, code: "complaints_unavailable" }));
+test.each([
+  ["Chevy", "Corvette", 2005, { field: "make", names: ["CHEVROLET", "FORD", "MERCEDES-BENZ"] }],
+  ["Chevrolet", "Vette", 2005, { field: "model", names: ["COBALT", "CORVETTE"] }],
+  ["Mercedes Benz", "Gullwing", 2005, { field: "model", names: ["SL 500"] }],
+  ["Ford", "Anglia", 2005, undefined],
+  ["Chevy", "Corvette", 1953, undefined],
+])("%s %s of %i is unrecognised: %j, from the cache too", async (make, model, year, unrecognised) => {
+  for (let turn = 0; turn < 2; turn++)
+    expect(await lookUp(make, model, year)).toEqual({ status: 200, complaints: [], unrecognised });
+});
+
+test.each([
+  ["Ford", "F-150", [["F-150 SUPER CREW", "F-150 SUPERCAB"], ["F-150 SUPER CREW"]]],
+  ["Ford", "Mustang", [undefined, undefined]],
+  ["Mercedes-Benz", "SL500", [undefined, undefined]],
+])("%s %s names the models only if several match: %j", async (make, model, labels) =>
+  expect((await lookUp(make, model)).complaints.map(({ models }) => models)).toEqual(labels),
+);
+
+test.each(["Broken", "Forbidden"])("an error (%s) is a failure, not an empty list", async (make) =>
+  expect(await lookUp(make, "Any")).toMatchObject({ status: 502, code: "complaints_unavailable" }),
+);

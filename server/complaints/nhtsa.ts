@@ -1,5 +1,5 @@
 // Looks a vehicle up with the US National Highway Traffic Safety Administration.
-import type { Complaint, Vehicle } from "@restoration/core/complaints/contract";
+import type { Complaint, ComplaintsReply, Vehicle } from "@restoration/core/complaints/contract";
 import { parseTypedDay } from "@restoration/core/dates/typedDay";
 import { compareText, fold } from "@restoration/core/text/fold";
 import * as z from "zod";
@@ -21,14 +21,13 @@ const filed = z.object({
 const startsAs = (name: string, start: string): boolean =>
   name.split(/\s+/).some((_, index, words) => fold(words.slice(0, index + 1).join("")) === fold(start));
 
-export async function fetchComplaints(baseUrl: string, { make, model, year }: Vehicle): Promise<Complaint[]> {
-  if (year < EARLIEST_YEAR) return [];
+type Listed = z.infer<typeof listed>;
+type Ask = <Row>(path: string, query: Record<string, string>, row: z.ZodType<Row>) => Promise<Row[]>;
+
+/** All the calls of one look-up share its time. */
+function sourceFor(baseUrl: string, year: number): Ask {
   const signal = AbortSignal.timeout(TIMEOUT_MS);
-  async function results<Row>(
-    path: string,
-    query: Record<string, string>,
-    row: z.ZodType<Row>,
-  ): Promise<Row[]> {
+  return async (path, query, row) => {
     const response = await fetch(
       `${baseUrl}${path}?${new URLSearchParams({ ...query, modelYear: String(year) })}`,
       { signal },
@@ -37,33 +36,63 @@ export async function fetchComplaints(baseUrl: string, { make, model, year }: Ve
     // The source answers "no match" with status 400 and an empty list.
     if (!response.ok && response.status !== 400) throw new Error(`The source answered ${response.status}.`);
     return reply.results;
-  }
+  };
+}
 
-  // It knows a name only as it spells it, and has several spellings of some.
-  const makes = (await results("/products/vehicle/makes", { issueType: "c" }, listed)).filter(
-    (row) => fold(row.make) === fold(make),
-  );
+/** One spelling of each, in order. */
+const distinctNames = (names: string[]): string[] =>
+  [...new Map(names.map((name) => [fold(name), name])).values()].filter(fold).sort(compareText);
+
+async function modelsOf(ask: Ask, makes: Listed[]): Promise<Listed[]> {
   const lists = await Promise.all(
-    makes.map((row) => results("/products/vehicle/models", { make: row.make, issueType: "c" }, listed)),
+    makes.map(({ make }) => ask("/products/vehicle/models", { make, issueType: "c" }, listed)),
   );
-  const models = [...new Map(lists.flat().map((row) => [`${row.make}/${row.model}`, row])).values()];
-  const matches = [
-    models.filter((row) => startsAs(row.model, model)),
-    models.filter((row) => startsAs(model, row.model)),
-    [{ make, model }],
-  ].find(({ length }) => length);
+  return [...new Map(lists.flat().map((row) => [`${row.make}/${row.model}`, row])).values()];
+}
 
-  const found = await Promise.all(
-    (matches ?? [])
-      .slice(0, MOST_NAMES)
-      .map((names) => results("/complaints/complaintsByVehicle", names, filed)),
+function modelsLike(model: string, models: Listed[]): Listed[] {
+  const sameOrLonger = models.filter((row) => startsAs(row.model, model));
+  return sameOrLonger.length ? sameOrLonger : models.filter((row) => startsAs(model, row.model));
+}
+
+/** Newest first. One that is filed under several of the names is given once. */
+async function complaintsUnder(ask: Ask, names: Listed[]): Promise<Complaint[]> {
+  const hasSeveralModels = distinctNames(names.map(({ model }) => model)).length > 1;
+  const lists = await Promise.all(
+    names.map(async (name) => ({ ...name, rows: await ask("/complaints/complaintsByVehicle", name, filed) })),
   );
-  return [...new Map(found.flat().map((row) => [row.odiNumber, row])).values()]
-    .map((row) => ({
-      odiNumber: String(row.odiNumber),
-      components: row.components ?? "",
-      summary: row.summary ?? "",
-      dateFiled: parseTypedDay(row.dateComplaintFiled ?? "", ["month", "day", "year"]),
-    }))
-    .sort((a, b) => compareText(b.dateFiled ?? "", a.dateFiled ?? ""));
+  const complaints = new Map<number, Complaint>();
+  for (const { model, rows } of lists) {
+    for (const row of rows) {
+      const otherModels = complaints.get(row.odiNumber)?.models ?? [];
+      complaints.set(row.odiNumber, {
+        odiNumber: String(row.odiNumber),
+        components: row.components ?? "",
+        summary: row.summary ?? "",
+        dateFiled: parseTypedDay(row.dateComplaintFiled ?? "", ["month", "day", "year"]),
+        models: hasSeveralModels ? distinctNames([...otherModels, model]) : undefined,
+      });
+    }
+  }
+  return [...complaints.values()].sort((a, b) => compareText(b.dateFiled ?? "", a.dateFiled ?? ""));
+}
+
+export async function fetchComplaints(
+  baseUrl: string,
+  { make, model, year }: Vehicle,
+): Promise<ComplaintsReply> {
+  if (year < EARLIEST_YEAR) return { complaints: [] };
+  const ask = sourceFor(baseUrl, year);
+  // It knows a name only as it spells it, and has several spellings of some.
+  const allMakes = await ask("/products/vehicle/makes", { issueType: "c" }, listed);
+  const makes = allMakes.filter((row) => fold(row.make) === fold(make));
+  const models = await modelsOf(ask, makes);
+  const matches = modelsLike(model, models);
+  if (matches.length) return { complaints: await complaintsUnder(ask, matches.slice(0, MOST_NAMES)) };
+
+  const complaints = await complaintsUnder(ask, [{ make, model }]);
+  const field = makes.length ? "model" : "make";
+  const names = distinctNames((makes.length ? models : allMakes).map((row) => row[field]));
+  if (complaints.length || !names.length) return { complaints };
+  return { complaints, unrecognised: { field, names } };
 }

@@ -1,7 +1,7 @@
 import {
   complaintsReply,
   vehicle,
-  type Complaint,
+  type ComplaintsReply,
   type Vehicle,
 } from "@restoration/core/complaints/contract";
 import { fold } from "@restoration/core/text/fold";
@@ -15,7 +15,11 @@ import { fetchComplaints } from "./nhtsa";
 
 const KEEP_MS = 86_400_000;
 
-async function cachedComplaints(services: Services, userId: string, asked: Vehicle): Promise<Complaint[]> {
+async function cachedComplaints(
+  services: Services,
+  userId: string,
+  asked: Vehicle,
+): Promise<ComplaintsReply> {
   const { db, now, settings } = services;
   // Hashed, since a make and a model are a user's own words and the cache outlives their account.
   const key = digest([fold(asked.make), fold(asked.model), asked.year].join());
@@ -25,19 +29,19 @@ async function cachedComplaints(services: Services, userId: string, asked: Vehic
     .where("key", "=", key)
     .where("expires_at", ">", now())
     .executeTakeFirst();
-  if (cached) return JSON.parse(cached.body) as Complaint[];
+  if (cached) return JSON.parse(cached.body) as ComplaintsReply;
 
   await countTry(services, "lookUpsFromAccount", userId);
-  const complaints = await fetchComplaints(settings.COMPLAINTS_URL, asked).catch((cause: unknown) => {
+  const reply = await fetchComplaints(settings.COMPLAINTS_URL, asked).catch((cause: unknown) => {
     throw new ApiError(502, "complaints_unavailable", "The complaint source did not answer.", cause);
   });
   await db.deleteFrom("complaints").where("expires_at", "<=", now()).execute();
   await db
     .insertInto("complaints")
-    .values({ key, expires_at: now() + KEEP_MS, body: JSON.stringify(complaints) })
+    .values({ key, expires_at: now() + KEEP_MS, body: JSON.stringify(reply) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return complaints;
+  return reply;
 }
 
 export function addComplaintRoutes(api: Api, services: Services): void {
@@ -45,6 +49,6 @@ export function addComplaintRoutes(api: Api, services: Services): void {
   api.post(
     "/complaints",
     { onRequest: verified(services), schema: { body: vehicle, response: { 200: complaintsReply } } },
-    async ({ user, body }) => ({ complaints: await cachedComplaints(services, user.id, body) }),
+    ({ user, body }) => cachedComplaints(services, user.id, body),
   );
 }

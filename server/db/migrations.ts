@@ -63,6 +63,8 @@ export const MIGRATIONS: Record<string, Migration> = {
       `alter table sessions add column used_at bigint`,
       `create table deleted_accounts (id_hash text primary key)`,
       `drop table meta`,
+      // The cached answers have another shape.
+      `delete from complaints`,
       `alter table users add column revision text not null default ''`,
       `alter table users add column revised_at bigint not null default 0`,
       `alter table users add column is_healing integer not null default 0`,

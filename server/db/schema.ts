@@ -83,7 +83,13 @@ export interface Tables {
   unsubscribe_tokens: { token_hash: string; user_id: string; created_at: number };
   /** `used_at` is null for a session that has not been used since the column was added. */
   sessions: { token_hash: string; user_id: string; created_at: number; used_at: number | null };
-  codes: { user_id: string; purpose: "verify" | "reset"; code_hash: string; sent_at: number; tries: number };
+  codes: {
+    user_id: string;
+    purpose: "verify" | "reset" | "change";
+    code_hash: string;
+    sent_at: number;
+    tries: number;
+  };
   throttles: { key: string; tries: number; resets_at: number };
   subscriptions: SubscriptionRow;
   records: RecordRow;

@@ -66,7 +66,7 @@ export function addSyncRoutes(api: Api, services: Services): void {
       await recordTimeZone(services, user, body.timeZone).catch((error: unknown) => logFault(log, error));
       const page = await pull(services, user.id, body);
       const subscription = await subscriptionOf(services, user.id);
-      return { now: services.now(), ...page, subscription };
+      return { now: services.now(), ...page, subscription, email: user.email };
     },
   );
 

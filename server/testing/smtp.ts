@@ -35,6 +35,7 @@ export async function startSmtp(port = 0, received = []) {
   return Object.assign(standIn, {
     port: listening,
     url: `smtp://127.0.0.1:${listening}`,
+    codeFor: (email) => /Your code is (\d{6})/.exec(received.findLast(({ to }) => to === email).text)[1],
     stop: () => new Promise((closed) => smtp.close(closed)),
   });
 }

@@ -132,6 +132,7 @@ const complaint = (odiNumber, dateComplaintFiled, summary = "The pedal sinks to 
 });
 const VEHICLES = {
   FORD: {
+    ANGLIA: [],
     MUSTANG: [complaint(101, "03/04/2006"), complaint(102, "11/30/2009")],
     "F-150 SUPER CREW": [complaint(201, "01/02/2007"), complaint(202, "01/03/2007")],
     "F-150 SUPERCAB": [complaint(202, "01/03/2007")],
@@ -140,29 +141,41 @@ const VEHICLES = {
       complaint(1000 + index, "05/06/2008", "It stalls. ".repeat(90)),
     ),
   },
+  CHEVROLET: {
+    CORVETTE: [complaint(401, "09/10/2007", "The roof panel came off.")],
+    COBALT: [complaint(402, "09/11/2007")],
+  },
   "MERCEDES BENZ": { SL500: [complaint(301, "07/08/2010")] },
   "MERCEDES-BENZ": { "SL 500": [complaint(302, "07/09/2010")] },
 };
 
-/** The complaint source. The makes "Broken" and "Silent" get an HTML error and no answer. */
+/**
+ * The complaint source, with vehicles of 2005 and 2006. The makes "Broken", "Forbidden" and "Silent" get an HTML error,
+ * a JSON error and no answer.
+ */
 export async function startComplaintSource() {
   const source = { asked: 0 };
+  const forbidden = [403, { message: "Forbidden" }];
   const listOf = (results) => [
     results.length ? 200 : 400,
     { count: results.length, message: "Results returned successfully", results },
   ];
   const standIn = await startStandIn(({ pathname, searchParams }) => {
     source.asked++;
-    const { make, model, modelYear } = Object.fromEntries(searchParams);
+    const { make, model, modelYear, issueType } = Object.fromEntries(searchParams);
     if (make === "Broken") return [400, "<html><body>Bad request</body></html>"];
+    if (make === "Forbidden") return forbidden;
     if (make === "Silent") return undefined;
+    if (!["2005", "2006"].includes(modelYear)) return listOf([]);
+    if (pathname === "/complaints/complaintsByVehicle") return listOf(VEHICLES[make]?.[model] ?? []);
+    if (issueType !== "c") return forbidden;
     if (pathname === "/products/vehicle/makes")
       return listOf(Object.keys(VEHICLES).map((name) => ({ modelYear, make: name })));
     if (pathname === "/products/vehicle/models")
       return listOf(
-        Object.keys(VEHICLES[make]).flatMap((name) => Array(2).fill({ modelYear, make, model: name })),
+        Object.keys(VEHICLES[make] ?? {}).flatMap((name) => Array(2).fill({ modelYear, make, model: name })),
       );
-    return listOf(VEHICLES[make]?.[model] ?? []);
+    return forbidden;
   });
   return Object.assign(source, standIn);
 }

@@ -1,11 +1,12 @@
 import { t } from "@lingui/core/macro";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { IconButton } from "../Button";
 import { TextField } from "./TextField";
 
-export const EmailField = ({ submits }: { submits?: boolean }): ReactElement => (
+export const EmailField = ({ label, submits }: { label?: string; submits?: boolean }): ReactElement => (
   <TextField
     name="email"
-    label={t`E-mail`}
+    label={label ?? t`E-mail`}
     inputMode="email"
     autoComplete="email"
     autoCapitalize="none"
@@ -24,22 +25,38 @@ export const CodeField = ({ submits }: { submits?: boolean }): ReactElement => (
   />
 );
 
-export const PasswordField = ({
-  label,
-  isNew,
-  submits = true,
-}: {
+interface PasswordProps {
+  name?: string;
   label: string;
   isNew: boolean;
   submits?: boolean;
-}): ReactElement => (
-  <TextField
-    name="password"
-    label={label}
-    hint={isNew ? t`At least 8 characters` : undefined}
-    secureTextEntry
-    autoCapitalize="none"
-    autoComplete={isNew ? "new-password" : "current-password"}
-    submits={submits}
-  />
-);
+}
+
+export function PasswordField({
+  name = "password",
+  label,
+  isNew,
+  submits = true,
+}: PasswordProps): ReactElement {
+  const [isShown, setShown] = useState(false);
+  return (
+    <TextField
+      name={name}
+      label={label}
+      hint={isNew ? t`At least 8 characters` : undefined}
+      secureTextEntry={!isShown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete={isNew ? "new-password" : "current-password"}
+      submits={submits}
+      button={
+        <IconButton
+          label={isShown ? t`Hide ${label}` : t`Show ${label}`}
+          icon={isShown ? "eye-off-outline" : "eye-outline"}
+          colour="meta"
+          onPress={() => setShown(!isShown)}
+        />
+      }
+    />
+  );
+}

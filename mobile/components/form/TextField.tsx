@@ -1,6 +1,8 @@
 import { useContext, type ReactElement } from "react";
 import { useController } from "react-hook-form";
+import { View, type ViewStyle } from "react-native";
 import { useMaskedInputProps, type Mask } from "react-native-mask-input";
+import { TAP_SIZE } from "../../constants/theme";
 import { Input, type InputProps } from "../Input";
 import { LockedContext, SubmitContext } from "./contexts";
 import { doubtThousands } from "./doubts";
@@ -12,7 +14,12 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, "ref"> {
   doubt?: Doubt;
   /** The keyboard's return key submits the form. */
   submits?: boolean;
+  /** An icon button inside the field's right end. */
+  button?: ReactElement;
 }
+
+const ROOM_FOR_BUTTON = { paddingRight: TAP_SIZE };
+const AT_RIGHT: ViewStyle = { position: "absolute", top: 0, right: 0, bottom: 0, justifyContent: "center" };
 
 export function TextField({
   name,
@@ -22,6 +29,7 @@ export function TextField({
   mask,
   doubt,
   submits,
+  button,
   onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
@@ -36,19 +44,30 @@ export function TextField({
       onChangeText?.(text);
     },
   });
+  const box = (
+    <Input
+      ref={field.ref}
+      aria-label={label}
+      isInvalid={fieldState.invalid}
+      readOnly={useContext(LockedContext)}
+      value={field.value}
+      onChangeText={masked.onChangeText}
+      onBlur={field.onBlur}
+      onSubmitEditing={submits ? submit : undefined}
+      style={button && ROOM_FOR_BUTTON}
+      {...input}
+    />
+  );
   return (
     <Field label={label} hint={hint} fills={fills} error={fieldState.error}>
-      <Input
-        ref={field.ref}
-        aria-label={label}
-        isInvalid={fieldState.invalid}
-        readOnly={useContext(LockedContext)}
-        value={field.value}
-        onChangeText={masked.onChangeText}
-        onBlur={field.onBlur}
-        onSubmitEditing={submits ? submit : undefined}
-        {...input}
-      />
+      {button ? (
+        <View>
+          {box}
+          <View style={AT_RIGHT}>{button}</View>
+        </View>
+      ) : (
+        box
+      )}
     </Field>
   );
 }

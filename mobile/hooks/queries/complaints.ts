@@ -1,4 +1,4 @@
-import type { Complaint, Vehicle } from "@restoration/core/complaints/contract";
+import type { Complaint, ComplaintsReply, Vehicle } from "@restoration/core/complaints/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { fetchComplaints, readSavedComplaints } from "../../data/complaints";
 import { useIsOnline } from "../../services/network";
@@ -13,7 +13,7 @@ export function useSavedComplaints(vehicle: Vehicle): Complaint[] | undefined {
   }).data;
 }
 
-export function useFreshComplaints(vehicle: Vehicle): UseQueryResult<Complaint[]> {
+export function useFreshComplaints(vehicle: Vehicle): UseQueryResult<ComplaintsReply> {
   const workspace = useWorkspace();
   return useQuery({
     queryKey: ["complaints", vehicle],

@@ -1,6 +1,14 @@
 // The server's API. A failure is always an ApiFailure.
-import type { Account, Credentials, ResetRequest } from "@restoration/core/accounts/contract";
-import type { Complaint, Vehicle } from "@restoration/core/complaints/contract";
+import type {
+  Account,
+  AccountStatus,
+  ChangeEmailRequest,
+  ChangePasswordRequest,
+  ConfirmEmailRequest,
+  Credentials,
+  ResetRequest,
+} from "@restoration/core/accounts/contract";
+import type { ComplaintsReply, Vehicle } from "@restoration/core/complaints/contract";
 import type { Receipt } from "@restoration/core/plans/entitlement";
 import type { Subscription } from "@restoration/core/plans/plan";
 import {
@@ -39,6 +47,8 @@ export interface ApiOptions {
   onSignedOut: () => void;
   /** Sent with each pull, so that the server mails deadlines at the right hour. */
   timeZone?: () => string | null;
+  /** Told the account's address after each pull. */
+  onEmail?: (email: string) => void;
 }
 
 const TIMEOUT_MS = 30_000;
@@ -52,7 +62,7 @@ function codeForBare(status: number): string {
   return status >= 500 ? "server_down" : "unreachable";
 }
 
-export function createApi({ baseUrl, token, onSignedOut, timeZone }: ApiOptions) {
+export function createApi({ baseUrl, token, onSignedOut, timeZone, onEmail }: ApiOptions) {
   const http = axios.create({ baseURL: `${baseUrl}/api`, timeout: TIMEOUT_MS });
 
   async function call<Reply>(config: AxiosRequestConfig, retries = 0): Promise<Reply> {
@@ -108,6 +118,13 @@ export function createApi({ baseUrl, token, onSignedOut, timeZone }: ApiOptions)
     }
   }
 
+  async function pull(request: PullRequest): Promise<PullReply> {
+    const sentWith = token();
+    const reply = await sync<PullReply>("/sync/pull", { ...request, timeZone: timeZone?.() });
+    if (sentWith === token()) onEmail?.(reply.email);
+    return reply;
+  }
+
   return {
     signUp: (credentials: Credentials) => post<{ token: string }>("/auth/sign-up", credentials),
     signIn: (credentials: Credentials) => post<{ token: string }>("/auth/sign-in", credentials),
@@ -118,15 +135,18 @@ export function createApi({ baseUrl, token, onSignedOut, timeZone }: ApiOptions)
     signOut: () => call({ method: "post", url: "/auth/sign-out", data: {}, timeout: 3000 }),
     me: () => call<Account>({ url: "/me" }, 1),
     push: (request: PushRequest) => sync<PushReply>("/sync/push", request),
-    pull: (request: PullRequest) => sync<PullReply>("/sync/pull", { ...request, timeZone: timeZone?.() }),
+    pull,
     resendRecords: (request: ResendRequest) => sync<ResendReply>("/sync/resend", request),
     purge: (request: PurgeRequest) => sync("/sync/purge", request),
     invite: (projectId: string, email: string) => post(`/projects/${projectId}/invite`, { email }),
     leaveProject: (projectId: string) => post(`/projects/${projectId}/leave`),
     removeMember: (memberId: string) => post(`/members/${memberId}/remove`),
+    changePassword: (request: ChangePasswordRequest) => post("/account/password", request),
+    changeEmail: (request: ChangeEmailRequest) => post("/account/email", request),
+    confirmEmail: (request: ConfirmEmailRequest) => post("/account/email/confirm", request),
     deleteAccount: (password: string) => post("/account/delete", { password }),
-    accountStatus: (id: string) => post<{ isDeleted: boolean }>("/account/status", { id }),
-    complaints: (vehicle: Vehicle) => post<{ complaints: Complaint[] }>("/complaints", vehicle),
+    accountStatus: (id: string) => post<AccountStatus>("/account/status", { id }),
+    complaints: (vehicle: Vehicle) => post<ComplaintsReply>("/complaints", vehicle),
     recordPurchase: (receipt: Receipt) => post<Subscription>("/subscription", receipt),
     upload: (id: string, part: UploadPart) => {
       const data = new FormData();

@@ -7,6 +7,7 @@ import { Button } from "../../components/Button";
 import { Rows, Section } from "../../components/Card";
 import { EmailField } from "../../components/form/AccountFields";
 import { FormScreen } from "../../components/form/Form";
+import { withFieldRefusals } from "../../components/form/refusals";
 import { ListRow } from "../../components/ListRow";
 import { Text } from "../../components/Text";
 import { withProjectDetails } from "../../components/withDetails";
@@ -33,7 +34,12 @@ function Contributors({ details: { project, members } }: { details: ProjectDetai
   };
 
   return (
-    <FormScreen title={t`Contributors`} draft={draft} onSave={invite} saveLabel={t`Invite`}>
+    <FormScreen
+      title={t`Contributors`}
+      draft={draft}
+      onSave={withFieldRefusals(draft, invite)}
+      saveLabel={t`Invite`}
+    >
       <Text variant="meta">{t`A contributor sees this project and its asset's name, and nothing else of yours. They can change tasks, and add their own time, notes and photos.`}</Text>
       {!isOnline && (
         <Banner

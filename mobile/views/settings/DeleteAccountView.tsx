@@ -6,24 +6,19 @@ import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { PasswordField } from "../../components/form/AccountFields";
 import { FormScreen } from "../../components/form/Form";
+import { withFieldRefusals } from "../../components/form/refusals";
 import { Text } from "../../components/Text";
 import { deleteAccount, useUser } from "../../data/session";
 import { showToast } from "../../hooks/prompts";
 import { useDraft } from "../../hooks/useDraft";
-import { ApiFailure } from "../../services/api/client";
 
 export function DeleteAccountView(): ReactElement {
   const navigation = useNavigation();
   const { email } = useUser();
   const draft = useDraft(deleteAccountRequest, { password: "" });
   const onSave = async ({ password }: { password: string }): Promise<() => void> => {
-    try {
-      await deleteAccount(password);
-      showToast(t`Your account has been deleted.`);
-    } catch (error) {
-      if (!(error instanceof ApiFailure && error.code === "wrong_password")) throw error;
-      draft.setError("password", { type: "server", message: t`That password is not right.` });
-    }
+    await deleteAccount(password);
+    showToast(t`Your account has been deleted.`);
     // The session decides which screen comes next.
     return () => undefined;
   };
@@ -31,7 +26,7 @@ export function DeleteAccountView(): ReactElement {
     <FormScreen
       title={t`Delete account`}
       draft={draft}
-      onSave={onSave}
+      onSave={withFieldRefusals(draft, onSave)}
       saveLabel={t`Delete everything`}
       isDestructive
     >

@@ -134,6 +134,12 @@ export function SettingsView(): ReactElement {
               value={planName(useSubscription().plan)}
               onPress={() => navigation.navigate("Plan")}
             />
+            <ListRow label={t`Change e-mail`} icon="at" onPress={() => navigation.navigate("ChangeEmail")} />
+            <ListRow
+              label={t`Change password`}
+              icon="key"
+              onPress={() => navigation.navigate("ChangePassword")}
+            />
             <ListRow label={t`Sign out`} icon="log-out" detail={email} mark={null} onPress={confirmSignOut} />
             <ListRow
               label={t`Delete account`}

@@ -1,28 +1,20 @@
 // The frame of the peach screens: progress, a heading, a few fields and one button.
 import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
-import type { FieldValues, Path } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, Row } from "../../components/Box";
 import { Fields, useSubmission, type FormProps } from "../../components/form/Form";
+import { withFieldRefusals } from "../../components/form/refusals";
 import { TypeIcon } from "../../components/Icon";
 import { FieldScroll } from "../../components/keyboard";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Page } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
-import { ApiFailure } from "../../services/api/client";
 import { failureWords } from "../../utils/failureWords";
 
 const SIGNS = ["car", "boat", "motorcycle", "airplane", "tractor", "bicycle"] as const;
-
-/** The field that each of the server's refusals belongs beside. */
-const FIELD_AT_FAULT: Record<string, string> = {
-  wrong_password: "password",
-  email_taken: "email",
-  wrong_code: "code",
-  code_expired: "code",
-};
 
 interface Props<Typed extends FieldValues, Checked> extends Omit<FormProps<Typed, Checked>, "onSave"> {
   intro: string;
@@ -34,15 +26,12 @@ interface Props<Typed extends FieldValues, Checked> extends Omit<FormProps<Typed
 export function WelcomeForm<Typed extends FieldValues, Checked>(props: Props<Typed, Checked>): ReactElement {
   const { title, intro, progress, draft, onSubmit, links } = props;
   const insets = useSafeAreaInsets();
-  const onSave = async (values: Checked): Promise<() => void> => {
-    await onSubmit(values).catch((error: unknown) => {
-      const field = error instanceof ApiFailure && FIELD_AT_FAULT[error.code];
-      if (!field) throw error;
-      draft.setError(field as Path<Typed>, { type: "server", message: failureWords(error) });
-    });
+  const send = async (values: Checked): Promise<() => void> => {
+    await onSubmit(values);
     // The session decides which screen comes next.
     return () => undefined;
   };
+  const onSave = withFieldRefusals(draft, send, failureWords);
   const { submit, controls } = useSubmission({ ...props, onSave });
   return (
     <Page style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
