@@ -4,7 +4,7 @@ import { laterOf, type Day } from "../dates/day";
 import { edit, type Op, type RuleContext } from "../records/ops";
 import { activityKind, type Activity, type SetDue } from "./activity";
 import { dueByLogbook, endsDateSetOn } from "./dueDate";
-import { completionsOf, isPaused, jobOf, unpausedJobOf, type Job } from "./job";
+import { completionsOf, jobOf, statusOf, unpausedJobOf, type Job } from "./job";
 import { turnAfter } from "./schedule";
 
 /** A date that holds until the work is next done. */
@@ -12,13 +12,11 @@ export function ownersDate(details: AssetDetails, activity: Activity, given: Set
   const logged = completionsOf(activity, details.entries)
     .filter((entry) => endsDateSetOn(activity.schedule, given.on, entry))
     .map(({ id }) => id);
+  // These are kept for a job with no meter interval too, since it may be given one later.
   const { on, startedOn = on, skippedOn } = activity.setDue;
-  const meterCount = {
+  return {
     startedOn,
     skippedOn: given.reason === "skipped" ? given.on : skippedOn,
-  };
-  return {
-    ...(activity.schedule.meter ? meterCount : {}),
     alreadyLogged: logged.length ? logged : undefined,
     ...given,
   };
@@ -41,9 +39,9 @@ export const followLogbook = (activity: Activity): Op[] =>
     setDue: { ...activity.setDue, reason: "proposed", alreadyLogged: undefined, skippedOn: undefined },
   });
 
-/** A postponement must go beyond this day. A job that its meter has made due is due today. */
+/** A postponement must go beyond this day. A job that its meter has made due is due today, unless it is resting. */
 export const postponesFrom = (job: Job, today: Day): Day =>
-  job.meter?.isDue && !isPaused(job, today) ? today : laterOf(job.due, today);
+  job.meter?.isDue && statusOf(job, today) !== "upcoming" ? today : laterOf(job.due, today);
 
 export function postpone({ today }: RuleContext, details: AssetDetails, activity: Activity, date: Day): Op[] {
   if (date <= postponesFrom(jobOf(details, activity), today)) return [];

@@ -73,13 +73,13 @@ type ActivityWithId = ActivityFields & { id: string; record?: StoredRecord };
 const isAtMostYearly = (schedule: Schedule): boolean =>
   schedule.kind !== "meter" && (intervalDays(schedule) ?? Infinity) >= DAYS_IN_YEAR;
 
-function withMeter(job: Job, activity: ActivityWithId, lastDone: Entry | undefined, meters: Meter[]): Job {
+function withMeter(job: Job, activity: ActivityWithId, completions: Entry[], meters: Meter[]): Job {
   const meter = meterCountedBy(activity.schedule, meters);
   const schedule = scheduleIn(meter?.unit, activity.schedule);
   const interval = schedule.meter;
   if (!interval) return job;
   const readings = meter && canConvert(schedule.meterUnit, meter.unit) ? meter.readings : [];
-  const start = countStartOf(activity, !!job.dateReason, lastDone);
+  const start = countStartOf(activity, !!job.dateReason, completions);
   const meterDue = meterDueOf(interval, start, readings);
   const postponed = job.dateReason === "postponed" ? activity.setDue : undefined;
   const dates =
@@ -113,7 +113,7 @@ export function jobOf({ asset, entries, meters }: AssetDetails, activity: Activi
     closed: closed || undefined,
   };
 
-  const job = withMeter(byCalendar, activity, last, meters);
+  const job = withMeter(byCalendar, activity, completions, meters);
   const until = activity.pausesInLayUp && asset.laidUpUntil;
   if (!until) return job;
   return {

@@ -14,17 +14,20 @@ export interface CountStart {
   day: Day;
   /** Left out for a job that is not saved yet. */
   written?: Stamp;
-  entryId?: string;
+  /** The entries of that day that complete it. */
+  entryIds?: string[];
 }
 
-/** `isSet` says whether the activity's `setDue` still stands. */
+/** `isSet` says whether the activity's `setDue` still stands. `completions` are oldest first. */
 export function countStartOf(
   { setDue, record }: { setDue: SetDue; record?: StoredRecord },
   isSet: boolean,
-  lastDone: Entry | undefined,
+  completions: Entry[],
 ): CountStart {
   const { skippedOn, startedOn = setDue.on } = setDue;
-  const done = lastDone && { day: doneOn(lastDone), written: lastDone.record.created, entryId: lastDone.id };
+  const lastDone = completions.at(-1);
+  const entryIds = completions.filter(({ date }) => date === lastDone?.date).map(({ id }) => id);
+  const done = lastDone && { day: doneOn(lastDone), written: lastDone.record.created, entryIds };
   if (skippedOn && (!done || skippedOn > done.day || (skippedOn === done.day && isSet)))
     return { day: skippedOn, written: record && stampOf(record, "setDue") };
   return done ?? { day: startedOn, written: record?.created };
@@ -63,7 +66,8 @@ export function meterDueOf(
   start: CountStart,
   readings: CountedReading[],
 ): MeterDue | undefined {
-  const exact = readings.find(({ entryId }) => entryId === start.entryId) ?? readingOfDay(readings, start);
+  const own = readings.filter(({ entryId }) => start.entryIds?.includes(entryId));
+  const exact = own.at(-1) ?? readingOfDay(readings, start);
   const from = exact ?? nearestReading(readings, start.day);
   const current = readings.at(-1);
   if (!from || !current) return undefined;

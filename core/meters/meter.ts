@@ -70,10 +70,13 @@ export function metersOf(items: MeterItem[], entries: Entry[], schedules: Schedu
     id === defaultMeterRecordId(record.assetId) ? DEFAULT_METER : id;
   const itemsById = new Map([...items].sort(byCreation).map((item) => [idOf(item), item]));
   const read = entries.filter(({ readings }) => readings.length);
+  const [first] = itemsById.values();
+  const suitsFirst = ({ meterUnit: unit }: Schedule): boolean =>
+    !!first && canConvert(unit, first.unit ?? undefined);
   const hasDefault =
     itemsById.has(DEFAULT_METER) ||
     read.some((entry) => readingOf(entry, DEFAULT_METER)) ||
-    (!items.length && schedules.some(({ meterId }) => !meterId));
+    schedules.some((schedule) => !schedule.meterId && !suitsFirst(schedule));
   const ids = new Set([
     ...(hasDefault ? [DEFAULT_METER] : []),
     ...itemsById.keys(),

@@ -3,6 +3,7 @@ import { firstDayOf, laterOf, type Day } from "../dates/day";
 import { roundToHundredths } from "../money/hundredths";
 import type { DatedReading, Replacement } from "./reading";
 import { inOrderTaken } from "./readingOrder";
+import { retells, withReplacementsInPlace } from "./replacements";
 
 /** It has `wentRound` or `replaced` only if it is the first reading to tell of that. */
 export interface CountedReading extends DatedReading {
@@ -11,19 +12,15 @@ export interface CountedReading extends DatedReading {
   total: number;
 }
 
-/** Two phones may each tell of one replacement, and from memory. */
-const isSameReplacement = (one: Replacement, other: Replacement | undefined): boolean =>
-  !!other && Math.abs(one.oldValue - other.oldValue) <= other.oldValue / 10;
-
 /** `readings` are by date. A drop that nobody has explained is taken as it stands. */
 export function withTrueTotals(readings: DatedReading[]): CountedReading[] {
   const counted: CountedReading[] = [];
   let notShown = 0;
   let lastReplacement: Replacement | undefined;
-  for (const reading of inOrderTaken(readings)) {
+  for (const reading of withReplacementsInPlace(inOrderTaken(readings))) {
     const previous = counted.at(-1);
     const isLower = !!previous && reading.value < previous.value;
-    const isRetold = !!reading.replaced && !isLower && isSameReplacement(reading.replaced, lastReplacement);
+    const isRetold = !!previous && !!lastReplacement && retells(reading, previous, lastReplacement);
     const replaced = isRetold ? undefined : reading.replaced;
     const wentRound = isLower && !replaced ? reading.wentRound : undefined;
     if (replaced) notShown += replaced.oldValue - replaced.newValue;

@@ -32,6 +32,10 @@ export class Garage extends Desk {
     );
     return this.status;
   }
+  readOn(day, value, more?) {
+    this.today = day;
+    return this.read(value, more);
+  }
   /** Postpones, skips or chooses. */
   move(rule, date?) {
     return this.do((context) => rule(context, this.details, this.activity("job"), date));

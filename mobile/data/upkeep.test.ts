@@ -23,12 +23,13 @@ const EVERY_ASSET = { search: "", show: "all", sort: "name", currency: "USD" };
 const REMINDER_HOUR = 9;
 
 const byId = (jobs, read) => Object.fromEntries(jobs.map((job) => [job.id, read(job)]));
-const rowOf = ({ status, due, isEstimated }) =>
-  status === "closed" ? status : `${status} ${due}${isEstimated ? " estimated" : ""}`;
+const rowOf = ({ status, due, isEstimated, left, isAbout }) =>
+  status === "closed" ? status : { status, due, isEstimated, left, isAbout };
 
 function shownRowOf(job, today) {
   const status = job.closed ? "closed" : statusOf(job, today);
-  return rowOf({ status, due: job.due, isEstimated: job.dateReason === "estimated" });
+  const { left, isApproximate: isAbout } = job.meter ?? {};
+  return rowOf({ status, due: job.due, isEstimated: job.dateReason === "estimated", left, isAbout });
 }
 
 function expectedJobs({ app, model }) {
@@ -44,9 +45,13 @@ function expectedJobs({ app, model }) {
 }
 
 async function checkDueAndCard({ phone: { sql }, today }, openJobs) {
-  const inOrder = openJobs.toSorted(
-    (one, other) =>
-      URGENCY.indexOf(one.status) - URGENCY.indexOf(other.status) || one.due.localeCompare(other.due),
+  const urgency = byId(
+    openJobs,
+    ({ status, due, lastDay }) => `${URGENCY.indexOf(status)} ${lastDay ?? due}`,
+  );
+  // Among an asset's due chores, those that no day can make overdue come last.
+  const places = byId(openJobs, ({ id, status, lastDay }) =>
+    status === "due" && !lastDay ? "last" : urgency[id],
   );
   const expectedRows = byId(openJobs, rowOf);
   const parts = await jobsInDue(sql, today);
@@ -55,19 +60,16 @@ async function checkDueAndCard({ phone: { sql }, today }, openJobs) {
     "Due",
   ).toEqual(expectedRows);
   for (const part of parts) {
-    const expected = inOrder.filter(({ id }) => part.some((job) => job.id === id));
-    expect(
-      part.map(({ due }) => due),
-      "the order of Due",
-    ).toEqual(expected.map(({ due }) => due));
+    const shown = part.map(({ id }) => places[id]);
+    expect(shown, "the order of Due").toEqual(shown.toSorted());
   }
 
   const calling = openJobs.filter(({ status }) => status !== "upcoming");
   expect(await readDueCount(sql, today), "the badge").toBe(calling.length);
 
   const [{ next }] = await readCollection(sql, EVERY_ASSET, today, 1);
-  expect(next?.due, "the card's date").toBe(inOrder[0]?.due);
-  if (next) expect(statusOf(next, today), "the card's status").toBe(inOrder[0].status);
+  expect(urgency[next?.id], "the card's job").toBe(Object.values(urgency).sort()[0]);
+  if (next) expect(shownRowOf(next, today), "the card").toEqual(expectedRows[next.id]);
 }
 
 async function checkNotifications({ phone }, openJobs) {
@@ -75,7 +77,7 @@ async function checkNotifications({ phone }, openJobs) {
   const planned = plan.days.flatMap(({ day, jobs }) => jobs.map(({ id }) => ({ id, day })));
   // The weekly reminders of an overdue critical job are left to the test of a whole year.
   const weeklyAfter = byId(
-    openJobs.filter(({ critical }) => critical),
+    openJobs.filter(({ critical, lastDay }) => critical && lastDay),
     ({ remindsOn }) => remindsOn.at(-1),
   );
   const isWeekly = ({ id, day }) => id in weeklyAfter && day > weeklyAfter[id];
@@ -91,11 +93,23 @@ function checkLogbook({ app, model }) {
   expect(upkeepCost(app.details.entries), "upkeep").toEqual(spent ? [usd(spent)] : []);
 }
 
-function checkUntouchedForms(app) {
-  const saves = [
+/** What a meter counted before its first reading cannot be known, so totals are compared from there. */
+function checkMeters({ app, model }) {
+  for (const dial of model.dials) {
+    const readings = app.details.meters.find(({ id }) => id === dial.id)?.readings ?? [];
+    const days = model.readDays(dial);
+    expect(
+      readings.map(({ value, total }) => [value, total - readings[0].total]),
+      "the readings and their totals",
+    ).toEqual(days.map((day) => [dial.showsOn(day), dial.totalOn(day) - dial.totalOn(days[0])]));
+  }
+}
+
+async function checkUntouchedForms(app) {
+  const saves = await Promise.all([
     ...app.details.activities.map(({ id }) => app.jobForm(id)),
     ...app.logbook.map(({ id }) => app.entryForm(id)),
-  ];
+  ]);
   const written = saves.flatMap((save) => save(contextOn(app.today)));
   expect(written, "what untouched forms write").toEqual([]);
 }
@@ -109,7 +123,8 @@ async function checkEverything(owner) {
   await checkDueAndCard(app, openJobs);
   await checkNotifications(app, openJobs);
   checkLogbook(owner);
-  checkUntouchedForms(app);
+  checkMeters(owner);
+  await checkUntouchedForms(app);
 }
 
 async function liveThrough(story) {

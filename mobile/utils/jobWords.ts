@@ -112,8 +112,11 @@ export function briefDueWords(job: Job, today: Day): string {
 
 export function dueWords(job: Job, today: Day): string {
   if (job.closed) return job.renewal ? t`Not renewing` : t`Done`;
+  if (isPaused(job, today)) {
+    const date = formatNearDay(job.meter?.isDue ? job.remindFrom : job.due, today);
+    return t`Laid up · due ${date}`;
+  }
   const date = formatNearDay(job.due, today);
-  if (isPaused(job, today)) return t`Laid up · due ${date}`;
   const reading = dueAtWords(job);
   if (job.schedule?.kind === "meter")
     return dotted(reading ? t`At ${reading}` : t`By the meter`, urgencyWords(job, today));

@@ -2,6 +2,8 @@
 import { listFor, usd } from "@restoration/core/testing/builders";
 import { expect } from "vitest";
 import { plusDays } from "../reminderOracle";
+import { firstDayOf } from "./calendar";
+import { Dial } from "./meterModel";
 import { isFixed, isNoticeTooLong, Model } from "./model";
 import { Screens } from "./screens";
 
@@ -20,10 +22,14 @@ export class Owner {
     this.model = new Model(today);
   }
 
-  async addAsset({ expiresIn, standardJobs }) {
+  async addAsset({ expiresIn, standardJobs, meters }) {
     const due = this.dayIn(expiresIn);
     const templates = standardJobs.map((index) => listFor("airplane")[index]);
     await this.app.addAsset({ type: "airplane", insuranceExpiry: due, registrationExpiry: due }, templates);
+    for (const [index, { perDay, restart, restartsIn }] of meters.entries()) {
+      const id = meters.length > 1 ? await this.app.addMeter(`Engine ${index + 1}`) : "default";
+      this.model.dials.push(new Dial(id, perDay, restart, this.dayIn(restartsIn)));
+    }
     this.model.state.expiries = { insurance: { due }, registration: { due } };
     for (const { title, schedule, critical, pausesInLayUp } of templates) {
       const { id } = this.app.details.activities.find((activity) => activity.title === title);
@@ -61,6 +67,7 @@ export class Owner {
 
   addJob({ fields, dueIn }) {
     const blank = { title: "Oil", critical: false, pauses: false };
+    if (fields.schedule.kind === "meter") blank.meter = 100;
     return this.saveJob(undefined, { ...blank, ...fields }, isFixed(fields.schedule) ? (dueIn ?? 0) : dueIn);
   }
 
@@ -74,9 +81,12 @@ export class Owner {
     const typed = given({ title, critical, pausesInLayUp: pauses, kind: schedule?.kind });
     if (schedule) typed.every = textOf(schedule.every);
     if ("notice" in fields) typed.notifyDaysBefore = textOf(notice);
+    if ("meter" in fields) typed.meter = textOf(fields.meter);
+    const wanted = { ...job, ...fields, ...schedule };
+    typed.meterId = this.model.dialOf(wanted).id;
     const save = this.app.jobForm(job?.id, typed, this.dayIn(dueIn));
-    expect(!save, "whether the form refuses the notice").toBe(
-      isNoticeTooLong({ ...job, ...fields, ...schedule }),
+    expect(!save, "whether the form refuses it").toBe(
+      isNoticeTooLong(wanted) || (wanted.kind === "meter" && !wanted.meter),
     );
     if (!save) return;
     const [written] = await this.app.change(save);
@@ -97,14 +107,23 @@ export class Owner {
     this.model.state.entries[id] = { id, title: job.title, date: this.model.today, jobIds: [job.id] };
   }
 
-  logWork({ picks, date, dollars, prefersLogbook }) {
+  logWork({ picks, date, dollars, reads, prefersLogbook }) {
     const blank = { title: "Service", date: this.model.today };
-    return this.saveEntry(blank, { picks, date, dollars }, prefersLogbook);
+    return this.saveEntry(blank, { picks, date, dollars, reads }, prefersLogbook);
+  }
+
+  readMeters({ date }) {
+    return this.logWork({ picks: [], date, reads: [true, true] });
   }
 
   async correctEntry({ pick, fields, prefersLogbook }) {
     const [entry] = chosen(this.model.lines(), pick) ?? [];
-    if (entry) await this.saveEntry(entry, entry.renewal ? { ...fields, picks: [] } : fields, prefersLogbook);
+    if (entry)
+      await this.saveEntry(
+        entry,
+        entry.renewal ? { ...fields, picks: [], reads: [] } : fields,
+        prefersLogbook,
+      );
   }
 
   private async saveEntry(entry, fields, prefersLogbook) {
@@ -112,9 +131,16 @@ export class Owner {
     const jobIds = fields.picks && [...new Set(fields.picks.flatMap((pick) => this.job(pick)?.id ?? []))];
     const typed = given({ title: entry.title, activityIds: jobIds });
     if ("dollars" in fields) typed.amount = textOf(fields.dollars);
-    const [written] = await this.app.change(this.app.entryForm(entry.id, typed, date));
+    const { dials } = this.model;
+    const reads = dials.map((_, index) => !!(fields.reads ?? entry.reads)?.[index]);
+    const readOn = firstDayOf(date ?? entry.date);
+    const figures = dials.map((dial, index) => (reads[index] ? dial.showsOn(readOn) : undefined));
+    const [written] = await this.app.change(
+      await this.app.entryForm(entry.id, typed, date, { dials, figures }),
+    );
+    await this.app.answerBanners(dials);
     const { id = written.id, dollars } = { ...entry, ...fields };
-    this.model.state.entries[id] = { ...entry, ...given({ date, jobIds }), id, dollars };
+    this.model.state.entries[id] = { ...entry, ...given({ date, jobIds }), id, dollars, reads };
 
     const asked = this.model.questionsFrom(id);
     expect(this.app.questionsFrom(id).sort(), "the jobs asked about").toEqual(
@@ -140,6 +166,7 @@ export class Owner {
       if (next.renewedFrom === renewedUntil) next.renewedFrom = renewedFrom;
     }
     expect(await this.app.deleteEntry(id), "the expiry offered back").toBe(offered);
+    await this.app.answerBanners(this.model.dials);
     for (const entry of line) delete this.model.state.entries[entry.id];
     if (!offered || !takesExpiryBack) return;
     await this.app.setExpiry(renewal, offered);
@@ -149,6 +176,7 @@ export class Owner {
   private async followLogbook(job) {
     await this.app.followLogbook(job.id);
     job.set.by = "app";
+    job.skippedOn = undefined;
   }
 
   async confirmEstimate({ pick }) {
@@ -165,7 +193,7 @@ export class Owner {
   }
 
   async skip({ pick }) {
-    const job = this.job(pick, ({ kind }) => kind !== "once");
+    const job = this.job(pick, ({ kind }) => kind !== "once" && kind !== "meter");
     if (!job) return;
     await this.app.skip(job.id);
     this.model.skip(job);

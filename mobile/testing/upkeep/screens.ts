@@ -20,15 +20,41 @@ import { jobsOf } from "@restoration/core/maintenance/job";
 import { isExpiryOwedTo } from "@restoration/core/maintenance/renewalCorrections";
 import { findExpiry, setNotRenewing } from "@restoration/core/maintenance/expiry";
 import { proposedExpiry, renew } from "@restoration/core/maintenance/renewals";
+import { metersToRead, readingOf } from "@restoration/core/meters/meter";
+import { addMeter, explainDrops, withReadingsOf } from "@restoration/core/meters/meterChanges";
+import { unexplainedDropIn } from "@restoration/core/meters/readingDoubts";
 import { edit, remove, undoOf } from "@restoration/core/records/ops";
 import { assetOps, newId } from "@restoration/core/testing/builders";
 import { dayText } from "../../utils/inputs";
 import { entryFormSchema, entryFormText } from "../../views/logbook/entryForm";
 import { activityText, routineFormSchema } from "../../views/maintenance/routineForm";
+import { readingInput } from "../../views/meters/readingForm";
+import { settleReading } from "../../views/meters/settleReading";
 import { Phone } from "../phone";
 
 const routineForm = routineFormSchema(false);
 const withId = (items, id) => items.find((item) => item.id === id);
+
+/** Types a meter's figure afresh, and answers truly whatever the form then asks. */
+async function typeReading(meter, opened, source, dial, figure) {
+  const answer = async ({ kind }) => (kind === "lower" ? dial.restart : "right");
+  const settle = (text) =>
+    settleReading(
+      meter,
+      readingInput.parse({ ...opened, value: figure.toFixed(2), ...text }),
+      source,
+      answer,
+    );
+  const outcome = await settle({ replaced: "no" });
+  if (!outcome.needsReplacement) return outcome;
+  const { oldValue, newValue, date } = dial.restartFigures;
+  return settle({
+    replaced: outcome.needsReplacement,
+    oldValue: String(oldValue),
+    newValue: String(newValue),
+    replacedOn: dayText(date),
+  });
+}
 
 export class Screens {
   readonly assetId = newId();
@@ -76,12 +102,12 @@ export class Screens {
     if (!routine) return null;
     return (context) =>
       activity
-        ? editActivity(context, details, activity, routine, due)
-        : addActivity(context, details, routine, due);
+        ? editActivity(context, details, activity, routine, due ?? today)
+        : addActivity(context, details, routine, due ?? today);
   }
 
-  /** The rule that saving an entry's form runs. */
-  entryForm(entryId, typed = {}, typedDate?) {
+  /** The rule that saving an entry's form runs. `read` has the figure, if any, that is typed for each of its dials. */
+  async entryForm(entryId, typed = {}, typedDate?, read?) {
     const entry = withId(this.details.entries, entryId);
     const start = entry ?? { type: "service", date: this.today };
     const opened = entryFormText(start, this.details, "USD");
@@ -89,8 +115,39 @@ export class Screens {
     const schemaKey = JSON.stringify([start, this.today]);
     this.entrySchemas[schemaKey] ??= entryFormSchema(start.type, this.today, entry);
     const { fields } = this.entrySchemas[schemaKey].parse(text);
-    return (context) =>
-      entry ? edit(entryKind, entry, fields) : [addEntry(context, this.assetId, { ...start, ...fields })];
+
+    const meters = metersToRead(this.details);
+    const settled = meters.map(({ id }) => ({ reading: entry && readingOf(entry, id) }));
+    const source = { entryId: entryId ?? "", date: fields.date };
+    for (const [index, figure] of read?.figures.entries() ?? []) {
+      settled[index] =
+        figure === undefined
+          ? null
+          : await typeReading(meters[index], opened.readings[index], source, read.dials[index], figure);
+    }
+    const given = settled.flatMap((each) => each?.reading ?? []);
+    const readings = withReadingsOf(meters, given, entry?.readings ?? []);
+    const explained = explainDrops(
+      this.details,
+      settled.flatMap((each) => each?.explanation ?? []),
+    );
+    if (entry) return () => [...edit(entryKind, entry, { ...fields, readings }), ...explained];
+    return (context) => [addEntry(context, this.assetId, { ...start, ...fields, readings }), ...explained];
+  }
+
+  async addMeter(name) {
+    const [{ id }] = await this.change(() => addMeter(this.assetId, newId(), { name, unit: "h" }));
+    return id;
+  }
+
+  /** A drop is asked about again when the entry that explained it is deleted or retyped. */
+  async answerBanners(dials) {
+    for (const { id: meterId, restart, restartFigures } of dials) {
+      const drop = unexplainedDropIn(withId(this.details.meters, meterId)?.readings ?? []);
+      if (!drop) continue;
+      const cause = restart === "replaced" ? { replaced: restartFigures } : { wentRound: true };
+      await this.change(() => explainDrops(this.details, [{ entryId: drop.later.entryId, meterId, cause }]));
+    }
   }
 
   get logbook() {

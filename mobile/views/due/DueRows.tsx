@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { earlierOf } from "@restoration/core/dates/day";
 import { coveredByAllDone } from "@restoration/core/maintenance/rounds";
 import { groupBy } from "@restoration/core/records/groupBy";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
@@ -44,7 +45,8 @@ function groupsOf(
     const uncovered = items.filter((asset) => !coveredByAllDone(asset.chores).length);
     return count - uncovered.length > 1 && <AllDoneHereButton filter={{ ...filter, placeKey }} />;
   });
-  const months = groupBy(list.later, ({ job }) => job.due.slice(0, 7));
+  // A job that its meter has made overdue waits only for the end of a lay-up.
+  const months = groupBy(list.later, ({ job }) => earlierOf(job.due, job.overdueFrom).slice(0, 7));
   return [
     {
       title: t`Deadlines`,

@@ -47,10 +47,13 @@ export async function settleReading(
   };
 
   const { previous, own, next } = placeAmong(others(), typed());
+  // A replacement that is only told again adds nothing, and the reading before it is on the new meter already.
+  const addsToTotal = (): boolean =>
+    own?.total !== placeAmong(others(), { ...typed(), replaced: undefined }).own?.total;
   const problem = replacedAfter
     ? replacementProblem(replacedAfter, own, next)
     : reading.replaced &&
-      replacementProblem(typed().replaced ?? reading.replaced, own?.replaced && previous, own);
+      replacementProblem(typed().replaced ?? reading.replaced, addsToTotal() ? previous : undefined, own);
   if (problem) return { problem };
   if (replacedAfter && next) explain(next.entryId, { replaced: replacedAfter });
 
