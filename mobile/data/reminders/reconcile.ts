@@ -49,16 +49,19 @@ async function restoreAlarms(
 async function applyPlan(
   scheduler: ReminderScheduler,
   wanted: PlannedNotification[],
-  now: number,
+  before: NotificationHistory,
+  clock: () => number,
 ): Promise<void> {
   const pending = (await scheduler.pending()).filter(({ id }) => id.startsWith(ID_PREFIX));
+  const now = clock();
   for (const { id, fireAt } of pending) {
     // One whose time has come is left to fire: Android may deliver it some minutes late.
     if (fireAt > now && !wanted.some((notification) => notification.id === id)) await scheduler.cancel(id);
   }
   for (const notification of wanted) {
     const { id, fireAt, title, ...details } = notification;
-    if (!pending.some((existing) => isSameValue(existing, notification)))
+    const firedWhilePlanning = fireAt <= now && before.scheduled.some((day) => day.fireAt === fireAt);
+    if (!firedWhilePlanning && !pending.some((existing) => isSameValue(existing, notification)))
       await scheduler.schedule(id, fireAt, title, details);
   }
 }
@@ -81,7 +84,7 @@ export async function reconcileReminders(
   // Without permission nothing will fire, so nothing may be remembered as notified.
   const isGranted = permission === "granted";
   const history = isGranted ? plan.history : { ...plan.history, scheduled: [] };
-  await applyPlan(scheduler, isGranted ? notifications : [], now);
+  await applyPlan(scheduler, isGranted ? notifications : [], restored, db.options.now);
   if (JSON.stringify(history) !== JSON.stringify(before))
     await db.use((sql) => writeMeta(sql, "reminders", history));
   return {
