@@ -33,7 +33,7 @@ test("a year: lay up a boat, renew a shared policy, sign off an annual, undo a t
   await app.save({
     Cost: "1850",
     "Done by": "Field Aero",
-    "Meter reading": "2140.6",
+    Hours: "2140.6",
     Note: "Compressions good",
   });
   await expect(app.job("Annual inspection")).toContainText("Feb 29, 2028");
@@ -104,8 +104,8 @@ test("schedules, a meter, postponing, skipping and correcting an entry all move 
   await seedAsset(owner, { name: "Mustang" });
   await app.signIn(owner);
   await maintenanceOf(app, "Mustang");
-  await app.tap("Meter");
-  await app.save({ "Meter reading": "81,200" });
+  await app.open("Add the mileage");
+  await app.save({ Mileage: "81,200" });
   await app.tap("Add");
   await app.fill({ Title: "Oil", Every: "365" });
   await app.tap("More options");
@@ -116,9 +116,11 @@ test("schedules, a meter, postponing, skipping and correcting an entry all move 
   await app.sees("Yearly or 3,000 mi. Next due on Jan 6, 2028, with a reminder on Dec 7, 2027 at 9:00 AM.");
   await app.save();
   await expect(app.job("Oil")).toContainText("Jan 6, 2028 or 84,200 mi");
-  await app.tap("81,200 mi");
-  await app.save({ "Meter reading": "84201" });
-  await expect(app.job("Oil")).toContainText("overdue, past 84,200 mi");
+  await app.open("Mileage");
+  await app.fill({ Mileage: "84201" });
+  await app.tap("Save");
+  await app.tap("It is right");
+  await expect(app.job("Oil")).toContainText("84,200 mi · 1 mi overdue");
 
   await app.open("Start and run");
   await app.tap("Postpone");

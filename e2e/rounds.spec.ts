@@ -4,7 +4,7 @@ import { expect, test } from "./support/app";
 
 const PLACES = ["North barn", "Orchard shed", "Yard"];
 const TITLES = { startAndRun: "Start and run", battery: "Check battery", antifreeze: "Check antifreeze" };
-const ANTIFREEZE_DAY = { schedule: { kind: "yearly", on: "01-20" } };
+const ANTIFREEZE_DAY = { seasonStart: "01-20" };
 
 /** Each tractor has two chores and a deadline due. */
 async function openFarm(app, owner, { count = 25, fields = {} } = {}) {

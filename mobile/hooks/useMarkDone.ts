@@ -30,14 +30,17 @@ function doneWords(details: AssetDetails, { id, title }: Job, today: Day): strin
   return date ? t`${name}: ${title} done. Next on ${date}` : t`${name}: ${title} done.`;
 }
 
-/** Logs jobs as done today, and offers to take it back. A renewal first asks for its new expiry. */
-export function useMarkDone(): (jobs: Job[]) => Promise<void> {
+/**
+ * Logs jobs as done today, and offers to take it back. A renewal first asks for its new expiry.
+ * `onLogged` is not called if the owner closes the question about readings.
+ */
+export function useMarkDone(): (jobs: Job[], onLogged?: () => void) => Promise<void> {
   const commit = useCommit();
   const navigation = useNavigation();
   const askForReadings = useAskForReadings();
   const askWhichDate = useAskWhichDate();
   return useCallback(
-    async (jobs) => {
+    async (jobs, onLogged) => {
       const only = jobs.length === 1 ? jobs[0] : undefined;
       if (only?.renewal)
         return navigation.navigate("Renew", {
@@ -53,6 +56,7 @@ export function useMarkDone(): (jobs: Job[]) => Promise<void> {
           return [markDone(context, job, { readings: reading && [reading] }), ...alsoWrite];
         }),
       );
+      onLogged?.();
       Haptics.notificationAsync().catch(() => undefined);
 
       const undo = { label: t`Undo`, onPress: committed.undo };

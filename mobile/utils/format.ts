@@ -43,7 +43,7 @@ export const formatNearMonth = (day: Day, today: Day): string =>
 
 export const formatHour = (hour: number): string => formatUtc("hour", hour * 3_600_000);
 
-const formatNumber = (value: number): string =>
+export const formatNumber = (value: number): string =>
   formatter("number", () => new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 2 })).format(value);
 
 export function formatMoney({ hundredths, currency }: Money): string {

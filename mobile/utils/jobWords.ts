@@ -3,7 +3,7 @@ import { plural, t } from "@lingui/core/macro";
 import { daysBetween, type Day } from "@restoration/core/dates/day";
 import type { Renewal } from "@restoration/core/logbook/entry";
 import { spokenInterval, type SpokenInterval } from "@restoration/core/maintenance/interval";
-import { isPaused, type Job, type Status } from "@restoration/core/maintenance/job";
+import { isPaused, type Job } from "@restoration/core/maintenance/job";
 import type { Schedule } from "@restoration/core/maintenance/schedule";
 import { dotted, formatMeter, formatMonthDay, formatNearDay, formatNearMonth } from "./format";
 
@@ -16,9 +16,6 @@ export const renewalTitle = (renewal: Renewal): string =>
 
 export const jobTitle = (job: Pick<Job, "title" | "renewal">): string =>
   job.renewal && !job.title ? renewalTitle(job.renewal) : job.title;
-
-export const statusLabel = (status: Status): string =>
-  ({ overdue: t`Overdue`, due: t`Due`, upcoming: t`Upcoming` })[status];
 
 function intervalWords({ kind, every }: SpokenInterval): string {
   switch (kind) {

@@ -1,8 +1,11 @@
 // Why a value was not accepted. Each follows a field's name: "Year: must be at least 1850".
 import { t } from "@lingui/core/macro";
 import type { Problem } from "@restoration/core/records/problem";
+import { formatNumber } from "./format";
 
 export function problemWords({ code, limit = 0 }: Problem): string {
+  // A limit of four digits may be a year, which has no separator.
+  const figure = Number.isInteger(limit) && limit < 10_000 ? limit : formatNumber(limit);
   switch (code) {
     case "required":
       return t`is required`;
@@ -11,9 +14,9 @@ export function problemWords({ code, limit = 0 }: Problem): string {
     case "too_short":
       return t`must be at least ${limit} characters`;
     case "too_small":
-      return t`must be at least ${limit}`;
+      return t`must be at least ${figure}`;
     case "too_large":
-      return limit < 1e9 ? t`must be at most ${limit}` : t`is too large`;
+      return limit < 1e9 ? t`must be at most ${figure}` : t`is too large`;
     case "negative":
       return t`must not be negative`;
     case "not_a_number":

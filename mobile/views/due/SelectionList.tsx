@@ -27,10 +27,6 @@ function Actions({ assets }: { assets: AssetChores[] }): ReactElement {
   const markDone = useMarkDone();
   const chores = assets.flatMap((asset) => asset.chores);
   const toDo = coveredByAllDone(chores);
-  const markAll = async (): Promise<void> => {
-    await markDone(toDo);
-    stopSelecting();
-  };
   const dialogs = [
     { screen: "PostponeSelected", label: t`Postpone`, disabled: !chores.length },
     { screen: "LayUpSelected", label: t`Lay up`, disabled: !assets.length },
@@ -57,7 +53,7 @@ function Actions({ assets }: { assets: AssetChores[] }): ReactElement {
         tone="confirm"
         isTall
         disabled={!toDo.length}
-        onPress={markAll}
+        onPress={() => markDone(toDo, stopSelecting)}
       />
     </Footer>
   );
