@@ -147,7 +147,6 @@ function entryProblem(
 
 export function readHistorySheet(whole: Reader, details: AssetDetails, usualUnit: MeterUnit): HistoryImport {
   const reader = rowsOfAsset(whole, details.asset.name);
-  const { table, targets, questions } = reader;
   const { rows, problems } = readRows(reader);
   const logged = groupBy(details.entries, identityOf);
   // Old work of the same name must not close a one-off that is still to do.

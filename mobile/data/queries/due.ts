@@ -10,10 +10,6 @@ import { HAS_OVERDUE_DAY, LACKS_OVERDUE_DAY, SORT_DAY } from "./sortDay";
 
 export type DueJob = Job & { assetName: string; assetType: AssetType };
 
-const withAssets = (jobs: string): string =>
-  `select json_set(job.body, '$.assetName', cards.body ->> 'name', '$.assetType', cards.type) as json
-   from (${jobs}) as job cross join cards on cards.id = job.asset_id`;
-
 /** One job, or one of `count` like deadlines that share its row. */
 export interface LikeJobs {
   id: string;

@@ -26,6 +26,8 @@ import { useToday } from "../useToday";
 import { useWorkspace } from "../useWorkspace";
 import { useLiveQuery } from "./liveQuery";
 
+export { NO_FILTER } from "../../data/queries/dueFilter";
+
 const dependsOn = [assetKind, certificateKind, meterKind, activityKind, entryKind];
 
 // Rows show cover photos too.
