@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { addEntry } from "../logbook/entryChanges";
 import { days, Garage, miles } from "../testing/garage";
 import { replaced, WENT_ROUND } from "../testing/readings";
 
@@ -29,6 +30,19 @@ describe.each([
     expect([garage.status, garage.read(87_400)]).toEqual(["upcoming", "upcoming"]);
     expect(garage.job("job").meter).toMatchObject({ dueAt: 90_400, isApproximate: false });
   });
+
+  test.each(["2027", "2027-07"])(
+    "a reading dated only %s is not taken for one of the job's own day",
+    (date) => {
+      const garage = new Garage(schedule);
+      garage.readOn("2027-07-01", 84_300);
+      garage.done("2027-07-01");
+      garage.today = "2028-01-06";
+      const reading = { type: "reading", date, ...miles(86_000) };
+      garage.do((context) => addEntry(context, garage.details.asset.id, reading));
+      expect(garage.job("job").meter).toMatchObject({ dueAt: 87_300, left: 1300, isApproximate: false });
+    },
+  );
 
   test.each([
     ["2027-04-10", 87_300],

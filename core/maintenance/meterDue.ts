@@ -35,7 +35,9 @@ export function countStartOf(
 
 /** The day's last reading. Only if the day's figures are too far apart for one day does the order of writing decide. */
 function readingOfDay(readings: CountedReading[], { day, written }: CountStart): CountedReading | undefined {
-  const ofDay = readings.filter((reading) => reading.day === day);
+  const dated = readings.filter(({ date }) => date === day);
+  // One that has only a month or a year may lie long after the day at which it is placed.
+  const ofDay = dated.length ? dated : readings.filter((reading) => reading.day === day);
   const known = ofDay.filter(({ created = "" }) => !written || created <= written).at(-1) ?? ofDay[0];
   return (
     known && ofDay.filter((reading) => reading.total - known.total <= greatestRise(known, reading)).at(-1)
