@@ -12,10 +12,15 @@ export function DeleteEntryButton({ details, entry }: { details: AssetDetails; e
     .filter(({ id }) => entry.activityIds.includes(id))
     .map(({ title }) => title)
     .join(", ");
+  const consequences = [
+    jobs && t`It will no longer count as done: ${jobs}.`,
+    entry.readings.some(({ wentRound, replaced }) => wentRound || replaced) &&
+      t`It also records that the meter went round or was replaced, which the true total depends on.`,
+  ];
   return (
     <DeleteButton
       question={t`Delete this entry?`}
-      consequence={jobs ? t`It will no longer count as done: ${jobs}.` : undefined}
+      consequence={consequences.filter(Boolean).join(" ") || undefined}
       rule={() => deleteEntry(details, entry)}
       onDeleted={() => afterDeleting(entry)}
     />

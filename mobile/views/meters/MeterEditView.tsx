@@ -8,6 +8,7 @@ import { DEFAULT_METER } from "@restoration/core/meters/reading";
 import { canConvert, convert, meterUnit, type MeterUnit } from "@restoration/core/meters/units";
 import { requiredText } from "@restoration/core/records/fields";
 import { remove } from "@restoration/core/records/ops";
+import { fold } from "@restoration/core/text/fold";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { PillField } from "../../components/form/ChoiceFields";
@@ -84,10 +85,10 @@ function MeterEdit({ details, meterId }: { details: AssetDetails; meterId?: stri
   });
 
   const save = async ({ unit, ...words }: Values): Promise<Committed | typeof KEEP_EDITING> => {
-    const label = meterLabel({ ...words, unit });
+    const label = fold(meterLabel({ ...words, unit }));
     if (
       !isUntouched(draft, "name") &&
-      meters.some((other) => other !== meter && meterLabel(other) === label)
+      meters.some((other) => other !== meter && fold(meterLabel(other)) === label)
     ) {
       draft.setError("name", { message: t`is that of another meter` });
       return KEEP_EDITING;

@@ -24,7 +24,7 @@ export function askAboutReading(
   };
   return askToChoose({
     title: kind === "steepRise" ? t`${label}: a rise of ${rise}?` : t`${label}: why is it lower?`,
-    message: t`It read ${first} on ${firstDate}, and then ${second} on ${secondDate}.`,
+    message: t`It read ${first} on ${firstDate}, and then ${second} on ${secondDate}. A slip that is saved already can be corrected in the logbook.`,
     options: options[kind],
   });
 }
