@@ -153,3 +153,12 @@ test("at 4 of 1, Plan says how many to archive, archiving warns, and its Undo wo
   await app.tap("Undo");
   await expect.poll(archived).toBe(0);
 });
+
+test("Add, tapped as the app opens, goes by the account's own plan", async ({ app, owner }) => {
+  for (const name of ["Alvis", "Bristol"]) await seedAsset(owner, { name });
+  await app.signIn(owner);
+  await app.sees("Bristol");
+  await app.page.reload({ waitUntil: "commit" });
+  await app.tap("Add");
+  await expect(app.field("Name")).toBeVisible();
+});

@@ -28,8 +28,11 @@ export function useAssetActions(): AssetActions {
   const navigation = useNavigation();
   const askAndDelete = useDelete();
   return useMemo(() => {
-    const isRoom = async ({ freed = 0 } = {}): Promise<boolean> =>
-      hasRoom(db.state.getState().syncState.subscription.assetLimit, (await db.use(readActiveCount)) - freed);
+    const isRoom = async ({ freed = 0 } = {}): Promise<boolean> => {
+      // The count comes first, since the plan is not known until the database has opened.
+      const count = await db.use(readActiveCount);
+      return hasRoom(db.state.getState().syncState.subscription.assetLimit, count - freed);
+    };
     const setArchived = async (id: string, archived: boolean): Promise<Committed> => {
       const details = await db.use((sql) => readAssetDetails(sql, id));
       return commit(() => (details ? edit(assetKind, details.asset, { archived }) : []));

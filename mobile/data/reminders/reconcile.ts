@@ -72,8 +72,8 @@ export async function reconcileReminders(
   word: WordNotification,
 ): Promise<ReminderStatus> {
   const permission = await scheduler.permissionState();
-  const { preferences } = db.state.getState().account;
   const jobs = await db.use(readRemindables);
+  const { preferences } = db.state.getState().account;
   const before = (await db.use((sql) => readMeta<NotificationHistory>(sql, "reminders"))) ?? EMPTY_HISTORY;
   const now = db.options.now();
   const restored = withAlarmsRestored.has(db) ? before : await restoreAlarms(scheduler, before, now);
