@@ -1,18 +1,6 @@
-import { startComplaintSource } from "../server/testing/standIns";
-import { expect, test as base } from "./support/app";
+import { expect } from "./support/app";
+import { test } from "./support/complaintSource";
 import { seedAsset } from "./support/samples";
-
-const test = base.extend({
-  serverEnv: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const source = await startComplaintSource();
-      await provide({ COMPLAINTS_URL: source.url });
-      source.stop();
-    },
-    { scope: "worker" },
-  ],
-});
 
 async function lookUp(app, owner, make, model) {
   await seedAsset(owner, { name: "Daily", year: 2005, make, model });
