@@ -84,6 +84,8 @@ const entryWords = wordsBy<EntryFields>({
   certificateId: null,
   renewedUntil: null,
   expiryBefore: null,
+  issuerBefore: null,
+  numberBefore: null,
   event: null,
   condition: null,
   conditionBefore: null,

@@ -49,6 +49,8 @@ export const HISTORY_LAYOUT = defineLayout(
     renewal: { reads: "text", isInternal: true },
     renewedUntil: { reads: "day", isInternal: true },
     expiryBefore: { reads: "day", isInternal: true },
+    issuerBefore: { reads: "text", isInternal: true },
+    numberBefore: { reads: "text", isInternal: true },
     awardClass: { reads: "text", isInternal: true },
     result: { reads: "text", isInternal: true },
     event: { reads: "text", isInternal: true },

@@ -83,6 +83,9 @@ export const entryKind = defineKind({
     certificateId: orNull(recordId),
     renewedUntil: orNull(looseDay),
     expiryBefore: orNull(day),
+    /** Empty unless the renewal replaced them. */
+    issuerBefore: line,
+    numberBefore: line,
     /** For a note of why a job could not be done. */
     defectActivityId: orNull(recordId),
     awardClass: line,

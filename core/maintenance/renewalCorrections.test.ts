@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { deleteEntry } from "../logbook/entryChanges";
 import { assetOps, Desk } from "../testing/builders";
 import { insuranceOf } from "./expiry";
-import { correctRenewal, isExpiryOwedTo } from "./renewalCorrections";
+import { correctRenewal, isExpiryOwedTo, takeRenewalBack } from "./renewalCorrections";
 import { renew } from "./renewals";
 
 function renewedUntil(...dates) {
@@ -40,4 +40,20 @@ test.each([
     "2028-09-01",
     expiry,
   ]);
+});
+
+test("a renewal keeps the insurer and the number that it replaced, and taking it back restores them", () => {
+  const desk = new Desk();
+  const before = { insurer: "Heritage", policyNo: "H-1", insuranceExpiry: "2027-03-01" };
+  desk.do(() => assetOps(before));
+  const policy = () => insuranceOf(desk.details.asset);
+  desk.do((context) => renew(context, policy(), { until: "2028-03-01", issuer: "Lakeside", number: "L-7" }));
+  desk.do((context) => renew(context, policy(), { until: "2029-03-01", issuer: "Lakeside" }));
+  const until = (day) => desk.details.entries.find(({ renewedUntil }) => renewedUntil === day);
+  expect(until("2028-03-01")).toMatchObject({ issuerBefore: "Heritage", numberBefore: "H-1" });
+  expect(until("2029-03-01")).toMatchObject({ issuerBefore: "", numberBefore: "" });
+
+  desk.do(() => deleteEntry(desk.details, until("2028-03-01")));
+  desk.do(() => takeRenewalBack(policy(), until("2029-03-01")));
+  expect(desk.details.asset).toMatchObject(before);
 });

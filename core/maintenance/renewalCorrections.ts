@@ -4,7 +4,7 @@ import { isDay, type LooseDay } from "../dates/day";
 import { entryKind, type Entry } from "../logbook/entry";
 import { byCreation } from "../records/kind";
 import { edit, type Op } from "../records/ops";
-import { findExpiry, isSameExpiry } from "./expiry";
+import { findExpiry, isSameExpiry, type Expiry } from "./expiry";
 
 const otherRenewals = ({ entries }: AssetDetails, entry: Entry): Entry[] =>
   entries.filter((other) => other.id !== entry.id && isSameExpiry(other, entry));
@@ -18,13 +18,27 @@ export function isExpiryOwedTo(details: AssetDetails, entry: Entry): boolean {
   );
 }
 
+/** Puts back the date from before a renewal, and the issuer and number that it replaced. */
+export const takeRenewalBack = (expiry: Expiry, entry: Entry): Op[] =>
+  expiry.edit({
+    date: entry.expiryBefore,
+    issuer: entry.issuerBefore || undefined,
+    number: entry.numberBefore || undefined,
+  });
+
 /** The next renewal started from the date that a deleted one gave. Taking it back must lead to the date before both. */
 export const handOnExpiryBefore = (details: AssetDetails, deleted: Entry): Op[] => {
   const others = otherRenewals(details, deleted);
   if (others.some(({ renewedUntil }) => renewedUntil === deleted.renewedUntil)) return [];
   return others
     .filter(({ expiryBefore }) => expiryBefore === deleted.renewedUntil)
-    .flatMap((next) => edit(entryKind, next, { expiryBefore: deleted.expiryBefore }));
+    .flatMap((next) =>
+      edit(entryKind, next, {
+        expiryBefore: deleted.expiryBefore,
+        issuerBefore: deleted.issuerBefore || next.issuerBefore,
+        numberBefore: deleted.numberBefore || next.numberBefore,
+      }),
+    );
 };
 
 /** The expiry follows, if it is still the one that this renewal gave. */

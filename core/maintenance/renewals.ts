@@ -21,6 +21,8 @@ export interface RenewalDetails {
   issuer?: string;
 }
 
+const ifReplaced = (before = "", after = before): string => (after === before ? "" : before);
+
 export function renew(
   context: RuleContext,
   expiry: Expiry,
@@ -38,6 +40,8 @@ export function renew(
       date: context.today,
       renewedUntil: until,
       expiryBefore: expiry.date,
+      issuerBefore: ifReplaced(expiry.issuer, issuer),
+      numberBefore: ifReplaced(expiry.number, number),
     }),
   ];
 }

@@ -13,6 +13,7 @@ import { edit, inAsset, isSameValue, type Op, type RuleContext } from "@restorat
 import type { ReactElement } from "react";
 import { FormDialog, KEEP_EDITING } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
+import { Text } from "../../components/Text";
 import { Gone, withAssetDetails } from "../../components/withDetails";
 import { askToChoose } from "../../hooks/prompts";
 import { useAssetDetails } from "../../hooks/queries/assets";
@@ -22,6 +23,7 @@ import { attachFiles } from "../../hooks/useAttach";
 import { useCommit, useNewId } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
+import { dotted } from "../../utils/format";
 import { entryTypeLabel } from "../../utils/entryWords";
 import { explanationsIn, readingsIn, settleFormReadings } from "../meters/settleFormReadings";
 import { useFormPapers } from "../papers/useFormPapers";
@@ -129,9 +131,11 @@ function EntryEdit({
   };
 
   if (entryId && !entry) return <Gone />;
+  const replaced = dotted(entry?.issuerBefore, entry?.numberBefore);
   return (
     <FormDialog title={entryTypeLabel(type)} draft={draft} onSave={save} hasMoreToLose={papers.hasUnsaved}>
       <EntryFormFields type={type} details={details} />
+      {!!replaced && <Text variant="small">{t`Until this renewal: ${replaced}`}</Text>}
       <TextField name="note" label={t`Note`} multiline />
       {papers.list}
       {entry && <DeleteEntryButton details={details} entry={entry} />}

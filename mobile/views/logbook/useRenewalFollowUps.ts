@@ -10,13 +10,14 @@ import {
   correctRenewal,
   isExpiryOwedTo,
   sameRenewalIn,
+  takeRenewalBack,
 } from "@restoration/core/maintenance/renewalCorrections";
 import type { Op } from "@restoration/core/records/ops";
 import { useNavigation } from "@react-navigation/native";
 import { ask, showToast } from "../../hooks/prompts";
 import { useReadAssets, useReadAssetDetails } from "../../hooks/queries/assets";
 import { useCommit } from "../../hooks/useCommit";
-import { formatDay } from "../../utils/format";
+import { dotted, formatDay } from "../../utils/format";
 
 type Renewed = { details: AssetDetails; entry: Entry };
 
@@ -79,9 +80,12 @@ export function useRenewalFollowUps(details: AssetDetails): RenewalFollowUps {
       const { renewal, certificateId } = expiry;
       const { expiryBefore } = entry;
       const [current, earlier] = [formatDay(expiry.date), formatDay(expiryBefore)];
+      const replaced = dotted(entry.issuerBefore, entry.numberBefore);
       const wantsItBack = await ask({
         title: t`Put the expiry back?`,
-        message: t`It is still ${current}, though its renewal is deleted.`,
+        message: replaced
+          ? t`It is still ${current}, though its renewal is deleted. Going back also restores ${replaced}.`
+          : t`It is still ${current}, though its renewal is deleted.`,
         action: expiryBefore ? t`Back to ${earlier}` : t`Enter the earlier expiry`,
         tone: "confirm",
         cancelLabel: t`Keep ${current}`,
@@ -89,11 +93,11 @@ export function useRenewalFollowUps(details: AssetDetails): RenewalFollowUps {
       if (!wantsItBack) return;
       if (!expiryBefore)
         return navigation.navigate("ExpiryEdit", { assetId: asset.id, renewal, certificateId });
-      await commit(() => expiry.edit({ date: expiryBefore }));
+      await commit(() => takeRenewalBack(expiry, entry));
       showToast(t`The expiry is ${earlier} again.`);
       await offerForOthers(entry, t`Put them back too`, (other) => [
         ...deleteEntry(other.details, other.entry),
-        ...insuranceOf(other.details.asset).edit({ date: other.entry.expiryBefore }),
+        ...takeRenewalBack(insuranceOf(other.details.asset), other.entry),
       ]);
     },
   };

@@ -107,6 +107,8 @@ function entry({ labels, fields, titleOf }: WordingContext): Wording<typeof entr
     date: [labels.date, formatDay],
     renewedUntil: [t`New expiry`, formatDay],
     expiryBefore: [t`Expiry until then`, formatDay],
+    issuerBefore: [t`Issuer until then`, String],
+    numberBefore: [t`Number until then`, String],
     amount: [byType({ service: t`Cost`, renewal: t`Cost`, history: t`Price` }) ?? labels.amount, formatMoney],
     by: [byType({ valuation: t`Source` }) ?? labels.by, String],
     readings: [labels.meter, (readings) => readings.map(namedReading).join(", ")],
