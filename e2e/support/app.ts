@@ -115,8 +115,9 @@ export class App {
   async signIn({ email }) {
     await this.goto("/");
     await expect(this.button("Sign up")).toBeVisible();
-    if (!(await this.text("Welcome back").isVisible())) await this.tap("Sign in");
-    await this.sees("Welcome back");
+    const heading = /Welcome back|Account deleted/;
+    if (!(await this.text(heading).isVisible())) await this.tap("Sign in");
+    await this.sees(heading);
     await this.fill({ "E-mail": email, Password: PASSWORD });
     await this.tap("Sign in");
     await expect(this.role("heading", "Collection")).toBeVisible();
