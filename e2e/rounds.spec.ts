@@ -127,7 +127,7 @@ test("a problem goes in the logbook, and its job stays open until it is marked d
   await app.tap("Note a problem");
   await app.save({ Problem: "would not start" });
   await allDoneAt(app, "Yard");
-  await app.sees("3 jobs done.", "Start and run: would not start");
+  await app.sees("3 jobs done.", "Yard · 1 asset", "Start and run: would not start");
   await app.tap("Mark done", app.job("Tractor 3"));
   await expect(app.job("Tractor 3")).toHaveCount(0);
 
