@@ -1,12 +1,11 @@
 // Deleting with a way back: restoring, and noticing what other phones have deleted.
 import { ASSET_QUOTA, assetKind } from "@restoration/core/assets/asset";
-import { hasRoom } from "@restoration/core/plans/plan";
 import { restore } from "@restoration/core/records/ops";
 import type { Address } from "@restoration/core/records/record";
 import { requiredIdsOf, restoreArchived, tookUnseenWork } from "@restoration/core/sync/deletion";
 import { lostTextKind } from "@restoration/core/sync/lostText";
 import { deviceOf } from "@restoration/core/sync/stamp";
-import { readActiveCount } from "./queries/collection";
+import { hasRoomForAsset } from "./assetRoom";
 import { readDeletedRecords } from "./queries/deleted";
 import { enqueue } from "./database/changes";
 import { readWithContents } from "./database/records";
@@ -19,10 +18,9 @@ export async function restoreRecord(db: LocalDatabase, address: Address): Promis
   const requiredIds = new Set(requiredIdsOf(records.filter((each) => each === record || !each.deleted)));
   const required = (await db.use(readDeletedRecords)).filter((deleted) => requiredIds.has(deleted.record.id));
 
-  const { assetLimit } = db.state.getState().syncState.subscription;
   const takesRoom =
     record?.kind === assetKind.name && !!record.deleted && assetKind.quota?.(record) === ASSET_QUOTA;
-  const isArchived = takesRoom && !hasRoom(assetLimit, await db.use(readActiveCount));
+  const isArchived = takesRoom && !(await hasRoomForAsset(db));
   await enqueue(db, [
     ...required.map((deleted) => [restore(deleted.record)]),
     isArchived ? restoreArchived(record) : [restore(address)],

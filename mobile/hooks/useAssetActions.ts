@@ -2,12 +2,11 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { assetKind } from "@restoration/core/assets/asset";
-import { hasRoom } from "@restoration/core/plans/plan";
 import { edit, inAsset, remove } from "@restoration/core/records/ops";
 import { useMemo } from "react";
+import { hasRoomForAsset } from "../data/assetRoom";
 import type { Committed } from "../data/commit";
 import { readAssetDetails } from "../data/queries/assets";
-import { readActiveCount } from "../data/queries/collection";
 import { ask, showToast } from "./prompts";
 import { useDelete } from "./useDelete";
 import { useWorkspace } from "./useWorkspace";
@@ -28,19 +27,14 @@ export function useAssetActions(): AssetActions {
   const navigation = useNavigation();
   const askAndDelete = useDelete();
   return useMemo(() => {
-    const isRoom = async ({ freed = 0 } = {}): Promise<boolean> => {
-      // The count comes first, since the plan is not known until the database has opened.
-      const count = await db.use(readActiveCount);
-      return hasRoom(db.state.getState().syncState.subscription.assetLimit, count - freed);
-    };
     const setArchived = async (id: string, archived: boolean): Promise<Committed> => {
       const details = await db.use((sql) => readAssetDetails(sql, id));
       return commit(() => (details ? edit(assetKind, details.asset, { archived }) : []));
     };
     return {
-      add: async () => navigation.navigate((await isRoom()) ? "AssetNew" : "Plan"),
+      add: async () => navigation.navigate((await hasRoomForAsset(db)) ? "AssetNew" : "Plan"),
       archive: async ({ id, name }) => {
-        const message = (await isRoom({ freed: 1 }))
+        const message = (await hasRoomForAsset(db, { freed: 1 }))
           ? t`Its record is kept, and it frees a place in your plan. All its reminders stop, renewals too.`
           : t`Its record is kept, and all its reminders stop, renewals too. Your plan will still be full, so you cannot take it out of the archive later without a larger one.`;
         if (!(await ask({ title: t`Archive ${name}?`, message, action: t`Archive`, tone: "default" })))
@@ -49,7 +43,7 @@ export function useAssetActions(): AssetActions {
         showToast(t`Moved to the archive.`, [{ label: t`Undo`, onPress: undo }]);
       },
       unarchive: async ({ id }) => {
-        if (await isRoom()) return void (await setArchived(id, false));
+        if (await hasRoomForAsset(db)) return void (await setArchived(id, false));
         showToast(t`Your plan has no room for another asset.`);
         navigation.navigate("Plan");
       },
