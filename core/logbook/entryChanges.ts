@@ -1,6 +1,6 @@
 // Writing and deleting logbook entries.
 import type { AssetDetails } from "../assets/assetDetails";
-import { handOnExpiryBefore } from "../maintenance/renewalCorrections";
+import { handOnToNextRenewal } from "../maintenance/renewalCorrections";
 import { create, inAsset, remove, type Op, type RuleContext } from "../records/ops";
 import { entryKind, type Entry, type NewEntry } from "./entry";
 import { linesOf } from "./timeline";
@@ -11,5 +11,5 @@ export const addEntry = (context: RuleContext, assetId: string, fields: NewEntry
 /** Deletes the line that the owner sees, which may stand for several bare ticks. */
 export function deleteEntry(details: AssetDetails, entry: Entry): Op[] {
   const line = linesOf(details).find((entries) => entries.some(({ id }) => id === entry.id)) ?? [entry];
-  return [...line.map(({ record }) => remove(record)), ...handOnExpiryBefore(details, entry)];
+  return [...line.map(({ record }) => remove(record)), ...handOnToNextRenewal(details, entry)];
 }

@@ -26,8 +26,8 @@ export const takeRenewalBack = (expiry: Expiry, entry: Entry): Op[] =>
     number: entry.numberBefore || undefined,
   });
 
-/** The next renewal started from the date that a deleted one gave. Taking it back must lead to the date before both. */
-export const handOnExpiryBefore = (details: AssetDetails, deleted: Entry): Op[] => {
+/** The next renewal started from what a deleted one gave. Taking it back must lead to what stood before both. */
+export const handOnToNextRenewal = (details: AssetDetails, deleted: Entry): Op[] => {
   const others = otherRenewals(details, deleted);
   if (others.some(({ renewedUntil }) => renewedUntil === deleted.renewedUntil)) return [];
   return others
