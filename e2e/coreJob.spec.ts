@@ -1,5 +1,6 @@
 import { Client } from "../server/testing/client";
 import { expect, test } from "./support/app";
+import { recordNotifications } from "./support/inPage";
 import { seedAsset } from "./support/samples";
 
 test("acceptance 3: a new boat lists the boat template with computed due dates, in 6 taps and one typed field", async ({
@@ -44,16 +45,7 @@ test("acceptance 4: an insurance expiry 10 days ahead makes a critical activity,
   app,
   owner,
 }) => {
-  await app.page.addInitScript(() => {
-    window.shown = [];
-    window.Notification = class {
-      static permission = "granted";
-      constructor(title, { body }) {
-        window.shown.push(`${title}: ${body}`);
-        window.lastNotification = this;
-      }
-    };
-  });
+  await app.page.addInitScript(recordNotifications);
   await app.signIn(owner);
   await app.addAsset("Other", { Name: "Stationary engine", "Insurance expiry": "01/16/2027" });
   await app.tab("Maintenance");
@@ -67,7 +59,7 @@ test("acceptance 4: an insurance expiry 10 days ahead makes a critical activity,
   await app.sees("Jan 7, 2027 · 9:00 AM", "Jan 16, 2027 · 9:00 AM");
   await app.page.clock.setSystemTime(new Date("2027-01-07T14:00Z"));
   await expect
-    .poll(() => app.page.evaluate(() => window.shown))
+    .poll(() => app.page.evaluate(() => window.notified))
     .toEqual(["Stationary engine: Insurance renewal, in 9 days"]);
   await app.page.evaluate(() => window.lastNotification.onclick());
   await expect(app.button("Not renewing")).toBeVisible();

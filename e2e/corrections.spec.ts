@@ -128,7 +128,7 @@ test("a postponed job leaves the badge until its day, and notice follows a short
   await app.tap("Mark done");
   await app.sees("Piper Cub: Annual inspection done. Next on Jan 27", "Reminds Jan 22");
   await app.tap("Back");
-  await expect(app.role("tab", "Due")).toBeVisible();
+  await app.seesDue(0);
 });
 
 test("a yearly job keeps its day when postponed and renamed, and its toast is right in a lay-up", async ({

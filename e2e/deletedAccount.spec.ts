@@ -1,5 +1,6 @@
 import { Client, PASSWORD } from "../server/testing/client";
 import { expect, test, TODAY } from "./support/app";
+import { recordNotifications } from "./support/inPage";
 import { seedAsset } from "./support/samples";
 
 /** The bytes of every file that the browser stores for the app. */
@@ -23,15 +24,7 @@ async function keeps(app, isKept) {
 }
 
 async function signInWithRoadster(app, owner) {
-  await app.page.context().addInitScript(() => {
-    window.notified = [];
-    window.Notification = class {
-      static permission = "granted";
-      constructor(title) {
-        window.notified.push(title);
-      }
-    };
-  });
+  await app.page.context().addInitScript(recordNotifications);
   await seedAsset(owner, { type: "other", name: "Roadster", insuranceExpiry: "2027-01-30" });
   await app.signIn(owner);
   await app.tab("Settings");

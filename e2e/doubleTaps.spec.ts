@@ -26,19 +26,17 @@ async function boxOf(target) {
   return target.boundingBox();
 }
 
-const expectDue = (app, count) => expect(app.role("tab", `Due, ${count}`)).toBeVisible();
-
 for (const gap of [50, 250, 400]) {
   test.describe(`two taps ${gap} ms apart`, () => {
     test("mark one asset's chores done, which Undo takes back", async ({ app, owner }) => {
       await openFleet(app, owner);
       await app.tab("Due");
-      await expectDue(app, 6);
+      await app.seesDue(6);
       await doubleTap(app, app.button("All done").first(), gap);
       await app.sees("2 jobs done.");
-      await expectDue(app, 4);
+      await app.seesDue(4);
       await doubleTap(app, app.button("Undo"), gap);
-      await expectDue(app, 6);
+      await app.seesDue(6);
       await expect.poll(() => owner.live("entry")).toEqual([]);
     });
 

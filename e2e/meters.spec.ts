@@ -2,6 +2,7 @@ import { addEntry } from "../core/logbook/entryChanges";
 import { addMeter } from "../core/meters/meterChanges";
 import { assetOps, contextOn, newId } from "../core/testing/builders";
 import { expect, test, TODAY } from "./support/app";
+import { recordNotifications } from "./support/inPage";
 
 const readOn = (assetId, date, readings) =>
   addEntry(contextOn(date), assetId, { type: "reading", date, readings });
@@ -41,8 +42,6 @@ async function submit(app, values, button = "Save") {
   await app.tap(button);
 }
 
-const expectDue = (app, count) => expect(app.role("tab", count ? `Due, ${count}` : "Due")).toBeVisible();
-
 test("a boat's two engines each have oil every 100 hours, and one invoice services both", async ({
   app,
   owner,
@@ -76,15 +75,7 @@ test("a boat's two engines each have oil every 100 hours, and one invoice servic
 });
 
 test("an airplane has tach and Hobbs time, and a 100-hour check with no date", async ({ app, owner }) => {
-  await app.page.addInitScript(() => {
-    window.notified = [];
-    window.Notification = class {
-      static permission = "granted";
-      constructor(title, { body }) {
-        window.notified.push(`${title}: ${body}`);
-      }
-    };
-  });
+  await app.page.addInitScript(recordNotifications);
   await openMaintenance(app, owner, assetOps({ type: "airplane", name: "Cub" }));
   await app.open("Add the hours");
   await app.save({ Hours: "2841.3" });
@@ -98,7 +89,7 @@ test("an airplane has tach and Hobbs time, and a 100-hour check with no date", a
 
   await app.travelTo("2027-04-06", "12:58");
   await app.tab("Due");
-  await expectDue(app, 1);
+  await app.seesDue(1);
   await app.sees("Read the meter for 100-hour check");
   await expect(app.button("All done")).toHaveCount(0);
   await app.page.clock.runFor("03:00");
@@ -112,7 +103,7 @@ test("an airplane has tach and Hobbs time, and a 100-hour check with no date", a
   await app.tap("It was a slip");
   await app.save({ Tach: "2896.3", Hobbs: "412.6" });
   await expect(app.job("100-hour check")).toContainText("about June");
-  await expectDue(app, 0);
+  await app.seesDue(0);
 
   await app.travelTo("2027-06-10");
   await app.tap("Add reading");
@@ -217,16 +208,16 @@ test("marking many jobs done asks for each meter once, and can be closed or skip
 
   await app.tap("All done here");
   await app.tap("Skip");
-  await expectDue(app, 0);
+  await app.seesDue(0);
   await app.tap("Undo");
-  await expectDue(app, 4);
+  await app.seesDue(4);
 
   for (const button of ["Select", "Select all", "Mark 4 chores done"]) await app.tap(button);
   await app.tap("Close", app.dialog);
   await app.tap("Mark 4 chores done");
   await expect(app.dialog.getByRole("textbox")).toHaveCount(3);
   await submit(app, { "Loon · Port": "1270.4", "Mustang · Mileage": "87400" }, "Mark done");
-  await expectDue(app, 0);
+  await app.seesDue(0);
   for (const title of ["Oil, port", "Belts, port"])
     await expect(app.job(title)).toContainText("or 1,370.4 h");
   await expect(app.job("Oil")).toContainText("or 90,400 mi");

@@ -92,9 +92,9 @@ test("Due has a badge and a critical filter, and marks several jobs done togethe
   await app.tap("Select");
   for (const name of [/Mustang/, /Roadster/]) await app.role("checkbox", name).click();
   await app.tap("Mark 2 chores done");
-  await expect(app.role("tab", "Due")).toBeVisible();
+  await app.seesDue(0);
   await app.tap("Undo");
-  await expect(app.role("tab", "Due, 2")).toBeVisible();
+  await app.seesDue(2);
 });
 
 test("schedules, a meter, postponing, skipping and correcting an entry all move the date", async ({

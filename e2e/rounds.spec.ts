@@ -34,7 +34,6 @@ async function tapsIn({ page }, journey) {
   return page.evaluate(() => window.taps);
 }
 
-const expectDue = (app, count) => expect(app.role("tab", `Due, ${count}`)).toBeVisible();
 const allDoneAt = (app, place) => app.tap("All done here", app.role("group", new RegExp(`^${place} ·`)));
 const valuesOf = async (owner, kind, field) =>
   (await owner.live(kind)).map(({ fields }) => fields[field]).sort();
@@ -56,11 +55,11 @@ test("the monthly round of 25 tractors in three places takes 4 taps, and covers 
   await expect
     .poll(() => valuesOf(owner, "entry", "title"))
     .toEqual([...times(25, "Check battery"), ...times(25, "Start and run")]);
-  await expectDue(app, 25);
+  await app.seesDue(25);
   await app.tap("Undo");
-  await expectDue(app, 41);
+  await app.seesDue(41);
   await app.tap("Mark 25 done", app.job("Check antifreeze"));
-  await expectDue(app, 16);
+  await app.seesDue(16);
 });
 
 test("laying up 25 tractors takes 6 taps, and ending it can be undone", async ({ app, owner }) => {
@@ -79,13 +78,13 @@ test("laying up 25 tractors takes 6 taps, and ending it can be undone", async ({
   expect(taps).toBe(6);
   await app.sees("25 assets laid up until Apr 6, 2027");
   await expectLaidUpUntil("2027-04-06");
-  await expectDue(app, 50);
+  await app.seesDue(50);
 
   await openLayUp();
   await app.tap("End the lay-up today");
-  await expectDue(app, 75);
+  await app.seesDue(75);
   await app.tap("Undo");
-  await expectDue(app, 50);
+  await app.seesDue(50);
   await expectLaidUpUntil("2027-04-06");
 });
 
@@ -147,9 +146,9 @@ test("selected assets are postponed, and moved to a place in use", async ({ app,
   await app.tap("Postpone");
   await app.save();
   await app.sees("4 chores postponed to Jan 14, 2027");
-  await expectDue(app, 14);
+  await app.seesDue(14);
   await app.tap("Undo");
-  await expectDue(app, 18);
+  await app.seesDue(18);
 
   await selectNorthBarn();
   await app.tap("Set place");

@@ -63,7 +63,7 @@ test("without --local it mails codes, logs no secret, trusts only the named prox
   );
   const client = new Client(server);
   client.token = (await client.call("/auth/sign-up", { email: client.email, password: PASSWORD })).token;
-  const [, code] = /Your code is (\d{6})/.exec(smtp.received[0].text);
+  const code = smtp.codeFor(client.email);
   await client.call("/auth/verify", { code });
   await client.seed([assetOps({ vin: "PRIVATE-VIN" })]);
   expect((await client.subscribe("professional")).code).toBe("simulated_purchase");

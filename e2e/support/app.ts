@@ -72,6 +72,10 @@ export class App {
   async sees(...texts) {
     for (const words of texts) await expect(this.text(words)).toBeVisible();
   }
+  /** With nothing due, the tab has no badge. */
+  async seesDue(count) {
+    await expect(this.role("tab", count ? `Due, ${count}` : "Due")).toBeVisible();
+  }
   async lacks(words) {
     await expect(this.page.getByText(words).filter({ visible: true })).toHaveCount(0);
   }

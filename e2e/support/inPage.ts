@@ -97,3 +97,15 @@ export function holdDialogsStill() {
   sheet.replaceSync("[role=dialog] { transform: none !important }");
   document.adoptedStyleSheets.push(sheet);
 }
+
+/** Lists each notification in `window.notified`, where the browser would show it. */
+export function recordNotifications() {
+  window.notified = [];
+  window.Notification = class {
+    static permission = "granted";
+    constructor(title, { body }) {
+      window.notified.push(`${title}: ${body}`);
+      window.lastNotification = this;
+    }
+  };
+}

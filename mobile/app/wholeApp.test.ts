@@ -49,8 +49,7 @@ afterAll(async () => {
 });
 
 beforeEach(async () => {
-  const codeFor = () => /Your code is (\d{6})/.exec(smtp.received.at(-1).text)[1];
-  owner = await Client.verified({ ...server, codeFor });
+  owner = await Client.verified({ ...server, codeFor: smtp.codeFor });
   await owner.seed([assetOps({ name: "Roadster" }, { templates: listFor("car").slice(0, 1) })]);
   jest.spyOn(console, "error").mockClear();
 });

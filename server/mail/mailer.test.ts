@@ -20,9 +20,7 @@ test("a mail server that is down gives a clear error, and sign-up works once it 
 
   const smtp = await startSmtp(port);
   client.token = (await signUp()).token;
-  expect(
-    await client.call("/auth/verify", { code: /Your code is (\d{6})/.exec(smtp.received[0].text)[1] }),
-  ).toEqual({
+  expect(await client.call("/auth/verify", { code: smtp.codeFor(client.email) })).toEqual({
     status: 200,
   });
   await Promise.all([server.stop(), smtp.stop()]);

@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { codeIn } from "./codeIn";
 
 const CLI = path.join(__dirname, "../../dist/cli.mjs");
 export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), "tracker-"));
@@ -55,7 +56,7 @@ export async function startServerProcess(
     async codeFor(email, seen = 0) {
       for (let waits = 0; waits < 500 && mailsTo(email).length <= seen; waits++)
         await new Promise((next) => setTimeout(next, 20));
-      return /Your code is (\d{6})/.exec(mailsTo(email).at(-1))[1];
+      return codeIn(mailsTo(email).at(-1));
     },
     async stop(signal = "SIGTERM") {
       child.kill(signal);

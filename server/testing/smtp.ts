@@ -1,5 +1,6 @@
 // A real mail server on loopback.
 import { SMTPServer } from "smtp-server";
+import { codeIn } from "./codeIn";
 
 const fromQuotedPrintable = (body) =>
   decodeURIComponent(body.replaceAll("=\r\n", "").replaceAll("%", "%25").replaceAll("=", "%"));
@@ -35,7 +36,7 @@ export async function startSmtp(port = 0, received = []) {
   return Object.assign(standIn, {
     port: listening,
     url: `smtp://127.0.0.1:${listening}`,
-    codeFor: (email) => /Your code is (\d{6})/.exec(received.findLast(({ to }) => to === email).text)[1],
+    codeFor: (email) => codeIn(received.findLast(({ to }) => to === email).text),
     stop: () => new Promise((closed) => smtp.close(closed)),
   });
 }

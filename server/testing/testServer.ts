@@ -8,6 +8,7 @@ import { openServices } from "../services";
 import { readSettings } from "../settings";
 import { freshPostgresUrl } from "./postgres";
 import { scratchFolder } from "./serverProcess";
+import { codeIn } from "./codeIn";
 
 export async function startTestServer({ local = true, env = {}, keepsMailer = false } = {}) {
   const dataDir = env.DATA_DIR ?? scratchFolder();
@@ -34,7 +35,7 @@ export async function startTestServer({ local = true, env = {}, keepsMailer = fa
     mailsTo,
     now: () => services.now(),
     pass: (ms) => void (skew += ms),
-    codeFor: (email) => /Your code is (\d{6})/.exec(mailsTo(email).at(-1).text)[1],
+    codeFor: (email) => codeIn(mailsTo(email).at(-1).text),
     runHousekeeping: () =>
       runHousekeeping(services, (error) => {
         throw error;
