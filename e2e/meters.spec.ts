@@ -66,10 +66,10 @@ test("a boat's two engines each have oil every 100 hours, and one invoice servic
     await app.role("checkbox", new RegExp(`^Change oil, ${side}`)).click();
   await app.fill({ Cost: "640", "Port engine": "1271", "Starboard engine": "1265.5" });
   await app.save();
-  await expect(app.job("Change oil, port")).toContainText("At 1,371 h");
+  await expect(app.job("Change oil, port")).toContainText("At 1,371.0 h");
   await expect(app.job("Change oil, starboard")).toContainText("At 1,365.5 h");
   await app.tap("Logbook");
-  await app.sees("Port engine 1,271 h · Starboard engine 1,265.5 h");
+  await app.sees("Port engine 1,271.0 h · Starboard engine 1,265.5 h");
   const bills = async () => (await owner.live("entry")).filter(({ fields }) => fields.amount);
   await expect.poll(bills).toMatchObject([{ fields: { readings: [{ value: 1271 }, { value: 1265.5 }] } }]);
 });
@@ -84,7 +84,7 @@ test("an airplane has tach and Hobbs time, and a 100-hour check with no date", a
   await app.save({ Name: "Tach" });
   await addNamedMeter(app, "Tach", { Name: "Hobbs" });
   await addEvery100Hours(app, "100-hour check", "Tach");
-  await expect(app.job("100-hour check")).toContainText("At 2,941.3 h · in 100 hReminds Apr 6");
+  await expect(app.job("100-hour check")).toContainText("At 2,941.3 h · in 100.0 hReminds Apr 6");
   await app.tap("Back");
 
   await app.travelTo("2027-04-06", "12:58");
@@ -108,7 +108,7 @@ test("an airplane has tach and Hobbs time, and a 100-hour check with no date", a
   await app.travelTo("2027-06-10");
   await app.tap("Add reading");
   await app.save({ Tach: "2942.3", Hobbs: "466" });
-  await app.sees("1 h overdue");
+  await app.sees("1.0 h overdue");
   await app.tap("All done");
   await app.sees("100-hour check done. Next at 3,042.3 h");
 });

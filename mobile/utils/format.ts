@@ -61,10 +61,22 @@ export function formatMoney({ hundredths, currency }: Money): string {
 
 export const formatTotals = (totals: Money[]): string => totals.map(formatMoney).join(" + ");
 
-export function formatMeter(value: number, unit: MeterUnit | undefined): string {
-  const reading = formatNumber(value);
-  return unit ? { mi: t`${reading} mi`, km: t`${reading} km`, h: t`${reading} h` }[unit] : reading;
-}
+const formatTenths = (value: number): string =>
+  formatter(
+    "tenths",
+    () => new Intl.NumberFormat(LOCALE, { minimumFractionDigits: 1, maximumFractionDigits: 2 }),
+  ).format(value);
+
+const withUnit = (figure: string, unit: MeterUnit | undefined): string =>
+  unit ? { mi: t`${figure} mi`, km: t`${figure} km`, h: t`${figure} h` }[unit] : figure;
+
+/** An interval, or time worked. */
+export const formatQuantity = (value: number, unit: MeterUnit | undefined): string =>
+  withUnit(formatNumber(value), unit);
+
+/** An hour meter always shows its tenths. */
+export const formatMeter = (value: number, unit: MeterUnit | undefined): string =>
+  withUnit(unit === "h" ? formatTenths(value) : formatNumber(value), unit);
 
 export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");

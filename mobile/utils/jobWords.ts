@@ -5,7 +5,14 @@ import type { Renewal } from "@restoration/core/logbook/entry";
 import { spokenInterval, type SpokenInterval } from "@restoration/core/maintenance/interval";
 import { isPaused, type Job } from "@restoration/core/maintenance/job";
 import type { Schedule } from "@restoration/core/maintenance/schedule";
-import { dotted, formatMeter, formatMonthDay, formatNearDay, formatNearMonth } from "./format";
+import {
+  dotted,
+  formatMeter,
+  formatMonthDay,
+  formatNearDay,
+  formatNearMonth,
+  formatQuantity,
+} from "./format";
 
 export const renewalTitle = (renewal: Renewal): string =>
   ({
@@ -51,7 +58,7 @@ function calendarWords(schedule: Schedule): string {
 
 export function scheduleWords(schedule: Schedule): string {
   if (!schedule.meter) return calendarWords(schedule);
-  const interval = formatMeter(schedule.meter, schedule.meterUnit);
+  const interval = formatQuantity(schedule.meter, schedule.meterUnit);
   if (schedule.kind === "meter") return t`Every ${interval}`;
   const calendar = calendarWords(schedule);
   return t`${calendar} or ${interval}`;

@@ -17,7 +17,7 @@ import { Touchable } from "../../components/Touchable";
 import { withAssetDetails } from "../../components/withDetails";
 import { SPACE } from "../../constants/theme";
 import { useProjectCards, type ProjectCard } from "../../hooks/queries/projects";
-import { dotted, formatMeter, formatMoney } from "../../utils/format";
+import { dotted, formatQuantity, formatMoney } from "../../utils/format";
 import { projectStatusLabel } from "../../utils/projectWords";
 import { BudgetBar } from "./BudgetBar";
 import { useTimer } from "./useTimer";
@@ -48,7 +48,7 @@ function ProjectRow({ card }: { card: ProjectCard }): ReactElement {
         )}
         <BudgetBar figures={card} />
         <Text variant="meta" colour={isOver(card) ? "dangerText" : "meta"}>
-          {dotted(t`${spent} of ${budget}`, isOver(card) && t`over budget`, formatMeter(card.hours, "h"))}
+          {dotted(t`${spent} of ${budget}`, isOver(card) && t`over budget`, formatQuantity(card.hours, "h"))}
         </Text>
       </Card>
     </Touchable>

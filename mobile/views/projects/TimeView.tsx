@@ -14,7 +14,7 @@ import { Text } from "../../components/Text";
 import { withProjectDetails } from "../../components/withDetails";
 import { SPACE } from "../../constants/theme";
 import { useRemembered } from "../../hooks/useRemembered";
-import { dotted, formatDay, formatMeter } from "../../utils/format";
+import { dotted, formatDay, formatQuantity } from "../../utils/format";
 import { ProjectScreen } from "./ProjectScreen";
 import { TimerButton } from "./TimerButton";
 import { useProjectNames } from "./useProjectNames";
@@ -54,7 +54,7 @@ function Time({ details }: { details: ProjectDetails }): ReactElement {
     isAscending: false,
   });
   const groups = useMemo(() => [{ items: sortTime(time, sort, personOf) }], [time, sort, personOf]);
-  const total = formatMeter(totalHours(time), "h");
+  const total = formatQuantity(totalHours(time), "h");
   return (
     <ProjectScreen details={details}>
       <GroupedList
@@ -78,7 +78,7 @@ function Time({ details }: { details: ProjectDetails }): ReactElement {
             onPress={() => navigation.navigate("TimeEdit", { projectId, entryId: id })}
           >
             <Text variant="strong" style={{ flexShrink: 0 }}>
-              {formatMeter(minutes / 60, "h")}
+              {formatQuantity(minutes / 60, "h")}
             </Text>
           </ListRow>
         )}

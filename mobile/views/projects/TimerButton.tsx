@@ -8,7 +8,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { showMenu, showToast } from "../../hooks/prompts";
 import { useCommit, useNewId } from "../../hooks/useCommit";
-import { formatDay, formatMeter } from "../../utils/format";
+import { formatDay, formatQuantity } from "../../utils/format";
 import { useTimer } from "./useTimer";
 
 function clockOf(elapsedMs: number): string {
@@ -59,7 +59,7 @@ export function TimerButton({ project }: { project: Project }): ReactElement {
       create(timeEntryKind, entryId, project.record, { authorId: userId, date, minutes }),
     ]);
     setStartedAt(null);
-    const hours = formatMeter(minutes / 60, "h");
+    const hours = formatQuantity(minutes / 60, "h");
     showToast(t`${hours} logged.`, [
       { label: t`Add details`, onPress: () => navigation.navigate("TimeEdit", { projectId, entryId }) },
     ]);
