@@ -222,3 +222,24 @@ test("marking many jobs done asks for each meter once, and can be closed or skip
     await expect(app.job(title)).toContainText("or 1,370.4 h");
   await expect(app.job("Oil")).toContainText("or 90,400 mi");
 });
+
+test("a meter's name is refused if another has it, in whatever case", async ({ app, owner }) => {
+  await openMaintenance(app, owner, assetOps({ type: "airplane", name: "Cub" }));
+  await addNamedMeter(app, "Add the hours", { Name: "Tach" });
+  await app.open("Tach");
+  await app.open("Add a named meter");
+  await submit(app, { Name: "tach" });
+  await app.sees("is that of another meter");
+  await app.save({ Name: "Hobbs" });
+  await expect.poll(() => owner.live("meter")).toHaveLength(2);
+});
+
+test("deleting the reading at which a meter went round says what goes with it", async ({ app, owner }) => {
+  const ops = carOps(98_500);
+  const wentRound = readOn(ops[0].id, TODAY, [{ value: 2100, unit: "mi", wentRound: true }]);
+  await openMaintenance(app, owner, [...ops, wentRound]);
+  await app.tap("Logbook");
+  await app.tap(/2,100 mi/);
+  await app.tap("Delete", app.dialog);
+  await app.sees("It also records that the meter went round or was replaced");
+});

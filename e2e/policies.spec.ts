@@ -153,3 +153,25 @@ test("choosing an existing policy fills in its insurer, number and expiry", asyn
     .poll(async () => (await storedCars(owner)).at(-1))
     .toMatchObject({ name: "Healey", ...POLICY });
 });
+
+test("a renewal that changed the insurer shows the former one, and deleting it brings that back", async ({
+  app,
+  owner,
+}) => {
+  const [id] = await seedCars(owner);
+  const before = await storedCars(owner);
+  await app.signIn(owner);
+  await openRenewal(app);
+  await app.tap("Change insurer, number or values");
+  await app.save({ Insurer: "Lakeside", "Policy number": "L-7" });
+  await expect.poll(async () => (await storedCars(owner)).at(-1).insurer).toBe("Lakeside");
+
+  await app.goto(`/asset/${id}/logbook`);
+  await app.tap(/Insurance/);
+  await app.sees("Until this renewal: Heritage Mutual · HM-2291");
+  await app.tap("Delete", app.dialog);
+  await app.tap("Delete", app.role("dialog", "Delete this entry?"));
+  await app.tap("Back to Jan 16, 2027");
+  await app.tap("Put them back too");
+  await expect.poll(() => storedCars(owner)).toEqual(before);
+});
