@@ -1,9 +1,9 @@
 // The settings that follow a user from phone to phone.
 import * as z from "zod";
 import { currency } from "../money/money";
-import { orNull } from "../records/fields";
+import { line, orNull } from "../records/fields";
 import { defineKind, type FieldsOf } from "../records/kind";
-import { create, IN_ACCOUNT, type Op } from "../records/ops";
+import { IN_ACCOUNT, type Op } from "../records/ops";
 
 export const preferencesKind = defineKind({
   name: "preferences",
@@ -13,6 +13,9 @@ export const preferencesKind = defineKind({
     currency: orNull(currency),
     reminderHour: z.int().min(0).max(23).default(9),
     mailsDeadlines: z.boolean().default(true),
+    /** These two head the insurance schedule. */
+    ownerName: line,
+    ownerAddress: z.string().max(1000).default(""),
   },
 });
 export type Preferences = FieldsOf<typeof preferencesKind>;
@@ -20,7 +23,7 @@ export type Preferences = FieldsOf<typeof preferencesKind>;
 /** Derived, so that two phones write to one record. */
 export const preferencesIdOf = (userId: string): string => `${userId}:preferences`;
 
-/** A create merges like an edit when the record already exists. */
+/** A create merges like an edit when the record already exists. Empty values are written too, since they clear. */
 export const setPreferences = (userId: string, patch: Partial<Preferences>): Op[] => [
-  create(preferencesKind, preferencesIdOf(userId), IN_ACCOUNT, patch),
+  { op: "create", id: preferencesIdOf(userId), kind: preferencesKind.name, ...IN_ACCOUNT, fields: patch },
 ];

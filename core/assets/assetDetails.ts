@@ -50,3 +50,11 @@ export function assetDetailsOf(records: StoredRecord[]): AssetDetails | null {
 
 export const coverOf = ({ asset, attachments }: AssetDetails): Attachment | undefined =>
   attachments.find(({ id }) => id === asset.coverPhotoId);
+
+export function recordsOf(details: AssetDetails): StoredRecord[] {
+  const { asset, certificates, facts, meters, activities, entries, attachments } = details;
+  const stored = meters.flatMap(({ item }) => item ?? []);
+  return [[asset], certificates, facts, stored, activities, entries, attachments]
+    .flat()
+    .map(({ record }) => record);
+}

@@ -56,7 +56,12 @@ const assetWords = wordsBy<AssetFields>({
   archived: null,
 });
 
-const factWords = wordsBy<FieldsOf<typeof factKind>>({ label: String, value: String, sortOrder: null });
+const factWords = wordsBy<FieldsOf<typeof factKind>>({
+  label: String,
+  value: String,
+  sortOrder: null,
+  isPublic: null,
+});
 
 const certificateWords = wordsBy<CertificateFields>({
   name: String,
@@ -76,6 +81,7 @@ const entryWords = wordsBy<EntryFields>({
   by: String,
   awardClass: String,
   result: String,
+  owner: String,
   type: null,
   writtenOn: null,
   readings: null,
@@ -104,6 +110,14 @@ const attachmentWords = wordsBy<AttachmentFields>({
   takenAt: null,
   authorId: null,
   storageKey: null,
+  title: String,
+  date: String,
+  paperId: null,
+  sortOrder: null,
+  rotation: null,
+  paperType: null,
+  entryId: null,
+  isPublic: null,
 });
 
 export const searchTextOf = (

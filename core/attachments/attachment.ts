@@ -1,6 +1,6 @@
 // A photo or a PDF. The record syncs like any other; its bytes follow once the record is accepted.
 import * as z from "zod";
-import { line, orNull, recordId } from "../records/fields";
+import { flag, line, looseDay, orNull, recordId } from "../records/fields";
 import { defineKind, type FieldsOf, type Item } from "../records/kind";
 
 export const FILE_BYTES_LIMIT = 25 * 1024 * 1024;
@@ -12,19 +12,47 @@ export const ALBUM_LIMIT = 500;
 export const PHOTO_CATEGORIES = ["before", "after", "final", "reference"] as const;
 export type PhotoCategory = (typeof PHOTO_CATEGORIES)[number];
 
+export const PAPER_TYPES = [
+  "invoice",
+  "certificate",
+  "letter",
+  "report",
+  "article",
+  "manual",
+  "title",
+  "registration",
+  "policy",
+  "other",
+] as const;
+export type PaperType = (typeof PAPER_TYPES)[number];
+
+/** Degrees clockwise. */
+const rotation = z.literal([0, 90, 180, 270]);
+export type Rotation = z.infer<typeof rotation>;
+
 export const attachmentKind = defineKind({
   name: "attachment",
   longTexts: ["caption"],
   parents: ["asset", "project"],
   contributor: "own",
-  references: { holderId: ["entry", "invoice", "certificate"] },
+  references: { holderId: ["entry", "invoice", "certificate"], entryId: ["entry"] },
   belongsTo: "holderId",
   serverFields: ["storageKey"],
   // A project has no papers of its own, so a contributor cannot pass the cap by calling a photo one.
   quota: ({ fields, assetId, projectId }) =>
     fields.place === "album" || (projectId && !fields.holderId) ? `album:${projectId ?? assetId}` : null,
   shape: {
-    place: z.enum(["album", "title", "registration", "policy", "certificate", "entry", "invoice"]),
+    place: z.enum([
+      "album",
+      "title",
+      "registration",
+      "policy",
+      "certificate",
+      "entry",
+      "invoice",
+      "unfiled",
+      "filed",
+    ]),
     holderId: orNull(recordId),
     mediaType: z.enum(["image/jpeg", "application/pdf"]),
     name: line,
@@ -36,6 +64,18 @@ export const attachmentKind = defineKind({
     takenAt: orNull(z.iso.datetime({ local: true })),
     authorId: recordId,
     storageKey: orNull(z.string()),
+
+    /** Shared by the pages of one paper. It names no record, so any page can be deleted. */
+    paperId: orNull(recordId),
+    sortOrder: z.int().default(0),
+    rotation: rotation.default(0),
+    /** Each page of a paper carries these five. */
+    title: line,
+    date: orNull(looseDay),
+    paperType: orNull(z.enum(PAPER_TYPES)),
+    /** The entry that it is evidence for. Unlike a holder, that can be deleted without it. */
+    entryId: orNull(recordId),
+    isPublic: flag,
   },
 });
 export type Attachment = Item<typeof attachmentKind>;

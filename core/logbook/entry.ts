@@ -91,6 +91,8 @@ export const entryKind = defineKind({
     awardClass: line,
     result: line,
     event: orNull(z.enum(HISTORY_EVENTS)),
+    /** Who owned the asset from this event on. */
+    owner: line,
     condition: orNull(condition),
     conditionBefore: orNull(condition),
   },

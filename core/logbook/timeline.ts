@@ -11,13 +11,18 @@ import type { Entry } from "./entry";
 export const compareEntries = (a: Entry, b: Entry): number =>
   compareText(a.date ?? "", b.date ?? "") || byCreation(a, b);
 
-type Logbook = { entries: Entry[]; attachments: Pick<Attachment, "holderId">[] };
+type Logbook = { entries: Entry[]; attachments: Pick<Attachment, "holderId" | "entryId">[] };
+
+/** A bare tick says that one job was done, and no more. */
+export function bareTickTest({ attachments }: Pick<Logbook, "attachments">): (entry: Entry) => boolean {
+  const withPapers = new Set(attachments.flatMap(({ holderId, entryId }) => [holderId, entryId]));
+  return ({ id, activityIds, amount, note, by, readings }) =>
+    activityIds.length === 1 && !amount && !note && !by && !readings.length && !withPapers.has(id);
+}
 
 /** Each entry is a line of its own. Only bare ticks for one job and day, as two phones leave, share one. */
 export function linesOf({ entries, attachments }: Logbook): Entry[][] {
-  const withPapers = new Set(attachments.map(({ holderId }) => holderId));
-  const isBareTick = ({ id, activityIds, amount, note, by, readings }: Entry): boolean =>
-    activityIds.length === 1 && !amount && !note && !by && !readings.length && !withPapers.has(id);
+  const isBareTick = bareTickTest({ attachments });
   const lineKeyOf = (entry: Entry): string =>
     isBareTick(entry) ? `${entry.activityIds[0]} ${entry.date} ${entry.title}` : entry.id;
   return [...groupBy(entries, lineKeyOf).values()];

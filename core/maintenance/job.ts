@@ -103,7 +103,7 @@ export function jobOf({ asset, entries, meters }: AssetDetails, activity: Activi
     title: activity.title,
     schedule: activity.schedule,
     critical: activity.critical,
-    isDeadline: activity.critical && isAtMostYearly(activity.schedule),
+    isDeadline: isDeadlineRoutine(activity),
     due,
     remindFrom:
       dateReason === "postponed" ? postponedNoticeFrom(noticeFrom, due, activity.setDue.on) : noticeFrom,
@@ -148,6 +148,11 @@ export function renewalJob(expiry: Expiry): Job | null {
     closed: isNotRenewing(expiry) || undefined,
   };
 }
+
+export const isDeadlineRoutine = ({
+  critical,
+  schedule,
+}: Pick<ActivityFields, "critical" | "schedule">): boolean => critical && isAtMostYearly(schedule);
 
 /** Lists go by the day on which a job is overdue. One that only a reading can make overdue goes by its likely day. */
 export const sortDayOf = ({ due, overdueFrom }: Job): Day =>

@@ -2,7 +2,7 @@
 import { CURRENCIES } from "../money/currencies";
 import { fold } from "./fold";
 
-const LEFT_OUT = "[…]";
+export const LEFT_OUT = "[…]";
 
 const wordSet = (words: string): Set<string> => new Set(words.split(/\s+/).map(fold));
 

@@ -12,3 +12,13 @@ export const foldedWords = (text: string): string[] => text.split(/\s+/).map(fol
 
 /** Orders by code unit, which is right for days, stamps and folded text, and faster than a collator. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Sorts without regard to case or accents, and puts "Tractor 9" before "Tractor 10". */
+export const sortNameOf = (name: string): string =>
+  name
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .replace(/\d+/g, (digits) => digits.padStart(8, "0"));
+
+export const compareNames = (a: string, b: string): number => compareText(sortNameOf(a), sortNameOf(b));

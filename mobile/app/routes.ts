@@ -10,6 +10,7 @@ import { FactEditView } from "../views/asset/FactEditView";
 import { InfoView } from "../views/asset/InfoView";
 import { DossierView } from "../views/documents/DossierView";
 import { InsuranceScheduleView } from "../views/documents/InsuranceScheduleView";
+import { OwnerEditView } from "../views/documents/OwnerEditView";
 import { DefectView } from "../views/due/DefectView";
 import { LayUpSelectedView, PlaceSelectedView, PostponeSelectedView } from "../views/due/SelectionDialogs";
 import { EntryEditView } from "../views/logbook/EntryEditView";
@@ -86,6 +87,7 @@ export const ROUTES = {
   Complaints: { path: "asset/:assetId/complaints", view: () => ComplaintsView },
 
   InsuranceSchedule: { path: "insurance-schedule", view: () => InsuranceScheduleView },
+  OwnerEdit: { path: "name-and-address", view: () => OwnerEditView, isDialog: true },
   ImportAssets: { path: "import", view: () => ImportAssetsView },
   ImportHistory: { path: "asset/:assetId/import", view: () => ImportHistoryView },
   Export: { path: "export", view: () => ExportView },

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
+import styled from "styled-components/native";
 import type { IconName } from "../constants/icons";
+import { RADIUS, SPACE } from "../constants/theme";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 
@@ -17,6 +19,21 @@ export const Tick = ({ isChecked }: { isChecked: boolean }): ReactElement => (
     size={26}
     colour={isChecked ? "confirmText" : "meta"}
   />
+);
+
+const Corner = styled.View`
+  position: absolute;
+  top: ${SPACE.tiny}px;
+  right: ${SPACE.tiny}px;
+  border-radius: ${RADIUS.card}px;
+  background-color: ${({ theme }) => theme.card};
+`;
+
+/** A tick that can be seen over any photo. */
+export const CornerTick = ({ isChecked }: { isChecked: boolean }): ReactElement => (
+  <Corner>
+    <Tick isChecked={isChecked} />
+  </Corner>
 );
 
 export const CheckRow = ({ isChecked, onChange, ...words }: Props): ReactElement => (

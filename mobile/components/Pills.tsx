@@ -43,6 +43,21 @@ export const Pill = ({
   </Touchable>
 );
 
+export const CheckPill = (props: {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => unknown;
+}): ReactElement => (
+  <Pill
+    label={props.label}
+    icon={props.isChecked ? "checkmark" : "add"}
+    role="checkbox"
+    aria-checked={props.isChecked}
+    isActive={props.isChecked}
+    onPress={() => props.onChange(!props.isChecked)}
+  />
+);
+
 export const PillRow = styled(Row).attrs({ wraps: true })`
   row-gap: 0px;
   column-gap: ${SPACE.small}px;

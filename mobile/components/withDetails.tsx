@@ -2,7 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ComponentType, type ReactElement } from "react";
-import { useAssetDetails } from "../hooks/queries/assets";
+import { useAssetDetails, useWholeAsset } from "../hooks/queries/assets";
 import { useProjectDetails } from "../hooks/queries/projects";
 import { useRecentlyDeleted } from "../hooks/useRecentlyDeleted";
 import { useIsInitialSyncDone } from "../hooks/useSync";
@@ -52,3 +52,4 @@ const withDetailsFrom =
 
 export const withAssetDetails = withDetailsFrom("assetId", useAssetDetails);
 export const withProjectDetails = withDetailsFrom("projectId", useProjectDetails);
+export const withWholeAsset = withDetailsFrom("assetId", useWholeAsset);

@@ -49,6 +49,7 @@ function manipulate(uri) {
   let bitmap = sharp(new File(uri).path).rotate();
   const context = holdingBitmap({
     resize: (size) => ((bitmap = bitmap.clone().resize(size)), context),
+    rotate: (degrees) => ((bitmap = bitmap.clone().rotate(degrees)), context),
     async renderAsync() {
       if (!media.unreleased.has(context)) throw new Error("The context has been released");
       const { data, info } = await bitmap.png({ compressionLevel: 0 }).toBuffer({ resolveWithObject: true });

@@ -1,9 +1,11 @@
 // How a logbook entry reads, on screen and in documents.
 import { t } from "@lingui/core/macro";
+import { yearOf } from "@restoration/core/dates/day";
 import type { EntryFields, EntryType, HistoryEvent } from "@restoration/core/logbook/entry";
+import type { Ownership } from "@restoration/core/logbook/owners";
 import type { Meter } from "@restoration/core/meters/meter";
 import { conditionLabel } from "./assetWords";
-import { dotted, formatDay, formatMoney } from "./format";
+import { dotted, formatDay, formatMoney, formatSpan } from "./format";
 import { entryReadingWords } from "./meterWords";
 
 export const entryTypeLabel = (type: EntryType): string =>
@@ -29,7 +31,7 @@ export interface EntryWords {
 }
 
 export function entryWords(entry: EntryFields & { id?: string }, meters: Meter[] = []): EntryWords {
-  const { type, title, by, event, condition, conditionBefore } = entry;
+  const { type, title, by, event, owner, condition, conditionBefore } = entry;
   const amount = entry.amount && formatMoney(entry.amount);
   const readings = entryReadingWords(entry, meters);
   switch (type) {
@@ -58,9 +60,15 @@ export function entryWords(entry: EntryFields & { id?: string }, meters: Meter[]
     case "history":
       return {
         headline: dotted(event && event !== "other" && eventLabel(event), title) || t`History`,
-        subline: dotted(amount),
+        subline: dotted(owner && t`Owner: ${owner}`, amount),
       };
     case "note":
       return { headline: title, subline: "" };
   }
+}
+
+export function ownerWords({ owner, from, until }: Ownership): { owner: string; span: string } {
+  const [first, last] = [from, until].map((day) => (day ? String(yearOf(day)) : ""));
+  const span = last ? formatSpan(first ?? "", last) : first && t`From ${first}`;
+  return { owner: owner || t`Name not recorded`, span: span || t`Undated` };
 }

@@ -78,6 +78,10 @@ export const formatQuantity = (value: number, unit: MeterUnit | undefined): stri
 export const formatMeter = (value: number, unit: MeterUnit | undefined): string =>
   withUnit(unit === "h" ? formatTenths(value) : formatNumber(value), unit);
 
+/** "1998–2004", or the one end that is known. */
+export const formatSpan = (from: string, until: string): string =>
+  from && until && from !== until ? `${from}${from.includes(" ") ? " – " : "–"}${until}` : from || until;
+
 export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
 

@@ -8,7 +8,7 @@ import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline
 import { openJobsOf, sortDayOf, type Job } from "@restoration/core/maintenance/job";
 import { likenessOf } from "@restoration/core/maintenance/likeJobs";
 import type { Money } from "@restoration/core/money/money";
-import { fold } from "@restoration/core/text/fold";
+import { fold, sortNameOf } from "@restoration/core/text/fold";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { FileRef } from "../../services/files/localFiles";
 import { deleteRows, LIST, replaceRows } from "./sql";
@@ -44,14 +44,6 @@ function cardOf(details: AssetDetails): AssetCard {
     value: newestValuation(details.entries)?.amount,
   };
 }
-
-/** Sorts without regard to case or accents, and puts "Tractor 9" before "Tractor 10". */
-const sortNameOf = (name: string): string =>
-  name
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .replace(/\d+/g, (digits) => digits.padStart(8, "0"));
 
 /** Due searches only these. In an asset's whole text, "battery" would find every job of any asset that has had one checked. */
 const wordsOf = (texts: (string | undefined)[]): string => texts.map((text = "") => fold(text)).join(" ");

@@ -15,6 +15,16 @@ export const readAssetDetails = async (sql: SqlDriver, assetId: string): Promise
     ),
   );
 
+/** The live records of an asset's live projects, with the vendors that they name. */
+export const readProjectRecordsOf = (sql: SqlDriver, assetId: string): Promise<StoredRecord[]> =>
+  selectJson(
+    sql,
+    `with own as (select shown from records where live and project_id in (select id from project_cards where asset_id = ?))
+     select shown as json from own
+     union all select shown from records where live and id in (select shown ->> '$.fields.vendorId' from own)`,
+    [assetId],
+  );
+
 export async function readActiveAssetsOfType(sql: SqlDriver, type: AssetType): Promise<AssetDetails[]> {
   const groups = await selectJson<StoredRecord[]>(
     sql,
@@ -47,12 +57,13 @@ export const readInsurers = (sql: SqlDriver): Promise<string[]> =>
     `select distinct shown -> '$.fields.insurer' as json from cards join records using (id) where json != '""' order by json`,
   );
 
-/** The active assets by name, each with only its valuations, its ratings and its attachments. */
+/** The active assets by name, each with only its valuations, ratings, readings and photos. */
 export async function readValuedAssets(sql: SqlDriver): Promise<AssetDetails[]> {
   const groups = await selectJson<StoredRecord[]>(
     sql,
     `select (select json_group_array(json(shown)) from records where project_id is null and asset_id = cards.id and live
-               and (kind in ('asset', 'attachment') or (kind = 'entry' and shown ->> '$.fields.type' in ('valuation', 'condition')))) as json
+               and (kind in ('asset', 'meter') or shown ->> '$.fields.place' = 'album'
+                 or shown ->> '$.fields.type' in ('valuation', 'condition') or shown -> '$.fields.readings' is not null)) as json
      from cards where archived = 0 order by sort_name`,
   );
   return groups.flatMap((records) => assetDetailsOf(records) ?? []);

@@ -1,13 +1,19 @@
 import { assetKind, type Asset } from "@restoration/core/assets/asset";
-import type { AssetDetails } from "@restoration/core/assets/assetDetails";
+import { recordsOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
-import { useCallback, useId } from "react";
+import { meterKind } from "@restoration/core/meters/meter";
+import { projectKind } from "@restoration/core/projects/project";
+import { vendorKind } from "@restoration/core/projects/purchases";
+import { KINDS } from "@restoration/core/records/kinds";
+import type { StoredRecord } from "@restoration/core/records/record";
+import { useCallback, useId, useMemo } from "react";
 import {
   readAssetDetails,
   readAssets,
   readAssetNames,
   readInsurers,
+  readProjectRecordsOf,
   readValuedAssets,
 } from "../../data/queries/assets";
 import { useWorkspace } from "../useWorkspace";
@@ -15,6 +21,22 @@ import { useLiveQuery, useDetailsQuery } from "./liveQuery";
 
 export const useAssetDetails = (id: string): AssetDetails | null | undefined =>
   useDetailsQuery(id, readAssetDetails);
+
+/** An asset's details, with every live record that it and its projects hold, and their vendors. */
+export type WholeAsset = AssetDetails & { records: StoredRecord[] };
+
+export function useWholeAsset(id: string): WholeAsset | null | undefined {
+  const details = useAssetDetails(id);
+  const projectRecords = useLiveQuery({
+    key: ["projectRecords", id],
+    dependsOn: KINDS.filter(({ parents }) => parents.includes("project")).concat(projectKind, vendorKind),
+    read: (sql) => readProjectRecordsOf(sql, id),
+  });
+  return useMemo(
+    () => details && projectRecords && { ...details, records: [...recordsOf(details), ...projectRecords] },
+    [details, projectRecords],
+  );
+}
 
 /** For a tap that needs an asset which its screen does not show. */
 export function useReadAssetDetails(): (id: string) => Promise<AssetDetails | null> {
@@ -43,6 +65,6 @@ export const useInsurers = (): string[] =>
 export const useValuedAssets = (): AssetDetails[] | undefined =>
   useLiveQuery({
     key: ["valuedAssets"],
-    dependsOn: [assetKind, entryKind, attachmentKind],
+    dependsOn: [assetKind, entryKind, meterKind, attachmentKind],
     read: readValuedAssets,
   });

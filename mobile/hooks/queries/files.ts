@@ -1,6 +1,8 @@
+import type { Attachment } from "@restoration/core/attachments/attachment";
 import { useQuery } from "@tanstack/react-query";
 import { fromByteArray } from "base64-js";
 import type { FileRef, FileSize } from "../../services/files/localFiles";
+import { redrawPhoto } from "../../services/files/redrawPhoto";
 import { useIsOnline } from "../../services/network";
 import { useWorkspace } from "../useWorkspace";
 
@@ -25,25 +27,48 @@ export function useFileUri(file: FileRef, size: FileSize): { uri?: string; error
   return { uri: data, error };
 }
 
-/** Each asset's cover as a data address, so that a document needs no network. One that cannot be had is left out. */
-export function useEmbeddedCovers(
-  covers: [assetId: string, FileRef][] | undefined,
-  size: FileSize,
-): Map<string, string> | undefined {
+/** A data address for each photo by its id, so that a document needs no network. One that cannot be had is left out. */
+export type EmbeddedPhotos = Map<string, string>;
+
+const dataUriOf = (jpeg: Uint8Array): string => `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
+
+/** Small copies, for a document's preview. */
+export function useEmbeddedThumbnails(photos: FileRef[] | undefined): EmbeddedPhotos | undefined {
   const { attachmentFiles } = useWorkspace();
   return useQuery({
-    queryKey: ["embedded", size, covers?.map(([, { id }]) => id)],
-    enabled: !!covers,
+    queryKey: ["embedded", photos?.map(({ id }) => id), useIsOnline()],
+    enabled: !!photos,
     gcTime: 0,
     queryFn: async () => {
-      const embedded = new Map<string, string>();
-      for (const [assetId, cover] of covers ?? []) {
-        const bytes = await attachmentFiles.read(cover, size).catch(() => null);
-        if (bytes) embedded.set(assetId, `data:image/jpeg;base64,${fromByteArray(bytes)}`);
-      }
-      return embedded;
+      const read = async (photo: FileRef): Promise<[string, string][]> => {
+        const bytes = await attachmentFiles.read(photo, "thumbnail").catch(() => null);
+        return bytes ? [[photo.id, dataUriOf(bytes)]] : [];
+      };
+      return new Map((await Promise.all((photos ?? []).map(read))).flat());
     },
   }).data;
+}
+
+/** A photo as it leaves the app: upright, and with no edge longer than `edge`. */
+export function useRedrawPhoto(): (photo: Attachment, edge: number) => Promise<Uint8Array> {
+  const { attachmentFiles } = useWorkspace();
+  return async (photo, edge) => {
+    await attachmentFiles.fetch(photo, "full");
+    return redrawPhoto(await attachmentFiles.files.uriOf(photo.id, "full"), photo, edge);
+  };
+}
+
+/** Copies that are sharp enough to print. They are made one at a time, since each is a whole bitmap meanwhile. */
+export function useEmbedForPrint(): (photos: Attachment[], edge: number) => Promise<EmbeddedPhotos> {
+  const redraw = useRedrawPhoto();
+  return async (photos, edge) => {
+    const embedded: EmbeddedPhotos = new Map();
+    for (const photo of photos) {
+      const bytes = await redraw(photo, edge).catch(() => null);
+      if (bytes) embedded.set(photo.id, dataUriOf(bytes));
+    }
+    return embedded;
+  };
 }
 
 export function useReadFile(): (file: FileRef) => Promise<Uint8Array> {

@@ -1,57 +1,46 @@
 import { t } from "@lingui/core/macro";
-import { coverOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
-import { useState, type ReactElement } from "react";
-import { Pill, PillRow } from "../../components/Pills";
-import { Text } from "../../components/Text";
-import { withAssetDetails } from "../../components/withDetails";
+import { coverOf } from "@restoration/core/assets/assetDetails";
+import { PHOTO_EDGE } from "@restoration/core/attachments/attachment";
+import type { Day } from "@restoration/core/dates/day";
+import { albumPhotosIn } from "@restoration/core/handover/disclosure";
+import { dossierContentsOf } from "@restoration/core/handover/dossierContents";
+import type { StoredRecord } from "@restoration/core/records/record";
+import { useMemo, type ReactElement } from "react";
+import { withWholeAsset } from "../../components/withDetails";
 import { withWholeCollection } from "../../components/withWholeCollection";
-import { SPACE } from "../../constants/theme";
-import { useEmbeddedCovers } from "../../hooks/queries/files";
+import type { WholeAsset } from "../../hooks/queries/assets";
 import { useToday } from "../../hooks/useToday";
-import { DocumentScreen } from "./DocumentScreen";
-import { DEFAULT_SECTIONS, dossierHtml, sectionLabels, type DossierSections } from "./dossier";
+import { DocumentScreen, type PrintedDocument } from "./DocumentScreen";
+import { dossierHtml } from "./dossier";
+import { DossierChoices } from "./DossierChoices";
+import { PLATE_EDGE } from "./page";
+import { useDisclosure } from "./useDisclosure";
 
-function Dossier({ details }: { details: AssetDetails }): ReactElement {
+function dossierOf(disclosed: StoredRecord[], today: Day): PrintedDocument | undefined {
+  const contents = dossierContentsOf(disclosed);
+  if (!contents) return undefined;
+  const photos = albumPhotosIn(disclosed);
+  const cover = coverOf(contents.details);
+  return {
+    photos,
+    enlarged: [
+      [photos.filter(({ id }) => id !== cover?.id), PLATE_EDGE],
+      [cover ? [cover] : [], PHOTO_EDGE],
+    ],
+    htmlWith: (embedded) => dossierHtml(contents, { today, photoUri: ({ id }) => embedded.get(id) }),
+  };
+}
+
+function Dossier({ details: { asset, records } }: { details: WholeAsset }): ReactElement {
   const today = useToday();
-  // Not remembered: what was shown to the insurer must not go to the next buyer by habit.
-  const [sections, setSections] = useState(DEFAULT_SECTIONS);
-  const { id, name } = details.asset;
-  const cover = coverOf(details);
-  const covers = useEmbeddedCovers(cover ? [[id, cover]] : [], "full");
+  const choice = useDisclosure(records);
+  const document = useMemo(() => dossierOf(choice.disclosed, today), [choice.disclosed, today]);
+  const { name } = asset;
   return (
-    <DocumentScreen
-      title={t`Dossier`}
-      fileName={t`${name} dossier`}
-      html={covers && dossierHtml(details, sections, today, covers.get(id))}
-      lacksPhotos={!!cover && covers?.size === 0}
-    >
-      <PillRow
-        role="group"
-        aria-label={t`Sections`}
-        style={{ paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.tiny }}
-      >
-        {Object.entries(sectionLabels()).map(([key, label]) => {
-          const isOn = sections[key as keyof DossierSections];
-          return (
-            <Pill
-              key={key}
-              label={label}
-              icon={isOn ? "checkmark" : undefined}
-              role="checkbox"
-              aria-checked={isOn}
-              isActive={isOn}
-              onPress={() => setSections({ ...sections, [key]: !isOn })}
-            />
-          );
-        })}
-      </PillRow>
-      {!sections.prices && (
-        <Text variant="small" style={{ paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small }}>
-          {t`Any figures that may be prices are left out.`}
-        </Text>
-      )}
+    <DocumentScreen title={t`Dossier`} fileName={t`${name} dossier`} document={document}>
+      <DossierChoices assetId={asset.id} choice={choice} />
     </DocumentScreen>
   );
 }
 
-export const DossierView = withWholeCollection(withAssetDetails(Dossier));
+export const DossierView = withWholeCollection(withWholeAsset(Dossier));

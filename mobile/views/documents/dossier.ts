@@ -1,154 +1,131 @@
-// An asset's provenance file, to hand to a buyer. What is switched off is never written into it.
-import { t } from "@lingui/core/macro";
+// An asset's provenance, with its evidence. It prints all that it is given, so give it only what was disclosed.
+import { plural, t } from "@lingui/core/macro";
 import { describeAsset } from "@restoration/core/assets/asset";
-import type { AssetDetails } from "@restoration/core/assets/assetDetails";
-import type { Certificate } from "@restoration/core/assets/certificate";
+import { coverOf } from "@restoration/core/assets/assetDetails";
+import type { Attachment } from "@restoration/core/attachments/attachment";
 import type { Day } from "@restoration/core/dates/day";
-import type { EntryType } from "@restoration/core/logbook/entry";
-import { conditionOf, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
-import type { Meter } from "@restoration/core/meters/meter";
-import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
-import { entryWords } from "../../utils/entryWords";
-import { inSection, type FieldSections } from "../../utils/fieldSections";
+import type { DossierContents, NumberedPaper, Restoration } from "@restoration/core/handover/dossierContents";
+import type { Entry, EntryType } from "@restoration/core/logbook/entry";
+import { ownersOf } from "@restoration/core/logbook/owners";
+import { upkeepCost } from "@restoration/core/logbook/timeline";
+import { groupBy } from "@restoration/core/records/groupBy";
+import { identityHints } from "../../utils/assetWords";
+import { entryWords, ownerWords } from "../../utils/entryWords";
 import { fieldLabels } from "../../utils/fieldWords";
-import { dotted, formatDay, formatMoney, formatTotals } from "../../utils/format";
-import { currentReadingWords, meterHistoryWords, meterLabel, serialWords } from "../../utils/meterWords";
+import { dotted, formatDay, formatMoney, formatNumber, formatSpan, formatTotals } from "../../utils/format";
+import { categoryLabel } from "../../utils/projectWords";
+import { pageCountWords, paperTitle, paperTypeLabel } from "../papers/paperWords";
+import { certificateWords, highlightsOf, identityRowsOf, policyRowsOf, yearsOf } from "./dossierFacts";
 import { markup, type Html } from "./html";
-import { factTable, pageOf, section } from "./page";
-import { withoutPrices } from "./withoutPrices";
+import { factTable, pageOf, paragraph, plates, quiet, section, type Plate } from "./page";
 
-/** What a stranger should not see is off until the owner switches it on. */
-export const DEFAULT_SECTIONS = {
-  cover: true,
-  identity: true,
-  // They can say where it is stored, or what it cost.
-  facts: false,
-  history: true,
-  awards: true,
-  service: true,
-  prices: false,
-  policy: false,
-  // A mooring licence says where a boat lies.
-  certificates: false,
-  titleNo: false,
-  keptAt: false,
-  archiveNotes: false,
-};
-export type DossierSections = typeof DEFAULT_SECTIONS;
-
-export const sectionLabels = (): Record<keyof DossierSections, string> => ({
-  cover: t`Cover photo`,
-  identity: t`Identity`,
-  facts: t`Your own facts`,
-  history: t`History`,
-  awards: t`Awards`,
-  service: t`Service record`,
-  prices: t`Prices and valuations`,
-  policy: t`Policy`,
-  certificates: t`Certificates`,
-  titleNo: t`Title number`,
-  keptAt: t`Where it is kept`,
-  archiveNotes: t`Archive notes`,
-});
-
-const paragraph = (text: string): Html | false => !!text && markup`<p>${text}</p>`;
-
-type FactRow = Parameters<typeof factTable>[0][number];
-
-function meterRowsOf(meter: Meter): FactRow[] {
-  const label = meterLabel(meter);
-  return [
-    [label, dotted(currentReadingWords(meter), serialWords(meter))],
-    ...meterHistoryWords(meter).map((words): FactRow => [t`${label} meter`, words]),
-  ];
+export interface DossierOptions {
+  today: Day;
+  /** Undefined for a photo that cannot be had, which is left out. */
+  photoUri: (photo: Attachment) => string | undefined;
+  /** Where each page of a paper is, if the files go with the dossier. */
+  pageHref?: (page: Attachment) => string | undefined;
 }
 
-function fieldRowsOf(details: AssetDetails): FieldSections<keyof DossierSections, FactRow> {
-  const { asset } = details;
-  const labels = fieldLabels();
-  const condition = conditionOf(details);
-  return {
-    type: ["identity", [labels.type, typeLabel(asset.type)]],
-    make: ["identity", [labels.make, asset.make]],
-    model: ["identity", [labels.model, asset.model]],
-    year: ["identity", [labels.year, asset.year]],
-    vin: ["identity", [identityHints(asset.type).vin ?? labels.vin, asset.vin]],
-    registrationNo: ["identity", [labels.registrationNo, asset.registrationNo]],
-    registrationExpiry: [
-      "identity",
-      [labels.registrationExpiry, asset.registrationExpiry && formatDay(asset.registrationExpiry)],
-    ],
-    condition: ["identity", [labels.condition, condition && conditionLabel(condition)]],
-    titleNo: ["titleNo", [labels.titleNo, asset.titleNo]],
-    keptAt: ["keptAt", [labels.keptAt, asset.keptAt]],
-    insurer: ["policy", [labels.insurer, asset.insurer]],
-    policyNo: ["policy", [labels.policyNo, asset.policyNo]],
-    insuranceExpiry: [
-      "policy",
-      [labels.insuranceExpiry, asset.insuranceExpiry && formatDay(asset.insuranceExpiry)],
-    ],
-    agreedValue: ["policy", [labels.agreedValue, asset.agreedValue && formatMoney(asset.agreedValue)]],
-    premium: ["policy", [labels.premium, asset.premium && formatMoney(asset.premium)]],
-    insurerContact: ["policy", [labels.insurerContact, asset.insurerContact]],
-    name: null,
-    history: null,
-    awards: null,
-    archiveNotes: null,
-    registrationLead: null,
-    registrationNotRenewed: null,
-    insuranceLead: null,
-    insuranceNotRenewed: null,
-    laidUpUntil: null,
-    coverPhotoId: null,
-    archived: null,
+function plateOf(photo: Attachment, { photoUri }: DossierOptions): Plate {
+  const stage = photo.category !== "final" && categoryLabel(photo.category);
+  const taken = photo.takenAt && formatDay(photo.takenAt.slice(0, 10));
+  return { uri: photoUri(photo), caption: dotted(stage, photo.caption, taken) };
+}
+
+function titlePage(contents: DossierContents, { photoUri }: DossierOptions): Html {
+  const { asset } = contents.details;
+  const cover = coverOf(contents.details);
+  const coverUri = cover && photoUri(cover);
+  const title = asset.make || asset.model ? describeAsset(asset) : asset.name;
+  const serial = asset.vin && `${identityHints(asset.type).vin ?? fieldLabels().vin} ${asset.vin}`;
+  const highlights = highlightsOf(contents).map((line) => markup`<li>${line}</li>`);
+  return markup`<div class="title-page ${coverUri && "with-cover"}">
+    <p class="kicker">${t`Dossier`}</p><h1>${title}</h1>
+    <p class="lead">${dotted(title !== asset.name && asset.name, serial)}</p>
+    ${coverUri && markup`<img class="cover" alt="" src="${coverUri}">${quiet(cover.caption)}`}
+    ${highlights.length > 0 && markup`<ul class="highlights">${highlights}</ul>`}</div>`;
+}
+
+function evidenceWords(papers: NumberedPaper[] = []): string {
+  const numbers = papers.map(({ number }) => number).join(", ");
+  return papers.length > 1 ? t`Papers ${numbers}` : numbers && t`Paper ${numbers}`;
+}
+
+function restorationPart(restoration: Restoration, options: DossierOptions): Html {
+  const { project, spent, photos, papers } = restoration;
+  const [start, end] = [project.startDate, project.endDate].map((day) => (day ? formatDay(day) : ""));
+  const hours = restoration.hours > 0 && formatNumber(restoration.hours);
+  const facts = dotted(
+    formatSpan(start ?? "", end ?? ""),
+    hours && t`${hours} hours`,
+    spent && formatMoney(spent),
+    evidenceWords(papers),
+  );
+  const figures = photos.map((photo) => plateOf(photo, options));
+  const opening = markup`<h3>${project.name}</h3>${quiet(facts)}${plates(figures.slice(0, 2))}`;
+  return markup`<div class="together">${opening}</div>${plates(figures.slice(2))}`;
+}
+
+function indexRow(paper: NumberedPaper, { pageHref }: DossierOptions): Html {
+  const linked = (page: Attachment, words: string | number): Html => {
+    const href = pageHref?.(page);
+    return href ? markup`<a href="${href}">${words}</a>` : markup`${words}`;
   };
+  const [first, ...others] = paper.pages;
+  const further = pageHref && others.map((page, index) => markup` · ${linked(page, index + 2)}`);
+  const kind = dotted(paper.type && paperTypeLabel(paper.type), pageCountWords(paper));
+  return markup`<tr><td class="number">${paper.number}</td><th class="date">${formatDay(paper.date)}</th><td>${linked(first, paperTitle(paper))}${further}</td><th class="amount" style="width: 24%">${kind}</th></tr>`;
 }
 
-function certificateRow({ name, issuer, number, expiry }: Certificate): FactRow {
-  const date = formatDay(expiry);
-  return [name, dotted(issuer, number, expiry ? t`until ${date}` : t`no expiry given`)];
-}
-
-export function dossierHtml(whole: AssetDetails, on: DossierSections, today: Day, coverUri?: string): string {
-  // Before prices are taken out, when two bills would look like two bare ticks.
-  const drawn = { ...whole, entries: timelineOf(whole) };
-  const details = on.prices ? drawn : withoutPrices(drawn);
-  const { asset, facts, entries } = details;
+export function dossierHtml(contents: DossierContents, options: DossierOptions): string {
+  const { details, photos, restorations, work, chores, papers } = contents;
+  const { asset, entries, certificates } = details;
   const labels = fieldLabels();
+  const byEntry = groupBy(papers, ({ entryId }) => entryId);
+  const byHolder = groupBy(papers, ({ pages }) => pages[0].holderId);
 
-  const entryTable = (type: EntryType): Html | false => {
-    const rows = entries
-      .filter((entry) => entry.type === type)
-      .map((entry) => {
-        const { headline, subline } = entryWords(entry, details.meters);
-        return markup`<tr><th class="date">${formatDay(entry.date)}</th><td><b>${headline}</b>${subline && markup`<br>${subline}`}${entry.note && markup`<div class="quiet">${entry.note}</div>`}</td></tr>`;
-      });
-    return rows.length > 0 && markup`<table>${rows}</table>`;
+  const entryRow = (entry: Entry): Html => {
+    const { headline, subline } = entryWords(entry, details.meters);
+    const evidence =
+      papers.length > 0 && markup`<th class="evidence">${evidenceWords(byEntry.get(entry.id))}</th>`;
+    return markup`<tr><th class="date">${formatDay(entry.date)}</th><td>${headline}${quiet(subline)}${quiet(entry.note)}</td>${evidence}</tr>`;
   };
+  const table = (rows: Html[]): Html | false => rows.length > 0 && markup`<table>${rows}</table>`;
+  const entryTable = (type: EntryType): Html | false =>
+    table(entries.filter((entry) => entry.type === type).map(entryRow));
 
-  const rows = fieldRowsOf(details);
-  const upkeep = on.prices && formatTotals(upkeepCost(entries.filter(({ type }) => type === "service")));
+  const upkeep = formatTotals(upkeepCost(work));
+  const choreRows = chores.map(({ title, ticks }): [string, string] => [
+    title,
+    dotted(plural(ticks.length, { one: "# time", other: "# times" }), yearsOf(ticks)),
+  ]);
+  const ownerRows = ownersOf(entries)
+    .map(ownerWords)
+    .map(({ owner, span }): [string, string] => [span, owner]);
+  const certificateRows = certificates.map((certificate): [string, string] => [
+    certificate.name,
+    dotted(certificateWords(certificate, options.today), evidenceWords(byHolder.get(certificate.id))),
+  ]);
 
   return pageOf(
     asset.name,
-    today,
-    markup`<p class="kicker">${t`Dossier`}</p><h1>${asset.name}</h1><p class="lead">${describeAsset(asset)}</p>${[
-      on.cover && !!coverUri && markup`<img class="cover" alt="" src="${coverUri}">`,
-      section(
-        t`Identity`,
-        on.identity && factTable([...inSection(rows, "identity"), ...details.meters.flatMap(meterRowsOf)]),
-        on.titleNo && factTable(inSection(rows, "titleNo")),
-        on.keptAt && factTable(inSection(rows, "keptAt")),
-        on.facts && factTable(facts.map(({ label, value }) => [label, value])),
-      ),
-      on.history && section(labels.history, paragraph(asset.history), entryTable("history")),
-      on.awards && section(labels.awards, paragraph(asset.awards), entryTable("award")),
-      on.service &&
-        section(t`Service record`, entryTable("service"), paragraph(upkeep ? t`In all: ${upkeep}` : "")),
-      on.prices && section(t`Valuations`, entryTable("valuation")),
-      on.policy && section(t`Insurance`, factTable(inSection(rows, "policy"))),
-      on.certificates && section(t`Certificates`, factTable(details.certificates.map(certificateRow))),
-      on.archiveNotes && section(labels.archiveNotes, paragraph(asset.archiveNotes)),
+    options.today,
+    markup`${[
+      titlePage(contents, options),
+      section(t`Identity`, factTable(identityRowsOf(details))),
+      section(t`Owners`, factTable(ownerRows)),
+      section(labels.history, paragraph(asset.history), entryTable("history")),
+      section(labels.awards, paragraph(asset.awards), entryTable("award")),
+      section(t`Restoration`, ...restorations.map((restoration) => restorationPart(restoration, options))),
+      section(t`Photographs`, plates(photos.map((photo) => plateOf(photo, options)))),
+      section(t`Valuations`, entryTable("valuation")),
+      section(t`Insurance`, factTable(policyRowsOf(details))),
+      section(t`Certificates`, factTable(certificateRows)),
+      section(t`Service record`, table(work.map(entryRow)), paragraph(upkeep && t`In all: ${upkeep}`)),
+      section(t`Routine care`, factTable(choreRows)),
+      section(t`Notes`, paragraph(asset.archiveNotes), entryTable("note")),
+      section(t`Index of papers`, table(papers.map((paper) => indexRow(paper, options)))),
     ]}`,
   );
 }

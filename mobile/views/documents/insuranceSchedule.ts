@@ -1,65 +1,116 @@
-// The whole collection on a few pages, for an insurer.
+// One policy's assets, or the whole collection, on a few pages for an insurer.
 import { plural, t } from "@lingui/core/macro";
 import { describeAsset } from "@restoration/core/assets/asset";
-import type { AssetDetails } from "@restoration/core/assets/assetDetails";
+import { coverOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
+import type { Attachment } from "@restoration/core/attachments/attachment";
 import type { Day } from "@restoration/core/dates/day";
+import { evidencePhotosOf, photoDayOf, scheduleTotalsOf } from "@restoration/core/handover/schedule";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
-import { totalsByCurrency } from "@restoration/core/money/money";
+import type { Meter } from "@restoration/core/meters/meter";
+import type { EmbeddedPhotos } from "../../hooks/queries/files";
 import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
 import { fieldLabels } from "../../utils/fieldWords";
 import { dotted, formatDay, formatMoney } from "../../utils/format";
+import { currentReadingWords, meterLabel } from "../../utils/meterWords";
 import { markup, type Html } from "./html";
-import { factTable, pageOf, section } from "./page";
+import { factTable, pageOf, plates, quiet, section, type FactRow } from "./page";
 
-const quiet = (text: string | false | null | undefined): Html | false =>
-  !!text && markup`<div class="quiet">${text}</div>`;
+export interface ScheduleOptions {
+  today: Day;
+  owner: { name: string; address: string; email: string };
+  /** The insurer and number, where it is for one policy. */
+  policy?: string;
+  showsPlaces: boolean;
+  showsPhotoPages: boolean;
+}
+
 const labelled = (label: string, value: string): Html | false =>
   !!value && markup`<div><span class="quiet">${label}</span> ${value}</div>`;
 
-function rowOf({ asset, entries }: AssetDetails, today: Day, photo: Html | false): Html {
+function meterLine(meter: Meter): Html | false {
+  const last = meter.readings.at(-1);
+  return (
+    !!last && markup`${labelled(meterLabel(meter), currentReadingWords(meter))}${quiet(formatDay(last.date))}`
+  );
+}
+
+function expiryLine(expiry: Day | null, today: Day): Html | false {
+  const date = formatDay(expiry);
+  if (!expiry) return false;
+  return expiry < today
+    ? markup`<div class="warning">${t`Expired ${date}`}</div>`
+    : quiet(t`Expires ${date}`);
+}
+
+function rowOf(details: AssetDetails, photo: Html | false, options: ScheduleOptions): Html {
+  const { asset, entries, meters } = details;
+  const labels = fieldLabels();
   const valuation = newestValuation(entries);
-  const condition = conditionOf({ asset, entries });
-  const hints = identityHints(asset.type);
-  const date = formatDay(asset.insuranceExpiry);
-  const agreed = asset.agreedValue && formatMoney(asset.agreedValue);
-  const expiry =
-    asset.insuranceExpiry &&
-    (asset.insuranceExpiry < today
-      ? markup`<div class="warning">${t`Expired ${date}`}</div>`
-      : quiet(t`Expires ${date}`));
+  const condition = conditionOf(details);
+  const kind = dotted(typeLabel(asset.type), condition && conditionLabel(condition));
+  const valued =
+    valuation &&
+    markup`${formatMoney(valuation.amount)}${quiet(valuation.by)}${quiet(formatDay(valuation.date))}`;
   return markup`<tr>${photo}
-    <td><b>${asset.name}</b><div>${describeAsset(asset)}</div>${quiet(dotted(typeLabel(asset.type), condition && conditionLabel(condition)))}</td>
-    <td>${labelled(hints.vin ?? fieldLabels().vin, asset.vin)}${labelled(t`Registration`, asset.registrationNo)}</td>
-    <td><div>${asset.insurer}</div><div>${asset.policyNo}</div>${expiry}</td>
-    <td class="amount">${valuation ? markup`<b>${formatMoney(valuation.amount)}</b>${quiet(formatDay(valuation.date))}` : quiet(t`Not valued`)}${quiet(agreed && t`Agreed ${agreed}`)}</td>
+    <td><b>${asset.name}</b><div>${describeAsset(asset)}</div>${quiet(kind)}${options.showsPlaces && labelled(labels.keptAt, asset.keptAt)}</td>
+    <td>${labelled(identityHints(asset.type).vin ?? labels.vin, asset.vin)}${labelled(t`Registration`, asset.registrationNo)}${meters.map(meterLine)}</td>
+    <td class="amount">${valued ?? quiet(t`Not valued`)}</td>
+    <td class="amount">${asset.agreedValue && markup`<b>${formatMoney(asset.agreedValue)}</b>`}${!options.policy && [quiet(asset.insurer), quiet(asset.policyNo)]}${expiryLine(asset.insuranceExpiry, options.today)}</td>
   </tr>`;
 }
 
-/** `photos` holds a data address for each asset that has a cover. */
+function totalsOf(assets: AssetDetails[]): Html {
+  const { valued, agreed } = scheduleTotalsOf(assets);
+  const rowsOf = ({ totals }: typeof valued): FactRow[] =>
+    totals.map((sum) => [sum.currency, formatMoney(sum)]);
+  const unvalued = plural(valued.lacking, {
+    one: "# asset has no valuation.",
+    other: "# assets have no valuation.",
+  });
+  const notAgreed = plural(agreed.lacking, {
+    one: "# asset has no agreed value.",
+    other: "# assets have no agreed value.",
+  });
+  return markup`<div class="together">${[
+    section(t`Total of valuations`, factTable(rowsOf(valued)), quiet(valued.lacking > 0 && unvalued)),
+    agreed.totals.length > 0 &&
+      section(t`Total of agreed values`, factTable(rowsOf(agreed)), quiet(agreed.lacking > 0 && notAgreed)),
+  ]}</div>`;
+}
+
+function photoPage(details: AssetDetails, photos: EmbeddedPhotos): Html | false {
+  const captionOf = (photo: Attachment): string => {
+    const date = formatDay(photoDayOf(photo));
+    return dotted(photo.takenAt ? t`Taken ${date}` : t`Added ${date}`, photo.caption);
+  };
+  const { asset } = details;
+  const figures = plates(
+    evidencePhotosOf(details).map((photo) => ({ uri: photos.get(photo.id), caption: captionOf(photo) })),
+  );
+  const heading = markup`<h3>${asset.name}</h3>${quiet(dotted(describeAsset(asset), asset.vin, asset.registrationNo))}`;
+  return figures && markup`<div class="own-page">${heading}${figures}</div>`;
+}
+
 export function insuranceScheduleHtml(
   assets: AssetDetails[],
-  photos: Map<string, string>,
-  owner: string,
-  today: Day,
+  photos: EmbeddedPhotos,
+  options: ScheduleOptions,
 ): string {
-  const values = assets.flatMap(({ entries }) => newestValuation(entries)?.amount ?? []);
-  const unvalued = assets.length - values.length;
-  const photoCell = ({ asset }: AssetDetails): Html | false =>
-    photos.size > 0 &&
-    markup`<td>${photos.has(asset.id) && markup`<img class="thumbnail" alt="" src="${photos.get(asset.id)}">`}</td>`;
-  const totals = section(
-    t`Total value`,
-    factTable(totalsByCurrency(values).map((total) => [total.currency, formatMoney(total)])),
-    unvalued > 0 &&
-      markup`<p class="quiet">${plural(unvalued, { one: "# asset has no valuation.", other: "# assets have no valuation." })}</p>`,
-  );
+  const { today, owner, policy } = options;
+  const coverUriOf = (details: AssetDetails): string | undefined => photos.get(coverOf(details)?.id ?? "");
+  const hasCovers = assets.some(coverUriOf);
+  const photoCell = (uri: string | undefined): Html | false =>
+    hasCovers && markup`<td>${uri && markup`<img class="thumbnail" alt="" src="${uri}">`}</td>`;
+  const title = t`Insurance schedule`;
+  const count = plural(assets.length, { one: "# asset", other: "# assets" });
   return pageOf(
-    t`Insurance schedule`,
+    dotted(title, owner.name),
     today,
-    markup`<h1>${t`Insurance schedule`}</h1><p class="lead">${dotted(plural(assets.length, { one: "# asset", other: "# assets" }), owner)}</p>
+    markup`<h1>${title}</h1><p class="lead">${dotted(policy, count, formatDay(today))}</p>
+    <p>${owner.name && markup`<b>${owner.name}</b>\n`}${owner.address && `${owner.address}\n`}${owner.email}</p>
     <table class="dense">
-      <thead><tr>${photos.size > 0 && markup`<th style="width: 14%">${t`Photo`}</th>`}<th>${t`Asset`}</th><th>${t`Identifiers`}</th><th style="width: 22%">${t`Policy`}</th><th class="amount" style="width: 18%">${t`Valuation`}</th></tr></thead>
-      <tbody>${assets.map((details) => rowOf(details, today, photoCell(details)))}</tbody>
-    </table><div style="break-inside: avoid">${totals}</div>`,
+      <thead><tr>${hasCovers && markup`<th style="width: 13%">${t`Photo`}</th>`}<th>${t`Asset`}</th><th>${t`Identifiers`}</th><th class="amount" style="width: 17%">${t`Valuation`}</th><th class="amount" style="width: 19%">${policy ? t`Agreed value` : t`Agreed value, policy`}</th></tr></thead>
+      <tbody>${assets.map((details) => rowOf(details, photoCell(coverUriOf(details)), options))}</tbody>
+    </table>${totalsOf(assets)}${options.showsPhotoPages && assets.map((details) => photoPage(details, photos))}`,
   );
 }

@@ -37,7 +37,7 @@ import {
   projectStatusLabel,
   taskStatusLabel,
 } from "../../utils/projectWords";
-import { placeLabel } from "../papers/paperWords";
+import { paperTypeLabel, placeLabel } from "../papers/paperWords";
 
 /** What a field's words depend on, besides its value. */
 export interface WordingContext {
@@ -56,6 +56,7 @@ type Wording<K extends Kind> = {
 };
 
 const yesOrNo = (isSo: boolean): string => (isSo ? t`Yes` : t`No`);
+const privacy = (): FieldWording<boolean> => [t`Private`, (isPublic) => yesOrNo(!isPublic)];
 
 const asset = ({ labels, titleOf }: WordingContext): Wording<typeof assetKind> => ({
   name: [labels.name, String],
@@ -102,6 +103,7 @@ function entry({ labels, fields, titleOf }: WordingContext): Wording<typeof entr
       String,
     ],
     activityIds: [t`Jobs that it completes`, (ids) => ids.map(titleOf).join(", ")],
+    owner: [labels.owner, String],
     awardClass: [labels.awardClass, String],
     result: [labels.result, String],
     date: [labels.date, formatDay],
@@ -145,6 +147,14 @@ function attachment({ labels, fields, titleOf }: WordingContext): Wording<typeof
     height: null,
     authorId: null,
     storageKey: null,
+    title: [labels.title, String],
+    date: [labels.date, formatDay],
+    paperType: [labels.paperType, paperTypeLabel],
+    entryId: [t`Logbook entry`, titleOf],
+    isPublic: privacy(),
+    paperId: null,
+    sortOrder: null,
+    rotation: null,
   };
 }
 
@@ -156,6 +166,8 @@ export const WORDING_BY_KIND: Record<string, (context: WordingContext) => Record
     currency: [labels.currency, String],
     reminderHour: [t`Reminder time`, formatHour],
     mailsDeadlines: [t`Deadlines by e-mail`, yesOrNo],
+    ownerName: [labels.ownerName, String],
+    ownerAddress: [labels.ownerAddress, String],
   }),
   listItem: (context): Wording<typeof listItemKind> => ({
     assetType: [context.labels.type, typeLabel],
@@ -174,6 +186,7 @@ export const WORDING_BY_KIND: Record<string, (context: WordingContext) => Record
   fact: ({ labels }): Wording<typeof factKind> => ({
     label: [labels.label, String],
     value: [labels.value, String],
+    isPublic: privacy(),
     sortOrder: null,
   }),
   meter: ({ labels }): Wording<typeof meterKind> => ({
