@@ -34,3 +34,20 @@ export const drawing = (type, paint, sky = "#cfe3ec", ground = "#b9b29f") =>
   )
     .jpeg()
     .toBuffer();
+
+/** A typed page with a letterhead. */
+export function drawnPage(heading, tint = "#fdfcf8") {
+  const lines = [360, 300, 340, 220, 350, 280, 160].map(
+    (width, index) =>
+      `<rect x="40" y="${140 + index * 34}" width="${width}" height="9" rx="4" fill="#00000022"/>`,
+  );
+  return sharp(
+    Buffer.from(
+      `<svg xmlns="http://www.w3.org/2000/svg" width="880" height="1240" viewBox="0 0 440 620">
+       <rect width="440" height="620" fill="${tint}"/>
+       <text x="40" y="96" font-family="serif" font-size="26" fill="#3a3632">${heading}</text>${lines.join("")}</svg>`,
+    ),
+  )
+    .jpeg()
+    .toBuffer();
+}

@@ -4,6 +4,7 @@ import { IN_ACCOUNT } from "../core/records/ops";
 import { assetOps, usd } from "../core/testing/builders";
 import { opOf, projectOps } from "../core/testing/projects";
 import { drawing } from "./drawings";
+import { historyFileOf } from "./historyFile";
 
 const SHARED_POLICY = { policyNo: "SM-2291", renewsIn: 10 };
 
@@ -135,6 +136,7 @@ function assetWithStory({ fields, values, policyNo, renewsIn, certificates = [],
         type: "valuation",
         date: on(-60 - 700 * (values.length - 1 - turn)),
         amount: usd(value),
+        by: "Sample Appraisals",
       }),
     ),
     ...jobs.map(([title, every, dueIn, critical = false]) =>
@@ -152,7 +154,6 @@ function assetWithStory({ fields, values, policyNo, renewsIn, certificates = [],
 
 const logbookOf = (car, on) =>
   [
-    { type: "history", date: "1998", event: "bought", title: "Estate auction", amount: usd(14_000) },
     {
       type: "award",
       date: on(-180),
@@ -170,6 +171,24 @@ const logbookOf = (car, on) =>
     },
     { type: "note", date: on(-12), note: "Slight weep at the rear main seal. Watch it." },
   ].map((fields) => opOf("entry", car, fields));
+
+function enginesOf(boat, on) {
+  const meters = ["Port engine", "Starboard engine"].map((name) => opOf("meter", boat, { name, unit: "h" }));
+  const readingOn = (days, values) =>
+    opOf("entry", boat, {
+      type: "reading",
+      date: on(days),
+      readings: meters.map(({ id }, index) => ({ meterId: id, value: values[index], unit: "h" })),
+    });
+  const oilChanges = meters.map(({ id }, index) =>
+    opOf("activity", boat, {
+      title: ["Change oil, port", "Change oil, starboard"][index],
+      schedule: { kind: "meter", meter: 100, meterUnit: "h", meterId: id },
+      setDue: { date: on(-200), reason: "proposed", on: on(-200) },
+    }),
+  );
+  return [...meters, readingOn(-200, [1175, 1190.5]), readingOn(-5, [1270.4, 1265]), ...oilChanges];
+}
 
 function projectOn(tractor, authorId, on) {
   const budgets = {
@@ -246,6 +265,13 @@ export async function fillWithSamples(owner, today) {
   const on = (days) => addDays(today, days);
   const assets = ASSETS.map((sample, index) => assetWithStory(sample, index, on));
   const project = projectOn(assets[4][0], owner.id, on);
+  const [car] = assets[0];
+  const history = historyFileOf(
+    car,
+    assets[0].find(({ kind }) => kind === "activity"),
+    owner.id,
+    today,
+  );
   const photo = (parent, category, caption = "") =>
     opOf("attachment", parent, {
       place: "album",
@@ -257,14 +283,15 @@ export async function fillWithSamples(owner, today) {
   const covers = assets.map(([asset]) => photo(asset, "final"));
   const photos = [
     ...covers.map((op, index) => [op, drawing(ASSETS[index].fields.type, ASSETS[index].paint)]),
-    [photo(assets[0][0], "before", "As found"), drawing("car", "#9b6a45", "#d9d4c7")],
-    [photo(assets[0][0], "after", "In primer"), drawing("car", "#a7abad", "#e6dfd0")],
+    ...history.files,
     [photo(project[0], "before", "Out of the hedge"), drawing("tractor", "#8b5a38", "#d9d4c7")],
   ];
   const changes = [
     ...assets,
-    logbookOf(assets[0][0], on),
+    logbookOf(car, on),
+    enginesOf(assets[1][0], on),
     project,
+    history.ops,
     photos.map(([op]) => op),
     assets.map(([asset], index) => ({ ...asset, op: "edit", fields: { coverPhotoId: covers[index].id } })),
   ];

@@ -44,6 +44,9 @@ export async function buildApp(
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         imgSrc: ["'self'", "blob:", "data:"],
+        // The browser's viewer shows a PDF that the app holds.
+        frameSrc: ["blob:"],
+        objectSrc: ["blob:"],
         connectSrc: ["'self'", "blob:", "data:"],
         upgradeInsecureRequests: null,
       },

@@ -2,6 +2,7 @@
 import * as z from "zod";
 import { flag, line, looseDay, orNull, recordId } from "../records/fields";
 import { defineKind, type FieldsOf, type Item } from "../records/kind";
+import type { StoredRecord } from "../records/record";
 
 export const FILE_BYTES_LIMIT = 25 * 1024 * 1024;
 export const PHOTO_EDGE = 2048;
@@ -89,3 +90,7 @@ export function sizeWithin(edge: number, width: number, height: number): { width
   const scale = Math.min(1, edge / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
+
+/** A record's kind as owners know it: they tell photos from papers, though both are attachments. */
+export const sortOf = ({ kind, fields }: StoredRecord): string =>
+  kind === attachmentKind.name ? (fields.place === "album" ? "photo" : "paper") : kind;

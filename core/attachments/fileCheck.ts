@@ -20,6 +20,12 @@ function hasAfter(bytes: Uint8Array, from: number, mark: string): boolean {
 
 export const isPdf = (bytes: Uint8Array): boolean => hasAfter(bytes.subarray(0, PDF_HEAD_BYTES), 0, "%PDF-");
 
+/** A PDF names its encryption in its trailer, which one made for the web has near its start. */
+export const isLockedPdf = (bytes: Uint8Array): boolean =>
+  [bytes.subarray(0, PDF_TAIL_BYTES), bytes.subarray(-PDF_TAIL_BYTES)].some((part) =>
+    hasAfter(part, 0, "/Encrypt"),
+  );
+
 /** PNG, GIF, WebP and AVIF. A camera's JPEG or HEIC never is. */
 export const mayBeTransparent = (bytes: Uint8Array): boolean =>
   hasAt(bytes, 0, "\x89PNG") || hasAt(bytes, 0, "GIF8") || hasAt(bytes, 8, "WEBP") || hasAt(bytes, 8, "avif");

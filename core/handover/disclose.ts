@@ -6,6 +6,7 @@ import { withoutOrphans } from "../records/orphans";
 import type { FieldValues, StoredRecord } from "../records/record";
 import { referencesIn } from "../sync/access";
 import { LEFT_OUT } from "../text/amounts";
+import { nameWithoutEnding } from "../text/fileName";
 import type { Disclosure, Section } from "./disclosure";
 import { FIELD_RULES } from "./fieldRules";
 
@@ -71,7 +72,7 @@ function isChosen({ id, kind, fields }: StoredRecord, shows: Shows, { photoIds }
 /** A paper goes or stays on its own. One whose holder stays is filed loose, as it reads now. */
 function pagesThatGo(paper: Paper, goingIds: Set<string>): StoredRecord[] {
   const { id: paperId, date, type: paperType } = paper;
-  const title = paper.title || (paperType ? "" : paper.pages[0].name);
+  const title = paper.title || (paperType ? "" : nameWithoutEnding(paper.pages[0].name));
   return paper.pages.map(({ record, holderId }, sortOrder) => {
     const fields = { ...record.fields, paperId, sortOrder, title, date, paperType };
     if (!holderId || goingIds.has(holderId)) return { ...record, fields };

@@ -6,7 +6,7 @@ import { groupBy } from "../records/groupBy";
 import { byCreation } from "../records/kind";
 import { stampOf } from "../records/record";
 import { compareText } from "../text/fold";
-import type { Entry } from "./entry";
+import type { Entry, EntryType } from "./entry";
 
 export const compareEntries = (a: Entry, b: Entry): number =>
   compareText(a.date ?? "", b.date ?? "") || byCreation(a, b);
@@ -61,3 +61,13 @@ export const upkeepCost = (entries: Entry[]): Money[] =>
       amount && (type === "service" || type === "renewal") ? [amount] : [],
     ),
   );
+
+/** The currency in which this asset was last valued, or last paid for. */
+export function usualCurrency(
+  { asset, entries }: { asset: Asset; entries: Entry[] },
+  type: EntryType,
+): string | undefined {
+  if (type === "valuation") return newestValuation(entries)?.amount.currency;
+  const lastPaid = entries.filter((entry) => entry.type === type && entry.amount).at(-1)?.amount;
+  return (lastPaid ?? asset.premium)?.currency;
+}

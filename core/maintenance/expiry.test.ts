@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
-import { searchTextOf } from "../assets/searchText";
 import { upkeepCost } from "../logbook/timeline";
 import { remove, restore } from "../records/ops";
 import { assetOps, Desk, newId, usd } from "../testing/builders";
 import { opOf } from "../testing/projects";
-import { expiriesOf, findExpiry, papersOf, setNotRenewing } from "./expiry";
+import { papersIn } from "../papers/paper";
+import { expiriesOf, findExpiry, papersFor, setNotRenewing } from "./expiry";
 import { completionsOf } from "./job";
 import { correctRenewal, isExpiryOwedTo } from "./renewalCorrections";
 import { proposedExpiry, renew } from "./renewals";
@@ -61,7 +61,7 @@ describe.each(["insurance", "registration", "MOT"])("%s", (name) => {
     const desk = carWithFourExpiries();
     desk.do(() => expiriesOf(desk.details).map(paperFor));
     const expiry = expiryOf(desk, name);
-    expect(papersOf(expiry, desk.details.attachments)).toMatchObject([expiry.paperFields]);
+    expect(papersFor(expiry, papersIn(desk.details))).toMatchObject([{ pages: [expiry.paperFields] }]);
   });
 });
 
@@ -81,23 +81,19 @@ test("a monthly certificate is not due all month", () => {
   );
 });
 
-test("a deleted certificate takes its job, papers and search words, and leaves its renewals and their cost", () => {
+test("a deleted certificate takes its job and papers, and leaves its renewals and their cost", () => {
   const desk = carWithFourExpiries({ issuer: "Hill Garage" });
   const mot = expiryOf(desk, "MOT");
   desk.do((context) => [...renew(context, mot, { until: "2028-03-01", cost: usd(55) }), paperFor(mot)]);
   const { record } = desk.details.certificates[0];
-  const shown = () => [
-    !!desk.job("MOT"),
-    desk.details.attachments.length,
-    searchTextOf(desk.details, []).includes("hillgarage"),
-  ];
+  const shown = () => [!!desk.job("MOT"), desk.details.attachments.length];
 
   desk.do(() => remove(record));
-  expect(shown()).toEqual([false, 0, false]);
+  expect(shown()).toEqual([false, 0]);
   expect(desk.details.entries).toMatchObject([{ title: "MOT" }]);
   expect(upkeepCost(desk.details.entries)).toEqual([usd(55)]);
   expect(isExpiryOwedTo(desk.details, desk.details.entries[0])).toBe(false);
 
   desk.do(() => restore(record));
-  expect(shown()).toEqual([true, 1, true]);
+  expect(shown()).toEqual([true, 1]);
 });

@@ -2,9 +2,10 @@
 import { assetKind, type Asset } from "../assets/asset";
 import type { AssetDetails } from "../assets/assetDetails";
 import { certificateKind, USUAL_TERM_MONTHS, type Certificate } from "../assets/certificate";
-import type { Attachment, AttachmentFields } from "../attachments/attachment";
+import type { AttachmentFields } from "../attachments/attachment";
 import type { Day } from "../dates/day";
 import type { Renewal } from "../logbook/entry";
+import type { Paper } from "../papers/paper";
 import { edit, type Op } from "../records/ops";
 
 /** How a job, a logbook entry or a screen names one of an asset's expiries. */
@@ -116,9 +117,9 @@ export const isSameExpiry = (a: ExpiryRef, b: ExpiryRef): boolean =>
 export const findExpiry = (details: AssetDetails, ref: ExpiryRef): Expiry | undefined =>
   expiriesOf(details).find((expiry) => isSameExpiry(expiry, ref));
 
-export const papersOf = ({ paperFields }: Expiry, attachments: Attachment[]): Attachment[] =>
-  attachments.filter(
-    ({ place, holderId }) => place === paperFields.place && holderId === paperFields.holderId,
+export const papersFor = ({ paperFields }: Expiry, papers: Paper[]): Paper[] =>
+  papers.filter(
+    ({ pages: [page] }) => page.place === paperFields.place && page.holderId === paperFields.holderId,
   );
 
 export const isNotRenewing = ({ date, notRenewed }: Expiry): boolean => !!date && notRenewed === date;

@@ -1,4 +1,5 @@
 // A paper is one or more attachments, read as its pages. What they do not say comes from what they are attached to.
+import type { AssetDetails } from "../assets/assetDetails";
 import { attachmentKind, isPhoto, type Attachment, type PaperType } from "../attachments/attachment";
 import type { LooseDay } from "../dates/day";
 import { groupBy } from "../records/groupBy";
@@ -80,6 +81,17 @@ export function papersOf(live: StoredRecord[]): Paper[] {
     .map(([id, ownPages]) => paperFrom(id, ownPages.sort(byPage) as Paper["pages"], records))
     .sort(byDate);
 }
+
+/** One file by itself, whatever it is attached to. */
+export const paperOfOne = (page: Attachment): Paper => paperFrom(page.id, [page], new Map());
+
+/** An asset's own papers, without its projects' invoices. */
+export const papersIn = ({ attachments, entries, certificates }: AssetDetails): Paper[] =>
+  papersOf([attachments, entries, certificates].flat().map(({ record }) => record));
+
+/** In the order in which they were added. */
+export const unfiledAmong = (papers: Paper[]): Paper[] =>
+  papers.filter(({ isFiled }) => !isFiled).sort((a, b) => byArrival(a.pages[0], b.pages[0]));
 
 export const papersByEntry = (papers: Paper[]): Map<string | null, Paper[]> =>
   groupBy(papers, ({ entryId }) => entryId);

@@ -1,5 +1,4 @@
 // Everything that is kept about one project, sorted for reading.
-import { attachmentKind, type Attachment } from "../attachments/attachment";
 import { groupBy } from "../records/groupBy";
 import { byCreation, bySortOrder, itemsOf } from "../records/kind";
 import type { StoredRecord } from "../records/record";
@@ -18,7 +17,7 @@ import { memberKind, outsideFactsIn, type Member, type OutsideFacts } from "./sh
 import { taskKind, type Task } from "./task";
 import { timeEntryKind, type TimeEntry } from "./timeLog";
 
-export type InvoiceDetails = Invoice & { lines: InvoiceLine[]; papers: Attachment[] };
+export type InvoiceDetails = Invoice & { lines: InvoiceLine[] };
 
 export interface ProjectDetails {
   project: Project;
@@ -39,7 +38,6 @@ export function projectDetailsOf(records: StoredRecord[]): ProjectDetails | null
   const [project] = itemsOf(projectKind, records);
   if (!project) return null;
   const lines = groupBy(itemsOf(invoiceLineKind, records).sort(bySortOrder), ({ invoiceId }) => invoiceId);
-  const papers = groupBy(itemsOf(attachmentKind, records).sort(byCreation), ({ holderId }) => holderId);
   return {
     project,
     components: itemsOf(componentKind, records).sort(bySortOrder),
@@ -51,7 +49,6 @@ export function projectDetailsOf(records: StoredRecord[]): ProjectDetails | null
       .map((invoice) => ({
         ...invoice,
         lines: lines.get(invoice.id) ?? [],
-        papers: papers.get(invoice.id) ?? [],
       })),
     notes: itemsOf(noteKind, records).sort(byCreation),
     members: itemsOf(memberKind, records).sort(byCreation),

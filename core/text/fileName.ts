@@ -19,3 +19,5 @@ export function uniqueNames(): (name: string) => string {
     return count === 1 ? name : unique(`${name} (${count})`);
   };
 }
+
+export const nameWithoutEnding = (name: string): string => name.replace(/\.\w{2,4}$/, "");

@@ -1,12 +1,16 @@
 // Text reduced to its letters and digits, so that "Citroën DS 21" meets "citroen ds21".
 const UNDECOMPOSED: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ı: "i" };
 
-export const fold = (text: string): string =>
+/** In lower case and without accents, but with its spaces and punctuation. */
+export const plainLetters = (text: string): string =>
   text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, "")
-    .replace(/[ßæœøłđı]/g, (letter) => UNDECOMPOSED[letter] ?? letter);
+    .replace(/[\u0300-\u036fßæœøłđı]/g, (letter) => UNDECOMPOSED[letter] ?? "");
+
+export const SIGNS = /[^\p{L}\p{N}]+/gu;
+
+export const fold = (text: string): string => plainLetters(text).replace(SIGNS, "");
 
 export const foldedWords = (text: string): string[] => text.split(/\s+/).map(fold).filter(Boolean);
 

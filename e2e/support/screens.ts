@@ -27,7 +27,7 @@ export function screensOf(ops) {
       activityId: first("activity"),
     },
     ...{
-      paperId: first("attachment"),
+      pageId: ops.find((op) => op.kind === "attachment" && op.fields.place !== "album")?.id,
       itemId: first("attachment"),
       taskId: first("task"),
       noteId: first("note"),

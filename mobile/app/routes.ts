@@ -26,6 +26,9 @@ import { RenewView } from "../views/maintenance/RenewView";
 import { DoneReadingsView } from "../views/meters/DoneReadingsView";
 import { MeterEditView } from "../views/meters/MeterEditView";
 import { MeterView } from "../views/meters/MeterView";
+import { FilingView } from "../views/papers/FilingView";
+import { PaperEditView } from "../views/papers/PaperEditView";
+import { PapersView } from "../views/papers/PapersView";
 import { PaperView } from "../views/papers/PaperView";
 import { InvoiceEditView } from "../views/parts/InvoiceEditView";
 import { PartEditView } from "../views/parts/PartEditView";
@@ -82,7 +85,10 @@ export const ROUTES = {
   CertificateEdit: { path: "asset/:assetId/certificate", view: () => CertificateEditView, isDialog: true },
   Logbook: { path: "asset/:assetId/logbook", view: () => LogbookView },
   EntryEdit: { path: "asset/:assetId/entry", view: () => EntryEditView, isDialog: true },
-  Paper: { path: "paper/:paperId", view: () => PaperView },
+  Papers: { path: "asset/:assetId/papers", view: () => PapersView },
+  Filing: { path: "asset/:assetId/filing", view: () => FilingView },
+  Paper: { path: "paper/:pageId", view: () => PaperView },
+  PaperEdit: { path: "asset/:assetId/paper/:pageId", view: () => PaperEditView, isDialog: true },
   Dossier: { path: "asset/:assetId/dossier", view: () => DossierView },
   Complaints: { path: "asset/:assetId/complaints", view: () => ComplaintsView },
 

@@ -4,6 +4,7 @@ import { withoutOrphans } from "@restoration/core/records/orphans";
 import { assetOps, listFor } from "@restoration/core/testing/builders";
 import { everyKind, opOf } from "@restoration/core/testing/projects";
 import { existsSync } from "node:fs";
+import { termsOf } from "@restoration/core/testing/search";
 import { describe, expect, test } from "vitest";
 import { purgeExpired } from "../../server/sync/purge";
 import { Client } from "../../server/testing/client";
@@ -65,7 +66,7 @@ test("each kind is listed on the other phone when it is deleted, and comes back 
 
 test("a deleted asset counts for no limit, reminder, search or list, and Undo needs no signal", async () => {
   const { made, phone } = await twoPhones();
-  const filter = { search: "SECRET", show: "all", sort: "name", currency: "USD" };
+  const filter = { terms: termsOf("SECRET"), show: "all", sort: "name", currency: "USD" };
   const counts = async ({ sql }) => [
     await readActiveCount(sql),
     (await readRemindables(sql)).length,

@@ -19,7 +19,7 @@ vi.mock("@lingui/core/macro", () => ({}));
 vi.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "en-US" }] }));
 
 const URGENCY = ["overdue", "due", "upcoming"];
-const EVERY_ASSET = { search: "", show: "all", sort: "name", currency: "USD" };
+const EVERY_ASSET = { terms: [], show: "all", sort: "name", currency: "USD" };
 const REMINDER_HOUR = 9;
 
 const byId = (jobs, read) => Object.fromEntries(jobs.map((job) => [job.id, read(job)]));

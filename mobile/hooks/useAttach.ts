@@ -1,17 +1,30 @@
 // Adds photos and PDFs from the camera, the library or the phone's files.
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { ALBUM_LIMIT, attachmentKind, type AttachmentFields } from "@restoration/core/attachments/attachment";
+import { groupBy } from "@restoration/core/records/groupBy";
 import { create, type Parent, type Op, type RuleContext } from "@restoration/core/records/ops";
 import { Linking } from "react-native";
 import { readPhotoCount } from "../data/queries/albums";
-import { FileFaultError, pickFiles, type PickedFile, type Source } from "../services/files/pickers";
-import { ask, showMenu, type Action } from "./prompts";
+import {
+  FileFaultError,
+  FilesLeftOutError,
+  inNameOrder,
+  pickFiles,
+  takeFiles,
+  type Chosen,
+  type PickedFile,
+  type Source,
+} from "../services/files/pickers";
+import { failureWords } from "../utils/failureWords";
+import { ask, askToChoose, showMenu, type Action } from "./prompts";
 import { useFilesBeingAdded } from "./useFilesBeingAdded";
 import { useWorkspace } from "./useWorkspace";
 
 export interface Destination {
   parent: Parent;
-  fields: Pick<AttachmentFields, "place"> & Partial<Pick<AttachmentFields, "holderId" | "category">>;
+  fields: Pick<AttachmentFields, "place"> & Partial<AttachmentFields>;
+  /** Where the files stand among the pages that are there already. */
+  firstPage?: number;
   /** More of the same change, given the new record's id. */
   alongWith?: (id: string) => Op[];
 }
@@ -22,15 +35,36 @@ async function offerSettings(source: Source): Promise<void> {
   if (await ask({ title, message, action: t`Open Settings`, tone: "default" })) await Linking.openSettings();
 }
 
-/** The menu's ways to get files. Each file is handed to `take` as soon as it is ready. */
-export function sourceActions(
-  take: (file: PickedFile) => unknown,
-  { papers = false, most = 1 } = {},
-): Action[] {
-  const from = (source: Source) => async (): Promise<void> => {
-    const onProgress = (left: number): void => useFilesBeingAdded.setState(left, true);
-    if ((await pickFiles(source, most, take, onProgress)) === "denied") await offerSettings(source);
-  };
+type Take = (file: PickedFile) => unknown;
+
+const showProgress = (left: number): void => useFilesBeingAdded.setState(left, true);
+
+/** Among 200 files, a passing toast could not say which ones are missing. */
+function showLeftOut(error: unknown): void {
+  if (!(error instanceof FilesLeftOutError)) throw error;
+  const byCause = groupBy(error.leftOut, (file) => failureWords(file.error));
+  const lines = [...byCause].map(([cause, files]) => `${files.map(({ name }) => name).join(", ")}\n${cause}`);
+  void askToChoose({
+    title: plural(error.leftOut.length, { one: "# file was not added", other: "# files were not added" }),
+    message: lines.join("\n\n"),
+    options: [],
+    cancelLabel: t`OK`,
+  });
+}
+
+/** Each file is handed to `take` as soon as it is ready. Answers whether any was chosen. */
+export async function addFrom(source: Source, most: number, take: Take): Promise<boolean> {
+  const chosen = await pickFiles(source, most, take, showProgress).catch(showLeftOut);
+  if (chosen === "denied") await offerSettings(source);
+  return chosen !== "denied" && chosen !== 0;
+}
+
+export const addDropped = (files: Chosen[], take: Take): Promise<void> =>
+  takeFiles(inNameOrder(files), take, showProgress).catch(showLeftOut);
+
+/** The menu's ways to get files. */
+export function sourceActions(take: Take, { papers = false, most = Infinity } = {}): Action[] {
+  const from = (source: Source) => (): Promise<boolean> => addFrom(source, most, take);
   return [
     { label: t`Take a photo`, icon: "camera", onPress: from("camera") },
     { label: t`Choose from library`, icon: "images", onPress: from("library") },
@@ -46,10 +80,15 @@ export type NewAttachment = PickedFile & { id: string };
 export const attachFiles = (
   { userId }: RuleContext,
   files: NewAttachment[],
-  { parent, fields, alongWith }: Destination,
+  { parent, fields, firstPage = 0, alongWith }: Destination,
 ): Op[] =>
-  files.flatMap(({ id, bytes, thumbnail, ...found }) => [
-    create(attachmentKind, id, parent, { ...found, ...fields, authorId: userId }),
+  files.flatMap(({ id, bytes, thumbnail, ...found }, index) => [
+    create(attachmentKind, id, parent, {
+      ...found,
+      sortOrder: firstPage + index,
+      ...fields,
+      authorId: userId,
+    }),
     ...(alongWith?.(id) ?? []),
   ]);
 
@@ -66,9 +105,11 @@ export function useAddFile(): (file: PickedFile, destination: Destination) => Pr
 
 export function useAttach(): (title: string, destination: Destination) => void {
   const addFile = useAddFile();
-  return (title, destination) =>
+  return (title, destination) => {
+    const isPaper = destination.fields.place !== "album";
     showMenu(
       title,
-      sourceActions((file) => addFile(file, destination), { papers: destination.fields.place !== "album" }),
+      sourceActions((file) => addFile(file, destination), isPaper ? { papers: true } : { most: 1 }),
     );
+  };
 }

@@ -36,7 +36,11 @@ export const imagePicker = {
   },
 };
 
-export const documentPicker = { getDocumentAsync: async () => pickInto("DocumentPicker") };
+export const documentPicker = {
+  getDocumentAsync: async ({ multiple }) => ({
+    assets: pickInto("DocumentPicker").assets.slice(0, multiple ? undefined : 1),
+  }),
+};
 
 /** A context and an image each hold a whole bitmap until they are released. */
 function holdingBitmap(holder) {

@@ -1,14 +1,22 @@
 // Stand-ins for native views.
-import { rmSync } from "node:fs";
+import { readFileSync, rmSync } from "node:fs";
 import { createElement } from "react";
 import { Platform } from "react-native";
-import { disk } from "./fakeFileSystem";
+import { disk, File } from "./fakeFileSystem";
 
 /** Only on iOS does the library turn one detector type into the array that the native view needs. */
 export function WebView(props) {
   if (Platform.OS === "android" && typeof props.dataDetectorTypes === "string")
     throw new Error("dataDetectorTypes: a string cannot be cast to an array");
   return createElement("WebView", props);
+}
+
+/** On Android the library catches only IOException, and a PDF with a password throws another. */
+export function PdfRenderer(props) {
+  const bytes = readFileSync(new File(props.source).path);
+  if (Platform.OS === "android" && bytes.includes("/Encrypt"))
+    throw new Error("SecurityException: password required");
+  return createElement("PdfRenderer", props);
 }
 
 /** expo-image keeps a copy on the disk of each picture that it has shown. */

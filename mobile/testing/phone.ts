@@ -118,7 +118,7 @@ export async function exportOf({ db, attachmentFiles }, sync = async () => undef
 export async function summariesIn(sql) {
   const rows = {};
   for (const table of ["cards", "jobs", "search", "project_cards"]) {
-    rows[table] = await sql.all(`select * from ${table} order by 1`, []);
+    rows[table] = await sql.all(`select * from ${table} order by 1, 2`, []);
   }
   return rows;
 }

@@ -42,6 +42,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native-pdf-renderer", () => mockViews.PdfRenderer);
 jest.mock("react-native-webview", () => ({ WebView: mockViews.WebView }));
 
 function resetPhone() {

@@ -19,6 +19,7 @@ const DATE_STYLES = {
   day: { year: "numeric", month: "short", day: "numeric" },
   near: { month: "short", day: "numeric" },
   nearMonth: { month: "long" },
+  shortMonth: { month: "short" },
   hour: { hour: "numeric", minute: "2-digit" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -38,8 +39,18 @@ export const formatNearDay = (day: LooseDay, today: Day): string =>
     ? formatMonthDay(day.slice(5))
     : formatDay(day);
 
+/** For under a heading that gives the year. */
+export function formatDayInYear(day: LooseDay): string {
+  const style = ({ year: "year", month: "nearMonth", day: "near" } as const)[finestPartOf(day)];
+  return formatUtc(style, Date.parse(firstDayOf(day)));
+}
+
 export const formatNearMonth = (day: Day, today: Day): string =>
   formatUtc(yearOf(day) === yearOf(today) ? "nearMonth" : "month", Date.parse(day));
+
+/** In full and in short. January is 0. */
+export const monthNamesOf = (month: number): string[] =>
+  (["nearMonth", "shortMonth"] as const).map((style) => formatUtc(style, Date.UTC(2000, month)));
 
 export const formatHour = (hour: number): string => formatUtc("hour", hour * 3_600_000);
 

@@ -1,16 +1,12 @@
 // What to call a record of any kind, and a count of several.
 import { plural, t } from "@lingui/core/macro";
-import { attachmentKind } from "@restoration/core/attachments/attachment";
+import { sortOf } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
 import { groupBy } from "@restoration/core/records/groupBy";
 import { itemOf } from "@restoration/core/records/kind";
 import type { FieldValues, StoredRecord } from "@restoration/core/records/record";
 import { entryTypeLabel, entryWords } from "./entryWords";
 import { dotted, formatDay } from "./format";
-
-/** Owners tell photos from papers, though both are attachments. */
-const sortOf = ({ kind, fields }: StoredRecord): string =>
-  kind === attachmentKind.name ? (fields.place === "album" ? "photo" : "paper") : kind;
 
 export function kindLabel(record: StoredRecord): string {
   if (record.kind === entryKind.name && record.fields.type)
@@ -50,7 +46,7 @@ export function titleIn(fields: FieldValues): string {
   const minutes = Number(fields.minutes ?? 0);
   return dotted(
     minutes && plural(minutes, { one: "# minute", other: "# minutes" }),
-    caption || name || title || label || number || body || note,
+    caption || title || name || label || number || body || note,
     value,
     date && formatDay(date),
   );

@@ -51,8 +51,9 @@ const LENGTHS: Record<DayPart, number> = { year: 4, month: 7, day: 10 };
 /** For a past event, of which only the month or the year may be known. One before `builtIn` is asked about. */
 export function LooseDateField({
   builtIn = null,
+  isBrief,
   ...field
-}: Omit<Props, "onChangeText"> & { builtIn?: number | null }): ReactElement {
+}: Omit<Props, "onChangeText"> & { builtIn?: number | null; isBrief?: boolean }): ReactElement {
   const { setValue } = useFormContext();
   const day = looseDayInput.safeParse(useWatch({ name: field.name })).data;
   const [chosenPart, setChosenPart] = useState<DayPart>("day");
@@ -81,7 +82,9 @@ export function LooseDateField({
         doubt={doubtBeforeBuilt(builtIn)}
         onChangeText={() => setDayAsTyped(null)}
       />
-      <Pills label={t`How exactly it is known`} choices={[...choices]} value={finest} onChange={choose} />
+      {!isBrief && (
+        <Pills label={t`How exactly it is known`} choices={[...choices]} value={finest} onChange={choose} />
+      )}
     </Column>
   );
 }

@@ -64,6 +64,12 @@ const MIGRATIONS: Migration[] = [
        create index cards_by_chores on cards (chores_from, place_key, sort_name, id);
        create index deadlines_by_notice on jobs (remind_from, overdue_from, likeness, date_reason) where deadline;
        create index like_deadlines on jobs (overdue_from, likeness, remind_from, date_reason) where deadline;
+       alter table search rename to old_search;
+       create table search (
+         asset_id text not null, id text not null, kind text not null, words text not null, identifiers text not null,
+         primary key (asset_id, id)) without rowid;
+       insert into search select asset_id, 'card', 'card', '', words from old_search;
+       drop table old_search;
        alter table uploads rename column retry_at to tried_at;
        create table resends (position integer primary key, scope text not null, id text not null, phase text not null);
        drop index jobs_by_date;

@@ -6,11 +6,12 @@ import type { StoredRecord } from "@restoration/core/records/record";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { nextParentIds, type ParentKind } from "./parentIds";
 import { writeProjectCards } from "./projectCards";
+import { writeSearchLines } from "./searchLines";
 import { deleteRows, LIST, readMeta, selectJson, writeMeta } from "./sql";
 import { writeSummaries, type LabelsOf } from "./summaries";
 
 /** The fingerprint of what the rules make of a fixed sample. rulesVersion.test.ts gives the new one when it changes. */
-export const RULES_VERSION = "4f0cdb8e3307";
+export const RULES_VERSION = "45ffaa3af98b";
 
 const KEY = "summaries";
 
@@ -28,6 +29,7 @@ async function rebuildProjects(sql: SqlDriver, ids: string[]): Promise<void> {
   const query = `select shown as json from records where project_id in ${LIST} and live`;
   const records = await selectJson<StoredRecord>(sql, query, [JSON.stringify(ids)]);
   const byParent = groupBy(records, ({ projectId }) => projectId);
+  await writeSearchLines(sql, records);
   await writeProjectCards(sql, new Map(ids.map((id) => [id, projectDetailsOf(byParent.get(id) ?? [])])));
 }
 
@@ -37,6 +39,7 @@ async function rebuildAssets(sql: SqlDriver, ids: string[], labelsOf: LabelsOf):
   const byParent = groupBy(records, ({ assetId }) => assetId);
   // A job that reads as before would keep its row, though the rules for its other columns may be new.
   await deleteRows(sql, "jobs", "asset_id", ids);
+  await writeSearchLines(sql, records);
   await writeSummaries(sql, new Map(ids.map((id) => [id, assetDetailsOf(byParent.get(id) ?? [])])), labelsOf);
 }
 

@@ -8,6 +8,7 @@ import { applyOp } from "@restoration/core/sync/merge";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { waitingIn, type OutboxItem } from "./outbox";
 import { writeProjectCards } from "./projectCards";
+import { writeSearchLines } from "./searchLines";
 import { deleteRows, LIST, replaceRows, selectJson } from "./sql";
 import { writeSummaries, type LabelsOf } from "./summaries";
 
@@ -133,6 +134,11 @@ export async function rewriteRows(
   const changed = different.length ? await readOutcome(sql, different) : NO_RECORDS_CHANGED;
 
   await writeRows(sql, rows);
+  await writeSearchLines(
+    sql,
+    different.map(shownOf).filter(isLive),
+    different.filter((row) => !isLive(shownOf(row))).map(({ address }) => address),
+  );
   await writeSummaries(sql, changed.assets, labelsOf);
   await writeProjectCards(sql, changed.projects);
   return { ...changed, hasDeletions: rows.some((row) => !isLive(shownOf(row))) };

@@ -1,8 +1,7 @@
-// What lists read: a card, the open jobs and the search words of each asset, rebuilt whenever it changes.
+// What lists read: the card and the open jobs of each asset, rebuilt whenever it changes.
 import { describeAsset, type AssetFields } from "@restoration/core/assets/asset";
 import { coverOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
 import { placeKeyOf } from "@restoration/core/assets/place";
-import { searchTextOf } from "@restoration/core/assets/searchText";
 import type { Day } from "@restoration/core/dates/day";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import { openJobsOf, sortDayOf, type Job } from "@restoration/core/maintenance/job";
@@ -11,6 +10,7 @@ import type { Money } from "@restoration/core/money/money";
 import { fold, sortNameOf } from "@restoration/core/text/fold";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { FileRef } from "../../services/files/localFiles";
+import { CARD_LINE, cardLineOf } from "./searchLines";
 import { deleteRows, LIST, replaceRows } from "./sql";
 
 export interface AssetCard extends Pick<
@@ -63,10 +63,14 @@ export async function writeSummaries(
   if (!assets.size) return;
   const gone = [...assets].filter(([, details]) => !details).map(([id]) => id);
   const live = [...assets.values()].flatMap((details) =>
-    details ? [{ details, card: cardOf(details), jobs: openJobsOf(details) }] : [],
+    details ? [{ card: cardOf(details), jobs: openJobsOf(details) }] : [],
   );
   await deleteRows(sql, "cards", "id", gone);
-  await deleteRows(sql, "search", "asset_id", gone);
+  if (gone.length)
+    await sql.run(`delete from search where asset_id in ${LIST} and id = ?`, [
+      JSON.stringify(gone),
+      CARD_LINE,
+    ]);
   const jobRows = live
     .flatMap(({ jobs }) => jobs)
     .map((job) => ({
@@ -108,6 +112,14 @@ export async function writeSummaries(
   await replaceRows(
     sql,
     "search",
-    live.map(({ details, card }) => ({ asset_id: card.id, words: searchTextOf(details, labelsOf(card)) })),
+    live.map(({ card }) =>
+      cardLineOf(card.id, [
+        card.name,
+        describeAsset(card),
+        fold(card.make),
+        fold(card.model),
+        ...labelsOf(card),
+      ]),
+    ),
   );
 }

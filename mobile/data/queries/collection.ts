@@ -3,10 +3,11 @@ import type { AssetType } from "@restoration/core/assets/asset";
 import type { Day } from "@restoration/core/dates/day";
 import type { Job } from "@restoration/core/maintenance/job";
 import { totalsByCurrency, type Money } from "@restoration/core/money/money";
-import { foldedWords } from "@restoration/core/text/fold";
+import type { SearchTerm } from "@restoration/core/search/searchText";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { selectJson } from "../database/sql";
 import type { AssetCard } from "../database/summaries";
+import { searchSqlOf, type SearchHits } from "./search";
 import { SORT_DAY } from "./sortDay";
 
 const ORDERS = {
@@ -19,7 +20,7 @@ const ORDERS = {
 export type CollectionSort = keyof typeof ORDERS;
 
 export interface CollectionFilter {
-  search: string;
+  terms: SearchTerm[];
   show: AssetType | "all" | "archived";
   sort: CollectionSort;
   /** Sorts first among values. */
@@ -30,10 +31,9 @@ export interface CollectionRow {
   card: AssetCard;
   /** Its most urgent job. */
   next: Job | null;
+  hits: SearchHits | null;
 }
 
-const HAS_EVERY_WORD = `id in (select asset_id from search
-  where not exists (select 1 from json_each($words) where not instr(words, value)))`;
 const MOST_URGENT_JOB = `select body from jobs where asset_id = page.id
   order by overdue_from > $today, remind_from > $today, ${SORT_DAY}, critical desc limit 1`;
 
@@ -43,20 +43,30 @@ export function readCollection(
   today: Day,
   limit: number,
 ): Promise<CollectionRow[]> {
-  const { show, sort, currency } = filter;
-  const words = foldedWords(filter.search);
+  const { show, sort, currency, terms } = filter;
+  const search = terms.length ? searchSqlOf(terms) : null;
   // A search looks in the archive too: whoever types a chassis number wants it found.
-  const byArchive = show === "archived" ? "archived = 1" : !words.length && "archived = 0";
-  const conditions = [byArchive, "$show in ('all', 'archived', type)", words.length && HAS_EVERY_WORD].filter(
-    Boolean,
-  );
+  const byArchive = show === "archived" ? "archived = 1" : !search && "archived = 0";
+  const conditions = [byArchive, "$show in ('all', 'archived', type)", search?.isFound].filter(Boolean);
   return selectJson(
     sql,
-    `select json_object('card', json(body), 'next', json((${MOST_URGENT_JOB}))) as json
+    `select json_object('card', json(body), 'next', json((${MOST_URGENT_JOB})), 'hits', ${search?.hits ?? "null"}) as json
      from (select id, body from cards where ${conditions.join(" and ")}
            order by archived, ${ORDERS[sort]} limit $limit) as page`,
-    { today, limit, show, currency, words: JSON.stringify(words) },
+    { today, limit, show, currency, ...search?.params },
   );
+}
+
+/** How many assets a search finds that the filter leaves out. */
+export async function readHiddenCount(sql: SqlDriver, { show, terms }: CollectionFilter): Promise<number> {
+  if (show === "all" || !terms.length) return 0;
+  const { isFound, params } = searchSqlOf(terms);
+  const [count = 0] = await selectJson<number>(
+    sql,
+    `select count(*) as json from cards where not (type = $show or (archived and $show = 'archived')) and ${isFound}`,
+    { show, ...params },
+  );
+  return count;
 }
 
 export interface CollectionGroup {

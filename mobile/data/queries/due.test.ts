@@ -177,7 +177,7 @@ test("a job by meter alone is listed, and sorts its card, by the day on which it
   ]);
   const { later } = await listOf(phone, {}, 3);
   expect(later.map(({ job }) => job.title)).toEqual(["60 days", "check", "200 days"]);
-  const byNextDue = { search: "", show: "all", sort: "nextDue", currency: "USD" };
+  const byNextDue = { terms: [], show: "all", sort: "nextDue", currency: "USD" };
   const cards = await readCollection(phone.sql, byNextDue, TODAY, 3);
   expect(cards.map(({ next }) => next.title)).toEqual(["60 days", "check", "200 days"]);
 });

@@ -5,10 +5,13 @@ import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { entryKind } from "@restoration/core/logbook/entry";
 import { activityKind } from "@restoration/core/maintenance/activity";
 import { meterKind } from "@restoration/core/meters/meter";
+import { projectKind } from "@restoration/core/projects/project";
+import { invoiceKind } from "@restoration/core/projects/purchases";
 import {
   readCollection,
   readCollectionGroups,
   readActiveCount,
+  readHiddenCount,
   type CollectionFilter,
   type CollectionRow,
   type CollectionGroup,
@@ -16,14 +19,33 @@ import {
 import { useToday } from "../useToday";
 import { useLiveQuery } from "./liveQuery";
 
+const CARD_KINDS = [
+  assetKind,
+  certificateKind,
+  factKind,
+  meterKind,
+  activityKind,
+  entryKind,
+  attachmentKind,
+  projectKind,
+  invoiceKind,
+];
+
 export function useAssetCards(filter: CollectionFilter, limit: number): CollectionRow[] | undefined {
   const today = useToday();
   return useLiveQuery({
     key: ["collection", filter, today, limit],
-    dependsOn: [assetKind, certificateKind, factKind, meterKind, activityKind, entryKind, attachmentKind],
+    dependsOn: CARD_KINDS,
     read: (sql) => readCollection(sql, filter, today, limit),
   });
 }
+
+export const useHiddenCount = (filter: CollectionFilter): number =>
+  useLiveQuery({
+    key: ["hidden", filter],
+    dependsOn: CARD_KINDS,
+    read: (sql) => readHiddenCount(sql, filter),
+  }) ?? 0;
 
 export const useCollectionGroups = (): CollectionGroup[] | undefined =>
   useLiveQuery({ key: ["shelves"], dependsOn: [assetKind, entryKind], read: readCollectionGroups });

@@ -30,7 +30,7 @@ export function useFileUri(file: FileRef, size: FileSize): { uri?: string; error
 /** A data address for each photo by its id, so that a document needs no network. One that cannot be had is left out. */
 export type EmbeddedPhotos = Map<string, string>;
 
-const dataUriOf = (jpeg: Uint8Array): string => `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
+export const dataUriOf = (jpeg: Uint8Array): string => `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
 
 /** Small copies, for a document's preview. */
 export function useEmbeddedThumbnails(photos: FileRef[] | undefined): EmbeddedPhotos | undefined {
@@ -74,4 +74,17 @@ export function useEmbedForPrint(): (photos: Attachment[], edge: number) => Prom
 export function useReadFile(): (file: FileRef) => Promise<Uint8Array> {
   const { attachmentFiles } = useWorkspace();
   return (file) => attachmentFiles.read(file, "full");
+}
+
+/** A PDF's bytes, which are fetched first if they are not on this phone. */
+export function usePdfBytes(file: FileRef): { bytes?: Uint8Array; error: unknown } {
+  const readFile = useReadFile();
+  const { data, error } = useQuery({
+    queryKey: ["pdf", file.id, file.storageKey, useIsOnline()],
+    queryFn: () => readFile(file),
+    placeholderData: (bytes, query) => (query?.queryKey[1] === file.id ? bytes : undefined),
+    structuralSharing: false,
+    gcTime: 0,
+  });
+  return { bytes: data, error };
 }

@@ -2,6 +2,7 @@
 import { FILE_BYTES_LIMIT, type AttachmentFields } from "@restoration/core/attachments/attachment";
 import { faultOf, isPdf, mayBeTransparent, type FileFault } from "@restoration/core/attachments/fileCheck";
 import { LINE_LIMIT } from "@restoration/core/records/fields";
+import { compareNames } from "@restoration/core/text/fold";
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { readCachedFile, removeCachedFile } from "./cache";
@@ -24,16 +25,28 @@ export class FileFaultError extends Error {
   }
 }
 
-interface Chosen {
+/** Some of several files could not be added. The rest are in. */
+export class FilesLeftOutError extends Error {
+  constructor(readonly leftOut: { name: string; error: unknown }[]) {
+    super("files_left_out");
+  }
+}
+
+export interface Chosen {
   uri: string;
   name?: string | null;
   size?: number;
   exifTime?: unknown;
 }
 
+/** A scanner numbers its files, and a picker gives them in any order. */
+export const inNameOrder = (files: Chosen[]): Chosen[] =>
+  [...files].sort((a, b) => compareNames(a.name ?? "", b.name ?? ""));
+
 async function choose(source: Source, most: number): Promise<Chosen[] | "denied"> {
   if (source === "files") {
-    return (await getDocumentAsync({ type: ["application/pdf", "image/*"], base64: false })).assets ?? [];
+    const type = ["application/pdf", "image/*"];
+    return inNameOrder((await getDocumentAsync({ type, base64: false, multiple: most > 1 })).assets ?? []);
   }
   // The system's own photo picker needs no permission; the camera does.
   if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return "denied";
@@ -79,25 +92,34 @@ async function prepare({ uri, name: given, size = 0, exifTime }: Chosen): Promis
   return { mediaType: "image/jpeg", name, takenAt: takenAtOf(exifTime), ...photo };
 }
 
-/** One bad file does not stop the others; its fault is thrown once they are in. */
-export async function pickFiles(
-  source: Source,
-  most: number,
-  take: (file: PickedFile) => unknown,
-  onProgress?: (left: number) => void,
-): Promise<"denied" | void> {
-  const chosen = await choose(source, most);
-  if (chosen === "denied") return chosen;
-  let fault: unknown;
+type Take = (file: PickedFile) => unknown;
+type OnProgress = (left: number) => void;
+
+/** One bad file does not stop the others; its fault is thrown once they are in. A failure to store one stops all. */
+export async function takeFiles(chosen: Chosen[], take: Take, onProgress?: OnProgress): Promise<void> {
+  const leftOut: FilesLeftOutError["leftOut"] = [];
   try {
     for (const [done, file] of chosen.entries()) {
       onProgress?.(chosen.length - done);
-      await prepare(file).then(take, (error: unknown) => (fault = error));
+      await prepare(file).then(take, (error: unknown) => leftOut.push({ name: file.name ?? "", error }));
     }
   } finally {
     onProgress?.(0);
     // An original still holds the place where it was taken.
     for (const { uri } of chosen) removeCachedFile(uri);
   }
-  if (fault) throw fault;
+  if (leftOut[0]) throw chosen.length > 1 ? new FilesLeftOutError(leftOut) : leftOut[0].error;
+}
+
+/** Resolves to how many were chosen. */
+export async function pickFiles(
+  source: Source,
+  most: number,
+  take: Take,
+  onProgress?: OnProgress,
+): Promise<"denied" | number> {
+  const chosen = await choose(source, most);
+  if (chosen === "denied") return chosen;
+  await takeFiles(chosen, take, onProgress);
+  return chosen.length;
 }

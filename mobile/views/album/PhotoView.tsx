@@ -4,14 +4,12 @@ import { assetKind } from "@restoration/core/assets/asset";
 import type { AlbumItem } from "@restoration/core/attachments/album";
 import type { PhotoCategory } from "@restoration/core/attachments/attachment";
 import { edit, remove } from "@restoration/core/records/ops";
-import { useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
-import type { CarouselRef } from "react-native-reanimated-carousel";
-import { Row } from "../../components/Box";
+import { nameWithoutEnding } from "@restoration/core/text/fileName";
+import { useState, type ReactElement } from "react";
 import { IconButton } from "../../components/Button";
 import { FullPhoto } from "../../components/FullPhoto";
-import { useGestureKit } from "../../components/useGestureKit";
 import { AboveKeyboard } from "../../components/keyboard";
+import { Pager } from "../../components/Pager";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { UploadBadge } from "../../components/UploadBadge";
@@ -24,8 +22,8 @@ import { useCommit } from "../../hooks/useCommit";
 import { useDelete } from "../../hooks/useDelete";
 import { useGoBack } from "../../hooks/useGoBack";
 import { usePermissions } from "../../hooks/usePermissions";
+import { useShareFile } from "../../hooks/useShareFile";
 import { dotted, formatDay } from "../../utils/format";
-import { usePaperActions } from "../papers/usePaperActions";
 import { PhotoDetails } from "./PhotoDetails";
 import { parentOf, type AlbumParams } from "./albumParams";
 
@@ -35,16 +33,14 @@ interface Props extends AlbumParams {
 }
 
 function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: AlbumItem[] }): ReactElement {
-  const kit = useGestureKit();
   const goBack = useGoBack();
   const commit = useCommit();
   const askAndDelete = useDelete();
-  const papers = usePaperActions();
+  const shareFile = useShareFile();
   const project = useProjectDetails(projectId ?? "");
   const { canEdit } = usePermissions(project ?? null);
   // A contributor's phone does not hold the asset.
   const asset = useAssetDetails(assetId)?.asset;
-  const carousel = useRef<CarouselRef>(null);
   // A photo that is given another category stays in the row until the viewer is closed.
   const [opened] = useState(
     new Set(album.filter(({ category }) => !filter || category === filter).map(({ id }) => id)),
@@ -69,15 +65,26 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
       rule: () => [remove(item.record)],
     });
   const coverWarning = asset?.coverPhotoId === photo.id ? t`It is the cover photo.` : undefined;
+  const deletePhoto = (): Promise<boolean> =>
+    askAndDelete({
+      question: t`Delete this photo?`,
+      photo,
+      consequence: coverWarning,
+      rule: () => [remove(photo.record)],
+    });
   const deleteIt = async (): Promise<void> => {
-    if (!(await (isLink ? removeLink() : papers.delete(photo, coverWarning)))) return;
+    if (!(await (isLink ? removeLink() : deletePhoto()))) return;
     const next = items[index + 1] ?? items[index - 1];
     if (next) setShownId(next.id);
     else goBack();
   };
   const menu = (): void =>
     showMenu(photo.caption || t`Photo`, [
-      { label: t`Share`, icon: "share-outline", onPress: () => papers.share(photo) },
+      {
+        label: t`Share`,
+        icon: "share-outline",
+        onPress: () => shareFile(photo, photo.caption || nameWithoutEnding(photo.name) || t`Photo`),
+      },
       asset &&
         !projectId &&
         !isLink && {
@@ -102,45 +109,17 @@ function Viewer({ album, assetId, projectId, itemId, filter }: Props & { album: 
       right={<IconButton label={t`Photo menu`} icon="ellipsis-horizontal" onPress={menu} />}
     >
       <AboveKeyboard>
-        <View style={{ flex: 1 }}>
-          {kit && (
-            <kit.GestureHandlerRootView style={{ flex: 1 }}>
-              <kit.Carousel
-                key={count}
-                ref={carousel}
-                data={items}
-                defaultIndex={index}
-                loop={false}
-                renderWindowSize={3}
-                style={{ flex: 1 }}
-                keyExtractor={({ id }) => id}
-                // Not on the snap, which comes long after the next photo fills the screen.
-                onProgressChange={(progress) => setShownId(items[Math.round(progress)]?.id ?? shownId)}
-                renderItem={({ item: { photo } }) => (
-                  <FullPhoto file={photo} label={photo.caption || t`Photo`} />
-                )}
-              />
-            </kit.GestureHandlerRootView>
-          )}
-        </View>
-        <Row gap="small">
-          <IconButton
-            label={t`Previous`}
-            icon="chevron-back"
-            disabled={index === 0}
-            onPress={() => carousel.current?.prev()}
-          />
+        <Pager
+          items={items}
+          index={index}
+          onShow={({ id }) => setShownId(id)}
+          renderItem={({ photo }) => <FullPhoto file={photo} label={photo.caption || t`Photo`} />}
+        >
           <Text variant="small" align="center" fills>
             {dotted(photo.takenAt && formatDay(photo.takenAt.slice(0, 10)), photo.storageKey && t`Uploaded`)}
           </Text>
           <UploadBadge id={photo.id} />
-          <IconButton
-            label={t`Next`}
-            icon="chevron-forward"
-            disabled={position === count}
-            onPress={() => carousel.current?.next()}
-          />
-        </Row>
+        </Pager>
         <PhotoDetails key={item.id} item={item} mayChange={mayChange} />
       </AboveKeyboard>
     </Screen>

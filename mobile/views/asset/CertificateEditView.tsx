@@ -12,7 +12,7 @@ import { Suggestions } from "../../components/form/Suggestions";
 import { IDENTIFIER, TextField, WholeNumberField } from "../../components/form/TextField";
 import { Gone, withAssetDetails } from "../../components/withDetails";
 import type { Committed } from "../../data/commit";
-import { useAssetDetails } from "../../hooks/queries/assets";
+import { usePapersOf } from "../../hooks/queries/papers";
 import { attachFiles } from "../../hooks/useAttach";
 import { useCommit, useNewId } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
@@ -49,8 +49,7 @@ function CertificateEdit({
     number: certificate?.number ?? "",
     issuer: certificate?.issuer ?? "",
   });
-  const attachments = useAssetDetails(asset.id)?.attachments ?? [];
-  const papers = useFormPapers(attachments.filter(({ holderId }) => holderId === certificateId));
+  const papers = useFormPapers(usePapersOf(inAsset(asset.id), certificateId));
   const [isTermChosen, setTermChosen] = useState(!!certificate);
 
   const usualTerms = new Map(suggestedCertificates(asset.type, REGION));

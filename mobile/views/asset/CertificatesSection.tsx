@@ -2,7 +2,8 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Certificate } from "@restoration/core/assets/certificate";
-import { certificateExpiryOf, papersOf } from "@restoration/core/maintenance/expiry";
+import { certificateExpiryOf, papersFor } from "@restoration/core/maintenance/expiry";
+import type { Paper } from "@restoration/core/papers/paper";
 import type { ReactElement } from "react";
 import { Rows, Section } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
@@ -10,15 +11,18 @@ import { fieldLabels } from "../../utils/fieldWords";
 import { PaperRow } from "../papers/PaperRow";
 import { CopyRow, ExpiryRow, InviteRow } from "./InfoRows";
 
+interface Props {
+  details: AssetDetails;
+  papers: Paper[];
+}
+
 function CertificateCard({
   details,
+  papers,
   certificate,
-}: {
-  details: AssetDetails;
-  certificate: Certificate;
-}): ReactElement {
+}: Props & { certificate: Certificate }): ReactElement {
   const navigation = useNavigation();
-  const { asset, attachments } = details;
+  const { asset } = details;
   const expiry = certificateExpiryOf(asset, certificate);
   return (
     <Rows>
@@ -32,20 +36,20 @@ function CertificateCard({
       />
       {!!expiry.number && <CopyRow label={fieldLabels().number} value={expiry.number} />}
       {!!expiry.date && <ExpiryRow expiry={expiry} />}
-      {papersOf(expiry, attachments).map((paper) => (
+      {papersFor(expiry, papers).map((paper) => (
         <PaperRow key={paper.id} paper={paper} />
       ))}
     </Rows>
   );
 }
 
-export function CertificatesSection({ details }: { details: AssetDetails }): ReactElement {
+export function CertificatesSection({ details, papers }: Props): ReactElement {
   const navigation = useNavigation();
   const { asset, certificates } = details;
   return (
     <Section title={t`Certificates`}>
       {certificates.map((certificate) => (
-        <CertificateCard key={certificate.id} details={details} certificate={certificate} />
+        <CertificateCard key={certificate.id} details={details} papers={papers} certificate={certificate} />
       ))}
       <Rows>
         <InviteRow

@@ -3,11 +3,13 @@ import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { factKind } from "@restoration/core/assets/fact";
 import { nextSortOrder } from "@restoration/core/records/kind";
 import { inAsset, remove, save } from "@restoration/core/records/ops";
+import { fold } from "@restoration/core/text/fold";
 import type { ReactElement } from "react";
 import * as z from "zod";
 import { Column } from "../../components/Box";
 import { DeleteButton } from "../../components/form/DeleteButton";
 import { FormDialog } from "../../components/form/Form";
+import { PrivateField, useFollowingPrivacy } from "../../components/form/PrivateField";
 import { Suggestions } from "../../components/form/Suggestions";
 import { TextField } from "../../components/form/TextField";
 import { withAssetDetails } from "../../components/withDetails";
@@ -16,7 +18,28 @@ import { useDraft } from "../../hooks/useDraft";
 import { suggestedFacts } from "../../utils/assetWords";
 import { textInput } from "../../utils/inputs";
 
-const schema = z.object({ label: textInput(factKind.shape.label), value: textInput(factKind.shape.value) });
+const schema = z.object({
+  label: textInput(factKind.shape.label),
+  value: textInput(factKind.shape.value),
+  isPrivate: z.boolean(),
+});
+
+function FactFields({ suggested, isNew }: { suggested: string[]; isNew: boolean }): ReactElement {
+  const privacy = useFollowingPrivacy(isNew);
+  // The app's own suggestions are what any catalogue prints.
+  const follow = (label: string): void =>
+    privacy.follow(suggested.some((each) => fold(each) === fold(label)));
+  return (
+    <>
+      <Column>
+        <TextField name="label" label={t`Label`} onChangeText={follow} />
+        <Suggestions name="label" options={suggested} onChoose={follow} />
+      </Column>
+      <TextField name="value" label={t`Value`} autoCorrect={false} submits />
+      <PrivateField onChoose={privacy.stopFollowing} />
+    </>
+  );
+}
 
 function FactEdit({
   details: { asset, facts },
@@ -31,21 +54,23 @@ function FactEdit({
   return (
     <FormDialog
       title={fact ? t`Edit fact` : t`Add a fact`}
-      draft={useDraft(schema, { label: fact?.label ?? "", value: fact?.value ?? "" })}
-      onSave={(fields) =>
-        commit((context) => save(context, factKind, fact, inAsset(asset.id), { ...fields, sortOrder }))
+      draft={useDraft(schema, {
+        label: fact?.label ?? "",
+        value: fact?.value ?? "",
+        isPrivate: !fact?.isPublic,
+      })}
+      onSave={({ isPrivate, ...fields }) =>
+        commit((context) =>
+          save(context, factKind, fact, inAsset(asset.id), { ...fields, isPublic: !isPrivate, sortOrder }),
+        )
       }
     >
-      <Column>
-        <TextField name="label" label={t`Label`} />
-        <Suggestions
-          name="label"
-          options={suggestedFacts(asset.type).filter(
-            (label) => !facts.some((existing) => existing.label === label),
-          )}
-        />
-      </Column>
-      <TextField name="value" label={t`Value`} autoCorrect={false} submits />
+      <FactFields
+        suggested={suggestedFacts(asset.type).filter(
+          (label) => !facts.some((existing) => existing.label === label),
+        )}
+        isNew={!fact}
+      />
       {fact && <DeleteButton question={t`Delete this fact?`} rule={() => [remove(fact.record)]} />}
     </FormDialog>
   );

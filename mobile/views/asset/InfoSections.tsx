@@ -4,7 +4,8 @@ import { assetKind } from "@restoration/core/assets/asset";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { underinsuredBy } from "@restoration/core/assets/valuation";
 import type { EntryType } from "@restoration/core/logbook/entry";
-import { insuranceOf, papersOf } from "@restoration/core/maintenance/expiry";
+import { insuranceOf, papersFor } from "@restoration/core/maintenance/expiry";
+import type { Paper } from "@restoration/core/papers/paper";
 import { edit, inAsset } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { Banner } from "../../components/Banner";
@@ -45,10 +46,11 @@ export function IdentitySection({ details: { asset, facts, meters } }: Props): R
             onPress={() => navigation.navigate("Meter", { assetId })}
           />
         ))}
-        {facts.map(({ id, label, value }) => (
+        {facts.map(({ id, label, value, isPublic }) => (
           <ListRow
             key={id}
             label={label}
+            detail={isPublic ? undefined : t`Private`}
             value={value}
             colour="meta"
             mark="ellipsis-horizontal"
@@ -70,7 +72,7 @@ export function IdentitySection({ details: { asset, facts, meters } }: Props): R
   );
 }
 
-export function TitleSection({ details: { asset, attachments } }: Props): ReactElement {
+export function TitleSection({ details: { asset }, papers }: Props & { papers: Paper[] }): ReactElement {
   const navigation = useNavigation();
   const attach = useAttach();
   const parent = inAsset(asset.id);
@@ -98,8 +100,8 @@ export function TitleSection({ details: { asset, attachments } }: Props): ReactE
           />
         )}
         {fieldRowsIn("title", asset)}
-        {attachments
-          .filter(({ place }) => place === "title" || place === "registration")
+        {papers
+          .filter(({ pages: [{ place }] }) => place === "title" || place === "registration")
           .map((paper) => (
             <PaperRow key={paper.id} paper={paper} />
           ))}
@@ -109,10 +111,10 @@ export function TitleSection({ details: { asset, attachments } }: Props): ReactE
   );
 }
 
-export function InsuranceSection({ details }: Props): ReactElement {
+export function InsuranceSection({ details, papers }: Props & { papers: Paper[] }): ReactElement {
   const navigation = useNavigation();
   const attach = useAttach();
-  const { asset, attachments } = details;
+  const { asset } = details;
   const { insurer, policyNo, insuranceExpiry } = asset;
   const shortfall = underinsuredBy(details);
   const gap = shortfall && formatMoney(shortfall);
@@ -126,7 +128,7 @@ export function InsuranceSection({ details }: Props): ReactElement {
           />
         )}
         {fieldRowsIn("insurance", asset)}
-        {papersOf(insuranceOf(asset), attachments).map((paper) => (
+        {papersFor(insuranceOf(asset), papers).map((paper) => (
           <PaperRow key={paper.id} paper={paper} />
         ))}
         <InviteRow

@@ -6,7 +6,8 @@ import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { hasComplaints } from "@restoration/core/complaints/contract";
 import { conditionOf, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
 import { isLaidUp } from "@restoration/core/maintenance/job";
-import type { ReactElement } from "react";
+import { papersIn, papersOf } from "@restoration/core/papers/paper";
+import { useMemo, type ReactElement } from "react";
 import { AfterFirstFrame } from "../../components/AfterFirstFrame";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
@@ -17,6 +18,7 @@ import { Body, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
 import { withAssetDetails } from "../../components/withDetails";
+import { useWholeAsset } from "../../hooks/queries/assets";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
@@ -27,6 +29,7 @@ import { ArchivedBanner } from "./ArchivedBanner";
 import { CertificatesSection } from "./CertificatesSection";
 import { Cover } from "./Cover";
 import { IdentitySection, InsuranceSection, StorySection, TitleSection } from "./InfoSections";
+import { OwnersSection } from "./OwnersSection";
 import { ValueCard } from "./ValueCard";
 
 function Info({ details }: { details: AssetDetails }): ReactElement {
@@ -43,6 +46,15 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
     0: "Service, value, awards and history",
     one: "# entry",
     other: "# entries",
+  });
+  // Its projects' invoices join the count a moment later.
+  const whole = useWholeAsset(assetId);
+  const papers = useMemo(() => (whole ? papersOf(whole.records) : papersIn(details)), [whole, details]);
+  const toFile = papers.filter(({ isFiled }) => !isFiled).length;
+  const kept = plural(papers.length, {
+    0: "Invoices, letters and certificates",
+    one: "# paper",
+    other: "# papers",
   });
   return (
     <Screen
@@ -71,6 +83,12 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
             onPress={() => navigation.navigate("Logbook", { assetId })}
           />
           <ListRow
+            label={t`Papers`}
+            icon="folder"
+            detail={dotted(kept, toFile && t`${toFile} to file`)}
+            onPress={() => navigation.navigate("Papers", { assetId })}
+          />
+          <ListRow
             label={t`Dossier`}
             icon="share-outline"
             detail={t`A PDF for a buyer, a judge or an insurer`}
@@ -86,10 +104,11 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
           )}
         </Rows>
         <IdentitySection details={details} />
-        <TitleSection details={details} />
+        <TitleSection details={details} papers={papers} />
         <AfterFirstFrame>
-          <InsuranceSection details={details} />
-          <CertificatesSection details={details} />
+          <InsuranceSection details={details} papers={papers} />
+          <CertificatesSection details={details} papers={papers} />
+          <OwnersSection details={details} />
           <StorySection
             details={details}
             field="history"

@@ -3,21 +3,24 @@ import { useNavigation } from "@react-navigation/native";
 import { describeAsset } from "@restoration/core/assets/asset";
 import type { Day } from "@restoration/core/dates/day";
 import { isLaidUp, statusOf } from "@restoration/core/maintenance/job";
+import type { SearchTerm } from "@restoration/core/search/searchText";
 import { memo, type ReactElement } from "react";
 import { Dimensions } from "react-native";
 import styled from "styled-components/native";
 import { Column, Row } from "../../components/Box";
+import { Card } from "../../components/Card";
 import { Chip } from "../../components/Chip";
 import { Text } from "../../components/Text";
 import { CoverTile } from "../../components/Tile";
 import { Touchable } from "../../components/Touchable";
-import { RADIUS, SPACE } from "../../constants/theme";
+import { SPACE } from "../../constants/theme";
 import type { CollectionRow } from "../../data/queries/collection";
 import { showMenu } from "../../hooks/prompts";
 import { useAssetActions } from "../../hooks/useAssetActions";
 import { conditionLabel, typeLabel } from "../../utils/assetWords";
 import { dotted, formatMoney } from "../../utils/format";
 import { briefDueWords, jobTitle } from "../../utils/jobWords";
+import { SearchHitRows } from "./SearchHitRows";
 
 // A narrow phone, or large text, gives the room to the reminder.
 const { width, fontScale } = Dimensions.get("window");
@@ -28,10 +31,7 @@ const Face = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: ${SPACE.medium}px;
-  margin-bottom: ${SPACE.medium}px;
   padding: ${SPACE.gutter}px;
-  border-radius: ${RADIUS.card}px;
-  background-color: ${({ theme }) => theme.card};
 `;
 
 function NextReminder({ card, next, today }: CollectionRow & { today: Day }): ReactElement {
@@ -50,10 +50,11 @@ function NextReminder({ card, next, today }: CollectionRow & { today: Day }): Re
 
 export const AssetCardRow = memo(function AssetCardRow(props: {
   row: CollectionRow;
+  terms: SearchTerm[];
   today: Day;
   showsValue: boolean;
 }): ReactElement {
-  const { card } = props.row;
+  const { card, hits } = props.row;
   const navigation = useNavigation();
   const actions = useAssetActions();
   const assetId = card.id;
@@ -72,24 +73,27 @@ export const AssetCardRow = memo(function AssetCardRow(props: {
       { label: t`Delete`, icon: "trash", tone: "danger", onPress: () => actions.delete(card) },
     ]);
   return (
-    <Face onPress={() => navigation.navigate("Asset", { assetId })} onHold={menu}>
-      <Column fills gap="hair">
-        <Text variant="strong" numberOfLines={1}>
-          {card.name}
-        </Text>
-        <Text variant="meta" numberOfLines={2}>
-          {dotted(
-            props.showsValue && card.value && formatMoney(card.value),
-            describeAsset({ ...card, model: "" }),
-            typeLabel(card.type),
-            conditionLabel(card.condition).replace(" ", "\u00a0"),
-          )}
-        </Text>
-        <Row style={{ marginTop: SPACE.tiny }}>
-          <NextReminder {...props.row} today={props.today} />
-        </Row>
-      </Column>
-      <CoverTile type={card.type} cover={card.cover} style={COVER} />
-    </Face>
+    <Card style={{ marginBottom: SPACE.medium }}>
+      <Face onPress={() => navigation.navigate("Asset", { assetId })} onHold={menu}>
+        <Column fills gap="hair">
+          <Text variant="strong" numberOfLines={1}>
+            {card.name}
+          </Text>
+          <Text variant="meta" numberOfLines={2}>
+            {dotted(
+              props.showsValue && card.value && formatMoney(card.value),
+              describeAsset({ ...card, model: "" }),
+              typeLabel(card.type),
+              conditionLabel(card.condition).replace(" ", "\u00a0"),
+            )}
+          </Text>
+          <Row style={{ marginTop: SPACE.tiny }}>
+            <NextReminder {...props.row} today={props.today} />
+          </Row>
+        </Column>
+        <CoverTile type={card.type} cover={card.cover} style={COVER} />
+      </Face>
+      {hits && <SearchHitRows assetId={assetId} hits={hits} terms={props.terms} />}
+    </Card>
   );
 });

@@ -1,11 +1,12 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { useTheme } from "styled-components/native";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
+import { HiddenMatches } from "../../components/HiddenMatches";
 import { LongList } from "../../components/LongList";
 import { Pills } from "../../components/Pills";
 import { Screen } from "../../components/Screen";
@@ -15,7 +16,7 @@ import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
 import type { CollectionSort, CollectionGroup } from "../../data/queries/collection";
 import { showMenu } from "../../hooks/prompts";
-import { useAssetCards, useCollectionGroups } from "../../hooks/queries/collection";
+import { useAssetCards, useCollectionGroups, useHiddenCount } from "../../hooks/queries/collection";
 import { useProjectCards } from "../../hooks/queries/projects";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAssetActions } from "../../hooks/useAssetActions";
@@ -28,6 +29,7 @@ import { useIsOnline } from "../../services/network";
 import { typePluralLabel } from "../../utils/assetWords";
 import { formatTotals } from "../../utils/format";
 import { usageWords } from "../../utils/planWords";
+import { termsIn } from "../../utils/searchTerms";
 import { AssetCardRow } from "./AssetCardRow";
 
 const COLLECTION_SORTS: CollectionSort[] = ["name", "nextDue", "year", "value"];
@@ -89,9 +91,11 @@ export function CollectionView(): ReactElement {
   const groups = useCollectionGroups();
   const shownGroups = groups?.filter(({ show, count }) => count || show === "all") ?? [];
   const group = shownGroups.find(({ show }) => show === chosen) ?? shownGroups[0];
-  const filter = { search, sort, currency, show: group?.show ?? "all" };
+  const terms = useMemo(() => termsIn(search), [search]);
+  const filter = { terms, sort, currency, show: group?.show ?? "all" };
   const { limit, readMore } = usePaging(JSON.stringify(filter));
   const rows = useAssetCards(filter, limit);
+  const hidden = useHiddenCount(filter);
 
   const total = group?.totals.length && !search ? formatTotals(group.totals) : null;
   const chooseSort = (): void =>
@@ -118,7 +122,7 @@ export function CollectionView(): ReactElement {
       ) : (
         <>
           <Column style={{ padding: SPACE.gutter, paddingBottom: 0 }}>
-            <SearchBox placeholder={t`Search name, VIN, notes…`} value={search} onChange={setSearch} />
+            <SearchBox placeholder={t`Search name, number, paper…`} value={search} onChange={setSearch} />
           </Column>
           <Pills
             scrolls
@@ -130,13 +134,16 @@ export function CollectionView(): ReactElement {
           <LongList
             data={rows}
             keyExtractor={({ card }) => card.id}
-            renderItem={({ item }) => <AssetCardRow row={item} today={today} showsValue={sort === "value"} />}
+            renderItem={({ item }) => (
+              <AssetCardRow row={item} terms={terms} today={today} showsValue={sort === "value"} />
+            )}
             onEndReached={() => readMore(rows.length)}
             ListHeaderComponent={
               <Row style={{ marginTop: -SPACE.medium, paddingLeft: SPACE.tiny }}>
-                <Text variant="meta" fills>
-                  {total && t`Total value ${total}`}
-                </Text>
+                <Column fills>
+                  {!!total && <Text variant="meta">{t`Total value ${total}`}</Text>}
+                  <HiddenMatches count={hidden} onShow={() => setChosen("all")} />
+                </Column>
                 <Button
                   label={sortName}
                   aria-label={t`Sort by ${sortName}`}
@@ -150,7 +157,13 @@ export function CollectionView(): ReactElement {
               // Kept at the top, clear of the keyboard.
               <Column>
                 <EmptyState
-                  message={search ? t`Nothing matches “${search}”.` : t`All your assets are archived.`}
+                  message={
+                    search
+                      ? hidden
+                        ? t`Nothing here matches “${search}”.`
+                        : t`Nothing matches “${search}”.`
+                      : t`All your assets are archived.`
+                  }
                 />
               </Column>
             }

@@ -77,7 +77,7 @@ export function DossierChoices({
   const close = (): void => setOpen(null);
   const choosePapers = (): void => {
     close();
-    navigation.navigate("Logbook", { assetId });
+    navigation.navigate("Papers", { assetId });
   };
   const done = (
     <Footer>

@@ -12,16 +12,18 @@ interface Props {
   entry: Entry;
   meters: Meter[];
   papers: number;
+  isMarked: boolean;
   onPress: () => void;
 }
 
-export function EntryBubble({ entry, meters, papers, onPress }: Props): ReactElement {
+export function EntryBubble({ entry, meters, papers, isMarked, onPress }: Props): ReactElement {
   const { headline, subline } = entryWords(entry, meters);
   const attached = papers > 0 && plural(papers, { one: "# paper", other: "# papers" });
   return (
     <Bubble
       icon={ENTRY_ICONS[entry.type]}
       caption={dotted(attached, formatDay(entry.date))}
+      isMarked={isMarked}
       onPress={onPress}
     >
       {!!headline && <Text variant="strong">{headline}</Text>}

@@ -3,9 +3,7 @@ import { t } from "@lingui/core/macro";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { entryKind, type EntryType, type NewEntry } from "@restoration/core/logbook/entry";
 import { addEntry } from "@restoration/core/logbook/entryChanges";
-import { newestValuation } from "@restoration/core/logbook/timeline";
-import { openJobsOf } from "@restoration/core/maintenance/job";
-import { jobsNamedIn } from "@restoration/core/maintenance/likelyJobs";
+import { usualCurrency } from "@restoration/core/logbook/timeline";
 import { correctRenewal } from "@restoration/core/maintenance/renewalCorrections";
 import { metersToRead } from "@restoration/core/meters/meter";
 import { explainDrops, withReadingsOf } from "@restoration/core/meters/meterChanges";
@@ -15,8 +13,7 @@ import { FormDialog, KEEP_EDITING } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { Text } from "../../components/Text";
 import { Gone, withAssetDetails } from "../../components/withDetails";
-import { askToChoose } from "../../hooks/prompts";
-import { useAssetDetails } from "../../hooks/queries/assets";
+import { usePapersOf } from "../../hooks/queries/papers";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAskWhichDate } from "../../hooks/useAskWhichDate";
 import { attachFiles } from "../../hooks/useAttach";
@@ -27,9 +24,11 @@ import { dotted } from "../../utils/format";
 import { entryTypeLabel } from "../../utils/entryWords";
 import { explanationsIn, readingsIn, settleFormReadings } from "../meters/settleFormReadings";
 import { useFormPapers } from "../papers/useFormPapers";
+import { askForUntickedJobs } from "./askForUntickedJobs";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { entryFormSchema, entryFormText, type EntryFormValues } from "./entryForm";
 import { EntryFormFields } from "./EntryFormFields";
+import { noteSavedEntry } from "./savedEntry";
 import { useRenewalFollowUps } from "./useRenewalFollowUps";
 
 interface Props {
@@ -40,29 +39,6 @@ interface Props {
   activityId?: string;
   /** The meter that the owner has just said was replaced before this entry. */
   replacedMeterId?: string;
-}
-
-/** Work that names a job and ticks none may be a slip, or only a part of that job. Undefined goes back to the form. */
-async function askForUntickedJobs(details: AssetDetails, work: string): Promise<string[] | undefined> {
-  const jobs = jobsNamedIn(openJobsOf(details), work);
-  if (!jobs.length) return [];
-  const titles = jobs.map(({ title }) => `“${title}”`).join(", ");
-  return askToChoose({
-    title: t`Does this complete ${titles}?`,
-    message: t`If so, the next date is counted from this work.`,
-    options: [
-      { label: t`Yes, it does`, tone: "confirm", value: jobs.map(({ id }) => id) },
-      { label: t`No, only log it`, value: [] },
-    ],
-    cancelLabel: t`Keep editing`,
-  });
-}
-
-/** The currency in which this asset was last valued, or last paid for. */
-function usualCurrency({ asset, entries }: AssetDetails, type: EntryType): string | undefined {
-  if (type === "valuation") return newestValuation(entries)?.amount.currency;
-  const lastPaid = entries.filter((entry) => entry.type === type && entry.amount).at(-1)?.amount;
-  return (lastPaid ?? asset.premium)?.currency;
 }
 
 function EntryEdit({
@@ -95,8 +71,7 @@ function EntryEdit({
     entryFormSchema(type, today, entry),
     entryFormText(entry ?? start, details, currency, replacedMeterId),
   );
-  const attachments = useAssetDetails(asset.id)?.attachments ?? [];
-  const papers = useFormPapers(attachments.filter(({ holderId }) => holderId === entry?.id));
+  const papers = useFormPapers(usePapersOf(inAsset(asset.id), entry?.id));
 
   const save = async ({
     fields,
@@ -120,10 +95,12 @@ function EntryEdit({
       const attached = attachFiles(context, papers.files, {
         parent: inAsset(asset.id),
         fields: { place: "entry", holderId: savedId },
+        firstPage: papers.firstPage,
       });
       return [...written, ...explained, ...renewal, ...attached];
     };
     const { assets } = await commit(rule, { files: papers.files });
+    noteSavedEntry(savedId);
     if (entry && renewedUntil && renewal.length) await afterCorrecting(entry, renewedUntil);
     const movesJobs = fields.date !== entry?.date || !isSameValue(activityIds, entry.activityIds);
     const saved = assets.get(asset.id);

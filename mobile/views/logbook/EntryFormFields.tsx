@@ -8,6 +8,7 @@ import { MoneyField, PillField } from "../../components/form/ChoiceFields";
 import { ExpiryField, LooseDateField } from "../../components/form/DateField";
 import { TextField } from "../../components/form/TextField";
 import { eventLabel } from "../../utils/entryWords";
+import { fieldLabels } from "../../utils/fieldWords";
 import { ReadingFields } from "../meters/ReadingFields";
 import { WorkFields } from "./WorkFields";
 
@@ -57,6 +58,12 @@ export function EntryFormFields({ type, details }: { type: EntryType; details: A
             choices={HISTORY_EVENTS.map((value) => ({ value, label: eventLabel(value) }))}
           />
           <TextField name="title" label={t`Who or where`} />
+          <TextField
+            name="owner"
+            label={fieldLabels().owner}
+            hint={t`For the chain of owners`}
+            autoCapitalize="words"
+          />
           {date}
           <Amount label={t`Price`} />
         </>

@@ -2,51 +2,46 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
-import type { EntryType } from "@restoration/core/logbook/entry";
 import { addEntry } from "@restoration/core/logbook/entryChanges";
-import { timelineOf } from "@restoration/core/logbook/timeline";
-import { useMemo, useState, type ReactElement } from "react";
-import { IconButton } from "../../components/Button";
+import type { FeedLine } from "@restoration/core/logbook/feed";
+import { papersByEntry, papersIn } from "@restoration/core/papers/paper";
+import { useMemo, type ReactElement } from "react";
+import { Column, Row } from "../../components/Box";
+import { Button, IconButton } from "../../components/Button";
+import { SectionTitle } from "../../components/Card";
 import { Composer } from "../../components/Composer";
 import { Feed } from "../../components/Feed";
+import { HiddenMatches } from "../../components/HiddenMatches";
 import { AboveKeyboard } from "../../components/keyboard";
 import { Pills } from "../../components/Pills";
 import { Screen } from "../../components/Screen";
+import { SearchBox } from "../../components/SearchBox";
 import { withAssetDetails } from "../../components/withDetails";
 import { ENTRY_ICONS } from "../../constants/icons";
+import { SPACE } from "../../constants/theme";
 import { showMenu } from "../../hooks/prompts";
 import { useCommit } from "../../hooks/useCommit";
 import { entryTypeLabel } from "../../utils/entryWords";
+import { ChoresRow } from "./ChoresRow";
 import { EntryBubble } from "./EntryBubble";
+import { noteSavedEntry } from "./savedEntry";
+import { useLogbookFeed, type Narrowing } from "./useLogbookFeed";
 
-const FILTER_OF: Record<EntryType, string> = {
-  service: "service",
-  renewal: "service",
-  reading: "service",
-  valuation: "value",
-  condition: "value",
-  award: "awards",
-  history: "history",
-  note: "notes",
-};
 const ADDABLE = ["service", "valuation", "award", "history", "note"] as const;
+
+const yearLabel = (year: number | null): string => (year ? String(year) : t`Undated`);
 
 function Logbook({
   details,
-  filter: opened = "all",
-}: {
-  details: AssetDetails;
-  filter?: string;
-}): ReactElement {
-  const { asset, attachments } = details;
-  const assetId = asset.id;
+  filter = "all",
+  search = "",
+}: { details: AssetDetails } & Partial<Narrowing>): ReactElement {
+  const assetId = details.asset.id;
   const navigation = useNavigation();
   const commit = useCommit();
-  const [filter, setFilter] = useState(opened);
-  const entries = useMemo(
-    () => timelineOf(details).filter(({ type }) => filter === "all" || FILTER_OF[type] === filter),
-    [details, filter],
-  );
+  const feed = useLogbookFeed(details, { filter, search });
+  const papers = useMemo(() => papersByEntry(papersIn(details)), [details]);
+  const years = feed.lines.filter((line) => line.type === "year");
   const filters = [
     { value: "all", label: t`All` },
     { value: "service", label: t`Service` },
@@ -69,9 +64,47 @@ function Logbook({
       },
     ]);
   const addNote = async (note: string): Promise<void> => {
-    await commit((context) => [addEntry(context, assetId, { type: "note", date: context.today, note })]);
-    if (filter !== "notes") setFilter("all");
+    const { createdIds } = await commit((context) => [
+      addEntry(context, assetId, { type: "note", date: context.today, note }),
+    ]);
+    createdIds.forEach(noteSavedEntry);
   };
+  const chooseYear = (): void =>
+    showMenu(
+      t`Go to a year`,
+      [...years]
+        .reverse()
+        .map(({ id, year }) => ({ label: yearLabel(year), onPress: () => feed.jumpTo(id) })),
+    );
+  const renderLine = (line: FeedLine): ReactElement => {
+    switch (line.type) {
+      case "year":
+        return (
+          <Column style={{ paddingBottom: SPACE.small }}>
+            <SectionTitle>{yearLabel(line.year)}</SectionTitle>
+          </Column>
+        );
+      case "chores":
+        return (
+          <ChoresRow
+            ticks={line.ticks}
+            isOpen={line.isOpen}
+            onPress={() => feed.toggleRun(line.ticks, line.isOpen)}
+          />
+        );
+      case "entry":
+        return (
+          <EntryBubble
+            entry={line.entry}
+            meters={details.meters}
+            papers={papers.get(line.id)?.length ?? 0}
+            isMarked={line.id === feed.target?.id}
+            onPress={() => navigation.navigate("EntryEdit", { assetId, entryId: line.id })}
+          />
+        );
+    }
+  };
+  const sought = feed.search;
 
   return (
     <Screen
@@ -85,19 +118,39 @@ function Logbook({
       }
     >
       <AboveKeyboard>
-        <Pills scrolls label={t`Show`} choices={filters} value={filter} onChange={setFilter} />
-        <Feed
-          key={filter}
-          items={entries}
-          emptyMessage={t`Nothing here yet. Write a note, or tap + for service, a valuation, an award or a piece of history.`}
-          renderItem={({ item }) => (
-            <EntryBubble
-              entry={item}
-              meters={details.meters}
-              papers={attachments.filter(({ holderId }) => holderId === item.id).length}
-              onPress={() => navigation.navigate("EntryEdit", { assetId, entryId: item.id })}
+        <Row gap="small" style={{ padding: SPACE.gutter, paddingBottom: 0 }}>
+          <Column fills>
+            <SearchBox
+              placeholder={t`Search the logbook`}
+              value={sought}
+              onChange={(search) => feed.narrow({ search })}
             />
+          </Column>
+          {years.length > 1 && (
+            <Button label={t`Year`} aria-label={t`Go to a year`} icon="calendar" onPress={chooseYear} />
           )}
+        </Row>
+        <Pills
+          scrolls
+          label={t`Show`}
+          choices={filters}
+          value={feed.filter}
+          onChange={(filter) => feed.narrow({ filter })}
+        />
+        <Column style={{ paddingHorizontal: SPACE.gutter }}>
+          <HiddenMatches count={feed.hidden} onShow={() => feed.narrow({ filter: "all" })} />
+        </Column>
+        <Feed
+          key={`${feed.filter} ${sought}`}
+          items={feed.lines}
+          target={feed.target}
+          getItemType={({ type }) => type}
+          renderItem={({ item }) => renderLine(item)}
+          emptyMessage={
+            sought
+              ? t`Nothing here matches “${sought}”.`
+              : t`Nothing here yet. Write a note, or tap + for service, a valuation, an award or a piece of history.`
+          }
         />
         <Composer
           draftName={assetId}

@@ -40,6 +40,7 @@ export function entryFormSchema(type: EntryType, today: Day, existing?: Entry) {
     renewedUntil: existing?.renewedUntil ? required(looseDayInput) : looseDayInput,
     awardClass: textInput(shape.awardClass),
     result: textInput(shape.result),
+    owner: textInput(shape.owner),
     event: z.enum(HISTORY_EVENTS).nullable(),
   });
   return withRules(form, ({ amount = null, currency = "", readings: typed, ...fields }) => {
@@ -68,6 +69,7 @@ export function entryFormText(
   const { title = "", note = "", by = "", awardClass = "", result = "", event = null, readings = [] } = entry;
   return {
     ...{ title, note, by, awardClass, result, event },
+    owner: entry.owner ?? "",
     activityIds: entry.activityIds ?? [],
     date: dayText(entry.date),
     renewedUntil: dayText(entry.renewedUntil),

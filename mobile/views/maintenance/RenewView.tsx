@@ -48,7 +48,7 @@ function RenewForm({ expiry, collection }: { expiry: Expiry; collection: Asset[]
     // Each asset gets its own copy of a paper, so that deleting one asset takes nothing from the others.
     const copies = (isPolicy ? insured : [expiry]).map(({ asset }) => ({
       files: papers.files.map((file) => ({ ...file, id: newId() })),
-      destination: { parent: inAsset(asset.id), fields: expiry.paperFields },
+      destination: { parent: inAsset(asset.id), fields: { ...expiry.paperFields, date: today } },
     }));
     const { undo } = await commit(
       (context) => [

@@ -1,7 +1,8 @@
 import { plural, t } from "@lingui/core/macro";
 import { isPhoto, type Attachment, type PaperType } from "@restoration/core/attachments/attachment";
 import type { Paper } from "@restoration/core/papers/paper";
-import { fileNameFrom } from "@restoration/core/text/fileName";
+import { nameWithoutEnding } from "@restoration/core/text/fileName";
+import { dotted, formatDay } from "../../utils/format";
 
 export const placeLabel = ({ place }: Pick<Attachment, "place">): string =>
   ({
@@ -31,7 +32,7 @@ export const paperTypeLabel = (type: PaperType): string =>
   })[type];
 
 export const paperTitle = ({ title, type, pages: [first] }: Paper): string =>
-  title || (type ? paperTypeLabel(type) : first.name) || t`Paper`;
+  title || (type ? paperTypeLabel(type) : nameWithoutEnding(first.name)) || t`Paper`;
 
 /** Empty for a single photographed page. */
 export function pageCountWords({ pages }: Paper): string {
@@ -39,7 +40,20 @@ export function pageCountWords({ pages }: Paper): string {
   return pages.length > 1 ? plural(pages.length, { one: "# page", other: "# pages" }) : "";
 }
 
-/** The name that a file has when it leaves the app. */
-export const outgoingNameOf = (attachment: Attachment): string =>
-  fileNameFrom(attachment.caption || attachment.name.replace(/\.\w{2,4}$/, ""), placeLabel(attachment)) +
-  (isPhoto(attachment) ? ".jpg" : ".pdf");
+/** Its date and kind, where its title does not say them. */
+export const paperFacts = (paper: Paper): string =>
+  dotted(paper.date && formatDay(paper.date), paper.title && paper.type && paperTypeLabel(paper.type));
+
+export const paperTypePluralLabel = (type: PaperType): string =>
+  ({
+    invoice: t`Invoices`,
+    certificate: t`Certificates`,
+    letter: t`Letters`,
+    report: t`Reports`,
+    article: t`Articles`,
+    manual: t`Manuals`,
+    title: t`Titles`,
+    registration: t`Registrations`,
+    policy: t`Policies`,
+    other: t`Others`,
+  })[type];

@@ -1,6 +1,6 @@
 // Papers chosen inside a form. They are stored with the form's own change, when it is saved.
 import { t } from "@lingui/core/macro";
-import type { Attachment } from "@restoration/core/attachments/attachment";
+import type { Paper } from "@restoration/core/papers/paper";
 import { useState, type ReactElement } from "react";
 import { IconButton } from "../../components/Button";
 import { Rows } from "../../components/Card";
@@ -14,9 +14,11 @@ export interface FormPapers {
   list: ReactElement;
   hasUnsaved: boolean;
   files: NewAttachment[];
+  /** Where they stand, behind the pages that are saved. */
+  firstPage: number;
 }
 
-export function useFormPapers(savedPapers: Attachment[], { isLocked = false } = {}): FormPapers {
+export function useFormPapers(savedPapers: Paper[], { isLocked = false } = {}): FormPapers {
   const label = t`Attach a photo or PDF`;
   const newId = useNewId();
   const [chosen, setChosen] = useState<NewAttachment[]>([]);
@@ -28,6 +30,10 @@ export function useFormPapers(savedPapers: Attachment[], { isLocked = false } = 
   return {
     hasUnsaved: chosen.length > 0,
     files: chosen,
+    firstPage: Math.max(
+      0,
+      ...savedPapers.flatMap(({ pages }) => pages.map(({ sortOrder }) => sortOrder + 1)),
+    ),
     list: (
       <Rows>
         {savedPapers.map((paper) => (

@@ -17,7 +17,7 @@ import { DecimalField, IDENTIFIER, TextField } from "../../components/form/TextF
 import { Text } from "../../components/Text";
 import { Gone, withProjectDetails } from "../../components/withDetails";
 import { ask } from "../../hooks/prompts";
-import { useProjectDetails } from "../../hooks/queries/projects";
+import { usePapersOf } from "../../hooks/queries/papers";
 import { useAccountRecords } from "../../hooks/useAccountRecords";
 import { attachFiles } from "../../hooks/useAttach";
 import { useCommit } from "../../hooks/useCommit";
@@ -69,9 +69,7 @@ function InvoiceEdit({
     invoiceFormSchema,
     invoiceFormText(openedVendorId ? names.vendorOf(openedVendorId) : "", useToday(), invoice, part),
   );
-  const savedPapers =
-    useProjectDetails(project.id)?.invoices.find(({ id }) => id === invoiceId)?.papers ?? [];
-  const papers = useFormPapers(savedPapers, { isLocked });
+  const papers = useFormPapers(usePapersOf(project.record, invoiceId), { isLocked });
 
   const save = async ({
     vendor,
@@ -87,6 +85,7 @@ function InvoiceEdit({
       const attached = attachFiles(context, papers.files, {
         parent: project.record,
         fields: { place: "invoice", holderId: id },
+        firstPage: papers.firstPage,
       });
       return [...vendorOps, ...ops, ...attached];
     };

@@ -2,6 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { Op } from "@restoration/core/records/ops";
+import { paperOfOne } from "@restoration/core/papers/paper";
 import { attachmentsAddedBy, type Descriptions } from "@restoration/core/sync/refusedWork";
 import { useMemo, useState, type ReactElement } from "react";
 import { Column } from "../../components/Box";
@@ -36,7 +37,7 @@ function RefusedRecord({ op, descriptions }: { op: Op; descriptions: Description
         <Text variant="strong">{opHeading(op, descriptions)}</Text>
         {lines.length > 0 && <Text selectable>{lines.join("\n")}</Text>}
       </Column>
-      {file && <PaperRow paper={file} isLocked />}
+      {file && <PaperRow paper={paperOfOne(file)} isLocked />}
       <Hairline />
     </>
   );
