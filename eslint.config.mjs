@@ -32,7 +32,7 @@ export default typescript.config(
       "data",
       "test-results",
       "mobile/{android,ios,.expo}",
-      "mobile/locales/*.js",
+      "mobile/locales/**/*.js",
     ],
   },
   js.configs.recommended,

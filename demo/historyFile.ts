@@ -14,7 +14,7 @@ const WORK = [
   ["1999-03-15", "Recommissioned after storage", "Sample Garage", 70_250, 2340, 2],
   ["2008-06-20", "Radiator recored", "Sample Radiators", 74_800, 620, 1],
   ["2019-05-22", "Engine rebuild", "Sample Engines", 78_020, 9400, 3],
-  ["2023-04-11", "Four new tyres", "Sample Garage", 79_900, 880, 1],
+  ["2023-04-11", "Four new tires", "Sample Garage", 79_900, 880, 1],
 ];
 
 // Each is its date, title, kind and number of pages.
@@ -84,7 +84,7 @@ export function historyFileOf(car, chore, authorId, today) {
   addPhoto(
     project,
     "after",
-    "Back in its first colour",
+    "Back in its first color",
     "2020-04-18T16:00:00",
     drawing("car", "#1f5c45", "#e6dfd0"),
   );

@@ -23,7 +23,7 @@ const ASSETS = [
       titleNo: "00417302",
       registrationNo: "67 SAMPLE",
       agreedValue: usd(80_000),
-      history: "Three owners from new, and always garaged. It has its original engine and gearbox.",
+      history: "Three owners from new, and always garaged. It has its original engine and transmission.",
     },
     paint: "#1f5c45",
     values: [52_000, 61_500, 59_000, 78_500],
@@ -31,7 +31,7 @@ const ASSETS = [
     certificates: [["State inspection", "Sample Garage", 24]],
     jobs: [
       ["Start and run to temperature", 30, 18, true],
-      ["Check tyre pressures", 30, 5],
+      ["Check tire pressures", 30, 5],
       ["Refresh fuel", 180, 96, true],
       ["Change oil and filter", 365, 133],
     ],
@@ -49,7 +49,7 @@ const ASSETS = [
     paint: "#7a3b1d",
     values: [48_000, 64_000],
     renewsIn: 99,
-    certificates: [["Mooring licence", "Sample Harbour", 84]],
+    certificates: [["Mooring license", "Sample Harbor", 84]],
     jobs: [
       ["Check bilge and pump", 30, -3, true],
       ["Varnish and paint", 365, 80],
@@ -164,7 +164,7 @@ const logbookOf = (car, on) =>
     {
       type: "service",
       date: on(-120),
-      title: "Rebuilt carburettor",
+      title: "Rebuilt carburetor",
       amount: usd(1180),
       readings: [{ value: 81_200, unit: "mi" }],
       note: "New floats and jets.",
@@ -187,7 +187,7 @@ function enginesOf(boat, on) {
       setDue: { date: on(-200), reason: "proposed", on: on(-200) },
     }),
   );
-  return [...meters, readingOn(-200, [1175, 1190.5]), readingOn(-5, [1270.4, 1265]), ...oilChanges];
+  return [...meters.map((meter) => [meter]), [readingOn(-200, [1175, 1190.5]), readingOn(-5, [1270.4, 1265]), ...oilChanges]];
 }
 
 function projectOn(tractor, authorId, on) {
@@ -196,7 +196,7 @@ function projectOn(tractor, authorId, on) {
     Paint: 1400,
     Engine: 1000,
     Hydraulics: 600,
-    Tyres: 1100,
+    Tires: 1100,
     Electrical: 350,
   };
   const [project, ...components] = projectOps(
@@ -205,7 +205,7 @@ function projectOn(tractor, authorId, on) {
     Object.keys(budgets),
   );
   for (const { fields } of components) fields.budgeted = budgets[fields.name] * 100;
-  const [metal, , engine, , tyres] = components;
+  const [metal, , engine, , tires] = components;
   const vendor = opOf("vendor", IN_ACCOUNT, {
     name: "Sample Tractor Supply",
     contactNote: "Trade counter, weekdays",
@@ -221,7 +221,7 @@ function projectOn(tractor, authorId, on) {
     });
   const parts = [
     part("Sleeve and piston kit", engine, 1, 980, "ordered"),
-    part("Rear tyre", tyres, 2, 410, "ordered"),
+    part("Rear tire", tires, 2, 410, "ordered"),
     part("Grille", metal, 1, 145, "needed"),
   ];
   const invoice = opOf("invoice", project, {
@@ -234,7 +234,7 @@ function projectOn(tractor, authorId, on) {
   const tasks = [
     ["Split the tractor", "done"],
     ["Fit new sleeves", "doing"],
-    ["Strip the bonnet", "todo"],
+    ["Strip the hood", "todo"],
   ].map(([title, status], sortOrder) => opOf("task", project, { title, status, sortOrder }));
   return [
     ...[project, ...components, vendor, ...parts, invoice, ...tasks],
@@ -289,7 +289,7 @@ export async function fillWithSamples(owner, today) {
   const changes = [
     ...assets,
     logbookOf(car, on),
-    enginesOf(assets[1][0], on),
+    ...enginesOf(assets[1][0], on),
     project,
     history.ops,
     photos.map(([op]) => op),

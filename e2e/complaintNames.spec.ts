@@ -14,10 +14,10 @@ test("the source's names are offered and remembered, and the record keeps its ow
   owner,
 }) => {
   await lookUp(app, owner, "Chevy", "Corvette");
-  await app.sees("NHTSA does not recognise the make “Chevy” for 2005.");
+  await app.sees("NHTSA does not recognize the make “Chevy” for 2005.");
   await app.lacks("None found");
   await app.choose("Look up another make", "FORD");
-  await app.sees("NHTSA does not recognise the model “Corvette” for a 2005 FORD.");
+  await app.sees("NHTSA does not recognize the model “Corvette” for a 2005 FORD.");
   await app.choose("Look up another model", "MUSTANG");
   await app.sees("Looked up as 2005 FORD MUSTANG.", "No. 101");
 

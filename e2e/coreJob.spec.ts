@@ -24,7 +24,7 @@ test("acceptance 3: a new boat lists the boat template with computed due dates, 
     "Check battery": "Feb 5",
     "Check hull seams and rot": "Jul 5",
     "Refresh fuel": "Jul 5",
-    Winterise: "Oct 15",
+    Winterize: "Oct 15",
     ...Object.fromEntries(
       [
         "Varnish and paint",
@@ -91,7 +91,7 @@ test("a whole record, marked done with no network, is found from a second phone"
     Make: "Chris-Craft",
     Model: "Runabout",
     Year: "1938",
-    "VIN or serial": "048213",
+    "VIN or chassis number": "048213",
     Valuation: "64000",
     "Valuation date": "09/12/2026",
     "Title number": "00481920",

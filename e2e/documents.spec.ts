@@ -2,7 +2,8 @@ import { attachmentKind } from "../core/attachments/attachment";
 import { addEntry } from "../core/logbook/entryChanges";
 import { create, inAsset } from "../core/records/ops";
 import { contextOn, newId, usd } from "../core/testing/builders";
-import { expect, test } from "./support/app";
+import { fillWithSamples } from "../demo/sampleCollection";
+import { expect, test, TODAY } from "./support/app";
 import { jpeg } from "../server/testing/sampleFiles";
 import { fileOf, seedAsset } from "./support/samples";
 
@@ -14,6 +15,7 @@ const LONG =
 
 /** Prints through the app's own button, and lays out on paper what it handed to the browser. */
 async function print(app, info, name) {
+  await app.page.evaluate(() => document.getElementById("print")?.remove());
   await app.tap("Print or save as PDF");
   const html = await app.page.locator("#print").getAttribute("srcdoc");
   const paper = await app.page.context().newPage();
@@ -35,6 +37,12 @@ async function print(app, info, name) {
   };
   await paper.close();
   return result;
+}
+
+async function alsoShow(app, ...sections) {
+  await app.open("Contents");
+  for (const name of sections) await app.role("checkbox", name).click();
+  await app.tap("Done");
 }
 
 async function addCover(owner, assetId) {
@@ -112,9 +120,7 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
   await expect(app.button("Cover photo").locator("img")).toBeVisible();
   await app.setOffline(true);
   await app.open("Dossier");
-  await expect(
-    app.page.frameLocator("iframe[title=Preview]").getByRole("heading", { name: HOSTILE }),
-  ).toBeVisible();
+  await expect(app.page.frameLocator("iframe[title=Preview]").getByText(HOSTILE)).toBeVisible();
 
   const forBuyer = await print(app, info, "dossier");
   expect(forBuyer.images).toBe(1);
@@ -123,16 +129,18 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
   const hidden = [...Object.values(secrets), "78,500", "9,100", "64.20", "Mill Lane barn"];
   for (const secret of hidden) expect(forBuyer.html).not.toContain(secret);
 
-  for (const name of [
-    "Cover photo",
-    "Your own facts",
+  await alsoShow(
+    app,
+    "Private facts",
     "Prices and valuations",
     "Policy",
-    "Title number",
+    "Title and certificate numbers",
     "Where it is kept",
-    "Archive notes",
-  ])
-    await app.role("checkbox", name).click();
+    "Notes",
+  );
+  await app.open("Photos");
+  await app.tap("Choose none");
+  await app.tap("Done");
   const whole = await print(app, info, "dossier-whole");
   expect(whole.images).toBe(0);
   for (const secret of hidden) expect(whole.text).toContain(secret);
@@ -160,16 +168,16 @@ test("amounts in a sheet's spare columns print only with prices on", async ({ ap
   await app.sees("1 entry imported.");
 
   await app.goto(`/asset/${id}/dossier`);
-  await app.role("checkbox", "Your own facts").click();
-  await app.sees("may be prices are left out");
+  await alsoShow(app, "Private facts");
+  await app.sees("Left out: figures that may be prices");
   const amounts = ["45000", "£950", "4,200", "7800", "615,50", "12,000"];
   const forBuyer = await print(app, info, "imported");
   for (const amount of amounts) expect(forBuyer.html).not.toContain(amount);
   for (const shown of ["204511", "Oil: 20W-50", "Filter: GFE-121", "Found in a barn for £[…] in 1998"])
     expect(forBuyer.text).toContain(shown);
 
-  await app.role("checkbox", "Prices and valuations").click();
-  await app.lacks("may be prices are left out");
+  await alsoShow(app, "Prices and valuations");
+  await app.lacks("may be prices");
   const whole = await print(app, info, "imported-whole");
   for (const amount of amounts) expect(whole.text).toContain(amount);
 });
@@ -216,3 +224,105 @@ for (const count of [1, 50]) {
     expect(text).toMatch(count === 1 ? /USD\s+\$1,250,000.50/ : /USD\s+\$50,000,020\s+GBP\s+£12,500,005/);
   });
 }
+
+test("each reader's dossier has its evidence, and a fact or a paper is private on its own", async ({
+  app,
+  owner,
+}, info) => {
+  const [car] = await fillWithSamples(owner, TODAY);
+  await app.signIn(owner);
+  await app.goto(`/asset/${car.id}/info`);
+  for (const [label, value] of [
+    ["Transmission number", "GB-5521"],
+    ["Alarm code", "4471"],
+  ]) {
+    await app.tap("Add a fact");
+    await app.save({ Label: label, Value: value });
+  }
+  await app.open("Dossier");
+  await app.sees("2 private facts, 3 private papers");
+
+  const buyer = await print(app, info, "buyer");
+  expect(buyer.images).toBe(5);
+  for (const shown of [
+    "GB-5521",
+    "SAMPLE-289-1107",
+    "Sample second owner",
+    "310 hours",
+    "Before · As found",
+    "State inspection",
+  ])
+    expect(buyer.text).toContain(shown);
+  expect(buyer.text).toMatch(/Start and run to temperature\s+14 times/);
+  const [, number] = /Sample Engines\s+Paper (\d+)/.exec(buyer.text);
+  expect(buyer.text).toMatch(
+    new RegExp(`\\n${number}\\s+May 22, 2019\\s+Engine rebuild\\s+Invoice · 3 pages`),
+  );
+  for (const secret of [
+    "4471",
+    "bench vice",
+    "Certificate of title",
+    "scan-1",
+    "9,400",
+    "SM-2291",
+    "North barn",
+  ])
+    expect(buyer.text).not.toContain(secret);
+
+  await app.pick("For an insurer");
+  expect((await print(app, info, "insurer")).text).toMatch(/Valued at \$78,500[^]*\$9,400/);
+  await app.pick("For a judge");
+  const judge = await print(app, info, "judge");
+  expect(judge.text).toContain("First in class");
+  expect(judge.text).not.toMatch(/\$|Sample Engines/);
+});
+
+test("a schedule for one policy is headed with its owner, and totals the agreed values", async ({
+  app,
+  owner,
+}, info) => {
+  const policy = {
+    insurer: "Heritage Mutual",
+    policyNo: "HM-1",
+    agreedValue: usd(50_000),
+    keptAt: "Quarry Road",
+  };
+  const ids = [];
+  for (const name of ["Alvis", "Bristol", "Cord"]) ids.push(await seedAsset(owner, { name, ...policy }));
+  await seedAsset(owner, { name: "Loon", ...policy, policyNo: "HM-2" });
+  await owner.seed([
+    [
+      addEntry(contextOn(), ids[0], {
+        type: "valuation",
+        date: "2026-09-12",
+        amount: usd(48_000),
+        by: "County Valuers",
+      }),
+      addEntry(contextOn(), ids[0], {
+        type: "reading",
+        date: "2026-10-01",
+        readings: [{ value: 81_200, unit: "mi" }],
+      }),
+    ],
+  ]);
+  for (let count = 0; count < 7; count++) await addCover(owner, ids[0]);
+  await app.signIn(owner);
+  await app.goto("/insurance-schedule");
+  await app.pick("Heritage Mutual · HM-1");
+  await app.open("Add your name");
+  await app.save({ "Your name": "The Trustees", "Your address": "1 Mill Lane" });
+
+  const plain = await print(app, info, "policy");
+  expect(plain.text).toMatch(
+    /The Trustees\s+1 Mill Lane[^]*81,200 mi[^]*County Valuers\s+Sep 12, 2026[^]*AGREED VALUES\s+USD\s+\$150,000/,
+  );
+  expect(plain.html).not.toMatch(/Loon|Quarry Road/);
+
+  await app.open("The Trustees");
+  await app.save({ "Your address": "" });
+  for (const name of ["Where each is kept", "Six photos of each"]) await app.role("checkbox", name).click();
+  const full = await print(app, info, "policy-with-photos");
+  expect(full.text).toContain("Quarry Road");
+  expect(full.text).not.toContain("Mill Lane");
+  expect(full.text.match(/Added \w+ \d+, \d{4}/g)).toHaveLength(6);
+});

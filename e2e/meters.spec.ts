@@ -31,7 +31,7 @@ async function addNamedMeter(app, card, values) {
 
 async function addEvery100Hours(app, title, meterName) {
   await app.tap("Add");
-  await app.choose("Repeats by", "Meter alone");
+  await app.choose("Repeats by", "Only the meter");
   await app.pick(meterName);
   await app.fill({ Title: title, "Meter interval": "100" });
   await app.save();
@@ -157,7 +157,7 @@ test("changing the unit converts every figure, or only relabels it", async ({ ap
     await app.pick(unit);
     await submit(app, values);
   };
-  await chooseUnit("Mileage", "Kilometres", { Name: "Odometer" });
+  await chooseUnit("Mileage", "Kilometers", { Name: "Odometer" });
   await app.sees("What does 87,400 mi become?");
   await app.tap("Convert it: 140,657 km");
   await expect(app.job("Oil")).toContainText("4,828 km");
@@ -166,7 +166,7 @@ test("changing the unit converts every figure, or only relabels it", async ({ ap
   await chooseUnit("Odometer", "Miles");
   await app.tap("Convert it: 87,400 mi");
   await expect(app.job("Oil")).toContainText("3,000 mi");
-  await chooseUnit("Odometer", "Kilometres");
+  await chooseUnit("Odometer", "Kilometers");
   await app.tap("It was labelled wrongly: 87,400 km");
   await expect(app.job("Oil")).toContainText("or 90,400 km");
 });

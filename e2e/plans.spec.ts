@@ -16,7 +16,7 @@ test("acceptance 2: on the free plan with 1 asset, Add opens the Plan screen sho
 
   for (const [setting, message] of [
     ["Purchases fail", "The purchase failed"],
-    ["Purchases are cancelled", "was cancelled"],
+    ["Purchases are canceled", "was canceled"],
     ["Purchases stay pending", "waiting for approval"],
   ]) {
     await app.tap("Manage subscription");
@@ -103,7 +103,7 @@ test("archiving frees a place and stops reminders, and un-archiving is checked l
   await app.tap("Back");
   await app.pick("Archived");
   await app.open("Roadster");
-  await app.tap("Un-archive");
+  await app.tap("Take out of the archive");
   await expect(app.role("heading", "Plan")).toBeVisible();
   await app.tap("Back");
   await app.tap("Delete");

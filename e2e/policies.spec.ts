@@ -128,7 +128,7 @@ test("assets with premiums of their own keep them apart, and a renewal of no ass
     for (const name of ["Alvis", "Bristol"]) await app.role("checkbox", name).click();
   };
   await toggleBoth();
-  await app.sees("Tick the assets to renew.");
+  await app.sees("Check the assets to renew.");
   await expect(app.button("Save")).toBeDisabled();
   await toggleBoth();
   await app.tap("Change insurer, number or values");

@@ -21,7 +21,7 @@ test("acceptance 6: an invoice line of 1200 against 1000 shows actual 1200, vari
   await app.tab("Projects");
   await app.tap("Start a project");
   await app.save({ Name: "Rebuild" });
-  await app.sees("Brakes and suspension", "Labour");
+  await app.sees("Brakes and suspension", "Labor");
   await app.tap(/^Engine/);
   await app.save({ "Budget for Engine": "1000" });
   await app.tab("Parts");

@@ -21,7 +21,7 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
     Make: "Citroën",
     Model: "DS 21",
     Year: "1967",
-    "VIN or serial": "DX-4468021",
+    "VIN or chassis number": "DX-4468021",
     Valuation: "60000",
     "Valuation date": "06/01/2024",
     "Title number": "00481920",
@@ -68,7 +68,7 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
     Name: "Miss Adeline",
     Make: "Chris-Craft",
     Year: "1938",
-    "VIN or serial": "48213",
+    "VIN or chassis number": "48213",
     Valuation: "64000",
     "Archive notes": "Plans in the loft",
   });

@@ -148,7 +148,7 @@ test("first dates and the owner's own standard list", async ({ app, newPhone, ow
   await app.signIn(owner);
   await app.addAsset("Other", { Name: "Pump" });
   await app.tab("Maintenance");
-  await app.tap("When was this last done?");
+  await app.tap(/estimates?\s*When/);
   await app.role("radio", "On a date", app.job("Inspect")).click();
   await app.role("radio", "Does not apply", app.job("Review valuation")).click();
   await app.save({ "Last done": "11/01/2026" });

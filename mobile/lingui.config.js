@@ -1,7 +1,7 @@
 module.exports = {
-  sourceLocale: "en",
-  locales: ["en"],
-  fallbackLocales: { default: "en" },
+  sourceLocale: "en-US",
+  locales: ["en-US", "en-GB"],
+  fallbackLocales: { default: "en-US" },
   catalogs: [
     {
       path: "<rootDir>/locales/{locale}",
@@ -9,5 +9,7 @@ module.exports = {
         (folder) => `<rootDir>/${folder}`,
       ),
     },
+    // Only the messages that differ from the source, so that the app does not carry every sentence twice.
+    { path: "<rootDir>/locales/changes/{locale}", include: [] },
   ],
 };

@@ -16,6 +16,7 @@ export const condition = z.literal(CONDITIONS);
 export type Condition = z.infer<typeof condition>;
 
 export const ASSET_QUOTA = "assets";
+export const NAME_LIMIT = 80;
 const EARLIEST_YEAR = 1850;
 
 export function yearProblem(year: unknown, today: Day): Problem | null {
@@ -32,7 +33,7 @@ export const assetKind = defineKind({
   rules: [{ field: "year", problemIn: ({ year }, today) => yearProblem(year, today) }],
   shape: {
     type: assetType,
-    name: requiredText(80),
+    name: requiredText(NAME_LIMIT),
     make: line,
     model: line,
     year: orNull(z.int().min(EARLIEST_YEAR)),
@@ -69,3 +70,9 @@ export type Asset = Item<typeof assetKind>;
 /** "1967 Ford Mustang", or as much of it as is known. */
 export const describeAsset = ({ year, make, model }: Pick<AssetFields, "year" | "make" | "model">): string =>
   [year, make, model].filter(Boolean).join(" ");
+
+/** A bicycle is asked for neither a title nor a registration, unless it has one already. */
+export const takesRegistration = (
+  asset: { type: string } & Record<"titleNo" | "registrationNo" | "registrationExpiry", unknown>,
+): boolean =>
+  asset.type !== "bicycle" || !!(asset.titleNo || asset.registrationNo || asset.registrationExpiry);

@@ -26,6 +26,15 @@ export function addAsset(context: RuleContext, id: string, given: NewAsset, temp
   ];
 }
 
+/** For an asset that the same change adds: its photo can only be made after it. */
+export const setCover = (assetId: string, coverPhotoId: string): Op => ({
+  op: "edit",
+  id: assetId,
+  kind: assetKind.name,
+  ...inAsset(assetId),
+  fields: { coverPhotoId },
+});
+
 /** A new condition goes into the logbook, so that the earlier ones are kept. */
 export function editAsset(
   context: RuleContext,

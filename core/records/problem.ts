@@ -13,6 +13,7 @@ export const problem = z.object({
     "not_whole",
     "too_many_decimals",
     "bad_date",
+    "partial_date",
     "future_date",
     "past_date",
     "before_start",

@@ -106,6 +106,14 @@ export class App {
   loadsEverything() {
     return expect.poll(() => this.scripts.some((url) => url.includes("sheetTools"))).toBe(true);
   }
+  /** Answers a function that says how many taps there have been since. */
+  async countTaps() {
+    await this.page.evaluate(() => {
+      window.taps = 0;
+      addEventListener("click", ({ isTrusted }) => (window.taps += Number(isTrusted)), true);
+    });
+    return () => this.page.evaluate(() => window.taps);
+  }
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
   }
@@ -136,9 +144,18 @@ export class App {
     return this.page.context().addInitScript(remember, { token, user: { id, email, emailVerified: true } });
   }
 
+  /** Opens every folded part of the new asset's form. */
+  async unfold() {
+    await expect(this.role("heading", "New asset")).toBeVisible();
+    const folded = this.page.getByRole("button", { expanded: false });
+    while (await folded.count()) await folded.first().click();
+  }
+
   async addAsset(type, values) {
     await this.tap("Add");
     await this.choose("Type", type);
+    if (Object.keys(values).some((name) => !["Name", "Make", "Model", "Year"].includes(name)))
+      await this.unfold();
     await this.save(values);
   }
 }

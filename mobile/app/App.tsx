@@ -11,7 +11,7 @@ import { ICON_FONTS } from "../components/Icon";
 import { KeyboardProvider } from "../components/keyboard";
 import { PromptHost } from "../components/PromptHost";
 import { Page } from "../components/Screen";
-import { ToastHost } from "../components/ToastHost";
+import { ToastTimer } from "../components/Toast";
 import { COLUMN_WIDTH, PALETTES } from "../constants/theme";
 import { useSession, type Session } from "../data/session";
 import { usePrompts } from "../hooks/prompts";
@@ -61,7 +61,7 @@ export function App(): ReactElement {
               <View style={{ flex: 1 }} aria-hidden={hasPrompt} {...{ inert: hasPrompt }}>
                 <CrashBoundary>{isShown && <SessionScreens />}</CrashBoundary>
               </View>
-              <ToastHost />
+              <ToastTimer />
               <PromptHost />
             </DoubleTapGuard>
           </KeyboardProvider>

@@ -122,7 +122,7 @@ test("with the camera denied and then allowed, a photo reaches the server shrunk
   media.mayUseCamera = false;
   const app = await launchApp().signIn(owner);
   await app.tap("Roadster", "Photos", "Add photos", "Take a photo");
-  await app.sees("The camera is not allowed");
+  await app.sees("The app may not use the camera");
 
   // iOS ends an app when this permission changes.
   media.mayUseCamera = true;

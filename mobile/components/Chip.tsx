@@ -30,11 +30,27 @@ interface Props {
   label: string;
   /** Follows the label, on a line of its own if need be, and is never cut short. */
   suffix?: string;
+  /** For a narrow place: no icon, and the suffix always on its own line. */
+  isStacked?: boolean;
   tone?: keyof typeof CHIP_TONES;
 }
 
-export function Chip({ label, suffix, tone = "plain" }: Props): ReactElement {
+export function Chip({ label, suffix, isStacked, tone = "plain" }: Props): ReactElement {
   const { fill, text, icon } = CHIP_TONES[tone];
+  if (isStacked) {
+    return (
+      <Body $fill={fill}>
+        <Column style={{ flexShrink: 1 }}>
+          <Text variant="small" colour={text} numberOfLines={1}>
+            {label}
+          </Text>
+          <Text variant="small" colour={text}>
+            {suffix}
+          </Text>
+        </Column>
+      </Body>
+    );
+  }
   return (
     <Body $fill={fill}>
       {icon && <Icon name={icon} size={13} colour={text} />}

@@ -3,7 +3,6 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 import { SPACE, TAP_SIZE } from "../constants/theme";
 import { useRemembered } from "../hooks/useRemembered";
-import { BelowToast } from "./BelowToast";
 import { Row } from "./Box";
 import { IconButton } from "./Button";
 import { Input } from "./Input";
@@ -39,28 +38,26 @@ export function Composer({
     setText("");
   };
   return (
-    <BelowToast>
-      <Footer>
-        <Row gap="tiny" align="flex-end">
-          {leading}
-          <Input
-            aria-label={placeholder}
-            placeholder={placeholder}
-            multiline
-            value={text}
-            onChangeText={setText}
-            style={{ flex: 1, minWidth: 0, minHeight: height, height }}
-          />
-          <IconButton
-            label={sendLabel}
-            icon="arrow-forward-circle"
-            size={32}
-            colour="confirmText"
-            disabled={!text.trim()}
-            onPress={send}
-          />
-        </Row>
-      </Footer>
-    </BelowToast>
+    <Footer>
+      <Row gap="tiny" align="flex-end">
+        {leading}
+        <Input
+          aria-label={placeholder}
+          placeholder={placeholder}
+          multiline
+          value={text}
+          onChangeText={setText}
+          style={{ flex: 1, minWidth: 0, minHeight: height, height }}
+        />
+        <IconButton
+          label={sendLabel}
+          icon="arrow-forward-circle"
+          size={32}
+          colour="confirmText"
+          disabled={!text.trim()}
+          onPress={send}
+        />
+      </Row>
+    </Footer>
   );
 }

@@ -7,41 +7,28 @@ import { EmptyState } from "./EmptyState";
 const PADDING = { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.small };
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 
-/** An item to bring into view: to the top at 0, or the middle at 0.5. Each new object does so once. */
-export interface FeedTarget {
-  id: string;
-  viewPosition: number;
-}
-
 interface Props<T> extends Pick<FlashListProps<T>, "renderItem" | "getItemType"> {
   items: T[];
   emptyMessage: string;
-  /** With this, even null, the feed moves only when it is told to. */
-  target?: FeedTarget | null;
+  /** The item that it opens at, in place of the newest. With this, even null, it does not follow new ones. */
+  startId?: string | null;
 }
 
 export function Feed<T extends { id: string }>({
   items,
   emptyMessage,
-  target,
+  startId,
   ...props
 }: Props<T>): ReactElement {
   const list = useRef<FlashListRef<T>>(null);
-  const [isLoaded, setLoaded] = useState(false);
-  const newest = target === undefined && items.at(-1)?.id;
+  const newest = startId === undefined && items.at(-1)?.id;
   const seen = useRef(newest);
   useEffect(() => {
     if (seen.current !== newest) void list.current?.scrollToEnd();
     seen.current = newest;
   }, [newest]);
 
-  const reached = useRef<FeedTarget>(null);
-  useEffect(() => {
-    const index = items.findIndex(({ id }) => id === target?.id);
-    if (!target || !isLoaded || target === reached.current || index < 0) return;
-    reached.current = target;
-    void list.current?.scrollToIndex({ index, viewPosition: target.viewPosition });
-  }, [items, target, isLoaded]);
+  const [startIndex] = useState(() => items.findIndex(({ id }) => id === startId));
 
   if (!items.length) return <EmptyState message={emptyMessage} />;
   return (
@@ -49,7 +36,7 @@ export function Feed<T extends { id: string }>({
       ref={list}
       data={items}
       keyExtractor={({ id }) => id}
-      onLoad={() => setLoaded(true)}
+      initialScrollIndex={startIndex < 0 ? undefined : startIndex}
       contentContainerStyle={PADDING}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_BOTTOM}

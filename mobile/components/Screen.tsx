@@ -2,7 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactElement, type ReactNode } from "react";
-import type { ViewStyle } from "react-native";
+import type { ViewProps, ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styled from "styled-components/native";
 import { SPACE, TAP_SIZE } from "../constants/theme";
@@ -11,6 +11,7 @@ import { Row } from "./Box";
 import { IconButton } from "./Button";
 import { FieldScroll } from "./keyboard";
 import { Text } from "./Text";
+import { ToastSlot } from "./Toast";
 
 export const Page = styled.View`
   flex: 1;
@@ -24,12 +25,19 @@ const Header = styled(Row)`
   border-bottom-color: ${({ theme }) => theme.hairline};
 `;
 
-/** A bar pinned to the bottom of a screen. */
-export const Footer = styled.View`
+const FooterBar = styled.View`
   gap: ${SPACE.small}px;
   padding: ${SPACE.medium}px ${SPACE.gutter}px;
   background-color: ${({ theme }) => theme.bar};
 `;
+
+/** A bar pinned to the bottom of a screen. */
+export const Footer = (props: ViewProps): ReactElement => (
+  <>
+    <ToastSlot isAboveFooter />
+    <FooterBar {...props} />
+  </>
+);
 
 // The sides share the room equally, so that the title is centred whenever it fits.
 const SIDE: ViewStyle = { flexGrow: 1, flexBasis: 0, minWidth: "auto" as never, minHeight: TAP_SIZE };
@@ -75,6 +83,7 @@ export function Screen({ title, left = <BackButton />, right, children }: Props)
         </Row>
       </Header>
       {children}
+      <ToastSlot />
     </Page>
   );
 }

@@ -10,7 +10,6 @@ import { ApiFailure } from "../services/api/client";
 import { useIsOnline } from "../services/network";
 import { failureWords } from "../utils/failureWords";
 import { dotted } from "../utils/format";
-import { BelowToast } from "./BelowToast";
 import { ListRow } from "./ListRow";
 import { Text } from "./Text";
 import { UploadFailureRow } from "./UploadFailureRow";
@@ -64,8 +63,8 @@ function RecordsLine(): ReactElement | null {
 }
 
 export const SyncLine = (): ReactElement => (
-  <BelowToast>
+  <>
     <UploadFailureRow />
     <RecordsLine />
-  </BelowToast>
+  </>
 );

@@ -28,9 +28,8 @@ export interface Prompt {
   onCancel?: () => void;
 }
 
-export const usePrompts = create<{ toast: Toast | null; toastLift: number; prompt: Prompt | null }>(() => ({
+export const usePrompts = create<{ toast: Toast | null; prompt: Prompt | null }>(() => ({
   toast: null,
-  toastLift: 0,
   prompt: null,
 }));
 

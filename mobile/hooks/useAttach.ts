@@ -30,7 +30,7 @@ export interface Destination {
 }
 
 async function offerSettings(source: Source): Promise<void> {
-  const title = source === "camera" ? t`The camera is not allowed` : t`Your photos are not allowed`;
+  const title = source === "camera" ? t`The app may not use the camera` : t`The app may not see your photos`;
   const message = t`Allow it for Restoration Tracker in your phone's settings.`;
   if (await ask({ title, message, action: t`Open Settings`, tone: "default" })) await Linking.openSettings();
 }

@@ -18,7 +18,7 @@ function manageSimulation(billing: LocalBilling): void {
   showMenu(t`Simulated store`, [
     next(t`Purchases succeed`, "purchased"),
     next(t`Purchases fail`, "failed"),
-    next(t`Purchases are cancelled`, "cancelled"),
+    next(t`Purchases are canceled`, "cancelled"),
     next(t`Purchases stay pending`, "pending"),
     {
       label: t`Expire the subscription now`,

@@ -1,6 +1,7 @@
 // Words for asset types and conditions.
 import { plural, t } from "@lingui/core/macro";
 import { ASSET_TYPES, CONDITIONS, type AssetType, type Condition } from "@restoration/core/assets/asset";
+import { fieldLabels } from "./fieldWords";
 
 export const typeLabel = (type: AssetType): string =>
   ({
@@ -56,27 +57,18 @@ export const conditionChoices = (): { value: Condition | null; label: string }[]
   [...CONDITIONS, null].map((value) => ({ value, label: conditionLabel(value) }));
 
 /** What this type's owners call the serial, the registration and the title. */
-export function identityHints(type: AssetType | ""): {
-  vin?: string;
-  registrationNo?: string;
-  titleNo?: string;
-} {
-  switch (type) {
-    case "car":
-      return { vin: t`Chassis number`, registrationNo: t`Number plate` };
-    case "boat":
-      return { vin: t`Hull number`, registrationNo: t`Bow or sail number`, titleNo: t`Official number` };
-    case "motorcycle":
-      return { vin: t`Frame number`, registrationNo: t`Number plate` };
-    case "airplane":
-      return { vin: t`Airframe serial number`, registrationNo: t`Tail number` };
-    case "tractor":
-      return { vin: t`Serial plate number` };
-    case "bicycle":
-      return { vin: t`Frame number` };
-    default:
-      return {};
-  }
+export function identityLabels(type: AssetType | ""): Record<"vin" | "registrationNo" | "titleNo", string> {
+  const { vin, registrationNo, titleNo } = fieldLabels();
+  const own = {
+    car: { vin: t`VIN or chassis number` },
+    boat: { vin: t`Hull number`, titleNo: t`Title or official number` },
+    motorcycle: { vin: t`VIN or frame number` },
+    airplane: { vin: t`Serial number`, registrationNo: t`Tail number` },
+    tractor: { vin: t`Serial number` },
+    bicycle: { vin: t`Frame number` },
+    other: { vin: t`Serial number` },
+  };
+  return { vin, registrationNo, titleNo, ...(type && own[type]) };
 }
 
 export function suggestedFacts(type: AssetType): string[] {
@@ -84,9 +76,9 @@ export function suggestedFacts(type: AssetType): string[] {
   const paint = t`Paint code`;
   const builder = t`Builder`;
   const particular: Record<AssetType, string[]> = {
-    car: [engine, paint, t`Gearbox number`, t`Body number`, t`Trim code`],
+    car: [engine, paint, t`Transmission number`, t`Body number`, t`Trim code`],
     boat: [builder, engine, t`Designer`, t`Length`, t`Planking`],
-    motorcycle: [engine, paint, t`Gearbox number`],
+    motorcycle: [engine, paint, t`Transmission number`],
     airplane: [engine, t`Propeller`, t`Covering`, t`Airworthiness certificate`],
     tractor: [engine, paint, t`Casting date`, t`Implements`],
     bicycle: [builder, paint, t`Frame size`, t`Tubing`],

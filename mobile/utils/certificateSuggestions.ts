@@ -37,14 +37,14 @@ export function suggestedCertificates(type: AssetType, region: string): Suggesti
     motorcycle: [...forRoad, trailer],
     tractor: [...forRoad, trailer],
     boat: [
-      [t`Mooring licence`, 12],
+      [t`Mooring license`, 12],
       ...onlyIn("GB", [t`Boat Safety Certificate`, 48]),
-      [t`Waterways licence`, 12],
+      [t`Waterways license`, 12],
       [t`Survey`, 60],
       trailer,
     ],
     airplane: [
-      region === "US" ? [t`Radio station licence`, 120] : [t`Airworthiness review`, 12],
+      region === "US" ? [t`Radio station license`, 120] : [t`Airworthiness review`, 12],
       ...onlyIn("GB", [t`Permit to Fly`, 12]),
       [t`Hangar lease`, 12],
     ],

@@ -65,7 +65,7 @@ export const looseDayInput = typedDay(0);
 
 export const dayInput = keeping(
   typedDay(USUAL_EXPIRY_YEARS),
-  (day) => finestPartOf(day) !== "day" && { code: "bad_date" },
+  (day) => finestPartOf(day) !== "day" && { code: "partial_date" },
 );
 
 export const laterThan = (earlier: LooseDay): Input<LooseDay> =>

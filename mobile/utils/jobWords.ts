@@ -3,7 +3,7 @@ import { plural, t } from "@lingui/core/macro";
 import { daysBetween, type Day } from "@restoration/core/dates/day";
 import type { Renewal } from "@restoration/core/logbook/entry";
 import { spokenInterval, type SpokenInterval } from "@restoration/core/maintenance/interval";
-import { isPaused, type Job } from "@restoration/core/maintenance/job";
+import { isPaused, statusOf, type Job } from "@restoration/core/maintenance/job";
 import type { Schedule } from "@restoration/core/maintenance/schedule";
 import {
   dotted,
@@ -140,4 +140,22 @@ export function routineWords(job: Job, today: Day): string {
     job.schedule && scheduleWords(job.schedule),
     dateReasonWords(job) || (last && (job.lastDone === today ? t`done today` : t`last ${last}`)),
   );
+}
+
+const inLowerCase = (words: string): string => words.charAt(0).toLowerCase() + words.slice(1);
+
+/** What follows a job's date in its row: "estimated · monthly". */
+export const repeatWords = (job: Job, today: Day): string =>
+  dotted(
+    dateReasonWords(job) || (job.lastDone === today && !job.closed && t`done today`),
+    job.schedule && inLowerCase(scheduleWords(job.schedule)),
+  );
+
+/** Work that is still ahead needs only its date, which leaves its row room for how it repeats. */
+export function rowDueWords(job: Job, today: Day): string {
+  const isPlain =
+    !job.closed && !job.renewal && !job.meter && job.schedule?.kind !== "meter" && !isPaused(job, today);
+  return isPlain && statusOf(job, today) === "upcoming"
+    ? formatNearDay(job.due, today)
+    : dueWords(job, today);
 }

@@ -8,7 +8,7 @@ import { dotted, formatDay, formatMeter } from "./format";
 import { COUNTS_MILES } from "./locale";
 
 export const meterUnitLabel = (unit: MeterUnit): string =>
-  ({ mi: t`Miles`, km: t`Kilometres`, h: t`Hours` })[unit];
+  ({ mi: t`Miles`, km: t`Kilometers`, h: t`Hours` })[unit];
 
 export const meterUnitChoices = (): { value: MeterUnit; label: string }[] =>
   METER_UNITS.map((value) => ({ value, label: meterUnitLabel(value) }));

@@ -27,6 +27,8 @@ export function problemWords({ code, limit = 0 }: Problem): string {
       return t`must have at most 2 decimals`;
     case "bad_date":
       return t`is not a real date`;
+    case "partial_date":
+      return t`needs its day and month too`;
     case "future_date":
       return t`must not be in the future`;
     case "past_date":

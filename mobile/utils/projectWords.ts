@@ -38,11 +38,11 @@ export const componentNames = (): Record<ComponentKey, string> => ({
   instruments: t`Instruments`,
   sheetMetal: t`Sheet metal`,
   hydraulics: t`Hydraulics`,
-  tyres: t`Tyres`,
+  tyres: t`Tires`,
   tubingAndLugs: t`Tubing and lugs`,
   wheels: t`Wheels`,
   materials: t`Materials`,
   finish: t`Finish`,
-  labour: t`Labour`,
+  labour: t`Labor`,
   other: t`Other`,
 });

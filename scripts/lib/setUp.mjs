@@ -33,7 +33,7 @@ async function install() {
 }
 
 export const compileWords = () =>
-  whenStale("words", APP_SOURCE, "mobile/locales/en.js", () => {
+  whenStale("words", [...APP_SOURCE, "mobile/locales/changes/en-GB.po"], "mobile/locales/en-US.js", () => {
     run("lingui", ["extract-template"], inApp);
     run("lingui", ["compile"], inApp);
   });

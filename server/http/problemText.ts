@@ -12,6 +12,7 @@ const CAUSES: Record<Problem["code"], string> = {
   not_whole: "must be a whole number",
   too_many_decimals: "must have at most 2 decimals",
   bad_date: "must be a real date, written YYYY-MM-DD",
+  partial_date: "must have its day and month",
   future_date: "must not be in the future",
   past_date: "must be in the future",
   before_start: "must not be before the start date",

@@ -1,8 +1,8 @@
 // Dates are typed in the locale's order, which the field shows, and are read back in words.
 import { t } from "@lingui/core/macro";
-import type { LooseDay } from "@restoration/core/dates/day";
+import { firstDayOf, type Day, type LooseDay } from "@restoration/core/dates/day";
 import { finestPartOf, partsDownTo, type DayPart } from "@restoration/core/dates/typedDay";
-import { useState, type ReactElement } from "react";
+import { useContext, useState, type ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { dayMask } from "../../utils/dayMask";
 import { formatDay } from "../../utils/format";
@@ -10,6 +10,8 @@ import { dayInput, dayText, looseDayInput } from "../../utils/inputs";
 import { DAY_LAYOUT } from "../../utils/locale";
 import { Column } from "../Box";
 import { Pills } from "../Pills";
+import { CalendarButton } from "./CalendarButton";
+import { LockedContext } from "./contexts";
 import { doubtBeforeBuilt, doubtFarOffExpiry } from "./doubts";
 import { TextField, type TextFieldProps } from "./TextField";
 
@@ -24,6 +26,12 @@ function MaskedDateField({
   hint,
   ...field
 }: Props & { reading?: LooseDay | null; finest: DayPart }): ReactElement {
+  const { setValue, formState } = useFormContext();
+  const isLocked = useContext(LockedContext);
+  const choose = (day: Day): void => {
+    setValue(field.name, dayText(day), { shouldDirty: true, shouldValidate: formState.isSubmitted });
+    field.onChangeText?.(dayText(day));
+  };
   const letters = { year: t`YYYY`, month: t`MM`, day: t`DD` };
   const pattern = partsDownTo(finest, DAY_LAYOUT.order)
     .map((part) => letters[part])
@@ -34,6 +42,15 @@ function MaskedDateField({
       placeholder={pattern}
       mask={(text = "") => dayMask(text, DAY_LAYOUT)}
       hint={reading ? formatDay(reading) : hint}
+      button={
+        isLocked ? undefined : (
+          <CalendarButton
+            label={field.label}
+            typed={reading ? firstDayOf(reading) : null}
+            onChoose={choose}
+          />
+        )
+      }
       {...field}
     />
   );

@@ -15,7 +15,7 @@ export function PrivateField({ onChoose }: { onChoose: () => void }): ReactEleme
     <Rows>
       <CheckRow
         label={t`Private`}
-        detail={field.value ? t`Left out of dossiers and packs` : t`Goes into dossiers and packs`}
+        detail={field.value ? t`Left out of what you hand to a buyer` : t`Shown in what you hand to a buyer`}
         isChecked={field.value}
         onChange={choose}
       />

@@ -5,6 +5,7 @@ import { startActivityAsync } from "expo-intent-launcher";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+import { PAPER_SIZE } from "../../utils/locale";
 import { OUTGOING_FOLDER } from "./cache";
 
 const GRANT_READ_PERMISSION = 1;
@@ -50,7 +51,7 @@ export async function openPdf(name: string, bytes: Uint8Array): Promise<void> {
 export async function shareAsPdf(name: string, html: string): Promise<void> {
   // iOS takes its margins from here, and Android from the page's style.
   const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
-  const printed = new File((await printToFileAsync({ html, margins })).uri);
+  const printed = new File((await printToFileAsync({ html, margins, ...PAPER_SIZE })).uri);
   const file = outgoing(name);
   await printed.move(file);
   await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });

@@ -9,7 +9,7 @@ export function ArchivedBanner({ asset }: { asset: Asset }): ReactElement {
   const { unarchive } = useAssetActions();
   return (
     <Banner icon="archive" message={t`This asset is archived, so it has no reminders.`}>
-      <Button label={t`Un-archive`} tone="link" onPress={() => unarchive(asset)} />
+      <Button label={t`Take out of the archive`} tone="link" onPress={() => unarchive(asset)} />
     </Banner>
   );
 }

@@ -1,22 +1,26 @@
 import { plural, t } from "@lingui/core/macro";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { addAsset, editAsset } from "@restoration/core/assets/assetChanges";
+import { addAsset, editAsset, setCover } from "@restoration/core/assets/assetChanges";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { asNewValuation, saveValuation } from "@restoration/core/assets/valuation";
 import { newestValuation } from "@restoration/core/logbook/timeline";
 import { seedActivities } from "@restoration/core/maintenance/activityChanges";
 import { additionsFrom } from "@restoration/core/maintenance/ownLists";
-import type { ReactElement } from "react";
+import { inAsset, type Op, type RuleContext } from "@restoration/core/records/ops";
+import { useState, type ReactElement } from "react";
 import { FormScreen, KEEP_EDITING } from "../../components/form/Form";
 import { withAssetDetails } from "../../components/withDetails";
 import { ask } from "../../hooks/prompts";
 import { standardListOf, useAccountRecords, useDefaultCurrency } from "../../hooks/useAccountRecords";
+import { attachFiles } from "../../hooks/useAttach";
 import { useCommit, useNewId } from "../../hooks/useCommit";
 import { useDraft } from "../../hooks/useDraft";
 import { useToday } from "../../hooks/useToday";
+import type { PickedFile } from "../../services/files/pickers";
 import { askValuationIntent } from "./askValuationIntent";
 import { assetFormSchema, assetFormText, type AssetFormValues } from "./assetForm";
 import { AssetFormFields } from "./AssetFormFields";
+import { NewCoverField } from "./NewCoverField";
 
 const useAssetDraft = (details?: AssetDetails) =>
   useDraft(assetFormSchema(useToday(), details), assetFormText(useDefaultCurrency(), details));
@@ -27,14 +31,25 @@ export function AssetNewView(): ReactElement {
   const { listItems } = useAccountRecords();
   const commit = useCommit();
   const today = useToday();
+  const [cover, chooseCover] = useState<PickedFile | null>(null);
   const save = async ({ fields, valuation }: AssetFormValues): Promise<() => void> => {
     const assetId = newId();
+    const files = cover ? [{ ...cover, id: newId() }] : [];
     const asset = { fields, valuation: valuation && asNewValuation(valuation, today) };
-    await commit((context) => addAsset(context, assetId, asset, standardListOf(fields.type, listItems)));
+    const rule = (context: RuleContext): Op[] => [
+      ...addAsset(context, assetId, asset, standardListOf(fields.type, listItems)),
+      ...attachFiles(context, files, {
+        parent: inAsset(assetId),
+        fields: { place: "album" },
+        alongWith: (id) => [setCover(assetId, id)],
+      }),
+    ];
+    await commit(rule, { files });
     return () => navigation.dispatch(StackActions.replace("Asset", { assetId }));
   };
   return (
-    <FormScreen title={t`New asset`} draft={useAssetDraft()} onSave={save}>
+    <FormScreen title={t`New asset`} draft={useAssetDraft()} onSave={save} hasMoreToLose={!!cover}>
+      <NewCoverField photo={cover} onChange={chooseCover} />
       <AssetFormFields hasValuation={false} />
     </FormScreen>
   );
@@ -55,8 +70,8 @@ function AssetEdit({ details }: { details: AssetDetails }): ReactElement {
       offered.length > 0 &&
       (await ask({
         title: plural(offered.length, {
-          one: "Add # activity for this type?",
-          other: "Add # activities for this type?",
+          one: "Add # job for this type?",
+          other: "Add # jobs for this type?",
         }),
         message: offered.map(({ title }) => title).join(", "),
         action: t`Add them`,

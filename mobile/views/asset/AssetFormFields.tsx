@@ -1,9 +1,10 @@
 import { t } from "@lingui/core/macro";
-import type { AssetType } from "@restoration/core/assets/asset";
+import { describeAsset, NAME_LIMIT, takesRegistration, type AssetType } from "@restoration/core/assets/asset";
 import { looksMistyped } from "@restoration/core/assets/vin";
-import type { ReactElement, ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { Column, Row } from "../../components/Box";
+import { Fold } from "../../components/Fold";
 import { SectionFields } from "../../components/SectionFields";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
@@ -12,10 +13,10 @@ import { ExpiryField, LooseDateField } from "../../components/form/DateField";
 import { Suggestions } from "../../components/form/Suggestions";
 import { IDENTIFIER, TextField, WholeNumberField } from "../../components/form/TextField";
 import { useInsurers } from "../../hooks/queries/assets";
-import { conditionChoices, identityHints, typeChoices } from "../../utils/assetWords";
+import { conditionChoices, identityLabels, typeChoices } from "../../utils/assetWords";
 import type { FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
-import { yearInput } from "./assetForm";
+import { yearInput, type AssetFormText } from "./assetForm";
 import { ExistingPolicyField } from "./ExistingPolicyField";
 import { PlaceField } from "./PlaceField";
 
@@ -24,22 +25,62 @@ const named = (name: keyof ReturnType<typeof fieldLabels>): { name: string; labe
   label: fieldLabels()[name],
 });
 
-const Part = ({ title, children }: { title: string; children: ReactNode }): ReactElement => (
-  <Column gap="gutter" style={{ paddingBottom: SPACE.gutter }}>
-    <Text variant="title" role="heading" aria-level={2} style={{ paddingHorizontal: SPACE.tiny }}>
-      {title}
-    </Text>
-    {children}
-  </Column>
-);
+interface PartProps {
+  title: string;
+  /** A new asset's parts start folded. One opens when any of these fields is at fault. */
+  foldsOver?: string[] | false;
+  children: ReactNode;
+}
 
-function VinField({ hint }: { hint?: string }): ReactElement {
+function Part({ title, foldsOver, children }: PartProps): ReactElement {
+  const { errors } = useFormState();
+  if (foldsOver) {
+    return (
+      <Fold label={title} isSection mustShow={foldsOver.some((field) => field in errors)}>
+        {children}
+      </Fold>
+    );
+  }
+  return (
+    <Column gap="gutter" style={{ paddingTop: SPACE.gutter }}>
+      <Text variant="title" role="heading" aria-level={2} style={{ paddingHorizontal: SPACE.tiny }}>
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+/** A new asset is called "1967 Ford Mustang" until its owner calls it something else. */
+function ProposedNameField(): ReactElement {
+  const { getValues, setValue } = useFormContext();
+  const [year, make, model] = useWatch({ name: ["year", "make", "model"] });
+  const proposal = describeAsset({ year, make: make.trim(), model: model.trim() }).slice(0, NAME_LIMIT);
+  const proposedBefore = useRef("");
+  useEffect(() => {
+    const name = getValues("name");
+    if (name !== proposal && (!name || name === proposedBefore.current))
+      setValue("name", proposal, { shouldValidate: !!proposal });
+    proposedBefore.current = proposal;
+  }, [proposal, getValues, setValue]);
+  return (
+    <TextField
+      {...named("name")}
+      hint={proposal && t`Change it if it has a name of its own.`}
+      autoCapitalize="words"
+      submits
+    />
+  );
+}
+
+function VinField({ label }: { label: string }): ReactElement {
   const isOdd = looksMistyped(useWatch({ name: "vin" }));
   return (
     <TextField
-      {...named("vin")}
+      name="vin"
+      label={label}
       {...IDENTIFIER}
-      hint={isOdd ? t`The check digit does not match. Worth a second look; it is saved as typed.` : hint}
+      hint={isOdd ? t`The check digit does not match. Worth a second look; it is saved as typed.` : undefined}
     />
   );
 }
@@ -73,20 +114,33 @@ export function AssetFormFields({
   assetId?: string;
   hasValuation: boolean;
 }): ReactElement {
-  const hints = identityHints(useWatch({ name: "type" }) as AssetType | "");
-  const inputs: FieldSections<"identity" | "value" | "title" | "insurance" | "provenance", ReactElement> = {
-    type: ["identity", <SelectField {...named("type")} choices={typeChoices()} />],
-    name: ["identity", <TextField {...named("name")} autoCapitalize="words" submits />],
-    make: ["identity", <MakeAndModelFields />],
+  const { getValues, formState } = useFormContext<AssetFormText>();
+  const type = useWatch({ name: "type" });
+  // As it was opened, too, so that the part does not vanish while its last field is being cleared.
+  const showsRegistration = [getValues(), { ...getValues(), ...formState.defaultValues, type }].some(
+    takesRegistration,
+  );
+  const labels = identityLabels(type as AssetType | "");
+  const isNew = !assetId;
+  const inputs: FieldSections<
+    "basics" | "identity" | "value" | "title" | "insurance" | "provenance",
+    ReactElement
+  > = {
+    type: ["basics", <SelectField {...named("type")} choices={typeChoices()} />],
+    make: ["basics", <MakeAndModelFields />],
     model: null,
-    year: ["identity", <WholeNumberField {...named("year")} />],
-    vin: ["identity", <VinField hint={hints.vin} />],
+    year: ["basics", <WholeNumberField {...named("year")} />],
+    name: [
+      "basics",
+      isNew ? <ProposedNameField /> : <TextField {...named("name")} autoCapitalize="words" submits />,
+    ],
+    vin: ["identity", <VinField label={labels.vin} />],
     keptAt: ["identity", <PlaceField />],
     condition: ["value", <PillField {...named("condition")} choices={conditionChoices()} />],
-    titleNo: ["title", <TextField {...named("titleNo")} {...IDENTIFIER} hint={hints.titleNo} />],
+    titleNo: ["title", <TextField name="titleNo" label={labels.titleNo} {...IDENTIFIER} />],
     registrationNo: [
       "title",
-      <TextField {...named("registrationNo")} {...IDENTIFIER} hint={hints.registrationNo} />,
+      <TextField name="registrationNo" label={labels.registrationNo} {...IDENTIFIER} />,
     ],
     registrationExpiry: ["title", <ExpiryField {...named("registrationExpiry")} />],
     insurer: ["insurance", <InsurerField />],
@@ -115,12 +169,18 @@ export function AssetFormFields({
     coverPhotoId: null,
     archived: null,
   };
+  const fieldsIn = (section: string, ...more: string[]): string[] | false =>
+    isNew && [
+      ...Object.entries(inputs).flatMap(([field, placed]) => (placed?.[0] === section ? field : [])),
+      ...more,
+    ];
   return (
     <>
-      <Part title={t`Identity`}>
+      <SectionFields table={inputs} section="basics" />
+      <Part title={t`Serial number and place`} foldsOver={fieldsIn("identity")}>
         <SectionFields table={inputs} section="identity" />
       </Part>
-      <Part title={t`Condition and value`}>
+      <Part title={t`Condition and value`} foldsOver={fieldsIn("value", "valuation", "valuationDate")}>
         <SectionFields table={inputs} section="value" />
         <MoneyField
           {...named("valuation")}
@@ -133,14 +193,16 @@ export function AssetFormFields({
         />
         <ValuationDateField hint={hasValuation ? undefined : t`Today, if it is left empty`} />
       </Part>
-      <Part title={t`Title and registration`}>
-        <SectionFields table={inputs} section="title" />
-      </Part>
-      <Part title={t`Insurance`}>
+      {showsRegistration && (
+        <Part title={t`Title and registration`} foldsOver={fieldsIn("title")}>
+          <SectionFields table={inputs} section="title" />
+        </Part>
+      )}
+      <Part title={t`Insurance`} foldsOver={fieldsIn("insurance")}>
         <ExistingPolicyField assetId={assetId} />
         <SectionFields table={inputs} section="insurance" />
       </Part>
-      <Part title={t`Provenance`}>
+      <Part title={t`History and notes`} foldsOver={fieldsIn("provenance")}>
         <SectionFields table={inputs} section="provenance" />
       </Part>
     </>

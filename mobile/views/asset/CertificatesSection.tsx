@@ -54,7 +54,7 @@ export function CertificatesSection({ details, papers }: Props): ReactElement {
       <Rows>
         <InviteRow
           label={t`Add a certificate`}
-          detail={certificates.length ? undefined : t`An inspection, a tax, a licence: anything that expires`}
+          detail={certificates.length ? undefined : t`An inspection, a tax, a license: anything that expires`}
           onPress={() => navigation.navigate("CertificateEdit", { assetId: asset.id })}
         />
       </Rows>

@@ -52,8 +52,8 @@ function SourceNames({ asked, field, names, onChoose }: SourceNamesProps): React
     <Column gap="medium">
       <Text>
         {field === "make"
-          ? t`NHTSA does not recognise the make “${make}” for ${year}.`
-          : t`NHTSA does not recognise the model “${model}” for a ${year} ${make}.`}
+          ? t`NHTSA does not recognize the make “${make}” for ${year}.`
+          : t`NHTSA does not recognize the model “${model}” for a ${year} ${make}.`}
       </Text>
       <Text variant="meta">{t`It may use another name, or have no complaints about it.`}</Text>
       <Field label={label} hint={t`This does not change your record.`}>

@@ -10,7 +10,7 @@ import { Chip } from "../../components/Chip";
 import { ListRow } from "../../components/ListRow";
 import { showToast } from "../../hooks/prompts";
 import { useToday } from "../../hooks/useToday";
-import { identityHints } from "../../utils/assetWords";
+import { identityLabels } from "../../utils/assetWords";
 import { inSection, type FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
 import { dotted, formatDay, formatMoney } from "../../utils/format";
@@ -21,18 +21,9 @@ export async function copy(label: string, value: string): Promise<void> {
   showToast(t`${label} copied.`);
 }
 
-export const CopyRow = ({
-  label,
-  detail,
-  value,
-}: {
-  label: string;
-  detail?: string;
-  value: string;
-}): ReactElement => (
+export const CopyRow = ({ label, value }: { label: string; value: string }): ReactElement => (
   <ListRow
     label={label}
-    detail={detail}
     value={value}
     colour="meta"
     mark="copy-outline"
@@ -72,18 +63,18 @@ type InfoSection = "identity" | "title" | "insurance";
 
 export function fieldRowsIn(section: InfoSection, asset: Asset): ReactNode[] {
   const { vin, titleNo, registrationNo, insurer, policyNo, agreedValue, premium, insurerContact } = asset;
-  const [labels, hints] = [fieldLabels(), identityHints(asset.type)];
+  const labels = { ...fieldLabels(), ...identityLabels(asset.type) };
   const plain = (label: string, value: string | null): ReactNode =>
     !!value && <ListRow key={label} label={label} colour="meta" value={value} />;
-  const copyable = (label: string, value: string, detail?: string): ReactNode =>
-    !!value && <CopyRow key={label} label={label} detail={detail} value={value} />;
+  const copyable = (label: string, value: string): ReactNode =>
+    !!value && <CopyRow key={label} label={label} value={value} />;
   const dated = (expiry: Expiry): ReactNode =>
     !!expiry.date && <ExpiryRow key={expiry.renewal} expiry={expiry} />;
   const rows: FieldSections<InfoSection, ReactNode> = {
-    vin: ["identity", copyable(labels.vin, vin, hints.vin)],
+    vin: ["identity", copyable(labels.vin, vin)],
     keptAt: ["identity", plain(labels.keptAt, asset.keptAt)],
-    titleNo: ["title", copyable(labels.titleNo, titleNo, hints.titleNo)],
-    registrationNo: ["title", copyable(t`Registration`, registrationNo, hints.registrationNo)],
+    titleNo: ["title", copyable(labels.titleNo, titleNo)],
+    registrationNo: ["title", copyable(labels.registrationNo, registrationNo)],
     registrationExpiry: ["title", dated(registrationOf(asset))],
     insurer: ["insurance", plain(labels.insurer, insurer)],
     policyNo: ["insurance", copyable(labels.policyNo, policyNo)],

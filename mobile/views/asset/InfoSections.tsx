@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { assetKind } from "@restoration/core/assets/asset";
+import { assetKind, takesRegistration } from "@restoration/core/assets/asset";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { underinsuredBy } from "@restoration/core/assets/valuation";
 import type { EntryType } from "@restoration/core/logbook/entry";
@@ -23,6 +23,7 @@ import { dotted, formatDay, formatMoney } from "../../utils/format";
 import { textInput } from "../../utils/inputs";
 import { currentReadingWords, meterLabel, serialWords } from "../../utils/meterWords";
 import { PaperRow } from "../papers/PaperRow";
+import { titlePaperLabel } from "../papers/paperWords";
 import { copy, fieldRowsIn, InviteRow } from "./InfoRows";
 
 interface Props {
@@ -72,15 +73,20 @@ export function IdentitySection({ details: { asset, facts, meters } }: Props): R
   );
 }
 
-export function TitleSection({ details: { asset }, papers }: Props & { papers: Paper[] }): ReactElement {
+export function TitleSection({
+  details: { asset },
+  papers,
+}: Props & { papers: Paper[] }): ReactElement | null {
   const navigation = useNavigation();
   const attach = useAttach();
+  const own = papers.filter(({ pages: [{ place }] }) => place === "title" || place === "registration");
+  if (!takesRegistration(asset) && !own.length) return null;
   const parent = inAsset(asset.id);
   const isEmpty = !asset.titleNo && !asset.registrationNo && !asset.registrationExpiry;
   const choosePaper = (): void =>
     showMenu(t`Which paper?`, [
       {
-        label: t`Title`,
+        label: titlePaperLabel(),
         icon: "ribbon",
         onPress: () => attach(t`Attach the title`, { parent, fields: { place: "title" } }),
       },
@@ -100,11 +106,9 @@ export function TitleSection({ details: { asset }, papers }: Props & { papers: P
           />
         )}
         {fieldRowsIn("title", asset)}
-        {papers
-          .filter(({ pages: [{ place }] }) => place === "title" || place === "registration")
-          .map((paper) => (
-            <PaperRow key={paper.id} paper={paper} />
-          ))}
+        {own.map((paper) => (
+          <PaperRow key={paper.id} paper={paper} />
+        ))}
         <InviteRow label={t`Attach a paper`} onPress={choosePaper} />
       </Rows>
     </Section>

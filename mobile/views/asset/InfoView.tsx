@@ -32,6 +32,8 @@ import { IdentitySection, InsuranceSection, StorySection, TitleSection } from ".
 import { OwnersSection } from "./OwnersSection";
 import { ValueCard } from "./ValueCard";
 
+const LONGEST_NAME_IN_HEADER = 16;
+
 function Info({ details }: { details: AssetDetails }): ReactElement {
   const { asset, entries } = details;
   const assetId = asset.id;
@@ -40,6 +42,7 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
   const actions = useAssetActions();
   const today = useToday();
   const isOnline = useIsOnline();
+  const isDescribed = !!(asset.make || asset.model);
   const condition = conditionOf(details);
   const upkeep = formatTotals(upkeepCost(entries));
   const logged = plural(timelineOf(details).length, {
@@ -65,9 +68,11 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
         {asset.archived && <ArchivedBanner asset={asset} />}
         <Cover details={details} />
         <Column gap="small">
-          <Text variant="heading">
-            {asset.make || asset.model ? describeAsset(asset) : dotted(asset.name, asset.year)}
-          </Text>
+          <Text variant="heading">{isDescribed ? describeAsset(asset) : dotted(asset.name, asset.year)}</Text>
+          {/* The header cuts a long name short. */}
+          {isDescribed &&
+            asset.name.length > LONGEST_NAME_IN_HEADER &&
+            asset.name !== describeAsset(asset) && <Text colour="meta">{asset.name}</Text>}
           <Row gap="small" wraps>
             <Chip label={conditionLabel(condition)} tone={condition ? "active" : "plain"} />
             <Chip label={typeLabel(asset.type)} />

@@ -13,7 +13,7 @@ export function PlaceField({ submits }: { submits?: boolean }): ReactElement {
       <TextField
         name="keptAt"
         label={fieldLabels().keptAt}
-        hint={t`A barn, garage or mooring. Due groups chores by it.`}
+        hint={t`A barn, garage or mooring. The Due tab sorts chores by place.`}
         submits={submits}
       />
       <Suggestions name="keptAt" options={names} />

@@ -1,10 +1,10 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState, type ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, useWindowDimensions } from "react-native";
 import { useTheme } from "styled-components/native";
 import { Column, Row } from "../../components/Box";
-import { Button } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { HiddenMatches } from "../../components/HiddenMatches";
 import { LongList } from "../../components/LongList";
@@ -31,6 +31,11 @@ import { formatTotals } from "../../utils/format";
 import { usageWords } from "../../utils/planWords";
 import { termsIn } from "../../utils/searchTerms";
 import { AssetCardRow } from "./AssetCardRow";
+import { AssetTile, TILE_MARGIN } from "./AssetTile";
+
+// Below this, as in large text, a tile has no room for its words.
+const LEAST_WIDTH_FOR_TILES = 340;
+const AROUND_TILES = { paddingHorizontal: SPACE.gutter - TILE_MARGIN, paddingBottom: SPACE.huge };
 
 const COLLECTION_SORTS: CollectionSort[] = ["name", "nextDue", "year", "value"];
 const sortLabel = (sort: CollectionSort): string =>
@@ -55,7 +60,7 @@ function NoAssets(): ReactElement {
   }
   return (
     <EmptyState
-      message={t`Add a car, a boat or anything else that you look after, and its reminders come with it.`}
+      message={t`Add a car, a boat or anything else that you look after, and its usual jobs come with it.`}
     >
       {shared > 0 && (
         <Button
@@ -88,14 +93,26 @@ export function CollectionView(): ReactElement {
   const [chosen, setChosen] = useState<CollectionGroup["show"]>("all");
   const [sort, setSort] = useRemembered<CollectionSort>("collectionSort", "name");
 
+  const [prefersRows, setPrefersRows] = useRemembered("collectionInRows", false);
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = width / fontScale < LEAST_WIDTH_FOR_TILES;
+
   const groups = useCollectionGroups();
   const shownGroups = groups?.filter(({ show, count }) => count || show === "all") ?? [];
-  const group = shownGroups.find(({ show }) => show === chosen) ?? shownGroups[0];
+  const [all] = shownGroups;
+  // A type that every asset has would filter nothing.
+  const filters = shownGroups.filter(
+    (each) => each === all || each.show === "archived" || each.count !== all?.count,
+  );
+  const group = filters.find(({ show }) => show === chosen) ?? all;
   const terms = useMemo(() => termsIn(search), [search]);
   const filter = { terms, sort, currency, show: group?.show ?? "all" };
   const { limit, readMore } = usePaging(JSON.stringify(filter));
   const rows = useAssetCards(filter, limit);
   const hidden = useHiddenCount(filter);
+
+  // A search's hits need a row's width.
+  const showsTiles = !prefersRows && !isCramped && !terms.length;
 
   const total = group?.totals.length && !search ? formatTotals(group.totals) : null;
   const chooseSort = (): void =>
@@ -112,7 +129,7 @@ export function CollectionView(): ReactElement {
   return (
     <Screen
       title={t`Collection`}
-      left={<Text variant="meta">{groups ? usageWords(shownGroups[0]?.count ?? 0, assetLimit) : ""}</Text>}
+      left={<Text variant="meta">{groups ? usageWords(all?.count ?? 0, assetLimit) : ""}</Text>}
       right={<Button label={t`Add`} icon="add" onPress={add} />}
     >
       {!groups || !rows ? (
@@ -124,22 +141,32 @@ export function CollectionView(): ReactElement {
           <Column style={{ padding: SPACE.gutter, paddingBottom: 0 }}>
             <SearchBox placeholder={t`Search name, number, paper…`} value={search} onChange={setSearch} />
           </Column>
-          <Pills
-            scrolls
-            label={t`Show`}
-            choices={shownGroups.map(({ show }) => ({ value: show, label: groupLabel(show) }))}
-            value={filter.show}
-            onChange={setChosen}
-          />
+          {filters.length > 1 && (
+            <Pills
+              scrolls
+              label={t`Show`}
+              choices={filters.map(({ show }) => ({ value: show, label: groupLabel(show) }))}
+              value={filter.show}
+              onChange={setChosen}
+            />
+          )}
           <LongList
             data={rows}
             keyExtractor={({ card }) => card.id}
-            renderItem={({ item }) => (
-              <AssetCardRow row={item} terms={terms} today={today} showsValue={sort === "value"} />
-            )}
+            key={String(showsTiles)}
+            numColumns={showsTiles ? 2 : 1}
+            {...(showsTiles && { contentContainerStyle: AROUND_TILES })}
+            renderItem={({ item }) => {
+              const card = { row: item, today, showsValue: sort === "value" };
+              return showsTiles ? (
+                <AssetTile {...card} />
+              ) : (
+                <AssetCardRow {...card} terms={terms} coverSide={isCramped ? 56 : 84} />
+              );
+            }}
             onEndReached={() => readMore(rows.length)}
             ListHeaderComponent={
-              <Row style={{ marginTop: -SPACE.medium, paddingLeft: SPACE.tiny }}>
+              <Row gap="hair" style={{ paddingLeft: showsTiles ? SPACE.tiny + TILE_MARGIN : SPACE.tiny }}>
                 <Column fills>
                   {!!total && <Text variant="meta">{t`Total value ${total}`}</Text>}
                   <HiddenMatches count={hidden} onShow={() => setChosen("all")} />
@@ -151,6 +178,15 @@ export function CollectionView(): ReactElement {
                   tone="link"
                   onPress={chooseSort}
                 />
+                {!isCramped && !terms.length && (
+                  <IconButton
+                    label={prefersRows ? t`Show as photos` : t`Show as a list`}
+                    icon={prefersRows ? "grid" : "list"}
+                    size={20}
+                    colour="link"
+                    onPress={() => setPrefersRows(!prefersRows)}
+                  />
+                )}
               </Row>
             }
             ListEmptyComponent={

@@ -9,7 +9,7 @@ import type { Entry, EntryType } from "@restoration/core/logbook/entry";
 import { ownersOf } from "@restoration/core/logbook/owners";
 import { upkeepCost } from "@restoration/core/logbook/timeline";
 import { groupBy } from "@restoration/core/records/groupBy";
-import { identityHints } from "../../utils/assetWords";
+import { identityLabels } from "../../utils/assetWords";
 import { entryWords, ownerWords } from "../../utils/entryWords";
 import { fieldLabels } from "../../utils/fieldWords";
 import { dotted, formatDay, formatMoney, formatNumber, formatSpan, formatTotals } from "../../utils/format";
@@ -38,7 +38,7 @@ function titlePage(contents: DossierContents, { photoUri }: DossierOptions): Htm
   const cover = coverOf(contents.details);
   const coverUri = cover && photoUri(cover);
   const title = asset.make || asset.model ? describeAsset(asset) : asset.name;
-  const serial = asset.vin && `${identityHints(asset.type).vin ?? fieldLabels().vin} ${asset.vin}`;
+  const serial = asset.vin && `${identityLabels(asset.type).vin} ${asset.vin}`;
   const highlights = highlightsOf(contents).map((line) => markup`<li>${line}</li>`);
   return markup`<div class="title-page ${coverUri && "with-cover"}">
     <p class="kicker">${t`Dossier`}</p><h1>${title}</h1>

@@ -7,7 +7,7 @@ import type { DossierContents } from "@restoration/core/handover/dossierContents
 import type { Entry } from "@restoration/core/logbook/entry";
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import type { Meter } from "@restoration/core/meters/meter";
-import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
+import { conditionLabel, identityLabels, typeLabel } from "../../utils/assetWords";
 import { entryWords } from "../../utils/entryWords";
 import { inSection, type FieldSections } from "../../utils/fieldSections";
 import { fieldLabels } from "../../utils/fieldWords";
@@ -26,14 +26,14 @@ function meterRowsOf(meter: Meter): FactRow[] {
 
 function fieldRowsOf(details: AssetDetails): FieldSections<"identity" | "policy", FactRow> {
   const { asset } = details;
-  const labels = fieldLabels();
+  const labels = { ...fieldLabels(), ...identityLabels(asset.type) };
   const condition = conditionOf(details);
   return {
     type: ["identity", [labels.type, typeLabel(asset.type)]],
     make: ["identity", [labels.make, asset.make]],
     model: ["identity", [labels.model, asset.model]],
     year: ["identity", [labels.year, asset.year]],
-    vin: ["identity", [identityHints(asset.type).vin ?? labels.vin, asset.vin]],
+    vin: ["identity", [labels.vin, asset.vin]],
     registrationNo: ["identity", [labels.registrationNo, asset.registrationNo]],
     registrationExpiry: [
       "identity",

@@ -8,7 +8,7 @@ import { evidencePhotosOf, photoDayOf, scheduleTotalsOf } from "@restoration/cor
 import { conditionOf, newestValuation } from "@restoration/core/logbook/timeline";
 import type { Meter } from "@restoration/core/meters/meter";
 import type { EmbeddedPhotos } from "../../hooks/queries/files";
-import { conditionLabel, identityHints, typeLabel } from "../../utils/assetWords";
+import { conditionLabel, identityLabels, typeLabel } from "../../utils/assetWords";
 import { fieldLabels } from "../../utils/fieldWords";
 import { dotted, formatDay, formatMoney } from "../../utils/format";
 import { currentReadingWords, meterLabel } from "../../utils/meterWords";
@@ -25,7 +25,7 @@ export interface ScheduleOptions {
 }
 
 const labelled = (label: string, value: string): Html | false =>
-  !!value && markup`<div><span class="quiet">${label}</span> ${value}</div>`;
+  !!value && markup`<div><span class="quiet">${label}</span> <span class="unbroken">${value}</span></div>`;
 
 function meterLine(meter: Meter): Html | false {
   const last = meter.readings.at(-1);
@@ -53,7 +53,7 @@ function rowOf(details: AssetDetails, photo: Html | false, options: ScheduleOpti
     markup`${formatMoney(valuation.amount)}${quiet(valuation.by)}${quiet(formatDay(valuation.date))}`;
   return markup`<tr>${photo}
     <td><b>${asset.name}</b><div>${describeAsset(asset)}</div>${quiet(kind)}${options.showsPlaces && labelled(labels.keptAt, asset.keptAt)}</td>
-    <td>${labelled(identityHints(asset.type).vin ?? labels.vin, asset.vin)}${labelled(t`Registration`, asset.registrationNo)}${meters.map(meterLine)}</td>
+    <td>${labelled(identityLabels(asset.type).vin, asset.vin)}${labelled(t`Registration`, asset.registrationNo)}${meters.map(meterLine)}</td>
     <td class="amount">${valued ?? quiet(t`Not valued`)}</td>
     <td class="amount">${asset.agreedValue && markup`<b>${formatMoney(asset.agreedValue)}</b>`}${!options.policy && [quiet(asset.insurer), quiet(asset.policyNo)]}${expiryLine(asset.insuranceExpiry, options.today)}</td>
   </tr>`;
@@ -88,7 +88,7 @@ function photoPage(details: AssetDetails, photos: EmbeddedPhotos): Html | false 
     evidencePhotosOf(details).map((photo) => ({ uri: photos.get(photo.id), caption: captionOf(photo) })),
   );
   const heading = markup`<h3>${asset.name}</h3>${quiet(dotted(describeAsset(asset), asset.vin, asset.registrationNo))}`;
-  return figures && markup`<div class="own-page">${heading}${figures}</div>`;
+  return figures && markup`<div class="together">${heading}${figures}</div>`;
 }
 
 export function insuranceScheduleHtml(
@@ -101,6 +101,7 @@ export function insuranceScheduleHtml(
   const hasCovers = assets.some(coverUriOf);
   const photoCell = (uri: string | undefined): Html | false =>
     hasCovers && markup`<td>${uri && markup`<img class="thumbnail" alt="" src="${uri}">`}</td>`;
+  const photoPages = options.showsPhotoPages ? assets.map((details) => photoPage(details, photos)) : [];
   const title = t`Insurance schedule`;
   const count = plural(assets.length, { one: "# asset", other: "# assets" });
   return pageOf(
@@ -111,6 +112,6 @@ export function insuranceScheduleHtml(
     <table class="dense">
       <thead><tr>${hasCovers && markup`<th style="width: 13%">${t`Photo`}</th>`}<th>${t`Asset`}</th><th>${t`Identifiers`}</th><th class="amount" style="width: 17%">${t`Valuation`}</th><th class="amount" style="width: 19%">${policy ? t`Agreed value` : t`Agreed value, policy`}</th></tr></thead>
       <tbody>${assets.map((details) => rowOf(details, photoCell(coverUriOf(details)), options))}</tbody>
-    </table>${totalsOf(assets)}${options.showsPhotoPages && assets.map((details) => photoPage(details, photos))}`,
+    </table>${totalsOf(assets)}${photoPages.some(Boolean) && markup`<div class="new-page">${photoPages}</div>`}`,
   );
 }

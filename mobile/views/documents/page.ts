@@ -3,13 +3,14 @@ import { t } from "@lingui/core/macro";
 import type { Day } from "@restoration/core/dates/day";
 import { chunksOf } from "@restoration/core/records/chunks";
 import { formatDay } from "../../utils/format";
+import { LANGUAGE } from "../../utils/locale";
 import { markup, type Html } from "./html";
 import { pageStyle } from "./pageStyle";
 
 export function pageOf(title: string, today: Day, body: Html): string {
   const date = formatDay(today);
   return markup`<!doctype html>
-<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=680">
+<html lang="${LANGUAGE}"><head><meta charset="utf-8"><meta name="viewport" content="width=680">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src 'self' data: file:; style-src 'unsafe-inline'">
 <title>${title}</title><style>${pageStyle(title)}</style></head>
 <body>${body}<p class="quiet colophon">${t`From the owner's records, as they stood on ${date}.`}</p></body></html>`

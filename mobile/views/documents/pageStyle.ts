@@ -1,9 +1,12 @@
 // How the documents are set: like a sale catalogue, in the typefaces that every phone has.
 import { PALETTES } from "../../constants/theme";
+import { PAPER_SIZE } from "../../utils/locale";
 import { markup, type Html } from "./html";
 
 // Paper is white whatever the phone's theme.
 const { text, meta, hairline, dueText, dangerText } = PALETTES.light;
+
+export const PAGE_BOX = `size: ${PAPER_SIZE.width}pt ${PAPER_SIZE.height}pt; margin: 16mm;`;
 
 /** Every sign but a letter or a digit is escaped, so that a name cannot end the string. */
 const cssText = (words: string): string =>
@@ -12,7 +15,7 @@ const cssText = (words: string): string =>
 export const pageStyle = (title: string): Html => markup`
   :root { --sans: Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; }
   @page {
-    margin: 16mm;
+    ${PAGE_BOX}
     @bottom-left { content: "${cssText(title)}"; font: italic 8pt Georgia, serif; color: ${meta}; }
     @bottom-right { content: counter(page); font: 8pt Georgia, serif; color: ${meta}; }
   }
@@ -23,7 +26,7 @@ export const pageStyle = (title: string): Html => markup`
   h1 { margin: 0; font-size: 28pt; font-weight: normal; line-height: 1.12; }
   h2, .kicker, thead th { font: bold 8.5pt/1.3 var(--sans); letter-spacing: 0.1em; text-transform: uppercase; color: ${dueText}; }
   h2 { margin: 22pt 0 5pt; padding-bottom: 4pt; border-bottom: 1pt solid ${dueText}; break-after: avoid; }
-  h3 { margin: 10pt 0 0; font-size: 14pt; font-weight: normal; break-after: avoid; }
+  h3 { margin: 14pt 0 0; font-size: 14pt; font-weight: normal; break-after: avoid; }
   p { margin: 6pt 0; white-space: pre-wrap; orphans: 2; widows: 2; }
   a { color: inherit; }
   .kicker { margin: 0 0 8pt; }
@@ -32,12 +35,13 @@ export const pageStyle = (title: string): Html => markup`
   .quiet { white-space: pre-wrap; }
   .colophon { margin-top: 18pt; }
   .warning { color: ${dangerText}; font-weight: bold; }
+  .unbroken { display: inline-block; }
   .together { break-inside: avoid; }
-  .own-page { break-before: page; }
+  .new-page { break-before: page; }
 
   .title-page { text-align: center; }
   .title-page.with-cover { padding-top: 10mm; break-after: page; }
-  .cover { display: block; max-width: 100%; max-height: 128mm; margin: 18pt auto 6pt; }
+  .cover { display: block; width: 100%; max-height: 128mm; object-fit: contain; margin: 18pt auto 6pt; }
   .highlights { margin: 16pt auto 0; padding: 10pt 0 0; max-width: 125mm; border-top: 1pt solid ${dueText}; list-style: none; font-size: 11.5pt; }
   .highlights li { margin: 3pt 0; }
 

@@ -12,7 +12,7 @@ import { Pill, PillRow } from "../../components/Pills";
 import { SPACE } from "../../constants/theme";
 import type { AssetChores } from "../../data/queries/dueChores";
 import { useMarkDone } from "../../hooks/useMarkDone";
-import { routineWords } from "../../utils/jobWords";
+import { repeatWords } from "../../utils/jobWords";
 import { JobRow } from "../maintenance/JobRow";
 import { AddReadingButton } from "../meters/AddReadingButton";
 import { AssetSummary } from "./AssetSummary";
@@ -30,7 +30,7 @@ function Chores({ asset: { id: assetId, chores }, today }: Pick<Props, "asset" |
   return (
     <>
       {chores.map((job) => (
-        <JobRow key={job.id} job={job} today={today} detail={routineWords(job, today)} />
+        <JobRow key={job.id} job={job} today={today} detail={repeatWords(job, today)} />
       ))}
       <PillRow style={{ paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small }}>
         <Pill

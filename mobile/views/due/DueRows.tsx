@@ -61,7 +61,7 @@ function emptyWords({ search, criticalOnly, placeKey }: DueFilter): string {
   if (search) return t`Nothing matches “${search}”.`;
   if (criticalOnly) return t`Nothing critical is scheduled.`;
   if (placeKey !== null) return t`Nothing is scheduled here.`;
-  return t`Nothing is scheduled. Each asset that you add brings its reminders here.`;
+  return t`Nothing is scheduled. Each asset that you add brings its jobs here.`;
 }
 
 export function DueRows({ filter, places }: { filter: DueFilter; places: Place[] }): ReactElement {

@@ -3,7 +3,6 @@ import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { coveredByAllDone } from "@restoration/core/maintenance/rounds";
 import type { ReactElement, ReactNode } from "react";
-import { BelowToast } from "../../components/BelowToast";
 import { Row } from "../../components/Box";
 import { Button } from "../../components/Button";
 import { Tick } from "../../components/CheckRow";
@@ -102,9 +101,8 @@ export function SelectionList({ filter, places, selection }: Props): ReactElemen
           </Touchable>
         )}
       />
-      <BelowToast>
-        <Actions assets={[...selection.values()]} />
-      </BelowToast>
+
+      <Actions assets={[...selection.values()]} />
     </>
   );
 }

@@ -98,7 +98,7 @@ function Logbook({
             entry={line.entry}
             meters={details.meters}
             papers={papers.get(line.id)?.length ?? 0}
-            isMarked={line.id === feed.target?.id}
+            isMarked={line.id === feed.target.id}
             onPress={() => navigation.navigate("EntryEdit", { assetId, entryId: line.id })}
           />
         );
@@ -141,9 +141,10 @@ function Logbook({
           <HiddenMatches count={feed.hidden} onShow={() => feed.narrow({ filter: "all" })} />
         </Column>
         <Feed
-          key={`${feed.filter} ${sought}`}
+          // A list that moves its rows about holds on to its old place, so each jump starts a new one.
+          key={feed.target.jumps}
           items={feed.lines}
-          target={feed.target}
+          startId={feed.target.id}
           getItemType={({ type }) => type}
           renderItem={({ item }) => renderLine(item)}
           emptyMessage={

@@ -7,7 +7,6 @@ import { timelineOf } from "@restoration/core/logbook/timeline";
 import { searchedFieldsOf, searchSourceOf } from "@restoration/core/search/searchFields";
 import type { SearchSource } from "@restoration/core/search/searchText";
 import { useEffect, useMemo, useState } from "react";
-import type { FeedTarget } from "../../components/Feed";
 import { useMatching } from "../../hooks/useMatching";
 import { entryWords } from "../../utils/entryWords";
 import { savedEntry } from "./savedEntry";
@@ -39,7 +38,8 @@ export interface LogbookFeed extends Narrowing {
   lines: FeedLine[];
   /** How many entries the search finds that the filter leaves out. */
   hidden: number;
-  target: FeedTarget | null;
+  /** The line that it was last sent to, and how many times it has been sent anywhere. */
+  target: { id: string | null; jumps: number };
   narrow: (patch: Partial<Narrowing>) => void;
   jumpTo: (lineId: string) => void;
   toggleRun: (ticks: Entry[], isOpen: boolean) => void;
@@ -48,7 +48,8 @@ export interface LogbookFeed extends Narrowing {
 export function useLogbookFeed(details: AssetDetails, opened: Narrowing): LogbookFeed {
   const [{ filter, search }, setNarrowing] = useState(opened);
   const [openIds, setOpenIds] = useState<string[]>([]);
-  const [target, setTarget] = useState<FeedTarget | null>(null);
+  const [target, setTarget] = useState<LogbookFeed["target"]>({ id: null, jumps: 0 });
+  const jumpTo = (id: string | null): void => setTarget({ id, jumps: target.jumps + 1 });
   const [savedId, setSavedId] = useState<string>();
   useEffect(() => savedEntry.subscribe((saved) => setSavedId(saved?.id)), []);
 
@@ -66,7 +67,7 @@ export function useLogbookFeed(details: AssetDetails, opened: Narrowing): Logboo
   if (savedId && entries.some(({ id }) => id === savedId)) {
     if (!shown.some(({ id }) => id === savedId)) setNarrowing({ filter: "all", search: "" });
     setOpenIds([...openIds, savedId]);
-    setTarget({ id: savedId, viewPosition: 0.5 });
+    jumpTo(savedId);
     setSavedId(undefined);
   }
 
@@ -78,9 +79,9 @@ export function useLogbookFeed(details: AssetDetails, opened: Narrowing): Logboo
     target,
     narrow(patch) {
       setNarrowing({ filter, search, ...patch });
-      setTarget(null);
+      jumpTo(null);
     },
-    jumpTo: (id) => setTarget({ id, viewPosition: 0 }),
+    jumpTo,
     toggleRun(ticks, isOpen) {
       const ids = ticks.map(({ id }) => id);
       setOpenIds(isOpen ? openIds.filter((id) => !ids.includes(id)) : [...openIds, ...ids.slice(0, 1)]);

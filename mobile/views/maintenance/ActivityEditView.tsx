@@ -88,7 +88,7 @@ function ActivityEdit({ details, activityId }: { details: AssetDetails; activity
     });
 
   return (
-    <FormDialog title={activity ? t`Edit activity` : t`New activity`} draft={draft} onSave={save}>
+    <FormDialog title={activity ? t`Edit job` : t`New job`} draft={draft} onSave={save}>
       <RoutineFields
         isTemplate={false}
         meters={details.meters}

@@ -12,7 +12,8 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { SPACE, TAP_SIZE } from "../../constants/theme";
 import { useMarkDone } from "../../hooks/useMarkDone";
-import { dueWords, jobTitle } from "../../utils/jobWords";
+import { dotted } from "../../utils/format";
+import { jobTitle, rowDueWords } from "../../utils/jobWords";
 import { AddReadingButton } from "../meters/AddReadingButton";
 import { useJobMenu } from "./useJobActions";
 
@@ -27,14 +28,13 @@ interface Props {
   today: Day;
   /** Takes the place of the job's own title and flag. */
   title?: string;
-  /** The line under the title. */
+  /** Follows its date, under the title. */
   detail: string;
-  reminder?: string;
   /** An archived asset's jobs are only listed. */
   isDormant?: boolean;
 }
 
-function JobLines({ job, today, title, detail, reminder, isDormant }: Props): ReactElement {
+function JobLines({ job, today, title, detail, isDormant }: Props): ReactElement {
   const { defect } = job;
   return (
     <>
@@ -47,18 +47,10 @@ function JobLines({ job, today, title, detail, reminder, isDormant }: Props): Re
           </Text>
         )}
       </Text>
-      {!!detail && (
-        <Text variant="meta" numberOfLines={2}>
-          {detail}
-        </Text>
-      )}
-      {!isDormant && (
-        <Text variant="meta" colour={job.closed ? "meta" : STATUS_COLOURS[statusOf(job, today)]}>
-          {dueWords(job, today)}
-        </Text>
-      )}
+      <Text variant="meta" colour={job.closed || isDormant ? "meta" : STATUS_COLOURS[statusOf(job, today)]}>
+        {dotted(!isDormant && rowDueWords(job, today), detail)}
+      </Text>
       {!!defect && <Text variant="meta" colour="dangerText" numberOfLines={2}>{t`Problem: ${defect}`}</Text>}
-      {!!reminder && <Text variant="small">{reminder}</Text>}
     </>
   );
 }

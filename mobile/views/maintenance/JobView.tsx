@@ -3,6 +3,7 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { timelineOf } from "@restoration/core/logbook/timeline";
+import { findExpiry } from "@restoration/core/maintenance/expiry";
 import { completionsOf, jobsOf, statusOf } from "@restoration/core/maintenance/job";
 import { meterCountedBy } from "@restoration/core/meters/meter";
 import type { ReactElement } from "react";
@@ -50,7 +51,7 @@ function JobDetail({ details, jobId }: { details: AssetDetails; jobId: string })
             <Chip label={dueWords(job, today)} tone={isOpen ? statusOf(job, today) : "plain"} />
             {job.critical && <Chip label={t`Critical`} tone="active" />}
           </Row>
-          <Text variant="meta">{dotted(routineWords(job, today), isOpen && reminderOf(job))}</Text>
+          <Text variant="meta">{dotted(findExpiry(details, job)?.issuer, routineWords(job, today), isOpen && reminderOf(job))}</Text>
         </Column>
         {meter && <MetersCard asset={asset} meters={[meter]} />}
         {isOpen && (

@@ -75,7 +75,7 @@ function LayUp({ details: { asset, activities } }: { details: AssetDetails }): R
     .join(", ");
   const explanation = paused
     ? t`Paused until that day, when they come due: ${paused}. Renewals, inspections and storage jobs go on.`
-    : t`None of its activities pauses in a lay-up. You can set that when you edit one.`;
+    : t`None of its jobs pauses in a lay-up. You can set that when you edit one.`;
   return (
     <LayUpForm
       title={t`Lay up`}

@@ -2,7 +2,6 @@ import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import type { Day } from "@restoration/core/dates/day";
-import { findExpiry } from "@restoration/core/maintenance/expiry";
 import { isLaidUp, jobsOf, statusOf, type Job, type Status } from "@restoration/core/maintenance/job";
 import { useMemo, type ReactElement } from "react";
 import { Row } from "../../components/Box";
@@ -13,16 +12,14 @@ import { Body, Screen } from "../../components/Screen";
 import { SyncLine } from "../../components/SyncLine";
 import { withAssetDetails } from "../../components/withDetails";
 import { SPACE } from "../../constants/theme";
-import { useNextReminder } from "../../hooks/useNextReminder";
 import { useToday } from "../../hooks/useToday";
 import { formatNearDay } from "../../utils/format";
-import { routineWords } from "../../utils/jobWords";
+import { repeatWords } from "../../utils/jobWords";
 import { ArchivedBanner } from "../asset/ArchivedBanner";
 import { LowerReadingBanner } from "../meters/LowerReadingBanner";
 import { MetersCard } from "../meters/MetersCard";
-import { EstimatesBanner } from "./EstimatesBanner";
 import { JobRow } from "./JobRow";
-import { PermissionBanner } from "./PermissionBanner";
+import { Notices } from "./Notices";
 
 const SHORTCUT = { flexGrow: 1, paddingHorizontal: SPACE.small };
 
@@ -71,14 +68,9 @@ function Maintenance({ details }: { details: AssetDetails }): ReactElement {
   const assetId = asset.id;
   const navigation = useNavigation();
   const today = useToday();
-  const reminderOf = useNextReminder();
   const jobs = useMemo(() => jobsOf(details), [details]);
   const open = jobs.filter(({ closed }) => !closed);
-  const groups: [string, Job[]][] = asset.archived ? [[t`Activities`, jobs]] : sectionsOf(jobs, today);
-  const detailOf = (job: Job): string => {
-    const expiry = findExpiry(details, job);
-    return expiry ? expiry.issuer || expiry.number : routineWords(job, today);
-  };
+  const groups: [string, Job[]][] = asset.archived ? [[t`Jobs`, jobs]] : sectionsOf(jobs, today);
   const estimates = jobs.filter(({ dateReason }) => dateReason === "estimated").length;
 
   return (
@@ -94,11 +86,12 @@ function Maintenance({ details }: { details: AssetDetails }): ReactElement {
         {details.meters.map((meter) => (
           <LowerReadingBanner key={meter.id} details={details} meter={meter} />
         ))}
-        {asset.archived ? <ArchivedBanner asset={asset} /> : open.length > 0 && <PermissionBanner />}
-        {estimates > 0 && !asset.archived && <EstimatesBanner assetId={assetId} count={estimates} />}
-        {!jobs.length && (
-          <EmptyState message={t`Nothing is scheduled. Add an activity to be reminded of it.`} />
+        {asset.archived ? (
+          <ArchivedBanner asset={asset} />
+        ) : (
+          open.length > 0 && <Notices assetId={assetId} estimates={estimates} />
         )}
+        {!jobs.length && <EmptyState message={t`Nothing is scheduled. Add a job to be reminded of it.`} />}
         {groups
           .filter(([, existing]) => existing.length)
           .map(([title, existing]) => (
@@ -109,8 +102,7 @@ function Maintenance({ details }: { details: AssetDetails }): ReactElement {
                     key={job.id}
                     job={job}
                     today={today}
-                    detail={detailOf(job)}
-                    reminder={asset.archived ? "" : reminderOf(job)}
+                    detail={repeatWords(job, today)}
                     isDormant={asset.archived}
                   />
                 ))}

@@ -9,7 +9,7 @@ import { meterLabel, meterUnitChoices, meterUnitLabel } from "../../utils/meterW
 import type { RoutineText } from "./routineForm";
 
 function hintFor({ kind, meterUnit }: RoutineText): string {
-  if (!meterUnit) return t`Counts once the asset has a meter reading`;
+  if (!meterUnit) return t`It starts to count when you add a meter reading`;
   const unit = meterUnitLabel(meterUnit);
   return kind === "meter" ? unit : t`${unit}, or the date: whichever comes first`;
 }
@@ -27,7 +27,7 @@ export function MeterIntervalFields({ meters }: { meters?: Meter[] }): ReactElem
       {isInUse && meters.length > 1 && (
         <PillField
           name="meterId"
-          label={t`Counts by`}
+          label={t`Which meter`}
           choices={meters.map((meter) => ({ value: meter.id, label: meterLabel(meter) }))}
           onChoose={followMeter}
         />

@@ -72,7 +72,7 @@ function RenewForm({ expiry, collection }: { expiry: Expiry; collection: Asset[]
       draft={draft}
       onSave={save}
       hasMoreToLose={papers.hasUnsaved}
-      incompleteBecause={isShared && !count ? t`Tick the assets to renew.` : undefined}
+      incompleteBecause={isShared && !count ? t`Check the assets to renew.` : undefined}
     >
       <ExpiryField name="until" label={t`New expiry`} />
       {!!expiry.date && <Text variant="meta">{t`The expiry until now is ${oldExpiry}.`}</Text>}

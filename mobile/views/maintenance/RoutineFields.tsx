@@ -30,7 +30,7 @@ export function RoutineFields({ isTemplate, meters, onReschedule, preview }: Pro
     { value: "years", label: t`Years` },
     { value: "monthEnd", label: t`Months, to the month's end` },
     { value: "yearly", label: t`Same date each year` },
-    { value: "meter", label: t`Meter alone` },
+    { value: "meter", label: t`Only the meter` },
     ...(isTemplate ? [] : [{ value: "once", label: t`One-off` }]),
   ];
   const isByCalendar = kind !== "meter";
@@ -42,7 +42,7 @@ export function RoutineFields({ isTemplate, meters, onReschedule, preview }: Pro
           <WholeNumberField
             name="every"
             label={t`Every`}
-            hint={isTemplate ? undefined : t`Empty for a one-off`}
+            hint={isTemplate ? undefined : t`Leave it empty if it does not repeat`}
             onChangeText={onReschedule}
             fills
           />
@@ -60,7 +60,7 @@ export function RoutineFields({ isTemplate, meters, onReschedule, preview }: Pro
           <WholeNumberField
             name="notifyDaysBefore"
             label={t`Days of notice`}
-            hint={t`0 to 60. If it is empty, it follows the interval.`}
+            hint={t`Up to 60. Leave it empty to get the usual warning for a job like this.`}
           />
         )}
         <Rows>

@@ -69,8 +69,9 @@ function FilingStep({ details, paper, left, last, onDone, onUndo }: StepProps): 
   });
   useLeaveGuard(hasUnsavedText);
 
+  const { isSubmitting } = form.draft.formState;
   const leaving = (then: () => unknown) => async (): Promise<unknown> =>
-    (!hasUnsavedText() || (await askToDiscard())) && then();
+    !isSubmitting && (!hasUnsavedText() || (await askToDiscard())) && then();
   const join = async (into: Paper): Promise<void> => {
     const { undo } = await commit(() => joinPapers(into, [paper]));
     onDone({ paperId: paper.id, filedIn: into.id, undo });

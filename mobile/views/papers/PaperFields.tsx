@@ -29,12 +29,6 @@ export function PaperFields({ form: { entry, takesCost }, builtIn, isNew }: Prop
         isBrief
         hint={t`A year alone will do.`}
       />
-      <PillField<PaperType>
-        name="paperType"
-        label={labels.paperType}
-        choices={PAPER_TYPES.map((value) => ({ value, label: paperTypeLabel(value) }))}
-        onChoose={(type) => privacy.follow(startsPublic(type))}
-      />
       {takesCost && (
         <MoneyField
           name="amount"
@@ -45,6 +39,12 @@ export function PaperFields({ form: { entry, takesCost }, builtIn, isNew }: Prop
           }
         />
       )}
+      <PillField<PaperType>
+        name="paperType"
+        label={labels.paperType}
+        choices={PAPER_TYPES.map((value) => ({ value, label: paperTypeLabel(value) }))}
+        onChoose={(type) => privacy.follow(startsPublic(type))}
+      />
       <PrivateField onChoose={privacy.stopFollowing} />
     </>
   );

@@ -33,11 +33,10 @@ function linesOf(papers: Paper[]): Line[] {
 interface Props {
   papers: Paper[];
   renderTile: (paper: Paper) => ReactElement;
-  header: ReactElement | null;
   empty: ReactElement;
 }
 
-export function PaperGrid({ papers, renderTile, header, empty }: Props): ReactElement {
+export function PaperGrid({ papers, renderTile, empty }: Props): ReactElement {
   const renderRow = (row: Paper[]): ReactElement => (
     <Row align="flex-start" style={{ paddingVertical: SPACE.small }}>
       {COLUMNS.map((column) => (
@@ -56,7 +55,6 @@ export function PaperGrid({ papers, renderTile, header, empty }: Props): ReactEl
       renderItem={({ item }) =>
         "heading" in item ? <SectionTitle>{item.heading}</SectionTitle> : renderRow(item.papers)
       }
-      ListHeaderComponent={header}
       ListEmptyComponent={empty}
     />
   );

@@ -55,18 +55,6 @@ function Papers({ details, search: opened = "" }: { details: WholeAsset; search?
   const toggle = ({ id }: Paper): void =>
     setSelectedIds((ids) => (ids?.includes(id) ? ids.filter((each) => each !== id) : [...(ids ?? []), id]));
   const open = ({ pages }: Paper): void => navigation.navigate("Paper", { pageId: pages[0].id });
-  const header = (
-    <Column gap="small">
-      {!!search && <HiddenMatches count={matching.length - shown.length} onShow={() => setType(undefined)} />}
-      {toFile > 0 && !search && !selected && (
-        <Rows>
-          <ListRow label={t`${toFile} to file`} detail={t`Add a date and a title when you have time`}>
-            <Button label={t`File`} onPress={() => navigation.navigate("Filing", { assetId })} />
-          </ListRow>
-        </Rows>
-      )}
-    </Column>
-  );
 
   return (
     <Screen
@@ -110,9 +98,20 @@ function Papers({ details, search: opened = "" }: { details: WholeAsset; search?
           onChange={setType}
         />
       )}
+      <Column style={{ paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.hair }}>
+        {!!search && (
+          <HiddenMatches count={matching.length - shown.length} onShow={() => setType(undefined)} />
+        )}
+        {toFile > 0 && !search && !selected && (
+          <Rows>
+            <ListRow label={t`${toFile} to file`} detail={t`Add a date and a title when you have time`}>
+              <Button label={t`File`} onPress={() => navigation.navigate("Filing", { assetId })} />
+            </ListRow>
+          </Rows>
+        )}
+      </Column>
       <PaperGrid
         papers={shown}
-        header={header}
         renderTile={(paper) => (
           <PaperTile
             paper={paper}

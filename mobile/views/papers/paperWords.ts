@@ -4,10 +4,13 @@ import type { Paper } from "@restoration/core/papers/paper";
 import { nameWithoutEnding } from "@restoration/core/text/fileName";
 import { dotted, formatDay } from "../../utils/format";
 
+export const titlePaperLabel = (): string =>
+  t({ message: "Title", context: "The paper that proves ownership" });
+
 export const placeLabel = ({ place }: Pick<Attachment, "place">): string =>
   ({
     album: t`Photo`,
-    title: t`Title`,
+    title: titlePaperLabel(),
     registration: t`Registration`,
     policy: t`Policy`,
     certificate: t`Certificate`,
@@ -25,7 +28,7 @@ export const paperTypeLabel = (type: PaperType): string =>
     report: t`Report`,
     article: t`Article`,
     manual: t`Manual`,
-    title: t`Title`,
+    title: titlePaperLabel(),
     registration: t`Registration`,
     policy: t`Policy`,
     other: t`Other`,

@@ -42,7 +42,7 @@ function Total({ names }: { names: ProjectNames }): ReactElement {
 const askToKeepBoth = (name: string): Promise<boolean> =>
   ask({
     title: t`${name} is on more than one line`,
-    message: t`Each line counts towards the budget.`,
+    message: t`Each line counts toward the budget.`,
     action: t`Keep them`,
     tone: "default",
     cancelLabel: t`Correct it`,

@@ -98,7 +98,7 @@ function PartEdit({ details, partId }: { details: ProjectDetails; partId?: strin
       <ComponentField name="componentId" details={details} />
       <Row align="flex-start">
         <WholeNumberField name="qty" label={t`Quantity`} fills />
-        <DecimalField name="estUnitPrice" label={t`Estimated price`} hint={t`For one`} fills />
+        <DecimalField name="estUnitPrice" label={t`Estimated price`} hint={t`The price of one`} fills />
       </Row>
       {isReceived ? (
         <Text variant="meta">{t`It is received, because an invoice line names it.`}</Text>

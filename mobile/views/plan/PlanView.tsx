@@ -28,7 +28,7 @@ const outcomeWords = (outcome: PurchaseOutcome): string =>
   ({
     purchased: t`Your plan has changed.`,
     deferred: t`Your plan changes at its next renewal. Until then it stays as it is.`,
-    cancelled: t`The purchase was cancelled. Nothing has changed.`,
+    cancelled: t`The purchase was canceled. Nothing has changed.`,
     failed: t`The purchase failed. Nothing has changed.`,
     pending: t`The purchase is waiting for approval. Your plan changes once it is paid.`,
   })[outcome];

@@ -29,6 +29,8 @@ import { BudgetBar } from "./BudgetBar";
 import { ProjectScreen } from "./ProjectScreen";
 import { useProjectNames, type ProjectNames } from "./useProjectNames";
 
+const isUnused = ({ budgeted, committed, actual }: Figures): boolean => !budgeted && !committed && !actual;
+
 function FigureLine({ figures, names }: { figures: Figures; names: ProjectNames }): ReactElement {
   const colour = isOver(figures) ? "dangerText" : undefined;
   const columns: [string, number][] = [
@@ -66,6 +68,7 @@ function ComponentRow({
   const { component } = line;
   const name = component?.name ?? t`No component`;
   const budgeted = names.moneyOf(line.budgeted);
+  const mayEdit = !!component && permissions.canEdit(component);
   const summary = (
     <Column gap="tiny">
       <Row wraps gap="small">
@@ -77,12 +80,16 @@ function ComponentRow({
           {name}
         </Text>
         {isOver(line) && <Chip label={t`Over`} tone="overdue" />}
-        <Text>{t`Budgeted ${budgeted}`}</Text>
+        {isUnused(line) ? (
+          <Text colour={mayEdit ? "link" : "meta"}>{mayEdit ? t`Set a budget` : t`No budget`}</Text>
+        ) : (
+          <Text>{t`Budgeted ${budgeted}`}</Text>
+        )}
       </Row>
-      <FigureLine figures={line} names={names} />
+      {!isUnused(line) && <FigureLine figures={line} names={names} />}
     </Column>
   );
-  if (!component || !permissions.canEdit(component)) {
+  if (!mayEdit) {
     return (
       <Column role="group" aria-label={name} pad="gutter">
         {summary}
@@ -136,12 +143,18 @@ function Budget({ details }: { details: ProjectDetails }): ReactElement {
               endDate && t`until ${end}`,
             )}
           </Text>
-          <Row wraps gap="small">
-            <Text variant="heading">{t`${spent} of ${budget}`}</Text>
-            {isOver(total) && <Chip label={t`Over`} tone="overdue" />}
-          </Row>
-          <BudgetBar figures={total} />
-          <FigureLine figures={total} names={names} />
+          {isUnused(total) ? (
+            <Text>{t`Nothing is budgeted or spent yet.`}</Text>
+          ) : (
+            <>
+              <Row wraps gap="small">
+                <Text variant="heading">{t`${spent} of ${budget}`}</Text>
+                {isOver(total) && <Chip label={t`Over`} tone="overdue" />}
+              </Row>
+              <BudgetBar figures={total} />
+              <FigureLine figures={total} names={names} />
+            </>
+          )}
         </Card>
         <Rows>
           {lines.map((line) => (

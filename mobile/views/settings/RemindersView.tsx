@@ -19,7 +19,7 @@ const MOST_LISTED = 10;
 
 function CoverageRow({ label, until, hasMore }: Coverage & { label: string }): ReactElement {
   if (!until) return <ListRow label={label} value={t`None ahead`} />;
-  const detail = hasMore ? t`Opening the app extends this` : t`All are scheduled`;
+  const detail = hasMore ? t`Open the app before then, and later ones are added` : t`Every one is set`;
   return <ListRow label={label} detail={detail} value={formatDay(until)} />;
 }
 
@@ -45,11 +45,11 @@ export function RemindersView(): ReactElement {
         )}
         <Rows>
           <ListRow label={t`Notifications`} value={isAllowed ? t`Allowed` : t`Off`} />
-          {isAllowed && deadlines && <CoverageRow label={t`Deadlines until`} {...deadlines} />}
-          {isAllowed && chores && <CoverageRow label={t`Chores until`} {...chores} />}
+          {isAllowed && deadlines && <CoverageRow label={t`Deadlines are set until`} {...deadlines} />}
+          {isAllowed && chores && <CoverageRow label={t`Chores are set until`} {...chores} />}
         </Rows>
         <Button label={t`Send a test`} icon="notifications" disabled={!isAllowed} onPress={sendTest} />
-        <Section title={isAllowed ? t`Next notifications` : t`What you would be told`}>
+        <Section title={isAllowed ? t`Next notifications` : t`What you are missing`}>
           <Rows>
             {!notifications.length && <ListRow label={t`Nothing is scheduled.`} colour="meta" />}
             {notifications.slice(0, MOST_LISTED).map(({ id, fireAt, title, body }) => (

@@ -79,7 +79,7 @@ export function SettingsView(): ReactElement {
             <ListRow
               label={t`Standard lists`}
               icon="list"
-              detail={t`The activities that new assets start with`}
+              detail={t`The jobs that new assets start with`}
               onPress={() => navigation.navigate("StandardLists")}
             />
           </Rows>
