@@ -54,9 +54,10 @@ import { RecentlyDeletedView } from "../views/settings/RecentlyDeletedView";
 import { RemindersView } from "../views/settings/RemindersView";
 import { StandardListsView } from "../views/settings/StandardListsView";
 import { TemplateEditView } from "../views/settings/TemplateEditView";
-import { ExportView } from "../views/sheets/ExportView";
 import { ImportAssetsView } from "../views/sheets/ImportAssetsView";
 import { ImportHistoryView } from "../views/sheets/ImportHistoryView";
+import { ExportView } from "../views/zips/ExportView";
+import { ImportZipView } from "../views/zips/ImportZipView";
 import type { Route } from "./routeTypes";
 
 export const ROUTES = {
@@ -97,6 +98,7 @@ export const ROUTES = {
   ImportAssets: { path: "import", view: () => ImportAssetsView },
   ImportHistory: { path: "asset/:assetId/import", view: () => ImportHistoryView },
   Export: { path: "export", view: () => ExportView },
+  ImportZip: { path: "import-zip", view: () => ImportZipView },
 
   Job: { path: "asset/:assetId/job/:jobId", view: () => JobView },
   ActivityEdit: { path: "asset/:assetId/activity", view: () => ActivityEditView, isDialog: true },

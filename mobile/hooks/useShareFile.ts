@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { isPhoto, PHOTO_EDGE, type Attachment } from "@restoration/core/attachments/attachment";
 import { fileNameFrom } from "@restoration/core/text/fileName";
-import { startSharedFile } from "../services/files/sharing";
+import { shareFile } from "../services/files/sharing";
 import { useReadFile, useRedrawPhoto } from "./queries/files";
 
 export const outgoingNameOf = (file: Attachment, words: string): string =>
@@ -13,8 +13,6 @@ export function useShareFile(): (file: Attachment, words: string) => Promise<voi
   const redraw = useRedrawPhoto();
   return async (file, words) => {
     const bytes = await (file.rotation ? redraw(file, PHOTO_EDGE) : readFile(file));
-    const sink = await startSharedFile(outgoingNameOf(file, words), file.mediaType);
-    await sink.write(bytes);
-    await sink.finish();
+    await shareFile(outgoingNameOf(file, words), file.mediaType, bytes);
   };
 }

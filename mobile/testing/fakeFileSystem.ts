@@ -8,6 +8,7 @@ import { Platform } from "react-native";
 const ROOT = path.join(tmpdir(), `tracker-phone-${crypto.randomUUID()}`);
 
 export const disk = {
+  freeBytes: Infinity,
   /** Gives the file's address. */
   write(name, bytes) {
     const file = path.join(ROOT, name);
@@ -20,7 +21,10 @@ export const disk = {
     (fs.existsSync(ROOT) ? fs.readdirSync(ROOT, { recursive: true }) : []).filter((name) =>
       fs.statSync(path.join(ROOT, name)).isFile(),
     ),
-  erase: () => fs.rmSync(ROOT, { recursive: true, force: true }),
+  erase() {
+    disk.freeBytes = Infinity;
+    fs.rmSync(ROOT, { recursive: true, force: true });
+  },
 };
 
 class Entry {
@@ -58,10 +62,8 @@ export class File extends Entry {
     return fs.statSync(this.path).size;
   }
 
-  create = () => fs.writeFileSync(this.path, "", { flag: "wx" });
   write = (bytes) => fs.writeFileSync(this.path, bytes);
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
-  open = () => ({ writeBytes: (bytes) => fs.appendFileSync(this.path, bytes), close: () => undefined });
 
   async move(destination, { overwrite = false } = {}) {
     if (destination.exists && !overwrite) throw new Error("The destination already exists");
@@ -85,6 +87,9 @@ function systemFolder(name) {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return disk.freeBytes;
+  },
   get cache() {
     return systemFolder("cache");
   },

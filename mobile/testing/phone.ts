@@ -1,12 +1,10 @@
 // The app's real data layer on real SQLite, without its screens or timers.
 import { newId } from "@restoration/core/testing/builders";
-import { unzipSync } from "fflate";
 import { commit } from "../data/commit";
 import { AttachmentFiles } from "../data/files/attachmentFiles";
 import { sendUploads } from "../data/files/uploads";
 import { readAssetDetails } from "../data/queries/assets";
 import { readProjectDetails } from "../data/queries/projects";
-import { exportEverything } from "../data/sheets/exportEverything";
 import { ruleContextOf } from "../data/database/changes";
 import { LocalDatabase } from "../data/database/localDatabase";
 import { selectJson } from "../data/database/sql";
@@ -92,26 +90,6 @@ export class Phone {
   get outbox() {
     return this.db.state.getState().outbox;
   }
-}
-
-/** The phone's export, unpacked. */
-export async function exportOf({ db, attachmentFiles }, sync = async () => undefined) {
-  await db.transact(({ syncState }) => ({ syncState: { ...syncState, isInitialSyncDone: true } }));
-  const chunks = [];
-  const open = async () => ({
-    write: async (bytes) => void chunks.push(bytes),
-    finish: async () => undefined,
-  });
-  const words = { notSynced: "Not synced", refusedWork: ({ refusal }) => refusal.code };
-  const result = await exportEverything({
-    db,
-    attachmentFiles,
-    sync,
-    open,
-    words,
-    onProgress: () => undefined,
-  });
-  return { ...result, zip: unzipSync(Buffer.concat(chunks)) };
 }
 
 /** Every row that the phone derives from its records, by table. */

@@ -44,6 +44,7 @@ jest.mock(
 );
 jest.mock("react-native-pdf-renderer", () => mockViews.PdfRenderer);
 jest.mock("react-native-webview", () => ({ WebView: mockViews.WebView }));
+jest.mock("react-native-zip-archive", () => require("./fakeZipArchive"));
 
 function resetPhone() {
   mockFileSystem.disk.erase();

@@ -26,9 +26,9 @@ export function ruleContextOf({ options }: LocalDatabase): RuleContext {
   return { today: localDay(options.now()), userId: options.userId, newId: options.newId };
 }
 
-/** The records that these ops edit, as they are beforehand. */
+/** The records that these ops edit, as they are beforehand. An imported copy may add to one too. */
 async function readEdited(sql: SqlDriver, ops: Op[]): Promise<Map<string, StoredRecord>> {
-  const ids = ops.filter(({ op }) => op === "edit").map(({ id }) => id);
+  const ids = ops.filter((op) => op.op === "edit" || (op.op === "create" && op.created)).map(({ id }) => id);
   const records = ids.length ? await readRecords(sql, ids) : [];
   return new Map(records.map((record) => [record.id, record]));
 }

@@ -74,9 +74,19 @@ export class AttachmentFiles {
       if (await this.files.has(id, size)) return this.files.uriOf(id, size);
   }
 
+  /** An imported photo has no thumbnail until the server makes one, and the photo itself serves meanwhile. */
+  async fetchNearest(file: FileRef, size: FileSize): Promise<FileSize> {
+    try {
+      await this.fetch(file, size);
+      return size;
+    } catch (error) {
+      if (await this.files.has(file.id, "full")) return "full";
+      throw error;
+    }
+  }
+
   async read(file: FileRef, size: FileSize): Promise<Uint8Array> {
-    await this.fetch(file, size);
-    return this.files.read(file.id, size);
+    return this.files.read(file.id, await this.fetchNearest(file, size));
   }
 
   /** Reads a whole file without keeping a copy, so that an export does not fill the phone twice. */

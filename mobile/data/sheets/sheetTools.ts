@@ -1,2 +1,2 @@
 export { readSheetFile } from "@restoration/core/importing/sheetFile";
-export { exportEverything } from "./exportEverything";
+export * from "../zips/zipTools";

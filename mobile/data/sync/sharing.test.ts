@@ -6,7 +6,8 @@ import { expect, test } from "vitest";
 import { Client } from "../../../server/testing/client";
 import { jpeg } from "../../../server/testing/sampleFiles";
 import { useTestServer } from "../../../server/testing/testServer";
-import { exportOf, Phone } from "../../testing/phone";
+import { Phone } from "../../testing/phone";
+import { exportOf } from "../../testing/zips";
 import { readAlbum, readAlbumSummaries } from "../queries/albums";
 import { readProjectCards } from "../queries/projects";
 
@@ -81,13 +82,19 @@ test("an export holds all of a project", async () => {
   for (const { id, kind } of await phone.shown()) {
     for (const format of ["csv", "json"]) expect(strFromU8(zip[`${format}/${kind}.${format}`])).toContain(id);
   }
-  expect(strFromU8(zip["csv/part.csv"])).toMatch(/Roadster,Rebuild,Piston,.*,1,19\.99,needed/);
+  expect(strFromU8(zip["csv/part.csv"])).toMatch(
+    /Roadster,Rebuild,Piston,Moss \(.*\),Engine \(.*\),1,19\.99,needed/,
+  );
+  expect(strFromU8(zip["csv/timeEntry.csv"])).toContain(`${owner.email} (${owner.id})`);
   expect([
     missing,
     Object.keys(zip)
-      .filter((path) => path.includes("/Rebuild/"))
+      .filter((path) => /Rebuild|Moss/.test(path))
       .sort(),
-  ]).toEqual([[], ["files/Roadster/Rebuild/final.jpg", "files/Roadster/Rebuild/invoice.jpg"]]);
+  ]).toEqual([
+    [],
+    ["files/Roadster/papers/1 2027-01-02 Moss.jpg", "files/Roadster/projects/Rebuild/final.jpg"],
+  ]);
 });
 
 test("an asset deleted with no signal takes its projects, albums and links out of view at once", async () => {

@@ -18,7 +18,8 @@ export function useFileUri(file: FileRef, size: FileSize): { uri?: string; error
     queryFn: async ({ signal }) => {
       if (!(await attachmentFiles.files.has(file.id, size))) {
         await new Promise((seen) => setTimeout(seen, GLIMPSE_MS));
-        if (!signal.aborted) await attachmentFiles.fetch(file, size);
+        if (!signal.aborted)
+          return attachmentFiles.files.uriOf(file.id, await attachmentFiles.fetchNearest(file, size));
       }
       return attachmentFiles.files.uriOf(file.id, size);
     },

@@ -3,8 +3,16 @@ import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 
 export const OUTGOING_FOLDER = "outgoing";
+export const UNZIPPED_FOLDER = "unzipped";
 // The rest of the cache is the system's and the libraries' own, and may be in use.
-const FOLDERS = [OUTGOING_FOLDER, "DocumentPicker", "ImageManipulator", "ImagePicker", "Print"];
+const FOLDERS = [
+  OUTGOING_FOLDER,
+  UNZIPPED_FOLDER,
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+  "Print",
+];
 
 export const readCachedFile = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
 

@@ -5,7 +5,7 @@ import { disk } from "../../testing/fakeFileSystem";
 import { media } from "../../testing/fakeMedia";
 import { pickFiles } from "./pickers";
 import { pickSheet } from "./pickSheet";
-import { openPdf, shareAsPdf, startSharedFile } from "./sharing";
+import { openPdf, shareAsPdf, shareFile } from "./sharing";
 
 async function pick(source, most, ...files) {
   media.picks = files.map((bytes) => ({ name: "file", bytes }));
@@ -50,7 +50,7 @@ test.each([
   ["2^3 {é} `50` & more.pdf", "2_3 {é} `50` & more.pdf"],
 ])("%s can be opened, shared and printed", async (name, sharedName) => {
   await openPdf(name, PDF);
-  await (await startSharedFile(name, "application/pdf")).finish();
+  await shareFile(name, "application/pdf", PDF);
   await shareAsPdf(name, "<p>Dossier</p>");
   expect(media.shared.map((file) => file.name)).toEqual(Array(3).fill(sharedName));
 });

@@ -1,5 +1,4 @@
 // Hands files to other apps.
-import type { ByteSink } from "@restoration/core/exporting/zipWriter";
 import { Directory, File, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { printToFileAsync } from "expo-print";
@@ -16,25 +15,17 @@ const withoutUriSigns = (name: string): string =>
   name.replaceAll("[", "(").replaceAll("]", ")").replace(/[|^]/g, "_");
 
 /** Only the latest shared file is kept, since it may hold the whole collection. */
-function outgoing(name: string): File {
+export function outgoing(name: string): File {
   const folder = new Directory(Paths.cache, OUTGOING_FOLDER);
   if (folder.exists) folder.delete();
   folder.create();
   return new File(folder, withoutUriSigns(name));
 }
 
-/** Writes a file piece by piece, then offers it in the share sheet. */
-export async function startSharedFile(name: string, mimeType: string): Promise<ByteSink> {
+export async function shareFile(name: string, mimeType: string, bytes: Uint8Array): Promise<void> {
   const file = outgoing(name);
-  file.create();
-  const handle = file.open();
-  return {
-    write: async (bytes) => handle.writeBytes(bytes),
-    finish: async () => {
-      handle.close();
-      await shareAsync(file.uri, { mimeType });
-    },
-  };
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType });
 }
 
 /** Android shows a PDF in its viewer. On iOS the share sheet is the way to one. */

@@ -1,25 +1,18 @@
 // A browser downloads what a phone would share, and prints what it would turn into a PDF.
-import type { ByteSink } from "@restoration/core/exporting/zipWriter";
 
 const KEEP_ADDRESS_MS = 60_000;
 
-function download(name: string, blob: Blob): void {
+export function download(name: string, blob: Blob): void {
   const href = URL.createObjectURL(blob);
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_ADDRESS_MS);
 }
 
-export async function startSharedFile(name: string, type: string): Promise<ByteSink> {
-  // The browser keeps blobs outside the page's memory, and on disk when they are large.
-  const parts: Blob[] = [];
-  return {
-    write: async (bytes) => void parts.push(new Blob([bytes as BlobPart])),
-    finish: async () => download(name, new Blob(parts, { type })),
-  };
-}
+export const shareFile = async (name: string, type: string, bytes: Uint8Array): Promise<void> =>
+  download(name, new Blob([bytes as BlobPart], { type }));
 
-export const openPdf = async (name: string, bytes: Uint8Array): Promise<void> =>
-  download(name, new Blob([bytes as BlobPart], { type: "application/pdf" }));
+export const openPdf = (name: string, bytes: Uint8Array): Promise<void> =>
+  shareFile(name, "application/pdf", bytes);
 
 export async function shareAsPdf(_name: string, html: string): Promise<void> {
   document.getElementById("print")?.remove();

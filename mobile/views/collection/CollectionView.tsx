@@ -79,6 +79,11 @@ function NoAssets(): ReactElement {
         tone="link"
         onPress={() => navigation.navigate("ImportAssets")}
       />
+      <Button
+        label={t`Import a backup or pack`}
+        tone="link"
+        onPress={() => navigation.navigate("ImportZip")}
+      />
     </EmptyState>
   );
 }

@@ -114,6 +114,12 @@ export function SettingsView(): ReactElement {
               onPress={() => navigation.navigate("Export")}
             />
             <ListRow
+              label={t`Import a backup or pack`}
+              icon="archive"
+              detail={t`A zip from this app, yours or a seller's`}
+              onPress={() => navigation.navigate("ImportZip")}
+            />
+            <ListRow
               label={t`Recently deleted`}
               icon="trash-bin"
               onPress={() => navigation.navigate("RecentlyDeleted")}

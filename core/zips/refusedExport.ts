@@ -2,22 +2,25 @@
 import { fieldsWrittenBy } from "../records/ops";
 import { addressOf, type Address } from "../records/record";
 import { attachmentsAddedBy, nameIn, type Descriptions, type RefusedWork } from "../sync/refusedWork";
-import { fileNameFrom } from "../text/fileName";
-import type { ExportPlan } from "./exportPlan";
-import { withPaths } from "./filePaths";
+import type { ZipPlan } from "./exportPlan";
+import { loosePaths, zipNameFrom } from "./filePaths";
+import { REFUSED_FOLDER } from "./format";
 
-export function planRefusedExport(groups: RefusedWork[], textOf: (work: RefusedWork) => string): ExportPlan {
+export function planRefusedExport(
+  groups: RefusedWork[],
+  textOf: (work: RefusedWork) => string,
+): Omit<ZipPlan, "assets"> {
   if (!groups.length) return { tables: [], files: [] };
   const descriptions: Descriptions = {};
   for (const group of groups) Object.assign(descriptions, group.descriptions);
 
   const folderOf = ({ assetId, projectId }: Address): string => {
-    const assetFolder = `not-saved/files/${fileNameFrom(nameIn(descriptions, assetId), "asset")}`;
+    const assetFolder = `${REFUSED_FOLDER}files/${zipNameFrom(nameIn(descriptions, assetId), "asset")}`;
     return projectId
-      ? `${assetFolder}/${fileNameFrom(nameIn(descriptions, projectId), "project")}`
+      ? `${assetFolder}/${zipNameFrom(nameIn(descriptions, projectId), "project")}`
       : assetFolder;
   };
-  const files = withPaths(
+  const files = loosePaths(
     groups.flatMap(({ ops }) => attachmentsAddedBy(ops, descriptions)),
     folderOf,
   );
@@ -34,8 +37,8 @@ export function planRefusedExport(groups: RefusedWork[], textOf: (work: RefusedW
     })),
   );
   const tables = [
-    { path: "not-saved/changes.txt", text: () => groups.map(textOf).join("\n\n\n") },
-    { path: "not-saved/changes.json", text: () => JSON.stringify(changes, null, 1) },
+    { path: `${REFUSED_FOLDER}changes.txt`, text: () => groups.map(textOf).join("\n\n\n") },
+    { path: `${REFUSED_FOLDER}changes.json`, text: () => JSON.stringify(changes, null, 1) },
   ];
   return { tables, files };
 }
