@@ -1,15 +1,9 @@
 import { strFromU8, unzipSync } from "fflate";
-import { readFileSync } from "node:fs";
 import { projectOps } from "../core/testing/projects";
 import { jpeg } from "../server/testing/sampleFiles";
 import { expect, test } from "./support/app";
+import { downloadBy } from "./support/files";
 import { fileOf, seedAsset } from "./support/samples";
-
-async function downloadBy(app, action) {
-  const download = app.page.waitForEvent("download");
-  await app.tap(action);
-  return readFileSync(await (await download).path());
-}
 
 async function addInvoice(app, project, vendorChoice, values) {
   await app.open(project);

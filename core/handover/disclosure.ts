@@ -39,10 +39,12 @@ export interface Disclosure {
 export const EVERYTHING: Disclosure = { sections: SECTIONS, photoIds: "all" };
 
 export const READERS = ["buyer", "insurer", "judge"] as const;
-export type Reader = (typeof READERS)[number];
+export const PACK_READERS = ["buyer", "heir"] as const;
+export type Reader = (typeof READERS | typeof PACK_READERS)[number];
 
 export const SECTIONS_FOR: Record<Reader, readonly Section[]> = {
   buyer: USUAL_SECTIONS,
+  heir: SECTIONS,
   insurer: ["identifiers", "facts", "awards", "restorations", "service", "certificates", "papers", "prices"],
   judge: ["identifiers", "facts", "owners", "history", "awards", "restorations", "papers"],
 };
@@ -73,5 +75,5 @@ export function usualPhotoIds(records: StoredRecord[]): string[] {
 
 export const disclosureFor = (reader: Reader, records: StoredRecord[]): Disclosure => ({
   sections: SECTIONS_FOR[reader],
-  photoIds: usualPhotoIds(records),
+  photoIds: reader === "heir" ? "all" : usualPhotoIds(records),
 });

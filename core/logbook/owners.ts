@@ -12,7 +12,7 @@ export interface Ownership {
   entry: Entry;
 }
 
-const isChangeOfHands = ({ event }: Entry): boolean => event === "bought" || event === "sold";
+export const isChangeOfHands = ({ event }: Entry): boolean => event === "bought" || event === "sold";
 
 /** `entries` are oldest first. Empty until one of them names an owner. */
 export function ownersOf(entries: Entry[]): Ownership[] {

@@ -3,7 +3,7 @@ import { attachmentKind, isPhoto, type Attachment } from "../attachments/attachm
 import { numberedPapersOf } from "../handover/dossierContents";
 import { itemsOf } from "../records/kind";
 import type { Address, StoredRecord } from "../records/record";
-import { fileNameFrom, uniqueNames } from "../text/fileName";
+import { fileNameFrom, nameWithoutEnding, uniqueNames } from "../text/fileName";
 
 export interface ExportedFile {
   path: string;
@@ -21,7 +21,6 @@ export function zipNameFrom(words: string, fallback: string): string {
 }
 
 const spaced = (...words: (string | false | null | undefined)[]): string => words.filter(Boolean).join(" ");
-const withoutExtension = (name: string): string => name.replace(/\.\w{2,4}$/, "");
 const extensionOf = (attachment: Attachment): string => (isPhoto(attachment) ? ".jpg" : ".pdf");
 
 /** Each is named by itself: the day on which it was taken, what it is, and its caption. */
@@ -32,7 +31,7 @@ export function loosePaths(
   const pathOf = uniqueNames();
   return attachments.map((attachment) => {
     const { record, place, category, caption, name, takenAt } = attachment;
-    const words = spaced(place === "album" ? category : place, caption || withoutExtension(name));
+    const words = spaced(place === "album" ? category : place, caption || nameWithoutEnding(name));
     const path = pathOf(`${folderOf(record)}/${spaced(takenAt?.slice(0, 10), zipNameFrom(words, place))}`);
     return { attachment, path: path + extensionOf(attachment) };
   });
@@ -43,7 +42,7 @@ function paperPaths(records: StoredRecord[], folder: string): ExportedFile[] {
   const papers = numberedPapersOf(records);
   const digits = String(papers.length).length;
   return papers.flatMap(({ pages, title, date, type, number }) => {
-    const words = zipNameFrom(title || withoutExtension(pages[0].name), type ?? "paper");
+    const words = zipNameFrom(title || nameWithoutEnding(pages[0].name), type ?? "paper");
     return pages.map((attachment, page) => {
       const name = spaced(
         String(number).padStart(digits, "0"),

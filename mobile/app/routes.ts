@@ -46,6 +46,8 @@ import { TaskEditView } from "../views/projects/TaskEditView";
 import { TasksView } from "../views/projects/TasksView";
 import { TimeEditView } from "../views/projects/TimeEditView";
 import { TimeView } from "../views/projects/TimeView";
+import { PackView } from "../views/sale/PackView";
+import { SoldView } from "../views/sale/SoldView";
 import { ChangeEmailView } from "../views/settings/ChangeEmailView";
 import { ChangePasswordView } from "../views/settings/ChangePasswordView";
 import { DeleteAccountView } from "../views/settings/DeleteAccountView";
@@ -91,6 +93,8 @@ export const ROUTES = {
   Paper: { path: "paper/:pageId", view: () => PaperView },
   PaperEdit: { path: "asset/:assetId/paper/:pageId", view: () => PaperEditView, isDialog: true },
   Dossier: { path: "asset/:assetId/dossier", view: () => DossierView },
+  Sold: { path: "asset/:assetId/sold", view: () => SoldView, isDialog: true },
+  Pack: { path: "asset/:assetId/pack", view: () => PackView },
   Complaints: { path: "asset/:assetId/complaints", view: () => ComplaintsView },
 
   InsuranceSchedule: { path: "insurance-schedule", view: () => InsuranceScheduleView },

@@ -1,6 +1,7 @@
 // The phone's own files, from the screens down to real SQLite, against the built server outside local mode.
 import { assetOps, listFor } from "@restoration/core/testing/builders";
-import { rmSync } from "node:fs";
+import { unzipSync } from "fflate";
+import { readFileSync, rmSync } from "node:fs";
 import { Platform } from "react-native";
 import sharp from "sharp";
 import { Client, PASSWORD } from "../../server/testing/client";
@@ -89,6 +90,26 @@ test("a cold start with no network shows the collection, and an edit made then s
   await eventually(async () =>
     expect(await owner.live("asset")).toMatchObject([{ fields: { make: "Jaguar" } }]),
   );
+});
+
+test("an old export is imported, and its car is sold with a pack that holds the same files", async () => {
+  await owner.try([{ ...(await owner.live("asset"))[0], op: "edit", fields: { archived: true } }]);
+  const bytes = readFileSync(require.resolve("../testing/formats/2/export.zip"));
+  media.picks = [{ name: "old.zip", bytes }];
+  const app = await launchApp().signIn(owner);
+  await app.tap("Settings", "Import a backup or pack", "Choose a zip", "Import");
+  await app.sees("The zip was imported.");
+  await app.tap("Citroën [DS]", "Sold", "Record the sale", "Make the pack", "For an heir", "Make the pack");
+  await app.sees(/The pack was made, but it lacks 1 photo or paper/);
+
+  const filesIn = (zip) =>
+    Object.values(unzipSync(new Uint8Array(zip), { filter: ({ name }) => /\.(jpg|pdf)$/.test(name) }))
+      .map(String)
+      .sort();
+  expect(filesIn(media.shared[0].bytes)).toEqual(filesIn(bytes));
+  expect(disk.files().filter((name) => name.startsWith("cache/"))).toEqual([
+    "cache/outgoing/Citroën (DS) pack.zip",
+  ]);
 });
 
 test("from a cold start, a notification opens its job, and its Mark done button logs it", async () => {

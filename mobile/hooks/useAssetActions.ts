@@ -2,12 +2,15 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { assetKind } from "@restoration/core/assets/asset";
+import { callOffSale, lastSaleOf } from "@restoration/core/assets/sale";
+import type { Entry } from "@restoration/core/logbook/entry";
 import { edit, inAsset, remove } from "@restoration/core/records/ops";
 import { useMemo } from "react";
 import { hasRoomForAsset } from "../data/assetRoom";
 import type { Committed } from "../data/commit";
 import { readAssetDetails } from "../data/queries/assets";
-import { ask, showToast } from "./prompts";
+import { formatDay } from "../utils/format";
+import { ask, askToChoose, showToast } from "./prompts";
 import { useDelete } from "./useDelete";
 import { useWorkspace } from "./useWorkspace";
 
@@ -20,6 +23,18 @@ export interface AssetActions {
   unarchive(asset: Named): Promise<void>;
   /** Answers whether it was deleted. */
   delete(asset: Named): Promise<boolean>;
+}
+
+function askIfCalledOff(sale: Entry): Promise<boolean | undefined> {
+  const date = formatDay(sale.date);
+  return askToChoose({
+    title: t`Was the sale called off?`,
+    message: t`Its history ends with a sale, dated ${date}. Either way it comes out of the archive.`,
+    options: [
+      { label: t`Yes, remove the sale`, value: true },
+      { label: t`No, keep it in its history`, value: false },
+    ],
+  });
 }
 
 export function useAssetActions(): AssetActions {
@@ -43,9 +58,15 @@ export function useAssetActions(): AssetActions {
         showToast(t`Moved to the archive.`, [{ label: t`Undo`, onPress: undo }]);
       },
       unarchive: async ({ id }) => {
-        if (await hasRoomForAsset(db)) return void (await setArchived(id, false));
-        showToast(t`Your plan has no room for another asset.`);
-        navigation.navigate("Plan");
+        if (!(await hasRoomForAsset(db))) {
+          showToast(t`Your plan has no room for another asset.`);
+          return navigation.navigate("Plan");
+        }
+        const details = await db.use((sql) => readAssetDetails(sql, id));
+        const sale = details && lastSaleOf(details);
+        const isCalledOff = sale ? await askIfCalledOff(sale) : false;
+        if (details && sale && isCalledOff) await commit(() => callOffSale(details.asset, sale));
+        else if (isCalledOff === false) await setArchived(id, false);
       },
       delete: ({ id, name }) =>
         askAndDelete({

@@ -2,12 +2,13 @@
 import type { ImportChoices, ImportPlan } from "@restoration/core/zips/importPlan";
 import type { ZipContents } from "@restoration/core/zips/readContents";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { loadSheetTools } from "../data/sheets/loadSheetTools";
 import type { Workspace } from "../data/workspace";
 import { withPickedZips } from "../services/zip/pickZips";
 import type { OnProgress } from "../services/zip/zipTypes";
 import { useSubscription } from "./useSubscription";
+import { useUnmount } from "./useUnmount";
 import { useWorkspace } from "./useWorkspace";
 
 export interface ChosenZip {
@@ -52,9 +53,12 @@ export function useChooseZip(): { zip?: ChosenZip; choose: (onProgress: OnProgre
   const workspace = useWorkspace();
   const [zip, setZip] = useState<ChosenZip>();
   useEffect(() => zip?.close, [zip]);
+  const hasLeft = useRef(false);
+  useUnmount(() => (hasLeft.current = true));
   const choose = async (onProgress: OnProgress): Promise<boolean> => {
     const chosen = await chooseZip(workspace, onProgress);
-    if (chosen) setZip(chosen);
+    if (hasLeft.current) chosen?.close();
+    else if (chosen) setZip(chosen);
     return !!chosen;
   };
   return { zip, choose };

@@ -1,6 +1,7 @@
 // A browser keeps a zip as a blob, outside the page's memory and on disk when it is large.
 import { ZipError } from "@restoration/core/zips/format";
 import { unpackedSizeOf } from "@restoration/core/zips/listing";
+// In one piece, since Metro would move what its modules load lazily into the first script.
 import {
   BlobReader,
   BlobWriter,
@@ -9,7 +10,7 @@ import {
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
-} from "@zip.js/zip.js/lib/zip-core-custom.js";
+} from "@zip.js/zip.js/index-native.min.js";
 import { download } from "../files/sharing.web";
 import type { IncomingZip, OutgoingZip } from "./zipTypes";
 

@@ -3,6 +3,7 @@ import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { describeAsset } from "@restoration/core/assets/asset";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
+import { lastSaleOf } from "@restoration/core/assets/sale";
 import { hasComplaints } from "@restoration/core/complaints/contract";
 import { conditionOf, timelineOf, upkeepCost } from "@restoration/core/logbook/timeline";
 import { isLaidUp } from "@restoration/core/maintenance/job";
@@ -65,7 +66,7 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
       right={<Button label={t`Edit`} onPress={() => navigation.navigate("AssetEdit", { assetId })} />}
     >
       <Body>
-        {asset.archived && <ArchivedBanner asset={asset} />}
+        {asset.archived && <ArchivedBanner details={details} />}
         <Cover details={details} />
         <Column gap="small">
           <Text variant="heading">{isDescribed ? describeAsset(asset) : dotted(asset.name, asset.year)}</Text>
@@ -132,6 +133,20 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
             invitation={t`Note where its documents and spares are kept`}
           />
           <Rows>
+            <ListRow
+              label={t`Pack for the next owner`}
+              icon="gift"
+              detail={t`Dossier, papers and photos in one zip`}
+              onPress={() => navigation.navigate("Pack", { assetId })}
+            />
+            {!(asset.archived && lastSaleOf(details)) && (
+              <ListRow
+                label={t`Sold`}
+                icon="pricetag"
+                detail={t`Records the sale and archives it`}
+                onPress={() => navigation.navigate("Sold", { assetId })}
+              />
+            )}
             {!asset.archived && (
               <ListRow
                 label={t`Archive`}

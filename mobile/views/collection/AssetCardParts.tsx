@@ -23,7 +23,12 @@ export interface AssetCardProps {
   showsValue: boolean;
 }
 
-function NextJob({ card, next, today, isNarrow }: CollectionRow & { today: Day; isNarrow?: boolean }): ReactElement {
+function NextJob({
+  card,
+  next,
+  today,
+  isNarrow,
+}: CollectionRow & { today: Day; isNarrow?: boolean }): ReactElement {
   if (card.archived) return <Chip label={t`Archived`} />;
   if (!next) return <Chip label={t`No jobs`} />;
   const status = statusOf(next, today);
@@ -38,7 +43,12 @@ function NextJob({ card, next, today, isNarrow }: CollectionRow & { today: Day; 
   );
 }
 
-export function AssetCardLines({ row, today, showsValue, isNarrow }: AssetCardProps & { isNarrow?: boolean }): ReactElement {
+export function AssetCardLines({
+  row,
+  today,
+  showsValue,
+  isNarrow,
+}: AssetCardProps & { isNarrow?: boolean }): ReactElement {
   const { card } = row;
   const description = describeAsset(card);
   return (
@@ -76,6 +86,11 @@ export function useAssetCardTouches({ card }: CollectionRow): Pick<TouchableProp
       },
       { label: t`Logbook`, icon: "book", onPress: () => navigation.navigate("Logbook", { assetId }) },
       { label: t`Edit`, icon: "pencil", onPress: () => navigation.navigate("AssetEdit", { assetId }) },
+      !card.archived && {
+        label: t`Sold`,
+        icon: "pricetag",
+        onPress: () => navigation.navigate("Sold", { assetId }),
+      },
       card.archived
         ? { label: t`Take out of the archive`, icon: "archive", onPress: () => actions.unarchive(card) }
         : { label: t`Archive`, icon: "archive", onPress: () => actions.archive(card) },

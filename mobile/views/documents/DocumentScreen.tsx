@@ -26,10 +26,12 @@ interface Props {
   /** Undefined while its records are being read. */
   document?: PrintedDocument;
   right?: ReactNode;
+  /** Takes the place of the button that prints it. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function DocumentScreen({ title, fileName, document, right, children }: Props): ReactElement {
+export function DocumentScreen({ title, fileName, document, right, footer, children }: Props): ReactElement {
   const { accent } = useTheme();
   const embedForPrint = useEmbedForPrint();
   const [isPrinting, setPrinting] = useState(false);
@@ -59,25 +61,27 @@ export function DocumentScreen({ title, fileName, document, right, children }: P
           <ActivityIndicator color={accent} aria-hidden />
         )}
       </Column>
-      <Footer>
-        {lacking > 0 && (
-          <Text variant="small">
-            {plural(lacking, {
-              one: "# photo is not on this phone yet, and is left out.",
-              other: "# photos are not on this phone yet, and are left out.",
-            })}
-          </Text>
-        )}
-        <Button
-          label={Platform.OS === "web" ? t`Print or save as PDF` : t`Share PDF`}
-          icon="share-outline"
-          tone="confirm"
-          isTall
-          isBusy={isPrinting}
-          disabled={!preview}
-          onPress={() => document && print(document)}
-        />
-      </Footer>
+      {footer ?? (
+        <Footer>
+          {lacking > 0 && (
+            <Text variant="small">
+              {plural(lacking, {
+                one: "# photo is not on this phone yet, and is left out.",
+                other: "# photos are not on this phone yet, and are left out.",
+              })}
+            </Text>
+          )}
+          <Button
+            label={Platform.OS === "web" ? t`Print or save as PDF` : t`Share PDF`}
+            icon="share-outline"
+            tone="confirm"
+            isTall
+            isBusy={isPrinting}
+            disabled={!preview}
+            onPress={() => document && print(document)}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import {
   PRIVATE_SECTIONS,
   READERS,
   SECTIONS,
+  type Reader,
   type Section,
 } from "@restoration/core/handover/disclosure";
 import { papersOf } from "@restoration/core/papers/paper";
@@ -63,9 +64,11 @@ function leftOutWords({ records, disclosed, disclosure: { sections } }: Disclosu
 export function DossierChoices({
   assetId,
   choice,
+  readers = READERS,
 }: {
   assetId: string;
   choice: DisclosureChoice;
+  readers?: readonly Reader[];
 }): ReactElement {
   const navigation = useNavigation();
   const [open, setOpen] = useState<"contents" | "photos" | null>(null);
@@ -89,7 +92,7 @@ export function DossierChoices({
       <Pills
         scrolls
         label={t`Who it is for`}
-        choices={READERS.map((value) => ({ value, label: readerLabel(value) }))}
+        choices={readers.map((value) => ({ value, label: readerLabel(value) }))}
         value={reader}
         onChange={choice.chooseReader}
       />

@@ -16,7 +16,7 @@ import { DossierChoices } from "./DossierChoices";
 import { PLATE_EDGE } from "./page";
 import { useDisclosure } from "./useDisclosure";
 
-function dossierOf(disclosed: StoredRecord[], today: Day): PrintedDocument | undefined {
+export function dossierOf(disclosed: StoredRecord[], today: Day): PrintedDocument | undefined {
   const contents = dossierContentsOf(disclosed);
   if (!contents) return undefined;
   const photos = albumPhotosIn(disclosed);

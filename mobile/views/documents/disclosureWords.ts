@@ -2,7 +2,9 @@ import { t } from "@lingui/core/macro";
 import type { Reader, Section } from "@restoration/core/handover/disclosure";
 
 export const readerLabel = (reader: Reader): string =>
-  ({ buyer: t`For a buyer`, insurer: t`For an insurer`, judge: t`For a judge` })[reader];
+  ({ buyer: t`For a buyer`, insurer: t`For an insurer`, judge: t`For a judge`, heir: t`For an heir` })[
+    reader
+  ];
 
 export const sectionWords = (section: Section): { label: string; detail?: string } =>
   ({

@@ -24,6 +24,7 @@ import { dotted } from "../../utils/format";
 import { entryTypeLabel } from "../../utils/entryWords";
 import { explanationsIn, readingsIn, settleFormReadings } from "../meters/settleFormReadings";
 import { useFormPapers } from "../papers/useFormPapers";
+import { useAfterSale } from "../sale/useAfterSale";
 import { askForUntickedJobs } from "./askForUntickedJobs";
 import { DeleteEntryButton } from "./DeleteEntryButton";
 import { entryFormSchema, entryFormText, type EntryFormValues } from "./entryForm";
@@ -54,6 +55,7 @@ function EntryEdit({
   const today = useToday();
   const defaultCurrency = useDefaultCurrency();
   const askWhichDate = useAskWhichDate();
+  const { askIfOwnSale } = useAfterSale();
   const { afterCorrecting } = useRenewalFollowUps(details);
   const entry = details.entries.find(({ id }) => id === entryId);
   const activity = details.activities.find(({ id }) => id === activityId);
@@ -77,7 +79,7 @@ function EntryEdit({
     fields,
     readings: typed,
     renewedUntil,
-  }: EntryFormValues): Promise<void | typeof KEEP_EDITING> => {
+  }: EntryFormValues): Promise<void | (() => void) | typeof KEEP_EDITING> => {
     const meters = metersToRead(details);
     const settled = await settleFormReadings(draft, meters, { readings: typed, date: fields.date }, entry);
     if (!settled) return KEEP_EDITING;
@@ -105,6 +107,7 @@ function EntryEdit({
     const movesJobs = fields.date !== entry?.date || !isSameValue(activityIds, entry.activityIds);
     const saved = assets.get(asset.id);
     if (saved && activityIds.length && movesJobs) await askWhichDate(saved, savedId);
+    if (saved && fields.event !== entry?.event) return askIfOwnSale(saved, savedId);
   };
 
   if (entryId && !entry) return <Gone />;

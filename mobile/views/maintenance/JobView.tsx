@@ -44,14 +44,16 @@ function JobDetail({ details, jobId }: { details: AssetDetails; jobId: string })
   return (
     <Screen title={asset.name}>
       <Body>
-        {asset.archived && <ArchivedBanner asset={asset} />}
+        {asset.archived && <ArchivedBanner details={details} />}
         <Column gap="small">
           <Text variant="heading">{jobTitle(job)}</Text>
           <Row gap="small" wraps>
             <Chip label={dueWords(job, today)} tone={isOpen ? statusOf(job, today) : "plain"} />
             {job.critical && <Chip label={t`Critical`} tone="active" />}
           </Row>
-          <Text variant="meta">{dotted(findExpiry(details, job)?.issuer, routineWords(job, today), isOpen && reminderOf(job))}</Text>
+          <Text variant="meta">
+            {dotted(findExpiry(details, job)?.issuer, routineWords(job, today), isOpen && reminderOf(job))}
+          </Text>
         </Column>
         {meter && <MetersCard asset={asset} meters={[meter]} />}
         {isOpen && (

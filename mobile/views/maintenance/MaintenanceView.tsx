@@ -87,7 +87,7 @@ function Maintenance({ details }: { details: AssetDetails }): ReactElement {
           <LowerReadingBanner key={meter.id} details={details} meter={meter} />
         ))}
         {asset.archived ? (
-          <ArchivedBanner asset={asset} />
+          <ArchivedBanner details={details} />
         ) : (
           open.length > 0 && <Notices assetId={assetId} estimates={estimates} />
         )}
