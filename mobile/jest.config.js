@@ -12,7 +12,7 @@ const project = (platform) => ({
     "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
   },
   transformIgnorePatterns: [
-    "/node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@formatjs|jose|node-diff3))",
+    "/node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@formatjs|jose|node-diff3|uuid|country-to-currency))",
   ],
   transform: { "\\.mjs$": "babel-jest" },
 });

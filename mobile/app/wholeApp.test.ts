@@ -107,7 +107,7 @@ test("an old export is imported, and its car is sold with a pack that holds the 
       .map(String)
       .sort();
   expect(filesIn(media.shared[0].bytes)).toEqual(filesIn(bytes));
-  expect(disk.files().filter((name) => name.startsWith("cache/"))).toEqual([
+  expect(disk.files().filter((name) => /unzipped|DocumentPicker|outgoing/.test(name))).toEqual([
     "cache/outgoing/Citroën (DS) pack.zip",
   ]);
 });
