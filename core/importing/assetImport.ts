@@ -1,95 +1,87 @@
 // What a sheet of assets would make. Nothing is written here.
-import { assetKind, describeAsset, type AssetFields } from "../assets/asset";
-import type { NewAsset } from "../assets/assetChanges";
-import { factKind } from "../assets/fact";
-import { entryKind } from "../logbook/entry";
-import type { Money } from "../money/money";
-import { groupBy } from "../records/groupBy";
-import { findProblem } from "../records/kind";
-import { fold } from "../text/fold";
-import { problemAt, readRows, type Reader, type ReadRow, type RowProblem } from "./readRows";
-
-export interface AssetRow extends NewAsset {
-  line: number;
-}
+import type { AssetType, Condition } from "../assets/asset";
+import type { AssetDetails } from "../assets/assetDetails";
+import { AssetRowReader, factsOf, type AssetRow } from "./assetRow";
+import { isNothing } from "./cell";
+import { dataRowsOf, typeUnder } from "./dataRows";
+import { compareAsset, matchAssets, vinKeyOf, type KnownAsset } from "./knownAssets";
+import { comparable, differ, mayFillIn } from "./matching";
+import { LEAVE_EMPTY } from "./questions";
+import { byLine, problemAt, type Reader, type RowProblem } from "./reader";
+import { keepAsText, readRows, type ReadRow } from "./readRows";
+import { meaningOf } from "./words";
 
 export interface AssetImport {
-  /** While a question is open, its rows lack the value that it asks for. */
+  /** The new ones. While a question is open, its rows lack the value that it asks for. */
   assets: AssetRow[];
+  known: KnownAsset[];
   problems: RowProblem[];
 }
 
-const NAME_LIMIT = 80;
+/** A word that is not known is kept as a fact, and asked about unless the answer is `given`. */
+function wordFor(reader: Reader, read: ReadRow, name: string, given?: string): string | undefined {
+  const { questions, layout, targets } = reader;
+  const field = layout.fields[name];
+  const cell = read.row.cells[targets.indexOf(name)] ?? "";
+  const known = meaningOf(field, String(cell));
+  const word = known || isNothing(cell) ? "" : String(cell);
+  if (word) keepAsText(reader, read, name);
+  if (given ?? known) return given ?? known;
 
-function assetOf(reader: Reader, { row, values, extras }: ReadRow): AssetRow | RowProblem {
-  const { today } = reader;
-  const { valuation, valuationDate = null, condition } = values;
-  const fields = {
-    ...Object.fromEntries(Object.entries(values).filter(([field]) => field in assetKind.shape)),
-    ...(condition ? { condition: Number(condition) } : {}),
-  } as AssetFields;
-  fields.name ??= fields.make || fields.model ? describeAsset(fields).slice(0, NAME_LIMIT) : "";
-
-  const problem = findProblem(assetKind, fields, false, today);
-  if (problem) return problemAt(reader, row, problem.field, problem);
-  const date = valuationDate as string | null;
-  const entry = { date, ...(valuation ? { amount: valuation } : {}) };
-  const entryProblem = findProblem(entryKind, entry, false, today);
-  if (entryProblem) {
-    return problemAt(
-      reader,
-      row,
-      entryProblem.field === "date" ? "valuationDate" : "valuation",
-      entryProblem,
-    );
-  }
-  for (const fact of extras) {
-    const { code, limit } = findProblem(factKind, fact, true, today) ?? {};
-    if (code) return { line: row.line, column: fact.label, cell: fact.value, code, limit };
-  }
-  return {
-    line: row.line,
-    fields,
-    facts: extras,
-    valuation: valuation ? { amount: valuation as Money, date } : null,
-  };
+  const id = word ? questions.idAmong(name, comparable(word)) : name;
+  if (field?.isOptional && id === name) return undefined;
+  const underHeading = !word && typeUnder(reader, read.row.heading ?? "");
+  if (underHeading) return underHeading;
+  const options = [...Object.keys(field?.words ?? {}), ...(field?.isOptional ? [LEAVE_EMPTY] : [])];
+  const answer = questions.ask({ id, kind: name, example: id === name ? "" : word, options }, read.row.line);
+  return answer === LEAVE_EMPTY ? undefined : answer;
 }
 
-export function readAssetSheet(reader: Reader): AssetImport {
-  const { rows, problems } = readRows(reader);
-  const assets: AssetRow[] = [];
-  for (const row of rows) {
-    const made = assetOf(reader, row);
-    if ("code" in made) problems.push(made);
-    else assets.push(made);
+function flagSharedVins(reader: Reader, rows: { asset: AssetRow; read: ReadRow }[]): void {
+  const firstWith = new Map<string, AssetRow>();
+  const column = reader.targets.indexOf("vin");
+  for (const { asset, read } of rows) {
+    const vin = vinKeyOf(asset.fields.vin);
+    const first = firstWith.get(vin);
+    if (!first) firstWith.set(vin, asset);
+    else if (vin && (vin.length > 8 || !differ(asset.fields.make, first.fields.make)))
+      read.problems.push(
+        problemAt(reader, read.row, column, { code: "same_vin", limit: first.line }, "read"),
+      );
   }
-  return { assets, problems: problems.sort((a, b) => a.line - b.line) };
 }
 
-type Identity = Partial<Pick<AssetFields, "name" | "vin" | "make" | "year">>;
-
-// In turn: the same in everything; the same VIN and make, whatever it is now called; for a row with no VIN, the same name and year.
-const IDENTITIES: ((asset: Identity, isHeld: boolean) => string | false)[] = [
-  ({ name = "", vin = "", year }) => `${fold(name) || name} ${fold(vin)} ${year ?? ""}`,
-  ({ vin = "", make = "" }) => /\d/.test(vin) && `${fold(vin)} ${fold(make)}`,
-  ({ name = "", vin, year }, isHeld) => (isHeld || !vin) && `${fold(name) || name} ${year ?? ""}`,
-];
-
-/** The rows that the collection already has. Each asset stands for one row, so twins in a sheet both go in. */
-export function alreadyInCollection(rows: AssetRow[], collection: Identity[]): Set<AssetRow> {
-  const duplicates = new Set<AssetRow>();
-  const unmatched = new Set(collection);
-  for (const identityOf of IDENTITIES) {
-    const candidates = groupBy([...unmatched], (asset) => identityOf(asset, true));
-    for (const row of rows) {
-      const identity = !duplicates.has(row) && identityOf(row.fields, false);
-      const match = identity && candidates.get(identity)?.pop();
-      if (!match) continue;
-      duplicates.add(row);
-      unmatched.delete(match);
-    }
+export function readAssetSheet(reader: Reader, collection: AssetDetails[] = []): AssetImport {
+  const { rows: dataRows, problems } = dataRowsOf(reader);
+  const rowReader = new AssetRowReader(reader);
+  const rows: { asset: AssetRow; read: ReadRow }[] = [];
+  for (const read of readRows(reader, dataRows)) {
+    const asset = rowReader.assetOf(read);
+    if ("code" in asset) problems.push(asset);
+    else rows.push({ asset, read });
   }
-  return duplicates;
+  flagSharedVins(reader, rows);
+
+  const all = rows.map(({ asset }) => asset);
+  const matches = matchAssets(reader, all, collection);
+  const result: AssetImport = { assets: [], known: [], problems };
+  for (const { asset, read } of rows) {
+    const { line, fields } = asset;
+    const details = matches.get(line)?.details;
+    const type = wordFor(reader, read, "type", details?.asset.type ?? reader.edits[line]?.type);
+    const condition = wordFor(reader, read, "condition");
+    asset.fields = { ...fields, ...(type && { type: type as AssetType }) };
+    if (condition) asset.fields.condition = Number(condition) as Condition;
+    asset.facts = factsOf(read);
+
+    const known = details && compareAsset(asset, details);
+    if (known?.gaps && !mayFillIn(reader, line)) delete known.gaps;
+    if (known) result.known.push(known);
+    else result.assets.push(asset);
+    if (!known || known.gaps) problems.push(...read.problems);
+  }
+  problems.sort(byLine);
+  return result;
 }
 
 /** Splits rows at the plan's limit. Archived ones take no room. */

@@ -1,5 +1,6 @@
 // The columns of a sheet of assets, as people and other apps name them.
 import type { AssetFields, AssetType, Condition } from "../assets/asset";
+import { CERTIFICATE } from "./columns";
 import { defineLayout, type SheetField } from "./layout";
 
 const TYPE_WORDS: Record<AssetType, string> = {
@@ -27,12 +28,22 @@ export const CONDITION_WORDS = Object.fromEntries(
   ]),
 );
 
+export const METER_NAMES = `meter reading, odometer reading, odometer, odo, mileage, miles, kilometres, kilometers, km,
+  kilometerstand, km stand, kilometrage`;
+
+export const METER_UNIT_FIELD: SheetField = {
+  reads: "word",
+  names: "distance unit, dist unit, odometer unit, mileage unit, odo unit",
+  words: { mi: "mile", km: "kilometer, kilometre", h: "hr, hour" },
+};
+
 const internal = (reads: SheetField["reads"]): SheetField => ({ reads, isInternal: true });
 
 export const ASSET_LAYOUT = defineLayout(
   {
     name: {
       reads: "text",
+      standsAlone: true,
       names: "asset name, vehicle name, nickname, asset, vehicle, item, car, boat name, nom",
     },
     type: {
@@ -42,18 +53,26 @@ export const ASSET_LAYOUT = defineLayout(
       isAsked: true,
     },
     year: {
-      reads: "whole",
+      reads: "year",
       names: "model year, year built, year of manufacture, built, yr, baujahr, jahr, annee",
     },
-    make: { reads: "text", names: "manufacturer, marque, brand, maker, marke, hersteller, marca" },
-    model: { reads: "text", names: "model name, model number, model no, modell, modele, modelo" },
+    make: {
+      reads: "label",
+      standsAlone: true,
+      names: "manufacturer, marque, brand, maker, marke, hersteller, marca",
+    },
+    model: {
+      reads: "label",
+      standsAlone: true,
+      names: "model name, model number, model no, modell, modele, modelo",
+    },
     vin: {
       reads: "identifier",
       names: `vin or serial, vin serial, vin number, vin no, chassis number, chassis no, chassis, serial number, serial no,
         serial, hull number, hull no, hull id, hin, frame number, frame no, fahrgestellnummer`,
     },
     keptAt: {
-      reads: "text",
+      reads: "label",
       names: `location, place, kept, kept in, where kept, stored at, stored in, storage, storage location, garage,
         garaged at, hangar, mooring, standort, emplacement`,
     },
@@ -80,14 +99,12 @@ export const ASSET_LAYOUT = defineLayout(
     },
     registrationExpiry: {
       reads: "day",
-      names: `registration expires, registration expiration, registration expiry date, registration expiration date,
-        registration due, registration renewal, registration exp, reg expiry, reg expires, reg expiration, reg exp,
-        reg due, plate expiry, tags expire`,
+      expiryOf: "registration, reg, rego, plate, plates, tag, tags, license plate, licence plate",
     },
     insurer: {
-      reads: "text",
+      reads: "label",
       withDates: "insuranceExpiry",
-      names: "insurance company, insurance provider, insured with, insurance, versicherung",
+      names: "insurance company, insurance provider, insured with, insurance, ins co, ins, versicherung",
     },
     policyNo: {
       reads: "identifier",
@@ -97,13 +114,32 @@ export const ASSET_LAYOUT = defineLayout(
     },
     insuranceExpiry: {
       reads: "day",
-      names: `insurance expires, insurance expiration, insurance expiry date, insurance expiration date, insurance due,
-        insurance renewal, insurance exp, ins expiry, ins expires, ins exp, insured until, insured to, policy expiry,
-        policy expires, policy expiration, policy renewal`,
+      names: "insured to",
+      expiryOf:
+        "insurance, ins, insured, insurance policy, policy, cover, versicherung, versichert, assurance",
     },
     agreedValue: { reads: "amount", names: "insured value, sum insured" },
     premium: { reads: "amount", names: "insurance premium, annual premium" },
-    insurerContact: { reads: "text", names: "insurance contact, insurance agent, broker" },
+    insurerContact: { reads: "label", names: "insurance contact, insurance agent, broker" },
+    [CERTIFICATE]: { reads: "day", isRepeated: true },
+    meter: { reads: "meter", names: `current mileage, current odometer, ${METER_NAMES}` },
+    hours: {
+      reads: "meter",
+      names: "engine hours, hour meter, hrs, total time, hobbs, tach, betriebsstunden",
+    },
+    meterUnit: METER_UNIT_FIELD,
+    meterDate: { reads: "pastDay", names: "mileage date, odometer date, reading date, read on" },
+    purchaseDate: {
+      reads: "pastDay",
+      names: `date purchased, date of purchase, purchased on, purchased, date bought, bought on, bought, year bought,
+        year purchased, date acquired, acquired, acquisition date, owned since, purchase time, kaufdatum, date d'achat`,
+    },
+    purchasePrice: {
+      reads: "amount",
+      withDates: "purchaseDate",
+      names: `price paid, purchase cost, purchased for, bought for, amount paid, acquisition cost, paid, kaufpreis,
+        prix d'achat`,
+    },
     history: { reads: "text", names: "provenance, story, description, geschichte" },
     awards: { reads: "text", names: "awards and accreditation, accreditation, trophies" },
     archiveNotes: { reads: "text", names: "notes, note, comments, remarks, notizen" },
@@ -117,5 +153,5 @@ export const ASSET_LAYOUT = defineLayout(
     insuranceNotRenewed: internal("day"),
     laidUpUntil: internal("day"),
   } satisfies Record<Exclude<keyof AssetFields, "coverPhotoId">, SheetField> & Record<string, SheetField>,
-  "uuid, coverPhotoId, firstDatesAsked, meterUnit, HB import ref, import ref",
+  "uuid, coverPhotoId, firstDatesAsked, row id, HB import ref, import ref",
 );

@@ -1,10 +1,11 @@
 // Dates as sheets spell them.
-import { addDays, isLooseDay, yearOf, type Day, type LooseDay } from "../dates/day";
+import { addDays, isLooseDay, yearOf, type LooseDay } from "../dates/day";
 import { fold } from "../text/fold";
 import type { Cell } from "./cell";
 
 export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
+export type DateReadings = Record<DateOrder, LooseDay | null>;
 
 // In English, German, French, Spanish, Italian and Dutch. Three letters or more of one will do.
 const MONTHS = [
@@ -23,6 +24,7 @@ const MONTHS = [
 ].map((names) => names.split(" "));
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\b/i;
 const TIME = /[T\s,]+\d{1,2}:\d\d.*$/i;
+const LONGEST_DATE = 60;
 const SERIAL_ZERO = "1899-12-30";
 
 function dayFrom(latestYear: number, year = "", month?: string, day?: string): LooseDay | null {
@@ -33,9 +35,10 @@ function dayFrom(latestYear: number, year = "", month?: string, day?: string): L
 }
 
 /** What a cell means in each order. A spelling that leaves no doubt means the same in all. */
-export function readingsOf(cell: Cell, latestYear: number): Record<DateOrder, LooseDay | null> {
+export function readingsOf(cell: Cell, latestYear: number): DateReadings {
   const always = (day: LooseDay | null) => ({ dayFirst: day, monthFirst: day, yearFirst: day });
   const from = (...parts: (string | undefined)[]): LooseDay | null => dayFrom(latestYear, ...parts);
+  if (String(cell).length > LONGEST_DATE) return always(null);
   const text = String(cell).normalize("NFKC").replace(TIME, "").replace(WEEKDAY, "");
   if (isSerial(text)) return always(addDays(SERIAL_ZERO, parseInt(text)));
   if (/^\d{8}$/.test(text)) return always(from(text.slice(0, 4), text.slice(4, 6), text.slice(6)));
@@ -49,6 +52,8 @@ export function readingsOf(cell: Cell, latestYear: number): Record<DateOrder, Lo
     const month = String(
       MONTHS.findIndex((names) => word.length > 2 && names.some((name) => name.startsWith(word))) + 1,
     );
+    // "Jun 27" may be a day, but "Jun '27" is a year.
+    if (!b && /['’]\d\d$/.test(text)) return always(from(a, month));
     if (c || (!b && a.length !== 4)) return always(null);
     return always(a.length === 4 ? from(a, month, b) : from(b, month, a));
   }
@@ -62,30 +67,17 @@ export function readingsOf(cell: Cell, latestYear: number): Record<DateOrder, Lo
 }
 
 export const isSerial = (cell: Cell): boolean => /^\d{5}([.,]\d+)?$/.test(String(cell).normalize("NFKC"));
-export const isDotted = (cell: Cell): boolean => /^\d+\.\s?\d+\./.test(String(cell));
 
-/** Whether it is a whole date that could not be mistaken for a number. */
-export const isWrittenDate = (cell: Cell): boolean =>
-  /\D/.test(String(cell)) && Object.values(readingsOf(cell, Infinity)).some((day) => day?.length === 10);
-
-export interface OrderClues {
-  orders: DateOrder[];
-  /** No one order fits all the dates, so none is ruled out. */
-  isMixed: boolean;
+/** The days or months that a cell may mean, unless it could be mistaken for a number. */
+export function writtenDatesIn(cell: Cell, latestYear: number): LooseDay[] {
+  if (/^\d+([.,]\d+)?$/.test(String(cell))) return [];
+  const { dayFirst, monthFirst } = readingsOf(cell, latestYear);
+  const isLikely = (day: LooseDay): boolean => day.length > 4 && day > "1900" && yearOf(day) <= latestYear;
+  return [dayFirst, monthFirst].flatMap((day) => (day && isLikely(day) ? [day] : []));
 }
 
-/** The orders that the headers name, or else those under which every date can be read. */
-export function orderCluesOf(cells: Cell[], today: Day, hints: string[]): OrderClues {
-  const hinted = DATE_ORDERS.filter((order) =>
-    hints.some((hint) => /^[dmy]{6,8}$/.test(hint) && hint[0] === order[0]),
-  );
-  if (hinted.length) return { orders: hinted, isMixed: hinted.length > 1 };
-  // A short year is put first only between dashes.
-  const hasDashes = cells.some((cell) => /^\d\d-\d\d-\d\d$/.test(String(cell)));
-  const possible = DATE_ORDERS.filter((order) => order !== "yearFirst" || hasDashes);
-  const readable = cells
-    .map((cell) => readingsOf(cell, yearOf(today)))
-    .filter((readings) => possible.some((order) => readings[order]));
-  const fitting = possible.filter((order) => readable.every((readings) => readings[order]));
-  return { orders: fitting.length ? fitting : possible, isMixed: !fitting.length };
+/** The year of "spring 1998" or "31/02/1998", if it names only one. */
+export function onlyYearIn(text: string): LooseDay | undefined {
+  const years = text.match(/\b(18|19|20)\d\d\b/g);
+  return years?.length === 1 ? years[0] : undefined;
 }

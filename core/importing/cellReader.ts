@@ -1,100 +1,122 @@
 // Reads one cell as its field's value, with the clues that the whole sheet gives.
-import { yearOf, type Day } from "../dates/day";
-import { CURRENCIES } from "../money/currencies";
+import { firstDayOf, lastDayOf, yearOf, type LooseDay } from "../dates/day";
+import { USUAL_EXPIRY_YEARS } from "../dates/doubtfulDay";
+import type { MeterUnit } from "../meters/units";
 import type { DecimalMark } from "../money/hundredths";
-import type { Problem } from "../records/problem";
 import { fold } from "../text/fold";
-import type { Cell } from "./cell";
-import { isDotted, isSerial, orderCluesOf, readingsOf, type DateOrder, type OrderClues } from "./cellDates";
-import { bareNumber, markShownBy, readNumber } from "./cellNumbers";
+import { isFilled, isNothing, withoutHedge, type Cell } from "./cell";
+import { isSerial, onlyYearIn, readingsOf, type DateOrder, type DateReadings } from "./cellDates";
+import { figureIn, isScientific, markShownBy, readNumber, type Figure } from "./cellNumbers";
 import { currencyIn } from "./currencySigns";
-import { qualifierOf, type SheetField } from "./layout";
-import type { Questions } from "./questions";
-import type { Table } from "./table";
+import { likelyOrders } from "./dateOrder";
+import { isOwnExport, qualifierOf, type SheetField } from "./layout";
+import { LEAVE_EMPTY } from "./questions";
+import type { CellProblem, Reader } from "./reader";
+import type { Row } from "./table";
+import { meaningOf } from "./words";
 
-/** A value of null means that the cell is empty, or waits for an answer. */
-export type Reading = { value: unknown } | { problem: CellProblem };
-export type CellProblem = Omit<Problem, "code"> & { code: Problem["code"] | "rounded_number" | "other_unit" };
+/** An empty cell gives none of these. */
+export interface Reading {
+  value?: unknown;
+  /** The cell says more than its value, if it has one, so it is kept as text. */
+  isKept?: boolean;
+  problem?: CellProblem;
+  /** For the answer to a question. */
+  waits?: boolean;
+}
 
-export interface Place {
+export interface MeterFigure {
+  value: number;
+  unit?: MeterUnit;
+}
+
+interface Place {
   line: number;
   header: string;
   /** The row's own currency, from a column for it. */
   currency?: string;
 }
 
-const NOTHING = /^(n\.?\/?a\.?|none|null|nil|unknown|tb[acd]|[-–—?]*)$/i;
-const METER_UNIT = /\s*(km|kms|mi|miles|h|hrs?|hours)\.?$/i;
-const YEARS_AHEAD = 30;
 const SERIAL_YEARS = 8;
-// What a spreadsheet makes of a long number. Its last digits are gone.
-const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
+const LONGEST_FIGURE = 60;
 const FLAGS = { true: /^(true|yes|y|x|1|ja|oui|wahr)$/i, false: /^(false|no|n|0|nein|non|falsch)$/i };
+const NO_CHARGE = /^(free( of charge)?|no (charge|cost)|n\/c|foc|gratis|gift|(under )?warranty)$/i;
+const NO_EXPIRY = /^(exempt|lifetime|permanent|never|not required)$/i;
+const WAITING: Reading = { waits: true };
 
-export const isNothing = (cell: Cell): boolean => NOTHING.test(String(cell));
-const failing = (code: CellProblem["code"]): Reading => ({ problem: { code } });
+const failing = (code: CellProblem["code"]): Reading => ({ problem: { code }, isKept: true });
 
-/** "km", "mi" or "h", if the text ends in a unit. */
-export const unitIn = (text: string): string | undefined =>
-  METER_UNIT.exec(text)?.[1]
-    ?.toLowerCase()
-    .match(/^(km|mi|h)/)?.[0];
-
-function numberText(cell: Cell): string {
-  const text = String(cell).normalize("NFKC").replace(METER_UNIT, "");
-  // A sign may stand outside the currency: "-$5", "($5)".
-  const [, sign = "", unsigned = ""] = /^([-−(]?)(.*)$/s.exec(text) ?? [];
-  return bareNumber(sign + (currencyIn(unsigned)?.rest ?? unsigned));
+function cached<Key, Value>(cache: Map<Key, Value>, key: Key, work: (key: Key) => Value): Value {
+  if (!cache.has(key)) cache.set(key, work(key));
+  return cache.get(key) as Value;
 }
 
 export class CellReader {
-  private readonly clues: OrderClues;
-  private readonly marks: Set<DecimalMark>;
+  private readonly orders: DateOrder[];
+  private readonly marks = new Set<DecimalMark>();
+  private readonly isVerbatim: boolean;
+  private readonly thisYear: number;
+  // A cell is looked at twice, first as a clue, and many are alike.
+  private readonly dates = { day: new Map<string, DateReadings>(), pastDay: new Map<string, DateReadings>() };
+  private readonly figures = new Map<Cell, Figure>();
+  private readonly headerSigns = new Map<string, string[] | undefined>();
 
   constructor(
-    table: Table,
-    fields: (SheetField | undefined)[],
-    private readonly questions: Questions,
-    private readonly today: Day,
-    private readonly usualCurrency: string,
+    private readonly reader: Reader,
+    rows: Row[],
   ) {
-    const cellsThat = (...reads: SheetField["reads"][]): Cell[] =>
-      fields.flatMap((field, column) =>
-        field && reads.includes(field.reads) ? table.rows.flatMap(({ cells }) => cells[column] || []) : [],
-      );
+    const { table, targets, layout, today, dateOrder } = reader;
+    this.thisYear = yearOf(today);
+    this.isVerbatim = isOwnExport(table.headers);
+    targets.forEach((target, column) => {
+      const reads = layout.fields[target]?.reads;
+      for (const { cells } of rows) {
+        const cell = cells[column];
+        if (!isFilled(cell)) continue;
+        if (reads === "day" || reads === "pastDay") this.readingsOf(String(cell), reads);
+        else if ((reads === "amount" || reads === "meter") && typeof cell === "string") this.noteMarkOf(cell);
+      }
+    });
     const hints = table.headers.map((header) => fold(qualifierOf(header)));
-    this.clues = orderCluesOf(cellsThat("day", "pastDay"), today, hints);
-    const numbers = cellsThat("amount", "meter").filter((cell) => typeof cell === "string");
-    this.marks = new Set(numbers.flatMap((cell) => markShownBy(numberText(cell)) ?? []));
+    this.orders = likelyOrders(new Map([...this.dates.day, ...this.dates.pastDay]), hints, dateOrder);
   }
 
   read(field: SheetField, cell: Cell, place: Place): Reading {
     const text = String(cell);
-    if (field.reads === "identifier" && (ROUNDED.test(text) || (typeof cell === "number" && cell >= 1e15)))
+    if (field.reads === "text") return { value: text };
+    if (field.reads === "label" || field.reads === "identifier") return this.name(field, cell);
+    if (isNothing(cell)) return {};
+    if (text.length > LONGEST_FIGURE) return failing(/day/i.test(field.reads) ? "bad_date" : "invalid");
+    const plain = typeof cell === "string" ? withoutHedge(cell) : cell;
+    const reading = this.value(field, plain, place);
+    return plain === cell || reading.waits ? reading : { ...reading, isKept: true };
+  }
+
+  private name({ reads }: SheetField, cell: Cell): Reading {
+    const text = String(cell);
+    // A spreadsheet has dropped the last digits of such a number.
+    if (reads === "identifier" && (typeof cell === "number" ? cell >= 1e15 : isScientific(text)))
       return failing("rounded_number");
-    if (field.reads === "text" || field.reads === "identifier") return { value: text };
-    if (isNothing(cell)) return { value: null };
+    // "NA" is also the name of a model.
+    const isMeant = this.isVerbatim || (reads === "label" && text === "NA");
+    return isMeant || !isNothing(cell) ? { value: text } : {};
+  }
+
+  private value(field: SheetField, cell: Cell, place: Place): Reading {
+    const text = String(cell);
     switch (field.reads) {
-      case "day": {
-        const reading = this.date(cell, place, yearOf(this.today) + YEARS_AHEAD);
-        // Far from today, five digits are more likely a date typed without its slashes.
-        const years =
-          isSerial(cell) && "value" in reading ? yearOf(String(reading.value)) - yearOf(this.today) : 0;
-        return Math.abs(years) > SERIAL_YEARS ? failing("bad_date") : reading;
-      }
+      case "year":
+        return this.year(text, place);
+      case "day":
+        return NO_EXPIRY.test(text) ? { isKept: true } : this.expiry(text, place);
       case "pastDay":
-        return this.date(cell, place, yearOf(this.today));
+        return this.pastDay(text, place);
       case "amount":
-        return this.number(cell, place, (hundredths) => ({
-          hundredths,
-          currency: this.currencyOf(text, place),
-        }));
+        return NO_CHARGE.test(text) ? { isKept: true } : this.amount(cell, place);
       case "meter":
-        return this.number(cell, place, (hundredths) => hundredths / 100);
-      case "whole": {
-        const digits = /^(\d{1,3}([.,'’\s]\d{3})+|\d+)([.,]0{1,2})?$/.exec(text.normalize("NFKC"))?.[1];
-        return digits ? { value: Number(digits.replace(/\D/g, "")) } : failing("not_a_number");
-      }
+        return this.meter(cell, place);
+      case "whole":
+        return wholeNumber(text);
       case "currency": {
         const found = currencyIn(text);
         return found?.rest === ""
@@ -102,80 +124,128 @@ export class CellReader {
           : failing("invalid");
       }
       case "flag":
-        return FLAGS.true.test(text) || FLAGS.false.test(text)
-          ? { value: FLAGS.true.test(text) }
-          : failing("invalid");
-      case "word": {
+        if (FLAGS.true.test(text)) return { value: true };
+        return FLAGS.false.test(text) ? { value: false } : failing("invalid");
+      default: {
         const value = meaningOf(field, text);
         return value ? { value } : failing("invalid");
       }
     }
   }
 
-  private date(cell: Cell, { line }: Place, latestYear: number): Reading {
-    const readings = readingsOf(cell, latestYear);
-    const options = this.clues.orders.filter((order) => readings[order]);
-    // Points mean that the day is first, unless another date says otherwise.
-    if (isDotted(cell) && !this.clues.isMixed && options.includes("dayFirst"))
-      return { value: readings.dayFirst };
-    const days = new Set(options.map((order) => readings[order]));
-    if (days.size < 2) return days.size ? { value: [...days][0] } : failing("bad_date");
-    const question = { id: "dateOrder", kind: "dateOrder", example: String(cell), options };
-    const order = this.questions.ask(question, line) as DateOrder | undefined;
-    return order && !readings[order] ? failing("bad_date") : { value: order ? readings[order] : null };
+  private year(text: string, { line }: Place): Reading {
+    const short = /^['’‘]?(\d\d)$/.exec(text)?.[1];
+    if (!short) return wholeNumber(text);
+    if (2000 + Number(short) > this.thisYear + 1) return { value: 1900 + Number(short) };
+    const question = { id: "century", kind: "century", example: text, options: ["19", "20"] };
+    const century = this.reader.questions.ask(question, line);
+    return century ? { value: Number(century + short) } : WAITING;
   }
 
-  private number(cell: Cell, { line }: Place, valueOf: (hundredths: number) => unknown): Reading {
-    // A workbook's number may be a formula's result, with any number of decimals.
-    const text = typeof cell === "number" ? cell.toFixed(2) : numberText(cell);
-    const question = { id: "decimalMark", kind: "decimalMark", example: String(cell), options: [".", ","] };
-    const parsed =
-      readNumber(text, this.marks) ??
-      readNumber(text, this.marks, this.questions.ask(question, line) as DecimalMark | undefined);
-    if (!parsed) return { value: null };
-    return "problem" in parsed ? failing(parsed.problem) : { value: valueOf(parsed.hundredths) };
+  private readingsOf(text: string, reads: "day" | "pastDay"): DateReadings {
+    const latestYear = this.thisYear + (reads === "day" ? USUAL_EXPIRY_YEARS : 0);
+    return cached(this.dates[reads], text, () => readingsOf(text, latestYear));
+  }
+
+  private date(text: string, reads: "day" | "pastDay", line: number): Reading & { value?: LooseDay } {
+    const readings = this.readingsOf(text, reads);
+    const options = this.orders.filter((order) => readings[order]);
+    const value = options[0] && readings[options[0]];
+    if (!value) return { problem: { code: "bad_date" }, isKept: true };
+    const { questions } = this.reader;
+    if (options.every((order) => readings[order] === value)) {
+      const chosen = questions.answerTo("dateOrder") as DateOrder | undefined;
+      return chosen && !readings[chosen] ? { value, problem: { code: "other_order" } } : { value };
+    }
+    const order = questions.ask({ id: "dateOrder", kind: "dateOrder", example: text, options }, line);
+    if (!order) return { waits: true };
+    const chosen = readings[order as DateOrder];
+    return chosen ? { value: chosen } : { problem: { code: "bad_date" }, isKept: true };
+  }
+
+  private pastDay(text: string, { line }: Place): Reading {
+    const reading = this.date(text, "pastDay", line);
+    const year = reading.problem?.code === "bad_date" && onlyYearIn(text);
+    return year ? { ...failing("only_year"), value: year } : reading;
+  }
+
+  private expiry(text: string, { line }: Place): Reading {
+    const reading = this.date(text, "day", line);
+    const day = reading.value;
+    if (!day || this.isVerbatim) return reading;
+    // Far from today, five digits are more likely a date typed without its slashes.
+    const isFarSerial = Math.abs(yearOf(day) - this.thisYear) > SERIAL_YEARS && isSerial(text);
+    if (isFarSerial || day.length === "YYYY".length) return failing("bad_date");
+    if (day.length > "YYYY-MM".length) return reading;
+
+    const options = ["first", "last", LEAVE_EMPTY];
+    const answer = this.reader.questions.ask(
+      { id: "dayOfMonth", kind: "dayOfMonth", example: text, options },
+      line,
+    );
+    if (answer === LEAVE_EMPTY) return { isKept: true };
+    return answer ? { value: answer === "first" ? firstDayOf(day) : lastDayOf(day) } : WAITING;
+  }
+
+  private noteMarkOf(text: string): void {
+    if (text.length > LONGEST_FIGURE || isScientific(text)) return;
+    const mark = markShownBy(cached(this.figures, text, figureIn).digits);
+    if (mark) this.marks.add(mark);
+  }
+
+  private number(
+    cell: Cell,
+    { digits, scale }: Figure,
+    line: number,
+    valueOf: (n: number) => unknown,
+  ): Reading {
+    const ask = (): DecimalMark | undefined => {
+      const question = { id: "decimalMark", kind: "decimalMark", example: String(cell), options: [".", ","] };
+      return this.reader.questions.ask(question, line) as DecimalMark | undefined;
+    };
+    const parsed = readNumber(digits, this.marks) ?? readNumber(digits, this.marks, ask());
+    if (!parsed) return WAITING;
+    return "problem" in parsed ? failing(parsed.problem) : { value: valueOf(parsed.hundredths * scale) };
+  }
+
+  private amount(cell: Cell, place: Place): Reading {
+    const figure = cached(this.figures, cell, figureIn);
+    if (figure.unit) return failing("not_a_number");
+    return this.number(cell, figure, place.line, (hundredths) => ({
+      hundredths,
+      currency: this.currencyOf(figure, String(cell), place),
+    }));
+  }
+
+  private meter(cell: Cell, { line }: Place): Reading {
+    const figure = cached(this.figures, cell, figureIn);
+    // After a reading, "m" may be miles or metres.
+    if (figure.codes || figure.scale > 1000) return failing("not_a_number");
+    return this.number(cell, figure, line, (hundredths) => ({ value: hundredths / 100, unit: figure.unit }));
   }
 
   /** A sign that several currencies share is the row's or the account's own. If it can be neither, the user is asked. */
   private settle(codes: string[], example: string, line: number, named?: string): string | undefined {
     const [assumed] = codes;
-    const expected = named ?? this.usualCurrency;
+    const expected = named ?? this.reader.currency;
     if (codes.length === 1 || codes.includes(expected)) return codes.length === 1 ? assumed : expected;
-    return this.questions.ask(
-      { id: `sign:${assumed}`, kind: "sign", example, options: codes, assumed },
-      line,
-    );
+    const question = { id: `sign:${assumed}`, kind: "sign", example, options: codes, assumed };
+    return this.reader.questions.ask(question, line);
   }
 
-  private currencyOf(text: string, { line, header, currency }: Place): string | undefined {
-    const inHeader = currencyIn(qualifierOf(header)) ?? currencyIn(header.replace(/\P{Sc}/gu, ""));
-    const named = currency ?? (inHeader ? this.settle(inHeader.codes, header, line) : undefined);
-    const inCell = currencyIn(text);
-    if (inCell) return this.settle(inCell.codes, text, line, named);
-    const question = {
-      id: "currency",
-      kind: "currency",
-      example: "",
-      options: [],
-      assumed: this.usualCurrency,
-    };
-    const answer = named ?? this.questions.ask(question, line);
-    return CURRENCIES.find((code) => code === answer);
+  private currencyOf({ codes }: Figure, text: string, { line, header, currency }: Place): string | undefined {
+    const inHeader = cached(this.headerSigns, header, signIn);
+    const named = currency ?? (inHeader && this.settle(inHeader, header, line));
+    if (codes) return this.settle(codes, text, line, named);
+    const question = { id: "currency", kind: "currency", example: "", options: [] };
+    return named ?? this.reader.questions.ask({ ...question, assumed: this.reader.currency }, line);
   }
 }
 
-const vocabularies = new WeakMap<SheetField, Map<string, string>>();
+const signIn = (header: string): string[] | undefined =>
+  (currencyIn(qualifierOf(header)) ?? currencyIn(header.replace(/\P{Sc}/gu, "")))?.codes;
 
-/** The value that a word stands for. A plural counts as its singular. */
-export function meaningOf(field: SheetField, text: string): string | undefined {
-  const vocabulary =
-    vocabularies.get(field) ??
-    new Map(
-      Object.entries(field.words ?? {}).flatMap(([value, words]) =>
-        [value, ...words.split(",")].filter(Boolean).map((word): [string, string] => [fold(word), value]),
-      ),
-    );
-  vocabularies.set(field, vocabulary);
-  const word = fold(text.replace(/^(\d)[.,]0+$/, "$1"));
-  return vocabulary.get(word) ?? vocabulary.get(word.replace(/s$/, ""));
+function wholeNumber(text: string): Reading {
+  const digits = /^(\d{1,3}([.,'’\s]\d{3})+|\d+)([.,]0{1,2})?$/.exec(text.normalize("NFKC"))?.[1];
+  return digits ? { value: Number(digits.replace(/\D/g, "")) } : failing("not_a_number");
 }

@@ -3,57 +3,92 @@ import { Buffer } from "buffer";
 import iconv from "iconv-lite";
 import { detect } from "jschardet";
 import Papa from "papaparse";
+import { cellOf } from "./cell";
 import type { Layout } from "./layout";
-import { SheetError } from "./limits";
-import { HEADER_SEARCH_ROWS, headerOf, tableOf, type Table } from "./table";
+import { FILE_LINES_LIMIT, SheetError } from "./limits";
+import { isBlank, tablesOf } from "./sections";
+import { HEADER_SEARCH_ROWS, headerOf, type Row, type Table } from "./table";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const MOST_MISQUOTED = 200;
+const MOST_BLANKS_PARSED = 200;
+const SAMPLE_LENGTH = 4000;
+const HEADER_SEARCH_LENGTH = 100_000;
 // A PDF, or the control codes of an old .xls or a photo. NULs alone are padding.
 const BINARY = /^%PDF-|[^\P{Cc}\0\s\x7f-\x9f]/u;
+// eslint-disable-next-line no-control-regex -- Text that was copied from a terminal has them.
+const COLOUR_CODES = /\x1b\[[\d;]*m/g;
 const detectEncodings = ["UTF-8", "UTF-16LE", "UTF-16BE", "windows-1252", "windows-1250", "windows-1251"];
 
-/** A stray quotation mark would swallow the rows after it, so reading starts again at the next line. */
-function rowsOf(text: string, delimiter: string): { rows: string[][]; misquoted: Set<number> } {
-  const [rows, misquoted] = [[] as string[][], new Set<number>()];
+/** Plain ASCII has no encoding to detect. The detector is slow, so it gets only a sample of what is not ASCII. */
+function encodingOf(bytes: Buffer): string | undefined {
+  // Outside Node the detector takes only a string.
+  const text = bytes.toString("latin1");
+  const telling = /[\x80-\xff].{0,100}?(?=[,;\t]|$)|[\x80-\xff]+/gm;
+  let sample = "";
+  for (let found; sample.length < SAMPLE_LENGTH && (found = telling.exec(text));) sample += `${found[0]} `;
+  if (!sample) return undefined;
+  return detect(sample.slice(0, SAMPLE_LENGTH * 2), { detectEncodings }).encoding ?? "windows-1252";
+}
+
+function countLineEnds(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf("\n"); at >= 0; at = text.indexOf("\n", at + 1)) count++;
+  return count;
+}
+
+/** The parser is stopped, and started again further on, at a stray quotation mark or a long run of empty lines. */
+function rowsOf(text: string, delimiter: string): Row[] {
+  const rows: Row[] = [];
+  let [line, misquoted] = [0, 0];
   for (let rest = text; rest;) {
-    let readTo = 0;
+    let [readTo, blanks] = [0, 0];
     Papa.parse<string[]>(rest, {
       delimiter,
       newline: "\n",
+      // The fast mode splits the whole text before its first step.
+      fastMode: false,
       step: ({ data, errors, meta }, parser) => {
-        if (errors.length) return parser.abort();
-        rows.push(data);
+        if (errors.length || blanks > MOST_BLANKS_PARSED) return parser.abort();
+        line++;
         readTo = meta.cursor;
+        if (isBlank(data)) return void blanks++;
+        blanks = 0;
+        if (rows.push({ line, cells: data.map(cellOf) }) > FILE_LINES_LIMIT)
+          throw new SheetError("too_many_rows");
       },
     });
-    const [line = ""] = rest.slice(readTo).split("\n", 1);
-    if (line) misquoted.add(rows.push(line.split(delimiter)) - 1);
-    if (misquoted.size > MOST_MISQUOTED) throw new SheetError("damaged_file");
-    rest = rest.slice(readTo + line.length + 1);
+    rest = rest.slice(readTo);
+    if (blanks > MOST_BLANKS_PARSED) {
+      const blankLines = rest.slice(0, rest.lastIndexOf("\n", `${rest}.`.search(/[^\s,;|]/)) + 1);
+      line += countLineEnds(blankLines);
+      rest = rest.slice(blankLines.length);
+    } else if (rest) {
+      // The quotation mark would swallow the rows after it.
+      const [faulty = ""] = rest.split("\n", 1);
+      if (++misquoted > MOST_MISQUOTED) throw new SheetError("damaged_file");
+      rows.push({ line: ++line, cells: faulty.split(delimiter).map(cellOf), fault: "open_quote" });
+      rest = rest.slice(faulty.length + 1);
+    }
   }
-  return { rows, misquoted };
+  return rows;
 }
 
-export function readDelimitedText(
-  bytes: Uint8Array,
-  layout: Layout,
-  // Outside Node the detector takes only a string. Plain ASCII has no encoding to detect.
-  encoding: string = detect(Buffer.from(bytes).toString("latin1"), { detectEncodings }).encoding ??
-    "windows-1252",
-): Table {
-  const decoded = iconv.decode(Buffer.from(bytes), encoding);
-  if (BINARY.test(decoded.slice(0, 1000))) throw new SheetError("not_a_sheet");
-  const text = decoded.replace(/\r\n?/g, "\n").replaceAll("\0", "");
+/** A title or decimal commas mislead a count of delimiters, so the one that finds the best header wins. */
+function delimiterOf(text: string, layout: Layout): string {
+  const start = text.trimStart().slice(0, HEADER_SEARCH_LENGTH);
+  const [best] = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(start, { delimiter, newline: "\n", preview: HEADER_SEARCH_ROWS });
+    return { delimiter, ...headerOf(data, layout) };
+  }).sort((a, b) => b.known - a.known || b.width - a.width);
+  return best?.delimiter ?? ",";
+}
 
-  // A title or decimal commas mislead a count of delimiters, so the one that finds the best header wins.
-  const [best] = DELIMITERS.map((delimiter) => ({
-    delimiter,
-    ...headerOf(
-      Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: HEADER_SEARCH_ROWS }).data,
-      layout,
-    ),
-  })).sort((a, b) => b.known - a.known || b.width - a.width);
-  const { rows, misquoted } = rowsOf(text, best?.delimiter ?? ",");
-  return { ...tableOf(rows, layout, misquoted), encoding };
+export function readDelimitedText(bytes: Uint8Array, layout: Layout, chosenEncoding?: string): Table[] {
+  const buffer = Buffer.from(bytes);
+  const encoding = chosenEncoding ?? encodingOf(buffer);
+  const decoded = iconv.decode(buffer, encoding ?? "UTF-8").replace(COLOUR_CODES, "");
+  if (BINARY.test(decoded.slice(0, 1000))) throw new SheetError("not_a_sheet");
+  const text = decoded.replace(/\0+/g, "").replace(/\r\n?/g, "\n");
+  return tablesOf(rowsOf(text, delimiterOf(text, layout)), layout).map((table) => ({ ...table, encoding }));
 }

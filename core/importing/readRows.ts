@@ -1,128 +1,104 @@
-// Reads every row of a table into field values. A row with a fault is reported, and the others go on.
-import type { Day } from "../dates/day";
-
+// Reads rows into field values. A cell that cannot be read is kept as text and reported, and its row goes on.
+import type { FieldProblem } from "../records/problem";
 import type { FieldValues } from "../records/record";
-import { fold } from "../text/fold";
-import { CellReader, isNothing, meaningOf, type CellProblem } from "./cellReader";
-import { KEEP, labelOf, type Layout, type SheetField } from "./layout";
-import type { Questions } from "./questions";
-import type { Row, Table } from "./table";
-
-export interface RowProblem {
-  line: number;
-  /** Its header. Empty when the whole row is at fault. */
-  column: string;
-  cell: string;
-  code: CellProblem["code"] | NonNullable<Row["fault"]> | "total_row";
-  limit?: number;
-}
+import { isFilled } from "./cell";
+import { CellReader, type Reading } from "./cellReader";
+import type { DataRow } from "./dataRows";
+import { DROP, KEEP, labelOf } from "./layout";
+import { problemAt, type CellProblem, type Reader, type RowProblem } from "./reader";
 
 export interface ReadRow {
-  row: Row;
+  row: DataRow;
   /** Only the fields that have a value. */
   values: FieldValues;
-  /** The cells of the columns that are kept under their own header. */
-  extras: { label: string; value: string }[];
+  /** The values of the field that has several columns. */
+  repeated: { label: string; value: unknown }[];
+  /** The cells that are kept as text, under their own header. */
+  extras: { label: string; value: string; column: number }[];
+  /** The fields whose cell waits for an answer. */
+  waiting: string[];
+  problems: RowProblem[];
 }
 
-export interface Reader {
-  table: Table;
-  targets: string[];
-  layout: Layout;
-  questions: Questions;
-  today: Day;
-  /** The account's own currency. */
-  currency: string;
+const MERGED_AMOUNT: Reading = { problem: { code: "merged_amount" }, isKept: true };
+
+function keepCell({ table }: Reader, { row, extras }: ReadRow, column: number): void {
+  const cell = row.cells[column];
+  if (!isFilled(cell) || extras.some((extra) => extra.column === column)) return;
+  extras.push({ label: table.labels[column] ?? labelOf("", column), value: String(cell), column });
 }
 
-// With more unknown words than this, they share one question.
-/** The answer that leaves an optional field empty. */
-export const LEAVE_EMPTY = "none";
-
-const MOST_WORDS_ASKED = 12;
-const TOTAL = /^((grand |sub-? ?)?totals?|sum|summe|gesamt)\b/i;
-
-export function problemAt(
-  { table, targets }: Reader,
-  row: Row,
-  field: string,
-  problem: CellProblem,
-): RowProblem {
-  const column = targets.indexOf(field);
-  const { code, limit } = problem;
-  return {
-    line: row.line,
-    column: table.headers[column] ?? field,
-    cell: String(row.cells[column] ?? ""),
-    code,
-    limit,
-  };
+/** For a value that was read but cannot be used. */
+export function keepAsText(reader: Reader, read: ReadRow, field: string, problem?: CellProblem): void {
+  const column = reader.targets.indexOf(field);
+  delete read.values[field];
+  keepCell(reader, read, column);
+  if (problem) read.problems.push(problemAt(reader, read.row, column, problem, "keptAsText"));
 }
 
-/** A sum line starts with its word, and has nothing else but figures. */
-function isTotal({ cells }: Row): boolean {
-  const [first = "", ...rest] = cells.map(String).filter(Boolean);
-  return TOTAL.test(first) && rest.length > 0 && rest.every((cell) => /\d|^[A-Z]{3}$/.test(cell));
+/**
+ * Builds a record from a row, keeping as text each value that `problemIn` refuses. Gives the problem instead if that
+ * does not help, as when something is missing.
+ */
+export function buildValid<T>(
+  reader: Reader,
+  read: ReadRow,
+  build: () => T,
+  problemIn: (made: T) => FieldProblem | null | undefined,
+): { made: T; problem?: FieldProblem } {
+  for (;;) {
+    const made = build();
+    const problem = problemIn(made);
+    if (!problem) return { made };
+    if (!(problem.field in read.values)) return { made, problem };
+    keepAsText(reader, read, problem.field, problem);
+  }
 }
 
-export function readRows(reader: Reader): { rows: ReadRow[]; problems: RowProblem[] } {
-  const { table, targets, layout, questions } = reader;
+/** The row is left out for want of `field`. If its cell could not be used, that is the cause. */
+export function leftOutFor(reader: Reader, read: ReadRow, problem: FieldProblem, label: string): RowProblem {
+  const found = problemAt(reader, read.row, reader.targets.indexOf(problem.field), problem, "leftOut");
+  const cause = read.problems.filter(({ column }) => column === found.column).at(-1) ?? found;
+  return { ...cause, column: found.column || label, outcome: "leftOut" };
+}
+
+export function readRows(reader: Reader, rows: DataRow[]): ReadRow[] {
+  const { table, targets, layout } = reader;
   const fields = targets.map((target) => layout.fields[target]);
-  const cells = new CellReader(table, fields, questions, reader.today, reader.currency);
-  const labels = targets.map((_, column) => labelOf(table.headers, column));
-  const wordsAsked = new Set<string>();
-  const asked = Object.entries(layout.fields).filter(([, { isAsked }]) => isAsked);
+  const cells = new CellReader(reader, rows);
   // A currency is read before the amounts that it belongs to.
-  const columns = [...targets.keys()].sort(
-    (a, b) => Number(fields[b]?.reads === "currency") - Number(fields[a]?.reads === "currency"),
-  );
+  const columns = [...targets.keys()]
+    .filter((column) => targets[column] !== DROP && !fields[column]?.isAsked)
+    .sort((a, b) => Number(fields[b]?.reads === "currency") - Number(fields[a]?.reads === "currency"));
 
-  function askWord(name: string, field: SheetField, { row, extras }: ReadRow): string | undefined {
-    const column = targets.indexOf(name);
-    const cell = row.cells[column] ?? "";
-    const known = meaningOf(field, String(cell));
-    if (known) return known;
-    const word = isNothing(cell) ? "" : String(cell);
-    if (word) extras.push({ label: labels[column] ?? name, value: word });
-    const id = `${name}:${fold(word) || word}`;
-    if (word && wordsAsked.size < MOST_WORDS_ASKED) wordsAsked.add(id);
-    if (field.isOptional && !wordsAsked.has(id)) return undefined;
-    const about = wordsAsked.has(id) ? { id, example: word } : { id: name, example: "" };
-    const options = [...Object.keys(field.words ?? {}), ...(field.isOptional ? [LEAVE_EMPTY] : [])];
-    const answer = questions.ask({ kind: name, options, ...about }, row.line);
-    return answer === LEAVE_EMPTY ? undefined : answer;
+  function readCell(read: ReadRow, column: number): void {
+    const { row, values } = read;
+    const cell = row.cells[column];
+    const field = fields[column];
+    const target = targets[column] ?? KEEP;
+    if (!isFilled(cell)) return;
+    if (!field) return keepCell(reader, read, column);
+
+    const isAmount = field.reads === "amount";
+    const currency = isAmount ? ((values[`${target}Currency`] ?? values.currency) as string) : undefined;
+    // One sum that is merged over several rows must not be counted for each.
+    const { value, isKept, problem, waits } =
+      isAmount && row.merged?.includes(column)
+        ? MERGED_AMOUNT
+        : cells.read(field, cell, { line: row.line, header: table.headers[column] ?? "", currency });
+    if (waits) read.waiting.push(target);
+    if (isKept) keepCell(reader, read, column);
+    if (problem) read.problems.push(problemAt(reader, row, column, problem, isKept ? "keptAsText" : "read"));
+    if (value === undefined) return;
+    if (field.isRepeated) read.repeated.push({ label: table.labels[column] ?? "", value });
+    else values[target] = value;
   }
 
-  const rows: ReadRow[] = [];
-  const problems: RowProblem[] = [];
-  for (const row of table.rows) {
-    const fault = row.fault ?? (isTotal(row) && "total_row");
-    if (fault) {
-      problems.push({ line: row.line, column: "", cell: "", code: fault });
-      continue;
-    }
-    const read: ReadRow = { row, values: {}, extras: [] };
-    const problemsBefore = problems.length;
-    for (const column of columns) {
-      const [cell = "", target = "", field] = [row.cells[column], targets[column], fields[column]];
-      if (cell === "") continue;
-      if (target === KEEP) read.extras.push({ label: labels[column] ?? "", value: String(cell) });
-      if (!field || field.isAsked) continue;
-      const currency = (read.values[`${target}Currency`] ?? read.values.currency) as string | undefined;
-      const reading = cells.read(field, cell, {
-        line: row.line,
-        header: table.headers[column] ?? "",
-        currency,
-      });
-      if ("problem" in reading) problems.push(problemAt(reader, row, target, reading.problem));
-      else if (reading.value !== null) read.values[target] = reading.value;
-    }
-    if (problems.length > problemsBefore) continue;
-    for (const [name, field] of asked) {
-      const value = askWord(name, field, read);
-      if (value) read.values[name] = value;
-    }
-    rows.push(read);
-  }
-  return { rows, problems };
+  return rows.map((row) => {
+    const read: ReadRow = { row, values: {}, repeated: [], extras: [], waiting: [], problems: [] };
+    for (const column of columns) readCell(read, column);
+    // Only a row that the owner has brought in has cells past the header.
+    for (let column = targets.length; column < row.cells.length; column++) keepCell(reader, read, column);
+    return read;
+  });
 }

@@ -21,3 +21,21 @@ test("the higher one may be in the logbook already", async () => {
   garage.readOn("2026-02-01", 5000);
   expect(await readingsIn(["2026-05-01,Tyres,0"], garage)).toStrictEqual({ Tyres: undefined });
 });
+
+test("a sheet with no reading but 0 gives none", async () =>
+  expect(await readingsIn(["2021-05-01,Tyres,0", "2022-05-01,Brakes,0"])).toStrictEqual({
+    Tyres: undefined,
+    Brakes: undefined,
+  }));
+
+test("a column of units is believed, and hours on a mileage meter are kept as text", async () => {
+  const text =
+    "Date,Work,Odometer,Distance Unit\n2021-05-01,Tyres,800,Kilometers\n2022-05-01,Belt,45k,km\n2023-05-01,Hose,12 h,";
+  const { entries, problems, questions } = await previewHistory(text, new Garage(days(365)).details);
+  expect(entries.map(({ fields }) => [fields.readings, fields.note])).toEqual([
+    [[{ value: 800, unit: "km" }], ""],
+    [[{ value: 45000, unit: "km" }], ""],
+    [[], "Odometer: 12 h"],
+  ]);
+  expect([questions, problems]).toMatchObject([[], [{ line: 4, code: "other_unit", outcome: "keptAsText" }]]);
+});

@@ -1,14 +1,15 @@
-// The meter readings in a sheet of service history.
+// The meter readings in one asset's rows of a sheet of service history.
 import * as z from "zod";
 import type { AssetDetails } from "../assets/assetDetails";
 import { UNREAD_METER, type Meter } from "../meters/meter";
 import { meterIdOf, reading, storedMeterId, type Reading } from "../meters/reading";
-import { METER_UNITS, type MeterUnit } from "../meters/units";
+import { canConvert, type MeterUnit } from "../meters/units";
 import { line } from "../records/fields";
 import { fold } from "../text/fold";
-import { unitIn } from "./cellReader";
-import { qualifierOf } from "./layout";
-import { problemAt, type Reader, type ReadRow, type RowProblem } from "./readRows";
+import type { MeterFigure } from "./cellReader";
+import { askUnit, writtenUnitReader } from "./meterUnits";
+import type { Reader } from "./reader";
+import { keepAsText, type ReadRow } from "./readRows";
 
 /** Our own export has every reading of an entry in one cell, each with its meter's name. */
 const exportedReadings = z.array(reading.extend({ meterName: line }));
@@ -24,32 +25,47 @@ function parseExported(cell: string): z.infer<typeof exportedReadings> | undefin
 export class SheetReadings {
   /** The meters of an export that this asset lacks, by the ids that they had there. */
   readonly newMeters = new Map<string, Meter>();
-  private readonly column: number;
   private readonly header: string;
+  private readonly writtenUnitOf: (read: ReadRow) => MeterUnit | undefined;
+  /** The first day with a reading above 0, in the sheet or the logbook. */
+  private readonly firstRead?: string;
   private unit?: MeterUnit;
 
   constructor(
     private readonly reader: Reader,
-    private readonly rows: ReadRow[],
+    rows: ReadRow[],
     private readonly details: AssetDetails,
-    private readonly usualUnit: MeterUnit,
   ) {
-    this.column = reader.targets.indexOf("meter");
-    this.header = reader.table.headers[this.column] ?? "";
+    this.header = reader.table.headers[reader.targets.indexOf("meter")] ?? "";
+    this.writtenUnitOf = writtenUnitReader(reader);
+    const inSheet = rows.map(({ values }) => ({
+      ...(values.meter as MeterFigure),
+      date: String(values.date ?? ""),
+    }));
+    const logged = details.meters.flatMap(({ readings }) => readings);
+    [this.firstRead] = [...inSheet, ...logged].flatMap(({ value, date }) => (value > 0 ? date : [])).sort();
   }
 
-  in({ row, values }: ReadRow): Reading[] | RowProblem {
-    if (typeof values.readings === "string")
-      return this.exported(values.readings) ?? problemAt(this.reader, row, "readings", { code: "invalid" });
-    const value = values.meter;
-    if (typeof value !== "number") return [];
-    const meter = this.meterFor(row.line);
-    if (value === 0 && this.wasHigherBy(String(values.date), meter)) return [];
+  in(read: ReadRow): Reading[] {
+    const { reader } = this;
+    const { row, values } = read;
+    if (typeof values.readings === "string") {
+      const exported = this.exported(values.readings);
+      if (exported) return exported;
+      keepAsText(reader, read, "readings", { code: "invalid" });
+    }
+    const { value } = (values.meter ?? {}) as Partial<MeterFigure>;
+    // Other apps write 0 for a reading that is not known. It is believed only before the others.
+    if (value === undefined || (!value && !(String(values.date) < (this.firstRead ?? "")))) return [];
 
-    const written = unitIn(String(row.cells[this.column])) ?? unitIn(qualifierOf(this.header) || this.header);
-    this.unit ??= meter.unit ?? (written as MeterUnit | undefined) ?? this.askUnit(row.line);
-    if (written && written !== this.unit) return problemAt(this.reader, row, "meter", { code: "other_unit" });
-    return [{ meterId: storedMeterId(meter.id), value, unit: this.unit }];
+    const meter = this.meterFor(row.line);
+    const written = this.writtenUnitOf(read);
+    this.unit ??=
+      meter.unit ?? written ?? askUnit(reader, reader.meterUnitOf(this.details.asset.type), row.line);
+    if (canConvert(written, this.unit))
+      return [{ meterId: storedMeterId(meter.id), value, unit: written ?? this.unit }];
+    keepAsText(reader, read, "meter", { code: "other_unit" });
+    return [];
   }
 
   private exported(cell: string): Reading[] | undefined {
@@ -71,27 +87,15 @@ export class SheetReadings {
     const [first = UNREAD_METER] = meters;
     if (meters.length < 2) return first;
     const question = {
-      id: "meter",
+      id: `meter:${this.details.asset.id}`,
       kind: "meter",
       example: this.header,
+      other: this.details.asset.name,
       options: meters.map(({ id }) => id),
       assumed: meters.find(({ name }) => !!fold(name) && fold(name) === fold(this.header))?.id,
       meters,
     };
     const chosen = this.reader.questions.ask(question, rowLine);
     return meters.find(({ id }) => id === chosen) ?? first;
-  }
-
-  private askUnit(rowLine: number): MeterUnit {
-    const question = { id: "meterUnit", kind: "meterUnit", example: "", options: [...METER_UNITS] };
-    return this.reader.questions.ask({ ...question, assumed: this.usualUnit }, rowLine) as MeterUnit;
-  }
-
-  /** Other apps write 0 for a reading that is not known. */
-  private wasHigherBy(date: string, meter: Meter): boolean {
-    return (
-      meter.readings.some((logged) => logged.value > 0 && logged.date <= date) ||
-      this.rows.some(({ values }) => Number(values.meter) > 0 && String(values.date) <= date)
-    );
   }
 }

@@ -1,59 +1,65 @@
-// Reads the sheets of an xlsx file.
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from "fflate";
-import readXlsxFile from "read-excel-file/universal";
+// Reads the sheets of an xlsx file. Only the cells that are there are visited, however far apart they lie.
+import { read, utils, type CellObject, type WorkBook, type WorkSheet } from "@e965/xlsx/dist/xlsx.mini.min";
+import { isFilled, type Cell } from "./cell";
 import type { Layout } from "./layout";
-import { SheetError } from "./limits";
-import { tableOf, type Table } from "./table";
+import { FILE_LINES_LIMIT, SHEET_COLUMNS_LIMIT, SheetError } from "./limits";
+import { isBlank, tablesOf } from "./sections";
+import type { Row, Table } from "./table";
+import { workbookCellReader } from "./workbookCells";
+import { checkedCopyOf } from "./workbookZip";
 
-// Far more than the limit of rows needs, and little enough for a phone to unpack.
-const UNPACKED_BYTES_LIMIT = 60 * 1024 * 1024;
-
-function unpack(bytes: Uint8Array): Unzipped {
-  let unpacked = 0;
-  return unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      unpacked += originalSize;
-      if (unpacked > UNPACKED_BYTES_LIMIT) throw new SheetError("too_many_rows");
-      return true;
-    },
-  });
+function open(bytes: Uint8Array): WorkBook {
+  try {
+    const only = { cellNF: true, cellText: false, cellHTML: false, cellFormula: false };
+    const book = read(checkedCopyOf(bytes), { type: "array", ...only });
+    // The library passes over a sheet that it cannot read.
+    if (book.SheetNames.every((name) => book.Sheets[name])) return book;
+  } catch (error) {
+    if (error instanceof SheetError) throw error;
+  }
+  throw new SheetError("damaged_file");
 }
 
-const attribute = (tag: string, name: string): string =>
-  new RegExp(`\\s${name}="([^"]*)"`).exec(tag)?.[1] ?? "";
-
-/** For each cell style, the digits that a format such as 00000000 pads a number to, or 0. */
-function paddedWidths(styles: string): number[] {
-  const widths = new Map(
-    styles
-      .match(/<numFmt\s[^>]*formatCode="00+"[^>]*>/g)
-      ?.map((tag) => [attribute(tag, "numFmtId"), attribute(tag, "formatCode").length]),
-  );
-  const cellStyles = /<cellXfs.*<\/cellXfs>/s.exec(styles)?.[0].match(/<xf\b[^>]*>/g) ?? [];
-  return cellStyles.map((tag) => widths.get(attribute(tag, "numFmtId")) ?? 0);
-}
-
-/** Title 00481920 may be stored as 481920 with a format, which the reader ignores. Such cells are made text. */
-function keepShownZeros(parts: Unzipped): void {
-  const widths = paddedWidths(strFromU8(parts["xl/styles.xml"] ?? new Uint8Array()));
-  if (!widths.some(Boolean)) return;
-  const asShown = (cell: string, tag: string, digits: string): string => {
-    const width = /^n?$/.test(attribute(tag, "t")) ? (widths[Number(attribute(tag, "s"))] ?? 0) : 0;
-    if (width <= digits.length) return cell;
-    return `<c r="${attribute(tag, "r")}" t="str"><v>${digits.padStart(width, "0")}</v>`;
-  };
-  for (const [name, part] of Object.entries(parts)) {
-    if (name.startsWith("xl/worksheets/"))
-      parts[name] = strToU8(strFromU8(part).replace(/(<c\s[^>]*>)\s*<v>(\d+)<\/v>/g, asShown));
+/** A range's value holds for each row that it spans. It does not go across, since that is how headings are made. */
+function fillMergedRanges(sheet: WorkSheet, rows: Map<number, Row>, columnNumbers: number[]): void {
+  for (const { s: start, e: end } of sheet["!merges"] ?? []) {
+    const column = columnNumbers.indexOf(start.c);
+    const cell = rows.get(start.r)?.cells[column];
+    if (!isFilled(cell)) continue;
+    for (let index = start.r + 1; index <= Math.min(end.r, start.r + FILE_LINES_LIMIT); index++) {
+      const row = rows.get(index);
+      if (!row) continue;
+      row.cells[column] = cell;
+      row.merged = [...(row.merged ?? []), column];
+    }
   }
 }
 
-export async function readWorkbook(bytes: Uint8Array, layout: Layout): Promise<Table[]> {
-  const parts = unpack(bytes);
-  if (!Object.keys(parts).some((name) => name.startsWith("xl/"))) throw new SheetError("not_a_sheet");
-  keepShownZeros(parts);
-  // The reader inflates large parts in a web worker, which a phone lacks, so it is given them inflated.
-  const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
-  return sheets.map(({ sheet, data }) => ({ ...tableOf(data, layout), name: sheet }));
+function linesOf(sheet: WorkSheet, cellFrom: (cell: CellObject) => Cell): [Row[], number[]] {
+  const found = Object.keys(sheet)
+    .filter((address) => !address.startsWith("!"))
+    .map((address) => ({ at: utils.decode_cell(address), cell: cellFrom(sheet[address]) }))
+    .filter(({ cell }) => isFilled(cell));
+  const columnNumbers = [...new Set(found.map(({ at }) => at.c))].sort((a, b) => a - b);
+  if (columnNumbers.length > SHEET_COLUMNS_LIMIT) throw new SheetError("too_many_columns");
+  const columns = new Map(columnNumbers.map((number, column) => [number, column]));
+
+  const rows = new Map<number, Row>();
+  for (const { at, cell } of found) {
+    const row = rows.get(at.r) ?? { line: at.r + 1, cells: Array<Cell>(columns.size).fill("") };
+    row.cells[columns.get(at.c) ?? 0] = cell;
+    if (rows.set(at.r, row).size > FILE_LINES_LIMIT) throw new SheetError("too_many_rows");
+  }
+  fillMergedRanges(sheet, rows, columnNumbers);
+  const lines = [...rows.values()].filter(({ cells }) => !isBlank(cells));
+  return [lines.sort((a, b) => a.line - b.line), columnNumbers];
+}
+
+export function readWorkbook(bytes: Uint8Array, layout: Layout): Table[] {
+  const book = open(bytes);
+  const cellFrom = workbookCellReader(!!book.Workbook?.WBProps?.date1904);
+  return book.SheetNames.flatMap((name) => {
+    const [lines, columnNumbers] = linesOf(book.Sheets[name] ?? {}, cellFrom);
+    return tablesOf(lines, layout, name, columnNumbers);
+  });
 }

@@ -57,9 +57,9 @@ import { RemindersView } from "../views/settings/RemindersView";
 import { StandardListsView } from "../views/settings/StandardListsView";
 import { TemplateEditView } from "../views/settings/TemplateEditView";
 import { ImportAssetsView } from "../views/sheets/ImportAssetsView";
-import { ImportHistoryView } from "../views/sheets/ImportHistoryView";
 import { ExportView } from "../views/zips/ExportView";
 import { ImportZipView } from "../views/zips/ImportZipView";
+import { ImportAllHistoryView, ImportHistoryView } from "../views/sheets/ImportHistoryView";
 import type { Route } from "./routeTypes";
 
 export const ROUTES = {
@@ -100,6 +100,7 @@ export const ROUTES = {
   InsuranceSchedule: { path: "insurance-schedule", view: () => InsuranceScheduleView },
   OwnerEdit: { path: "name-and-address", view: () => OwnerEditView, isDialog: true },
   ImportAssets: { path: "import", view: () => ImportAssetsView },
+  ImportAllHistory: { path: "import-history", view: () => ImportAllHistoryView },
   ImportHistory: { path: "asset/:assetId/import", view: () => ImportHistoryView },
   Export: { path: "export", view: () => ExportView },
   ImportZip: { path: "import-zip", view: () => ImportZipView },

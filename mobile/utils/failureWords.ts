@@ -47,6 +47,7 @@ function codeWords(code: string): string | undefined {
     no_project: t`The server does not have this project. Look under Settings, Not saved.`,
     sheet_too_large: t`That file is larger than 10 MB. Split it, and import each part.`,
     too_many_rows: t`That sheet has more than 20,000 rows. Split it, and import each part.`,
+    too_many_columns: t`That sheet has more than 1,000 columns. Remove some, and try again.`,
     not_a_sheet: t`That file is not CSV, TSV or xlsx. Save it as one of those.`,
     no_rows: t`That file has no rows below a header.`,
     zip_damaged: t`That file is damaged, was cut short, has a password, or is not a zip. Nothing was changed. Copy or download it again.`,

@@ -108,6 +108,12 @@ export function SettingsView(): ReactElement {
               onPress={() => navigation.navigate("ImportAssets")}
             />
             <ListRow
+              label={t`Import history`}
+              icon="download"
+              detail={t`One sheet of work done, for many assets`}
+              onPress={() => navigation.navigate("ImportAllHistory")}
+            />
+            <ListRow
               label={t`Export everything`}
               icon="share"
               detail={t`Records, photos and papers in one zip`}

@@ -1,94 +1,60 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { ASSET_TYPES, describeAsset, type AssetFields } from "@restoration/core/assets/asset";
-import { addAsset } from "@restoration/core/assets/assetChanges";
-import {
-  alreadyInCollection,
-  readAssetSheet,
-  splitAtLimit,
-  type AssetRow,
-} from "@restoration/core/importing/assetImport";
+import { ASSET_TYPES } from "@restoration/core/assets/asset";
+import { readAssetSheet, splitAtLimit } from "@restoration/core/importing/assetImport";
+import { addAssetRow, fillInAsset } from "@restoration/core/importing/assetImportChanges";
 import { ASSET_LAYOUT } from "@restoration/core/importing/assetLayout";
+import type { Reader } from "@restoration/core/importing/reader";
 import type { Op, RuleContext } from "@restoration/core/records/ops";
-import { useMemo, type ReactElement } from "react";
+import { useCallback, useMemo, type ReactElement } from "react";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { withWholeCollection } from "../../components/withWholeCollection";
-import { showToast } from "../../hooks/prompts";
-import { useAssets } from "../../hooks/queries/assets";
 import { standardListOf, useAccountRecords } from "../../hooks/useAccountRecords";
 import { useSubscription } from "../../hooks/useSubscription";
-import { conditionLabel, typeLabel } from "../../utils/assetWords";
-import { dotted, formatDay, formatMoney } from "../../utils/format";
-import { ImportScreen } from "./ImportScreen";
-import { problemLines, type PreviewLine } from "./importWords";
-import { useSheet } from "./useSheet";
+import { knownAssetLine, newAssetLine } from "./assetLines";
+import { ImportScreen, type PreviewProps } from "./ImportScreen";
+import { saveWords } from "./importWords";
+import { SheetPreview } from "./SheetPreview";
+import { useReading } from "./useSheet";
 
-function lineOf({ line, fields, valuation, facts = [] }: AssetRow): PreviewLine {
-  const { type, condition, insuranceExpiry, registrationExpiry } = fields;
-  return {
-    id: String(line),
-    label: fields.name,
-    // Worded only when its row is drawn.
-    get detail() {
-      const [insured, registered] = [
-        formatDay(insuranceExpiry ?? null),
-        formatDay(registrationExpiry ?? null),
-      ];
-      return dotted(
-        describeAsset(fields as AssetFields),
-        type && typeLabel(type),
-        condition && conditionLabel(condition),
-        valuation && formatMoney(valuation.amount),
-        insuranceExpiry && t`insured until ${insured}`,
-        registrationExpiry && t`registered until ${registered}`,
-        facts.length && plural(facts.length, { one: "# fact", other: "# facts" }),
-      );
-    },
-  };
-}
-
-function ImportAssets(): ReactElement {
+function AssetsPreview({ save, ...props }: PreviewProps): ReactElement {
+  const { sheet, collection } = props;
   const navigation = useNavigation();
   const { listItems } = useAccountRecords();
   const { assetLimit } = useSubscription();
-  const [controls, read] = useSheet(ASSET_LAYOUT, readAssetSheet);
-  const collection = useAssets();
+  const [{ assets, known, problems }, questions] = useReading(
+    sheet,
+    useCallback((reader: Reader) => readAssetSheet(reader, collection), [collection]),
+  );
 
   const { fitting, over, groups } = useMemo(() => {
-    const { assets = [], problems = [] } = (collection && read) ?? {};
-    const duplicates = alreadyInCollection(assets, collection ?? []);
-    const room = (assetLimit ?? Infinity) - (collection?.filter(({ archived }) => !archived).length ?? 0);
-    const split = splitAtLimit(
-      assets.filter((row) => !duplicates.has(row)),
-      room,
-    );
+    const room = (assetLimit ?? Infinity) - collection.filter(({ asset }) => !asset.archived).length;
+    const split = splitAtLimit(assets, room);
     const groups = [
-      { title: t`Left out, until the sheet is corrected`, items: problemLines(problems) },
-      { title: t`Past your plan's limit`, items: split.over.map(lineOf) },
-      { title: t`To be added`, items: split.fitting.map(lineOf) },
-      { title: t`Already in your collection`, items: [...duplicates].map(lineOf) },
+      { title: t`Past your plan's limit`, items: split.over.map(newAssetLine) },
+      { title: t`To be added`, items: split.fitting.map(newAssetLine) },
+      { title: t`Already in your collection`, items: known.map(knownAssetLine) },
     ];
     return { ...split, groups };
-  }, [read, collection, assetLimit]);
+  }, [assets, known, collection, assetLimit]);
 
+  const toFill = known.filter(({ gaps }) => gaps);
   const changesOf = (context: RuleContext): Op[][] => {
     const lists = new Map(ASSET_TYPES.map((type) => [type, standardListOf(type, listItems)]));
-    return fitting.map((row) => addAsset(context, context.newId(), row, lists.get(row.fields.type) ?? []));
+    return [
+      ...fitting.map((row) => addAssetRow(context, row, lists.get(row.fields.type) ?? [])),
+      ...toFill.map((asset) => fillInAsset(context, asset)),
+    ];
   };
-  const onSaved = (): void => {
-    showToast(plural(fitting.length, { one: "# asset imported.", other: "# assets imported." }));
-    navigation.navigate("Home", { screen: "Collection" }, { pop: true });
-  };
+  const counted = (count: number): string => plural(count, { one: "# asset", other: "# assets" });
+  const { saveLabel, message } = saveWords(fitting.length, toFill.length, counted);
   return (
-    <ImportScreen
-      title={t`Import assets`}
-      invitation={t`Choose a CSV, TSV or xlsx file with one asset in each row. You see what it makes before anything is saved.`}
+    <SheetPreview
       keepLabel={t`Keep as a fact`}
-      saveLabel={
-        fitting.length ? plural(fitting.length, { one: "Import # asset", other: "Import # assets" }) : null
-      }
-      {...{ controls, groups, changesOf, onSaved }}
+      keptWords={t`The row comes in, with this kept as a private fact.`}
+      onSave={() => save(changesOf, message)}
+      {...{ ...props, questions, problems, groups, saveLabel }}
     >
       {over.length > 0 && (
         <Banner
@@ -101,7 +67,21 @@ function ImportAssets(): ReactElement {
           <Button label={t`See plans`} tone="link" onPress={() => navigation.navigate("Plan")} />
         </Banner>
       )}
-    </ImportScreen>
+    </SheetPreview>
+  );
+}
+
+function ImportAssets(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ImportScreen
+      subject="assets"
+      layout={ASSET_LAYOUT}
+      title={t`Import assets`}
+      invitation={t`Choose a CSV, TSV or xlsx file with one asset in each row. You see what it makes before anything is saved.`}
+      renderPreview={(props) => <AssetsPreview {...props} />}
+      onSaved={() => navigation.navigate("Home", { screen: "Collection" }, { pop: true })}
+    />
   );
 }
 

@@ -1,98 +1,86 @@
-// Words for an import's questions and faults.
-import { plural, t } from "@lingui/core/macro";
-import type { AssetType, Condition } from "@restoration/core/assets/asset";
-import type { Question } from "@restoration/core/importing/questions";
-import { LEAVE_EMPTY, type RowProblem } from "@restoration/core/importing/readRows";
-import type { MeterUnit } from "@restoration/core/meters/units";
-import { CURRENCY_CHOICES } from "../../components/form/ChoiceFields";
-import type { Choice } from "../../components/Pills";
-import { conditionLabel, typeLabel } from "../../utils/assetWords";
-import { meterLabel, meterUnitLabel } from "../../utils/meterWords";
+// Words for an import's columns and faults.
+import { t } from "@lingui/core/macro";
+import type { AssetType } from "@restoration/core/assets/asset";
+import type { RowProblem } from "@restoration/core/importing/reader";
+import { fieldLabel } from "../../utils/fieldWords";
+import { excerptOf } from "../../utils/format";
 import { problemWords } from "../../utils/problemWords";
 
 export interface PreviewLine {
-  id: string;
-  label: string;
-  detail: string;
+  /** Of its row in the sheet. */
+  line: number;
+  /** It is worded only when it is drawn. */
+  words: () => { label: string; detail: string };
+  /** The collection has it already. */
+  isKnown?: boolean;
+  type?: AssetType;
 }
 
-export function questionWords({ kind, example, options, lines, meters = [] }: Question): {
-  text: string;
-  choices: Choice<string>[];
-} {
-  const rows = plural(lines.length, { one: "# row", other: "# rows" });
-  const asking = (text: string, labelOf: (option: string) => string | undefined) => ({
-    text,
-    choices: options.map((value) => ({ value, label: labelOf(value) ?? value })),
-  });
-  switch (kind) {
-    case "dateOrder": {
-      const labels: Record<string, string> = {
-        dayFirst: t`The day`,
-        monthFirst: t`The month`,
-        yearFirst: t`The year`,
-      };
-      return asking(t`In dates like ${example}, what comes first?`, (order) => labels[order]);
-    }
-    case "decimalMark":
-      return asking(t`In numbers like ${example}, what is the decimal mark?`, (mark) =>
-        mark === "." ? t`A point` : t`A comma`,
-      );
-    case "type":
-      return asking(
-        example ? t`Which type is “${example}”?` : t`Which type for the ${rows} with none?`,
-        (type) => typeLabel(type as AssetType),
-      );
-    case "condition":
-      return asking(t`Which condition is “${example}”?`, (condition) =>
-        conditionLabel(condition === LEAVE_EMPTY ? null : (Number(condition) as Condition)),
-      );
-    case "currency":
-      return { text: t`Which currency are the amounts in?`, choices: CURRENCY_CHOICES };
-    case "sign":
-      return asking(t`Which currency is “${example}” in?`, (code) => code);
-    case "meter":
-      return {
-        text: t`Which meter is “${example}”?`,
-        choices: meters.map((meter) => ({ value: meter.id, label: meterLabel(meter) })),
-      };
-    case "meterUnit":
-      return asking(t`What does the meter count?`, (unit) => meterUnitLabel(unit as MeterUnit));
-    default:
-      return asking(t`Whose rows in the sheet are this asset's?`, (name) => name);
-  }
+/** Of a field that a column can go to. */
+export function columnLabel(field: string): string {
+  const labels: Record<string, string> = {
+    certificate: t`A certificate's expiry`,
+    hours: t`Engine hours`,
+    meterUnit: t`Meter's unit`,
+    meterDate: t`Date of the reading`,
+    purchaseDate: t`Purchase date`,
+    purchasePrice: t`Purchase price`,
+    day: t`Day`,
+    month: t`Month`,
+  };
+  return labels[field] ?? fieldLabel(field);
 }
 
-function causeOf({ code, limit, cell }: RowProblem): string {
+export function causeOf({ code, limit = 0, cell }: RowProblem): string {
+  const value = excerptOf(cell, 40);
   switch (code) {
     case "open_quote":
       return t`A quotation mark is not closed.`;
     case "extra_cells":
       return t`It has more cells than the header. A value with a comma needs quotation marks.`;
     case "taken_as_header":
-      return t`It is taken as the header. If it is not one, add a header row above it.`;
-    case "rounded_number":
-      return t`A spreadsheet has rounded this number to ${cell}. Type it again in a cell formatted as text.`;
+      return t`It is taken as the header. If it is not one, tap to bring it in.`;
     case "total_row":
       return t`It looks like a total.`;
+    case "heading_row":
+      return t`“${value}” looks like a heading or a footnote.`;
+    case "stray_cell":
+      return t`“${value}” stands alone, under no header.`;
+    case "left_out":
+      return t`You left it out.`;
+    case "rounded_number":
+      return t`A spreadsheet has rounded this number to ${value}, and its last digits are gone.`;
     case "other_unit":
-      return t`“${cell}” is not in the unit of this asset's meter.`;
+      return t`“${value}” is not in the unit of this asset's meter.`;
+    case "merged_amount":
+      return t`“${value}” is shared with the row above, and is counted only there.`;
+    case "needs_date":
+      return t`“${value}” needs a purchase date to go into the logbook.`;
+    case "only_year":
+      return t`“${value}” is not a whole date, so only the year is taken.`;
+    case "other_order":
+      return t`“${value}” can only be read the other way round from the rest.`;
+    case "same_vin":
+      return t`Line ${limit} has “${value}” too. If both are one asset, leave one of them out.`;
     default: {
-      const [cause, value] = [
-        problemWords({ code, limit }),
-        cell.length > 40 ? `${cell.slice(0, 40)}…` : cell,
-      ];
-      return value ? t`“${value}” ${cause}` : t`A value ${cause}`;
+      const cause = problemWords({ code, limit });
+      return value ? t`“${value}” ${cause}.` : t`A value ${cause}.`;
     }
   }
 }
 
-export const problemLines = (problems: RowProblem[]): PreviewLine[] =>
-  problems.map((problem, index) => {
-    const { line, column } = problem;
-    const label = column ? t`Line ${line}, column ${column}` : t`Line ${line}`;
-    return { id: `problem ${index}`, label, detail: causeOf(problem) };
-  });
+export const problemLine = (problem: RowProblem, keptWords: string): PreviewLine => ({
+  line: problem.line,
+  words: () => {
+    const { line, outcome } = problem;
+    // A field that has no column goes by its own name.
+    const column = problem.code === "required" ? fieldLabel(problem.column) : problem.column;
+    return {
+      label: column ? t`Line ${line}, column ${column}` : t`Line ${line}`,
+      detail: outcome === "keptAsText" ? `${causeOf(problem)} ${keptWords}` : causeOf(problem),
+    };
+  },
+});
 
 /** What spreadsheet programs save CSV in. */
 export const encodingChoices = (): { value: string; label: string }[] => [
@@ -107,3 +95,19 @@ export const encodingChoices = (): { value: string; label: string }[] => [
   { value: "windows-1254", label: t`Turkish` },
   { value: "shift_jis", label: t`Japanese` },
 ];
+
+/** The button that writes, which is null if there is nothing to write, and what is said afterwards. */
+export function saveWords(
+  addedCount: number,
+  filledCount: number,
+  counted: (count: number) => string,
+): { saveLabel: string | null; message: string } {
+  const [added, filled] = [counted(addedCount), counted(filledCount)];
+  if (!filledCount)
+    return { saveLabel: addedCount ? t`Import ${added}` : null, message: t`${added} imported.` };
+  if (!addedCount) return { saveLabel: t`Fill in ${filled}`, message: t`${filled} filled in.` };
+  return {
+    saveLabel: t`Import ${added}, and fill in ${filled}`,
+    message: t`${added} imported, and ${filled} filled in.`,
+  };
+}

@@ -1,0 +1,43 @@
+// The workbook reader trusts its zip: it inflates without a limit, and checks nothing. So it is given a checked copy.
+import { unzipSync, zipSync } from "fflate";
+import { SheetError } from "./limits";
+
+// More than the limit of rows needs, and little enough for a phone to unpack.
+const UNPACKED_BYTES_LIMIT = 40 * 1024 * 1024;
+const [DIRECTORY_END, DIRECTORY_ENTRY] = [0x06054b50, 0x02014b50];
+const [END_LENGTH, ENTRY_LENGTH] = [22, 46];
+
+/** The CRC of each part, which fflate writes but does not read. Empty for a zip64. */
+function checksumsIn(zip: Uint8Array): Set<number> {
+  const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
+  const long = (at: number): number => view.getUint32(at, true);
+  const short = (at: number): number => view.getUint16(at, true);
+  let end = zip.length - END_LENGTH;
+  while (long(end) !== DIRECTORY_END) end--;
+  const checksums = new Set<number>();
+  for (let at = long(end + 16); at < end && long(at) === DIRECTORY_ENTRY;) {
+    checksums.add(long(at + 16));
+    at += ENTRY_LENGTH + short(at + 28) + short(at + 30) + short(at + 32);
+  }
+  return checksums;
+}
+
+/** The same workbook uncompressed, without its pictures. Throws if any part is not as it was written. */
+export function checkedCopyOf(zip: Uint8Array): Uint8Array {
+  let unpacked = 0;
+  const parts = unzipSync(zip, {
+    filter: ({ name, size, originalSize }) => {
+      if (!/\.(xml|rels)$/.test(name)) return false;
+      if (size > zip.length || size > originalSize * 2 + 100) throw new SheetError("damaged_file");
+      unpacked += originalSize;
+      if (unpacked > UNPACKED_BYTES_LIMIT) throw new SheetError("too_many_rows");
+      return true;
+    },
+  });
+  if (!Object.keys(parts).some((name) => /^xl\/.*\.xml$/.test(name))) throw new SheetError("not_a_sheet");
+  const copy = zipSync(parts, { level: 0 });
+  const written = checksumsIn(zip);
+  if (written.size && [...checksumsIn(copy)].some((checksum) => !written.has(checksum)))
+    throw new SheetError("damaged_file");
+  return copy;
+}
