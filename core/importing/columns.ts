@@ -9,7 +9,7 @@ import type { Table } from "./table";
 export const CERTIFICATE = "certificate";
 
 const SAMPLE_CELLS = 100;
-const OF_THE_PAST = /\b(last|previous|done|since|added|updated|modified|created)\b/i;
+const OF_THE_PAST = /\b(last|previous|done|since|sold|serviced|added|updated|modified|created)\b/i;
 
 /** What the column's first cells may mean, each as a date. */
 function datesIn({ rows }: Table, column: number, today: Day): string[][] {
@@ -29,8 +29,11 @@ function holdsExpiries(table: Table, column: number, today: Day): boolean {
   const label = table.labels[column] ?? "";
   const cells = datesIn(table, column, today);
   if (subjectOf(label).expires) return cells.some((days) => days.length);
-  const isComing = (days: string[]): boolean => days.length > 0 && days.every((day) => day > today);
-  return !OF_THE_PAST.test(label) && areMostlyDates(cells) && cells.some(isComing);
+  if (OF_THE_PAST.test(label) || !areMostlyDates(cells)) return false;
+  const dates = cells.filter((days) => days.length);
+  const isComing = (day: string): boolean => day > today;
+  // "01/02" may be past in one order and to come in the other.
+  return dates.some((days) => days.every(isComing)) || dates.every((days) => days.some(isComing));
 }
 
 /** Of two columns for one field, the one with the more telling name has it. */

@@ -5,7 +5,7 @@ import { writtenDatesIn } from "./cellDates";
 import { isOwnExport } from "./layout";
 import { NO, YES_OR_NO } from "./questions";
 import { problemAt, type CellProblem, type Reader, type RowEdit, type RowProblem } from "./reader";
-import type { Row } from "./table";
+import { loneCellOf, type Row } from "./table";
 import { meaningOf } from "./words";
 
 export interface DataRow extends Row {
@@ -87,7 +87,7 @@ export function dataRowsOf(reader: Reader): { rows: DataRow[]; problems: RowProb
     )
       return [{ code: "stray_cell" }, first];
     if (isTotal(reader, cells)) return [{ code: "total_row" }];
-    const isLone = !cells.some((cell, column) => column > first && isFilled(cell));
+    const isLone = loneCellOf(row) !== undefined;
     return isLone && isHeading(row, first, followsGap) ? [{ code: "heading_row" }, first] : undefined;
   }
 

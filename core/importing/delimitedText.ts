@@ -3,15 +3,13 @@ import { Buffer } from "buffer";
 import iconv from "iconv-lite";
 import { detect } from "jschardet";
 import Papa from "papaparse";
-import { cellOf } from "./cell";
+import { delimitedRowsOf } from "./delimitedRows";
 import type { Layout } from "./layout";
-import { FILE_LINES_LIMIT, SheetError } from "./limits";
-import { isBlank, tablesOf } from "./sections";
-import { HEADER_SEARCH_ROWS, headerOf, type Row, type Table } from "./table";
+import { SheetError } from "./limits";
+import { tablesOf } from "./sections";
+import { HEADER_SEARCH_ROWS, headerOf, type Table } from "./table";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-const MOST_MISQUOTED = 200;
-const MOST_BLANKS_PARSED = 200;
 const SAMPLE_LENGTH = 4000;
 const HEADER_SEARCH_LENGTH = 100_000;
 // A PDF, or the control codes of an old .xls or a photo. NULs alone are padding.
@@ -31,49 +29,6 @@ function encodingOf(bytes: Buffer): string | undefined {
   return detect(sample.slice(0, SAMPLE_LENGTH * 2), { detectEncodings }).encoding ?? "windows-1252";
 }
 
-function countLineEnds(text: string): number {
-  let count = 0;
-  for (let at = text.indexOf("\n"); at >= 0; at = text.indexOf("\n", at + 1)) count++;
-  return count;
-}
-
-/** The parser is stopped, and started again further on, at a stray quotation mark or a long run of empty lines. */
-function rowsOf(text: string, delimiter: string): Row[] {
-  const rows: Row[] = [];
-  let [line, misquoted] = [0, 0];
-  for (let rest = text; rest;) {
-    let [readTo, blanks] = [0, 0];
-    Papa.parse<string[]>(rest, {
-      delimiter,
-      newline: "\n",
-      // The fast mode splits the whole text before its first step.
-      fastMode: false,
-      step: ({ data, errors, meta }, parser) => {
-        if (errors.length || blanks > MOST_BLANKS_PARSED) return parser.abort();
-        line++;
-        readTo = meta.cursor;
-        if (isBlank(data)) return void blanks++;
-        blanks = 0;
-        if (rows.push({ line, cells: data.map(cellOf) }) > FILE_LINES_LIMIT)
-          throw new SheetError("too_many_rows");
-      },
-    });
-    rest = rest.slice(readTo);
-    if (blanks > MOST_BLANKS_PARSED) {
-      const blankLines = rest.slice(0, rest.lastIndexOf("\n", `${rest}.`.search(/[^\s,;|]/)) + 1);
-      line += countLineEnds(blankLines);
-      rest = rest.slice(blankLines.length);
-    } else if (rest) {
-      // The quotation mark would swallow the rows after it.
-      const [faulty = ""] = rest.split("\n", 1);
-      if (++misquoted > MOST_MISQUOTED) throw new SheetError("damaged_file");
-      rows.push({ line: ++line, cells: faulty.split(delimiter).map(cellOf), fault: "open_quote" });
-      rest = rest.slice(faulty.length + 1);
-    }
-  }
-  return rows;
-}
-
 /** A title or decimal commas mislead a count of delimiters, so the one that finds the best header wins. */
 function delimiterOf(text: string, layout: Layout): string {
   const start = text.trimStart().slice(0, HEADER_SEARCH_LENGTH);
@@ -90,5 +45,8 @@ export function readDelimitedText(bytes: Uint8Array, layout: Layout, chosenEncod
   const decoded = iconv.decode(buffer, encoding ?? "UTF-8").replace(COLOUR_CODES, "");
   if (BINARY.test(decoded.slice(0, 1000))) throw new SheetError("not_a_sheet");
   const text = decoded.replace(/\0+/g, "").replace(/\r\n?/g, "\n");
-  return tablesOf(rowsOf(text, delimiterOf(text, layout)), layout).map((table) => ({ ...table, encoding }));
+  return tablesOf(delimitedRowsOf(text, delimiterOf(text, layout)), layout).map((table) => ({
+    ...table,
+    encoding,
+  }));
 }

@@ -88,6 +88,7 @@ export function readRows(reader: Reader, rows: DataRow[]): ReadRow[] {
         : cells.read(field, cell, { line: row.line, header: table.headers[column] ?? "", currency });
     if (waits) read.waiting.push(target);
     if (isKept) keepCell(reader, read, column);
+    if (problem && currency) keepCell(reader, read, targets.indexOf("currency"));
     if (problem) read.problems.push(problemAt(reader, row, column, problem, isKept ? "keptAsText" : "read"));
     if (value === undefined) return;
     if (field.isRepeated) read.repeated.push({ label: table.labels[column] ?? "", value });

@@ -5,18 +5,13 @@ import { isFilled, type Cell } from "./cell";
 import { HISTORY_LAYOUT } from "./historyLayout";
 import type { Layout } from "./layout";
 import { SHEET_COLUMNS_LIMIT } from "./limits";
-import { knownNamesIn, tableOf, type Row, type Table } from "./table";
+import { knownNamesIn, loneCellOf, tableOf, type Row, type Table } from "./table";
 
 const MOST_SECTIONS = 50;
 const RULED = /^[\s\-–—=_*|+:`]*$/;
 
 /** It is empty, or only draws a line across the page. */
 export const isBlank = (cells: Cell[]): boolean => cells.every((cell) => RULED.test(String(cell)));
-
-function loneCellOf(row: Row | undefined): string | undefined {
-  const filled = row?.cells.filter(isFilled) ?? [];
-  return filled.length === 1 ? String(filled[0]) : undefined;
-}
 
 function isAllWords({ cells }: Row): boolean {
   const filled = cells.filter(isFilled);
@@ -31,35 +26,33 @@ function namesColumns({ cells }: Row): boolean {
 
 const wordsOf = ({ cells }: Row): string => fold(cells.join());
 
-function sectionsOf(lines: Row[]): { title?: string; lines: Row[] }[] {
-  const sections: { title?: string; header?: Row; lines: Row[] }[] = [{ lines: [] }];
+/** Each section's lines, from its title if it has one. */
+function sectionsOf(lines: Row[]): Row[][] {
+  const starts = [0];
+  let header: Row | undefined;
   const followsGap = (index: number): boolean =>
     (lines[index]?.line ?? 0) > (lines[index - 1]?.line ?? 0) + 1;
 
-  lines.forEach((row, index) => {
-    const current = sections.at(-1) ?? { lines: [] };
+  for (const [index, row] of lines.entries()) {
     const title = loneCellOf(lines[index - 1]);
     const isSetApart = !index || title !== undefined || followsGap(index);
-    if (!isSetApart || !isAllWords(row)) return current.lines.push(row);
+    if (!isSetApart || !isAllWords(row) || (header && wordsOf(row) === wordsOf(header))) continue;
 
     // Under a title, words of another width head a table even if none of them is known.
     const isTitled = title !== undefined && (title.startsWith("#") || followsGap(index - 1));
     const width = row.cells.length;
-    const hasOwnWidth = width !== current.header?.cells.length && width === lines[index + 1]?.cells.length;
-    const isHeader = namesColumns(row) || (isTitled && hasOwnWidth && !!current.header);
-    const isSameTable = !!current.header && wordsOf(row) === wordsOf(current.header);
-    if (!isHeader || isSameTable || sections.length > MOST_SECTIONS) return current.lines.push(row);
-
-    if (title !== undefined) current.lines.pop();
-    sections.push({ title: title?.replace(/^#+\s*/, ""), header: row, lines: [row] });
-  });
-  return sections;
+    const hasOwnWidth = !!header && width !== header.cells.length && width === lines[index + 1]?.cells.length;
+    if (!(isTitled && hasOwnWidth) && !namesColumns(row)) continue;
+    header = row;
+    if (starts.push(title === undefined ? index : index - 1) > MOST_SECTIONS) break;
+  }
+  return starts.map((start, place) => lines.slice(start, starts[place + 1]));
 }
 
 /** Only those with rows. `name` is the sheet's own, in a workbook. */
 export function tablesOf(lines: Row[], layout: Layout, name?: string, columnNumbers?: number[]): Table[] {
   const tables = sectionsOf(lines)
-    .map(({ title, lines }) => ({ ...tableOf(lines, layout, columnNumbers), title }))
+    .map((section) => tableOf(section, layout, columnNumbers))
     .filter(({ rows }) => rows.some(({ fault }) => fault !== "taken_as_header"));
   return tables.map((table) => ({
     ...table,

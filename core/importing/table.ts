@@ -37,6 +37,12 @@ const hasSplitNumber = (cells: Cell[]): boolean =>
     (cell, index) => /^\d{3}(\.\d\d)?$/.test(String(cell)) && /(^|\D)\d{1,3}$/.test(String(cells[index - 1])),
   );
 
+export function loneCellOf(row: Row | undefined): string | undefined {
+  const first = row?.cells.findIndex(isFilled) ?? -1;
+  const isLone = first >= 0 && !row?.cells.some((cell, column) => column > first && isFilled(cell));
+  return isLone ? String(row?.cells[first]) : undefined;
+}
+
 export const knownNamesIn = (cells: Cell[], layout: Layout): number =>
   new Set(cells.flatMap((cell) => (isFilled(cell) && fieldNamed(String(cell), layout)) || [])).size;
 
@@ -88,5 +94,5 @@ export function tableOf(lines: Row[], layout: Layout, columnNumbers?: number[]):
   // With no known name in it, it may be no header at all.
   if (!known) rows.unshift({ line, cells: headerCells, fault: "taken_as_header" });
   const labels = headers.map((header, column) => labelOf(header, columnNumbers?.[column] ?? column));
-  return { headers, labels, known, rows };
+  return { title: loneCellOf(lines[at - 1])?.replace(/^#+\s*/, ""), headers, labels, known, rows };
 }

@@ -218,6 +218,15 @@ describe("rows", () => {
       "Bess",
     ]));
 
+  test("may have a cell of many lines, longer than what is parsed at once", async () => {
+    const story = 'A "good" one,\nand so on.\n'.repeat(2000).trim();
+    const { assets } = await previewAssets(`Name,History\nA,"${story.replaceAll('"', '""')}"\nB,short\n`);
+    expect(assets.map(({ line, fields }) => [line, fields.history])).toEqual([
+      [2, story],
+      [3, "short"],
+    ]);
+  });
+
   test("keep their numbers past a long run of empty lines", async () => {
     const { assets } = await previewAssets(`Name,Make\nA,Ford\n${",\n\n".repeat(5000)}B,Fiat`);
     expect(assets.map(({ line }) => line)).toEqual([2, 10_003]);

@@ -1,9 +1,11 @@
 // The workbook reader trusts its zip: it inflates without a limit, and checks nothing. So it is given a checked copy.
-import { unzipSync, zipSync } from "fflate";
+import { strFromU8, unzipSync, zipSync } from "fflate";
 import { SheetError } from "./limits";
 
 // More than the limit of rows needs, and little enough for a phone to unpack.
 const UNPACKED_BYTES_LIMIT = 40 * 1024 * 1024;
+const NEEDED_PART = /^(\[Content_Types\]|xl\/(workbook|styles|sharedStrings|worksheets\/[^/]+))\.xml$/;
+const EDGE_LENGTH = 8000;
 const [DIRECTORY_END, DIRECTORY_ENTRY] = [0x06054b50, 0x02014b50];
 const [END_LENGTH, ENTRY_LENGTH] = [22, 46];
 
@@ -22,6 +24,13 @@ function checksumsIn(zip: Uint8Array): Set<number> {
   return checksums;
 }
 
+/** A program that stopped while it wrote leaves a part that does not end with the tag that opened it. */
+function isCutShort([name, xml]: [string, Uint8Array]): boolean {
+  if (!NEEDED_PART.test(name)) return false;
+  const root = /<([\w:]+)[^>]*?(\/?)>/.exec(strFromU8(xml.subarray(0, EDGE_LENGTH), true));
+  return !root || !(root[2] || strFromU8(xml.subarray(-EDGE_LENGTH), true).includes(`</${root[1]}>`));
+}
+
 /** The same workbook uncompressed, without its pictures. Throws if any part is not as it was written. */
 export function checkedCopyOf(zip: Uint8Array): Uint8Array {
   let unpacked = 0;
@@ -37,7 +46,7 @@ export function checkedCopyOf(zip: Uint8Array): Uint8Array {
   if (!Object.keys(parts).some((name) => /^xl\/.*\.xml$/.test(name))) throw new SheetError("not_a_sheet");
   const copy = zipSync(parts, { level: 0 });
   const written = checksumsIn(zip);
-  if (written.size && [...checksumsIn(copy)].some((checksum) => !written.has(checksum)))
-    throw new SheetError("damaged_file");
+  const isAltered = written.size > 0 && [...checksumsIn(copy)].some((checksum) => !written.has(checksum));
+  if (isAltered || Object.entries(parts).some(isCutShort)) throw new SheetError("damaged_file");
   return copy;
 }
