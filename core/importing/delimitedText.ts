@@ -29,6 +29,10 @@ function encodingOf(bytes: Buffer): string | undefined {
   return detect(sample.slice(0, SAMPLE_LENGTH * 2), { detectEncodings }).encoding ?? "windows-1252";
 }
 
+/** A piece at a time, since millions of replacements in one go take hundreds of megabytes. */
+const withPlainLineEnds = (text: string): string =>
+  text.replace(/.{1,50000}\n?/gs, (piece) => piece.split("\r\n").join("\n").split("\r").join("\n"));
+
 /** A title or decimal commas mislead a count of delimiters, so the one that finds the best header wins. */
 function delimiterOf(text: string, layout: Layout): string {
   const start = text.trimStart().slice(0, HEADER_SEARCH_LENGTH);
@@ -40,11 +44,11 @@ function delimiterOf(text: string, layout: Layout): string {
 }
 
 export function readDelimitedText(bytes: Uint8Array, layout: Layout, chosenEncoding?: string): Table[] {
-  const buffer = Buffer.from(bytes);
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const encoding = chosenEncoding ?? encodingOf(buffer);
   const decoded = iconv.decode(buffer, encoding ?? "UTF-8").replace(COLOUR_CODES, "");
   if (BINARY.test(decoded.slice(0, 1000))) throw new SheetError("not_a_sheet");
-  const text = decoded.replace(/\0+/g, "").replace(/\r\n?/g, "\n");
+  const text = withPlainLineEnds(decoded.replace(/\0+/g, ""));
   return tablesOf(delimitedRowsOf(text, delimiterOf(text, layout)), layout).map((table) => ({
     ...table,
     encoding,

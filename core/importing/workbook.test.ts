@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from "fflate";
 import { expect, test } from "vitest";
 import { previewAssets } from "../testing/sheets";
 import { workbookOf } from "../testing/workbooks";
@@ -70,3 +71,9 @@ test("a stray cell is reported where it is, and one beside a row is kept", async
     assets: [{ facts: [{ label: "F", value: "sold?" }] }],
     problems: [{ line: 900000, column: "AB", cell: "oops", code: "stray_cell" }],
   }));
+
+test("a workbook with no list of its parts is read, formats and all", async () => {
+  const parts = unzipSync(workbookOf({ A1: "Name", B1: "Value", A2: "Bess", B2: [5, "\\£0"] }));
+  delete parts["[Content_Types].xml"];
+  expect((await previewAssets(zipSync(parts))).assets[0].valuation.amount.currency).toBe("GBP");
+});

@@ -50,6 +50,7 @@ export const OUTSIZED = {
   "a cell in the last column": [() => oneAssetAnd({ XFD20000: "x" })],
   "a range merged to the last cell": [() => oneAssetAnd({}, { merges: ["B2:XFD1048576"] })],
   "10 MB of empty lines": [() => strToU8(`Name,Make\nBess,Austin${"\n".repeat(10_000_000)}`)],
+  "10 MB of empty Windows lines": [() => strToU8(`Name,Make\r\nBess,Austin${"\r\n".repeat(5_000_000)}`)],
   "10 MB of empty cells": [() => strToU8(`Name,Make\r\nBess,Austin${"\r\n,,,,,,,,".repeat(1_000_000)}`)],
   "10 MB of rows": [() => strToU8(`Name,Make\n${"a,b\n".repeat(2_500_000)}`), "too_many_rows"],
   "10 MB in one row": [() => strToU8(`Name,Make\n${"a,".repeat(5_000_000)}`), "too_many_columns"],
