@@ -26,13 +26,17 @@ test("a spreadsheet is previewed, asked about, held to the plan, and imported on
   await app.chooseFile("Choose a file", fileOf("scan.pdf", Buffer.from("%PDF-1.4\nwords")));
   await app.sees("That file is not CSV, TSV or xlsx.");
   await app.chooseFile("Choose a file", file);
-  await app.sees("Line 4, column Year", "“19x9” is not a number", "Your plan has no room for 1 of these.");
+  await app.sees("Line 4, column Year", "“19x9” is not a number", "Your plan has no room for 2 of these.");
   await app.choose(ENCODING, "Western (Mac)");
   await app.sees("“48.000,00 Ä” is not a number");
   await app.choose(ENCODING, "Western (Windows)");
   await expect(app.button("Answer the questions first")).toBeDisabled();
   await app.pick("The day");
   await app.pick("Car");
+  await app.open("Line 4, column Year");
+  await app.role("checkbox", "Leave this row out").click();
+  await app.tap("Done");
+  await app.sees("You left it out.", "Your plan has no room for 1 of these.");
   await app.tap("See plans");
   await app.tap("Choose Professional");
   await app.sees("Your plan has changed.");
@@ -49,8 +53,11 @@ test("a spreadsheet is previewed, asked about, held to the plan, and imported on
   await app.sees("Insurance renewal", "Refresh fuel");
   await app.goto("/import");
   await app.chooseFile("Choose a file", file);
-  await app.sees("Already in your collection");
-  await app.lacks("To be added");
+  await app.pick("The day");
+  await app.pick("Car");
+  await app.sees("Already in your collection", "Fills in: Kept at.");
+  await app.pick("Leave as it is");
+  await expect(app.button("Import 1 asset")).toBeEnabled();
   await expect.poll(async () => (await owner.live("asset")).length).toBe(2);
 });
 

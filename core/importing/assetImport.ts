@@ -5,6 +5,7 @@ import { AssetRowReader, factsOf, type AssetRow } from "./assetRow";
 import { isNothing } from "./cell";
 import { dataRowsOf, typeUnder } from "./dataRows";
 import { compareAsset, matchAssets, vinKeyOf, type KnownAsset } from "./knownAssets";
+import { isOwnExport } from "./layout";
 import { comparable, differ, mayFillIn } from "./matching";
 import { LEAVE_EMPTY } from "./questions";
 import { byLine, problemAt, type Reader, type RowProblem } from "./reader";
@@ -60,7 +61,7 @@ export function readAssetSheet(reader: Reader, collection: AssetDetails[] = []):
     if ("code" in asset) problems.push(asset);
     else rows.push({ asset, read });
   }
-  flagSharedVins(reader, rows);
+  if (!isOwnExport(reader.table.headers)) flagSharedVins(reader, rows);
 
   const all = rows.map(({ asset }) => asset);
   const matches = matchAssets(reader, all, collection);

@@ -137,7 +137,7 @@ export const ASSET_LAYOUT = defineLayout(
     purchasePrice: {
       reads: "amount",
       withDates: "purchaseDate",
-      names: `price paid, purchase cost, purchased for, bought for, amount paid, acquisition cost, paid, kaufpreis,
+      names: `price paid, purchase cost, purchased for, bought for, amount paid, acquisition cost, paid, cost, kaufpreis,
         prix d'achat`,
     },
     history: { reads: "text", names: "provenance, story, description, geschichte" },

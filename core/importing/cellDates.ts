@@ -52,8 +52,8 @@ export function readingsOf(cell: Cell, latestYear: number): DateReadings {
     const month = String(
       MONTHS.findIndex((names) => word.length > 2 && names.some((name) => name.startsWith(word))) + 1,
     );
-    // "Jun 27" may be a day, but "Jun '27" is a year.
-    if (!b && /['’]\d\d$/.test(text)) return always(from(a, month));
+    // "Jun 27" may be a day, but "Jun '27" is a year, and so is "Jun-27", which is how Excel shows a month.
+    if (!b && /['’]\d\d$|^\p{L}{3}-\d\d$/u.test(text)) return always(from(a, month));
     if (c || (!b && a.length !== 4)) return always(null);
     return always(a.length === 4 ? from(a, month, b) : from(b, month, a));
   }

@@ -1,6 +1,7 @@
 // Which field each column of a table goes to.
 import { yearOf, type Day } from "../dates/day";
 import { USUAL_EXPIRY_YEARS } from "../dates/doubtfulDay";
+import { fold } from "../text/fold";
 import { isFilled, isNothing, type Cell } from "./cell";
 import { writtenDatesIn } from "./cellDates";
 import { DROP, isOwnExport, KEEP, lookUp, subjectOf, type HeaderMatch, type Layout } from "./layout";
@@ -51,10 +52,16 @@ export function matchColumns(table: Table, layout: Layout, today: Day): string[]
     found.some((other, index) => other?.field === field && (other.rank - rank || index - column) < 0);
   const offersCertificates = CERTIFICATE in layout.fields && !isOwnExport(headers);
 
-  return found.map((match, column) => {
+  const targets = found.map((match, column) => {
     if (match && (match.field === DROP || !isOutranked(match, column))) return match.field;
     return offersCertificates && holdsExpiries(table, column, today) ? CERTIFICATE : KEEP;
   });
+  // Coming dates under "Insurance date" are the asset's own expiry.
+  targets.forEach((target, column) => {
+    const own = layout.expiries.get(fold(subjectOf(table.labels[column] ?? "").subject))?.field;
+    if (target === CERTIFICATE && own && !targets.includes(own)) targets[column] = own;
+  });
+  return targets;
 }
 
 /** Gives a column to `target`. Most fields have one column, so the one that had it is kept under its own header. */

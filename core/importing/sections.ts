@@ -19,9 +19,10 @@ function isAllWords({ cells }: Row): boolean {
   return filled.length > 1 && cells.length <= SHEET_COLUMNS_LIMIT && !filled.some(isFigure);
 }
 
-function namesColumns({ cells }: Row): boolean {
+/** Two names may be chance, as in "Bess, Car, Garage", so they count only in a wider row. */
+function namesColumns({ cells }: Row, header?: Row): boolean {
   const known = Math.max(...[ASSET_LAYOUT, HISTORY_LAYOUT].map((layout) => knownNamesIn(cells, layout)));
-  return known > 2 || (known === 2 && cells.filter(isFilled).length < 5);
+  return known > 2 || (known === 2 && (!header || cells.length > header.cells.length));
 }
 
 const wordsOf = ({ cells }: Row): string => fold(cells.join());
@@ -42,7 +43,7 @@ function sectionsOf(lines: Row[]): Row[][] {
     const isTitled = title !== undefined && (title.startsWith("#") || followsGap(index - 1));
     const width = row.cells.length;
     const hasOwnWidth = !!header && width !== header.cells.length && width === lines[index + 1]?.cells.length;
-    if (!(isTitled && hasOwnWidth) && !namesColumns(row)) continue;
+    if (!(isTitled && hasOwnWidth) && !namesColumns(row, header)) continue;
     header = row;
     if (starts.push(title === undefined ? index : index - 1) > MOST_SECTIONS) break;
   }

@@ -52,6 +52,7 @@ describe("a column of dates", () => {
   test.each([
     ["Ins. renewal", "insuranceExpiry"],
     ["Policy end date", "insuranceExpiry"],
+    ["Insurance date", "insuranceExpiry"],
     ["insurance_expiry", "insuranceExpiry"],
     ["Versichert bis", "insuranceExpiry"],
     ["Tags expire on", "registrationExpiry"],
@@ -72,6 +73,11 @@ describe("a column of dates", () => {
   ])("headed %s, with %s, is the certificate %s", async (header, cell, name) => {
     const [{ certificates, facts }] = (await one(header, cell)).assets;
     expect([certificates[0]?.name, facts.length]).toEqual([name, name ? 0 : 1]);
+  });
+
+  test.each(["Oct 2027", "10/2027", "Oct '27", "Oct-27"])("with %s asks which day", async (cell) => {
+    const { assets, questions } = await one("Insured until", cell, { dayOfMonth: "first" });
+    expect([assets[0].fields.insuranceExpiry, questions.length]).toEqual(["2027-10-01", 1]);
   });
 
   test("stays a fact if the owner turns the certificate down", async () =>
@@ -183,13 +189,35 @@ describe("rows", () => {
   );
 
   test("of headings, sums and footnotes are no assets, and a name alone is asked about", async () => {
-    const read = await previewAssets(FLEET, { "loneName:9": "no" });
+    const read = await previewAssets(FLEET, { "loneName:6": "yes" });
     expect(namesIn(read)).toEqual(["Teal", "Total Recall", "Shed find"]);
     expect(read.assets[0].fields.type).toBe("boat");
     expect(read.problems.map(({ line }) => line)).toEqual([2, 4, 7, 8, 9]);
     expect(read.questions[0]).toMatchObject({ id: "loneName:6", example: "Shed find" });
-    expect(namesIn(await previewAssets(FLEET, { "loneName:6": "no" }))).not.toContain("Shed find");
+    expect(namesIn(await previewAssets(FLEET))).not.toContain("Shed find");
   });
+
+  test("are told apart when there is a remark beside a heading or a sum, or no word on the sum", async () => {
+    const { assets, problems } = await previewAssets(
+      sheet(
+        "Name,Make,Year,Value,Notes",
+        "BOATS,,,,afloat",
+        "Teal,Riva,1948,$10,",
+        "Average Joe,,,$5,",
+        "",
+        "Grey,Massey,1950,$1,",
+        ",,,$16,",
+        "Fleet total,,,$16,roughly",
+      ),
+    );
+    expect(assets.map(({ fields }) => fields.type)).toEqual(["boat", "boat", undefined]);
+    expect(problems.map(({ code }) => code)).toEqual(["heading_row", "total_row", "total_row"]);
+  });
+
+  test("whose words could be headers are still rows", async () =>
+    expect(
+      namesIn(await previewAssets("Name,Type,Location\nTeal,Boat,Dock\n\nBess,Car,Garage\nJo,Car,Barn")),
+    ).toEqual(["Teal", "Bess", "Jo"]));
 
   test("can be left out, brought in, corrected and given a type", async () => {
     const edits = {

@@ -4,8 +4,7 @@ import { describeAsset, type Asset } from "@restoration/core/assets/asset";
 import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { LEAVE_EMPTY, type Answers, type Question } from "@restoration/core/importing/questions";
 import type { ReactElement } from "react";
-import { Column } from "../../components/Box";
-import { Rows, SectionTitle } from "../../components/Card";
+import { Rows, Section } from "../../components/Card";
 import { Fold } from "../../components/Fold";
 import { ListRow } from "../../components/ListRow";
 import { showMenu } from "../../hooks/prompts";
@@ -53,8 +52,7 @@ export function RowOwners({ questions, answers, collection, onAnswer }: Props): 
     .filter((question) => !folded.length || !isMatched(question))
     .sort((a, b) => Number(!!a.assumed) - Number(!!b.assumed));
   return (
-    <Column>
-      <SectionTitle>{t`Whose history is it?`}</SectionTitle>
+    <Section title={t`Whose history is it?`}>
       {shown.length > 0 && <Rows>{shown.slice(0, MOST_SHOWN).map(rowOf)}</Rows>}
       {folded.length > 0 && (
         <Fold
@@ -66,6 +64,6 @@ export function RowOwners({ questions, answers, collection, onAnswer }: Props): 
           <Rows>{folded.map(rowOf)}</Rows>
         </Fold>
       )}
-    </Column>
+    </Section>
   );
 }

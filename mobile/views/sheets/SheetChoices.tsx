@@ -5,7 +5,7 @@ import { DROP, KEEP } from "@restoration/core/importing/layout";
 import type { Question } from "@restoration/core/importing/questions";
 import { useMemo, type ReactElement } from "react";
 import { Column } from "../../components/Box";
-import { Card, Rows, SectionTitle } from "../../components/Card";
+import { Card, Rows, Section } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
 import { Fold } from "../../components/Fold";
 import { ListRow } from "../../components/ListRow";
@@ -42,8 +42,7 @@ function CertificateOffers({ controls, sheet }: SheetProps): ReactElement | null
   );
   if (!columns.length) return null;
   return (
-    <Column>
-      <SectionTitle>{t`Remind me of these dates`}</SectionTitle>
+    <Section title={t`Remind me of these dates`}>
       <Rows>
         {columns.map((column) => {
           const header = table.labels[column] ?? "";
@@ -58,7 +57,7 @@ function CertificateOffers({ controls, sheet }: SheetProps): ReactElement | null
           );
         })}
       </Rows>
-    </Column>
+    </Section>
   );
 }
 
@@ -120,14 +119,6 @@ export function SheetChoices({ controls, sheet, collection, questions, keepLabel
           onChange={controls.chooseTable}
         />
       )}
-      {!!table.encoding && (
-        <Ask
-          label={t`If letters look wrong, choose another encoding`}
-          choices={encodingChoices()}
-          value={table.encoding}
-          onChange={controls.chooseEncoding}
-        />
-      )}
       {ofOwners.length > 0 && (
         <RowOwners questions={ofOwners} onAnswer={controls.answer} {...{ answers, collection }} />
       )}
@@ -144,6 +135,14 @@ export function SheetChoices({ controls, sheet, collection, questions, keepLabel
         );
       })}
       <CertificateOffers {...{ controls, sheet }} />
+      {!!table.encoding && (
+        <Ask
+          label={t`If letters look wrong, choose another encoding`}
+          choices={encodingChoices()}
+          value={table.encoding}
+          onChange={controls.chooseEncoding}
+        />
+      )}
       <Fold label={t`Columns: ${matched} of ${all} matched`} mustShow={matched < 2}>
         <Columns {...{ controls, sheet, keepLabel }} />
       </Fold>

@@ -22,8 +22,8 @@ function certificateWords({ name, expiry }: AssetRow["certificates"][number]): s
 function detailOf({ fields, valuation, facts, certificates, meter, purchase }: AssetRow): string {
   const { type, condition, keptAt } = fields;
   const described = describeAsset(fields as AssetFields);
-  const insured = formatDay(fields.insuranceExpiry ?? null);
-  const registered = formatDay(fields.registrationExpiry ?? null);
+  const insured = fields.insuranceExpiry && formatDay(fields.insuranceExpiry);
+  const registered = fields.registrationExpiry && formatDay(fields.registrationExpiry);
   return dotted(
     described !== fields.name && described,
     type && typeLabel(type),

@@ -46,6 +46,8 @@ export function causeOf({ code, limit = 0, cell }: RowProblem): string {
       return t`“${value}” looks like a heading or a footnote.`;
     case "stray_cell":
       return t`“${value}” stands alone, under no header.`;
+    case "negative":
+      return t`“${value}” is below zero, like a refund, so it is not counted.`;
     case "left_out":
       return t`You left it out.`;
     case "rounded_number":
