@@ -60,8 +60,8 @@ const LIKENESSES: Likeness<Identity>[] = [
     isDoubtful: true,
   },
   {
-    keyOf: ({ make, model }) => !!make && `${make}\n${model}`,
-    agree: agreeIn("vin", "registrationNo", "year"),
+    keyOf: ({ year, make, model }) => !!make && [year, make, model].join("\n"),
+    agree: agreeIn("vin", "registrationNo"),
     isDoubtful: true,
   },
 ];
