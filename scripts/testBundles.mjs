@@ -12,7 +12,8 @@ const read = (file) => readFileSync(`${OUTPUT}/${file}`, "utf8");
 // Each was read in its library. It is for browsers or Node only, for a function that the app does not call, or guarded.
 const HARMLESS_USES = {
   // Its small build leaves out the functions for other formats than xlsx.
-  "@e965/xlsx": `XLSBRecordEnum WK_ crypto_CreatePasswordVerifier_Method1 rtf_to_workbook set_readable sheet_to_rtf
+  "@e965/xlsx":
+    `XLSBRecordEnum WK_ crypto_CreatePasswordVerifier_Method1 rtf_to_workbook set_readable sheet_to_rtf
     parse_wb_bin parse_ws_bin parse_cs_bin parse_sty_bin parse_sst_bin parse_comments_bin parse_cc_bin parse_cc_xml
     parse_xlmeta_bin parse_xlml parse_DataSpaceVersionInfo parse_DataSpaceMap parse_DataSpaceDefinition parse_Primary
     parse_EncryptionInfo write_ws_bin write_comments_bin write_sst_bin write_wb_bin write_sty_bin write_xlmeta_bin
