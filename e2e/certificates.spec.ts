@@ -76,7 +76,7 @@ test("a certificate is renewed from Due for its term, and the renewal is correct
   await storedCertificates(owner).toMatchObject([{ expiry: "2027-01-30", notRenewed: "2027-01-30" }]);
 });
 
-test("a certificate is found by search, and is in the dossier once it is switched on", async ({
+test("a certificate is found by search, and its number is in the dossier once that is switched on", async ({
   app,
   owner,
 }) => {
@@ -89,8 +89,9 @@ test("a certificate is found by search, and is in the dossier once it is switche
   await app.open("Drophead");
   await app.open("Dossier");
   const page = app.page.frameLocator("iframe").locator("body");
-  await expect(page).toContainText("Drophead");
+  await expect(page).toContainText("until Jan 30, 2027");
   await expect(page).not.toContainText("4471");
-  await app.role("checkbox", "Certificates").click();
+  await app.open("Contents");
+  await app.role("checkbox", "Title and certificate numbers").click();
   await expect(page).toContainText("Hill Garage · 4471 · until Jan 30, 2027");
 });

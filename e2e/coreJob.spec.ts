@@ -8,9 +8,7 @@ test("acceptance 3: a new boat lists the boat template with computed due dates, 
   server,
 }) => {
   await app.signIn(await Client.verified(server));
-  await app.page.evaluate(() =>
-    addEventListener("click", () => (window.taps = (window.taps ?? 0) + 1), true),
-  );
+  const taps = await app.countTaps();
   await app.tap("Add your first asset");
   await app.choose("Type", "Boat");
   await app.field("Name").click();
@@ -36,9 +34,9 @@ test("acceptance 3: a new boat lists the boat template with computed due dates, 
     ),
   };
   for (const [title, due] of Object.entries(expected))
-    await expect(app.job(title)).toContainText(new RegExp(`estimated${due} ·`));
+    await expect(app.job(title)).toContainText(`${due} · estimated`);
   await expect(app.button("Mark done")).toHaveCount(11);
-  expect(await app.page.evaluate(() => window.taps)).toBe(6);
+  expect(await taps()).toBe(6);
 });
 
 test("acceptance 4: an insurance expiry 10 days ahead makes a critical activity, and a notification is scheduled", async ({
@@ -51,7 +49,10 @@ test("acceptance 4: an insurance expiry 10 days ahead makes a critical activity,
   await app.tab("Maintenance");
   const renewal = app.job("Insurance renewal");
   await expect(app.role("img", "Critical", renewal)).toBeVisible();
-  await expect(renewal).toContainText("Jan 16 · in 10 daysReminds Jan 7");
+  await expect(renewal).toContainText("Jan 16 · in 10 days");
+  await app.open("Insurance renewal");
+  await app.sees("Reminds Jan 7");
+  await app.tap("Back");
 
   await app.tap("Back");
   await app.tab("Settings");
@@ -74,10 +75,10 @@ test("acceptance 5: Mark done on a 90-day activity moves its due date to today +
   await app.open("Roadster");
   await app.tab("Maintenance");
   await expect(app.job("Check for damp")).toContainText(
-    "Every 90 days · estimatedNov 30, 2026 · 37 days overdue",
+    "Nov 30, 2026 · 37 days overdue · estimated · every 90 days",
   );
   await app.tap("Mark done", app.job("Check for damp"));
-  await expect(app.job("Check for damp")).toContainText("done todayApr 6 ·");
+  await expect(app.job("Check for damp")).toContainText("Apr 6 · done today");
   await app.sees("Done. Next on Apr 6");
 });
 
@@ -91,10 +92,10 @@ test("a whole record, marked done with no network, is found from a second phone"
     Make: "Chris-Craft",
     Model: "Runabout",
     Year: "1938",
-    "VIN or chassis number": "048213",
+    "Hull number": "048213",
     Valuation: "64000",
     "Valuation date": "09/12/2026",
-    "Title number": "00481920",
+    "Title or official number": "00481920",
     "Registration number": "MC 4410 AB",
     "Registration expiry": "03/31/2027",
     Insurer: "Lakeside Marine",
@@ -107,6 +108,7 @@ test("a whole record, marked done with no network, is found from a second phone"
   await app.signIn(owner);
   await app.tap("Add your first asset");
   await app.choose("Type", "Boat");
+  await app.unfold();
   await app.pick("1 Concours");
   await app.save(record);
   await app.setOffline(true);
@@ -133,6 +135,7 @@ test("bad input is named beside its field, and leaving a half-filled form asks f
 }) => {
   await app.signIn(owner);
   await app.tap("Add");
+  await app.unfold();
   await app.fill({
     Year: "1849",
     Valuation: "12.345",
@@ -140,6 +143,7 @@ test("bad input is named beside its field, and leaving a half-filled form asks f
     Premium: "-5",
     History: "Two owners",
   });
+  await app.fill({ Name: "" });
   await app.tap("Save");
   await app.sees(
     "Type: is required",
@@ -163,6 +167,7 @@ test("dates and money are typed in the locale's own way", async ({ newPhone, own
   const app = await newPhone({ locale: "de-DE", timezoneId: "Europe/Berlin" });
   await app.signIn(owner);
   await app.tap("Add");
+  await app.unfold();
   await expect(app.field("Insurance expiry")).toHaveAttribute("placeholder", "DD.MM.YYYY");
   await app.field("Insurance expiry").pressSequentially("05042027");
   await app.choose("Type", "Car");
@@ -181,6 +186,8 @@ test("a denied permission shows the banner", async ({ app, owner }) => {
   await app.open("Roadster");
   await app.tab("Maintenance");
   await app.sees("reminders will not arrive");
+  await app.open("Check for damp");
+  await app.sees("No reminder, since notifications are off");
 });
 
 test("when two phones edit one text, the older words wait under Not saved", async ({

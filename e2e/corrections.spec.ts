@@ -59,7 +59,7 @@ test("Log work offers the likely jobs first, completes those that are ticked, an
   await app.tap("Show all 8 jobs");
   await app.role("checkbox", "Change oil").click();
   await app.save();
-  await expect(app.job("Annual inspection")).toContainText("last Jun 15, 2026Jun 30 ·");
+  await expect(app.job("Annual inspection")).toContainText("Jun 30 · every 12 months");
   await expect(app.job("Change oil")).toContainText("Oct 13, 2026");
 
   await app.tap("Log work");
@@ -216,9 +216,8 @@ test("estimates are asked about until each is answered, and a year is shown back
   await app.tab("Collection");
   await app.open("Piper Cub");
   await app.tab("Maintenance");
-  await expect(app.job("Annual inspection")).toContainText("last 2025Jan 31, 2026");
-  await app.tap("Not now");
-  await app.lacks("counted from the day you added it");
-  await app.travelTo("2027-01-13");
-  await app.sees("1 date is an estimate, counted from the day you added it");
+  await expect(app.job("Annual inspection")).toContainText("Jan 31, 2026");
+  await app.sees("1 date is an estimate");
+  await app.open("Annual inspection");
+  await app.sees("last 2025");
 });

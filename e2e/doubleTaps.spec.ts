@@ -86,9 +86,9 @@ for (const gap of [50, 250, 400]) {
       await expect(question).toBeVisible();
       await expect.poll(() => owner.live("entry")).toHaveLength(1);
 
-      await app.goto(`/asset/${id}/dossier`);
-      await doubleTap(app, app.role("checkbox", "Policy"), gap);
-      await expect(app.role("checkbox", "Policy")).toBeChecked();
+      await app.goto("/insurance-schedule");
+      await doubleTap(app, app.role("checkbox", "Six photos of each"), gap);
+      await expect(app.role("checkbox", "Six photos of each")).toBeChecked();
     });
   });
 }
@@ -97,17 +97,17 @@ test("a double tap counts once though the app is too busy to hear its second hal
   app,
   owner,
 }) => {
-  const [id] = await openFleet(app, owner);
-  await app.goto(`/asset/${id}/dossier`);
-  const spot = await spotOf(app.role("checkbox", "Policy"));
-  await app.role("checkbox", "Policy").evaluate((box) =>
+  await openFleet(app, owner);
+  await app.goto("/insurance-schedule");
+  const spot = await spotOf(app.role("checkbox", "Six photos of each"));
+  await app.role("checkbox", "Six photos of each").evaluate((box) =>
     box.addEventListener("click", () => {
       const until = performance.now() + 900;
       while (performance.now() < until);
     }),
   );
   await doubleTapAt(app, spot, 250);
-  await expect(app.role("checkbox", "Policy")).toBeChecked();
+  await expect(app.role("checkbox", "Six photos of each")).toBeChecked();
 });
 
 test("quick taps on neighbours, slow taps on one spot, the keyboard and selecting a word all work", async ({
@@ -115,20 +115,20 @@ test("quick taps on neighbours, slow taps on one spot, the keyboard and selectin
   owner,
 }) => {
   const [id] = await openFleet(app, owner);
-  await app.goto(`/asset/${id}/dossier`);
-  const [policy, title] = [app.role("checkbox", "Policy"), app.role("checkbox", "Title number")];
-  await tapInTurn(app, [await spotOf(title), await spotOf(policy)], 100);
-  await expect(title).toBeChecked();
-  await expect(policy).toBeChecked();
+  await app.goto("/insurance-schedule");
+  const [photos, places] = [app.role("checkbox", "Six photos of each"), app.role("checkbox", "Where each is kept")];
+  await tapInTurn(app, [await spotOf(places), await spotOf(photos)], 100);
+  await expect(places).toBeChecked();
+  await expect(photos).toBeChecked();
 
-  const spot = await spotOf(policy);
+  const spot = await spotOf(photos);
   await tapInTurn(app, [spot, spot], 600);
-  await expect(policy).toBeChecked();
+  await expect(photos).toBeChecked();
 
-  await policy.press("Enter");
-  await expect(policy).not.toBeChecked();
-  await policy.press("Enter");
-  await expect(policy).toBeChecked();
+  await photos.press("Enter");
+  await expect(photos).not.toBeChecked();
+  await photos.press("Enter");
+  await expect(photos).toBeChecked();
 
   await app.goto(`/asset/${id}/logbook`);
   const note = app.field("Write a note…");

@@ -99,6 +99,10 @@ test("a pseudo-locale leaves only the user's own words, months and currency code
     "contactNote",
     "awardClass",
     "result",
+    "by",
+    "owner",
+    "label",
+    "value",
   ];
   const months = Array.from({ length: 12 }, (_, month) =>
     ["short", "long"].map((style) => new Date(2027, month).toLocaleString("en", { month: style })),

@@ -38,7 +38,7 @@ test("a name that the owner typed stays, and a slip in a folded part opens it", 
   await app.fill({ "Insurance expiry": "2028" });
   await app.tap("Insurance");
   await app.tap("Save");
-  await app.sees("needs its day and month too");
+  await app.sees("needs a day, a month and a year");
   await app.tap("Calendar for Insurance expiry");
   await app.page.locator("input[type=date]").last().fill("2028-03-01");
   await expect(app.field("Insurance expiry")).toHaveValue("03/01/2028");

@@ -84,7 +84,10 @@ test("an airplane has tach and Hobbs time, and a 100-hour check with no date", a
   await app.save({ Name: "Tach" });
   await addNamedMeter(app, "Tach", { Name: "Hobbs" });
   await addEvery100Hours(app, "100-hour check", "Tach");
-  await expect(app.job("100-hour check")).toContainText("At 2,941.3 h · in 100.0 hReminds Apr 6");
+  await expect(app.job("100-hour check")).toContainText("At 2,941.3 h · in 100.0 h");
+  await app.open("100-hour check");
+  await app.sees("Reminds Apr 6");
+  await app.tap("Back");
   await app.tap("Back");
 
   await app.travelTo("2027-04-06", "12:58");
@@ -179,10 +182,10 @@ test("a job marked done without a reading says about, until the meter is read th
   await app.tap("Mark done");
   await app.fill({ Mileage: "87" });
   await app.tap("Skip");
-  await expect(app.job("Oil")).toContainText("done todayJan 6, 2028 or about 87,300 mi");
+  await expect(app.job("Oil")).toContainText("Jan 6, 2028 or about 87,300 mi · in 12 months · done today");
   await app.open("Mileage");
   await app.save({ Mileage: "87,400" });
-  await expect(app.job("Oil")).toContainText("done todayJan 6, 2028 or 90,400 mi · in 12 months");
+  await expect(app.job("Oil")).toContainText("Jan 6, 2028 or 90,400 mi · in 12 months · done today");
 });
 
 test("marking many jobs done asks for each meter once, and can be closed or skipped", async ({

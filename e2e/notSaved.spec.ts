@@ -47,7 +47,8 @@ test("an invoice for a car that was deleted for good can be read, shared and exp
   await app.sees("Vendor: Moss", "Tax: $21.59", "Component: Engine", "Amount: $250");
   await expect(app.button("Retry")).toHaveCount(0);
   await app.tap(/^Invoice.*bill\.jpg/);
-  await expect(app.role("img", "bill.jpg")).toBeVisible();
+  await expect(app.role("img", "Invoice")).toBeVisible();
+  await app.tap("Paper menu");
   const shared = await downloadBy(app, "Share");
 
   await app.goto("/export");

@@ -96,7 +96,7 @@ test("filing joins pages, turns a cost into an entry, and takes back a slip", as
   await other.sees("2 papers · May 22, 2018");
   await other.tap(/Engine rebuild/);
   await other.tap("Delete");
-  await other.tap("Delete");
+  await other.tap("Delete", other.role("dialog", "Delete this entry?"));
   await other.sees("Nothing here yet");
   await other.goto(`/asset/${id}/papers`);
   await other.sees("Engine rebuild", "Copy of the bill", "1 to file");

@@ -111,8 +111,10 @@ test("the new paper is on every asset, and opens on another phone after the firs
   const second = await newPhone();
   await second.signIn(owner);
   await second.open("Cord");
-  const download = second.page.waitForEvent("download");
   await second.tap(/^Policy schedule/);
+  await second.tap("Paper menu");
+  const download = second.page.waitForEvent("download");
+  await second.tap("Share");
   expect((await download).suggestedFilename()).toBe("schedule.pdf");
 });
 
@@ -146,6 +148,7 @@ test("choosing an existing policy fills in its insurer, number and expiry", asyn
   await app.sees("Alvis");
   await app.tap("Add");
   await app.choose("Type", "Car");
+  await app.unfold();
   await app.choose("Existing policy", "Heritage Mutual · HM-2291");
   await expect(app.field("Insurance expiry")).toHaveValue("01/16/2027");
   await app.save({ Name: "Healey" });

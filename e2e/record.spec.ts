@@ -31,7 +31,7 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
     "Agreed value": "65000",
     Premium: "640",
   });
-  await app.sees("Chassis number", "Not rated", "Jan 16, 2027 · in 10 days");
+  await app.sees("VIN or chassis number", "Not rated", "Jan 16, 2027 · in 10 days");
   await app.open("Title number");
   expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe("00481920");
   await app.tap("Edit");
@@ -68,7 +68,7 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
     Name: "Miss Adeline",
     Make: "Chris-Craft",
     Year: "1938",
-    "VIN or chassis number": "48213",
+    "Hull number": "48213",
     Valuation: "64000",
     "Archive notes": "Plans in the loft",
   });
@@ -85,13 +85,14 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
 
   await app.tap("Add");
   await app.choose("Type", "Airplane");
+  await app.unfold();
   await app.choose("Currency", "GBP");
   await app.save({
     Name: "Cub",
     Make: "Piper",
     Model: "J-3",
     Year: "1946",
-    "Registration number": "NC-92455",
+    "Tail number": "NC-92455",
     "Registration expiry": "06/30/2029",
     Valuation: "41000",
   });
@@ -195,8 +196,10 @@ test("a cover is made upright, small and free of its location, and papers open o
   await second.open("Mustang");
   await second.sees("policy 2027.pdf");
   await second.setOffline(true);
-  const download = second.page.waitForEvent("download");
   await second.tap(/^Policy/);
+  await second.tap("Paper menu");
+  const download = second.page.waitForEvent("download");
+  await second.tap("Share");
   expect((await download).suggestedFilename()).toBe("policy 2027.pdf");
 });
 

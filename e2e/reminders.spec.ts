@@ -22,7 +22,10 @@ test("a year: lay up a boat, renew a shared policy, sign off an annual, undo a t
   await maintenanceOf(app, "Miss Adeline");
   await app.tap("Lay up");
   await app.save({ "Laid up until": "05/01/2027" });
-  await expect(app.job("Run engine")).toContainText("Laid up · due May 1Reminds May 1");
+  await expect(app.job("Run engine")).toContainText("Laid up · due May 1");
+  await app.open("Run engine");
+  await app.sees("Reminds May 1");
+  await app.tap("Back");
   await expect(app.job("Check bilge and pump")).toContainText("Feb 5 ·");
   await app.tap("Back");
 
@@ -152,7 +155,7 @@ test("first dates and the owner's own standard list", async ({ app, newPhone, ow
   await app.role("radio", "On a date", app.job("Inspect")).click();
   await app.role("radio", "Does not apply", app.job("Review valuation")).click();
   await app.save({ "Last done": "11/01/2026" });
-  await expect(app.job("Inspect")).toContainText("last Nov 1, 2026Jan 30");
+  await expect(app.job("Inspect")).toContainText("Jan 30 · every 90 days");
   await expect(app.job("Review valuation")).toHaveCount(0);
   await app.sees("1 date is an estimate");
 

@@ -97,7 +97,7 @@ test("one sheet of history serves several assets, and is taken back at once", as
   await expect
     .poll(() => owner.live("entry"))
     .toMatchObject([
-      { assetId: bess, fields: { title: "Oil", note: "Cost: -$4" } },
+      { assetId: bess, fields: { title: "Oil", privateNote: "Cost: -$4" } },
       { assetId: younger, fields: { title: "Varnish", date: "2003-05" } },
     ]);
   await app.tap("Undo");

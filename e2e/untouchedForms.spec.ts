@@ -17,6 +17,11 @@ const FORMS = {
   FactEdit: forEvery("fact", "factId"),
   CertificateEdit: forEvery("certificate", "certificateId"),
   EntryEdit: forEvery("entry", "entryId"),
+  PaperEdit: (ops) =>
+    ops
+      .filter(({ kind, fields }) => kind === "attachment" && fields.place !== "album")
+      .map(({ id, assetId }) => ({ assetId, pageId: id })),
+  OwnerEdit: () => [{}],
   MeterEdit: (ops) => [...forEvery("meter", "meterId")(ops), { assetId: ops[0].assetId, meterId: "default" }],
   ActivityEdit: forEvery("activity", "activityId"),
   ExpiryEdit: (ops) => [
@@ -101,7 +106,7 @@ test("a text, a caption or a budget that is edited in place, saved untouched, wr
     const editors = [
       [`/asset/${idOf("asset")}/info`, /^First line/, 3],
       [`/asset/${idOf("asset")}/photo/${idOf("attachment")}`, /^First line/, 1],
-      [`/project/${idOf("project")}/budget`, /Budgeted/, 2],
+      [`/project/${idOf("project")}/budget`, /Budgeted|Set a budget/, 2],
     ];
     for (const [path, name, count] of editors) {
       await app.goto(path);

@@ -99,6 +99,7 @@ test("currency pickers follow the one chosen, unless they were chosen or stored"
   await app.signIn(owner);
   await app.tap("Add");
   await app.choose("Type", "Car");
+  await app.unfold();
   await app.choose("Currency", "EUR");
   await app.choose("Currency", "GBP");
   await expect(app.role("combobox", "Paid in")).toContainText("GBP");
@@ -157,7 +158,7 @@ test("a far-off expiry is asked about once, wherever it is typed", async ({ app,
   await expect(app.field("Insurance expiry")).toBeFocused();
   await type(app, "Insurance expiry", "03/2028");
   await app.tap("Save");
-  await app.sees("Insurance expiry: is not a real date");
+  await app.sees("Insurance expiry: needs a day, a month and a year");
   await type(app, "Insurance expiry", "6/30/27");
   await app.sees("Jun 30, 2027");
   await app.save();

@@ -95,6 +95,7 @@ const printableEntry = ({ fields }: EntryRow, asset: string): object => ({
   meterUnit: fields.readings?.[0]?.unit,
   by: fields.by ?? null,
   note: fields.note || undefined,
+  privateNote: fields.privateNote || undefined,
 });
 
 function assetsIn(reader: Reader): { assets: object[]; problems: RowProblem[] } {

@@ -1,7 +1,7 @@
 // Anything of an asset's that expires, besides its insurance and registration: a roadworthiness test, a mooring licence.
 import * as z from "zod";
 import { day, leadDays, line, orNull, requiredText } from "../records/fields";
-import { defineKind, type FieldsOf, type Item } from "../records/kind";
+import { defineKind, type Item } from "../records/kind";
 
 export const USUAL_TERM_MONTHS = 12;
 export const termMonths = z.int().min(1).max(360);
@@ -22,4 +22,3 @@ export const certificateKind = defineKind({
   },
 });
 export type Certificate = Item<typeof certificateKind>;
-export type CertificateFields = FieldsOf<typeof certificateKind>;

@@ -49,7 +49,7 @@ function markedRecords() {
     activityIds: [job.id],
     readings: [{ value: 81_200, unit: "mi" }],
   });
-  log({ type: "service", amount: price });
+  log({ type: "service", amount: price, privateNote: "SECRET cell" });
   attach(asset, { place: "entry", holderId: bill.id, isPublic: true });
   attach(asset, { place: "filed", title: "SECRET letter", entryId: bill.id });
   for (const place of ["title", "registration", "policy", "unfiled"])

@@ -42,7 +42,7 @@ export const READERS = ["buyer", "insurer", "judge"] as const;
 export const PACK_READERS = ["buyer", "heir"] as const;
 export type Reader = (typeof READERS | typeof PACK_READERS)[number];
 
-export const SECTIONS_FOR: Record<Reader, readonly Section[]> = {
+const SECTIONS_FOR: Record<Reader, readonly Section[]> = {
   buyer: USUAL_SECTIONS,
   heir: SECTIONS,
   insurer: ["identifiers", "facts", "awards", "restorations", "service", "certificates", "papers", "prices"],
@@ -58,7 +58,7 @@ export const albumPhotosIn = (records: StoredRecord[]): Attachment[] =>
     .sort(byCreation);
 
 /** The cover, the newest final photos, and a before and an after for the asset and each finished project. */
-export function usualPhotoIds(records: StoredRecord[]): string[] {
+function usualPhotoIds(records: StoredRecord[]): string[] {
   const photos = albumPhotosIn(records);
   const inAlbum = (projectId: string | null, category: Attachment["category"]): Attachment[] =>
     photos.filter((photo) => photo.record.projectId === projectId && photo.category === category);

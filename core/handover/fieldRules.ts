@@ -67,6 +67,7 @@ const entry: Rules<typeof entryKind> = {
   writtenOn: GOES,
   title: prose(),
   note: note(),
+  privateNote: note("notes"),
   amount: only("prices"),
   by: prose(),
   readings: GOES,

@@ -8,6 +8,7 @@ import type { FieldValues } from "../records/record";
 import { brokenRules } from "../records/rules";
 import { isNothing } from "./cell";
 import { readingsOf } from "./cellDates";
+import { KEEP } from "./layout";
 import { NO, YES, YES_OR_NO } from "./questions";
 import type { Reader, RowProblem } from "./reader";
 import { buildValid, keepAsText, leftOutFor, type ReadRow } from "./readRows";
@@ -66,7 +67,10 @@ export function dateRows(reader: Reader, rows: ReadRow[]): void {
   }
 }
 
-function fieldsOf({ values, extras }: ReadRow, readings: Reading[]): NewEntry {
+const linesOf = (cells: ReadRow["extras"]): string[] =>
+  cells.filter(({ value }) => !isNothing(value)).map(({ label, value }) => `${label}: ${value}`);
+
+function fieldsOf({ targets }: Reader, { values, extras }: ReadRow, readings: Reading[]): NewEntry {
   const fields: FieldValues = {};
   for (const field in values) if (field in entryKind.shape) fields[field] = values[field];
   for (const field of ["condition", "conditionBefore"])
@@ -81,15 +85,17 @@ function fieldsOf({ values, extras }: ReadRow, readings: Reading[]): NewEntry {
     isLong && work,
     note,
     !ownType && title && type,
-    ...extras.filter(({ value }) => !isNothing(value)).map(({ label, value }) => `${label}: ${value}`),
+    ...linesOf(extras.filter(({ column }) => targets[column] === KEEP)),
   ];
-  const saysMore = [work, fields.amount, fields.by, ...lines].some(Boolean);
+  const unread = [values.privateNote, ...linesOf(extras.filter(({ column }) => targets[column] !== KEEP))];
+  const saysMore = [work, fields.amount, fields.by, ...lines, ...unread].some(Boolean);
   return {
     ...fields,
     readings,
     type: ownType ?? (readings.length && !saysMore ? "reading" : "service"),
     title: isLong ? `${work.slice(0, LINE_LIMIT - 1)}…` : work,
     note: lines.filter(Boolean).join("\n"),
+    privateNote: unread.filter(Boolean).join("\n"),
   };
 }
 
@@ -102,7 +108,7 @@ export function entryOf(reader: Reader, read: ReadRow, sheetReadings: SheetReadi
       broken.find(({ field }) => !read.waiting.includes(columnFor(field)));
     return problem && { ...problem, field: columnFor(problem.field) };
   }
-  const build = (): NewEntry => fieldsOf(read, sheetReadings.in(read));
+  const build = (): NewEntry => fieldsOf(reader, read, sheetReadings.in(read));
   const { made, problem } = buildValid(reader, read, build, problemIn);
   return problem ? leftOutFor(reader, read, problem, problem.field) : { line: read.row.line, fields: made };
 }

@@ -43,6 +43,8 @@ export const HISTORY_LAYOUT = defineLayout(
     numberBefore: { reads: "text", isInternal: true },
     awardClass: { reads: "text", isInternal: true },
     result: { reads: "text", isInternal: true },
+    privateNote: { reads: "text", isInternal: true },
+    owner: { reads: "text", isInternal: true },
     event: { reads: "text", isInternal: true },
     condition: { reads: "word", words: CONDITION_WORDS, isInternal: true },
     conditionBefore: { reads: "word", words: CONDITION_WORDS, isInternal: true },

@@ -20,7 +20,7 @@ interface Identity {
   readings: string;
 }
 
-const FILLED_IN = ["title", "amount", "readings", "by", "note"] as const;
+const FILLED_IN = ["title", "amount", "readings", "by", "note", "privateNote"] as const;
 
 const identityOf = ({ type, date, title = "", amount, readings = [] }: Partial<EntryFields>): Identity => ({
   day: `${type} ${date ?? ""}`,

@@ -112,7 +112,7 @@ test("a date in three columns is put together, as far as it can be", async () =>
   expect(problems).toMatchObject([{ line: 4, code: "only_year" }]);
 });
 
-test("Spritmonitor's costs are costs, and a refund is in the note, which hides it from a buyer", async () => {
+test("Spritmonitor's costs are costs, and a refund is in the private note", async () => {
   const { entries, problems } = await logbookFrom(
     sheet(
       "Date;Odometer;Cost type;Total price;Currency;Note",
@@ -122,10 +122,9 @@ test("Spritmonitor's costs are costs, and a refund is in the note, which hides i
   );
   expect(entries).toMatchObject([
     { title: "Tyres", amount: { hundredths: 48090, currency: "CHF" }, note: "Rear" },
-    { title: "Tax", date: "2026-09-02", amount: null, note: "Paid back\nTotal price: -65,00\nCurrency: CHF" },
+    { title: "Tax", date: "2026-09-02", amount: null, note: "Paid back", privateNote: "Total price: -65,00\nCurrency: CHF" },
   ]);
   expect(problems).toMatchObject([{ line: 3, code: "negative", outcome: "keptAsText" }]);
-  expect(noteWithoutAmounts(entries[1].note)).not.toMatch(/65/);
 });
 
 test("Homebox's purchase becomes an entry, unless it is its way of saying none", async () => {

@@ -32,7 +32,7 @@ test("a column of units is believed, and hours on a mileage meter are kept as te
   const text =
     "Date,Work,Odometer,Distance Unit\n2021-05-01,Tyres,800,Kilometers\n2022-05-01,Belt,45k,km\n2023-05-01,Hose,12 h,";
   const { entries, problems, questions } = await previewHistory(text, new Garage(days(365)).details);
-  expect(entries.map(({ fields }) => [fields.readings, fields.note])).toEqual([
+  expect(entries.map(({ fields }) => [fields.readings, fields.privateNote])).toEqual([
     [[{ value: 800, unit: "km" }], ""],
     [[{ value: 45000, unit: "km" }], ""],
     [[], "Odometer: 12 h"],

@@ -51,13 +51,13 @@ const requiredFor = (types: EntryType[], field: string, standIns: string[] = [])
 export const entryKind = defineKind({
   name: "entry",
   parents: ["asset"],
-  longTexts: ["note"],
+  longTexts: ["note", "privateNote"],
   references: { activityIds: ["activity"], certificateId: ["certificate"], defectActivityId: ["activity"] },
   rules: [
     requiredFor(entryType.exclude(["valuation"]).options, "date"),
     notInFuture("date"),
     // An old bill may say what it cost and not what it was for.
-    requiredFor(["service"], "title", ["amount", "note", "by", "readings"]),
+    requiredFor(["service"], "title", ["amount", "note", "privateNote", "by", "readings"]),
     requiredFor(["award"], "title"),
     requiredFor(["valuation"], "amount"),
     requiredFor(["reading"], "readings"),
@@ -72,6 +72,8 @@ export const entryKind = defineKind({
     /** The work done, the certificate renewed, or the event where an award was won. */
     title: line,
     note: longText,
+    /** What a sheet held that could not be read. Nobody has checked it, so it is not handed over. */
+    privateNote: longText,
     /** A cost, a price or a value. */
     amount: orNull(money),
     /** Who did the work, or the source of a valuation. */

@@ -16,8 +16,8 @@ type Logbook = { entries: Entry[]; attachments: Pick<Attachment, "holderId" | "e
 /** A bare tick says that one job was done, and no more. */
 export function bareTickTest({ attachments }: Pick<Logbook, "attachments">): (entry: Entry) => boolean {
   const withPapers = new Set(attachments.flatMap(({ holderId, entryId }) => [holderId, entryId]));
-  return ({ id, activityIds, amount, note, by, readings }) =>
-    activityIds.length === 1 && !amount && !note && !by && !readings.length && !withPapers.has(id);
+  return ({ id, activityIds, amount, note, privateNote, by, readings }) =>
+    activityIds.length === 1 && !amount && !note && !privateNote && !by && !readings.length && !withPapers.has(id);
 }
 
 /** Each entry is a line of its own. Only bare ticks for one job and day, as two phones leave, share one. */

@@ -9,7 +9,7 @@ import {
 import type { LooseDay } from "../dates/day";
 import { entryKind, type Entry } from "../logbook/entry";
 import type { Money } from "../money/money";
-import { edit, isSameValue, remove, type Op } from "../records/ops";
+import { edit, isSameValue, isUnchanged, remove, type Op } from "../records/ops";
 import type { Paper } from "./paper";
 
 /** What was published is known to be safe to show. Anything else may give a name, an address or a price. */
@@ -33,7 +33,7 @@ export const labelOf = ({ title, date, type, isPublic }: Paper): PaperLabel => (
 /** Writes only what differs from how the paper reads, so that what it takes from its holder goes on following that. */
 export function filePaper(paper: Paper, label: PaperLabel): Op[] {
   const shown: Record<string, unknown> = labelOf(paper);
-  const changed = Object.entries(label).filter(([field, value]) => !isSameValue(value, shown[field]));
+  const changed = Object.entries(label).filter(([field, value]) => !isUnchanged(value, shown[field]));
   return paper.pages.flatMap((page) =>
     edit(attachmentKind, page, { ...Object.fromEntries(changed), place: filedPlaceOf(page) }),
   );

@@ -65,7 +65,7 @@ export function create<K extends Kind>(kind: K, id: string, parent: Parent, fiel
 }
 
 /** A form trims every text, touched or not, so outer spaces alone are no edit. */
-const isUnchanged = (value: unknown, existing: unknown): boolean =>
+export const isUnchanged = (value: unknown, existing: unknown): boolean =>
   isSameValue(value, existing) || (typeof existing === "string" && value === existing.trim());
 
 /** Holds only what differs from `item`, which is the record as the user saw it. Empty if nothing does. */

@@ -62,6 +62,7 @@ const entry: Searched<typeof entryKind> = {
   date: "day",
   title: "prose",
   note: "prose",
+  privateNote: "prose",
   amount: "money",
   by: "prose",
   awardClass: "prose",

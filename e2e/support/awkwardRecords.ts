@@ -50,6 +50,7 @@ function awkwardAsset(authorId) {
       title: " Oil ",
       by: "Joe ",
       note: LINES,
+      privateNote: LINES,
       readings: [
         { meterId: meter.id, value: 3.125, unit: "mi", replaced: { oldValue: 900.125, newValue: 0 } },
         { value: 81_200.125 },
@@ -79,7 +80,13 @@ function awkwardAsset(authorId) {
     authorId,
     caption: LINES,
   });
-  return [asset, meter, ...activities, ...entries, fact, certificate, photo];
+  const papers = eachOf("attachment", asset, [
+    { place: "entry", holderId: entries[0].id },
+    { place: "policy" },
+    { place: "filed", title: " Bill ", date: "1998", entryId: entries[1].id },
+    { place: "filed", date: DAY_AHEAD, paperType: "letter", isPublic: true },
+  ].map((fields) => ({ mediaType: "image/jpeg", authorId, ...fields })));
+  return [asset, meter, ...activities, ...entries, fact, certificate, photo, ...papers];
 }
 
 function awkwardProject(assetId, authorId, vendorId) {

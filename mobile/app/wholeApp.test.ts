@@ -5,7 +5,7 @@ import { readFileSync, rmSync } from "node:fs";
 import { Platform } from "react-native";
 import sharp from "sharp";
 import { Client, PASSWORD } from "../../server/testing/client";
-import { jpeg } from "../../server/testing/sampleFiles";
+import { jpeg, PDF } from "../../server/testing/sampleFiles";
 import { scratchFolder, startServerProcess } from "../../server/testing/serverProcess";
 import { startSmtp } from "../../server/testing/smtp";
 import { startStores } from "../../server/testing/standIns";
@@ -15,6 +15,7 @@ import { media } from "../testing/fakeMedia";
 import { network, nodeFetch } from "../testing/fakeNetwork";
 import { system } from "../testing/fakeNotifications";
 import { storage } from "../testing/fakeStorage";
+import { datePicker } from "../testing/fakeViews";
 import { closeApp, eventually, launchApp } from "../testing/wholeApp";
 
 jest.setTimeout(300_000);
@@ -110,6 +111,26 @@ test("an old export is imported, and its car is sold with a pack that holds the 
   expect(disk.files().filter((name) => /unzipped|DocumentPicker|outgoing/.test(name))).toEqual([
     "cache/outgoing/Citroën (DS) pack.zip",
   ]);
+});
+
+test("papers are photographed page after page, a locked PDF is not drawn, and a date comes from the calendar", async () => {
+  const page = await jpeg(60, 80).toBuffer();
+  media.picks = [1, 2].map((number) => ({ name: `IMG_${number}.jpg`, bytes: page }));
+  const app = await launchApp().signIn(owner);
+  await app.tap("Roadster", "Papers", "Photograph");
+  await app.sees("2 to file");
+  media.picks = [{ name: "locked.pdf", bytes: Buffer.from(`${PDF}`.replace("%%EOF", "/Encrypt 9 0 R\n%%EOF")) }];
+  await app.tap("Choose files", "From Files");
+  await app.sees("3 to file");
+
+  datePicker.userChooses = "1965-06-01";
+  await app.tap("File", "Rotate", "Calendar for Date", ...(Platform.OS === "ios" ? ["Days of the month", "Done"] : []));
+  await app.sees("Jun 1, 1965");
+  await app.tap("Save and next", /^Same as the last/);
+  await app.sees("This PDF opens in another app.");
+  await app.tap("Back", /^IMG_1/, "Paper menu", "Share page 1");
+  await eventually(async () => expect(await sharp(media.shared[0].bytes).metadata()).toMatchObject({ width: 80, height: 60 }));
+  expect(media.unreleased.size).toBe(0);
 });
 
 test("from a cold start, a notification opens its job, and its Mark done button logs it", async () => {

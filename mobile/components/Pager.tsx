@@ -54,14 +54,14 @@ export function Pager<T extends { id: string }>({
         <IconButton
           label={t`Previous`}
           icon="chevron-back"
-          disabled={index === 0}
+          disabled={!kit || index === 0}
           onPress={() => carousel.current?.prev()}
         />
         {children}
         <IconButton
           label={t`Next`}
           icon="chevron-forward"
-          disabled={index === items.length - 1}
+          disabled={!kit || index === items.length - 1}
           onPress={() => carousel.current?.next()}
         />
       </Row>

@@ -19,13 +19,17 @@ export const media = {
 };
 
 const inCache = (folder, bytes) => disk.write(`cache/${folder}/${crypto.randomUUID()}`, bytes);
-const pickInto = (folder) => ({
-  assets: media.picks.map(({ name, bytes }) => ({ uri: inCache(folder, bytes), name, fileName: name })),
+const pickInto = (folder, picks = media.picks) => ({
+  assets: picks.map(({ name, bytes }) => ({ uri: inCache(folder, bytes), name, fileName: name })),
 });
 
 export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({ granted: media.mayUseCamera }),
-  launchCameraAsync: async () => pickInto("ImagePicker"),
+  /** One photo for each opening, until the user cancels. */
+  async launchCameraAsync() {
+    const [shot] = media.picks.splice(0, 1);
+    return shot ? pickInto("ImagePicker", [shot]) : { canceled: true, assets: null };
+  },
   async launchImageLibraryAsync({ selectionLimit }) {
     if (media.pickerFailure) throw media.pickerFailure;
     if (Platform.OS === "android" && selectionLimit > ANDROID_PICKER_LIMIT) {

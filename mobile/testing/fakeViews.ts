@@ -1,7 +1,7 @@
 // Stand-ins for native views.
 import { readFileSync, rmSync } from "node:fs";
 import { createElement } from "react";
-import { Platform } from "react-native";
+import { Platform, Pressable } from "react-native";
 import { disk, File } from "./fakeFileSystem";
 
 /** Only on iOS does the library turn one detector type into the array that the native view needs. */
@@ -18,6 +18,26 @@ export function PdfRenderer(props) {
     throw new Error("SecurityException: password required");
   return createElement("PdfRenderer", props);
 }
+
+/** Both phones answer with the instant that they were opened at, moved to the chosen day of the given zone. */
+function chooseDay({ value, timeZoneName, onValueChange }) {
+  if (!(value instanceof Date) || Number.isNaN(value.getTime())) throw new Error("A date must be given as `value`");
+  const shown = new Date(value.toLocaleDateString("en-CA", { timeZone: timeZoneName }));
+  const chosen = new Date(value.getTime() + Date.parse(datePicker.userChooses) - shown.getTime());
+  onValueChange({ nativeEvent: { timestamp: chosen.getTime() } }, chosen);
+}
+
+export const datePicker = {
+  __esModule: true,
+  userChooses: "",
+  default: (props) => createElement(Pressable, { "aria-label": "Days of the month", onPress: () => chooseDay(props) }),
+  DateTimePickerAndroid: {
+    open(props) {
+      if (Platform.OS !== "android") throw new Error("DateTimePickerAndroid is not supported on this platform");
+      chooseDay(props);
+    },
+  },
+};
 
 /** expo-image keeps a copy on the disk of each picture that it has shown. */
 export function Image(props) {

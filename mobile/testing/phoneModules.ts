@@ -8,6 +8,7 @@ import * as mockStorage from "./fakeStorage";
 import * as mockViews from "./fakeViews";
 
 jest.mock("@bugsnag/expo", () => ({ isStarted: () => false }));
+jest.mock("@react-native-community/datetimepicker", () => mockViews.datePicker);
 jest.mock("@react-native-community/netinfo", () => mockNetwork.netInfo);
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 jest.mock("expo-constants", () => ({

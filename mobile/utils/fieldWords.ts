@@ -30,6 +30,7 @@ export const fieldLabels = () => ({
   title: t`Title`,
   date: t`Date`,
   note: t`Note`,
+  privateNote: t`Private note`,
   amount: t`Amount`,
   by: t`Done by`,
   meter: t`Meter reading`,

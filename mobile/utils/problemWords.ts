@@ -28,7 +28,7 @@ export function problemWords({ code, limit = 0 }: Problem): string {
     case "bad_date":
       return t`is not a real date`;
     case "partial_date":
-      return t`needs its day and month too`;
+      return t`needs a day, a month and a year`;
     case "future_date":
       return t`must not be in the future`;
     case "past_date":

@@ -12,7 +12,7 @@ import { useMemo, type ReactElement } from "react";
 import { AfterFirstFrame } from "../../components/AfterFirstFrame";
 import { Column, Row } from "../../components/Box";
 import { Button } from "../../components/Button";
-import { Rows } from "../../components/Card";
+import { Rows, Section } from "../../components/Card";
 import { Chip } from "../../components/Chip";
 import { ListRow } from "../../components/ListRow";
 import { Body, Screen } from "../../components/Screen";
@@ -132,7 +132,7 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
             field="archiveNotes"
             invitation={t`Note where its documents and spares are kept`}
           />
-          <Rows>
+          <Section title={t`Parting with it`}><Rows>
             <ListRow
               label={t`Pack for the next owner`}
               icon="gift"
@@ -163,7 +163,7 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
               mark={null}
               onPress={async () => (await actions.delete(asset)) && goBack()}
             />
-          </Rows>
+          </Rows></Section>
         </AfterFirstFrame>
       </Body>
       <SyncLine />

@@ -89,7 +89,7 @@ export function dossierHtml(contents: DossierContents, options: DossierOptions):
     const { headline, subline } = entryWords(entry, details.meters);
     const evidence =
       papers.length > 0 && markup`<th class="evidence">${evidenceWords(byEntry.get(entry.id))}</th>`;
-    return markup`<tr><th class="date">${formatDay(entry.date)}</th><td>${headline}${quiet(subline)}${quiet(entry.note)}</td>${evidence}</tr>`;
+    return markup`<tr><th class="date">${formatDay(entry.date)}</th><td>${headline}${quiet(subline)}${quiet(entry.note)}${quiet(entry.privateNote)}</td>${evidence}</tr>`;
   };
   const table = (rows: Html[]): Html | false => rows.length > 0 && markup`<table>${rows}</table>`;
   const entryTable = (type: EntryType): Html | false =>

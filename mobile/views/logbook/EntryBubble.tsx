@@ -29,6 +29,7 @@ export function EntryBubble({ entry, meters, papers, isMarked, onPress }: Props)
       {!!headline && <Text variant="strong">{headline}</Text>}
       {!!subline && <Text>{subline}</Text>}
       {!!entry.note && <Text>{entry.note}</Text>}
+      {!!entry.privateNote && <Text colour="meta">{entry.privateNote}</Text>}
     </Bubble>
   );
 }

@@ -101,11 +101,11 @@ function EntryEdit({
       });
       return [...written, ...explained, ...renewal, ...attached];
     };
-    const { assets } = await commit(rule, { files: papers.files });
-    noteSavedEntry(savedId);
+    const committed = await commit(rule, { files: papers.files });
+    noteSavedEntry(committed, savedId);
     if (entry && renewedUntil && renewal.length) await afterCorrecting(entry, renewedUntil);
     const movesJobs = fields.date !== entry?.date || !isSameValue(activityIds, entry.activityIds);
-    const saved = assets.get(asset.id);
+    const saved = committed.assets.get(asset.id);
     if (saved && activityIds.length && movesJobs) await askWhichDate(saved, savedId);
     if (saved && fields.event !== entry?.event) return askIfOwnSale(saved, savedId);
   };
@@ -117,6 +117,7 @@ function EntryEdit({
       <EntryFormFields type={type} details={details} />
       {!!replaced && <Text variant="small">{t`Until this renewal: ${replaced}`}</Text>}
       <TextField name="note" label={t`Note`} multiline />
+      {!!entry?.privateNote && <TextField name="privateNote" label={t`Private note`} hint={t`Left out of what you hand to a buyer`} multiline />}
       {papers.list}
       {entry && <DeleteEntryButton details={details} entry={entry} />}
     </FormDialog>

@@ -64,10 +64,10 @@ function Logbook({
       },
     ]);
   const addNote = async (note: string): Promise<void> => {
-    const { createdIds } = await commit((context) => [
+    const committed = await commit((context) => [
       addEntry(context, assetId, { type: "note", date: context.today, note }),
     ]);
-    createdIds.forEach(noteSavedEntry);
+    noteSavedEntry(committed, committed.createdIds[0]);
   };
   const chooseYear = (): void =>
     showMenu(

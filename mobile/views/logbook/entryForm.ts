@@ -32,6 +32,7 @@ export function entryFormSchema(type: EntryType, today: Day, existing?: Entry) {
     date: existing?.date === null ? looseDayInput : required(looseDayInput),
     title: textInput(shape.title),
     note: textInput(shape.note),
+    privateNote: textInput(shape.privateNote),
     amount: amountInput,
     currency: z.string(),
     by: textInput(shape.by),
@@ -69,6 +70,7 @@ export function entryFormText(
   const { title = "", note = "", by = "", awardClass = "", result = "", event = null, readings = [] } = entry;
   return {
     ...{ title, note, by, awardClass, result, event },
+    privateNote: entry.privateNote ?? "",
     owner: entry.owner ?? "",
     activityIds: entry.activityIds ?? [],
     date: dayText(entry.date),

@@ -4,6 +4,8 @@ import { choreTickTest } from "@restoration/core/logbook/chores";
 import type { Entry, EntryType } from "@restoration/core/logbook/entry";
 import { feedOf, type FeedLine } from "@restoration/core/logbook/feed";
 import { timelineOf } from "@restoration/core/logbook/timeline";
+import { isSameValue } from "@restoration/core/records/ops";
+import type { StoredRecord } from "@restoration/core/records/record";
 import { searchedFieldsOf, searchSourceOf } from "@restoration/core/search/searchFields";
 import type { SearchSource } from "@restoration/core/search/searchText";
 import { useEffect, useMemo, useState } from "react";
@@ -50,8 +52,8 @@ export function useLogbookFeed(details: AssetDetails, opened: Narrowing): Logboo
   const [openIds, setOpenIds] = useState<string[]>([]);
   const [target, setTarget] = useState<LogbookFeed["target"]>({ id: null, jumps: 0 });
   const jumpTo = (id: string | null): void => setTarget({ id, jumps: target.jumps + 1 });
-  const [savedId, setSavedId] = useState<string>();
-  useEffect(() => savedEntry.subscribe((saved) => setSavedId(saved?.id)), []);
+  const [saved, setSaved] = useState<StoredRecord>();
+  useEffect(() => savedEntry.subscribe(setSaved), []);
 
   const entries = useMemo(() => timelineOf(details), [details]);
   const matching = useMatching(entries, searchSourceOfEntry, search);
@@ -64,11 +66,12 @@ export function useLogbookFeed(details: AssetDetails, opened: Narrowing): Logboo
     [shown, search, details, openIds],
   );
 
-  if (savedId && entries.some(({ id }) => id === savedId)) {
-    if (!shown.some(({ id }) => id === savedId)) setNarrowing({ filter: "all", search: "" });
-    setOpenIds([...openIds, savedId]);
-    jumpTo(savedId);
-    setSavedId(undefined);
+  // Under its form, the logbook hears of the change a moment later.
+  if (saved && entries.some(({ id, record }) => id === saved.id && isSameValue(record.fields, saved.fields))) {
+    if (!shown.some(({ id }) => id === saved.id)) setNarrowing({ filter: "all", search: "" });
+    setOpenIds([...openIds, saved.id]);
+    jumpTo(saved.id);
+    setSaved(undefined);
   }
 
   return {

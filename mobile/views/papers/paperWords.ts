@@ -34,8 +34,11 @@ export const paperTypeLabel = (type: PaperType): string =>
     other: t`Other`,
   })[type];
 
-export const paperTitle = ({ title, type, pages: [first] }: Paper): string =>
-  title || (type ? paperTypeLabel(type) : nameWithoutEnding(first.name)) || t`Paper`;
+/** A PDF's own name usually says what it is. A photo's is only the camera's number. */
+export function paperTitle({ title, type, pages: [first] }: Paper): string {
+  const [name, kind] = [nameWithoutEnding(first.name), type && paperTypeLabel(type)];
+  return title || (isPhoto(first) ? kind || name : name || kind) || t`Paper`;
+}
 
 /** Empty for a single photographed page. */
 export function pageCountWords({ pages }: Paper): string {

@@ -118,6 +118,7 @@ function entry({ labels, fields, titleOf }: WordingContext): Wording<typeof entr
     defectActivityId: null,
     conditionBefore: [t`Condition until then`, conditionLabel],
     note: [labels.note, String],
+    privateNote: [labels.privateNote, String],
   };
 }
 

@@ -30,7 +30,7 @@ const entryLine = ({ line, fields }: EntryRow, { details, newMeters }: LogbookIm
   words: () => {
     const entry = { ...entryKind.defaults, ...fields } as EntryFields;
     const { headline, subline } = entryWords(entry, [...details.meters, ...newMeters]);
-    const note = excerptOf(entry.note.replaceAll("\n", " · "), NOTE_LENGTH);
+    const note = excerptOf(dotted(entry.note, entry.privateNote).replaceAll("\n", " · "), NOTE_LENGTH);
     return { label: headline, detail: dotted(formatDay(entry.date), subline, note) };
   },
 });
@@ -84,7 +84,7 @@ function HistoryPreview({ assetId, save, ...props }: PreviewProps & { assetId?: 
   return (
     <SheetPreview
       keepLabel={t`Add to the note`}
-      keptWords={t`The row comes in, with this kept in its note.`}
+      keptWords={t`The row comes in, with this kept in a private note.`}
       onSave={() => save(changesOf, message)}
       {...{ ...props, questions, problems, groups, saveLabel }}
     />

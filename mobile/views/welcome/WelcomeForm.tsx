@@ -11,6 +11,7 @@ import { FieldScroll } from "../../components/keyboard";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Page } from "../../components/Screen";
 import { Text } from "../../components/Text";
+import { ToastSlot } from "../../components/Toast";
 import { SPACE } from "../../constants/theme";
 import { failureWords } from "../../utils/failureWords";
 
@@ -52,6 +53,7 @@ export function WelcomeForm<Typed extends FieldValues, Checked>(props: Props<Typ
         {controls}
         <Column>{links}</Column>
       </FieldScroll>
+      <ToastSlot />
     </Page>
   );
 }
