@@ -187,7 +187,10 @@ function enginesOf(boat, on) {
       setDue: { date: on(-200), reason: "proposed", on: on(-200) },
     }),
   );
-  return [...meters.map((meter) => [meter]), [readingOn(-200, [1175, 1190.5]), readingOn(-5, [1270.4, 1265]), ...oilChanges]];
+  return [
+    ...meters.map((meter) => [meter]),
+    [readingOn(-200, [1175, 1190.5]), readingOn(-5, [1270.4, 1265]), ...oilChanges],
+  ];
 }
 
 function projectOn(tractor, authorId, on) {

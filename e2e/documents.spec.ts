@@ -136,7 +136,7 @@ test("a dossier is made offline, holds only what is switched on, and keeps a nam
     "Policy",
     "Title and certificate numbers",
     "Where it is kept",
-    "Notes",
+    "Other notes",
   );
   await app.open("Photos");
   await app.tap("Choose none");
@@ -168,7 +168,7 @@ test("amounts in a sheet's spare columns print only with prices on", async ({ ap
   await app.sees("1 entry imported.");
 
   await app.goto(`/asset/${id}/dossier`);
-  await alsoShow(app, "Private facts");
+  await alsoShow(app, "Private facts", "Logbook notes");
   await app.sees("Left out: figures that may be prices");
   const amounts = ["45000", "£950", "4,200", "7800", "615,50", "12,000"];
   const forBuyer = await print(app, info, "imported");
@@ -261,6 +261,7 @@ test("each reader's dossier has its evidence, and a fact or a paper is private o
   for (const secret of [
     "4471",
     "bench vice",
+    "New floats and jets",
     "Certificate of title",
     "scan-1",
     "9,400",

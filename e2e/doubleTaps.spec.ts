@@ -116,7 +116,10 @@ test("quick taps on neighbours, slow taps on one spot, the keyboard and selectin
 }) => {
   const [id] = await openFleet(app, owner);
   await app.goto("/insurance-schedule");
-  const [photos, places] = [app.role("checkbox", "Six photos of each"), app.role("checkbox", "Where each is kept")];
+  const [photos, places] = [
+    app.role("checkbox", "Six photos of each"),
+    app.role("checkbox", "Where each is kept"),
+  ];
   await tapInTurn(app, [await spotOf(places), await spotOf(photos)], 100);
   await expect(places).toBeChecked();
   await expect(photos).toBeChecked();

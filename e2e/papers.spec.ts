@@ -102,6 +102,38 @@ test("filing joins pages, turns a cost into an entry, and takes back a slip", as
   await other.sees("Engine rebuild", "Copy of the bill", "1 to file");
 });
 
+test("a letter's sum is not logged as work unasked, and filed papers are not joined unasked", async ({
+  app,
+  owner,
+}) => {
+  await withFiles(app, owner, await scans(2));
+  await app.tap("File");
+  await app.fill({ Title: "Loan", Date: "3 June 2012", Cost: "20000" });
+  await app.pick("Letter");
+  await app.tap("Save and next");
+  await app.sees("Is “Loan” work that was done?");
+  await app.tap("Keep editing");
+  await app.fill({ Cost: "" });
+  await app.tap("Save and next");
+  await app.sees("1 to file");
+  await app.save({ Title: "Retrim", Date: "2011", Cost: "1500" });
+  await app.tap("Done");
+
+  await app.tap("Select");
+  await app.tap("Select all");
+  await app.tap("More");
+  await app.open("Join as pages");
+  await app.sees("These lose their own title and date, and any link to the logbook: Loan.");
+  await app.tap("Cancel");
+  await app.role("searchbox", "Search").fill("1500");
+  await app.sees("Retrim");
+  await app.lacks("Loan");
+  await expect
+    .poll(() => pagesOn(owner))
+    .toMatchObject({ "scan-1.jpg": { date: "2012-06-03" }, "scan-2.jpg": { title: "Retrim" } });
+  expect(await owner.live("entry")).toHaveLength(1);
+});
+
 test("a recent invoice can complete the job that it names", async ({ app, owner }) => {
   await withFiles(app, owner, await scans(1));
   await app.tap("File");

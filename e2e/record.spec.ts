@@ -129,8 +129,9 @@ test("builds the full record of a car, a boat and an airplane, and finds each by
   const order = () =>
     cards.evaluateAll((all) =>
       all
-        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-        .map((card) => card.innerText.split("\n")[0]),
+        .map((card) => ({ box: card.getBoundingClientRect(), name: /^[A-Z].*/m.exec(card.innerText)[0] }))
+        .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
+        .map(({ name }) => name),
     );
   for (const [sort, names] of Object.entries({
     Year: ["Miss Adeline", "Cub", "Göttin"],

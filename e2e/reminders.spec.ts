@@ -178,7 +178,7 @@ test("first dates and the owner's own standard list", async ({ app, newPhone, ow
   await second.addAsset("Other", { Name: "Lathe" });
   await second.tab("Maintenance");
   await expect(second.job("Oil the wicks")).toContainText("Jan 20");
-  await expect(second.job("Inspect")).toContainText("Every 45 days");
+  await expect(second.job("Inspect")).toContainText("every 45 days");
 
   await second.tab("Info");
   await second.tap("Edit");

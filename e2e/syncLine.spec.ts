@@ -86,7 +86,7 @@ test("a toast stands clear of the sync line, also of one that appears after it",
     route.fulfill({ status: 507, json: { code: "disk_full" } }),
   );
   await app.tap(/^Mark done/, app.job("Run engine"));
-  const line = await app.text(/waiting to sync/).boundingBox();
   const toast = await app.page.getByRole("status").filter({ hasText: "Undo" }).boundingBox();
+  const line = await app.page.getByRole("status").filter({ hasText: "waiting to sync" }).boundingBox();
   expect(toast.y).toBeGreaterThanOrEqual(line.y + line.height);
 });

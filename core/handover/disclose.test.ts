@@ -45,7 +45,7 @@ function markedRecords() {
     type: "service",
     title: "OPEN rebuild",
     amount: price,
-    note: "Paid $9,876.54",
+    note: "SECRET haggling. Paid $9,876.54",
     activityIds: [job.id],
     readings: [{ value: 81_200, unit: "mi" }],
   });

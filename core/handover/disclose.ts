@@ -26,7 +26,7 @@ const ENTRY_SECTIONS: Record<Exclude<EntryType, "renewal">, Section | null> = {
   valuation: "prices",
   award: "awards",
   history: "history",
-  note: "notes",
+  note: "logbookNotes",
 };
 
 /** An entry that is left out still gives its readings, or its owner: the mileage and the chain depend on them. */

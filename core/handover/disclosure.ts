@@ -22,6 +22,7 @@ export const PRIVATE_SECTIONS = [
   "policy",
   "documentNumbers",
   "keptAt",
+  "logbookNotes",
   "notes",
   "privateFacts",
   "privatePapers",

@@ -66,7 +66,8 @@ const entry: Rules<typeof entryKind> = {
   date: GOES,
   writtenOn: GOES,
   title: prose(),
-  note: note(),
+  // An owner writes a note for themselves: what they haggled, or a seller's number.
+  note: note("logbookNotes"),
   privateNote: note("notes"),
   amount: only("prices"),
   by: prose(),

@@ -73,7 +73,7 @@ export const ASSET_LAYOUT = defineLayout(
     },
     keptAt: {
       reads: "label",
-      names: `location, place, kept, kept in, where kept, stored at, stored in, storage, storage location, garage,
+      names: `location, place, kept, kept in, where, where kept, stored at, stored in, storage, storage location, garage,
         garaged at, hangar, mooring, standort, emplacement`,
     },
     condition: {

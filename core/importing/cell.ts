@@ -26,3 +26,6 @@ const OR_SO = /\s*(?:\?|\(?\b(?:approx|est)\.?\)?|-?ish)$/i;
 
 /** "1931" from "c. 1931" or "1931?". */
 export const withoutHedge = (text: string): string => text.replace(ABOUT, "").replace(OR_SO, "");
+
+/** Empty, or a ditto mark. */
+export const meansAsAbove = (text: string): boolean => /^(|"|''|〃|ditto)$/i.test(text);

@@ -6,7 +6,7 @@ import { shapeProblem } from "../records/kind";
 import type { FieldProblem } from "../records/problem";
 import type { FieldValues } from "../records/record";
 import { brokenRules } from "../records/rules";
-import { isNothing } from "./cell";
+import { isNothing, meansAsAbove } from "./cell";
 import { readingsOf } from "./cellDates";
 import { KEEP } from "./layout";
 import { NO, YES, YES_OR_NO } from "./questions";
@@ -56,7 +56,7 @@ export function dateRows(reader: Reader, rows: ReadRow[]): void {
     if (!values.date && values.year) joinDate(reader, read);
     const cell = String(row.cells[column] ?? "");
     if (values.date || read.waiting.includes("date")) above = read;
-    else if (above && column >= 0 && /^(|"|''|〃|ditto)$/i.test(cell)) {
+    else if (above && column >= 0 && meansAsAbove(cell)) {
       const question = { id: "dateAbove", kind: "dateAbove", example: "", options: YES_OR_NO, assumed: NO };
       if (reader.questions.ask(question, row.line) !== YES) continue;
       read.extras = read.extras.filter((extra) => extra.column !== column);

@@ -2,7 +2,10 @@
 import { describeAsset } from "../assets/asset";
 import type { AssetDetails } from "../assets/assetDetails";
 import { groupBy } from "../records/groupBy";
+import { hasEveryWord } from "../text/fold";
+import { meansAsAbove } from "./cell";
 import type { DataRow } from "./dataRows";
+import { isOwnExport } from "./layout";
 import { comparable } from "./matching";
 import { LEAVE_EMPTY } from "./questions";
 import type { Reader } from "./reader";
@@ -48,9 +51,11 @@ export function rowsByAsset(
   const column = targets.indexOf("asset");
   const sheetName = !opened && table.name && assetsNamed(table.name).length ? table.name : "";
   // An asset may be named only on the first of its rows, or in a heading above them.
+  const isAsAbove = (cell: string): boolean => (isOwnExport(table.labels) ? !cell : meansAsAbove(cell));
   let above = "";
   const named = rows.map((row) => {
-    if (column >= 0) above = String(row.cells[column] ?? "") || above;
+    const cell = String(row.cells[column] ?? "");
+    if (column >= 0) above = isAsAbove(cell) ? above : cell;
     else if (row.heading && assetsNamed(row.heading).length) above = row.heading;
     return { row, name: above || sheetName };
   });
@@ -68,7 +73,10 @@ export function rowsByAsset(
     if (opened && !name) return opened.asset.id;
     // With two assets of one name, here or in the sheet, only the owner can say which is which.
     const isSure = first && candidates.length === 1 && claims.get(first)?.length === 1;
-    const isStranger = !first && !!name && groups.length > 1;
+    // "E-Type" is likely to be the Jaguar E-Type S1, so its rows are not left out unasked.
+    const mayBeOurs = (): boolean =>
+      collection.some(({ asset }) => hasEveryWord(`${asset.name} ${describeAsset(asset)}`, name));
+    const isStranger = !first && !!name && groups.length > 1 && !mayBeOurs();
     const assumed = isSure ? first.asset.id : isStranger ? LEAVE_EMPTY : undefined;
     const question = { id: ownerQuestionId(name), kind: "asset", example: name, options: [], assumed };
     return rows.map(({ line }) => questions.ask(question, line)).at(-1);

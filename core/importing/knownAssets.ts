@@ -22,7 +22,7 @@ export interface KnownAsset {
 
 const PARTS = ["name", "vin", "registrationNo", "year", "make", "model"] as const;
 type Part = (typeof PARTS)[number];
-type Identity = Record<Part, string> & { shownName: string };
+type Identity = Record<Part, string> & { shownName: string; description: string };
 
 const MODERN_VIN_LENGTH = 17;
 
@@ -31,7 +31,9 @@ export const vinKeyOf = (vin = ""): string => (/[1-9]/.test(vin) ? comparable(vi
 
 function identityOf(fields: Partial<AssetFields>): Identity {
   const parts = PARTS.map((part) => [part, comparable(String(fields[part] ?? ""))]);
-  return { ...Object.fromEntries(parts), vin: vinKeyOf(fields.vin), shownName: fields.name };
+  const { name = "", make, model = "", year } = fields;
+  const description = comparable(make && model ? make + model : name.replace(String(year), "").trim());
+  return { ...Object.fromEntries(parts), vin: vinKeyOf(fields.vin), shownName: name, description };
 }
 
 const agreeIn =
@@ -62,6 +64,12 @@ const LIKENESSES: Likeness<Identity>[] = [
   {
     keyOf: ({ year, make, model }) => !!make && [year, make, model].join("\n"),
     agree: agreeIn("vin", "registrationNo"),
+    isDoubtful: true,
+  },
+  // "Alvis TD21" of 1961, and the "1961 Alvis TD21" that the app proposed as its name.
+  {
+    keyOf: ({ description }) => description,
+    agree: agreeIn("vin", "registrationNo", "year"),
     isDoubtful: true,
   },
 ];

@@ -122,7 +122,13 @@ test("Spritmonitor's costs are costs, and a refund is in the private note", asyn
   );
   expect(entries).toMatchObject([
     { title: "Tyres", amount: { hundredths: 48090, currency: "CHF" }, note: "Rear" },
-    { title: "Tax", date: "2026-09-02", amount: null, note: "Paid back", privateNote: "Total price: -65,00\nCurrency: CHF" },
+    {
+      title: "Tax",
+      date: "2026-09-02",
+      amount: null,
+      note: "Paid back",
+      privateNote: "Total price: -65,00\nCurrency: CHF",
+    },
   ]);
   expect(problems).toMatchObject([{ line: 3, code: "negative", outcome: "keptAsText" }]);
 });

@@ -17,7 +17,13 @@ type Logbook = { entries: Entry[]; attachments: Pick<Attachment, "holderId" | "e
 export function bareTickTest({ attachments }: Pick<Logbook, "attachments">): (entry: Entry) => boolean {
   const withPapers = new Set(attachments.flatMap(({ holderId, entryId }) => [holderId, entryId]));
   return ({ id, activityIds, amount, note, privateNote, by, readings }) =>
-    activityIds.length === 1 && !amount && !note && !privateNote && !by && !readings.length && !withPapers.has(id);
+    activityIds.length === 1 &&
+    !amount &&
+    !note &&
+    !privateNote &&
+    !by &&
+    !readings.length &&
+    !withPapers.has(id);
 }
 
 /** Each entry is a line of its own. Only bare ticks for one job and day, as two phones leave, share one. */

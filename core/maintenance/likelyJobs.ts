@@ -1,5 +1,5 @@
 // Which of an asset's jobs a piece of work is likely to complete. The owner ticks them; nothing is assumed.
-import { foldedWords } from "../text/fold";
+import { foldedWords, hasEveryWord } from "../text/fold";
 import type { Job } from "./job";
 
 const SHORTEST_WORD = 3;
@@ -15,9 +15,6 @@ export function likeliestFirst(jobs: Job[], work: string): Job[] {
   }
   return [...jobs].sort((a, b) => (scores.get(b) ?? 0) - (scores.get(a) ?? 0));
 }
-
-const hasEveryWord = (text: string, part: string): boolean =>
-  foldedWords(part).length > 0 && foldedWords(part).every((word) => foldedWords(text).includes(word));
 
 /** The jobs whose whole title is in `work`, in any order, or else the only job whose title has all of `work`. */
 export function jobsNamedIn(jobs: Job[], work: string): Job[] {

@@ -124,9 +124,12 @@ describe("filing", () => {
     expect(turns).toEqual([90, 180, 270, 0]);
   });
 
-  test("a private page makes the paper that it joins private", () => {
+  test("a new page is as public as its paper, but one that was private makes the paper private", () => {
     const folder = threeFiles();
     folder.do(() => setPublic(folder.papers[0], true));
+    folder.add({ place: "unfiled" }, "4.jpg");
+    folder.do(() => joinPapers(folder.with("1.jpg"), [folder.with("4.jpg")]));
+    expect(folder.papers).toMatchObject([{ isPublic: true }]);
     folder.add({ place: "title" }, "title.jpg");
     folder.do(() => joinPapers(folder.with("1.jpg"), [folder.with("title.jpg")]));
     expect(folder.papers).toMatchObject([{ isPublic: false }]);

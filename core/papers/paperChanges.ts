@@ -71,21 +71,37 @@ export function canJoin([first, ...others]: Paper[]): boolean {
   return !!first && others.length > 0 && others.every((other) => homeOf(other) === homeOf(first));
 }
 
-/** What a page takes to stand `after` pages behind the paper's last. It is private until the owner says otherwise. */
+/** What a page takes to stand `after` pages behind the paper's last. */
 export function nextPageFields(
   paper: Paper,
   after = 0,
 ): Partial<AttachmentFields> & Pick<Attachment, "place"> {
   const { place, holderId, title, date, paperType, entryId } = paper.pages[0];
   const sortOrder = Math.max(...paper.pages.map((page) => page.sortOrder)) + 1 + after;
-  return { place, holderId, title, date, paperType, entryId, paperId: paper.id, sortOrder };
+  return {
+    place,
+    holderId,
+    title,
+    date,
+    paperType,
+    entryId,
+    paperId: paper.id,
+    sortOrder,
+    isPublic: paper.isPublic,
+  };
 }
 
-/** The pages of `others` follow those of `paper`, and take its title, date and kind. */
+/** The pages of `others` follow those of `paper`, and take its title, date and kind. One that was filed as private stays so. */
 export const joinPapers = (paper: Paper, others: Paper[]): Op[] =>
   others
     .flatMap(({ pages }) => pages)
-    .flatMap((page, index) => edit(attachmentKind, page, nextPageFields(paper, index)));
+    .flatMap((page, index) => {
+      const staysPrivate = page.place !== "unfiled" && !page.isPublic;
+      return edit(attachmentKind, page, {
+        ...nextPageFields(paper, index),
+        ...(staysPrivate && { isPublic: false }),
+      });
+    });
 
 /** A page that was joined by mistake goes back to be filed. One that is attached to something stays so. */
 export function separatePage(page: Attachment, paperId: string): Op[] {

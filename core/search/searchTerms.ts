@@ -1,27 +1,18 @@
 // Reads what was typed into a search box, with any date in it taken as one term.
+import { dayPartsIn, type MonthNames } from "../dates/dayInWords";
 import { parseTypedDay, type DayPart } from "../dates/typedDay";
 import { fold } from "../text/fold";
 import { dayMark, spaced, type SearchTerm } from "./searchText";
 
 /** How the app shows dates to this owner. */
 export interface Calendar {
-  /** For each month, its names in full and in short. */
-  monthNames: string[][];
+  monthNames: MonthNames;
   order: DayPart[];
   thisYear: number;
 }
 
 const MOST_TERMS = 12;
 const MOST_WORDS_IN_A_DATE = 3;
-
-function datePartOf(word: string, { monthNames }: Calendar): [DayPart, string] | null {
-  const folded = fold(word);
-  const month = monthNames.findIndex((names) => names.some((name) => fold(name) === folded)) + 1;
-  if (month) return ["month", String(month).padStart(2, "0")];
-  if (/^[12]\d{3}$/.test(folded)) return ["year", folded];
-  const day = /^([012]?\d|3[01])(st|nd|rd|th)?$/.exec(folded)?.[1];
-  return day ? ["day", day.padStart(2, "0")] : null;
-}
 
 /** "May 22, 2019", "22 May", "May 2019" or "5/22/2019". */
 function dayMarkOf(words: string[], calendar: Calendar): string | null {
@@ -30,9 +21,8 @@ function dayMarkOf(words: string[], calendar: Calendar): string | null {
     const day = parseTypedDay(first, calendar.order, calendar.thisYear);
     return day && dayMark(...day.split("-"));
   }
-  const parts = new Map(words.map((word) => datePartOf(word, calendar)).filter((part) => part !== null));
-  const isDate = parts.size === words.length && parts.has("month");
-  return isDate ? dayMark(parts.get("year"), parts.get("month"), parts.get("day")) : null;
+  const parts = dayPartsIn(words, calendar.monthNames);
+  return parts && dayMark(parts.year, parts.month, parts.day);
 }
 
 function termOf(words: string[], mark: string | null): SearchTerm {

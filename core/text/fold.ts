@@ -26,3 +26,6 @@ export const sortNameOf = (name: string): string =>
     .replace(/\d+/g, (digits) => digits.padStart(8, "0"));
 
 export const compareNames = (a: string, b: string): number => compareText(sortNameOf(a), sortNameOf(b));
+
+export const hasEveryWord = (text: string, part: string): boolean =>
+  foldedWords(part).length > 0 && foldedWords(part).every((word) => foldedWords(text).includes(word));

@@ -80,12 +80,16 @@ function awkwardAsset(authorId) {
     authorId,
     caption: LINES,
   });
-  const papers = eachOf("attachment", asset, [
-    { place: "entry", holderId: entries[0].id },
-    { place: "policy" },
-    { place: "filed", title: " Bill ", date: "1998", entryId: entries[1].id },
-    { place: "filed", date: DAY_AHEAD, paperType: "letter", isPublic: true },
-  ].map((fields) => ({ mediaType: "image/jpeg", authorId, ...fields })));
+  const papers = eachOf(
+    "attachment",
+    asset,
+    [
+      { place: "entry", holderId: entries[0].id },
+      { place: "policy" },
+      { place: "filed", title: " Bill ", date: "1998", entryId: entries[1].id },
+      { place: "filed", date: DAY_AHEAD, paperType: "letter", isPublic: true },
+    ].map((fields) => ({ mediaType: "image/jpeg", authorId, ...fields })),
+  );
   return [asset, meter, ...activities, ...entries, fact, certificate, photo, ...papers];
 }
 

@@ -119,17 +119,26 @@ test("papers are photographed page after page, a locked PDF is not drawn, and a 
   const app = await launchApp().signIn(owner);
   await app.tap("Roadster", "Papers", "Photograph");
   await app.sees("2 to file");
-  media.picks = [{ name: "locked.pdf", bytes: Buffer.from(`${PDF}`.replace("%%EOF", "/Encrypt 9 0 R\n%%EOF")) }];
+  media.picks = [
+    { name: "locked.pdf", bytes: Buffer.from(`${PDF}`.replace("%%EOF", "/Encrypt 9 0 R\n%%EOF")) },
+  ];
   await app.tap("Choose files", "From Files");
   await app.sees("3 to file");
 
   datePicker.userChooses = "1965-06-01";
-  await app.tap("File", "Rotate", "Calendar for Date", ...(Platform.OS === "ios" ? ["Days of the month", "Done"] : []));
+  await app.tap(
+    "File",
+    "Rotate",
+    "Calendar for Date",
+    ...(Platform.OS === "ios" ? ["Days of the month", "Done"] : []),
+  );
   await app.sees("Jun 1, 1965");
   await app.tap("Save and next", /^Same as the last/);
   await app.sees("This PDF opens in another app.");
   await app.tap("Back", /^IMG_1/, "Paper menu", "Share page 1");
-  await eventually(async () => expect(await sharp(media.shared[0].bytes).metadata()).toMatchObject({ width: 80, height: 60 }));
+  await eventually(async () =>
+    expect(await sharp(media.shared[0].bytes).metadata()).toMatchObject({ width: 80, height: 60 }),
+  );
   expect(media.unreleased.size).toBe(0);
 });
 

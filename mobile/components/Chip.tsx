@@ -41,7 +41,7 @@ export function Chip({ label, suffix, isStacked, tone = "plain" }: Props): React
     return (
       <Body $fill={fill}>
         <Column style={{ flexShrink: 1 }}>
-          <Text variant="small" colour={text} numberOfLines={1}>
+          <Text variant="small" colour={text} numberOfLines={2}>
             {label}
           </Text>
           <Text variant="small" colour={text}>

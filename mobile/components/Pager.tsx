@@ -1,6 +1,6 @@
 // One item at a time, turned by a swipe or by its buttons.
 import { t } from "@lingui/core/macro";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import type { CarouselRef } from "react-native-reanimated-carousel";
 import { Row } from "./Box";
@@ -25,6 +25,9 @@ export function Pager<T extends { id: string }>({
 }: Props<T>): ReactElement {
   const kit = useGestureKit();
   const carousel = useRef<CarouselRef>(null);
+  const order = items.map(({ id }) => id).join();
+  // New data would stop a turn halfway, so the carousel is given only the ids, which an edit does not change.
+  const ids = useMemo(() => order.split(","), [order]);
   const showAt = (progress: number): void => {
     const item = items[Math.round(progress)];
     if (item) onShow(item);
@@ -35,17 +38,19 @@ export function Pager<T extends { id: string }>({
         {kit && (
           <kit.GestureHandlerRootView style={{ flex: 1 }}>
             <kit.Carousel
-              key={items.map(({ id }) => id).join()}
+              key={order}
               ref={carousel}
-              data={items}
+              data={ids}
               defaultIndex={index}
               loop={false}
               renderWindowSize={3}
               style={{ flex: 1 }}
-              keyExtractor={({ id }) => id}
+              keyExtractor={(id) => id}
               // Not on the snap, which comes long after the next one fills the screen.
               onProgressChange={showAt}
-              renderItem={({ item }) => renderItem(item)}
+              renderItem={({ index: place }) => (
+                <View style={{ flex: 1 }}>{items[place] && renderItem(items[place])}</View>
+              )}
             />
           </kit.GestureHandlerRootView>
         )}

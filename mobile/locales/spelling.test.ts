@@ -7,9 +7,9 @@ const BRITISH =
   /\b(tyres?|winterise|labour|kilometres|licence|recognise|cancelled|colours?|aeroplanes?|catalogue)\b/i;
 
 const linesIn = (file, keyword) =>
-  [
-    ...readFileSync(`${__dirname}/${file}`, "utf8").matchAll(new RegExp(`^${keyword} "(.+)"$`, "gm")),
-  ].map(([, text]) => text);
+  [...readFileSync(`${__dirname}/${file}`, "utf8").matchAll(new RegExp(`^${keyword} "(.+)"$`, "gm"))].map(
+    ([, text]) => text,
+  );
 
 const source = linesIn("messages.pot", "msgid");
 const changed = linesIn("changes/en-GB.po", "msgid");

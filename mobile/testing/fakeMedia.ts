@@ -55,12 +55,18 @@ function holdingBitmap(holder) {
 function manipulate(uri) {
   media.decodes++;
   let bitmap = sharp(new File(uri).path).rotate();
+  // A phone does each step in its turn, where sharp would rotate first.
+  let turn = 0;
   const context = holdingBitmap({
     resize: (size) => ((bitmap = bitmap.clone().resize(size)), context),
-    rotate: (degrees) => ((bitmap = bitmap.clone().rotate(degrees)), context),
+    rotate: (degrees) => ((turn = degrees), context),
     async renderAsync() {
       if (!media.unreleased.has(context)) throw new Error("The context has been released");
-      const { data, info } = await bitmap.png({ compressionLevel: 0 }).toBuffer({ resolveWithObject: true });
+      const resized = await bitmap.png({ compressionLevel: 0 }).toBuffer();
+      const { data, info } = await sharp(resized)
+        .rotate(turn)
+        .png({ compressionLevel: 0 })
+        .toBuffer({ resolveWithObject: true });
       const size = { width: info.width, height: info.height };
       return holdingBitmap({
         ...size,

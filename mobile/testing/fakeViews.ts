@@ -21,7 +21,8 @@ export function PdfRenderer(props) {
 
 /** Both phones answer with the instant that they were opened at, moved to the chosen day of the given zone. */
 function chooseDay({ value, timeZoneName, onValueChange }) {
-  if (!(value instanceof Date) || Number.isNaN(value.getTime())) throw new Error("A date must be given as `value`");
+  if (!(value instanceof Date) || Number.isNaN(value.getTime()))
+    throw new Error("A date must be given as `value`");
   const shown = new Date(value.toLocaleDateString("en-CA", { timeZone: timeZoneName }));
   const chosen = new Date(value.getTime() + Date.parse(datePicker.userChooses) - shown.getTime());
   onValueChange({ nativeEvent: { timestamp: chosen.getTime() } }, chosen);
@@ -30,10 +31,12 @@ function chooseDay({ value, timeZoneName, onValueChange }) {
 export const datePicker = {
   __esModule: true,
   userChooses: "",
-  default: (props) => createElement(Pressable, { "aria-label": "Days of the month", onPress: () => chooseDay(props) }),
+  default: (props) =>
+    createElement(Pressable, { "aria-label": "Days of the month", onPress: () => chooseDay(props) }),
   DateTimePickerAndroid: {
     open(props) {
-      if (Platform.OS !== "android") throw new Error("DateTimePickerAndroid is not supported on this platform");
+      if (Platform.OS !== "android")
+        throw new Error("DateTimePickerAndroid is not supported on this platform");
       chooseDay(props);
     },
   },

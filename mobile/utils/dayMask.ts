@@ -18,6 +18,8 @@ function finestTyped(text: string, { order }: DayLayout): DayPart {
 }
 
 export function dayMask(text: string, local: DayLayout): (string | RegExp)[] {
+  // Dropping its letters would turn "3 June 2012" into March.
+  if (/\p{L}/u.test(text)) return [...text].map(() => /./);
   const layout = layoutOf(text, local);
   let rest = text;
   return partsDownTo(finestTyped(text, layout), layout.order).flatMap((part, index) => {

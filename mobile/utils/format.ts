@@ -2,6 +2,7 @@
 import { t } from "@lingui/core/macro";
 import type { MeterUnit } from "@restoration/core/meters/units";
 import { firstDayOf, yearOf, type Day, type LooseDay } from "@restoration/core/dates/day";
+import type { MonthNames } from "@restoration/core/dates/dayInWords";
 import { finestPartOf } from "@restoration/core/dates/typedDay";
 import type { Money } from "@restoration/core/money/money";
 import { LOCALE } from "./locale";
@@ -48,9 +49,12 @@ export function formatDayInYear(day: LooseDay): string {
 export const formatNearMonth = (day: Day, today: Day): string =>
   formatUtc(yearOf(day) === yearOf(today) ? "nearMonth" : "month", Date.parse(day));
 
-/** In full and in short. January is 0. */
-export const monthNamesOf = (month: number): string[] =>
-  (["nearMonth", "shortMonth"] as const).map((style) => formatUtc(style, Date.UTC(2000, month)));
+export const monthNames = (): MonthNames =>
+  formatter("monthNames", () =>
+    Array.from({ length: 12 }, (_, month) =>
+      (["nearMonth", "shortMonth"] as const).map((style) => formatUtc(style, Date.UTC(2000, month))),
+    ),
+  );
 
 export const formatHour = (hour: number): string => formatUtc("hour", hour * 3_600_000);
 

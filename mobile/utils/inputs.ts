@@ -1,11 +1,13 @@
 // Schemas that turn typed text into values. Forms pipe them into the record schemas of core.
 import { finestPartOf, parseTypedDay, toTypedDay } from "@restoration/core/dates/typedDay";
 import { localDay, yearOf, type LooseDay } from "@restoration/core/dates/day";
+import { dayPartsIn } from "@restoration/core/dates/dayInWords";
 import { USUAL_EXPIRY_YEARS } from "@restoration/core/dates/doubtfulDay";
 import { parseHundredths, toTypedHundredths } from "@restoration/core/money/hundredths";
 import { hundredths, type Money } from "@restoration/core/money/money";
 import type { Problem } from "@restoration/core/records/problem";
 import * as z from "zod";
+import { monthNames } from "./format";
 import { DAY_LAYOUT, DECIMAL_MARK } from "./locale";
 
 type Input<T> = z.ZodType<T, string>;
@@ -52,11 +54,17 @@ export const textInput = (rule: z.ZodType<string, string | undefined>): Input<st
 export const choiceInput = <T extends string>(choices: readonly T[]): Input<T> =>
   required(typed((text) => ({ value: choices.find((choice) => choice === text) ?? null })));
 
+/** "3 June 2012" as "2012-06-03". Any other text is left as it is. */
+function inFigures(text: string): string {
+  const parts = dayPartsIn(text.split(/[\s,./-]+/).filter(Boolean), monthNames());
+  return parts?.year ? [parts.year, parts.month, parts.day].filter(Boolean).join("-") : text;
+}
+
 /** A year of two digits is read as at most `yearsAhead` from now. */
 const typedDay = (yearsAhead: number): Input<LooseDay | null> =>
   typed<LooseDay>((text) => {
     const latestYear = yearOf(localDay(Date.now())) + yearsAhead;
-    const value = parseTypedDay(text, DAY_LAYOUT.order, latestYear);
+    const value = parseTypedDay(inFigures(text), DAY_LAYOUT.order, latestYear);
     return value ? { value } : { code: "bad_date" };
   });
 

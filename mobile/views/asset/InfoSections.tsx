@@ -23,7 +23,7 @@ import { dotted, formatDay, formatMoney } from "../../utils/format";
 import { textInput } from "../../utils/inputs";
 import { currentReadingWords, meterLabel, serialWords } from "../../utils/meterWords";
 import { PaperRow } from "../papers/PaperRow";
-import { titlePaperLabel } from "../papers/paperWords";
+import { registrationPaperLabel, titlePaperLabel } from "../papers/paperWords";
 import { copy, fieldRowsIn, InviteRow } from "./InfoRows";
 
 interface Props {
@@ -91,7 +91,7 @@ export function TitleSection({
         onPress: () => attach(t`Attach the title`, { parent, fields: { place: "title" } }),
       },
       {
-        label: t`Registration`,
+        label: registrationPaperLabel(),
         icon: "card",
         onPress: () => attach(t`Attach the registration`, { parent, fields: { place: "registration" } }),
       },

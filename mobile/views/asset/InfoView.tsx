@@ -132,38 +132,40 @@ function Info({ details }: { details: AssetDetails }): ReactElement {
             field="archiveNotes"
             invitation={t`Note where its documents and spares are kept`}
           />
-          <Section title={t`Parting with it`}><Rows>
-            <ListRow
-              label={t`Pack for the next owner`}
-              icon="gift"
-              detail={t`Dossier, papers and photos in one zip`}
-              onPress={() => navigation.navigate("Pack", { assetId })}
-            />
-            {!(asset.archived && lastSaleOf(details)) && (
+          <Section title={t`Parting with it`}>
+            <Rows>
               <ListRow
-                label={t`Sold`}
-                icon="pricetag"
-                detail={t`Records the sale and archives it`}
-                onPress={() => navigation.navigate("Sold", { assetId })}
+                label={t`Pack for the next owner`}
+                icon="gift"
+                detail={t`Dossier, papers and photos in one zip`}
+                onPress={() => navigation.navigate("Pack", { assetId })}
               />
-            )}
-            {!asset.archived && (
+              {!(asset.archived && lastSaleOf(details)) && (
+                <ListRow
+                  label={t`Sold`}
+                  icon="pricetag"
+                  detail={t`Records the sale and archives it`}
+                  onPress={() => navigation.navigate("Sold", { assetId })}
+                />
+              )}
+              {!asset.archived && (
+                <ListRow
+                  label={t`Archive`}
+                  icon="archive"
+                  detail={t`Keeps the record and stops its reminders`}
+                  mark={null}
+                  onPress={() => actions.archive(asset)}
+                />
+              )}
               <ListRow
-                label={t`Archive`}
-                icon="archive"
-                detail={t`Keeps the record and stops its reminders`}
+                label={t`Delete`}
+                icon="trash"
+                colour="dangerText"
                 mark={null}
-                onPress={() => actions.archive(asset)}
+                onPress={async () => (await actions.delete(asset)) && goBack()}
               />
-            )}
-            <ListRow
-              label={t`Delete`}
-              icon="trash"
-              colour="dangerText"
-              mark={null}
-              onPress={async () => (await actions.delete(asset)) && goBack()}
-            />
-          </Rows></Section>
+            </Rows>
+          </Section>
         </AfterFirstFrame>
       </Body>
       <SyncLine />

@@ -54,6 +54,9 @@ function leftOutWords({ records, disclosed, disclosure: { sections } }: Disclosu
   const papers = sections.includes("papers") ? papersOf(records).length - papersOf(disclosed).length : 0;
   const parts = [
     !sections.includes("prices") && t`figures that may be prices`,
+    !sections.includes("logbookNotes") &&
+      records.some(({ kind, fields }) => kind === "entry" && fields.note) &&
+      t`logbook notes`,
     facts > 0 && plural(facts, { one: "# private fact", other: "# private facts" }),
     papers > 0 && plural(papers, { one: "# private paper", other: "# private papers" }),
   ];

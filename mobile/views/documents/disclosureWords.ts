@@ -21,7 +21,8 @@ export const sectionWords = (section: Section): { label: string; detail?: string
     policy: { label: t`Policy` },
     documentNumbers: { label: t`Title and certificate numbers` },
     keptAt: { label: t`Where it is kept` },
-    notes: { label: t`Notes`, detail: t`Archive notes, logbook notes and unfinished projects` },
+    logbookNotes: { label: t`Logbook notes`, detail: t`Also what you noted on work, awards and history` },
+    notes: { label: t`Other notes`, detail: t`Archive notes, private notes and unfinished projects` },
     privateFacts: { label: t`Private facts` },
     privatePapers: { label: t`Private papers` },
   })[section];

@@ -117,7 +117,14 @@ function EntryEdit({
       <EntryFormFields type={type} details={details} />
       {!!replaced && <Text variant="small">{t`Until this renewal: ${replaced}`}</Text>}
       <TextField name="note" label={t`Note`} multiline />
-      {!!entry?.privateNote && <TextField name="privateNote" label={t`Private note`} hint={t`Left out of what you hand to a buyer`} multiline />}
+      {!!entry?.privateNote && (
+        <TextField
+          name="privateNote"
+          label={t`Private note`}
+          hint={t`Left out of what you hand to a buyer`}
+          multiline
+        />
+      )}
       {papers.list}
       {entry && <DeleteEntryButton details={details} entry={entry} />}
     </FormDialog>

@@ -121,7 +121,7 @@ function Logbook({
         <Row gap="small" style={{ padding: SPACE.gutter, paddingBottom: 0 }}>
           <Column fills>
             <SearchBox
-              placeholder={t`Search the logbook`}
+              placeholder={t`Search`}
               value={sought}
               onChange={(search) => feed.narrow({ search })}
             />

@@ -67,7 +67,10 @@ export function useLogbookFeed(details: AssetDetails, opened: Narrowing): Logboo
   );
 
   // Under its form, the logbook hears of the change a moment later.
-  if (saved && entries.some(({ id, record }) => id === saved.id && isSameValue(record.fields, saved.fields))) {
+  if (
+    saved &&
+    entries.some(({ id, record }) => id === saved.id && isSameValue(record.fields, saved.fields))
+  ) {
     if (!shown.some(({ id }) => id === saved.id)) setNarrowing({ filter: "all", search: "" });
     setOpenIds([...openIds, saved.id]);
     jumpTo(saved.id);

@@ -35,7 +35,9 @@ export function PaperFields({ form: { entry, takesCost }, builtIn, isNew }: Prop
           label={t`Cost`}
           currencyName="currency"
           hint={
-            entry ? t`It is in the logbook, and changes there too.` : t`A cost puts the work in the logbook.`
+            entry
+              ? t`It is in the logbook, and changes there too.`
+              : t`It goes into the logbook as work, whose title a buyer sees.`
           }
         />
       )}

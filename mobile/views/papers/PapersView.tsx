@@ -2,6 +2,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { PAPER_TYPES, type PaperType } from "@restoration/core/attachments/attachment";
+import { toTypedHundredths } from "@restoration/core/money/hundredths";
 import { papersOf, type Paper } from "@restoration/core/papers/paper";
 import type { SearchSource } from "@restoration/core/search/searchText";
 import { useMemo, useState, type ReactElement } from "react";
@@ -27,10 +28,21 @@ import { useAddPapers } from "./useAddPapers";
 
 const HALF = { flexGrow: 1, flexBasis: 140 };
 
-const searchSourceOf = ({ title, type, date, pages }: Paper): SearchSource => ({
-  prose: [title, type ? paperTypeLabel(type) : "", ...pages.flatMap(({ name, caption }) => [name, caption])],
-  days: date ? [date] : [],
-});
+function paperSearchIn({ entries }: WholeAsset): (paper: Paper) => SearchSource {
+  const costs = new Map(entries.map(({ id, amount }) => [id, amount]));
+  return ({ title, type, date, entryId, pages }) => {
+    const cost = costs.get(entryId ?? "");
+    const words = [
+      title,
+      type ? paperTypeLabel(type) : "",
+      cost ? toTypedHundredths(cost.hundredths, ".") : "",
+    ];
+    return {
+      prose: [...words, ...pages.flatMap(({ name, caption }) => [name, caption])],
+      days: date ? [date] : [],
+    };
+  };
+}
 
 function Papers({ details, search: opened = "" }: { details: WholeAsset; search?: string }): ReactElement {
   const assetId = details.asset.id;
@@ -44,6 +56,7 @@ function Papers({ details, search: opened = "" }: { details: WholeAsset; search?
   const papers = useMemo(() => papersOf(details.records), [details]);
   const types = PAPER_TYPES.filter((each) => papers.some(({ type }) => type === each));
   const type = types.find((each) => each === chosenType);
+  const searchSourceOf = useMemo(() => paperSearchIn(details), [details]);
   const matching = useMatching(papers, searchSourceOf, search);
   const shown = useMemo(() => matching.filter((paper) => !type || paper.type === type), [matching, type]);
   const toFile = papers.filter(({ isFiled }) => !isFiled).length;

@@ -6,8 +6,9 @@ import type { Op } from "@restoration/core/records/ops";
 import type { ReactElement } from "react";
 import { Row } from "../../components/Box";
 import { Button, IconButton } from "../../components/Button";
-import { showMenu, showToast } from "../../hooks/prompts";
+import { ask, showMenu, showToast } from "../../hooks/prompts";
 import { useCommit } from "../../hooks/useCommit";
+import { paperTitle } from "./paperWords";
 import { usePaperActions } from "./usePaperActions";
 
 const HALF = { flexGrow: 1, flexBasis: 120 };
@@ -35,13 +36,29 @@ export function SelectedPapersBar({ papers, onDone }: { papers: Paper[]; onDone:
       papers.map((paper) => setPublic(paper, false)),
       plural(papers.length, { one: "# paper is private.", other: "# papers are private." }),
     );
+  const join = async (into: Paper): Promise<void> => {
+    const [title, losing] = [
+      paperTitle(into),
+      others
+        .filter(({ isFiled }) => isFiled)
+        .map(paperTitle)
+        .join(", "),
+    ];
+    const message = t`These lose their own title and date, and any link to the logbook: ${losing}.`;
+    if (
+      losing &&
+      !(await ask({ title: t`Join them to “${title}”?`, message, action: t`Join`, tone: "default" }))
+    )
+      return;
+    await change([joinPapers(into, others)], t`They are one paper now.`);
+  };
   const menu = (): void =>
     showMenu(plural(papers.length, { one: "# paper", other: "# papers" }), [
       first &&
         canJoin(papers) && {
           label: t`Join as pages, in the order selected`,
           icon: "copy",
-          onPress: () => change([joinPapers(first, others)], t`They are one paper now.`),
+          onPress: () => join(first),
         },
       {
         label: t`Delete`,

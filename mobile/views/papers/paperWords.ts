@@ -7,11 +7,14 @@ import { dotted, formatDay } from "../../utils/format";
 export const titlePaperLabel = (): string =>
   t({ message: "Title", context: "The paper that proves ownership" });
 
+export const registrationPaperLabel = (): string =>
+  t({ message: "Registration", context: "A kind of paper" });
+
 export const placeLabel = ({ place }: Pick<Attachment, "place">): string =>
   ({
     album: t`Photo`,
     title: titlePaperLabel(),
-    registration: t`Registration`,
+    registration: registrationPaperLabel(),
     policy: t`Policy`,
     certificate: t`Certificate`,
     entry: t`Paper`,
@@ -29,7 +32,7 @@ export const paperTypeLabel = (type: PaperType): string =>
     article: t`Article`,
     manual: t`Manual`,
     title: titlePaperLabel(),
-    registration: t`Registration`,
+    registration: registrationPaperLabel(),
     policy: t`Policy`,
     other: t`Other`,
   })[type];

@@ -19,7 +19,7 @@ import type { FieldProblem } from "@restoration/core/records/problem";
 import * as z from "zod";
 import { KEEP_EDITING } from "../../components/form/Form";
 import type { Committed } from "../../data/commit";
-import { askToChoose } from "../../hooks/prompts";
+import { ask, askToChoose } from "../../hooks/prompts";
 import { useDefaultCurrency } from "../../hooks/useAccountRecords";
 import { useAskWhichDate } from "../../hooks/useAskWhichDate";
 import { useCommit, useNewId } from "../../hooks/useCommit";
@@ -59,6 +59,16 @@ export interface PaperForm {
   save: (values: z.output<Schema>) => Promise<Committed | typeof KEEP_EDITING>;
 }
 
+/** A letter about a loan has a sum in it too, and a buyer sees the title of all work, even if its paper is private. */
+const isWork = (title: string): Promise<boolean> =>
+  ask({
+    title: t`Is “${title}” work that was done?`,
+    message: t`A cost puts it in the logbook as work, and a buyer sees its title there. If it is not, clear the cost.`,
+    action: t`Yes, log it as work`,
+    tone: "default",
+    cancelLabel: t`Keep editing`,
+  });
+
 /** Null is a new entry. Undefined goes back to the form. */
 async function askIfSameBill(same: Entry | undefined): Promise<Entry | null | undefined> {
   if (!same) return null;
@@ -92,6 +102,7 @@ export function usePaperForm(details: AssetDetails, paper: Paper): PaperForm {
 
   async function logBill(typed: PaperLabel, date: LooseDay, amount: Money): ReturnType<PaperForm["save"]> {
     const label = { ...typed, paperType: typed.paperType ?? "invoice" };
+    if (label.paperType !== "invoice" && !(await isWork(label.title))) return KEEP_EDITING;
     const same = await askIfSameBill(findSameBill(details.entries, date, amount));
     if (same === undefined) return KEEP_EDITING;
     if (same) return commit(() => filePaper(paper, { ...label, entryId: same.id }));

@@ -102,10 +102,9 @@ function InvoiceEdit({
       lockedBecause={isLocked ? t`Only the project's owner can change invoices.` : undefined}
     >
       <VendorField />
-      <Row align="flex-start">
-        <TextField name="number" label={t`Number`} {...IDENTIFIER} fills />
-        <DateField name="date" label={t`Date`} doubt={doubtFutureDay} fills />
-      </Row>
+      <TextField name="number" label={t`Number`} {...IDENTIFIER} />
+      <DateField name="date" label={t`Date`} doubt={doubtFutureDay} />
+
       <InvoiceLines details={details} isLocked={isLocked} />
       <Row align="flex-start">
         <DecimalField name="tax" label={t`Tax`} fills />

@@ -63,10 +63,8 @@ const ProjectFields = ({ currencyHint }: { currencyHint?: string }): ReactElemen
       />
       <SelectField name="currency" label={t`Currency`} hint={currencyHint} choices={CURRENCY_CHOICES} fills />
     </Row>
-    <Row align="flex-start">
-      <DateField name="startDate" label={t`Start date`} fills />
-      <DateField name="endDate" label={t`End date`} fills />
-    </Row>
+    <DateField name="startDate" label={t`Start date`} />
+    <DateField name="endDate" label={t`End date`} />
   </>
 );
 

@@ -48,7 +48,11 @@ function ProjectRow({ card }: { card: ProjectCard }): ReactElement {
         )}
         <BudgetBar figures={card} />
         <Text variant="meta" colour={isOver(card) ? "dangerText" : "meta"}>
-          {dotted(t`${spent} of ${budget}`, isOver(card) && t`over budget`, formatQuantity(card.hours, "h"))}
+          {dotted(
+            card.budgeted || card.actual ? t`${spent} of ${budget}` : t`No budget`,
+            isOver(card) && t`over budget`,
+            formatQuantity(card.hours, "h"),
+          )}
         </Text>
       </Card>
     </Touchable>

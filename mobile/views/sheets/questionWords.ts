@@ -76,8 +76,8 @@ export function questionWords({ id, kind, example, other = "", options, lines, m
         t`Leave as it is`,
       );
     case "decimalMark":
-      return asking(t`In numbers like ${example}, what is the decimal mark?`, (mark) =>
-        mark === "." ? t`A point` : t`A comma`,
+      return asking(t`In numbers like ${example}, what are the last three figures?`, (mark) =>
+        example.includes(mark) ? t`A fraction, after the decimal mark` : t`Part of a number in the thousands`,
       );
     case "type":
       return asking(
