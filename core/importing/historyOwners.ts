@@ -51,7 +51,7 @@ export function rowsByAsset(
   const column = targets.indexOf("asset");
   const sheetName = !opened && table.name && assetsNamed(table.name).length ? table.name : "";
   // An asset may be named only on the first of its rows, or in a heading above them.
-  const isAsAbove = (cell: string): boolean => (isOwnExport(table.labels) ? !cell : meansAsAbove(cell));
+  const isAsAbove = (cell: string): boolean => (isOwnExport(table.headers) ? !cell : meansAsAbove(cell));
   let above = "";
   const named = rows.map((row) => {
     const cell = String(row.cells[column] ?? "");
