@@ -33,6 +33,7 @@ export default typescript.config(
       "test-results",
       "mobile/{android,ios,.expo}",
       "mobile/locales/**/*.js",
+      "mobile/assets/icons/*.js",
     ],
   },
   js.configs.recommended,

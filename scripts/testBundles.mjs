@@ -4,7 +4,7 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { findWhatHermesLacks } from "./lib/hermes.mjs";
 import { inRoot, run } from "./lib/run.mjs";
-import { compileWords, installPackages } from "./lib/setUp.mjs";
+import { generateAppFiles, installPackages } from "./lib/setUp.mjs";
 
 const OUTPUT = inRoot(".cache/bundles");
 const read = (file) => readFileSync(`${OUTPUT}/${file}`, "utf8");
@@ -49,7 +49,7 @@ assert.deepEqual(
 
 const platforms = ["--platform", "ios", "--platform", "android"];
 await installPackages();
-await compileWords();
+await generateAppFiles();
 run(
   "expo",
   ["export", ...platforms, "--no-bytecode", "--no-minify", "--source-maps", "--output-dir", OUTPUT],

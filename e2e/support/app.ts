@@ -178,6 +178,8 @@ export const test = base.extend({
       const context = await browser.newContext({
         ...PHONE,
         permissions: ["notifications", "clipboard-read", "clipboard-write"],
+        // As Playwright advises where requests are routed. offlineStart.spec.ts allows the worker.
+        serviceWorkers: "block",
         ...options,
       });
       await context.addInitScript(keepTouchTimes);

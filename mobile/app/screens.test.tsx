@@ -1,5 +1,5 @@
 // The real navigators and screens over real SQLite, as each phone platform draws them.
-import Ionicons from "@expo/vector-icons/Ionicons";
+import { GLYPHS } from "../assets/icons/glyphs";
 import "../locales/activate";
 import { FREE_SUBSCRIPTION } from "@restoration/core/plans/plan";
 import { assetOps, listFor } from "@restoration/core/testing/builders";
@@ -69,7 +69,7 @@ test("Collection, Due, Settings, Info, Maintenance and the asset form all draw a
   render(<App />);
   await sees("1 of 1");
   await tap("Due");
-  await sees(`bilge ${String.fromCodePoint(Ionicons.glyphMap.flag)}`);
+  await sees(`bilge ${GLYPHS.flag}`);
   await tap("Settings");
   await sees("Reminder time");
   await tap("Collection");

@@ -5,6 +5,7 @@ import { gestureLibraries } from "../components/useGestureKit.web";
 import { loadSheetTools } from "../data/sheets/loadSheetTools.web";
 import type { Workspace } from "../data/workspace";
 import { lateModule } from "../hooks/lateModule.web";
+import { keepOfflineCopy } from "../services/offlineCopy.web";
 import type { ScreenLoading } from "./useScreens";
 
 // Long enough for the collection to be drawn first.
@@ -18,6 +19,7 @@ async function loadInTurn(): Promise<void> {
     await load();
     await new Promise((rested) => setTimeout(rested, REST_MS));
   }
+  keepOfflineCopy();
 }
 
 export const useScreens = screens.useExports;

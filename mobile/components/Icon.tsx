@@ -1,10 +1,11 @@
 // Icons are decoration: the control or the words beside one carry its meaning.
-import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { AssetType } from "@restoration/core/assets/asset";
 import type { ReactElement } from "react";
 import { Text } from "react-native";
 import { useTheme } from "styled-components/native";
+import { GLYPHS, TYPE_GLYPHS } from "../assets/icons/glyphs";
+import Icons from "../assets/icons/Icons.ttf";
+import TypeIcons from "../assets/icons/TypeIcons.ttf";
 import type { IconName } from "../constants/icons";
 import type { Colour } from "../constants/theme";
 import { sharedStyle } from "../utils/sharedStyle";
@@ -18,9 +19,8 @@ const TYPE_ICONS: Record<AssetType, string> = {
   bicycle: "bicycle",
   other: "gears",
 };
-const SOLID: string = FontAwesome6.getFontFamily("solid");
 
-export const ICON_FONTS = { ...Ionicons.font, [SOLID]: FontAwesome6.font[SOLID] };
+export const ICON_FONTS = { Icons, TypeIcons };
 
 interface Props<Name> {
   name: Name;
@@ -28,17 +28,14 @@ interface Props<Name> {
   colour?: Colour;
 }
 
-// The library's own component is three deep and waits for its font, which the app has already done.
-function Glyph({
-  font,
-  code,
-  size = 18,
-  colour,
-}: Omit<Props<never>, "name"> & {
-  font: string;
-  code: number;
+interface GlyphProps {
+  font: keyof typeof ICON_FONTS;
+  character?: string;
+  size?: number;
   colour: Colour;
-}): ReactElement {
+}
+
+function Glyph({ font, character, size = 18, colour }: GlyphProps): ReactElement {
   const style = sharedStyle({
     fontFamily: font,
     fontSize: size,
@@ -47,20 +44,15 @@ function Glyph({
   });
   return (
     <Text aria-hidden allowFontScaling={false} style={style}>
-      {String.fromCodePoint(code)}
+      {character}
     </Text>
   );
 }
 
 export const Icon = ({ name, size, colour = "text" }: Props<IconName>): ReactElement => (
-  <Glyph font={Ionicons.getFontFamily()} code={Number(Ionicons.glyphMap[name])} size={size} colour={colour} />
+  <Glyph font="Icons" character={GLYPHS[name]} size={size} colour={colour} />
 );
 
 export const TypeIcon = ({ name, size, colour = "dueText" }: Props<AssetType>): ReactElement => (
-  <Glyph
-    font={SOLID}
-    code={FontAwesome6.getRawGlyphMap("solid")[TYPE_ICONS[name]]}
-    size={size}
-    colour={colour}
-  />
+  <Glyph font="TypeIcons" character={TYPE_GLYPHS[TYPE_ICONS[name]]} size={size} colour={colour} />
 );

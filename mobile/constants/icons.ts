@@ -1,7 +1,8 @@
-import type Ionicons from "@expo/vector-icons/Ionicons";
+import type ionicons from "@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json";
 import type { EntryType } from "@restoration/core/logbook/entry";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** Write each name out whole: the build keeps only the glyphs whose names it finds in quotes. */
+export type IconName = keyof typeof ionicons;
 
 export const ENTRY_ICONS: Record<EntryType, IconName> = {
   service: "build",

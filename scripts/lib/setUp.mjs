@@ -2,7 +2,9 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
+import { writeIconFonts } from "./iconFonts.mjs";
 import { inRoot, run, tryRun } from "./run.mjs";
+import { writeServiceWorker } from "./serviceWorker.mjs";
 import { whenStale } from "./whenStale.mjs";
 
 const APP_SOURCE = ["app", "components", "constants", "data", "hooks", "services", "utils", "views"].map(
@@ -32,21 +34,32 @@ async function install() {
   });
 }
 
-export const compileWords = () =>
+const compileWords = () =>
   whenStale("words", [...APP_SOURCE, "mobile/locales/changes/en-GB.po"], "mobile/locales/en-US.js", () => {
     run("lingui", ["extract-template"], inApp);
     run("lingui", ["compile"], inApp);
   });
 
+const cutIconFonts = () =>
+  whenStale("icons", [...APP_SOURCE, "package-lock.json"], "mobile/assets/icons/glyphs.js", () =>
+    writeIconFonts(APP_SOURCE),
+  );
+
+/** Writes the files that the app imports and Git does not keep. */
+export async function generateAppFiles() {
+  await compileWords();
+  await cutIconFonts();
+}
+
 /** The first screen needs the fonts and the database, which the app would ask for only once its script has run. */
 function earlyLinkTo(name) {
-  if (/(Inter_|Ionicons|_Solid).*\.ttf$/.test(name))
+  if (/assets\/(fonts|icons)\/.*\.ttf$/.test(name))
     return `<link rel="preload" as="font" crossorigin href="/${name}">`;
   return /\.wasm$|\/worker-/.test(name) ? `<link rel="prefetch" href="/${name}">` : "";
 }
 
 const buildWeb = () =>
-  whenStale("web", ["mobile", "core", "scripts/lib", "package-lock.json"], "dist/web", () => {
+  whenStale("web", ["mobile", "core", "scripts/lib", "package-lock.json"], "dist/web", async () => {
     console.error("Building the app for the browser…");
     const web = inRoot("dist/web");
     rmSync(web, { recursive: true, force: true });
@@ -57,6 +70,7 @@ const buildWeb = () =>
       page,
       readFileSync(page, "utf8").replace("</head>", `${names.map(earlyLinkTo).join("")}</head>`),
     );
+    await writeServiceWorker(web, names);
     for (const name of names.filter((file) => /\.(js|wasm|ttf)$/.test(file))) {
       writeFileSync(path.join(web, `${name}.gz`), gzipSync(readFileSync(path.join(web, name)), { level: 9 }));
     }
@@ -78,7 +92,7 @@ const buildServer = () =>
   });
 
 export async function build() {
-  await compileWords();
+  await generateAppFiles();
   await buildWeb();
   await buildServer();
 }

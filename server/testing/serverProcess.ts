@@ -22,12 +22,12 @@ const clockShiftedBy = (ms) =>
 /** `wrapper` is a command that ends by running the rest of its arguments. `startsAt` sets the server's clock. */
 export async function startServerProcess(
   env = {},
-  { args = ["serve", "--local"], wrapper = [], startsAt = "" } = {},
+  { args = ["serve", "--local"], wrapper = [], startsAt = "", cli = CLI } = {},
 ) {
   const dataDir = env.DATA_DIR ?? scratchFolder();
   const skew = startsAt ? Date.parse(startsAt) - Date.now() : 0;
   const clock = skew ? [clockShiftedBy(skew)] : [];
-  const [command, ...rest] = [...wrapper, process.execPath, ...clock, CLI, ...args];
+  const [command, ...rest] = [...wrapper, process.execPath, ...clock, cli, ...args];
   const child = spawn(command, rest, {
     env: { PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...env },
   });
