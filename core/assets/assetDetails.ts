@@ -4,6 +4,7 @@ import { entryKind, type Entry } from "../logbook/entry";
 import { compareEntries } from "../logbook/timeline";
 import { activityKind, type Activity } from "../maintenance/activity";
 import { meterKind, metersOf, type Meter } from "../meters/meter";
+import { itemsInOrder } from "../records/itemsInOrder";
 import { byCreation, bySortOrder, itemsOf } from "../records/kind";
 import type { StoredRecord } from "../records/record";
 
@@ -22,29 +23,33 @@ export interface AssetDetails {
   attachments: Attachment[];
 }
 
-/** `records` are the asset's live records, outside its projects. Null if the asset itself is not among them. */
-export function assetDetailsOf(records: StoredRecord[]): AssetDetails | null {
-  const [asset] = itemsOf(assetKind, records);
+/**
+ * `records` are the asset's live records, outside its projects. Null if the asset itself is not among them.
+ * Its `earlier` details never change the answer, but spare the work on records that are still the same objects.
+ */
+export function assetDetailsOf(records: StoredRecord[], earlier?: AssetDetails | null): AssetDetails | null {
+  // Nearly all of a long record is entries, which the other kinds need not look through.
+  const others = records.filter(({ kind }) => kind !== entryKind.name);
+  const [asset] = itemsOf(assetKind, others);
   if (!asset) return null;
-  const entries = itemsOf(entryKind, records).sort(compareEntries);
-  const certificates = itemsOf(certificateKind, records).sort(byCreation);
-  const holderIds = new Set([...entries, ...certificates].map(({ id }) => id));
-  const activities = itemsOf(activityKind, records);
+  const entries = itemsInOrder(entryKind, records, compareEntries, earlier?.entries);
+  const certificates = itemsOf(certificateKind, others).sort(byCreation);
+  const attachments = itemsInOrder(attachmentKind, others, byCreation, earlier?.attachments);
+  const holderIds = new Set(attachments.length ? [...entries, ...certificates].map(({ id }) => id) : []);
+  const activities = itemsOf(activityKind, others);
   const byMeter = activities.filter(({ schedule }) => schedule.meter).sort(byCreation);
   return {
     asset,
     certificates,
     entries,
-    facts: itemsOf(factKind, records).sort(bySortOrder),
+    facts: itemsOf(factKind, others).sort(bySortOrder),
     activities,
     meters: metersOf(
-      itemsOf(meterKind, records),
+      itemsOf(meterKind, others),
       entries,
       byMeter.map(({ schedule }) => schedule),
     ),
-    attachments: itemsOf(attachmentKind, records)
-      .filter(({ holderId }) => !holderId || holderIds.has(holderId))
-      .sort(byCreation),
+    attachments: attachments.filter(({ holderId }) => !holderId || holderIds.has(holderId)),
   };
 }
 

@@ -1,5 +1,6 @@
 // Calendar days as YYYY-MM-DD. They are never instants, so no time zone can move them.
 import dayjs from "dayjs";
+import { memoized } from "../records/memoized";
 
 export type Day = string;
 /** A day, or only its month (YYYY-MM) or year (YYYY), for events long ago. */
@@ -9,7 +10,9 @@ const MS_PER_DAY = 86_400_000;
 const FORMAT = "YYYY-MM-DD";
 
 export const dayNumber = (day: Day): number => Date.parse(day) / MS_PER_DAY;
-export const dayFromNumber = (days: number): Day => new Date(days * MS_PER_DAY).toISOString().slice(0, 10);
+export const dayFromNumber = memoized((days: number): Day =>
+  new Date(days * MS_PER_DAY).toISOString().slice(0, 10),
+);
 export const addDays = (day: Day, days: number): Day => dayFromNumber(dayNumber(day) + days);
 export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 export const addMonths = (day: Day, months: number): Day => dayjs(day).add(months, "month").format(FORMAT);

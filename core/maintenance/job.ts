@@ -158,13 +158,30 @@ export const isDeadlineRoutine = ({
 export const sortDayOf = ({ due, overdueFrom }: Job): Day =>
   overdueFrom === NEVER ? addDays(due, 1) : overdueFrom;
 
+/** The entries that complete each job or note its defect, so that no job looks through the whole logbook. */
+function entriesByJob(entries: Entry[]): Map<string, Entry[]> {
+  const byJob = new Map<string, Entry[]>();
+  const note = (jobId: string, entry: Entry): void => {
+    const noted = byJob.get(jobId);
+    if (!noted) byJob.set(jobId, [entry]);
+    else if (noted[noted.length - 1] !== entry) noted.push(entry);
+  };
+  for (const entry of entries) {
+    for (const id of entry.activityIds) note(id, entry);
+    if (entry.defectActivityId) note(entry.defectActivityId, entry);
+  }
+  return byJob;
+}
+
 /** Soonest first. */
 export function jobsOf(details: AssetDetails): Job[] {
+  const byJob = entriesByJob(details.entries);
+  const entriesOf = ({ id }: { id: string }): Entry[] => byJob.get(id) ?? [];
   return [
-    ...details.activities.map((activity) => jobOf(details, activity)),
+    ...details.activities.map((activity) => jobOf({ ...details, entries: entriesOf(activity) }, activity)),
     ...expiriesOf(details).flatMap((expiry) => renewalJob(expiry) ?? []),
   ]
-    .map((job) => ({ ...job, defect: openDefectOf(job.id, details.entries) }))
+    .map((job) => ({ ...job, defect: openDefectOf(job.id, entriesOf(job)) }))
     .sort(
       (a, b) =>
         compareText(sortDayOf(a), sortDayOf(b)) ||

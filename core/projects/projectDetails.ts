@@ -1,5 +1,6 @@
 // Everything that is kept about one project, sorted for reading.
 import { groupBy } from "../records/groupBy";
+import { itemsInOrder } from "../records/itemsInOrder";
 import { byCreation, bySortOrder, itemsOf } from "../records/kind";
 import type { StoredRecord } from "../records/record";
 import { compareText } from "../text/fold";
@@ -33,8 +34,11 @@ export interface ProjectDetails {
   outside?: OutsideFacts;
 }
 
-/** `records` are the project's live records. Null if the project itself is not among them. */
-export function projectDetailsOf(records: StoredRecord[]): ProjectDetails | null {
+/** `records` are the project's live records. Null if the project itself is not among them. `earlier` only spares work. */
+export function projectDetailsOf(
+  records: StoredRecord[],
+  earlier?: ProjectDetails | null,
+): ProjectDetails | null {
   const [project] = itemsOf(projectKind, records);
   if (!project) return null;
   const lines = groupBy(itemsOf(invoiceLineKind, records).sort(bySortOrder), ({ invoiceId }) => invoiceId);
@@ -42,8 +46,8 @@ export function projectDetailsOf(records: StoredRecord[]): ProjectDetails | null
     project,
     components: itemsOf(componentKind, records).sort(bySortOrder),
     tasks: itemsOf(taskKind, records).sort(bySortOrder),
-    time: itemsOf(timeEntryKind, records),
-    parts: itemsOf(partKind, records).sort(byCreation),
+    time: itemsInOrder(timeEntryKind, records, byCreation, earlier?.time),
+    parts: itemsInOrder(partKind, records, byCreation, earlier?.parts),
     invoices: itemsOf(invoiceKind, records)
       .sort((a, b) => compareText(b.date, a.date) || byCreation(b, a))
       .map((invoice) => ({

@@ -1,14 +1,19 @@
 // Text reduced to its letters and digits, so that "Citroën DS 21" meets "citroen ds21".
 const UNDECOMPOSED: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ı: "i" };
 
+const ASCII = /^[\t-~]*$/;
+
 /** In lower case and without accents, but with its spaces and punctuation. */
 export const plainLetters = (text: string): string =>
-  text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036fßæœøłđı]/g, (letter) => UNDECOMPOSED[letter] ?? "");
+  ASCII.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/[\u0300-\u036fßæœøłđı]/g, (letter) => UNDECOMPOSED[letter] ?? "");
 
-export const SIGNS = /[^\p{L}\p{N}]+/gu;
+// All but letters and digits. ASCII is spelt out, since Hermes goes through each of a class's hundreds of ranges.
+export const SIGNS = /(?:[\0-/:-@[-`{-\x7f]|[^\0-\x7f\p{L}\p{N}])+/gu;
 
 export const fold = (text: string): string => plainLetters(text).replace(SIGNS, "");
 

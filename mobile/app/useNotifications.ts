@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { openJobsOf } from "@restoration/core/maintenance/job";
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { readAssetDetails } from "../data/queries/assets";
 import { attempt } from "../hooks/prompts";
 import { useMarkDone } from "../hooks/useMarkDone";
 import { useWorkspace } from "../hooks/useWorkspace";
@@ -32,7 +31,7 @@ export function useNotifications(): void {
       if (!job) return navigation.navigate("Home", { screen: "Due" }, { pop: true });
       navigation.navigate("Job", { assetId: job.assetId, jobId: job.id });
       if (action !== "markDone") return;
-      const details = await workspace.db.use((sql) => readAssetDetails(sql, job.assetId));
+      const details = await workspace.db.readAsset(job.assetId);
       // If its date has moved since the notification was planned, the job has been dealt with already.
       const current = details && openJobsOf(details).find(({ id, due }) => id === job.id && due === job.due);
       if (current) await markDone([current]);

@@ -23,8 +23,9 @@ export interface Committed {
   assets: Map<string, AssetDetails | null>;
 }
 
-const LEAST_BATCH = 100;
-const MOST_BATCHES = 10;
+// Hermes checks this many new assets within 50 ms. Each batch also goes through the whole outbox, which limits their number.
+const LEAST_BATCH = 40;
+const MOST_BATCHES = 50;
 
 async function undo(db: LocalDatabase, changes: Op[][], before: Map<string, StoredRecord>): Promise<void> {
   const isDeletion = ({ op }: Op): boolean => op === "delete";

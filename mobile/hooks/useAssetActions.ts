@@ -8,7 +8,6 @@ import { edit, inAsset, remove } from "@restoration/core/records/ops";
 import { useMemo } from "react";
 import { hasRoomForAsset } from "../data/assetRoom";
 import type { Committed } from "../data/commit";
-import { readAssetDetails } from "../data/queries/assets";
 import { formatDay } from "../utils/format";
 import { ask, askToChoose, showToast } from "./prompts";
 import { useDelete } from "./useDelete";
@@ -43,7 +42,7 @@ export function useAssetActions(): AssetActions {
   const askAndDelete = useDelete();
   return useMemo(() => {
     const setArchived = async (id: string, archived: boolean): Promise<Committed> => {
-      const details = await db.use((sql) => readAssetDetails(sql, id));
+      const details = await db.readAsset(id);
       return commit(() => (details ? edit(assetKind, details.asset, { archived }) : []));
     };
     return {
@@ -62,7 +61,7 @@ export function useAssetActions(): AssetActions {
           showToast(t`Your plan has no room for another asset.`);
           return navigation.navigate("Plan");
         }
-        const details = await db.use((sql) => readAssetDetails(sql, id));
+        const details = await db.readAsset(id);
         const sale = details && lastSaleOf(details);
         const isCalledOff = sale ? await askIfCalledOff(sale) : false;
         if (details && sale && isCalledOff) await commit(() => callOffSale(details.asset, sale));

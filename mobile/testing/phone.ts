@@ -3,8 +3,6 @@ import { newId } from "@restoration/core/testing/builders";
 import { commit } from "../data/commit";
 import { AttachmentFiles } from "../data/files/attachmentFiles";
 import { sendUploads } from "../data/files/uploads";
-import { readAssetDetails } from "../data/queries/assets";
-import { readProjectDetails } from "../data/queries/projects";
 import { ruleContextOf } from "../data/database/changes";
 import { LocalDatabase } from "../data/database/localDatabase";
 import { selectJson } from "../data/database/sql";
@@ -74,11 +72,11 @@ export class Phone {
   }
 
   details(assetId) {
-    return this.db.use((sql) => readAssetDetails(sql, assetId));
+    return this.db.readAsset(assetId);
   }
 
   project(projectId) {
-    return this.db.use((sql) => readProjectDetails(sql, projectId));
+    return this.db.readProject(projectId);
   }
 
   /** Every live record, as the screens would see it. */

@@ -1,7 +1,9 @@
 // The phone's records and outbox. Every write is one transaction, and they run one at a time.
 import { assetKind } from "@restoration/core/assets/asset";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
 import { FREE_SUBSCRIPTION, type Subscription } from "@restoration/core/plans/plan";
 import { projectKind } from "@restoration/core/projects/project";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { isSameValue } from "@restoration/core/records/ops";
 import type { Revision } from "@restoration/core/sync/contract";
 import type { Stamp } from "@restoration/core/sync/stamp";
@@ -13,6 +15,7 @@ import { replaceFormerUserId } from "./formerUser";
 import { migrate } from "./migrations";
 import { itemsOnlyIn, type OutboxItem } from "./outbox";
 import { markRebuilt, readNextBatch, rebuildBatch } from "./rebuild";
+import { newRecent } from "./recentParents";
 import { NO_RECORDS_CHANGED, rewriteRows, type Changed, type RowUpdate } from "./rows";
 import { deleteRows, inTransaction, readMeta, replaceRows, selectJson, writeMeta } from "./sql";
 import type { LabelsOf } from "./summaries";
@@ -101,6 +104,7 @@ export class LocalDatabase {
   readonly opened: Promise<void>;
   private queue: Promise<unknown>;
   private readonly listeners = new Set<(changed: Changed) => void>();
+  private recent = newRecent();
   private hasStaleSummaries = false;
 
   /** It can be used at once, so that the first screen is drawn while the database opens. */
@@ -116,6 +120,13 @@ export class LocalDatabase {
     this.queue = result.catch(() => undefined);
     return result;
   }
+
+  /** Null if it is gone. The answer is shared, so nothing may change it in place. */
+  readonly readAsset = (id: string): Promise<AssetDetails | null> =>
+    this.use((sql) => this.recent.assets.read(sql, id));
+
+  readonly readProject = (id: string): Promise<ProjectDetails | null> =>
+    this.use((sql) => this.recent.projects.read(sql, id));
 
   async transact(decide: Decide): Promise<void> {
     await this.transactAndReport(decide);
@@ -134,6 +145,9 @@ export class LocalDatabase {
         const changed = await this.save(sql, before, after, rowUpdates);
         if (changed?.hasAccountRecords) after.account = await readAccountRecords(sql);
         return { after, changed };
+      }).catch((error: unknown) => {
+        this.recent = newRecent();
+        throw error;
       });
       this.state.setState(after);
       if (changed) this.announce(changed);
@@ -214,6 +228,7 @@ export class LocalDatabase {
       joined.map((item) => ({ position: item.position, item: JSON.stringify(item) })),
     );
     const all = [...left, ...joined].flatMap(rowUpdatesOf).concat(rowUpdates);
-    return all.length ? rewriteRows(sql, all, after.outbox, this.options.labelsOf) : null;
+    const derivation = { labelsOf: this.options.labelsOf, recent: this.recent };
+    return all.length ? rewriteRows(sql, all, after.outbox, derivation) : null;
   }
 }

@@ -1,13 +1,14 @@
 // Each row holds the server's copy of a record and, while the outbox touches it, that copy with the edits applied.
-import { assetDetailsOf, type AssetDetails } from "@restoration/core/assets/assetDetails";
-import { projectDetailsOf, type ProjectDetails } from "@restoration/core/projects/projectDetails";
-import { groupBy } from "@restoration/core/records/groupBy";
+import type { AssetDetails } from "@restoration/core/assets/assetDetails";
+import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
+import { chunksOf } from "@restoration/core/records/chunks";
 import { isSameValue } from "@restoration/core/records/ops";
 import type { Address, StoredRecord } from "@restoration/core/records/record";
 import { applyOp } from "@restoration/core/sync/merge";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { waitingIn, type OutboxItem } from "./outbox";
 import { writeProjectCards } from "./projectCards";
+import type { Recent } from "./recentParents";
 import { writeSearchLines } from "./searchLines";
 import { deleteRows, LIST, replaceRows, selectJson } from "./sql";
 import { writeSummaries, type LabelsOf } from "./summaries";
@@ -42,12 +43,19 @@ export const NO_RECORDS_CHANGED: Changed = {
   hasDeletions: false,
 };
 
+interface Derivation {
+  labelsOf: LabelsOf;
+  recent: Recent;
+}
+
+// A tap is heard between two statements, and Hermes prepares this many rows well within 50 ms.
+const ROWS_PER_CHUNK = 400;
+
 type NewRow = Row & Pick<RowUpdate, "address" | "scope">;
 
 const shownOf = (row: Row | undefined): StoredRecord | undefined =>
   row?.edited ?? row?.confirmed ?? undefined;
 const isLive = (record: StoredRecord | undefined): record is StoredRecord => !!record && !record.deleted;
-const distinct = (ids: (string | null)[]): string[] => [...new Set(ids)].filter((id) => id !== null);
 
 async function readRows(sql: SqlDriver, ids: string[]): Promise<Map<string, Row>> {
   const rows = await selectJson<Row & { id: string }>(
@@ -95,43 +103,30 @@ async function writeRows(sql: SqlDriver, rows: NewRow[]): Promise<void> {
   await replaceRows(sql, "records", kept);
 }
 
-/** The assets and projects as they are once `rows` are written. Read beforehand, so that new rows are not read back. */
-async function readOutcome(sql: SqlDriver, rows: NewRow[]): Promise<Changed> {
-  const addresses = rows.map(({ address }) => address);
-  const assetIds = distinct(addresses.map(({ assetId, projectId }) => (projectId ? null : assetId)));
-  const projectIds = distinct(addresses.map(({ projectId }) => projectId));
-  const stored = await selectJson<StoredRecord>(
-    sql,
-    `select shown as json from records where project_id is null and asset_id in ${LIST} and live
-     union all select shown from records where project_id in ${LIST} and live`,
-    [JSON.stringify(assetIds), JSON.stringify(projectIds)],
-  );
-  const records = new Map<string, StoredRecord | undefined>(stored.map((record) => [record.id, record]));
-  for (const row of rows) records.set(row.address.id, shownOf(row));
-
-  const byParent = groupBy(
-    [...records.values()].filter(isLive),
-    ({ projectId, assetId }) => projectId ?? assetId,
-  );
+/** The assets and projects as they are once `rows` are written. */
+async function readOutcome(sql: SqlDriver, rows: NewRow[], recent: Recent): Promise<Changed> {
+  const rewrites = rows.map((row) => {
+    const shown = shownOf(row);
+    return { address: row.address, record: isLive(shown) ? shown : undefined };
+  });
   return {
     ...NO_RECORDS_CHANGED,
-    kinds: new Set(addresses.map(({ kind }) => kind)),
-    assets: new Map(assetIds.map((id) => [id, assetDetailsOf(byParent.get(id) ?? [])])),
-    projects: new Map(projectIds.map((id) => [id, projectDetailsOf(byParent.get(id) ?? [])])),
-    hasAccountRecords: addresses.some(({ assetId }) => !assetId),
+    kinds: new Set(rows.map(({ address }) => address.kind)),
+    assets: await recent.assets.rewrite(sql, rewrites),
+    projects: await recent.projects.rewrite(sql, rewrites),
+    hasAccountRecords: rows.some(({ address }) => !address.assetId),
   };
 }
 
-export async function rewriteRows(
+/** Writes the rows, and all that is derived from those among them that look different now. */
+async function writeChunk(
   sql: SqlDriver,
-  rowUpdates: RowUpdate[],
-  outbox: OutboxItem[],
-  labelsOf: LabelsOf,
+  rows: NewRow[],
+  oldRows: Map<string, Row>,
+  { labelsOf, recent }: Derivation,
 ): Promise<Changed> {
-  const oldRows = await readRows(sql, distinct(rowUpdates.map(({ address }) => address.id)));
-  const rows = replayOutbox(oldRows, rowUpdates, outbox);
   const different = rows.filter((row) => !isSameValue(shownOf(row), shownOf(oldRows.get(row.address.id))));
-  const changed = different.length ? await readOutcome(sql, different) : NO_RECORDS_CHANGED;
+  const changed = different.length ? await readOutcome(sql, different, recent) : NO_RECORDS_CHANGED;
 
   await writeRows(sql, rows);
   await writeSearchLines(
@@ -141,5 +136,25 @@ export async function rewriteRows(
   );
   await writeSummaries(sql, changed.assets, labelsOf);
   await writeProjectCards(sql, changed.projects);
-  return { ...changed, hasDeletions: rows.some((row) => !isLive(shownOf(row))) };
+  return changed;
+}
+
+export async function rewriteRows(
+  sql: SqlDriver,
+  rowUpdates: RowUpdate[],
+  outbox: OutboxItem[],
+  derivation: Derivation,
+): Promise<Changed> {
+  const oldRows = await readRows(sql, [...new Set(rowUpdates.map(({ address }) => address.id))]);
+  const rows = replayOutbox(oldRows, rowUpdates, outbox);
+  const parts: Changed[] = [];
+  for (const chunk of chunksOf(rows, ROWS_PER_CHUNK))
+    parts.push(await writeChunk(sql, chunk, oldRows, derivation));
+  return {
+    kinds: new Set(parts.flatMap(({ kinds }) => [...kinds])),
+    assets: new Map(parts.flatMap(({ assets }) => [...assets])),
+    projects: new Map(parts.flatMap(({ projects }) => [...projects])),
+    hasAccountRecords: parts.some(({ hasAccountRecords }) => hasAccountRecords),
+    hasDeletions: rows.some((row) => !isLive(shownOf(row))),
+  };
 }

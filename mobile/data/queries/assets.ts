@@ -6,15 +6,6 @@ import type { StoredRecord } from "@restoration/core/records/record";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { selectJson } from "../database/sql";
 
-export const readAssetDetails = async (sql: SqlDriver, assetId: string): Promise<AssetDetails | null> =>
-  assetDetailsOf(
-    await selectJson(
-      sql,
-      "select shown as json from records where project_id is null and asset_id = ? and live",
-      [assetId],
-    ),
-  );
-
 /** The live records of an asset's live projects, with the vendors that they name. */
 export const readProjectRecordsOf = (sql: SqlDriver, assetId: string): Promise<StoredRecord[]> =>
   selectJson(

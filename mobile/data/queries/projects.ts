@@ -1,13 +1,7 @@
-import { projectDetailsOf, type ProjectDetails } from "@restoration/core/projects/projectDetails";
 import type { StoredRecord } from "@restoration/core/records/record";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import type { ProjectCard } from "../database/projectCards";
 import { selectJson } from "../database/sql";
-
-export const readProjectDetails = async (sql: SqlDriver, projectId: string): Promise<ProjectDetails | null> =>
-  projectDetailsOf(
-    await selectJson(sql, "select shown as json from records where project_id = ? and live", [projectId]),
-  );
 
 /** All projects or one asset's, finished ones last. Those of an asset that was just deleted are left out. */
 export const readProjectCards = (sql: SqlDriver, assetId: string | null): Promise<ProjectCard[]> =>

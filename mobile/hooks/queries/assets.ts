@@ -7,9 +7,8 @@ import { projectKind } from "@restoration/core/projects/project";
 import { vendorKind } from "@restoration/core/projects/purchases";
 import { KINDS } from "@restoration/core/records/kinds";
 import type { StoredRecord } from "@restoration/core/records/record";
-import { useCallback, useId, useMemo } from "react";
+import { useId, useMemo } from "react";
 import {
-  readAssetDetails,
   readAssets,
   readAssetNames,
   readInsurers,
@@ -20,7 +19,7 @@ import { useWorkspace } from "../useWorkspace";
 import { useLiveQuery, useDetailsQuery } from "./liveQuery";
 
 export const useAssetDetails = (id: string): AssetDetails | null | undefined =>
-  useDetailsQuery(id, readAssetDetails);
+  useDetailsQuery(id, useReadAssetDetails());
 
 /** An asset's details, with every live record that it and its projects hold, and their vendors. */
 export type WholeAsset = AssetDetails & { records: StoredRecord[] };
@@ -40,8 +39,7 @@ export function useWholeAsset(id: string): WholeAsset | null | undefined {
 
 /** For a tap that needs an asset which its screen does not show. */
 export function useReadAssetDetails(): (id: string) => Promise<AssetDetails | null> {
-  const { db } = useWorkspace();
-  return useCallback((id) => db.use((sql) => readAssetDetails(sql, id)), [db]);
+  return useWorkspace().db.readAsset;
 }
 
 export function useReadAssets(): () => Promise<Asset[]> {

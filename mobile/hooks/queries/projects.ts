@@ -4,8 +4,9 @@ import type { ProjectDetails } from "@restoration/core/projects/projectDetails";
 import { OUTSIDE_FACTS } from "@restoration/core/projects/sharing";
 import { KINDS } from "@restoration/core/records/kinds";
 import type { StoredRecord } from "@restoration/core/records/record";
-import { readProjectDetails, readProjectCards, readVendorUses } from "../../data/queries/projects";
+import { readProjectCards, readVendorUses } from "../../data/queries/projects";
 import type { ProjectCard } from "../../data/database/projectCards";
+import { useWorkspace } from "../useWorkspace";
 import { useDetailsQuery, useLiveQuery } from "./liveQuery";
 
 export type { ProjectCard };
@@ -18,7 +19,7 @@ const dependsOn = [
 ];
 
 export const useProjectDetails = (id: string): ProjectDetails | null | undefined =>
-  useDetailsQuery(id, readProjectDetails);
+  useDetailsQuery(id, useWorkspace().db.readProject);
 
 export const useProjectCards = (assetId: string | null): ProjectCard[] | undefined =>
   useLiveQuery({ key: ["projects", assetId], dependsOn, read: (sql) => readProjectCards(sql, assetId) });

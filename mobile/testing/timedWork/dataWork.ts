@@ -4,7 +4,6 @@ import { openJobsOf } from "@restoration/core/maintenance/job";
 import { commit } from "../../data/commit";
 import { ruleContextOf } from "../../data/database/changes";
 import { LocalDatabase } from "../../data/database/localDatabase";
-import { readAssetDetails } from "../../data/queries/assets";
 import { savePullReply } from "../../data/sync/replies";
 import { timesOf } from "./stopwatch";
 
@@ -17,7 +16,7 @@ export async function openDatabase(sql, { now }) {
 }
 
 async function timeWrites(db, { assetId }, entryOf) {
-  const [job] = openJobsOf(await db.use((sql) => readAssetDetails(sql, assetId)));
+  const [job] = openJobsOf(await db.readAsset(assetId));
   return timesOf((round) => commit(db, [[markDone(ruleContextOf(db), job, entryOf(round))]]));
 }
 
