@@ -20,6 +20,7 @@ import { readToken, writeToken } from "../services/tokenVault";
 import { conditionLabel, typeLabel } from "../utils/assetWords";
 import { wordNotification } from "../utils/notificationWords";
 import { LocalDatabase } from "./database/localDatabase";
+import { forgetLastShownOnChange } from "./lastShown";
 import { saveSubscription } from "./sync/replies";
 import { keepForReturn, storageIdOf, takeOverKept, wipeDeletedUsers, wipeUser } from "./userStorage";
 import { Workspace } from "./workspace";
@@ -93,6 +94,7 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
       newId: randomUUID,
       labelsOf: ({ type, condition }) => [typeLabel(type), conditionLabel(condition)],
     });
+    forgetLastShownOnChange(db);
 
     const workspace = new Workspace({
       db,

@@ -16,6 +16,7 @@ import {
   type CollectionRow,
   type CollectionGroup,
 } from "../../data/queries/collection";
+import { FIRST_PAGE } from "../usePaging";
 import { useToday } from "../useToday";
 import { useLiveQuery } from "./liveQuery";
 
@@ -33,10 +34,12 @@ const CARD_KINDS = [
 
 export function useAssetCards(filter: CollectionFilter, limit: number): CollectionRow[] | undefined {
   const today = useToday();
+  const isFirstScreen = !filter.terms.length && filter.show === "all" && limit === FIRST_PAGE;
   return useLiveQuery({
     key: ["collection", filter, today, limit],
     dependsOn: CARD_KINDS,
     read: (sql) => readCollection(sql, filter, today, limit),
+    keptAs: isFirstScreen ? `cards.${filter.sort}` : undefined,
   });
 }
 
@@ -48,7 +51,7 @@ export const useHiddenCount = (filter: CollectionFilter): number =>
   }) ?? 0;
 
 export const useCollectionGroups = (): CollectionGroup[] | undefined =>
-  useLiveQuery({ key: ["shelves"], dependsOn: [assetKind, entryKind], read: readCollectionGroups });
+  useLiveQuery({ key: ["shelves"], dependsOn: CARD_KINDS, read: readCollectionGroups, keptAs: "groups" });
 
 export const useActiveAssetCount = (): number | undefined =>
   useLiveQuery({ key: ["activeCount"], dependsOn: [assetKind], read: readActiveCount });

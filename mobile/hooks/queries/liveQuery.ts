@@ -1,7 +1,10 @@
 // Reads of the phone's database that stay current. Each says what it depends on, and only that makes it read again.
 import type { Kind } from "@restoration/core/records/kind";
 import { keepPreviousData, QueryClient, useQuery, type Query } from "@tanstack/react-query";
+import { useState } from "react";
 import type { LocalDatabase } from "../../data/database/localDatabase";
+import { keepLastShown, takeLastShown } from "../../data/lastShown";
+import { useIsOpening } from "../../data/session";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { useIsInView } from "../useIsInView";
 import { useWorkspace } from "../useWorkspace";
@@ -16,6 +19,8 @@ interface LiveQuery<T> {
   /** The kinds of record whose change can alter the result. */
   dependsOn: readonly Dependency[];
   read: (sql: SqlDriver) => Promise<T>;
+  /** For the first screen. The result is kept under this name, and stands in at the next start until it is read again. */
+  keptAs?: string;
 }
 
 const detailsKeyOf = (id: string): string[] => ["details", id];
@@ -42,27 +47,32 @@ export function queryClientFor(db: LocalDatabase): QueryClient {
 }
 
 /** Undefined until first read. A screen that is out of sight is read again only when it comes back. */
-export function useLiveQuery<T>({ key, dependsOn, read }: LiveQuery<T>): T | undefined {
+export function useLiveQuery<T>({ key, dependsOn, read, keptAs }: LiveQuery<T>): T | undefined {
   const { db } = useWorkspace();
-  return useQuery<unknown>({
+  const [lastShown] = useState(() =>
+    keptAs && useIsOpening.getState() ? takeLastShown<T>(db, keptAs) : undefined,
+  );
+  const readAndKeep = async (sql: SqlDriver): Promise<T> => {
+    const result = await read(sql);
+    if (keptAs) keepLastShown(db, keptAs, result);
+    return result;
+  };
+  const { data = lastShown } = useQuery<unknown>({
     queryKey: key,
-    queryFn: () => db.use(read),
+    queryFn: () => db.use(readAndKeep),
     meta: { dependsOn },
     placeholderData: keepPreviousData,
     subscribed: useIsInView(),
     throwOnError: true,
-  }).data as T | undefined;
+  });
+  return data as T | undefined;
 }
 
 /** Depends on the records of one asset or project. Null once that is gone. */
-export function useDetailsQuery<T>(
-  id: string,
-  read: (sql: SqlDriver, id: string) => Promise<T>,
-): T | undefined {
-  const { db } = useWorkspace();
+export function useDetailsQuery<T>(id: string, read: (id: string) => Promise<T>): T | undefined {
   return useQuery({
     queryKey: detailsKeyOf(id),
-    queryFn: () => db.use((sql) => read(sql, id)),
+    queryFn: () => read(id),
     subscribed: useIsInView(),
     // Comparing thousands of records with their old copies would cost more than drawing the few in view.
     structuralSharing: false,

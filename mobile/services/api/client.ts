@@ -21,7 +21,7 @@ import {
   type ResendReply,
   type ResendRequest,
 } from "@restoration/core/sync/contract";
-import axios, { type AxiosError, type AxiosRequestConfig } from "axios";
+import { create, type AxiosError, type AxiosInstance, type AxiosRequestConfig } from "axios";
 import type { FileSize, UploadPart } from "../files/localFiles";
 
 export class ApiFailure extends Error {
@@ -63,9 +63,11 @@ function codeForBare(status: number): string {
 }
 
 export function createApi({ baseUrl, token, onSignedOut, timeZone, onEmail }: ApiOptions) {
-  const http = axios.create({ baseURL: `${baseUrl}/api`, timeout: TIMEOUT_MS });
+  let http: AxiosInstance | undefined;
 
   async function call<Reply>(config: AxiosRequestConfig, retries = 0): Promise<Reply> {
+    // Not made sooner, since that would run all of axios before the first screen.
+    http ??= create({ baseURL: `${baseUrl}/api`, timeout: TIMEOUT_MS });
     const sentWith = token();
     const headers = { ...config.headers, ...(sentWith && { Authorization: `Bearer ${sentWith}` }) };
     try {

@@ -15,6 +15,7 @@ import { SyncLine } from "../../components/SyncLine";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../constants/theme";
 import type { CollectionSort, CollectionGroup } from "../../data/queries/collection";
+import { useIsOpening } from "../../data/session";
 import { showMenu } from "../../hooks/prompts";
 import { useAssetCards, useCollectionGroups, useHiddenCount } from "../../hooks/queries/collection";
 import { useProjectCards } from "../../hooks/queries/projects";
@@ -94,6 +95,7 @@ export function CollectionView(): ReactElement {
   const today = useToday();
   const currency = useDefaultCurrency();
   const { assetLimit } = useSubscription();
+  const isPlanKnown = !useIsOpening();
   const [search, setSearch] = useState("");
   const [chosen, setChosen] = useState<CollectionGroup["show"]>("all");
   const [sort, setSort] = useRemembered<CollectionSort>("collectionSort", "name");
@@ -134,7 +136,9 @@ export function CollectionView(): ReactElement {
   return (
     <Screen
       title={t`Collection`}
-      left={<Text variant="meta">{groups ? usageWords(all?.count ?? 0, assetLimit) : ""}</Text>}
+      left={
+        <Text variant="meta">{groups && isPlanKnown ? usageWords(all?.count ?? 0, assetLimit) : ""}</Text>
+      }
       right={<Button label={t`Add`} icon="add" onPress={add} />}
     >
       {!groups || !rows ? (
