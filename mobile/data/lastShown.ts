@@ -19,6 +19,8 @@ export function keepLastShown(db: LocalDatabase, name: string, shown: unknown): 
   }
 }
 
+export const hasLastShown = (db: LocalDatabase): boolean => deviceStorage.keysWith(keyOf(db, "")).length > 0;
+
 /** It can be taken once, so that a copy which cannot be drawn spoils no second start. */
 export function takeLastShown<T>(db: LocalDatabase, name: string): T | undefined {
   const shown = deviceStorage.get<T>(keyOf(db, name));

@@ -12,6 +12,7 @@ import { SERVER_URL } from "../services/api/address";
 import { ApiFailure, createApi } from "../services/api/client";
 import { reportError, tagReports } from "../services/crashReports";
 import { openUserDatabase } from "../services/database/expoDriver";
+import { giveHeadStart } from "../services/database/platform";
 import { deviceStorage } from "../services/deviceStorage";
 import { openUserFiles } from "../services/files/userFiles";
 import { useIsOnline } from "../services/network";
@@ -20,7 +21,7 @@ import { readToken, writeToken } from "../services/tokenVault";
 import { conditionLabel, typeLabel } from "../utils/assetWords";
 import { wordNotification } from "../utils/notificationWords";
 import { LocalDatabase } from "./database/localDatabase";
-import { forgetLastShownOnChange } from "./lastShown";
+import { forgetLastShownOnChange, hasLastShown } from "./lastShown";
 import { saveSubscription } from "./sync/replies";
 import { keepForReturn, storageIdOf, takeOverKept, wipeDeletedUsers, wipeUser } from "./userStorage";
 import { Workspace } from "./workspace";
@@ -95,6 +96,7 @@ async function enter(user: User, subscription?: Account["subscription"]): Promis
       labelsOf: ({ type, condition }) => [typeLabel(type), conditionLabel(condition)],
     });
     forgetLastShownOnChange(db);
+    if (!hasLastShown(db)) await giveHeadStart();
 
     const workspace = new Workspace({
       db,

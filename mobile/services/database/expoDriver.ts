@@ -1,6 +1,6 @@
 // expo-sqlite, through its async API only: the sync one truncates results in a browser.
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
-import { claimDatabase, giveHeadStart, PRAGMAS } from "./platform";
+import { claimDatabase, PRAGMAS } from "./platform";
 import type { SqlDriver, SqlParams } from "./sqlDriver";
 
 // Each user has a database of their own, so another who signs in sees none of it.
@@ -18,9 +18,8 @@ export async function openUserDatabase(userId: string): Promise<SqlDriver> {
     await db.execAsync(`${PRAGMAS}; pragma cache_size = -32000; pragma temp_store = memory`);
     return db;
   });
-  // A failure is told by the first statement, which comes after the head start.
+  // A failure is told by the first statement.
   connection.catch(() => undefined);
-  await giveHeadStart();
   // Preparing is a round trip to another thread, so each statement is prepared once.
   const statements = new Map<string, SQLiteStatement>();
   const execute = async <Row>(sql: string, params: SqlParams) => {
