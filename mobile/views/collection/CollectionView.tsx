@@ -118,8 +118,9 @@ export function CollectionView(): ReactElement {
   const rows = useAssetCards(filter, limit);
   const hidden = useHiddenCount(filter);
 
-  // A search's hits need a row's width.
-  const showsTiles = !prefersRows && !isCramped && !terms.length;
+  // A search's hits need a row's width. The tiles stay until those are read, so that the list is drawn anew only once.
+  const showsHits = terms.length > 0 && rows?.[0]?.hits !== null;
+  const showsTiles = !prefersRows && !isCramped && !showsHits;
 
   const total = group?.totals.length && !search ? formatTotals(group.totals) : null;
   const chooseSort = (): void =>
