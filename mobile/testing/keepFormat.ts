@@ -1,5 +1,5 @@
-// Writes a small phone database and server folder in today's formats, for every later release to be tested against.
-// Run it once for each release that changes a format: npx tsx mobile/testing/keepFormat.ts NAME
+// Writes a small phone database, server folder and export in today's formats, for every later release to be tested against.
+// Run it once for each release that changes a format: npx vite-node mobile/testing/keepFormat.ts NAME
 import { everyKind } from "@restoration/core/testing/projects";
 import { assetOps } from "@restoration/core/testing/builders";
 import { mkdirSync, writeFileSync } from "node:fs";
@@ -9,6 +9,7 @@ import { jpeg } from "../../server/testing/sampleFiles";
 import { startServerProcess } from "../../server/testing/serverProcess";
 import { nodeSqlite } from "./nodeSqlite";
 import { Phone } from "./phone";
+import { exportOf } from "./zips";
 
 async function keepFormat(folder) {
   mkdirSync(folder, { recursive: true });
@@ -17,14 +18,24 @@ async function keepFormat(folder) {
   const phone = await Phone.of(client, nodeSqlite(path.join(folder, "phone.db")));
   const records = everyKind(client.id);
   await phone.do(() => Object.values(records));
+  const label = {
+    title: "Bill of sale",
+    date: "1965-06",
+    paperType: "invoice",
+    rotation: 90,
+    isPublic: true,
+  };
+  await phone.do(() => ({ ...records.paper, op: "edit", fields: { ...label, entryId: records.entry.id } }));
   await phone.do(() => assetOps({ name: "Second" }));
   await phone.do(() => assetOps({ name: "Past the limit" }));
   await phone.sync();
   await client.upload(records.paper.id, await jpeg(24, 16).toBuffer());
   await phone.sync();
+  writeFileSync(path.join(folder, "export.zip"), (await exportOf(phone)).bytes);
   await phone.do(() => ({ ...records.asset, op: "edit", fields: { make: "Not yet sent" } }));
 
   const expected = {
+    keptAt: Date.now(),
     userId: client.id,
     paperId: records.paper.id,
     onServer: await client.pullAll(),

@@ -18,21 +18,21 @@ const withoutUpgraded = (records) =>
     }))
     .sort((a, b) => a.id.localeCompare(b.id));
 
-test.each(["1", "2"])(
+test.each(["1", "2", "3"])(
   "a phone and a server of format %s keep everything, and go on syncing",
   async (name) => {
     const folder = copyOfFormat(name);
-    const { paperId, onServer, onPhone } = JSON.parse(
+    const { keptAt, paperId, onServer, onPhone } = JSON.parse(
       readFileSync(path.join(folder, "expected.json"), "utf8"),
     );
-    const client = await ownerAt(path.join(folder, "server"));
+    const client = await ownerAt(path.join(folder, "server"), keptAt);
     expect(withoutUpgraded(await client.pullAll())).toEqual(withoutUpgraded(onServer));
     expect([
       (await client.call("/me")).subscription.plan,
       (await client.request(`/files/${paperId}`)).status,
     ]).toEqual(["rat", 200]);
 
-    const phone = await phoneIn(folder, client);
+    const phone = await phoneIn(folder, client, keptAt);
     expect(withoutUpgraded(await phone.shown())).toEqual(withoutUpgraded(onPhone));
     expect((await readAssets(phone.sql)).map((asset) => asset.name)).toEqual(["Roadster", "Second"]);
     await phone.sync();

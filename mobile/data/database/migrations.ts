@@ -67,8 +67,9 @@ const MIGRATIONS: Migration[] = [
        alter table search rename to old_search;
        create table search (
          asset_id text not null, id text not null, kind text not null, words text not null, identifiers text not null,
+         day text, project_id text, holder_id text,
          primary key (asset_id, id)) without rowid;
-       insert into search select asset_id, 'card', 'card', '', words from old_search;
+       insert into search select asset_id, 'card', 'card', '', words, null, null, null from old_search;
        drop table old_search;
        alter table uploads rename column retry_at to tried_at;
        create table resends (position integer primary key, scope text not null, id text not null, phase text not null);

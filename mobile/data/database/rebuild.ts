@@ -11,7 +11,7 @@ import { deleteRows, LIST, readMeta, selectJson, writeMeta } from "./sql";
 import { writeSummaries, type LabelsOf } from "./summaries";
 
 /** The fingerprint of what the rules make of a fixed sample. rulesVersion.test.ts gives the new one when it changes. */
-export const RULES_VERSION = "45ffaa3af98b";
+export const RULES_VERSION = "08745bb470cb";
 
 const KEY = "summaries";
 

@@ -2,27 +2,29 @@
 import { sortOf } from "@restoration/core/attachments/attachment";
 import type { Address, StoredRecord } from "@restoration/core/records/record";
 import { isSearchedKind, searchedFieldsOf, searchSourceOf } from "@restoration/core/search/searchFields";
-import { searchTextOf, type SearchSource } from "@restoration/core/search/searchText";
+import { searchTextOf } from "@restoration/core/search/searchText";
 import type { SqlDriver, SqlValue } from "../../services/database/sqlDriver";
 import { replaceRows } from "./sql";
 
 /** The id and the kind of the line that holds what an asset's card shows. */
 export const CARD_LINE = "card";
 
-const lineOf = (
-  assetId: string | null,
-  id: string,
-  kind: string,
-  source: SearchSource,
-): Record<string, SqlValue> => ({
+export const cardLineOf = (assetId: string, prose: string[]): Record<string, SqlValue> => ({
   asset_id: assetId,
-  id,
-  kind,
-  ...searchTextOf(source),
+  id: CARD_LINE,
+  kind: CARD_LINE,
+  ...searchTextOf({ prose }),
 });
 
-export const cardLineOf = (assetId: string, prose: string[]): Record<string, SqlValue> =>
-  lineOf(assetId, CARD_LINE, CARD_LINE, { prose });
+const lineOf = (record: StoredRecord): Record<string, SqlValue> => ({
+  asset_id: record.assetId,
+  id: record.id,
+  kind: sortOf(record),
+  day: (record.fields.date as string | undefined) ?? null,
+  project_id: record.projectId,
+  holder_id: (record.fields.holderId as string | undefined) ?? null,
+  ...searchTextOf(searchSourceOf(searchedFieldsOf(record))),
+});
 
 const isSearched = ({ assetId, kind }: Address): boolean => !!assetId && isSearchedKind(kind);
 
@@ -36,10 +38,6 @@ export async function writeSearchLines(
     const keys = "(select value ->> 0, value ->> 1 from json_each(?))";
     await sql.run(`delete from search where (asset_id, id) in ${keys}`, [JSON.stringify(goneKeys)]);
   }
-  const lines = live
-    .filter(isSearched)
-    .map((record) =>
-      lineOf(record.assetId, record.id, sortOf(record), searchSourceOf(searchedFieldsOf(record))),
-    );
+  const lines = live.filter(isSearched).map(lineOf);
   await replaceRows(sql, "search", lines);
 }

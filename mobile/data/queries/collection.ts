@@ -50,9 +50,11 @@ export function readCollection(
   const conditions = [byArchive, "$show in ('all', 'archived', type)", search?.isFound].filter(Boolean);
   return selectJson(
     sql,
-    `select json_object('card', json(body), 'next', json((${MOST_URGENT_JOB})), 'hits', ${search?.hits ?? "null"}) as json
-     from (select id, body from cards where ${conditions.join(" and ")}
-           order by archived, ${ORDERS[sort]} limit $limit) as page`,
+    `with page as materialized (
+       select ${["id", "body", ...(search?.pageColumns ?? [])].join()} from cards where ${conditions.join(" and ")}
+       order by archived, ${ORDERS[sort]} limit $limit)
+     select json_object('card', json(body), 'next', json((${MOST_URGENT_JOB})), 'hits', ${search?.hits ?? "null"}) as json
+     from page`,
     { today, limit, show, currency, ...search?.params },
   );
 }

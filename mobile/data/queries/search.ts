@@ -16,13 +16,14 @@ export interface SearchHits {
 }
 
 /** The line's record is in sight: neither its project nor what it is attached to has been deleted. */
-const IS_IN_SIGHT = `(search.kind not in ('paper', 'photo') or not exists (
-  select 1 from records as own cross join records as holder
-  where own.id = search.id and holder.id in (own.project_id, own.shown ->> '$.fields.holderId') and not holder.live))`;
+const IS_IN_SIGHT = `(coalesce(search.project_id, holder_id) is null
+  or not exists (select 1 from records where id in (search.project_id, holder_id) and not live))`;
 
 export interface SearchSql {
   /** A condition on `cards`. */
   isFound: string;
+  /** What `hits` needs of each row of `page`. In `hits` itself they would be worked out again for each line. */
+  pageColumns: string[];
   /** The `SearchHits` of `page.id`. */
   hits: string;
   params: Record<string, string>;
@@ -39,14 +40,16 @@ export function searchSqlOf(terms: SearchTerm[]): SearchSql {
     const forms = [...inWords.map((form) => has("words", form)), has("identifiers", inIdentifiers)];
     return `(${forms.join(" or ")})`;
   });
-  const onCard = tests.map(
-    (test) => `(select ${test} from search where asset_id = page.id and id = '${CARD_LINE}')`,
-  );
-  const score = tests.map((test, index) => `(${test} and not ${onCard[index]})`).join(" + ");
-  const hasAll = tests.map((test, index) => `(${test} or ${onCard[index]})`).join(" and ");
+  const onCard = tests.map((_, index) => `page.on_card_${index}`);
+  const score = tests.map((test, index) => `(not ${onCard[index]} and ${test})`).join(" + ");
+  const hasAll = tests.map((test, index) => `(${onCard[index]} or ${test})`).join(" and ");
   const own = `search.asset_id = page.id and not (${onCard.join(" and ")})`;
   return {
     params,
+    pageColumns: tests.map(
+      (test, index) =>
+        `(select ${test} from search where asset_id = cards.id and id = '${CARD_LINE}') as on_card_${index}`,
+    ),
     isFound: tests
       .map((test) => `exists (select 1 from search where asset_id = cards.id and ${test} and ${IS_IN_SIGHT})`)
       .join(" and "),
@@ -54,8 +57,8 @@ export function searchSqlOf(terms: SearchTerm[]): SearchSql {
       'isOnCard', json_array(${onCard.join()}),
       'entries', (select count(*) from search where ${own} and kind = 'entry' and ${hasAll}),
       'pages', (select count(*) from search where ${own} and kind = 'paper' and ${hasAll} and ${IS_IN_SIGHT}),
-      'records', json((select json_group_array(json(shown)) from (
-        select shown, ${score} as score from search cross join records using (id) where ${own} and score and ${IS_IN_SIGHT}
-        order by score desc, search.kind in ('entry', 'paper', 'photo'), shown ->> '$.fields.date' desc limit ${MOST_HITS}))))`,
+      'records', json((select json_group_array(json((select shown from records where id = hit.id))) from (
+        select id, ${score} as score from search where ${own} and score and ${IS_IN_SIGHT}
+        order by score desc, kind in ('entry', 'paper', 'photo'), day desc limit ${MOST_HITS}) as hit)))`,
   };
 }

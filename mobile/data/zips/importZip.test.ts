@@ -5,6 +5,7 @@ import { create, inAsset, remove } from "@restoration/core/records/ops";
 import { assetOps, listFor, newId, usd } from "@restoration/core/testing/builders";
 import { everyKind, opOf } from "@restoration/core/testing/projects";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { papersOf } from "@restoration/core/papers/paper";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
@@ -312,6 +313,20 @@ test("a zip that 0.2.0 wrote imports with its projects and files, whole or in pa
   const rows = Object.entries(zip).filter(([name]) => /^json\/(?!member)/.test(name));
   expect(await phone.shown()).toHaveLength(rows.flatMap(([, text]) => JSON.parse(strFromU8(text))).length);
   expect((await importInto(phone, keptZip("2"))).steps).toEqual([]);
+});
+
+test("a zip of 0.3.0 imports with its filed paper", async () => {
+  const phone = await newPhone();
+  await importAndSync(phone, keptZip("3"));
+  const [valuation] = await phone.shown("entry");
+  const paper = papersOf(await phone.shown()).find(({ isPublic }) => isPublic);
+  expect(paper).toMatchObject({
+    title: "Bill of sale",
+    date: "1965-06",
+    entryId: valuation.id,
+    pages: [{ rotation: 90 }],
+  });
+  expect(await phone.api.download(paper.pages[0].storageKey, "full")).not.toHaveLength(0);
 });
 
 test("the jobs, bills and condition in a zip of 0.2.0 come out as an upgrade leaves them", async () => {
