@@ -22,6 +22,10 @@ const LOOSE_PAPERS = [
   ["1967", "Build sheet", "certificate", 1],
   ["1967-06-09", "Bill of sale", "invoice", 1],
   ["1967-08", "Letter from the works", "letter", 2],
+  ["2023-04-02", "Inspection report", "report", 2],
+  ["2023-08", "Letter from the club", "letter", 1],
+  ["2021-06", "Judging sheet", "certificate", 1],
+  ["2021-03", "Wiring diagram", "manual", 1],
   ["2021-10", "Club magazine feature", "article", 2],
 ];
 
