@@ -1,4 +1,5 @@
 import { usd } from "../core/testing/builders";
+import { projectOps } from "../core/testing/projects";
 import { jpeg } from "../server/testing/sampleFiles";
 import { expect, test } from "./support/app";
 import { fileOf, seedAsset } from "./support/samples";
@@ -87,6 +88,22 @@ test("the collection is a grid or a list as it was left, with only the filters t
   await app.addAsset("Boat", { Name: "Loon" });
   await app.tap("Back");
   await expect(app.role("radio", "Boats")).toBeVisible();
+});
+
+test("a total in five currencies is whole, and a new budget shows no zeros", async ({ newPhone, owner }) => {
+  const ids = [];
+  for (const currency of ["USD", "GBP", "EUR", "CHF", "SEK"]) {
+    const valuation = { amount: { hundredths: 125_000_000, currency }, date: null };
+    ids.push(await seedAsset(owner, { name: currency }, { valuation }));
+  }
+  const project = projectOps(ids[0]);
+  await owner.seed([project]);
+  const app = await newPhone({ viewport: { width: 320, height: 670 } });
+  await app.signIn(owner);
+  await expect(app.text(/^Total value(.*?1,250,000){5}$/)).toBeInViewport({ ratio: 1 });
+  await app.goto(`/project/${project[0].id}/budget`);
+  await app.sees("Nothing is budgeted or spent yet.", "Set a budget");
+  await app.lacks("$0");
 });
 
 test("a toast covers no row and no button", async ({ app, owner }) => {

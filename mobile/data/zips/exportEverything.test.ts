@@ -81,7 +81,11 @@ const asset = fc.record({
 });
 
 const sorted = (items) =>
-  items.map(({ id, record, sortOrder, ...fields }) => JSON.stringify(Object.entries(fields).sort())).sort();
+  items
+    .map(({ id, record, sortOrder, ...fields }) =>
+      JSON.stringify(Object.entries(fields).sort(([a], [b]) => a.localeCompare(b))),
+    )
+    .sort();
 const valuesOf = ({ asset, facts, entries }) => [
   sorted([asset]),
   sorted(facts),

@@ -76,7 +76,11 @@ export function DossierChoices({
   const navigation = useNavigation();
   const [open, setOpen] = useState<"contents" | "photos" | null>(null);
   const { records, disclosed, reader, disclosure } = choice;
-  const photos = useMemo(() => albumPhotosIn(records), [records]);
+  // A project that is left out takes its photos with it.
+  const photos = useMemo(() => {
+    const goingIds = new Set([null, ...disclosed.map(({ id }) => id)]);
+    return albumPhotosIn(records).filter(({ record }) => goingIds.has(record.projectId));
+  }, [records, disclosed]);
   const chosenPhotos = albumPhotosIn(disclosed);
   const [chosenCount, photoCount] = [chosenPhotos.length, photos.length];
   const alsoShown = disclosure.sections.filter(isPrivate).map((section) => sectionWords(section).label);
