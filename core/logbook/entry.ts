@@ -72,8 +72,6 @@ export const entryKind = defineKind({
     /** The work done, the certificate renewed, or the event where an award was won. */
     title: line,
     note: longText,
-    /** What a sheet held that could not be read. Nobody has checked it, so it is not handed over. */
-    privateNote: longText,
     /** A cost, a price or a value. */
     amount: orNull(money),
     /** Who did the work, or the source of a valuation. */
@@ -97,6 +95,8 @@ export const entryKind = defineKind({
     owner: line,
     condition: orNull(condition),
     conditionBefore: orNull(condition),
+    /** What a sheet held that could not be read. Nobody has checked it, so it is not handed over. */
+    privateNote: longText,
   },
 });
 export type Entry = Item<typeof entryKind>;
