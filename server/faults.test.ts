@@ -15,19 +15,19 @@ import { newUploader } from "./testing/uploader";
 
 const hasPostgres = !!process.env.TEST_DATABASE_URL;
 // Linux lets a process have a small disk that nothing else sees.
-const IN_OWN_DISK = [
+const inOwnDisk = (megabytes) => [
   "unshare",
   "-rm",
   "sh",
   "-c",
-  'mount -t tmpfs -o size=8m none "$DATA_DIR" && exec "$@"',
+  `mount -t tmpfs -o size=${megabytes}m none "$DATA_DIR" && exec "$@"`,
   "sh",
 ];
 const hasOwnDisk = spawnSync("unshare", ["-rm", "true"]).status === 0;
 
-async function startOnSmallDisk() {
+async function startOnSmallDisk(megabytes) {
   const DATA_DIR = scratchFolder();
-  const server = await startServerProcess({ DATA_DIR }, { wrapper: IN_OWN_DISK });
+  const server = await startServerProcess({ DATA_DIR }, { wrapper: inOwnDisk(megabytes) });
   onTestFinished(() => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })));
   return server;
 }
@@ -44,7 +44,7 @@ test.skipIf(hasPostgres)(
 test.runIf(hasOwnDisk && !hasPostgres)(
   "a full disk is named, and the same work goes in once there is room",
   async () => {
-    const server = await startOnSmallDisk();
+    const server = await startOnSmallDisk(8);
     const client = await Client.verified(server, "professional");
     const [asset] = assetOps({ name: "Before" });
     const paper = opOf("attachment", asset, { place: "title", mediaType: "image/jpeg", authorId: client.id });
@@ -69,7 +69,8 @@ test.runIf(hasOwnDisk && !hasPostgres)(
 test.runIf(hasOwnDisk && !hasPostgres)(
   "uploads stop before the disk is full, health says so, and signing in and deleting still work",
   async () => {
-    const server = await startOnSmallDisk();
+    // Its reserve, a tenth, must leave the database's log room to grow after the last upload.
+    const server = await startOnSmallDisk(48);
     const { client, asset, add } = await newUploader(server);
     const other = await Client.verified(server);
     for (const size of [1e6, 1e5]) {
