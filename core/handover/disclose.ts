@@ -4,7 +4,7 @@ import { papersOf, type Paper } from "../papers/paper";
 import { kindNamed } from "../records/kinds";
 import { withoutOrphans } from "../records/orphans";
 import type { FieldValues, StoredRecord } from "../records/record";
-import { referencesIn } from "../sync/access";
+import { idsReferredToBy } from "../sync/access";
 import { LEFT_OUT } from "../text/amounts";
 import { nameWithoutEnding } from "../text/fileName";
 import type { Disclosure, Section } from "./disclosure";
@@ -118,9 +118,7 @@ export function disclose(live: StoredRecord[], disclosure: Disclosure): StoredRe
       return fields ? [{ ...record, fields }] : [];
     }),
   );
-  const namedIds = new Set(
-    chosen.flatMap(({ kind, fields }) => referencesIn(kindNamed(kind), fields).map(([, id]) => id)),
-  );
+  const namedIds = new Set(chosen.flatMap(idsReferredToBy));
   const vendors = all.filter(({ id, kind }) => kind === "vendor" && namedIds.has(id));
   const goingIds = new Set([...chosen, ...vendors].map(({ id }) => id));
   const pages = papersOf(all)

@@ -93,5 +93,5 @@ export const papersIn = ({ attachments, entries, certificates }: AssetDetails): 
 export const unfiledAmong = (papers: Paper[]): Paper[] =>
   papers.filter(({ isFiled }) => !isFiled).sort((a, b) => byArrival(a.pages[0], b.pages[0]));
 
-export const papersByEntry = (papers: Paper[]): Map<string | null, Paper[]> =>
+export const papersByEntry = <P extends Paper>(papers: P[]): Map<string | null, P[]> =>
   groupBy(papers, ({ entryId }) => entryId);

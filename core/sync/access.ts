@@ -85,10 +85,13 @@ export const referencesIn = (kind: Kind | undefined, fields: FieldValues): [fiel
     return ids.map((id): [string, string] => [field, id]);
   });
 
+export const idsReferredToBy = ({ kind, fields }: Pick<StoredRecord, "kind" | "fields">): string[] =>
+  referencesIn(kindNamed(kind), fields).map(([, id]) => id);
+
 /** Every record that an op writes, lives in or refers to. */
 export const idsNamedBy = (op: Op): string[] =>
   [op.id, op.assetId, op.projectId]
-    .concat(referencesIn(kindNamed(op.kind), fieldsWrittenBy(op)).map(([, id]) => id))
+    .concat(idsReferredToBy({ kind: op.kind, fields: fieldsWrittenBy(op) }))
     .filter((id) => id !== null);
 
 export function canReferTo(

@@ -2,6 +2,7 @@
 import { t } from "@lingui/core/macro";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues } from "react-hook-form";
+import type { ViewStyle } from "react-native";
 import type { Committed } from "../../data/commit";
 import type { Draft } from "../../hooks/useDraft";
 import { useFilesBeingAdded } from "../../hooks/useFilesBeingAdded";
@@ -130,6 +131,20 @@ export function Fields<Typed extends FieldValues, Checked>(
   );
 }
 
+/** A full-screen form's fields, which scroll, over its pinned button. */
+export const FormBody = (props: {
+  controls: ReactNode;
+  padding?: ViewStyle;
+  children: ReactNode;
+}): ReactElement => (
+  <>
+    <FieldScroll contentContainerStyle={[BODY_PADDING, props.padding]}>{props.children}</FieldScroll>
+    <RidesKeyboard>
+      <Footer>{props.controls}</Footer>
+    </RidesKeyboard>
+  </>
+);
+
 export function FormScreen<Typed extends FieldValues, Checked>(
   props: FormProps<Typed, Checked>,
 ): ReactElement {
@@ -137,12 +152,9 @@ export function FormScreen<Typed extends FieldValues, Checked>(
   useLeaveGuard(hasUnsavedText);
   return (
     <Screen title={props.title}>
-      <FieldScroll contentContainerStyle={BODY_PADDING}>
+      <FormBody controls={controls}>
         <Fields {...props} submit={submit} doubts={doubts} />
-      </FieldScroll>
-      <RidesKeyboard>
-        <Footer>{controls}</Footer>
-      </RidesKeyboard>
+      </FormBody>
     </Screen>
   );
 }

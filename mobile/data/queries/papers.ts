@@ -2,19 +2,15 @@
 import { attachmentKind } from "@restoration/core/attachments/attachment";
 import { paperIdOf, papersOf, type Paper } from "@restoration/core/papers/paper";
 import { itemsOf } from "@restoration/core/records/kind";
-import { kindNamed } from "@restoration/core/records/kinds";
 import type { Parent } from "@restoration/core/records/ops";
 import type { StoredRecord } from "@restoration/core/records/record";
-import { referencesIn } from "@restoration/core/sync/access";
+import { idsReferredToBy } from "@restoration/core/sync/access";
 import type { SqlDriver } from "../../services/database/sqlDriver";
 import { readRecords } from "../database/records";
 import { selectJson } from "../database/sql";
 
 const readNamedBy = (sql: SqlDriver, records: StoredRecord[]): Promise<StoredRecord[]> =>
-  readRecords(
-    sql,
-    records.flatMap(({ kind, fields }) => referencesIn(kindNamed(kind), fields).map(([, id]) => id)),
-  );
+  readRecords(sql, records.flatMap(idsReferredToBy));
 
 /** The papers whose pages name `id`: as their holder, their entry or their paper. */
 export async function readPapersNaming(

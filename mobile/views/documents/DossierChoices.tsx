@@ -10,6 +10,7 @@ import {
   type Section,
 } from "@restoration/core/handover/disclosure";
 import { papersOf } from "@restoration/core/papers/paper";
+import type { StoredRecord } from "@restoration/core/records/record";
 import { useMemo, useState, type ReactElement } from "react";
 import { Column } from "../../components/Box";
 import { Button } from "../../components/Button";
@@ -47,8 +48,12 @@ function SectionRows({ sections, choice }: { sections: Section[]; choice: Disclo
 }
 
 /** What is left out that the owner might expect to see. */
-function leftOutWords({ records, disclosed, disclosure: { sections } }: DisclosureChoice): string {
-  const count = (kind: string, among: typeof records): number =>
+function leftOutWords(
+  records: StoredRecord[],
+  disclosed: StoredRecord[],
+  sections: readonly Section[],
+): string {
+  const count = (kind: string, among: StoredRecord[]): number =>
     among.filter((each) => each.kind === kind).length;
   const facts = sections.includes("facts") ? count("fact", records) - count("fact", disclosed) : 0;
   const papers = sections.includes("papers") ? papersOf(records).length - papersOf(disclosed).length : 0;
@@ -81,6 +86,10 @@ export function DossierChoices({
     const goingIds = new Set([null, ...disclosed.map(({ id }) => id)]);
     return albumPhotosIn(records).filter(({ record }) => goingIds.has(record.projectId));
   }, [records, disclosed]);
+  const leftOut = useMemo(
+    () => leftOutWords(records, disclosed, disclosure.sections),
+    [records, disclosed, disclosure],
+  );
   const chosenPhotos = albumPhotosIn(disclosed);
   const [chosenCount, photoCount] = [chosenPhotos.length, photos.length];
   const alsoShown = disclosure.sections.filter(isPrivate).map((section) => sectionWords(section).label);
@@ -114,7 +123,7 @@ export function DossierChoices({
             />
           )}
         </Rows>
-        <Text variant="small">{leftOutWords(choice)}</Text>
+        <Text variant="small">{leftOut}</Text>
       </Column>
       {open === "contents" && (
         <ModalDialog title={t`Contents`} onClose={close} footer={done}>

@@ -8,6 +8,7 @@ import type { DossierContents, NumberedPaper, Restoration } from "@restoration/c
 import type { Entry, EntryType } from "@restoration/core/logbook/entry";
 import { ownersOf } from "@restoration/core/logbook/owners";
 import { upkeepCost } from "@restoration/core/logbook/timeline";
+import { papersByEntry } from "@restoration/core/papers/paper";
 import { groupBy } from "@restoration/core/records/groupBy";
 import { identityLabels } from "../../utils/assetWords";
 import { entryWords, ownerWords } from "../../utils/entryWords";
@@ -82,7 +83,7 @@ export function dossierHtml(contents: DossierContents, options: DossierOptions):
   const { details, photos, restorations, work, chores, papers } = contents;
   const { asset, entries, certificates } = details;
   const labels = fieldLabels();
-  const byEntry = groupBy(papers, ({ entryId }) => entryId);
+  const byEntry = papersByEntry(papers);
   const byHolder = groupBy(papers, ({ pages }) => pages[0].holderId);
 
   const entryRow = (entry: Entry): Html => {

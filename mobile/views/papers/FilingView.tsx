@@ -10,9 +10,8 @@ import { useTheme } from "styled-components/native";
 import { Row } from "../../components/Box";
 import { Button, IconButton } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
-import { Fields, KEEP_EDITING, useSubmission } from "../../components/form/Form";
-import { FieldScroll, RidesKeyboard } from "../../components/keyboard";
-import { BODY_PADDING, Footer, Screen } from "../../components/Screen";
+import { Fields, FormBody, KEEP_EDITING, useSubmission } from "../../components/form/Form";
+import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { withAssetDetails } from "../../components/withDetails";
 import { SPACE } from "../../constants/theme";
@@ -100,7 +99,7 @@ function FilingStep({ details, paper, left, last, onDone, onUndo }: StepProps): 
           onPress={() => deletePapers([paper])}
         />
       </Row>
-      <FieldScroll contentContainerStyle={[BODY_PADDING, { paddingTop: 0 }]}>
+      <FormBody controls={controls} padding={{ paddingTop: 0 }}>
         {last && (
           <Button
             label={t`Same as the last: page ${number} of “${lastTitle}”`}
@@ -109,10 +108,7 @@ function FilingStep({ details, paper, left, last, onDone, onUndo }: StepProps): 
           />
         )}
         <Fields {...props} submit={submit} doubts={doubts} />
-      </FieldScroll>
-      <RidesKeyboard>
-        <Footer>{controls}</Footer>
-      </RidesKeyboard>
+      </FormBody>
     </Screen>
   );
 }
