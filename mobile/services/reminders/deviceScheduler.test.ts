@@ -54,6 +54,9 @@ test.each([
 );
 
 test("hands the phone at most 60 future dates, once permission is given, and takes back what is no longer due", async () => {
+  // Which jobs share the last notification depends on the day that the plan is made.
+  const today = "2027-01-10";
+  jest.useFakeTimers({ now: localInstant(today, 12), advanceTimers: true });
   const phone = await Phone.of();
   const assets = Array.from({ length: 100 }, (_, index) =>
     assetOps({ name: `Car ${index}`, insuranceExpiry: addDays(today, 40 + index) }),
